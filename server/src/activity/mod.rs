@@ -1,0 +1,7 @@
+//! The append-only log of what members did.
+
+mod actions;
+mod record;
+
+pub use actions::{ActivityAction, EntityType};
+pub use record::{Actor, NewActivity, record_activity, record_throttled_activity};

@@ -1,0 +1,85 @@
+use std::net::{SocketAddr, TcpListener};
+
+use actix_cors::Cors;
+use actix_web::dev::Server;
+use actix_web::http::header;
+use actix_web::middleware::{DefaultHeaders, from_fn};
+use actix_web::web::{self, Data, PathConfig};
+use actix_web::{App, HttpRequest, HttpResponse, HttpServer};
+use anyhow::Context;
+use utoipa_actix_web::AppExt;
+
+use crate::http::middleware::{log_request, run_to_completion};
+use crate::http::{ApiError, ApiResult, ErrorCode};
+use crate::routes::configure_routes;
+use crate::state::AppState;
+
+const SHUTDOWN_TIMEOUT_SECONDS: u64 = 20;
+const CORS_MAX_AGE_SECONDS: usize = 3600;
+
+/// The HTTP server, bound to its socket.
+pub struct Application {
+    pub address: SocketAddr,
+    server: Server,
+}
+
+impl Application {
+    pub fn bind(state: Data<AppState>) -> anyhow::Result<Self> {
+        let bind_address = state.config.bind_address;
+        let listener = TcpListener::bind(bind_address)
+            .with_context(|| format!("cannot listen on BIND_ADDRESS ({bind_address})"))?;
+        let address = listener.local_addr()?;
+
+        let server = HttpServer::new(move || {
+            App::new()
+                .app_data(state.clone())
+                .app_data(
+                    PathConfig::default()
+                        .error_handler(|_, request| build_route_error(request).into()),
+                )
+                .into_utoipa_app()
+                .configure(configure_routes)
+                .into_app()
+                .default_service(web::to(reject_unknown_route))
+                .wrap(build_default_headers())
+                .wrap(build_cors(&state.config.cors_allowed_origins))
+                .wrap(from_fn(log_request))
+                .wrap(from_fn(run_to_completion))
+        })
+        .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
+        .listen(listener)?
+        .run();
+
+        Ok(Self { address, server })
+    }
+
+    /// Serves until a termination signal. After SIGTERM, requests in progress finish first.
+    pub async fn run_until_stopped(self) -> std::io::Result<()> {
+        self.server.await
+    }
+}
+
+fn build_route_error(request: &HttpRequest) -> ApiError {
+    let detail = format!("no resource matches {} {}", request.method(), request.path());
+    ApiError::new(ErrorCode::NotFound, detail)
+}
+
+async fn reject_unknown_route(request: HttpRequest) -> ApiResult<HttpResponse> {
+    Err(build_route_error(&request))
+}
+
+fn build_default_headers() -> DefaultHeaders {
+    // `no-store` keeps records out of the phone's HTTP cache, which is not encrypted.
+    DefaultHeaders::new()
+        .add((header::CACHE_CONTROL, "no-store"))
+        .add((header::X_CONTENT_TYPE_OPTIONS, "nosniff"))
+}
+
+fn build_cors(allowed_origins: &[String]) -> Cors {
+    let cors = Cors::default()
+        .allow_any_method()
+        .allow_any_header()
+        .expose_headers([header::ETAG, header::RETRY_AFTER])
+        .max_age(CORS_MAX_AGE_SECONDS);
+    allowed_origins.iter().fold(cors, |cors, origin| cors.allowed_origin(origin))
+}

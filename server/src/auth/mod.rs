@@ -1,0 +1,10 @@
+//! Accounts, sessions and bearer tokens.
+
+pub mod current_user;
+pub mod models;
+mod password;
+mod queries;
+pub mod routes;
+pub mod tokens;
+
+pub use current_user::CurrentUser;

@@ -1,0 +1,47 @@
+use chrono::{DateTime, Utc};
+use serde::{Deserialize, Serialize};
+use sqlx::{Decode, Encode};
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use crate::database::impl_text_column;
+use crate::members::Permission;
+use crate::members::models::Member;
+use crate::time_zone::TimeZone;
+use crate::values::RequiredShortText;
+
+#[derive(Clone, Copy, Debug, Serialize, Deserialize, ToSchema, Encode, Decode)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(rename_all = "snake_case")]
+pub enum DepartmentType {
+    Volunteer,
+    Career,
+    Combination,
+}
+impl_text_column!(DepartmentType);
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Department {
+    pub id: Uuid,
+    pub name: String,
+    pub r#type: DepartmentType,
+    pub time_zone: String,
+    pub created_at: DateTime<Utc>,
+}
+
+/// A user's member record in one department, with the permissions of its role.
+#[derive(Serialize, ToSchema)]
+pub struct Membership {
+    pub department: Department,
+    pub member: Member,
+    pub permissions: Vec<Permission>,
+}
+
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct CreateDepartmentRequest {
+    pub name: RequiredShortText,
+    pub r#type: DepartmentType,
+    pub time_zone: TimeZone,
+}

@@ -1,0 +1,64 @@
+use sqlx::MySqlConnection;
+use uuid::Uuid;
+
+use super::models::{Department, DepartmentType, Membership};
+use crate::http::{ApiResult, Page, PageQuery};
+use crate::members::queries::get_member;
+
+pub async fn insert_department(
+    connection: &mut MySqlConnection,
+    department: &Department,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "INSERT INTO departments (id, name, type, time_zone, created_at) VALUES (?, ?, ?, ?, ?)",
+        department.id,
+        department.name,
+        department.r#type,
+        department.time_zone,
+        department.created_at,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+pub async fn get_department(
+    connection: &mut MySqlConnection,
+    id: Uuid,
+) -> sqlx::Result<Department> {
+    sqlx::query_as!(
+        Department,
+        "SELECT id, name, type AS `type: DepartmentType`, time_zone, created_at
+         FROM departments WHERE id = ?",
+        id,
+    )
+    .fetch_one(connection)
+    .await
+}
+
+pub async fn list_memberships(
+    connection: &mut MySqlConnection,
+    user_id: Uuid,
+    page: &PageQuery,
+) -> ApiResult<Page<Membership>> {
+    let after_department_id: Uuid = page.decode_cursor()?.unwrap_or_default();
+    let rows = sqlx::query!(
+        "SELECT department_id, id FROM members
+         WHERE user_id = ? AND department_id > ? ORDER BY department_id LIMIT ?",
+        user_id,
+        after_department_id,
+        page.row_limit(),
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+    let keys = page.build_page(rows, |row| row.department_id);
+
+    let mut items = Vec::new();
+    for key in keys.items {
+        let department = get_department(connection, key.department_id).await?;
+        let member = get_member(connection, key.department_id, key.id).await?;
+        let permissions = member.role.permissions().to_vec();
+        items.push(Membership { department, member, permissions });
+    }
+    Ok(Page { items, next_cursor: keys.next_cursor })
+}

@@ -1,0 +1,16 @@
+//! Request parsing, response types and middleware that every domain shares.
+
+pub mod error;
+mod error_code;
+mod extractors;
+pub mod middleware;
+mod pagination;
+mod patch;
+mod responses;
+
+pub use error::{ApiError, ApiResult, FieldError};
+pub use error_code::{ErrorCode, FieldErrorCode};
+pub use extractors::{Json, Query};
+pub use pagination::{Page, PageQuery};
+pub use patch::{apply_change, apply_nullable_change};
+pub use responses::{Created, ETagJson};

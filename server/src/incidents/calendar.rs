@@ -1,0 +1,72 @@
+use std::collections::BTreeMap;
+
+use actix_web::get;
+use actix_web::web::Data;
+use chrono::NaiveDate;
+use serde::Serialize;
+use utoipa::ToSchema;
+
+use super::list_queries::{has_incidents, list_calendar_keys};
+use super::models::Incident;
+use super::queries::list_incidents_by_id;
+use crate::http::{ApiResult, ETagJson, FieldError, FieldErrorCode, Query};
+use crate::members::CurrentMember;
+use crate::state::AppState;
+use crate::values::DateRangeQuery;
+
+const MAX_CALENDAR_DAYS: i64 = 366;
+const INCIDENTS_PER_DAY: u32 = 4;
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Calendar {
+    /// The dates that have incidents, in ascending order.
+    days: Vec<CalendarDay>,
+    /// Whether the department has an incident on any date, inside the range or not.
+    has_incidents: bool,
+}
+
+#[derive(Default, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct CalendarDay {
+    date: NaiveDate,
+    incident_count: u32,
+    /// The newest four, newest first.
+    incidents: Vec<Incident>,
+}
+
+/// Groups incidents by date in the department's time zone. `from` and `to` span at most 366 days.
+#[utoipa::path(tag = "incidents", params(DateRangeQuery), responses((status = OK, body = Calendar)))]
+#[get("/incidents/calendar")]
+pub async fn get_calendar(
+    state: Data<AppState>,
+    member: CurrentMember,
+    Query(dates): Query<DateRangeQuery>,
+) -> ApiResult<ETagJson<Calendar>> {
+    let (from, to) = dates.resolve_bounds()?;
+    if (to - from).num_days() >= MAX_CALENDAR_DAYS {
+        let message = format!("({to}) must be within {MAX_CALENDAR_DAYS} days of from ({from})");
+        return Err(FieldError::new("to", FieldErrorCode::InvalidValue, message).into());
+    }
+
+    let mut connection = state.pool.acquire().await?;
+    let range = member.time_zone.to_instant_range(from, to);
+    let mut days = BTreeMap::new();
+    let mut newest_ids = Vec::new();
+    for key in list_calendar_keys(&mut connection, member.department_id, range).await? {
+        let date = member.time_zone.to_local_date(key.opened_at);
+        let day = days.entry(date).or_insert_with(|| CalendarDay { date, ..Default::default() });
+        day.incident_count += 1;
+        if day.incident_count <= INCIDENTS_PER_DAY {
+            newest_ids.push(key.id);
+        }
+    }
+    for incident in list_incidents_by_id(&mut connection, &member, &newest_ids).await? {
+        let date = member.time_zone.to_local_date(incident.opened_at);
+        days.entry(date).and_modify(|day| day.incidents.push(incident));
+    }
+
+    let has_incidents =
+        !days.is_empty() || has_incidents(&mut connection, member.department_id).await?;
+    Ok(ETagJson(Calendar { days: days.into_values().collect(), has_incidents }))
+}

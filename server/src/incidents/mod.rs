@@ -1,0 +1,11 @@
+//! Incidents: their numbers, lists, calendar and lifecycle.
+
+mod calendar;
+mod lifecycle;
+pub mod list_queries;
+pub mod lock;
+pub mod models;
+pub mod numbering;
+mod opening_time;
+pub mod queries;
+pub mod routes;

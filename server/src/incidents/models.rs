@@ -1,0 +1,141 @@
+use chrono::{DateTime, Utc};
+use serde::de::IntoDeserializer;
+use serde::{Deserialize, Serialize};
+use serde_with::rust::double_option;
+use sqlx::{Decode, Encode};
+use utoipa::{IntoParams, ToSchema};
+use uuid::Uuid;
+
+use crate::database::impl_text_column;
+use crate::reports::models::{ReportStatus, ReportSummary};
+use crate::responders::models::{ResponderState, ResponderStatus};
+use crate::values::{Latitude, LongText, Longitude, RequiredShortText, Timestamp};
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, Encode, Decode)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(rename_all = "snake_case")]
+pub enum IncidentType {
+    Fire,
+    Ems,
+    Rescue,
+    Hazmat,
+    Service,
+    Other,
+}
+impl_text_column!(IncidentType);
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, Encode, Decode)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(rename_all = "snake_case")]
+pub enum IncidentStatus {
+    Open,
+    Active,
+    Closed,
+}
+impl_text_column!(IncidentStatus);
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Incident {
+    pub id: Uuid,
+    pub department_id: Uuid,
+    /// `YYYY-NNNN`, sequential per department and year.
+    pub number: String,
+    /// The number that a dispatch centre or an earlier system gave the incident.
+    #[schema(required)]
+    pub external_number: Option<String>,
+    pub r#type: IncidentType,
+    pub address: String,
+    #[schema(required)]
+    pub lat: Option<f64>,
+    #[schema(required)]
+    pub lng: Option<f64>,
+    pub notes: String,
+    pub status: IncidentStatus,
+    pub report_status: ReportStatus,
+    /// Members whose current state is `responding` or `on_scene`.
+    pub responder_count: u32,
+    pub on_scene_count: u32,
+    /// Members with any entry in the timeline.
+    pub total_responded: u32,
+    /// The requesting member's current state on the incident.
+    #[schema(required)]
+    pub own_state: Option<ResponderState>,
+    pub opened_at: DateTime<Utc>,
+    #[schema(required)]
+    pub closed_at: Option<DateTime<Utc>>,
+    #[schema(required)]
+    pub voided_at: Option<DateTime<Utc>>,
+    pub created_at: DateTime<Utc>,
+    pub created_by: Uuid,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct IncidentDetail {
+    #[serde(flatten)]
+    pub incident: Incident,
+    /// In the order that the server received the entries, oldest first.
+    pub timeline: Vec<ResponderStatus>,
+    #[schema(required)]
+    pub report: Option<ReportSummary>,
+}
+
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct CreateIncidentRequest {
+    /// A client-generated id, which makes the request safe to repeat.
+    pub id: Option<Uuid>,
+    pub r#type: IncidentType,
+    pub address: RequiredShortText,
+    pub lat: Option<Latitude>,
+    pub lng: Option<Longitude>,
+    pub notes: Option<LongText>,
+    pub external_number: Option<RequiredShortText>,
+    /// Defaults to the current time.
+    pub opened_at: Option<Timestamp>,
+}
+
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct UpdateIncidentRequest {
+    pub r#type: Option<IncidentType>,
+    pub address: Option<RequiredShortText>,
+    #[serde(default, with = "double_option")]
+    pub lat: Option<Option<Latitude>>,
+    #[serde(default, with = "double_option")]
+    pub lng: Option<Option<Longitude>>,
+    #[serde(default, with = "double_option")]
+    pub notes: Option<Option<LongText>>,
+    #[serde(default, with = "double_option")]
+    pub external_number: Option<Option<RequiredShortText>>,
+    pub opened_at: Option<Timestamp>,
+}
+
+#[derive(Deserialize, IntoParams)]
+pub struct IncidentFilter {
+    /// Comma-separated statuses, such as `open,active`.
+    #[param(value_type = Option<String>)]
+    pub status: Option<StatusList>,
+    pub r#type: Option<IncidentType>,
+}
+
+#[derive(Deserialize)]
+#[serde(try_from = "String")]
+pub struct StatusList(Vec<IncidentStatus>);
+
+impl TryFrom<String> for StatusList {
+    type Error = serde::de::value::Error;
+
+    fn try_from(text: String) -> Result<Self, Self::Error> {
+        text.split(',')
+            .map(|name| IncidentStatus::deserialize(name.trim().into_deserializer()))
+            .collect::<Result<_, _>>()
+            .map(Self)
+    }
+}
+
+impl IncidentFilter {
+    pub fn includes_status(&self, status: IncidentStatus) -> bool {
+        self.status.as_ref().is_none_or(|list| list.0.contains(&status))
+    }
+}

@@ -1,0 +1,49 @@
+use std::fmt;
+
+use sqlx::MySqlConnection;
+use uuid::Uuid;
+
+#[derive(Clone, Copy)]
+pub struct IncidentNumber {
+    pub year: i32,
+    pub sequence: u32,
+}
+
+impl IncidentNumber {
+    pub fn new(year: impl Into<i32>, sequence: u32) -> Self {
+        Self { year: year.into(), sequence }
+    }
+}
+
+impl fmt::Display for IncidentNumber {
+    fn fmt(&self, formatter: &mut fmt::Formatter<'_>) -> fmt::Result {
+        write!(formatter, "{}-{:04}", self.year, self.sequence)
+    }
+}
+
+/// Takes the next number of `year`. The counter stays locked until the transaction ends, and a
+/// rollback returns the number, so numbers have no duplicates and no gaps.
+pub async fn allocate_incident_number(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+    year: i32,
+) -> sqlx::Result<IncidentNumber> {
+    sqlx::query!(
+        "INSERT INTO incident_number_sequences (department_id, number_year, last_sequence)
+         VALUES (?, ?, 1) ON DUPLICATE KEY UPDATE last_sequence = last_sequence + 1",
+        department_id,
+        year,
+    )
+    .execute(&mut *connection)
+    .await?;
+
+    let sequence = sqlx::query_scalar!(
+        "SELECT last_sequence FROM incident_number_sequences
+         WHERE department_id = ? AND number_year = ?",
+        department_id,
+        year,
+    )
+    .fetch_one(connection)
+    .await?;
+    Ok(IncidentNumber { year, sequence })
+}

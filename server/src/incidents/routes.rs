@@ -1,0 +1,148 @@
+use actix_web::web::{Data, Path};
+use actix_web::{get, patch, post};
+use chrono::Datelike;
+use utoipa_actix_web::service_config::ServiceConfig;
+use uuid::Uuid;
+
+use super::list_queries::list_incident_keys;
+use super::lock::lock_incident;
+use super::models::{
+    CreateIncidentRequest, Incident, IncidentDetail, IncidentFilter, UpdateIncidentRequest,
+};
+use super::numbering::allocate_incident_number;
+use super::opening_time::{clamp_opened_at, validate_edited_opened_at};
+use super::queries::{self, NewIncident};
+use super::{calendar, lifecycle};
+use crate::activity::{ActivityAction, NewActivity, record_activity};
+use crate::database::is_duplicate_key;
+use crate::http::{
+    ApiResult, Created, ETagJson, Json, Page, PageQuery, Query, apply_change, apply_nullable_change,
+};
+use crate::members::{CurrentMember, Permission};
+use crate::state::AppState;
+use crate::values::{DateRangeQuery, validate_coordinate_pair};
+
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config
+        .service(create_incident)
+        .service(list_incidents)
+        // Precedes `get_incident`, whose `{id}` would match "calendar".
+        .service(calendar::get_calendar)
+        .service(get_incident)
+        .service(update_incident)
+        .service(lifecycle::close_incident)
+        .service(lifecycle::reopen_incident)
+        .service(lifecycle::void_incident);
+}
+
+/// Opens an incident and assigns its number. A repeated `id` returns the stored incident.
+#[utoipa::path(tag = "incidents", responses((status = CREATED, body = IncidentDetail)))]
+#[post("/incidents")]
+async fn create_incident(
+    state: Data<AppState>,
+    member: CurrentMember,
+    Json(request): Json<CreateIncidentRequest>,
+) -> ApiResult<Created<IncidentDetail>> {
+    member.require_permission(Permission::DispatchIncidents)?;
+    validate_coordinate_pair(request.lat, request.lng)?;
+    let now = state.clock.now();
+    let opened_at = clamp_opened_at(request.opened_at.map_or(now, Into::into), now)?;
+    let year = member.time_zone.to_local_date(opened_at).year();
+    let id = request.id.unwrap_or_else(Uuid::now_v7);
+
+    let mut transaction = state.pool.begin().await?;
+    let number = allocate_incident_number(&mut transaction, member.department_id, year).await?;
+    let incident = NewIncident { id, number, opened_at, request: &request };
+    let result = queries::insert_incident(&mut transaction, &member, incident, now).await;
+    if is_duplicate_key(&result) {
+        let stored = queries::get_incident_detail(&mut transaction, &member, id).await?;
+        transaction.rollback().await?;
+        return Ok(Created(stored));
+    }
+    result?;
+    let activity = NewActivity::new(ActivityAction::IncidentOpened, id, number);
+    record_activity(&mut transaction, member.as_actor(), activity, now).await?;
+    let detail = queries::get_incident_detail(&mut transaction, &member, id).await?;
+    transaction.commit().await?;
+
+    Ok(Created(detail))
+}
+
+/// Lists incidents, newest first. Voided incidents are omitted.
+#[utoipa::path(
+    tag = "incidents",
+    params(DateRangeQuery, IncidentFilter, PageQuery),
+    responses((status = OK, body = Page<Incident>))
+)]
+#[get("/incidents")]
+async fn list_incidents(
+    state: Data<AppState>,
+    member: CurrentMember,
+    Query(dates): Query<DateRangeQuery>,
+    Query(filter): Query<IncidentFilter>,
+    Query(page): Query<PageQuery>,
+) -> ApiResult<ETagJson<Page<Incident>>> {
+    let (from, to) = dates.resolve_bounds()?;
+    let range = member.time_zone.to_instant_range(from, to);
+
+    let mut connection = state.pool.acquire().await?;
+    let keys =
+        list_incident_keys(&mut connection, member.department_id, range, &filter, &page).await?;
+    let ids: Vec<Uuid> = keys.items.iter().map(|key| key.id).collect();
+    let items = queries::list_incidents_by_id(&mut connection, &member, &ids).await?;
+    Ok(ETagJson(Page { items, next_cursor: keys.next_cursor }))
+}
+
+/// Returns an incident with its timeline and the state of its report.
+#[utoipa::path(tag = "incidents", responses((status = OK, body = IncidentDetail)))]
+#[get("/incidents/{id}")]
+async fn get_incident(
+    state: Data<AppState>,
+    member: CurrentMember,
+    id: Path<Uuid>,
+) -> ApiResult<ETagJson<IncidentDetail>> {
+    let mut connection = state.pool.acquire().await?;
+    Ok(ETagJson(queries::get_incident_detail(&mut connection, &member, *id).await?))
+}
+
+/// Changes the fields that the request has. The number never changes.
+#[utoipa::path(tag = "incidents", responses((status = OK, body = IncidentDetail)))]
+#[patch("/incidents/{id}")]
+async fn update_incident(
+    state: Data<AppState>,
+    member: CurrentMember,
+    id: Path<Uuid>,
+    Json(request): Json<UpdateIncidentRequest>,
+) -> ApiResult<Json<IncidentDetail>> {
+    member.require_permission(Permission::DispatchIncidents)?;
+    let now = state.clock.now();
+
+    let mut transaction = state.pool.begin().await?;
+    let locked = lock_incident(&mut transaction, member.department_id, *id).await?;
+    locked.require_not_voided()?;
+    let IncidentDetail { mut incident, timeline, .. } =
+        queries::get_incident_detail(&mut transaction, &member, *id).await?;
+
+    apply_change(&mut incident.r#type, request.r#type);
+    apply_change(&mut incident.address, request.address);
+    apply_change(&mut incident.notes, request.notes.map(Option::unwrap_or_default));
+    apply_nullable_change(&mut incident.external_number, request.external_number);
+    apply_nullable_change(&mut incident.lat, request.lat);
+    apply_nullable_change(&mut incident.lng, request.lng);
+    validate_coordinate_pair(request.lat, request.lng)?;
+    validate_coordinate_pair(incident.lat, incident.lng)?;
+    if let Some(opened_at) = request.opened_at
+        && *opened_at != incident.opened_at
+    {
+        incident.opened_at = clamp_opened_at(*opened_at, now)?;
+        validate_edited_opened_at(incident.opened_at, &locked, &timeline, &member.time_zone)?;
+    }
+
+    queries::update_incident(&mut transaction, &incident).await?;
+    let activity = locked.build_activity(ActivityAction::IncidentUpdated);
+    record_activity(&mut transaction, member.as_actor(), activity, now).await?;
+    let detail = queries::get_incident_detail(&mut transaction, &member, *id).await?;
+    transaction.commit().await?;
+
+    Ok(Json(detail))
+}

@@ -1,0 +1,60 @@
+use std::process::ExitCode;
+use std::sync::Arc;
+
+use actix_web::web::Data;
+use clap::{Parser, Subcommand};
+use tracing_subscriber::EnvFilter;
+use tracing_subscriber::filter::LevelFilter;
+use watchdesk_server::application::Application;
+use watchdesk_server::clock::SystemClock;
+use watchdesk_server::config::Config;
+use watchdesk_server::mail::Mailer;
+use watchdesk_server::state::AppState;
+use watchdesk_server::{database, openapi};
+
+/// Applies pending migrations and serves the Watchdesk API. Settings come from the environment.
+#[derive(Parser)]
+#[command(version)]
+struct Arguments {
+    #[command(subcommand)]
+    command: Option<Command>,
+}
+
+#[derive(Subcommand)]
+enum Command {
+    /// Prints the OpenAPI document.
+    Openapi,
+}
+
+#[actix_web::main]
+async fn main() -> ExitCode {
+    let result = match Arguments::parse().command {
+        Some(Command::Openapi) => print_openapi_document(),
+        None => run_server().await,
+    };
+    match result {
+        Ok(()) => ExitCode::SUCCESS,
+        Err(error) => {
+            eprintln!("watchdesk-server: {error:#}");
+            ExitCode::FAILURE
+        }
+    }
+}
+
+fn print_openapi_document() -> anyhow::Result<()> {
+    println!("{}", openapi::build_document().to_pretty_json()?);
+    Ok(())
+}
+
+async fn run_server() -> anyhow::Result<()> {
+    let config = Config::from_variables(&std::env::vars().collect())?;
+    let filter = EnvFilter::builder().with_default_directive(LevelFilter::INFO.into());
+    tracing_subscriber::fmt().json().with_env_filter(filter.from_env_lossy()).init();
+
+    database::apply_migrations(&config.database).await?;
+    let mailer = Mailer::new(&config)?;
+    let state = AppState::new(config, Arc::new(SystemClock), mailer);
+    let application = Application::bind(Data::new(state))?;
+    tracing::info!(address = %application.address, "listening");
+    Ok(application.run_until_stopped().await?)
+}

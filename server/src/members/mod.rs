@@ -1,0 +1,10 @@
+//! The department's roster, and what each role may do.
+
+pub mod current_member;
+pub mod models;
+pub mod permissions;
+pub mod queries;
+pub mod routes;
+
+pub use current_member::CurrentMember;
+pub use permissions::Permission;

@@ -1,0 +1,72 @@
+use chrono::{DateTime, Utc};
+use sqlx::MySqlConnection;
+use uuid::Uuid;
+
+use super::models::{EntryKind, ResponderState, ResponderStatus, StatusChange};
+use super::timeline::Timeline;
+use crate::activity::Actor;
+use crate::incidents::lock::LockedIncident;
+
+pub async fn list_timeline(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+    incident_id: Uuid,
+) -> sqlx::Result<Timeline> {
+    let entries = sqlx::query_as!(
+        ResponderStatus,
+        "SELECT entry.id, incident_id, member_id, responder.name AS member_name,
+                responder.rank_title AS member_rank, state AS `state: ResponderState`,
+                changed_at, occurred_at, recorded_by, recorder.name AS recorded_by_name,
+                is_forced, is_historical
+         FROM responder_statuses AS entry
+         STRAIGHT_JOIN members AS responder
+           ON responder.department_id = entry.department_id AND responder.id = entry.member_id
+         STRAIGHT_JOIN members AS recorder
+           ON recorder.department_id = entry.department_id AND recorder.id = entry.recorded_by
+         WHERE entry.department_id = ? AND incident_id = ?
+         ORDER BY timeline_index",
+        department_id,
+        incident_id,
+    )
+    .fetch_all(connection)
+    .await?;
+    Ok(Timeline { entries })
+}
+
+pub async fn insert_responder_status(
+    connection: &mut MySqlConnection,
+    actor: Actor,
+    incident: &LockedIncident,
+    change: StatusChange,
+    kind: EntryKind,
+    now: DateTime<Utc>,
+) -> sqlx::Result<()> {
+    let timeline_index = sqlx::query_scalar!(
+        "SELECT COUNT(*) FROM responder_statuses WHERE department_id = ? AND incident_id = ?",
+        incident.department_id,
+        incident.id,
+    )
+    .fetch_one(&mut *connection)
+    .await?;
+
+    sqlx::query!(
+        "INSERT INTO responder_statuses (department_id, incident_id, timeline_index, id, member_id,
+                                         state, changed_at, occurred_at, recorded_by,
+                                         is_forced, is_historical)
+         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)",
+        incident.department_id,
+        incident.id,
+        timeline_index,
+        change.id,
+        change.member_id,
+        change.state,
+        now,
+        change.occurred_at,
+        actor.member_id,
+        kind == EntryKind::Forced,
+        kind == EntryKind::Historical,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}

@@ -1,0 +1,70 @@
+use std::collections::BTreeMap;
+
+use chrono::{DateTime, Utc};
+use uuid::Uuid;
+
+use super::models::{ResponderState, ResponderStatus};
+
+/// An incident's entries in the order that the server received them.
+pub struct Timeline {
+    pub entries: Vec<ResponderStatus>,
+}
+
+pub struct ResponderCounts {
+    pub responding: u32,
+    pub on_scene: u32,
+    pub total: u32,
+}
+
+impl Timeline {
+    /// Returns each member's latest state. One who has only historical entries is cleared.
+    pub fn get_current_states(&self) -> BTreeMap<Uuid, ResponderState> {
+        let mut states = BTreeMap::new();
+        for entry in &self.entries {
+            let state = states.entry(entry.member_id).or_insert(ResponderState::Cleared);
+            if !entry.is_historical {
+                *state = entry.state;
+            }
+        }
+        states
+    }
+
+    /// Returns the state that the member's phone showed at `instant`. It omits what other members
+    /// recorded after that, which an offline phone could not know.
+    pub fn get_state_known_at(
+        &self,
+        member_id: Uuid,
+        instant: DateTime<Utc>,
+    ) -> Option<ResponderState> {
+        self.entries
+            .iter()
+            .filter(|entry| entry.member_id == member_id)
+            .rfind(|entry| {
+                let is_own_change = entry.recorded_by == member_id && !entry.is_forced;
+                is_own_change || entry.occurred_at <= instant
+            })
+            .map(|entry| entry.state)
+    }
+
+    /// Returns whether the server stored an entry for the member after `instant`.
+    pub fn has_entry_after(&self, member_id: Uuid, instant: DateTime<Utc>) -> bool {
+        self.entries.iter().any(|entry| entry.member_id == member_id && entry.changed_at > instant)
+    }
+
+    pub fn count_responders(&self) -> ResponderCounts {
+        let states = self.get_current_states();
+        let count_state =
+            |expected| states.values().filter(|state| **state == expected).count() as u32;
+        ResponderCounts {
+            responding: count_state(ResponderState::Responding),
+            on_scene: count_state(ResponderState::OnScene),
+            total: states.len() as u32,
+        }
+    }
+
+    pub fn list_uncleared_member_ids(&self) -> Vec<Uuid> {
+        let mut states = self.get_current_states();
+        states.retain(|_, state| *state != ResponderState::Cleared);
+        states.into_keys().collect()
+    }
+}

@@ -1,0 +1,14 @@
+use utoipa_actix_web::service_config::ServiceConfig;
+
+/// Registers every handler, for the server and for the OpenAPI document alike.
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config
+        .configure(crate::health::configure_routes)
+        .configure(crate::auth::routes::configure_routes)
+        .configure(crate::departments::routes::configure_routes)
+        .configure(crate::invites::routes::configure_routes)
+        .configure(crate::members::routes::configure_routes)
+        .configure(crate::incidents::routes::configure_routes)
+        .configure(crate::responders::routes::configure_routes)
+        .configure(crate::reports::routes::configure_routes);
+}

@@ -1,0 +1,101 @@
+//! Conversions between UTC instants and a department's calendar. This is the only module that uses
+//! jiff, whose bundled zone rules are newer than chrono-tz's; SQLx needs chrono everywhere else.
+
+use std::ops::Range;
+
+use chrono::{DateTime, Datelike, Days, FixedOffset, NaiveDate, Utc};
+use jiff::Timestamp;
+use serde::Deserialize;
+use utoipa::ToSchema;
+
+/// An IANA time zone name, such as `America/Chicago`.
+#[derive(Clone, Debug, Deserialize, ToSchema)]
+#[serde(try_from = "String")]
+#[schema(value_type = String)]
+pub struct TimeZone(jiff::tz::TimeZone);
+
+impl TryFrom<String> for TimeZone {
+    type Error = String;
+
+    fn try_from(name: String) -> Result<Self, String> {
+        match jiff::tz::TimeZone::get(name.trim()) {
+            Ok(zone) if zone.iana_name().is_some() => Ok(Self(zone)),
+            _ => Err(format!("must be an IANA time zone name, received {name:?}")),
+        }
+    }
+}
+
+impl TimeZone {
+    pub fn name(&self) -> &str {
+        self.0.iana_name().expect("try_from accepts only zones with an IANA name")
+    }
+
+    pub fn to_local_time(&self, instant: DateTime<Utc>) -> DateTime<FixedOffset> {
+        let timestamp =
+            Timestamp::from_second(instant.timestamp()).expect("instant is within SUPPORTED_YEARS");
+        let offset = FixedOffset::east_opt(self.0.to_offset(timestamp).seconds())
+            .expect("a zone offset is shorter than 24 hours");
+        instant.with_timezone(&offset)
+    }
+
+    pub fn to_local_date(&self, instant: DateTime<Utc>) -> NaiveDate {
+        self.to_local_time(instant).date_naive()
+    }
+
+    /// Returns the first instant of `date`, which is 01:00 where a clock change skips midnight.
+    pub fn get_start_of_day(&self, date: NaiveDate) -> DateTime<Utc> {
+        let start = jiff::civil::date(date.year() as i16, date.month() as i8, date.day() as i8)
+            .to_zoned_datetime(self.0.clone())
+            .expect("date is within SUPPORTED_YEARS");
+        DateTime::from_timestamp(start.timestamp().as_second(), 0)
+            .expect("chrono's range contains jiff's")
+    }
+
+    /// Returns the half-open range of instants that covers the dates `from` to `to`, inclusive.
+    pub fn to_instant_range(&self, from: NaiveDate, to: NaiveDate) -> Range<DateTime<Utc>> {
+        self.get_start_of_day(from)..self.get_start_of_day(to + Days::new(1))
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use chrono::TimeDelta;
+
+    use super::*;
+
+    fn parse_zone(name: &str) -> TimeZone {
+        name.to_owned().try_into().unwrap()
+    }
+
+    #[test]
+    fn vancouver_stays_on_utc_minus_7_in_january_2027() {
+        let instant = "2027-01-09T07:30:00Z".parse().unwrap();
+
+        let date = parse_zone("America/Vancouver").to_local_date(instant);
+
+        assert_eq!(date.to_string(), "2027-01-09");
+    }
+
+    #[test]
+    fn day_that_ends_daylight_saving_time_has_25_hours() {
+        let date = "2026-11-01".parse().unwrap();
+
+        let range = parse_zone("America/New_York").to_instant_range(date, date);
+
+        assert_eq!(range.end - range.start, TimeDelta::hours(25));
+    }
+
+    #[test]
+    fn day_without_midnight_starts_at_0100() {
+        let zone = parse_zone("America/Santiago");
+
+        let start = zone.get_start_of_day("2025-09-07".parse().unwrap());
+
+        assert_eq!(zone.to_local_time(start).to_rfc3339(), "2025-09-07T01:00:00-03:00");
+    }
+
+    #[test]
+    fn placeholder_zone_is_rejected() {
+        assert!(TimeZone::try_from("Etc/Unknown".to_owned()).is_err());
+    }
+}

@@ -1,0 +1,17 @@
+//! Request values that are validated as they are parsed, so a handler never sees an invalid one.
+
+mod coordinates;
+mod email_address;
+mod event_age;
+mod money;
+mod text;
+mod time;
+mod time_order;
+
+pub use coordinates::{Latitude, Longitude, validate_coordinate_pair};
+pub use email_address::EmailAddress;
+pub use event_age::EventAge;
+pub use money::Money;
+pub use text::{LongText, RequiredLongText, RequiredShortText, ShortText};
+pub use time::{CalendarDate, DateRangeQuery, Timestamp};
+pub use time_order::find_time_order_errors;

@@ -1,0 +1,73 @@
+use std::ops::RangeInclusive;
+
+use chrono::{DateTime, Datelike, NaiveDate, SubsecRound, Utc};
+use derive_more::{Deref, Into};
+use serde::Deserialize;
+use utoipa::{IntoParams, ToSchema};
+
+use crate::http::{FieldError, FieldErrorCode};
+
+/// Well inside what MySQL, chrono and jiff can each represent, in any time zone.
+const SUPPORTED_YEARS: RangeInclusive<i32> = 1900..=2999;
+const MIN_DATE: NaiveDate = NaiveDate::from_ymd_opt(*SUPPORTED_YEARS.start(), 1, 1).unwrap();
+const MAX_DATE: NaiveDate = NaiveDate::from_ymd_opt(*SUPPORTED_YEARS.end(), 12, 31).unwrap();
+
+/// An RFC 3339 instant in the years 1900 to 2999. It is truncated to microseconds.
+#[derive(Clone, Copy, Debug, Deref, Into, Deserialize, ToSchema, sqlx::Type)]
+#[serde(try_from = "DateTime<Utc>")]
+#[sqlx(transparent)]
+pub struct Timestamp(DateTime<Utc>);
+
+/// A `YYYY-MM-DD` date in the years 1900 to 2999.
+#[derive(Clone, Copy, Debug, Deref, Into, Deserialize, ToSchema, sqlx::Type)]
+#[serde(try_from = "NaiveDate")]
+#[sqlx(transparent)]
+pub struct CalendarDate(NaiveDate);
+
+#[derive(Deserialize, IntoParams)]
+pub struct DateRangeQuery {
+    /// The first date, in the department's time zone.
+    #[param(inline)]
+    from: Option<CalendarDate>,
+    /// The last date, inclusive.
+    #[param(inline)]
+    to: Option<CalendarDate>,
+}
+
+impl TryFrom<DateTime<Utc>> for Timestamp {
+    type Error = String;
+
+    fn try_from(instant: DateTime<Utc>) -> Result<Self, String> {
+        validate_year(instant.year())?;
+        Ok(Self(instant.trunc_subsecs(6)))
+    }
+}
+
+impl TryFrom<NaiveDate> for CalendarDate {
+    type Error = String;
+
+    fn try_from(date: NaiveDate) -> Result<Self, String> {
+        validate_year(date.year())?;
+        Ok(Self(date))
+    }
+}
+
+impl DateRangeQuery {
+    /// Returns `from` and `to`. An omitted one becomes the earliest or latest supported date.
+    pub fn resolve_bounds(&self) -> Result<(NaiveDate, NaiveDate), FieldError> {
+        let from = self.from.map_or(MIN_DATE, NaiveDate::from);
+        let to = self.to.map_or(MAX_DATE, NaiveDate::from);
+        if to < from {
+            let message = format!("({to}) must not precede from ({from})");
+            return Err(FieldError::new("to", FieldErrorCode::OutOfOrder, message));
+        }
+        Ok((from, to))
+    }
+}
+
+fn validate_year(year: i32) -> Result<(), String> {
+    if !SUPPORTED_YEARS.contains(&year) {
+        return Err(format!("year must be in {SUPPORTED_YEARS:?}, received {year}"));
+    }
+    Ok(())
+}

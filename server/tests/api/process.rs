@@ -1,0 +1,122 @@
+//! Tests of the compiled binary: settings, migrations, logs and shutdown.
+
+use std::io::{BufRead, BufReader, Lines, Read, Write};
+use std::net::TcpStream;
+use std::process::{Child, ChildStdout, Command, Stdio};
+
+use tempfile::TempDir;
+
+use crate::support::*;
+
+fn build_command(pool: &MySqlPool, media_directory: &TempDir) -> Command {
+    let mut command = Command::new(env!("CARGO_BIN_EXE_watchdesk-server"));
+    // Port 0 is never connectable, so the mail server is unreachable.
+    command.env_clear().envs(build_variables(pool, media_directory, "smtp://127.0.0.1:0"));
+    command
+}
+
+struct ServerProcess {
+    child: Child,
+    log_lines: Lines<BufReader<ChildStdout>>,
+    _media_directory: TempDir,
+}
+
+impl ServerProcess {
+    /// Starts the binary and returns it with its address.
+    fn spawn(pool: &MySqlPool) -> (Self, String) {
+        let media_directory = TempDir::new().unwrap();
+        let mut child =
+            build_command(pool, &media_directory).stdout(Stdio::piped()).spawn().unwrap();
+        let log_lines = BufReader::new(child.stdout.take().unwrap()).lines();
+        let mut process = Self { child, log_lines, _media_directory: media_directory };
+        let address = process.read_log_event("listening")["fields"]["address"].take();
+        (process, address.as_str().unwrap().to_owned())
+    }
+
+    fn read_log_event(&mut self, message_prefix: &str) -> Value {
+        let mut events =
+            self.log_lines.by_ref().map(|line| line.unwrap().parse::<Value>().unwrap());
+        events
+            .find(|event| event["fields"]["message"].as_str().unwrap().starts_with(message_prefix))
+            .unwrap()
+    }
+}
+
+impl Drop for ServerProcess {
+    fn drop(&mut self) {
+        self.child.kill().unwrap();
+        self.child.wait().unwrap();
+    }
+}
+
+#[sqlx::test(migrations = false)]
+async fn invalid_setting_stops_the_server_with_one_line_that_names_it(pool: MySqlPool) {
+    let media_directory = TempDir::new().unwrap();
+    let cases = [
+        ("DATABASE_URL", ""),
+        ("DATABASE_URL", "postgres://127.0.0.1/watchdesk"),
+        ("DATABASE_URL", "mysql://root@127.0.0.1:0/watchdesk"),
+        ("JWT_SECRET", "too short"),
+        ("MEDIA_DIRECTORY", ""),
+        ("SMTP_URL", "mail.example.org"),
+        ("MAIL_FROM", "Watchdesk"),
+        ("PUBLIC_URL", "records.example.org"),
+        ("BIND_ADDRESS", "8080"),
+        ("DEPARTMENT_CREATOR_EMAILS", "chief"),
+        ("CORS_ALLOWED_ORIGINS", "*"),
+        ("TRUSTED_PROXIES", "proxy"),
+    ];
+
+    for (name, value) in cases {
+        let output = build_command(&pool, &media_directory).env(name, value).output().unwrap();
+
+        let stderr = String::from_utf8(output.stderr).unwrap();
+        assert_eq!(output.status.code(), Some(1), "{name}={value}");
+        assert!(stderr.contains(name) && stderr.lines().count() == 1, "{name}={value}: {stderr}");
+    }
+}
+
+#[sqlx::test(migrations = false)]
+async fn server_migrates_an_empty_database(pool: MySqlPool) {
+    let (_process, address) = ServerProcess::spawn(&pool);
+    let body = json!({"email": "chief@example.org", "password": TEST_PASSWORD, "name": "Chief"});
+
+    let request = reqwest::Client::new().post(format!("http://{address}/auth/signup")).json(&body);
+
+    assert_eq!(TestResponse::receive(request).await.status, 201);
+}
+
+#[sqlx::test]
+async fn request_log_names_the_route_without_the_query_string(pool: MySqlPool) {
+    let (mut process, address) = ServerProcess::spawn(&pool);
+
+    reqwest::get(format!("http://{address}/health?token=secret")).await.unwrap();
+
+    let event = process.read_log_event("request completed");
+    assert_eq!(event["fields"]["route"], "/health");
+    assert!(!event.to_string().contains("secret"));
+}
+
+#[cfg(unix)]
+#[sqlx::test]
+async fn sigterm_lets_a_request_in_progress_finish(pool: MySqlPool) {
+    let (mut process, address) = ServerProcess::spawn(&pool);
+    let body = json!({"email": "chief@example.org", "password": TEST_PASSWORD, "name": "Chief"})
+        .to_string();
+    let mut stream = TcpStream::connect(&address).unwrap();
+    write!(stream, "POST /auth/signup HTTP/1.1\r\nHost: {address}\r\nExpect: 100-continue\r\n")
+        .unwrap();
+    write!(stream, "Content-Type: application/json\r\nContent-Length: {}\r\n\r\n", body.len())
+        .unwrap();
+    // The interim response shows that the server has started the request.
+    stream.peek(&mut [0]).unwrap();
+
+    Command::new("kill").arg(process.child.id().to_string()).status().unwrap();
+    process.read_log_event("SIGTERM");
+    stream.write_all(body.as_bytes()).unwrap();
+
+    let mut response = String::new();
+    stream.read_to_string(&mut response).unwrap();
+    assert!(response.contains("201 Created"), "{response}");
+    assert!(process.child.wait().unwrap().success());
+}

@@ -1,0 +1,150 @@
+use std::collections::HashMap;
+use std::net::SocketAddr;
+use std::sync::Arc;
+
+use actix_web::web::Data;
+use serde_json::{Value, json};
+use sqlx::{ConnectOptions, MySqlPool};
+use tempfile::TempDir;
+use uuid::Uuid;
+use watchdesk_server::application::Application;
+use watchdesk_server::auth::tokens::TokenKind;
+use watchdesk_server::config::Config;
+use watchdesk_server::mail::Mailer;
+use watchdesk_server::state::AppState;
+
+use super::client::{Client, get_id};
+use super::clock::FakeClock;
+use super::smtp_server::SmtpServer;
+
+pub const TEST_PASSWORD: &str = "correct horse battery";
+
+pub struct TestApp {
+    pub address: SocketAddr,
+    pub state: Data<AppState>,
+    pub clock: Arc<FakeClock>,
+    pub smtp_server: SmtpServer,
+    _media_directory: TempDir,
+}
+
+/// Returns valid settings for a server on the database of `pool`.
+pub fn build_variables(
+    pool: &MySqlPool,
+    media_directory: &TempDir,
+    smtp_url: &str,
+) -> HashMap<String, String> {
+    let database_url = pool.connect_options().to_url_lossy();
+    let variables = [
+        ("DATABASE_URL", database_url.as_str()),
+        ("JWT_SECRET", "0123456789abcdef0123456789abcdef"),
+        ("MEDIA_DIRECTORY", media_directory.path().to_str().unwrap()),
+        ("SMTP_URL", smtp_url),
+        ("MAIL_FROM", "Watchdesk <watchdesk@example.org>"),
+        ("PUBLIC_URL", "https://records.example.org"),
+        ("BIND_ADDRESS", "127.0.0.1:0"),
+    ];
+    variables.map(|(name, value)| (name.to_owned(), value.to_owned())).into()
+}
+
+impl TestApp {
+    pub async fn start(pool: MySqlPool) -> Self {
+        Self::start_with_variables(pool, &[]).await
+    }
+
+    /// Starts the application and creates a department in `America/Chicago` with its admin.
+    pub async fn start_with_admin(pool: MySqlPool) -> (Self, Client) {
+        let app = Self::start(pool).await;
+        let admin = app.create_admin().await;
+        (app, admin)
+    }
+
+    pub async fn start_with_variables(pool: MySqlPool, overrides: &[(&str, &str)]) -> Self {
+        // Shows the cause of a 500 in a failed test's output. Only the first call has an effect.
+        let _ = tracing_subscriber::fmt().with_env_filter("warn").with_test_writer().try_init();
+
+        let smtp_server = SmtpServer::start().await;
+        let media_directory = TempDir::new().unwrap();
+        let mut variables = build_variables(&pool, &media_directory, &smtp_server.url);
+        variables.extend(overrides.iter().map(|&(name, value)| (name.into(), value.into())));
+
+        let config = Config::from_variables(&variables).unwrap();
+        let clock = Arc::new(FakeClock::default());
+        let mailer = Mailer::new(&config).unwrap();
+        let state = Data::new(AppState::new(config, clock.clone(), mailer));
+        let application = Application::bind(state.clone()).unwrap();
+        let address = application.address;
+        tokio::spawn(application.run_until_stopped());
+        Self { address, state, clock, smtp_server, _media_directory: media_directory }
+    }
+
+    pub fn create_anonymous_client(&self) -> Client {
+        Client {
+            http: reqwest::Client::new(),
+            base_url: format!("http://{}", self.address),
+            state: self.state.clone(),
+            session_id: None,
+            email: String::new(),
+            department_id: String::new(),
+            member_id: String::new(),
+        }
+    }
+
+    /// Returns a client for `session`, the body of a sign-up or sign-in response.
+    pub fn create_session_client(&self, session: &Value) -> Client {
+        let token = session["accessToken"].as_str().unwrap();
+        let claims =
+            self.state.token_signer.verify_token(TokenKind::Access, token, self.state.clock.now());
+        Client {
+            session_id: Some(claims.unwrap().session_id),
+            email: session["user"]["email"].as_str().unwrap().to_owned(),
+            ..self.create_anonymous_client()
+        }
+    }
+
+    pub async fn create_user(&self, name: &str) -> Client {
+        let email = format!("{}@example.org", Uuid::now_v7());
+        let body = json!({"email": email, "password": TEST_PASSWORD, "name": name});
+        let response = self.create_anonymous_client().post("/auth/signup", body).await;
+        self.create_session_client(&response.expect_success())
+    }
+
+    pub async fn create_admin(&self) -> Client {
+        self.create_admin_in_zone("America/Chicago").await
+    }
+
+    /// Creates a department and returns its admin.
+    pub async fn create_admin_in_zone(&self, time_zone: &str) -> Client {
+        let user = self.create_user("Test Admin").await;
+        let body = json!({"name": "Test Fire", "type": "volunteer", "timeZone": time_zone});
+        let department = user.post("/departments", body).await.expect_success();
+        let memberships = user.get("/memberships").await.expect_success();
+        let member_id = get_id(&memberships["items"][0]["member"]);
+        Client { department_id: get_id(&department), member_id, ..user }
+    }
+
+    pub async fn create_member(&self, admin: &Client, role: &str) -> Client {
+        self.create_named_member(admin, role, &format!("Test {role}")).await
+    }
+
+    pub async fn create_named_member(&self, admin: &Client, role: &str, name: &str) -> Client {
+        let user = self.create_user(name).await;
+        let invite = admin
+            .post("/invites", json!({"email": user.email, "role": role}))
+            .await
+            .expect_success();
+        let member =
+            user.post("/invites/redeem", json!({"code": invite["code"]})).await.expect_success();
+        Client { department_id: admin.department_id.clone(), member_id: get_id(&member), ..user }
+    }
+
+    /// Returns the actions of the activity entries for `entity_id`, oldest first.
+    pub async fn list_activity_actions(&self, entity_id: &str) -> Vec<String> {
+        sqlx::query_scalar(
+            "SELECT action FROM activity_entries WHERE entity_id = ? ORDER BY at, id",
+        )
+        .bind(Uuid::parse_str(entity_id).unwrap())
+        .fetch_all(&self.state.pool)
+        .await
+        .unwrap()
+    }
+}

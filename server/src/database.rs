@@ -48,6 +48,11 @@ pub fn encode_id_list<'a>(ids: impl IntoIterator<Item = &'a Uuid>) -> Json<Vec<S
     Json(ids.into_iter().map(|id| id.simple()).collect())
 }
 
+/// Escapes the wildcards in `text`, so that a `LIKE` pattern matches it literally.
+pub fn escape_like_pattern(text: &str) -> String {
+    text.replace('\\', r"\\").replace('%', r"\%").replace('_', r"\_")
+}
+
 /// Implements `sqlx::Type` for an enum that derives `Encode` and `Decode` and is stored as text.
 /// The derived implementation rejects a `NOT NULL ENUM` column at run time.
 macro_rules! impl_text_column {

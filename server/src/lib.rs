@@ -1,22 +1,36 @@
 //! The Watchdesk HTTP API. Each domain module holds its routes, queries, models and rules.
 
+pub mod account;
 pub mod activity;
+pub mod apparatus;
 pub mod application;
 pub mod auth;
+pub mod certifications;
 pub mod clock;
 pub mod config;
 pub mod database;
 pub mod departments;
+pub mod equipment;
 pub mod health;
 pub mod http;
 pub mod incidents;
+pub mod inspections;
 pub mod invites;
+pub mod jobs;
 pub mod mail;
+pub mod media;
 pub mod members;
+pub mod occupancies;
 pub mod openapi;
+pub mod pings;
+pub mod pre_plans;
+pub mod printing;
+pub mod rate_limits;
 pub mod reports;
 pub mod responders;
 pub mod routes;
 pub mod state;
+pub mod stations;
 pub mod time_zone;
+pub mod training;
 pub mod values;

@@ -10,7 +10,7 @@ use watchdesk_server::clock::SystemClock;
 use watchdesk_server::config::Config;
 use watchdesk_server::mail::Mailer;
 use watchdesk_server::state::AppState;
-use watchdesk_server::{database, openapi};
+use watchdesk_server::{database, jobs, openapi};
 
 /// Applies pending migrations and serves the Watchdesk API. Settings come from the environment.
 #[derive(Parser)]
@@ -53,8 +53,9 @@ async fn run_server() -> anyhow::Result<()> {
 
     database::apply_migrations(&config.database).await?;
     let mailer = Mailer::new(&config)?;
-    let state = AppState::new(config, Arc::new(SystemClock), mailer);
-    let application = Application::bind(Data::new(state))?;
+    let state = Data::new(AppState::new(config, Arc::new(SystemClock), mailer));
+    let application = Application::bind(state.clone())?;
+    jobs::start_jobs(&state);
     tracing::info!(address = %application.address, "listening");
     Ok(application.run_until_stopped().await?)
 }

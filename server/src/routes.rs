@@ -10,5 +10,16 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .configure(crate::members::routes::configure_routes)
         .configure(crate::incidents::routes::configure_routes)
         .configure(crate::responders::routes::configure_routes)
+        .configure(crate::account::routes::configure_routes)
+        .configure(crate::stations::routes::configure_routes)
+        .configure(crate::pings::routes::configure_routes)
+        .configure(crate::apparatus::routes::configure_routes)
+        .configure(crate::equipment::routes::configure_routes)
+        .configure(crate::media::routes::configure_routes)
+        .configure(crate::training::routes::configure_routes)
+        .configure(crate::certifications::routes::configure_routes)
+        .configure(crate::occupancies::routes::configure_routes)
+        .configure(crate::inspections::routes::configure_routes)
+        .configure(crate::pre_plans::routes::configure_routes)
         .configure(crate::reports::routes::configure_routes);
 }

@@ -2,6 +2,7 @@
 
 mod actions;
 mod record;
+pub mod routes;
 
 pub use actions::{ActivityAction, EntityType};
 pub use record::{Actor, NewActivity, record_activity, record_throttled_activity};

@@ -1,6 +1,7 @@
 //! Accounts, sessions and bearer tokens.
 
 pub mod current_user;
+pub mod jobs;
 pub mod models;
 mod password;
 mod queries;

@@ -27,10 +27,10 @@ pub struct CalendarDate(NaiveDate);
 #[derive(Deserialize, IntoParams)]
 pub struct DateRangeQuery {
     /// The first date, in the department's time zone.
-    #[param(inline)]
+    #[param(value_type = Option<NaiveDate>)]
     from: Option<CalendarDate>,
     /// The last date, inclusive.
-    #[param(inline)]
+    #[param(value_type = Option<NaiveDate>)]
     to: Option<CalendarDate>,
 }
 
@@ -49,6 +49,16 @@ impl TryFrom<NaiveDate> for CalendarDate {
     fn try_from(date: NaiveDate) -> Result<Self, String> {
         validate_year(date.year())?;
         Ok(Self(date))
+    }
+}
+
+impl CalendarDate {
+    pub fn validate_not_future(self, field: &str, today: NaiveDate) -> Result<(), FieldError> {
+        if self.0 > today {
+            let message = format!("({}) must not follow the current date ({today})", self.0);
+            return Err(FieldError::new(field, FieldErrorCode::InFuture, message));
+        }
+        Ok(())
     }
 }
 

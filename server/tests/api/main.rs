@@ -2,17 +2,27 @@
 
 mod support;
 
+mod account;
+mod activity;
+mod apparatus;
 mod auth;
+mod certifications;
 mod connection_resets;
 mod departments;
+mod equipment;
 mod http;
-mod incident_calendar;
-mod incident_lifecycle;
 mod incidents;
+mod inspections;
 mod invites;
 mod mail;
+mod media;
 mod members;
+mod occupancies;
 mod openapi;
+mod pings;
+mod pre_plans;
 mod process;
+mod rate_limits;
 mod reports;
-mod status_changes;
+mod stations;
+mod training;

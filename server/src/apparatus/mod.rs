@@ -1,0 +1,3 @@
+//! Units, their maintenance log and their assignments to incidents.
+
+pub mod routes;

@@ -1,0 +1,3 @@
+//! Members' certifications and their expiry.
+
+pub mod routes;

@@ -1,0 +1,3 @@
+//! The equipment on each unit, its checks and its defects.
+
+pub mod routes;

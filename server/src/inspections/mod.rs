@@ -1,0 +1,3 @@
+//! Inspections of occupancies.
+
+pub mod routes;

@@ -1,0 +1,3 @@
+//! Uploaded images.
+
+pub mod routes;

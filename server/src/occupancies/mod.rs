@@ -1,0 +1,3 @@
+//! Buildings that the department inspects and plans for.
+
+pub mod routes;

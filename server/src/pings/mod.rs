@@ -1,0 +1,3 @@
+//! Live positions of responding members.
+
+pub mod routes;

@@ -1,0 +1,1 @@
+//! The layout and formatting that printable pages share.

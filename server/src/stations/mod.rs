@@ -1,0 +1,4 @@
+//! A department's stations.
+
+pub mod queries;
+pub mod routes;

@@ -1,0 +1,3 @@
+//! Training sessions and hours.
+
+pub mod routes;

@@ -1,0 +1,4 @@
+mod calendar;
+mod lifecycle;
+mod records;
+mod status_changes;

@@ -1,3 +1,4 @@
 //! What a crew must know about an occupancy before arriving.
 
+pub mod nfpa;
 pub mod routes;

@@ -1,0 +1,109 @@
+//! Finds the occupancies at an incident's address.
+
+use serde::Serialize;
+use sqlx::MySqlConnection;
+use sqlx::types::Json;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::address::AddressKey;
+use crate::http::{ApiResult, FieldError, FieldErrorCode};
+use crate::pre_plans::nfpa::NfpaRating;
+
+/// An occupancy at an incident, with the part of its pre-plan that a crew reads first.
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct PrePlanSummary {
+    pub occupancy_id: Uuid,
+    pub name: String,
+    pub address: String,
+    /// When false, the remaining fields are empty: the hazards are unknown, not absent.
+    pub has_pre_plan: bool,
+    pub hazards: String,
+    pub hydrant_note: String,
+    #[schema(required)]
+    pub nfpa_rating: Option<NfpaRating>,
+}
+
+/// Returns the only occupancy with `address`, unit included. Several matches yield `None`.
+pub async fn find_unique_occupancy_id(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+    address: &str,
+) -> sqlx::Result<Option<Uuid>> {
+    let key = AddressKey::from_address(address);
+    let ids = sqlx::query_scalar!(
+        "SELECT id FROM occupancies FORCE INDEX (occupancies_by_building)
+         WHERE department_id = ? AND building_key = ? AND building_key <> '' AND unit_key = ?
+           AND removed_at IS NULL
+         LIMIT 2",
+        department_id,
+        key.building,
+        key.unit,
+    )
+    .fetch_all(connection)
+    .await?;
+    Ok((ids.len() == 1).then(|| ids[0]))
+}
+
+/// Fails on `occupancyId` unless `id` is absent or an occupancy of the department, removed or not.
+pub async fn validate_occupancy_id(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+    id: Option<Uuid>,
+) -> ApiResult<()> {
+    let Some(id) = id else { return Ok(()) };
+    sqlx::query_scalar!(
+        "SELECT id FROM occupancies WHERE department_id = ? AND id = ?",
+        department_id,
+        id,
+    )
+    .fetch_optional(connection)
+    .await?
+    .ok_or_else(|| build_unknown_occupancy_error(id))?;
+    Ok(())
+}
+
+pub(super) fn build_unknown_occupancy_error(id: Uuid) -> FieldError {
+    let message = format!("({id}) is not an occupancy of this department");
+    FieldError::new("occupancyId", FieldErrorCode::UnknownReference, message)
+}
+
+/// Returns the occupancy `linked_id`, then the others in its building. Without a link, returns
+/// those in the building at `address`. Units are ignored, because a fire spreads between them.
+pub async fn list_pre_plan_summaries(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+    linked_id: Option<Uuid>,
+    address: &str,
+) -> sqlx::Result<Vec<PrePlanSummary>> {
+    sqlx::query!(
+        "SELECT occupancies.id, name, address, hazards AS `hazards?`,
+                hydrant_note AS `hydrant_note?`, nfpa_rating AS `nfpa_rating?: Json<NfpaRating>`
+         FROM occupancies FORCE INDEX (occupancies_by_building)
+         LEFT JOIN pre_plans ON pre_plans.department_id = occupancies.department_id
+                            AND pre_plans.occupancy_id = occupancies.id
+         WHERE occupancies.department_id = ?
+           AND building_key = COALESCE((SELECT linked.building_key FROM occupancies AS linked
+                                        WHERE linked.department_id = ? AND linked.id = ?), ?)
+           AND (occupancies.id = ? OR (removed_at IS NULL AND building_key <> ''))
+         ORDER BY occupancies.id <=> ? DESC, pre_plans.id IS NULL, sort_key, name, occupancies.id",
+        department_id,
+        department_id,
+        linked_id,
+        AddressKey::from_address(address).building,
+        linked_id,
+        linked_id,
+    )
+    .map(|row| PrePlanSummary {
+        occupancy_id: row.id,
+        name: row.name,
+        address: row.address,
+        has_pre_plan: row.hazards.is_some(),
+        hazards: row.hazards.unwrap_or_default(),
+        hydrant_note: row.hydrant_note.unwrap_or_default(),
+        nfpa_rating: row.nfpa_rating.map(|rating| rating.0),
+    })
+    .fetch_all(connection)
+    .await
+}

@@ -25,6 +25,11 @@ pub struct PrePlanSummary {
     pub nfpa_rating: Option<NfpaRating>,
 }
 
+/// Returns the key that all spellings of `address`, and all units in its building, share.
+pub fn derive_building_key(address: &str) -> String {
+    AddressKey::from_address(address).building
+}
+
 /// Returns the only occupancy with `address`, unit included. Several matches yield `None`.
 pub async fn find_unique_occupancy_id(
     connection: &mut MySqlConnection,
@@ -91,7 +96,7 @@ pub async fn list_pre_plan_summaries(
         department_id,
         department_id,
         linked_id,
-        AddressKey::from_address(address).building,
+        derive_building_key(address),
         linked_id,
         linked_id,
     )

@@ -1,3 +1,11 @@
-//! Uploaded images.
+//! Uploaded images, and the records that reference them.
 
+mod access;
+pub mod jobs;
+mod models;
+mod processing;
+mod queries;
+pub mod references;
 pub mod routes;
+pub mod storage;
+mod upload;

@@ -1,1 +1,3 @@
+mod support;
 
+pub use support::{get_media_status, upload_image};

@@ -1,0 +1,44 @@
+use std::io::Cursor;
+
+use image::{DynamicImage, ImageFormat, Rgb, RgbImage};
+use reqwest::Method;
+use reqwest::multipart::{Form, Part};
+
+use crate::support::*;
+
+pub fn build_image(width: u32, height: u32) -> DynamicImage {
+    RgbImage::from_fn(width, height, |x, y| Rgb([x as u8, y as u8, (x * y) as u8])).into()
+}
+
+pub fn encode_image(image: &DynamicImage, format: ImageFormat) -> Vec<u8> {
+    let mut bytes = Cursor::new(Vec::new());
+    image.write_to(&mut bytes, format).unwrap();
+    bytes.into_inner()
+}
+
+pub fn build_jpeg(width: u32, height: u32) -> Vec<u8> {
+    encode_image(&build_image(width, height), ImageFormat::Jpeg)
+}
+
+pub fn build_form(bytes: Vec<u8>) -> Form {
+    Form::new().part("file", Part::bytes(bytes).file_name("photo.jpg"))
+}
+
+pub async fn post_media(client: &Client, form: Form) -> TestResponse {
+    TestResponse::receive(client.build_request(Method::POST, "/media").multipart(form)).await
+}
+
+/// Uploads `bytes` and returns the key.
+pub async fn upload_file(client: &Client, bytes: Vec<u8>) -> String {
+    let media = post_media(client, build_form(bytes)).await.expect_success();
+    media["key"].as_str().unwrap().to_owned()
+}
+
+/// Uploads a small image and returns its key.
+pub async fn upload_image(client: &Client) -> String {
+    upload_file(client, build_jpeg(32, 24)).await
+}
+
+pub async fn get_media_status(client: &Client, key: &str) -> u16 {
+    client.get(&format!("/media/{key}")).await.status
+}

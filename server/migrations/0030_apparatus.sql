@@ -11,8 +11,15 @@ CREATE TABLE apparatus (
   removed_at DATETIME(6),
   -- NULL for a removed unit, so that the unique key lets its number be reused.
   reserved_unit_number VARCHAR(200) AS (IF(removed_at IS NULL, unit_number, NULL)) STORED,
+  -- Pads the first run of digits, so that "Engine 2" sorts before "Engine 10".
+  sort_key VARCHAR(410) AS (CONCAT(
+    REGEXP_REPLACE(unit_number, '(?s)[0-9].*', ''),
+    LPAD(COALESCE(REGEXP_SUBSTR(unit_number, '[0-9]+'), ''), 10, '0'),
+    unit_number
+  )) STORED,
   PRIMARY KEY (department_id, id),
   UNIQUE KEY apparatus_by_unit_number (department_id, reserved_unit_number),
+  KEY apparatus_by_sort_key (department_id, sort_key),
   FOREIGN KEY (department_id) REFERENCES departments (id),
   FOREIGN KEY (department_id, station_id) REFERENCES stations (department_id, id)
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_520_ci;

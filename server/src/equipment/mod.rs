@@ -1,3 +1,6 @@
-//! The equipment on each unit, its checks and its defects.
+//! The equipment on a unit, its checks and the defects that they report.
 
+mod checks;
+mod defects;
+mod items;
 pub mod routes;

@@ -3,8 +3,9 @@ use std::collections::BTreeMap;
 use actix_web::get;
 use actix_web::web::Data;
 use chrono::NaiveDate;
-use serde::Serialize;
-use utoipa::ToSchema;
+use serde::{Deserialize, Serialize};
+use utoipa::{IntoParams, ToSchema};
+use uuid::Uuid;
 
 use super::list_queries::{has_incidents, list_calendar_keys};
 use super::models::Incident;
@@ -35,13 +36,24 @@ pub struct CalendarDay {
     incidents: Vec<Incident>,
 }
 
+#[derive(Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
+pub struct CalendarFilter {
+    station_id: Option<Uuid>,
+}
+
 /// Groups incidents by date in the department's time zone. `from` and `to` span at most 366 days.
-#[utoipa::path(tag = "incidents", params(DateRangeQuery), responses((status = OK, body = Calendar)))]
+#[utoipa::path(
+    tag = "incidents",
+    params(DateRangeQuery, CalendarFilter),
+    responses((status = OK, body = Calendar))
+)]
 #[get("/incidents/calendar")]
 pub async fn get_calendar(
     state: Data<AppState>,
     member: CurrentMember,
     Query(dates): Query<DateRangeQuery>,
+    Query(filter): Query<CalendarFilter>,
 ) -> ApiResult<ETagJson<Calendar>> {
     let (from, to) = dates.resolve_bounds()?;
     if (to - from).num_days() >= MAX_CALENDAR_DAYS {
@@ -51,9 +63,11 @@ pub async fn get_calendar(
 
     let mut connection = state.pool.acquire().await?;
     let range = member.time_zone.to_instant_range(from, to);
+    let keys =
+        list_calendar_keys(&mut connection, member.department_id, range, filter.station_id).await?;
     let mut days = BTreeMap::new();
     let mut newest_ids = Vec::new();
-    for key in list_calendar_keys(&mut connection, member.department_id, range).await? {
+    for key in keys {
         let date = member.time_zone.to_local_date(key.opened_at);
         let day = days.entry(date).or_insert_with(|| CalendarDay { date, ..Default::default() });
         day.incident_count += 1;

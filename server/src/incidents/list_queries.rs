@@ -36,15 +36,26 @@ pub async fn list_incident_keys(
     let keys =
         if filter.includes_status(IncidentStatus::Closed) {
             sqlx::query_as!(
-            IncidentKey,
-            "SELECT id, opened_at, number_sequence FROM incidents FORCE INDEX (incidents_by_time)
+                IncidentKey,
+                "SELECT id, opened_at, number_sequence
+             FROM incidents FORCE INDEX (incidents_by_time, incidents_by_station)
              WHERE department_id = ? AND status IN (?, ?, 'closed') AND voided_at IS NULL
-               AND (? IS NULL OR type = ?)
+               AND (? IS NULL OR type = ?) AND (? IS NULL OR station_id = ?)
                AND opened_at BETWEEN ? AND ? AND (opened_at < ? OR number_sequence < ?)
              ORDER BY opened_at DESC, number_sequence DESC LIMIT ?",
-            department_id, open, active, filter.r#type, filter.r#type,
-            range.start, before_time, before_time, before_sequence, page.row_limit(),
-        )
+                department_id,
+                open,
+                active,
+                filter.r#type,
+                filter.r#type,
+                filter.station_id,
+                filter.station_id,
+                range.start,
+                before_time,
+                before_time,
+                before_sequence,
+                page.row_limit(),
+            )
             .fetch_all(connection)
             .await?
         } else {
@@ -52,10 +63,11 @@ pub async fn list_incident_keys(
             IncidentKey,
             "SELECT id, opened_at, number_sequence FROM incidents FORCE INDEX (incidents_by_status)
              WHERE department_id = ? AND status IN (?, ?)
-               AND (? IS NULL OR type = ?)
+               AND (? IS NULL OR type = ?) AND (? IS NULL OR station_id = ?)
                AND opened_at BETWEEN ? AND ? AND (opened_at < ? OR number_sequence < ?)
              ORDER BY opened_at DESC, number_sequence DESC LIMIT ?",
             department_id, open, active, filter.r#type, filter.r#type,
+            filter.station_id, filter.station_id,
             range.start, before_time, before_time, before_sequence, page.row_limit(),
         )
             .fetch_all(connection)
@@ -68,15 +80,20 @@ pub async fn list_calendar_keys(
     connection: &mut MySqlConnection,
     department_id: Uuid,
     range: Range<DateTime<Utc>>,
+    station_id: Option<Uuid>,
 ) -> sqlx::Result<Vec<IncidentKey>> {
     sqlx::query_as!(
         IncidentKey,
-        "SELECT id, opened_at, number_sequence FROM incidents FORCE INDEX (incidents_by_time)
+        "SELECT id, opened_at, number_sequence
+         FROM incidents FORCE INDEX (incidents_by_time, incidents_by_station)
          WHERE department_id = ? AND opened_at >= ? AND opened_at < ? AND voided_at IS NULL
+           AND (? IS NULL OR station_id = ?)
          ORDER BY opened_at DESC, number_sequence DESC",
         department_id,
         range.start,
         range.end,
+        station_id,
+        station_id,
     )
     .fetch_all(connection)
     .await

@@ -6,7 +6,9 @@ use sqlx::{Decode, Encode};
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
+use crate::apparatus::assignments::models::AssignedApparatus;
 use crate::database::impl_text_column;
+use crate::occupancies::matching::PrePlanSummary;
 use crate::reports::models::{ReportStatus, ReportSummary};
 use crate::responders::models::{ResponderState, ResponderStatus};
 use crate::values::{Latitude, LongText, Longitude, RequiredShortText, Timestamp};
@@ -51,6 +53,12 @@ pub struct Incident {
     #[schema(required)]
     pub lng: Option<f64>,
     pub notes: String,
+    #[schema(required)]
+    pub station_id: Option<Uuid>,
+    #[schema(required)]
+    pub station_name: Option<String>,
+    #[schema(required)]
+    pub occupancy_id: Option<Uuid>,
     pub status: IncidentStatus,
     pub report_status: ReportStatus,
     /// Members whose current state is `responding` or `on_scene`.
@@ -68,6 +76,8 @@ pub struct Incident {
     pub voided_at: Option<DateTime<Utc>>,
     pub created_at: DateTime<Utc>,
     pub created_by: Uuid,
+    /// The assigned units, in order of assignment.
+    pub apparatus: Vec<AssignedApparatus>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -78,6 +88,9 @@ pub struct IncidentDetail {
     pub timeline: Vec<ResponderStatus>,
     #[schema(required)]
     pub report: Option<ReportSummary>,
+    /// The linked occupancy, then the others in its building. Without a link, every occupancy in
+    /// the building at `address`.
+    pub occupancies: Vec<PrePlanSummary>,
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -91,6 +104,9 @@ pub struct CreateIncidentRequest {
     pub lng: Option<Longitude>,
     pub notes: Option<LongText>,
     pub external_number: Option<RequiredShortText>,
+    pub station_id: Option<Uuid>,
+    /// Defaults to the only occupancy with `address`, if there is one.
+    pub occupancy_id: Option<Uuid>,
     /// Defaults to the current time.
     pub opened_at: Option<Timestamp>,
 }
@@ -108,15 +124,22 @@ pub struct UpdateIncidentRequest {
     pub notes: Option<Option<LongText>>,
     #[serde(default, with = "double_option")]
     pub external_number: Option<Option<RequiredShortText>>,
+    #[serde(default, with = "double_option")]
+    pub station_id: Option<Option<Uuid>>,
+    /// When this is omitted and `address` changes, the link follows the new address.
+    #[serde(default, with = "double_option")]
+    pub occupancy_id: Option<Option<Uuid>>,
     pub opened_at: Option<Timestamp>,
 }
 
 #[derive(Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
 pub struct IncidentFilter {
     /// Comma-separated statuses, such as `open,active`.
     #[param(value_type = Option<String>)]
     pub status: Option<StatusList>,
     pub r#type: Option<IncidentType>,
+    pub station_id: Option<Uuid>,
 }
 
 #[derive(Deserialize)]

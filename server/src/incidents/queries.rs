@@ -7,18 +7,22 @@ use super::models::{
     CreateIncidentRequest, Incident, IncidentDetail, IncidentStatus, IncidentType,
 };
 use super::numbering::IncidentNumber;
+use crate::apparatus::assignments::queries::group_assigned_apparatus;
 use crate::database::encode_id_list;
 use crate::http::{ApiError, ApiResult};
 use crate::members::CurrentMember;
+use crate::occupancies::matching::{derive_building_key, list_pre_plan_summaries};
 use crate::reports::models::ReportStatus;
 use crate::reports::queries::find_report_summary;
 use crate::responders::models::ResponderState;
 use crate::responders::queries::list_timeline;
+use crate::responders::timeline::Timeline;
 
 pub struct NewIncident<'a> {
     pub id: Uuid,
     pub number: IncidentNumber,
     pub opened_at: DateTime<Utc>,
+    pub occupancy_id: Option<Uuid>,
     pub request: &'a CreateIncidentRequest,
 }
 
@@ -31,8 +35,9 @@ pub async fn insert_incident(
     let request = incident.request;
     sqlx::query!(
         "INSERT INTO incidents (department_id, id, number_year, number_sequence, external_number,
-                                type, address, lat, lng, notes, opened_at, created_at, created_by)
-         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)",
+                                type, address, building_key, lat, lng, notes, station_id,
+                                occupancy_id, opened_at, created_at, created_by)
+         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)",
         creator.department_id,
         incident.id,
         incident.number.year,
@@ -40,9 +45,12 @@ pub async fn insert_incident(
         request.external_number,
         request.r#type,
         request.address,
+        derive_building_key(&request.address),
         request.lat,
         request.lng,
         request.notes.clone().unwrap_or_default(),
+        request.station_id,
+        incident.occupancy_id,
         incident.opened_at,
         now,
         creator.id,
@@ -58,14 +66,18 @@ pub async fn update_incident(
 ) -> sqlx::Result<()> {
     sqlx::query!(
         "UPDATE incidents
-         SET external_number = ?, type = ?, address = ?, lat = ?, lng = ?, notes = ?, opened_at = ?
+         SET external_number = ?, type = ?, address = ?, building_key = ?, lat = ?, lng = ?,
+             notes = ?, station_id = ?, occupancy_id = ?, opened_at = ?
          WHERE department_id = ? AND id = ?",
         incident.external_number,
         incident.r#type,
         incident.address,
+        derive_building_key(&incident.address),
         incident.lat,
         incident.lng,
         incident.notes,
+        incident.station_id,
+        incident.occupancy_id,
         incident.opened_at,
         incident.department_id,
         incident.id,
@@ -76,10 +88,11 @@ pub async fn update_incident(
 }
 
 /// Stores `closed_at` and `voided_at`, and the status and counts that follow from the timeline.
+/// Returns that timeline.
 pub async fn update_incident_state(
     connection: &mut MySqlConnection,
     incident: &LockedIncident,
-) -> sqlx::Result<()> {
+) -> sqlx::Result<Timeline> {
     let timeline = list_timeline(connection, incident.department_id, incident.id).await?;
     let counts = timeline.count_responders();
     let status = match incident.closed_at {
@@ -103,7 +116,7 @@ pub async fn update_incident_state(
     )
     .execute(connection)
     .await?;
-    Ok(())
+    Ok(timeline)
 }
 
 /// Returns the incidents with `ids`, in that order, as `viewer` sees them.
@@ -112,10 +125,15 @@ pub async fn list_incidents_by_id(
     viewer: &CurrentMember,
     ids: &[Uuid],
 ) -> sqlx::Result<Vec<Incident>> {
+    if ids.is_empty() {
+        return Ok(Vec::new());
+    }
+    let mut apparatus = group_assigned_apparatus(connection, viewer.department_id, ids).await?;
     // `own_state` applies the rule of `Timeline::get_current_states` to one member.
     sqlx::query!(
         "SELECT incidents.id, number_year, number_sequence, external_number,
-                type AS `type: IncidentType`, address, lat, lng, notes,
+                type AS `type: IncidentType`, incidents.address, incidents.lat, incidents.lng,
+                notes, station_id, stations.name AS `station_name?`, occupancy_id,
                 status AS `status: IncidentStatus`, report_status AS `report_status: ReportStatus`,
                 responding_count, on_scene_count, total_responded,
                 opened_at, closed_at, voided_at, created_at, created_by,
@@ -127,6 +145,8 @@ pub async fn list_incidents_by_id(
                  LIMIT 1) AS `own_state?: ResponderState`
          FROM JSON_TABLE(?, '$[*]' COLUMNS (list_index FOR ORDINALITY, id CHAR(32) PATH '$')) AS ids
          STRAIGHT_JOIN incidents ON incidents.department_id = ? AND incidents.id = UNHEX(ids.id)
+         LEFT JOIN stations
+           ON stations.department_id = incidents.department_id AND stations.id = station_id
          ORDER BY ids.list_index",
         viewer.id,
         encode_id_list(ids),
@@ -142,6 +162,9 @@ pub async fn list_incidents_by_id(
         lat: row.lat,
         lng: row.lng,
         notes: row.notes,
+        station_id: row.station_id,
+        station_name: row.station_name,
+        occupancy_id: row.occupancy_id,
         status: row.status,
         report_status: row.report_status,
         responder_count: row.responding_count + row.on_scene_count,
@@ -153,9 +176,22 @@ pub async fn list_incidents_by_id(
         voided_at: row.voided_at,
         created_at: row.created_at,
         created_by: row.created_by,
+        apparatus: apparatus.remove(&row.id).unwrap_or_default(),
     })
     .fetch_all(connection)
     .await
+}
+
+pub async fn require_incident_exists(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+    id: Uuid,
+) -> ApiResult<()> {
+    sqlx::query!("SELECT id FROM incidents WHERE department_id = ? AND id = ?", department_id, id)
+        .fetch_optional(connection)
+        .await?
+        .ok_or_else(|| ApiError::not_found("incident", id))?;
+    Ok(())
 }
 
 pub async fn get_incident(
@@ -172,11 +208,28 @@ pub async fn get_incident_detail(
     viewer: &CurrentMember,
     id: Uuid,
 ) -> ApiResult<IncidentDetail> {
+    let timeline = list_timeline(connection, viewer.department_id, id).await?;
+    get_detail_with_timeline(connection, viewer, id, timeline).await
+}
+
+/// As `get_incident_detail`, for a caller that has already read the current `timeline`.
+pub async fn get_detail_with_timeline(
+    connection: &mut MySqlConnection,
+    viewer: &CurrentMember,
+    id: Uuid,
+    timeline: Timeline,
+) -> ApiResult<IncidentDetail> {
     let incident = get_incident(connection, viewer, id).await?;
-    let timeline = list_timeline(connection, viewer.department_id, id).await?.entries;
     let report = match incident.report_status {
         ReportStatus::None => None,
         _ => find_report_summary(connection, viewer, id).await?,
     };
-    Ok(IncidentDetail { incident, timeline, report })
+    let occupancies = list_pre_plan_summaries(
+        connection,
+        viewer.department_id,
+        incident.occupancy_id,
+        &incident.address,
+    )
+    .await?;
+    Ok(IncidentDetail { incident, timeline: timeline.entries, report, occupancies })
 }

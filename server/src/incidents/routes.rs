@@ -14,12 +14,15 @@ use super::opening_time::{clamp_opened_at, validate_edited_opened_at};
 use super::queries::{self, NewIncident};
 use super::{calendar, lifecycle};
 use crate::activity::{ActivityAction, NewActivity, record_activity};
+use crate::apparatus::assignments::queries::copy_opened_at;
 use crate::database::is_duplicate_key;
 use crate::http::{
     ApiResult, Created, ETagJson, Json, Page, PageQuery, Query, apply_change, apply_nullable_change,
 };
 use crate::members::{CurrentMember, Permission};
+use crate::occupancies::matching::{find_unique_occupancy_id, validate_occupancy_id};
 use crate::state::AppState;
+use crate::stations::queries::validate_station_id;
 use crate::values::{DateRangeQuery, validate_coordinate_pair};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
@@ -51,8 +54,17 @@ async fn create_incident(
     let id = request.id.unwrap_or_else(Uuid::now_v7);
 
     let mut transaction = state.pool.begin().await?;
+    validate_station_id(&mut transaction, member.department_id, request.station_id).await?;
+    validate_occupancy_id(&mut transaction, member.department_id, request.occupancy_id).await?;
+    let occupancy_id = match request.occupancy_id {
+        None => {
+            find_unique_occupancy_id(&mut transaction, member.department_id, &request.address)
+                .await?
+        }
+        chosen_id => chosen_id,
+    };
     let number = allocate_incident_number(&mut transaction, member.department_id, year).await?;
-    let incident = NewIncident { id, number, opened_at, request: &request };
+    let incident = NewIncident { id, number, opened_at, occupancy_id, request: &request };
     let result = queries::insert_incident(&mut transaction, &member, incident, now).await;
     if is_duplicate_key(&result) {
         let stored = queries::get_incident_detail(&mut transaction, &member, id).await?;
@@ -93,7 +105,7 @@ async fn list_incidents(
     Ok(ETagJson(Page { items, next_cursor: keys.next_cursor }))
 }
 
-/// Returns an incident with its timeline and the state of its report.
+/// Returns an incident with its timeline, units, pre-plan summaries and the state of its report.
 #[utoipa::path(tag = "incidents", responses((status = OK, body = IncidentDetail)))]
 #[get("/incidents/{id}")]
 async fn get_incident(
@@ -118,13 +130,29 @@ async fn update_incident(
     let now = state.clock.now();
 
     let mut transaction = state.pool.begin().await?;
+    validate_occupancy_id(&mut transaction, member.department_id, request.occupancy_id.flatten())
+        .await?;
     let locked = lock_incident(&mut transaction, member.department_id, *id).await?;
     locked.require_not_voided()?;
     let IncidentDetail { mut incident, timeline, .. } =
         queries::get_incident_detail(&mut transaction, &member, *id).await?;
 
+    if let Some(address) = request.address
+        && *address != incident.address
+    {
+        incident.occupancy_id =
+            find_unique_occupancy_id(&mut transaction, member.department_id, &address).await?;
+        incident.address = address.into();
+    }
+    apply_nullable_change(&mut incident.occupancy_id, request.occupancy_id);
+    // An unchanged station stays valid after its removal.
+    if let Some(station_id) = request.station_id
+        && station_id != incident.station_id
+    {
+        validate_station_id(&mut transaction, member.department_id, station_id).await?;
+        incident.station_id = station_id;
+    }
     apply_change(&mut incident.r#type, request.r#type);
-    apply_change(&mut incident.address, request.address);
     apply_change(&mut incident.notes, request.notes.map(Option::unwrap_or_default));
     apply_nullable_change(&mut incident.external_number, request.external_number);
     apply_nullable_change(&mut incident.lat, request.lat);
@@ -136,6 +164,7 @@ async fn update_incident(
     {
         incident.opened_at = clamp_opened_at(*opened_at, now)?;
         validate_edited_opened_at(incident.opened_at, &locked, &timeline, &member.time_zone)?;
+        copy_opened_at(&mut transaction, &locked, incident.opened_at).await?;
     }
 
     queries::update_incident(&mut transaction, &incident).await?;

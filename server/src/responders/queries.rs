@@ -33,6 +33,22 @@ pub async fn list_timeline(
     Ok(Timeline { entries })
 }
 
+/// The shared lock delays a concurrent deactivation until the transaction ends, so that the
+/// deactivation finds, and clears, the entry that the transaction stores.
+pub async fn is_member_active(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+    member_id: Uuid,
+) -> sqlx::Result<bool> {
+    sqlx::query_scalar!(
+        "SELECT active FROM members WHERE department_id = ? AND id = ? LOCK IN SHARE MODE",
+        department_id,
+        member_id,
+    )
+    .fetch_one(connection)
+    .await
+}
+
 pub async fn insert_responder_status(
     connection: &mut MySqlConnection,
     actor: Actor,

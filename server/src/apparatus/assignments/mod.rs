@@ -1,0 +1,5 @@
+//! The units on an incident, and their times.
+
+pub mod models;
+pub mod queries;
+pub mod routes;

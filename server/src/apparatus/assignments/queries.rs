@@ -1,0 +1,163 @@
+use std::collections::HashMap;
+
+use chrono::{DateTime, Utc};
+use sqlx::MySqlConnection;
+use uuid::Uuid;
+
+use super::models::{ApparatusTimes, AssignedApparatus};
+use crate::apparatus::models::CurrentIncident;
+use crate::database::encode_id_list;
+use crate::incidents::lock::LockedIncident;
+use crate::incidents::numbering::IncidentNumber;
+
+pub async fn find_assignment_times(
+    connection: &mut MySqlConnection,
+    incident: &LockedIncident,
+    apparatus_id: Uuid,
+) -> sqlx::Result<Option<ApparatusTimes>> {
+    sqlx::query_as!(
+        ApparatusTimes,
+        "SELECT dispatched_at, en_route_at, on_scene_at, cleared_at FROM incident_apparatus
+         WHERE department_id = ? AND incident_id = ? AND apparatus_id = ?",
+        incident.department_id,
+        incident.id,
+        apparatus_id,
+    )
+    .fetch_optional(connection)
+    .await
+}
+
+pub async fn upsert_assignment(
+    connection: &mut MySqlConnection,
+    incident: &LockedIncident,
+    apparatus_id: Uuid,
+    times: ApparatusTimes,
+    now: DateTime<Utc>,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "INSERT INTO incident_apparatus (department_id, incident_id, apparatus_id,
+                                         incident_opened_at, assigned_at,
+                                         dispatched_at, en_route_at, on_scene_at, cleared_at)
+         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)
+         ON DUPLICATE KEY UPDATE
+           dispatched_at = VALUES(dispatched_at), en_route_at = VALUES(en_route_at),
+           on_scene_at = VALUES(on_scene_at), cleared_at = VALUES(cleared_at)",
+        incident.department_id,
+        incident.id,
+        apparatus_id,
+        incident.opened_at,
+        now,
+        times.dispatched_at,
+        times.en_route_at,
+        times.on_scene_at,
+        times.cleared_at,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Returns whether the assignment existed.
+pub async fn delete_assignment(
+    connection: &mut MySqlConnection,
+    incident: &LockedIncident,
+    apparatus_id: Uuid,
+) -> sqlx::Result<bool> {
+    let result = sqlx::query!(
+        "DELETE FROM incident_apparatus
+         WHERE department_id = ? AND incident_id = ? AND apparatus_id = ?",
+        incident.department_id,
+        incident.id,
+        apparatus_id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(result.rows_affected() > 0)
+}
+
+/// Copies an edited `opened_at` to the incident's assignments.
+pub async fn copy_opened_at(
+    connection: &mut MySqlConnection,
+    incident: &LockedIncident,
+    opened_at: DateTime<Utc>,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE incident_apparatus SET incident_opened_at = ?
+         WHERE department_id = ? AND incident_id = ?",
+        opened_at,
+        incident.department_id,
+        incident.id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Returns the units of `incident_ids` by incident id, in order of assignment.
+pub async fn group_assigned_apparatus(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+    incident_ids: &[Uuid],
+) -> sqlx::Result<HashMap<Uuid, Vec<AssignedApparatus>>> {
+    let rows = sqlx::query!(
+        "SELECT incident_id, apparatus_id, unit_number, kind, removed_at, assigned_at,
+                dispatched_at, en_route_at, on_scene_at, cleared_at
+         FROM JSON_TABLE(?, '$[*]' COLUMNS (id CHAR(32) PATH '$')) AS ids
+         STRAIGHT_JOIN incident_apparatus AS assignment FORCE INDEX (PRIMARY)
+           ON assignment.department_id = ? AND assignment.incident_id = UNHEX(ids.id)
+         STRAIGHT_JOIN apparatus FORCE INDEX (PRIMARY)
+           ON apparatus.department_id = assignment.department_id AND apparatus.id = apparatus_id
+         ORDER BY assigned_at, apparatus_id",
+        encode_id_list(incident_ids),
+        department_id,
+    )
+    .fetch_all(connection)
+    .await?;
+
+    let mut groups: HashMap<_, Vec<_>> = HashMap::new();
+    for row in rows {
+        groups.entry(row.incident_id).or_default().push(AssignedApparatus {
+            id: row.apparatus_id,
+            unit_number: row.unit_number,
+            kind: row.kind,
+            removed_at: row.removed_at,
+            assigned_at: row.assigned_at,
+            times: ApparatusTimes {
+                dispatched_at: row.dispatched_at,
+                en_route_at: row.en_route_at,
+                on_scene_at: row.on_scene_at,
+                cleared_at: row.cleared_at,
+            },
+        });
+    }
+    Ok(groups)
+}
+
+/// Returns, by apparatus id, the incidents in progress that each unit has not cleared.
+pub async fn group_current_incidents(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+) -> sqlx::Result<HashMap<Uuid, Vec<CurrentIncident>>> {
+    let rows = sqlx::query!(
+        "SELECT apparatus_id, incidents.id, number_year, number_sequence, address
+         FROM incidents FORCE INDEX (incidents_by_status)
+         STRAIGHT_JOIN incident_apparatus AS assignment FORCE INDEX (PRIMARY)
+           ON assignment.department_id = incidents.department_id AND incident_id = incidents.id
+         WHERE incidents.department_id = ? AND status IN ('open', 'active')
+           AND assignment.cleared_at IS NULL
+         ORDER BY opened_at, number_sequence",
+        department_id,
+    )
+    .fetch_all(connection)
+    .await?;
+
+    let mut groups: HashMap<_, Vec<_>> = HashMap::new();
+    for row in rows {
+        groups.entry(row.apparatus_id).or_default().push(CurrentIncident {
+            id: row.id,
+            number: IncidentNumber::new(row.number_year, row.number_sequence).to_string(),
+            address: row.address,
+        });
+    }
+    Ok(groups)
+}

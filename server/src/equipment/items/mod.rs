@@ -1,0 +1,5 @@
+//! The items that a unit carries.
+
+mod models;
+mod queries;
+pub mod routes;

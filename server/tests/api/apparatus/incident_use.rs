@@ -1,0 +1,51 @@
+use super::helpers::*;
+use crate::support::*;
+
+async fn list_incident_ids(client: &Client, id: &str) -> Vec<Value> {
+    collect_field(&list_unit_records(client, id, "incidents").await, "id")
+}
+
+#[sqlx::test]
+async fn list_merges_assignments_and_reports_newest_first(pool: MySqlPool) {
+    let (app, admin, id) = start_with_apparatus(pool).await;
+    let mut expected_ids = Vec::new();
+    for index in 0..10 {
+        app.clock.advance_minutes(1);
+        let incident_id = admin.open_incident().await;
+        let (is_assigned, is_reported) = (index % 2 == 0, index % 3 == 0);
+        if is_assigned {
+            put_assignment(&admin, &incident_id, &id, json!({})).await.expect_success();
+        }
+        if is_reported {
+            add_to_report(&admin, &incident_id, &id).await;
+        }
+        if is_assigned || is_reported {
+            expected_ids.insert(0, incident_id);
+        }
+    }
+
+    assert_eq!(list_incident_ids(&admin, &id).await, expected_ids);
+}
+
+#[sqlx::test]
+async fn order_follows_an_edited_opening_time(pool: MySqlPool) {
+    let (_app, admin, id) = start_with_apparatus(pool).await;
+    let first_id = assign_to_new_incident(&admin, &id).await;
+    let second_id = assign_to_new_incident(&admin, &id).await;
+
+    let change = json!({"openedAt": "2027-01-08T18:00:00Z"});
+    admin.patch(&format!("/incidents/{second_id}"), change).await.expect_success();
+
+    assert_eq!(list_incident_ids(&admin, &id).await, [first_id, second_id]);
+}
+
+#[sqlx::test]
+async fn voided_incident_is_omitted(pool: MySqlPool) {
+    let (_app, admin, id) = start_with_apparatus(pool).await;
+    let incident_id = assign_to_new_incident(&admin, &id).await;
+    add_to_report(&admin, &incident_id, &id).await;
+
+    admin.post(&format!("/incidents/{incident_id}/void"), json!({})).await.expect_success();
+
+    assert!(list_incident_ids(&admin, &id).await.is_empty());
+}

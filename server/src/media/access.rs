@@ -7,6 +7,8 @@ use super::queries::get_uploader_id;
 use super::references::{MediaOwner, MediaOwnerType, list_media_owners};
 use crate::http::{ApiError, ApiResult, ErrorCode};
 use crate::members::{CurrentMember, Permission};
+use crate::reports::access::is_report_reader;
+use crate::reports::revisions::get_report_id;
 
 /// Admits the readers of any record that references `key`, or its uploader while none does.
 pub async fn require_media_reader(
@@ -20,7 +22,7 @@ pub async fn require_media_reader(
         return Ok(());
     }
     for owner in owners {
-        if can_read_owner(member, owner) {
+        if can_read_owner(connection, member, owner).await? {
             return Ok(());
         }
     }
@@ -28,12 +30,35 @@ pub async fn require_media_reader(
     Err(ApiError::new(ErrorCode::PermissionDenied, detail))
 }
 
-fn can_read_owner(member: &CurrentMember, owner: MediaOwner) -> bool {
+async fn can_read_owner(
+    connection: &mut MySqlConnection,
+    member: &CurrentMember,
+    owner: MediaOwner,
+) -> sqlx::Result<bool> {
     match owner.owner_type {
-        MediaOwnerType::Inspection | MediaOwnerType::PrePlan => true,
-        MediaOwnerType::Certification => member.has_permission(Permission::ManageTraining),
-        MediaOwnerType::Report | MediaOwnerType::ReportRevision => {
-            member.has_permission(Permission::ReviewReports)
+        MediaOwnerType::Report => is_report_reader(connection, member, owner.id).await,
+        MediaOwnerType::ReportRevision => {
+            let report_id = get_report_id(connection, member.department_id, owner.id).await?;
+            is_report_reader(connection, member, report_id).await
         }
+        MediaOwnerType::Certification => {
+            is_certification_reader(connection, member, owner.id).await
+        }
+        MediaOwnerType::Inspection | MediaOwnerType::PrePlan => Ok(true),
     }
+}
+
+async fn is_certification_reader(
+    connection: &mut MySqlConnection,
+    member: &CurrentMember,
+    certification_id: Uuid,
+) -> sqlx::Result<bool> {
+    let holder_id = sqlx::query_scalar!(
+        "SELECT member_id FROM certifications WHERE department_id = ? AND id = ?",
+        member.department_id,
+        certification_id,
+    )
+    .fetch_optional(connection)
+    .await?;
+    Ok(holder_id == Some(member.id) || member.has_permission(Permission::ManageTraining))
 }

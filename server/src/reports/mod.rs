@@ -1,7 +1,16 @@
-//! The one report of each incident.
+//! The one report of each incident: drafting, review, revisions and printing.
 
-mod access;
+pub mod access;
+mod list_queries;
+mod list_routes;
+mod lock;
 pub mod models;
+mod print;
 pub mod queries;
+mod requests;
+mod review_routes;
+mod revision_routes;
+pub mod revisions;
 pub mod routes;
 mod validation;
+mod write_queries;

@@ -1,45 +1,49 @@
-use chrono::{DateTime, Utc};
+//! Queries that read one report.
+
 use sqlx::MySqlConnection;
 use uuid::Uuid;
 
 use super::access::can_read_report;
-use super::models::{Report, ReportContent, ReportStatus, ReportSummary};
-use crate::database::encode_id_list;
+use super::models::{
+    Report, ReportApparatus, ReportContent, ReportIncident, ReportMember, ReportReview,
+    ReportStatus, ReportSummary,
+};
+use super::revisions::get_revision;
 use crate::http::{ApiError, ApiResult};
-use crate::incidents::lock::{LockedIncident, lock_incident};
+use crate::incidents::models::IncidentType;
+use crate::incidents::numbering::IncidentNumber;
+use crate::media::references::{MediaOwner, MediaOwnerType, list_media_keys};
 use crate::members::CurrentMember;
 
-pub async fn insert_report(
+/// Returns the report to one of its readers. An approved report comes from its newest revision,
+/// so a later change to a member, a unit or the incident does not alter it.
+pub async fn get_readable_report(
     connection: &mut MySqlConnection,
-    incident: &LockedIncident,
+    reader: &CurrentMember,
     id: Uuid,
-    author_id: Uuid,
-    now: DateTime<Utc>,
-) -> sqlx::Result<()> {
-    sqlx::query!(
-        "INSERT INTO reports (department_id, id, incident_id, author_id, narrative, actions_taken,
-                              updated_at)
-         VALUES (?, ?, ?, ?, '', '', ?)",
-        incident.department_id,
-        id,
-        incident.id,
-        author_id,
-        now,
-    )
-    .execute(&mut *connection)
-    .await?;
-    update_report_status(connection, incident, ReportStatus::Draft).await
+) -> ApiResult<Report> {
+    let report = get_current_report(connection, reader.department_id, id).await?;
+    report.require_reader(reader)?;
+    if report.status == ReportStatus::Approved {
+        return get_revision(connection, reader.department_id, id, report.revision_count).await;
+    }
+    Ok(report)
 }
 
-pub async fn get_report(
+/// Returns the report with the current details of its incident, members and units.
+pub(super) async fn get_current_report(
     connection: &mut MySqlConnection,
     department_id: Uuid,
     id: Uuid,
 ) -> ApiResult<Report> {
     let row = sqlx::query!(
         "SELECT incident_id, author_id, report_status AS `status: ReportStatus`, version,
-                narrative, actions_taken, dispatched_at, en_route_at, on_scene_at, cleared_at,
-                property_loss, injuries, submitted_at, updated_at
+                narrative, actions_taken, reports.dispatched_at, reports.en_route_at,
+                reports.on_scene_at, reports.cleared_at, property_loss, injuries, submitted_at,
+                review_comment, returned_by, returned_at, approved_by, approved_at,
+                amendment_reason, revision_count, reports.updated_at,
+                number_year, number_sequence, external_number, type AS `type: IncidentType`,
+                address, opened_at, closed_at, voided_at
          FROM reports
          JOIN incidents
            ON incidents.department_id = reports.department_id AND incidents.id = incident_id
@@ -51,18 +55,28 @@ pub async fn get_report(
     .await?
     .ok_or_else(|| ApiError::not_found("report", id))?;
 
-    let personnel_ids = sqlx::query_scalar!(
-        "SELECT member_id FROM report_personnel WHERE department_id = ? AND report_id = ?",
-        department_id,
-        id,
-    )
-    .fetch_all(connection)
-    .await?;
+    let apparatus = list_report_apparatus(connection, department_id, id, row.incident_id).await?;
+    let personnel = list_report_personnel(connection, department_id, id).await?;
+    let photo_owner = MediaOwner::new(MediaOwnerType::Report, id);
+    let reviewer = match row.approved_by.or(row.returned_by) {
+        Some(member_id) => Some(get_report_member(connection, department_id, member_id).await?),
+        None => None,
+    };
 
     Ok(Report {
         id,
         incident_id: row.incident_id,
+        incident: ReportIncident {
+            number: IncidentNumber::new(row.number_year, row.number_sequence).to_string(),
+            external_number: row.external_number,
+            r#type: row.r#type,
+            address: row.address,
+            opened_at: row.opened_at,
+            closed_at: row.closed_at,
+            voided_at: row.voided_at,
+        },
         author_id: row.author_id,
+        author: get_report_member(connection, department_id, row.author_id).await?,
         status: row.status,
         version: row.version,
         content: ReportContent {
@@ -72,32 +86,100 @@ pub async fn get_report(
             en_route_at: row.en_route_at,
             on_scene_at: row.on_scene_at,
             cleared_at: row.cleared_at,
-            personnel_ids: personnel_ids.into_iter().collect(),
+            apparatus_ids: apparatus.iter().map(|unit| unit.id).collect(),
+            personnel_ids: personnel.iter().map(|member| member.id).collect(),
             property_loss: row.property_loss,
             injuries: row.injuries,
+            photo_keys: list_media_keys(connection, department_id, photo_owner).await?,
         },
+        apparatus,
+        personnel,
         submitted_at: row.submitted_at,
+        review: ReportReview {
+            review_comment: row.review_comment,
+            returned_by: row.returned_by,
+            returned_at: row.returned_at,
+            approved_by: row.approved_by,
+            approved_at: row.approved_at,
+        },
+        reviewer,
+        amendment_reason: row.amendment_reason,
+        revision_count: row.revision_count,
         updated_at: row.updated_at,
     })
 }
 
-/// Locks the report's incident, whose lock guards the report, and then reads the report.
-pub async fn lock_report(
+async fn get_report_member(
     connection: &mut MySqlConnection,
     department_id: Uuid,
-    id: Uuid,
-) -> ApiResult<(LockedIncident, Report)> {
-    let incident_id = sqlx::query_scalar!(
+    member_id: Uuid,
+) -> sqlx::Result<ReportMember> {
+    sqlx::query_as!(
+        ReportMember,
+        "SELECT id, name, rank_title AS `rank` FROM members WHERE department_id = ? AND id = ?",
+        department_id,
+        member_id,
+    )
+    .fetch_one(connection)
+    .await
+}
+
+async fn list_report_personnel(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+    report_id: Uuid,
+) -> sqlx::Result<Vec<ReportMember>> {
+    sqlx::query_as!(
+        ReportMember,
+        "SELECT id, name, rank_title AS `rank`
+         FROM report_personnel AS listed
+         STRAIGHT_JOIN members ON members.department_id = listed.department_id AND id = member_id
+         WHERE listed.department_id = ? AND report_id = ?
+         ORDER BY name, id",
+        department_id,
+        report_id,
+    )
+    .fetch_all(connection)
+    .await
+}
+
+async fn list_report_apparatus(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+    report_id: Uuid,
+    incident_id: Uuid,
+) -> sqlx::Result<Vec<ReportApparatus>> {
+    sqlx::query_as!(
+        ReportApparatus,
+        "SELECT id, unit_number, kind, dispatched_at, en_route_at, on_scene_at, cleared_at
+         FROM report_apparatus AS listed
+         STRAIGHT_JOIN apparatus
+           ON apparatus.department_id = listed.department_id AND id = listed.apparatus_id
+         LEFT JOIN incident_apparatus AS assigned
+           ON assigned.department_id = listed.department_id AND assigned.incident_id = ?
+          AND assigned.apparatus_id = listed.apparatus_id
+         WHERE listed.department_id = ? AND report_id = ?
+         ORDER BY unit_number, id",
+        incident_id,
+        department_id,
+        report_id,
+    )
+    .fetch_all(connection)
+    .await
+}
+
+pub(super) async fn find_incident_id(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+    report_id: Uuid,
+) -> sqlx::Result<Option<Uuid>> {
+    sqlx::query_scalar!(
         "SELECT incident_id FROM reports WHERE department_id = ? AND id = ?",
         department_id,
-        id
+        report_id,
     )
-    .fetch_optional(&mut *connection)
-    .await?
-    .ok_or_else(|| ApiError::not_found("report", id))?;
-
-    let incident = lock_incident(connection, department_id, incident_id).await?;
-    Ok((incident, get_report(connection, department_id, id).await?))
+    .fetch_optional(connection)
+    .await
 }
 
 pub async fn find_report_summary(
@@ -126,83 +208,4 @@ pub async fn find_report_summary(
     })
     .fetch_optional(connection)
     .await
-}
-
-/// Stores `content` and increments the version.
-pub async fn update_report_content(
-    connection: &mut MySqlConnection,
-    department_id: Uuid,
-    id: Uuid,
-    content: &ReportContent,
-    now: DateTime<Utc>,
-) -> sqlx::Result<()> {
-    sqlx::query!(
-        "UPDATE reports
-         SET narrative = ?, actions_taken = ?, dispatched_at = ?, en_route_at = ?, on_scene_at = ?,
-             cleared_at = ?, property_loss = ?, injuries = ?, updated_at = ?, version = version + 1
-         WHERE department_id = ? AND id = ?",
-        content.narrative,
-        content.actions_taken,
-        content.dispatched_at,
-        content.en_route_at,
-        content.on_scene_at,
-        content.cleared_at,
-        content.property_loss,
-        content.injuries,
-        now,
-        department_id,
-        id,
-    )
-    .execute(&mut *connection)
-    .await?;
-
-    sqlx::query!(
-        "DELETE FROM report_personnel WHERE department_id = ? AND report_id = ?",
-        department_id,
-        id
-    )
-    .execute(&mut *connection)
-    .await?;
-    sqlx::query!(
-        "INSERT INTO report_personnel (department_id, report_id, member_id)
-         SELECT ?, ?, UNHEX(ids.id) FROM JSON_TABLE(?, '$[*]' COLUMNS (id CHAR(32) PATH '$')) AS ids",
-        department_id, id, encode_id_list(&content.personnel_ids),
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
-}
-
-pub async fn mark_report_submitted(
-    connection: &mut MySqlConnection,
-    incident: &LockedIncident,
-    now: DateTime<Utc>,
-) -> sqlx::Result<()> {
-    sqlx::query!(
-        "UPDATE reports SET submitted_at = ?, updated_at = ?, version = version + 1
-         WHERE department_id = ? AND incident_id = ?",
-        now,
-        now,
-        incident.department_id,
-        incident.id,
-    )
-    .execute(&mut *connection)
-    .await?;
-    update_report_status(connection, incident, ReportStatus::Submitted).await
-}
-
-async fn update_report_status(
-    connection: &mut MySqlConnection,
-    incident: &LockedIncident,
-    status: ReportStatus,
-) -> sqlx::Result<()> {
-    sqlx::query!(
-        "UPDATE incidents SET report_status = ? WHERE department_id = ? AND id = ?",
-        status,
-        incident.department_id,
-        incident.id
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
 }

@@ -1,11 +1,11 @@
 @page {
   size: letter;
   margin: 0.7in 0.75in 0.8in;
+  color: #555;
+  font: 8pt Helvetica, Roboto, Arial, sans-serif;
 
   @bottom-right {
     content: 'Page ' counter(page) ' of ' counter(pages);
-    color: #555;
-    font: 8pt Helvetica, Roboto, Arial, sans-serif;
   }
 }
 

@@ -1,3 +1,7 @@
+mod access;
+mod processing;
+mod retention;
 mod support;
+mod uploads;
 
-pub use support::{get_media_status, upload_image};
+pub use support::{build_media_path, get_media_status, upload_image};

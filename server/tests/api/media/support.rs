@@ -1,4 +1,5 @@
 use std::io::Cursor;
+use std::path::PathBuf;
 
 use image::{DynamicImage, ImageFormat, Rgb, RgbImage};
 use reqwest::Method;
@@ -41,4 +42,28 @@ pub async fn upload_image(client: &Client) -> String {
 
 pub async fn get_media_status(client: &Client, key: &str) -> u16 {
     client.get(&format!("/media/{key}")).await.status
+}
+
+pub async fn download_file(client: &Client, key: &str, size: &str) -> Vec<u8> {
+    let request = client.build_request(Method::GET, &format!("/media/{key}?size={size}"));
+    let response = request.send().await.unwrap().error_for_status().unwrap();
+    response.bytes().await.unwrap().into()
+}
+
+/// Returns the path of the full-size file of `key`.
+pub fn build_media_path(app: &TestApp, client: &Client, key: &str) -> PathBuf {
+    let last_byte = &key[key.len() - 2..];
+    app.state.config.media_directory.join(format!("{}/{last_byte}/{key}.jpg", client.department_id))
+}
+
+/// Counts the files in the directory that holds those of `key`.
+pub fn count_files(app: &TestApp, client: &Client, key: &str) -> usize {
+    build_media_path(app, client, key).parent().unwrap().read_dir().unwrap().count()
+}
+
+/// Starts an application whose quota holds one image of `upload_image`, but not two.
+pub async fn start_with_small_quota(pool: MySqlPool) -> (TestApp, Client) {
+    let app = TestApp::start_with_variables(pool, &[("MEDIA_QUOTA_BYTES", "3000")]).await;
+    let admin = app.create_admin().await;
+    (app, admin)
 }

@@ -1,0 +1,109 @@
+//! Routes that list unfinished work: reports to write, to finish and to review.
+
+use actix_web::get;
+use actix_web::web::Data;
+use sqlx::MySqlConnection;
+use uuid::Uuid;
+
+use super::list_queries::{
+    ReportKey, list_draft_keys, list_reports_by_key, list_submitted_keys, list_unreported_keys,
+};
+use super::models::{ReportCounts, ReportListItem};
+use crate::http::{ApiResult, ETagJson, Page, PageQuery, Query};
+use crate::incidents::models::Incident;
+use crate::incidents::queries::list_incidents_by_id;
+use crate::members::{CurrentMember, Permission};
+use crate::state::AppState;
+
+/// Bounds the cost of a count: an imported history can hold a million incidents with no report.
+const MAX_COUNT: u32 = 100;
+
+/// Lists the current member's drafts and returned reports, most recently changed first.
+#[utoipa::path(
+    tag = "reports",
+    params(PageQuery),
+    responses((status = OK, body = Page<ReportListItem>))
+)]
+#[get("/reports/drafts")]
+pub async fn list_draft_reports(
+    state: Data<AppState>,
+    member: CurrentMember,
+    Query(page): Query<PageQuery>,
+) -> ApiResult<ETagJson<Page<ReportListItem>>> {
+    let cursor = page.decode_cursor()?;
+    let mut connection = state.pool.acquire().await?;
+    let keys = list_draft_keys(&mut connection, &member, cursor, page.row_limit()).await?;
+    Ok(ETagJson(load_report_page(&mut connection, member.department_id, &page, keys).await?))
+}
+
+/// Lists the submitted reports for an admin, earliest submission first.
+#[utoipa::path(
+    tag = "reports",
+    params(PageQuery),
+    responses((status = OK, body = Page<ReportListItem>))
+)]
+#[get("/reports/awaiting-review")]
+pub async fn list_reports_awaiting_review(
+    state: Data<AppState>,
+    member: CurrentMember,
+    Query(page): Query<PageQuery>,
+) -> ApiResult<ETagJson<Page<ReportListItem>>> {
+    member.require_permission(Permission::ReviewReports)?;
+    let (department_id, cursor) = (member.department_id, page.decode_cursor()?);
+    let mut connection = state.pool.acquire().await?;
+    let keys =
+        list_submitted_keys(&mut connection, department_id, cursor, page.row_limit()).await?;
+    Ok(ETagJson(load_report_page(&mut connection, department_id, &page, keys).await?))
+}
+
+/// Lists the closed incidents that have no report, newest first.
+#[utoipa::path(tag = "reports", params(PageQuery), responses((status = OK, body = Page<Incident>)))]
+#[get("/reports/unreported-incidents")]
+pub async fn list_unreported_incidents(
+    state: Data<AppState>,
+    member: CurrentMember,
+    Query(page): Query<PageQuery>,
+) -> ApiResult<ETagJson<Page<Incident>>> {
+    let (department_id, cursor) = (member.department_id, page.decode_cursor()?);
+    let mut connection = state.pool.acquire().await?;
+    let keys =
+        list_unreported_keys(&mut connection, department_id, cursor, page.row_limit()).await?;
+    let keys = page.build_page(keys, |key| (key.opened_at, key.number_sequence));
+    let ids: Vec<Uuid> = keys.items.iter().map(|key| key.id).collect();
+    let items = list_incidents_by_id(&mut connection, &member, &ids).await?;
+    Ok(ETagJson(Page { items, next_cursor: keys.next_cursor }))
+}
+
+/// Returns the length of each report list. It is cheap enough to poll.
+#[utoipa::path(tag = "reports", responses((status = OK, body = ReportCounts)))]
+#[get("/reports/counts")]
+pub async fn get_report_counts(
+    state: Data<AppState>,
+    member: CurrentMember,
+) -> ApiResult<ETagJson<ReportCounts>> {
+    let department_id = member.department_id;
+    let mut connection = state.pool.acquire().await?;
+    let drafts = list_draft_keys(&mut connection, &member, None, MAX_COUNT).await?;
+    let unreported = list_unreported_keys(&mut connection, department_id, None, MAX_COUNT).await?;
+    let submitted = if member.has_permission(Permission::ReviewReports) {
+        list_submitted_keys(&mut connection, department_id, None, MAX_COUNT).await?
+    } else {
+        Vec::new()
+    };
+    Ok(ETagJson(ReportCounts {
+        draft_count: drafts.len(),
+        awaiting_review_count: submitted.len(),
+        unreported_incident_count: unreported.len(),
+    }))
+}
+
+async fn load_report_page(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+    page: &PageQuery,
+    keys: Vec<ReportKey>,
+) -> sqlx::Result<Page<ReportListItem>> {
+    let keys = page.build_page(keys, |key| (key.sort_time, key.id));
+    let items = list_reports_by_key(connection, department_id, &keys.items).await?;
+    Ok(Page { items, next_cursor: keys.next_cursor })
+}

@@ -1,0 +1,76 @@
+use chrono::TimeDelta;
+use watchdesk_server::media::jobs::delete_unreferenced_media;
+
+use super::support::*;
+use crate::reports::support::Draft;
+use crate::support::*;
+
+/// Runs the job twice at once, as two instances would.
+async fn run_job_after_days(app: &TestApp, day_count: i64) {
+    app.clock.advance_by(TimeDelta::days(day_count));
+    tokio::try_join!(delete_unreferenced_media(&app.state), delete_unreferenced_media(&app.state))
+        .unwrap();
+}
+
+#[sqlx::test]
+async fn unattached_image_is_deleted_after_30_days(pool: MySqlPool) {
+    let (app, admin) = TestApp::start_with_admin(pool).await;
+    let key = upload_image(&admin).await;
+
+    run_job_after_days(&app, 29).await;
+    assert_eq!(get_media_status(&admin, &key).await, 200);
+
+    run_job_after_days(&app, 1).await;
+    assert_eq!(get_media_status(&admin, &key).await, 404);
+    assert_eq!(count_files(&app, &admin, &key), 0);
+}
+
+#[sqlx::test]
+async fn deletion_releases_quota(pool: MySqlPool) {
+    let (app, admin) = start_with_small_quota(pool).await;
+    upload_image(&admin).await;
+
+    run_job_after_days(&app, 30).await;
+
+    assert_eq!(post_media(&admin, build_form(build_jpeg(32, 24))).await.status, 201);
+}
+
+#[sqlx::test]
+async fn retention_period_starts_when_the_last_reference_is_removed(pool: MySqlPool) {
+    let draft = Draft::start(pool).await;
+    let key = upload_image(&draft.author).await;
+    draft.save_content(json!({"photoKeys": [key]})).await.expect_success();
+    run_job_after_days(&draft.app, 40).await;
+    draft.save_content(json!({"version": 2, "photoKeys": []})).await.expect_success();
+
+    run_job_after_days(&draft.app, 29).await;
+    assert_eq!(get_media_status(&draft.author, &key).await, 200);
+
+    run_job_after_days(&draft.app, 1).await;
+    assert_eq!(get_media_status(&draft.author, &key).await, 404);
+}
+
+#[sqlx::test]
+async fn photo_of_a_discarded_draft_is_deleted(pool: MySqlPool) {
+    let draft = Draft::start(pool).await;
+    let key = upload_image(&draft.author).await;
+    draft.save_content(json!({"photoKeys": [key]})).await.expect_success();
+    draft.apply_admin_action("discard").await;
+
+    run_job_after_days(&draft.app, 30).await;
+
+    assert_eq!(count_files(&draft.app, &draft.author, &key), 0);
+}
+
+#[sqlx::test]
+async fn photo_that_only_a_revision_references_is_kept(pool: MySqlPool) {
+    let draft = Draft::start(pool).await;
+    let key = upload_image(&draft.author).await;
+    draft.approve_content(json!({"photoKeys": [key]})).await;
+    draft.apply_admin_action("amend").await;
+    draft.approve_content(json!({"photoKeys": []})).await;
+
+    run_job_after_days(&draft.app, 31).await;
+
+    assert_eq!(get_media_status(&draft.author, &key).await, 200);
+}

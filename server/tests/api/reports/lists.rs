@@ -1,0 +1,128 @@
+use super::support::{COMMENT, Draft, NARRATIVE, void_incident};
+use crate::support::*;
+
+/// Opens an incident and returns a report on it that is ready to submit.
+async fn create_report(admin: &Client) -> Value {
+    let body = json!({"incidentId": admin.open_incident().await});
+    let id = get_id(&admin.post("/reports", body).await.expect_success());
+    let content = json!({"version": 1, "narrative": NARRATIVE});
+    admin.put(&format!("/reports/{id}"), content).await.expect_success()
+}
+
+async fn submit_report(admin: &Client, report: &Value) {
+    let path = format!("/reports/{}/submit", get_id(report));
+    admin.post(&path, json!({"version": report["version"]})).await.expect_success();
+}
+
+async fn create_closed_incident(admin: &Client) -> String {
+    get_id(&admin.force_close_incident(&admin.open_incident().await).await)
+}
+
+async fn list_ids(client: &Client, list_name: &str) -> Vec<Value> {
+    collect_field(&client.list_all_items(&format!("/reports/{list_name}?limit=1")).await, "id")
+}
+
+async fn get_counts(client: &Client) -> [Value; 3] {
+    let counts = client.get("/reports/counts").await.expect_success();
+    ["draftCount", "awaitingReviewCount", "unreportedIncidentCount"]
+        .map(|name| counts[name].clone())
+}
+
+#[sqlx::test]
+async fn drafts_are_the_members_own_most_recently_changed_first(pool: MySqlPool) {
+    let Draft { app, admin, .. } = Draft::start(pool).await;
+    let first = get_id(&create_report(&admin).await);
+    let second = get_id(&create_report(&admin).await);
+    let third = get_id(&create_report(&admin).await);
+    app.clock.advance_minutes(1);
+    let content = json!({"version": 2, "injuries": 1});
+    admin.put(&format!("/reports/{first}"), content).await.expect_success();
+
+    assert_eq!(list_ids(&admin, "drafts").await, [first, third, second]);
+}
+
+#[sqlx::test]
+async fn returned_report_is_listed_with_its_incident_and_comment(pool: MySqlPool) {
+    let draft = Draft::start(pool).await;
+    draft.submit_content(json!({})).await.expect_success();
+    draft.apply_admin_action("return").await;
+
+    let item = &draft.author.get("/reports/drafts").await.expect_success()["items"][0];
+
+    assert_eq!(item["status"], "returned");
+    assert_eq!(item["incidentNumber"], "2027-0001");
+    assert_eq!(item["reviewComment"], COMMENT);
+}
+
+#[sqlx::test]
+async fn review_queue_is_ordered_by_submission_time(pool: MySqlPool) {
+    let (app, admin) = TestApp::start_with_admin(pool).await;
+    let first = create_report(&admin).await;
+    let second = create_report(&admin).await;
+    let third = create_report(&admin).await;
+    submit_report(&admin, &second).await;
+    submit_report(&admin, &third).await;
+    app.clock.advance_minutes(1);
+    submit_report(&admin, &first).await;
+
+    assert_eq!(list_ids(&admin, "awaiting-review").await, [&second, &third, &first].map(get_id));
+}
+
+#[sqlx::test]
+async fn unreported_incidents_are_closed_and_have_no_report(pool: MySqlPool) {
+    let Draft { app, admin, author, incident_id, .. } = Draft::start(pool).await;
+    admin.force_close_incident(&incident_id).await;
+    admin.open_incident().await;
+    let first = create_closed_incident(&admin).await;
+    let second = create_closed_incident(&admin).await;
+    app.clock.advance_minutes(1);
+    let third = create_closed_incident(&admin).await;
+
+    assert_eq!(list_ids(&author, "unreported-incidents").await, [third, second, first]);
+}
+
+#[sqlx::test]
+async fn counts_follow_the_status_of_a_report(pool: MySqlPool) {
+    let draft = Draft::start(pool).await;
+    draft.admin.force_close_incident(&draft.incident_id).await;
+    draft.save_content(json!({})).await.expect_success();
+
+    let steps = [
+        ("reassign", [1, 0, 0]),
+        ("submit", [0, 1, 0]),
+        ("return", [1, 0, 0]),
+        ("submit", [0, 1, 0]),
+        ("approve", [0, 0, 0]),
+        ("amend", [1, 0, 0]),
+        ("submit", [0, 1, 0]),
+    ];
+    for (action, expected) in steps {
+        draft.apply_admin_action(action).await;
+        assert_eq!(get_counts(&draft.admin).await, expected, "{action}");
+    }
+}
+
+#[sqlx::test]
+async fn counts_cover_only_the_lists_of_the_requesting_member(pool: MySqlPool) {
+    let draft = Draft::start(pool).await;
+    draft.submit_content(json!({})).await.expect_success();
+    create_closed_incident(&draft.admin).await;
+
+    assert_eq!(get_counts(&draft.admin).await, [0, 1, 1]);
+    assert_eq!(get_counts(&draft.author).await, [0, 0, 1]);
+    assert_eq!(get_counts(&draft.app.create_admin().await).await, [0, 0, 0]);
+}
+
+#[sqlx::test]
+async fn voided_incidents_are_omitted(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+    let reports = [create_report(&admin).await, create_report(&admin).await];
+    submit_report(&admin, &reports[0]).await;
+
+    void_incident(&admin, &admin.open_incident().await).await;
+    for report in reports {
+        void_incident(&admin, report["incidentId"].as_str().unwrap()).await;
+    }
+
+    assert_eq!(get_counts(&admin).await, [0, 0, 0]);
+}

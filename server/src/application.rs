@@ -79,7 +79,7 @@ fn build_cors(allowed_origins: &[String]) -> Cors {
     let cors = Cors::default()
         .allow_any_method()
         .allow_any_header()
-        .expose_headers([header::ETAG, header::RETRY_AFTER])
+        .expose_headers([header::ETAG, header::RETRY_AFTER, header::DATE])
         .max_age(CORS_MAX_AGE_SECONDS);
     allowed_origins.iter().fold(cors, |cors, origin| cors.allowed_origin(origin))
 }

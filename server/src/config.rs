@@ -11,6 +11,7 @@ use url::Url;
 use crate::values::EmailAddress;
 
 const MIN_JWT_SECRET_BYTES: usize = 32;
+const DEFAULT_MEDIA_QUOTA_BYTES: u64 = 100 * 1024 * 1024 * 1024;
 const DEFAULT_BIND_ADDRESS: SocketAddr = SocketAddr::new(IpAddr::V4(Ipv4Addr::LOCALHOST), 8080);
 
 /// Validated settings. It does not implement `Debug`, because it holds secrets.
@@ -18,6 +19,8 @@ pub struct Config {
     pub database: MySqlConnectOptions,
     pub jwt_secret: String,
     pub media_directory: PathBuf,
+    /// The limit on one department's stored images.
+    pub media_quota_bytes: u64,
     pub smtp_url: Url,
     pub mail_from: Mailbox,
     pub public_url: Url,
@@ -36,6 +39,9 @@ impl Config {
             database: reader.read_required("DATABASE_URL", parse_database_url)?,
             jwt_secret: reader.read_required("JWT_SECRET", parse_jwt_secret)?,
             media_directory: reader.read_required("MEDIA_DIRECTORY", |text| Ok(text.into()))?,
+            media_quota_bytes: reader
+                .read_optional("MEDIA_QUOTA_BYTES", |text| Ok(text.parse()?))?
+                .unwrap_or(DEFAULT_MEDIA_QUOTA_BYTES),
             smtp_url: reader
                 .read_required("SMTP_URL", |text| parse_url(text, &["smtp", "smtps"]))?,
             mail_from: reader.read_required("MAIL_FROM", |text| Ok(text.parse()?))?,

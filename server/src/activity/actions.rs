@@ -95,6 +95,7 @@ pub enum ActivityAction {
     OccupancyCreated,
     OccupancyUpdated,
     OccupancyDeleted,
+    OccupancyRestored,
     PrePlanSaved,
     PrePlanDeleted,
 
@@ -141,8 +142,8 @@ impl ActivityAction {
             TrainingRecorded | TrainingUpdated | TrainingDeleted => EntityType::TrainingSession,
             CertificationAdded | CertificationUpdated | CertificationRenewed
             | CertificationDeleted => EntityType::Certification,
-            OccupancyCreated | OccupancyUpdated | OccupancyDeleted | PrePlanSaved
-            | PrePlanDeleted => EntityType::Occupancy,
+            OccupancyCreated | OccupancyUpdated | OccupancyDeleted | OccupancyRestored
+            | PrePlanSaved | PrePlanDeleted => EntityType::Occupancy,
             InspectionRecorded | InspectionUpdated | InspectionDeleted => EntityType::Inspection,
             NoteAdded => EntityType::Note,
         }

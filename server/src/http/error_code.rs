@@ -38,6 +38,7 @@ pub enum ErrorCode {
     ReportNotApproved,
     VersionConflict,
     ApparatusRemoved,
+    OccupancyRemoved,
     AlreadyRenewed,
     RecordInUse,
 
@@ -87,6 +88,7 @@ impl ErrorCode {
             Self::ReportNotApproved => (Status::CONFLICT, "Report not approved"),
             Self::VersionConflict => (Status::CONFLICT, "Updated elsewhere — reload"),
             Self::ApparatusRemoved => (Status::CONFLICT, "Apparatus removed"),
+            Self::OccupancyRemoved => (Status::CONFLICT, "Occupancy removed"),
             Self::AlreadyRenewed => (Status::CONFLICT, "Certification already renewed"),
             Self::RecordInUse => (Status::CONFLICT, "Record in use"),
 

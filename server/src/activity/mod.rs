@@ -1,6 +1,9 @@
 //! The append-only log of what members did.
 
 mod actions;
+mod list_queries;
+mod models;
+mod queries;
 mod record;
 pub mod routes;
 

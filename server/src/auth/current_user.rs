@@ -1,11 +1,13 @@
 use actix_web::dev::Payload;
 use actix_web::http::header::AUTHORIZATION;
 use actix_web::{FromRequest, HttpRequest};
+use chrono::{DateTime, Utc};
 use futures_util::future::LocalBoxFuture;
+use sqlx::MySqlConnection;
 use uuid::Uuid;
 
 use super::models::User;
-use super::queries;
+use super::sessions::get_session_user;
 use super::tokens::TokenKind;
 use crate::http::{ApiError, ApiResult, ErrorCode};
 use crate::state::AppState;
@@ -16,6 +18,21 @@ pub struct CurrentUser {
     pub user: User,
 }
 
+impl CurrentUser {
+    /// Locks the user's row and reads it again. Every transaction that changes the account or adds
+    /// a membership starts here, so a request fails if its session was revoked while it ran.
+    pub async fn lock_user(
+        &self,
+        connection: &mut MySqlConnection,
+        now: DateTime<Utc>,
+    ) -> ApiResult<User> {
+        sqlx::query!("SELECT id FROM users WHERE id = ? FOR UPDATE", self.user.id)
+            .fetch_optional(&mut *connection)
+            .await?;
+        get_session_user(connection, self.session_id, now).await
+    }
+}
+
 impl FromRequest for CurrentUser {
     type Error = ApiError;
     type Future = LocalBoxFuture<'static, ApiResult<Self>>;
@@ -24,9 +41,10 @@ impl FromRequest for CurrentUser {
         let request = request.clone();
         Box::pin(async move {
             let session_id = read_session_id(&request)?;
-            let mut connection = AppState::from_request(&request).pool.acquire().await?;
-            let user = queries::find_session_user(&mut connection, session_id).await?;
-            Ok(Self { session_id, user: user.ok_or_else(build_revoked_session_error)? })
+            let state = AppState::from_request(&request);
+            let mut connection = state.pool.acquire().await?;
+            let user = get_session_user(&mut connection, session_id, state.clock.now()).await?;
+            Ok(Self { session_id, user })
         })
     }
 }

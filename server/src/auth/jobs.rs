@@ -10,3 +10,11 @@ pub async fn delete_expired_sessions(state: &AppState) -> ApiResult<()> {
         .await?;
     Ok(())
 }
+
+/// Deletes the tokens of mailed links that expired unused.
+pub async fn delete_expired_link_tokens(state: &AppState) -> ApiResult<()> {
+    sqlx::query!("DELETE FROM link_tokens WHERE expires_at <= ?", state.clock.now())
+        .execute(&state.pool)
+        .await?;
+    Ok(())
+}

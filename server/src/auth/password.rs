@@ -4,6 +4,7 @@ use argon2::Argon2;
 use argon2::password_hash::phc::PasswordHash;
 use argon2::password_hash::{PasswordHasher, PasswordVerifier};
 use serde::Deserialize;
+use sqlx::MySqlPool;
 use tokio::sync::Semaphore;
 use utoipa::ToSchema;
 
@@ -36,14 +37,24 @@ pub async fn hash_password(password: NewPassword) -> ApiResult<String> {
     Ok(result.map_err(ApiError::internal)?.to_string())
 }
 
-/// Without `stored_hash` it still hashes once, so that timing does not reveal unknown accounts.
-pub async fn verify_password(password: String, stored_hash: Option<&str>) -> ApiResult<bool> {
-    let Some(stored_hash) = stored_hash else {
+/// Returns the stored hash of the account with `email`, if `password` matches it. Without a stored
+/// hash it still hashes once, so that timing does not reveal unknown accounts.
+pub async fn verify_password(
+    pool: &MySqlPool,
+    email: &str,
+    password: String,
+) -> ApiResult<Option<String>> {
+    let stored_hash = sqlx::query_scalar!("SELECT password_hash FROM users WHERE email = ?", email)
+        .fetch_optional(pool)
+        .await?;
+    let Some(stored_hash) = stored_hash.flatten() else {
         hash_password(NewPassword(password)).await?;
-        return Ok(false);
+        return Ok(None);
     };
-    let hash = PasswordHash::new(stored_hash).map_err(ApiError::internal)?;
-    run_hasher(move || Argon2::default().verify_password(password.as_bytes(), &hash).is_ok()).await
+    let hash = PasswordHash::new(&stored_hash).map_err(ApiError::internal)?;
+    let result =
+        run_hasher(move || Argon2::default().verify_password(password.as_bytes(), &hash)).await?;
+    Ok(result.is_ok().then_some(stored_hash))
 }
 
 async fn run_hasher<T: Send + 'static>(

@@ -2,72 +2,38 @@ use chrono::{DateTime, Utc};
 use sqlx::MySqlConnection;
 use uuid::Uuid;
 
-use super::models::User;
+use crate::database::is_duplicate_key;
+use crate::http::{ApiError, ApiResult, ErrorCode};
 
 pub struct Credentials {
-    pub user: User,
-    pub password_hash: String,
+    pub user_id: Uuid,
+    pub password_hash: Option<String>,
+    pub email_verified: bool,
+}
+
+/// Converts `result`, of a write to `users.email`, so that a duplicate is `email_taken`.
+pub fn require_unique_email<T>(result: sqlx::Result<T>, email: &str) -> ApiResult<T> {
+    if is_duplicate_key(&result) {
+        let detail = format!("email ({email}) already has an account");
+        return Err(ApiError::new(ErrorCode::EmailTaken, detail));
+    }
+    Ok(result?)
 }
 
 pub async fn insert_user(
     connection: &mut MySqlConnection,
-    user: &User,
-    password_hash: &str,
-    now: DateTime<Utc>,
-) -> sqlx::Result<()> {
-    sqlx::query!(
-        "INSERT INTO users (id, email, name, password_hash, created_at) VALUES (?, ?, ?, ?, ?)",
-        user.id,
-        user.email,
-        user.name,
-        password_hash,
-        now,
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
-}
-
-pub async fn find_credentials(
-    connection: &mut MySqlConnection,
     email: &str,
-) -> sqlx::Result<Option<Credentials>> {
-    sqlx::query!("SELECT id, email, name, password_hash FROM users WHERE email = ?", email)
-        .map(|row| Credentials {
-            user: User { id: row.id, email: row.email, name: row.name },
-            password_hash: row.password_hash,
-        })
-        .fetch_optional(connection)
-        .await
-}
-
-pub async fn find_session_user(
-    connection: &mut MySqlConnection,
-    session_id: Uuid,
-) -> sqlx::Result<Option<User>> {
-    sqlx::query_as!(
-        User,
-        "SELECT users.id, users.email, users.name
-         FROM sessions JOIN users ON users.id = sessions.user_id
-         WHERE sessions.id = ?",
-        session_id,
-    )
-    .fetch_optional(connection)
-    .await
-}
-
-pub async fn insert_session(
-    connection: &mut MySqlConnection,
-    user_id: Uuid,
+    name: &str,
+    password_hash: &str,
     now: DateTime<Utc>,
 ) -> sqlx::Result<Uuid> {
     let id = Uuid::now_v7();
     sqlx::query!(
-        "INSERT INTO sessions (id, user_id, refresh_generation, created_at, refreshed_at)
-         VALUES (?, ?, 0, ?, ?)",
+        "INSERT INTO users (id, email, name, password_hash, created_at) VALUES (?, ?, ?, ?, ?)",
         id,
-        user_id,
-        now,
+        email,
+        name,
+        password_hash,
         now,
     )
     .execute(connection)
@@ -75,31 +41,50 @@ pub async fn insert_session(
     Ok(id)
 }
 
-/// Locks the session and returns its refresh generation.
-pub async fn lock_session(connection: &mut MySqlConnection, id: Uuid) -> sqlx::Result<Option<u32>> {
-    sqlx::query_scalar!("SELECT refresh_generation FROM sessions WHERE id = ? FOR UPDATE", id)
-        .fetch_optional(connection)
-        .await
-}
-
-pub async fn update_refresh_generation(
+/// Creates a verified account with no password, unless `email` has an account. The local part of
+/// `email` serves as the name until the user gives one.
+pub async fn insert_verified_user_if_absent(
     connection: &mut MySqlConnection,
-    id: Uuid,
-    generation: u32,
+    email: &str,
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "UPDATE sessions SET refresh_generation = ?, refreshed_at = ? WHERE id = ?",
-        generation,
+        "INSERT INTO users (id, email, name, email_verified, name_required, created_at)
+         VALUES (?, ?, SUBSTRING_INDEX(?, '@', 1), TRUE, TRUE, ?)
+         ON DUPLICATE KEY UPDATE id = id",
+        Uuid::now_v7(),
+        email,
+        email,
         now,
-        id
     )
     .execute(connection)
     .await?;
     Ok(())
 }
 
-pub async fn delete_session(connection: &mut MySqlConnection, id: Uuid) -> sqlx::Result<()> {
-    sqlx::query!("DELETE FROM sessions WHERE id = ?", id).execute(connection).await?;
+pub async fn lock_credentials(
+    connection: &mut MySqlConnection,
+    email: &str,
+) -> sqlx::Result<Option<Credentials>> {
+    sqlx::query_as!(
+        Credentials,
+        "SELECT id AS user_id, password_hash, email_verified FROM users WHERE email = ? FOR UPDATE",
+        email,
+    )
+    .fetch_optional(connection)
+    .await
+}
+
+pub async fn verify_email_and_clear_password(
+    connection: &mut MySqlConnection,
+    user_id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE users SET email_verified = TRUE, password_hash = NULL, new_password_required = TRUE
+         WHERE id = ?",
+        user_id,
+    )
+    .execute(connection)
+    .await?;
     Ok(())
 }

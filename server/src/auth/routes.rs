@@ -1,70 +1,80 @@
 use actix_web::web::Data;
 use actix_web::{HttpResponse, post};
 use utoipa_actix_web::service_config::ServiceConfig;
-use uuid::Uuid;
 
 use super::current_user::{CurrentUser, build_revoked_session_error};
-use super::models::{RefreshRequest, Session, SignInRequest, SignUpRequest, User};
+use super::links::{LinkPurpose, create_link_mail};
+use super::models::{RefreshRequest, Session, SignInRequest, SignUpRequest};
 use super::password::{hash_password, verify_password};
-use super::queries;
+use super::sessions::{self, issue_tokens, start_session};
 use super::tokens::TokenKind;
-use crate::database::is_duplicate_key;
+use super::{link_pages, magic_links, queries};
 use crate::http::{ApiError, ApiResult, Created, ErrorCode, Json};
+use crate::rate_limits::{ClientIp, RateLimit, Subject, limit_failures};
 use crate::state::AppState;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(sign_up).service(sign_in).service(refresh_session).service(sign_out);
+    config
+        .service(sign_up)
+        .service(sign_in)
+        .service(refresh_session)
+        .service(sign_out)
+        .service(magic_links::request_magic_link)
+        .service(magic_links::redeem_magic_link)
+        .service(link_pages::get_magic_link_page)
+        .service(link_pages::get_verification_page);
 }
 
-/// Creates an account and signs it in.
+/// Creates an account, signs it in, and mails a link that verifies its address. A registered
+/// address answers 409 `email_taken`; its owner can sign in by magic link.
 #[utoipa::path(tag = "auth", security(), responses((status = CREATED, body = Session)))]
 #[post("/auth/signup")]
 async fn sign_up(
     state: Data<AppState>,
     Json(request): Json<SignUpRequest>,
 ) -> ApiResult<Created<Session>> {
-    let password_hash = hash_password(request.password).await?;
-    let user = User { id: Uuid::now_v7(), email: request.email.into(), name: request.name.into() };
+    let SignUpRequest { email, password, name } = request;
+    let password_hash = hash_password(password).await?;
     let now = state.clock.now();
 
     let mut transaction = state.pool.begin().await?;
-    let result = queries::insert_user(&mut transaction, &user, &password_hash, now).await;
-    if is_duplicate_key(&result) {
-        let detail = format!("email ({}) already has an account", user.email);
-        return Err(ApiError::new(ErrorCode::EmailTaken, detail));
-    }
-    result?;
-    let session_id = queries::insert_session(&mut transaction, user.id, now).await?;
+    let result = queries::insert_user(&mut transaction, &email, &name, &password_hash, now).await;
+    let user_id = queries::require_unique_email(result, &email)?;
+    let session = start_session(&mut transaction, &state, user_id, None).await?;
+    let mail = create_link_mail(&mut transaction, &state, LinkPurpose::VerifyEmail, &email).await?;
     transaction.commit().await?;
 
-    Ok(Created(issue_tokens(&state, user, session_id, 0)?))
+    state.mailer.send_mail_in_background(mail);
+    Ok(Created(session))
 }
 
-/// Signs in with a password.
+/// Signs in with a password. After 10 failures for one address in 15 minutes it answers 429
+/// `rate_limited`, also to the correct password; a magic link still works.
 #[utoipa::path(tag = "auth", security(), responses((status = OK, body = Session)))]
 #[post("/auth/login")]
 async fn sign_in(
     state: Data<AppState>,
+    client_ip: ClientIp,
     Json(request): Json<SignInRequest>,
 ) -> ApiResult<Json<Session>> {
-    // The connection returns to the pool before the slow hash starts.
-    let credentials =
-        queries::find_credentials(&mut *state.pool.acquire().await?, &request.email).await?;
-    let stored_hash = credentials.as_ref().map(|credentials| credentials.password_hash.as_str());
-    let is_correct = verify_password(request.password, stored_hash).await?;
-    let user = match credentials {
-        Some(credentials) if is_correct => credentials.user,
-        _ => {
-            return Err(ApiError::new(
-                ErrorCode::InvalidCredentials,
-                "email and password match no account",
-            ));
-        }
-    };
+    let build_error =
+        || ApiError::new(ErrorCode::InvalidCredentials, "email and password match no account");
+    let subjects = [Subject::Email(&request.email), Subject::Ip(client_ip)];
+    let attempt = verify_password(&state.pool, &request.email, request.password);
+    let verified_hash = limit_failures(&state, RateLimit::FailedSignIns, &subjects, attempt)
+        .await?
+        .ok_or_else(build_error)?;
 
-    let mut connection = state.pool.acquire().await?;
-    let session_id = queries::insert_session(&mut connection, user.id, state.clock.now()).await?;
-    Ok(Json(issue_tokens(&state, user, session_id, 0)?))
+    let mut transaction = state.pool.begin().await?;
+    // The password may have been replaced while it was being verified.
+    let credentials = queries::lock_credentials(&mut transaction, &request.email)
+        .await?
+        .filter(|credentials| credentials.password_hash == Some(verified_hash))
+        .ok_or_else(build_error)?;
+    let session = start_session(&mut transaction, &state, credentials.user_id, None).await?;
+    transaction.commit().await?;
+
+    Ok(Json(session))
 }
 
 /// Exchanges a refresh token for a new pair of tokens.
@@ -83,21 +93,19 @@ async fn refresh_session(
     let (session_id, next_generation) = (claims.session_id, claims.generation + 1);
 
     let mut transaction = state.pool.begin().await?;
-    let stored_generation = queries::lock_session(&mut transaction, session_id)
+    let stored_generation = sessions::lock_session(&mut transaction, session_id)
         .await?
         .ok_or_else(build_revoked_session_error)?;
     if next_generation < stored_generation {
-        queries::delete_session(&mut transaction, session_id).await?;
+        sessions::delete_session(&mut transaction, session_id).await?;
         transaction.commit().await?;
         return Err(build_revoked_session_error());
     }
-    queries::update_refresh_generation(&mut transaction, session_id, next_generation, now).await?;
-    let user = queries::find_session_user(&mut transaction, session_id)
-        .await?
-        .ok_or_else(build_revoked_session_error)?;
+    sessions::update_refresh_generation(&mut transaction, session_id, next_generation, now).await?;
+    let session = issue_tokens(&mut transaction, &state, session_id, next_generation).await?;
     transaction.commit().await?;
 
-    Ok(Json(issue_tokens(&state, user, session_id, next_generation)?))
+    Ok(Json(session))
 }
 
 /// Revokes the current session, and both of its tokens with it.
@@ -105,21 +113,6 @@ async fn refresh_session(
 #[post("/auth/logout")]
 async fn sign_out(state: Data<AppState>, current: CurrentUser) -> ApiResult<HttpResponse> {
     let mut connection = state.pool.acquire().await?;
-    queries::delete_session(&mut connection, current.session_id).await?;
+    sessions::delete_session(&mut connection, current.session_id).await?;
     Ok(HttpResponse::NoContent().finish())
-}
-
-fn issue_tokens(
-    state: &AppState,
-    user: User,
-    session_id: Uuid,
-    generation: u32,
-) -> ApiResult<Session> {
-    let now = state.clock.now();
-    let signer = &state.token_signer;
-    Ok(Session {
-        access_token: signer.sign_token(TokenKind::Access, session_id, generation, now)?,
-        refresh_token: signer.sign_token(TokenKind::Refresh, session_id, generation, now)?,
-        user,
-    })
 }

@@ -10,7 +10,7 @@ use crate::members::models::Member;
 use crate::time_zone::TimeZone;
 use crate::values::RequiredShortText;
 
-#[derive(Clone, Copy, Debug, Serialize, Deserialize, ToSchema, Encode, Decode)]
+#[derive(Clone, Copy, Debug, PartialEq, Serialize, Deserialize, ToSchema, Encode, Decode)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(rename_all = "snake_case")]
 pub enum DepartmentType {
@@ -20,7 +20,7 @@ pub enum DepartmentType {
 }
 impl_text_column!(DepartmentType);
 
-#[derive(Serialize, ToSchema)]
+#[derive(Clone, PartialEq, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Department {
     pub id: Uuid,
@@ -44,4 +44,12 @@ pub struct CreateDepartmentRequest {
     pub name: RequiredShortText,
     pub r#type: DepartmentType,
     pub time_zone: TimeZone,
+}
+
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct UpdateDepartmentRequest {
+    pub name: Option<RequiredShortText>,
+    pub r#type: Option<DepartmentType>,
+    pub time_zone: Option<TimeZone>,
 }

@@ -36,6 +36,38 @@ pub async fn get_department(
     .await
 }
 
+/// Locks the department. Every transaction that writes its profile, members or invites starts here,
+/// after any lock on a user, so the rules that span several of those rows hold under concurrency.
+pub async fn lock_department(
+    connection: &mut MySqlConnection,
+    id: Uuid,
+) -> sqlx::Result<Department> {
+    sqlx::query_as!(
+        Department,
+        "SELECT id, name, type AS `type: DepartmentType`, time_zone, created_at
+         FROM departments WHERE id = ? FOR UPDATE",
+        id,
+    )
+    .fetch_one(connection)
+    .await
+}
+
+pub async fn update_department(
+    connection: &mut MySqlConnection,
+    department: &Department,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE departments SET name = ?, type = ?, time_zone = ? WHERE id = ?",
+        department.name,
+        department.r#type,
+        department.time_zone,
+        department.id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
 pub async fn list_memberships(
     connection: &mut MySqlConnection,
     user_id: Uuid,

@@ -1,24 +1,29 @@
-use actix_web::web::Data;
-use actix_web::{get, post};
+use actix_web::web::{Data, Path};
+use actix_web::{get, patch, post};
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
-use super::models::{CreateDepartmentRequest, Department, Membership};
+use super::models::{CreateDepartmentRequest, Department, Membership, UpdateDepartmentRequest};
 use super::queries;
-use crate::activity::{ActivityAction, Actor, NewActivity, record_activity};
+use crate::activity::{ActivityAction, NewActivity, record_activity};
 use crate::auth::CurrentUser;
+use crate::auth::models::User;
+use crate::config::Config;
 use crate::http::{
-    ApiError, ApiResult, Created, ETagJson, ErrorCode, Json, Page, PageQuery, Query,
+    ApiError, ApiResult, Created, ETagJson, ErrorCode, Json, Page, PageQuery, Query, apply_change,
 };
-use crate::members::models::Role;
+use crate::members::models::{Member, Role};
 use crate::members::queries::insert_member;
+use crate::members::{CurrentMember, Permission};
 use crate::state::AppState;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(create_department).service(list_memberships);
+    config.service(create_department).service(update_department).service(list_memberships);
 }
 
-/// Creates a department with the current user as its admin.
+/// Creates a department with the current user as its admin. A server that sets
+/// `DEPARTMENT_CREATOR_EMAILS` answers 403 `department_creation_restricted` unless the user's
+/// address is listed there and verified.
 #[utoipa::path(
     tag = "departments",
     security(("accessToken" = [])),
@@ -30,13 +35,6 @@ async fn create_department(
     current: CurrentUser,
     Json(request): Json<CreateDepartmentRequest>,
 ) -> ApiResult<Created<Department>> {
-    let user = current.user;
-    let creator_emails = &state.config.department_creator_emails;
-    if !creator_emails.is_empty() && !creator_emails.iter().any(|email| **email == user.email) {
-        let detail = format!("email ({}) is not in DEPARTMENT_CREATOR_EMAILS", user.email);
-        return Err(ApiError::new(ErrorCode::DepartmentCreationRestricted, detail));
-    }
-
     let now = state.clock.now();
     let department = Department {
         id: Uuid::now_v7(),
@@ -47,15 +45,48 @@ async fn create_department(
     };
 
     let mut transaction = state.pool.begin().await?;
+    let user = current.lock_user(&mut transaction, now).await?;
+    require_department_creator(&state.config, &user)?;
     queries::insert_department(&mut transaction, &department).await?;
-    let member_id = insert_member(&mut transaction, department.id, &user, Role::Admin, now).await?;
-    let actor = Actor { department_id: department.id, member_id };
+    let admin = Member::new(department.id, Some(user.id), user.name, Role::Admin, now);
+    insert_member(&mut transaction, &admin).await?;
     let activity =
         NewActivity::new(ActivityAction::DepartmentCreated, department.id, &department.name);
-    record_activity(&mut transaction, actor, activity, now).await?;
+    record_activity(&mut transaction, admin.as_actor(), activity, now).await?;
     transaction.commit().await?;
 
     Ok(Created(department))
+}
+
+/// Changes the profile fields that the request has. `id` must equal `X-Department-Id`. A new time
+/// zone changes how times are shown and grouped into days; instants and incident numbers stay.
+#[utoipa::path(tag = "departments", responses((status = OK, body = Department)))]
+#[patch("/departments/{id}")]
+async fn update_department(
+    state: Data<AppState>,
+    member: CurrentMember,
+    id: Path<Uuid>,
+    Json(request): Json<UpdateDepartmentRequest>,
+) -> ApiResult<Json<Department>> {
+    member.require_permission(Permission::ManageDepartment)?;
+    if *id != member.department_id {
+        return Err(ApiError::not_found("profile", id));
+    }
+
+    let mut transaction = state.pool.begin().await?;
+    let stored = queries::lock_department(&mut transaction, *id).await?;
+    let mut edited = stored.clone();
+    apply_change(&mut edited.name, request.name);
+    apply_change(&mut edited.r#type, request.r#type);
+    apply_change(&mut edited.time_zone, request.time_zone.as_ref().map(|zone| zone.name()));
+    if edited != stored {
+        queries::update_department(&mut transaction, &edited).await?;
+        let activity = NewActivity::new(ActivityAction::DepartmentUpdated, *id, &edited.name);
+        record_activity(&mut transaction, member.as_actor(), activity, state.clock.now()).await?;
+    }
+    transaction.commit().await?;
+
+    Ok(Json(edited))
 }
 
 /// Lists the current user's memberships, deactivated ones included.
@@ -73,4 +104,15 @@ async fn list_memberships(
 ) -> ApiResult<ETagJson<Page<Membership>>> {
     let mut connection = state.pool.acquire().await?;
     Ok(ETagJson(queries::list_memberships(&mut connection, current.user.id, &page).await?))
+}
+
+fn require_department_creator(config: &Config, user: &User) -> ApiResult<()> {
+    let creator_emails = &config.department_creator_emails;
+    let is_listed = creator_emails.iter().any(|email| **email == user.email);
+    if creator_emails.is_empty() || (is_listed && user.email_verified) {
+        return Ok(());
+    }
+    let detail =
+        format!("email ({}) must be verified and in DEPARTMENT_CREATOR_EMAILS", user.email);
+    Err(ApiError::new(ErrorCode::DepartmentCreationRestricted, detail))
 }

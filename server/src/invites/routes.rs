@@ -1,28 +1,44 @@
-use actix_web::post;
-use actix_web::web::Data;
-use chrono::{DateTime, TimeDelta, Utc};
+use actix_web::web::{Data, Path};
+use actix_web::{HttpResponse, delete, get, post};
+use chrono::TimeDelta;
+use sqlx::MySqlConnection;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
-use super::code::{generate_code, normalize_code};
-use super::models::{CreateInviteRequest, Invite, RedeemInviteRequest};
-use super::queries;
-use crate::activity::{ActivityAction, Actor, NewActivity, record_activity};
-use crate::auth::CurrentUser;
+use super::code::generate_code;
+use super::mail::send_invite_mail;
+use super::member_invites::revoke_member_invites;
+use super::models::{CreateInviteRequest, Invite};
+use super::{queries, redemption};
+use crate::activity::{ActivityAction, record_activity};
 use crate::database::is_duplicate_key;
-use crate::http::{ApiError, ApiResult, Created, ErrorCode, Json};
+use crate::departments::queries::lock_department;
+use crate::http::{
+    ApiError, ApiResult, Created, ETagJson, ErrorCode, FieldError, FieldErrorCode, Json, Page,
+    PageQuery, Query,
+};
 use crate::members::models::Member;
-use crate::members::queries::{get_member, insert_member};
+use crate::members::queries::{get_member, validate_member_ids};
 use crate::members::{CurrentMember, Permission};
+use crate::rate_limits::{RateLimit, Subject, count_attempt};
 use crate::state::AppState;
 
 const INVITE_LIFETIME: TimeDelta = TimeDelta::days(7);
 
 pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(create_invite).service(redeem_invite);
+    config
+        .service(create_invite)
+        .service(list_invites)
+        .service(redemption::redeem_invite)
+        .service(resend_invite)
+        .service(revoke_invite);
 }
 
-/// Creates an invite code, which works once and for 7 days.
+/// Creates an invite code, which works once and for 7 days, and mails it to `email`. A repeated
+/// `id` returns the stored invite and mails nothing.
+///
+/// A `memberId` that has an account answers 409 `already_member`. Past 2,000 invites and resends
+/// in a day, it answers 429 `rate_limited`.
 #[utoipa::path(tag = "invites", responses((status = CREATED, body = Invite)))]
 #[post("/invites")]
 async fn create_invite(
@@ -31,74 +47,123 @@ async fn create_invite(
     Json(request): Json<CreateInviteRequest>,
 ) -> ApiResult<Created<Invite>> {
     member.require_permission(Permission::ManageMembers)?;
+    let id = request.id.unwrap_or_else(Uuid::now_v7);
     let now = state.clock.now();
+
+    let mut transaction = state.pool.begin().await?;
+    let department = lock_department(&mut transaction, member.department_id).await?;
+    if let Some(stored) = queries::find_invite(&mut transaction, department.id, id).await? {
+        return Ok(Created(stored));
+    }
+    let mut member_name = None;
+    if let Some(member_id) = request.member_id {
+        let invitee = get_unlinked_member(&mut transaction, department.id, member_id).await?;
+        revoke_member_invites(&mut transaction, &invitee, now).await?;
+        member_name = Some(invitee.name);
+    }
+    let subject = Subject::Department(department.id);
+    count_attempt(&mut transaction, RateLimit::Invites, subject, now).await?;
+
     let invite = Invite {
-        id: Uuid::now_v7(),
-        department_id: member.department_id,
+        id,
+        department_id: department.id,
         email: request.email.into(),
         role: request.role,
         code: generate_code(),
+        member_id: request.member_id,
+        member_name,
+        created_at: now,
         expires_at: now + INVITE_LIFETIME,
         used_at: None,
     };
-
-    let mut transaction = state.pool.begin().await?;
-    queries::insert_invite(&mut transaction, &invite, now).await?;
-    let activity = NewActivity::new(ActivityAction::InviteCreated, invite.id, &invite.email);
+    let result = queries::insert_invite(&mut transaction, &invite).await;
+    if request.id.is_some() && is_duplicate_key(&result) {
+        let message = format!("({id}) belongs to a revoked invite");
+        return Err(FieldError::new("id", FieldErrorCode::Duplicate, message).into());
+    }
+    result?;
+    let activity = invite.build_activity(ActivityAction::InviteCreated);
     record_activity(&mut transaction, member.as_actor(), activity, now).await?;
     transaction.commit().await?;
 
+    send_invite_mail(&state, &invite, &department.name, &member.time_zone);
     Ok(Created(invite))
 }
 
-/// Makes the current user a member of the invite's department, whatever the user's email.
-#[utoipa::path(
-    tag = "invites",
-    security(("accessToken" = [])),
-    responses((status = OK, body = Member))
-)]
-#[post("/invites/redeem")]
-async fn redeem_invite(
+/// Lists the invites that are neither used nor revoked, newest first. Expired ones are included,
+/// because a resend renews them.
+#[utoipa::path(tag = "invites", params(PageQuery), responses((status = OK, body = Page<Invite>)))]
+#[get("/invites")]
+async fn list_invites(
     state: Data<AppState>,
-    current: CurrentUser,
-    Json(request): Json<RedeemInviteRequest>,
-) -> ApiResult<Json<Member>> {
-    let now = state.clock.now();
-    let mut transaction = state.pool.begin().await?;
-    let invite = queries::lock_invite_by_code(&mut transaction, &normalize_code(&request.code))
-        .await?
-        .ok_or_else(|| ApiError::new(ErrorCode::InviteNotFound, "code matches no invite"))?;
-    require_redeemable(&invite, now)?;
-    let department_id = invite.department_id;
-
-    let result =
-        insert_member(&mut transaction, department_id, &current.user, invite.role, now).await;
-    if is_duplicate_key(&result) {
-        let detail = format!("the user is already a member of department {department_id}");
-        return Err(ApiError::new(ErrorCode::AlreadyMember, detail));
-    }
-    let member = get_member(&mut transaction, department_id, result?).await?;
-    queries::mark_invite_used(&mut transaction, &invite, now).await?;
-    let actor = Actor { department_id, member_id: member.id };
-    let activity = NewActivity::new(ActivityAction::MemberJoined, member.id, &member.name);
-    record_activity(&mut transaction, actor, activity, now).await?;
-    transaction.commit().await?;
-
-    Ok(Json(member))
+    member: CurrentMember,
+    Query(page): Query<PageQuery>,
+) -> ApiResult<ETagJson<Page<Invite>>> {
+    member.require_permission(Permission::ManageMembers)?;
+    let mut connection = state.pool.acquire().await?;
+    Ok(ETagJson(queries::list_pending_invites(&mut connection, member.department_id, &page).await?))
 }
 
-fn require_redeemable(invite: &Invite, now: DateTime<Utc>) -> ApiResult<()> {
-    if let Some(used_at) = invite.used_at {
-        return Err(ApiError::new(
-            ErrorCode::InviteAlreadyUsed,
-            format!("code was redeemed at {used_at:?}"),
-        ));
+/// Mails the same code again and makes it valid for 7 days from now. A used invite answers 409
+/// `invite_already_used`.
+#[utoipa::path(tag = "invites", responses((status = OK, body = Invite)))]
+#[post("/invites/{id}/resend")]
+async fn resend_invite(
+    state: Data<AppState>,
+    member: CurrentMember,
+    id: Path<Uuid>,
+) -> ApiResult<Json<Invite>> {
+    member.require_permission(Permission::ManageMembers)?;
+    let now = state.clock.now();
+
+    let mut transaction = state.pool.begin().await?;
+    let department = lock_department(&mut transaction, member.department_id).await?;
+    let mut invite = queries::get_pending_invite(&mut transaction, department.id, *id).await?;
+    let subject = Subject::Department(department.id);
+    count_attempt(&mut transaction, RateLimit::Invites, subject, now).await?;
+    invite.expires_at = now + INVITE_LIFETIME;
+    queries::update_invite(&mut transaction, &invite).await?;
+    let activity = invite.build_activity(ActivityAction::InviteResent);
+    record_activity(&mut transaction, member.as_actor(), activity, now).await?;
+    transaction.commit().await?;
+
+    send_invite_mail(&state, &invite, &department.name, &member.time_zone);
+    Ok(Json(invite))
+}
+
+/// Revokes an invite, so that its code is unknown. A used invite answers 409 `invite_already_used`.
+#[utoipa::path(tag = "invites", responses((status = NO_CONTENT)))]
+#[delete("/invites/{id}")]
+async fn revoke_invite(
+    state: Data<AppState>,
+    member: CurrentMember,
+    id: Path<Uuid>,
+) -> ApiResult<HttpResponse> {
+    member.require_permission(Permission::ManageMembers)?;
+    let now = state.clock.now();
+
+    let mut transaction = state.pool.begin().await?;
+    lock_department(&mut transaction, member.department_id).await?;
+    let invite = queries::get_pending_invite(&mut transaction, member.department_id, *id).await?;
+    queries::revoke_invite(&mut transaction, &invite, now).await?;
+    let activity = invite.build_activity(ActivityAction::InviteRevoked);
+    record_activity(&mut transaction, member.as_actor(), activity, now).await?;
+    transaction.commit().await?;
+
+    Ok(HttpResponse::NoContent().finish())
+}
+
+/// Returns the member that `memberId` names, who must have no account.
+async fn get_unlinked_member(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+    id: Uuid,
+) -> ApiResult<Member> {
+    validate_member_ids(connection, department_id, "memberId", &[id].into()).await?;
+    let member = get_member(connection, department_id, id).await?;
+    if member.user_id.is_some() {
+        let detail = format!("memberId ({id}) already has an account");
+        return Err(ApiError::new(ErrorCode::AlreadyMember, detail));
     }
-    if now >= invite.expires_at {
-        return Err(ApiError::new(
-            ErrorCode::InviteExpired,
-            format!("code expired at {:?}", invite.expires_at),
-        ));
-    }
-    Ok(())
+    Ok(member)
 }

@@ -1,9 +1,11 @@
 //! The department's roster, and what each role may do.
 
+pub mod changes;
 pub mod current_member;
 pub mod models;
 pub mod permissions;
 pub mod queries;
+pub mod responses;
 pub mod routes;
 
 pub use current_member::CurrentMember;

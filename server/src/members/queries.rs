@@ -1,35 +1,81 @@
 use std::collections::BTreeSet;
 
-use chrono::{DateTime, Utc};
 use sqlx::MySqlConnection;
 use uuid::Uuid;
 
-use super::models::{Member, Role};
-use crate::auth::models::User;
-use crate::database::encode_id_list;
+use super::models::{Member, MemberFilter, Role};
+use crate::database::{encode_id_list, escape_like_pattern};
 use crate::http::{ApiError, ApiResult, FieldError, FieldErrorCode, Page, PageQuery};
 
-pub async fn insert_member(
-    connection: &mut MySqlConnection,
-    department_id: Uuid,
-    user: &User,
-    role: Role,
-    now: DateTime<Utc>,
-) -> sqlx::Result<Uuid> {
-    let id = Uuid::now_v7();
+pub async fn insert_member(connection: &mut MySqlConnection, member: &Member) -> sqlx::Result<()> {
     sqlx::query!(
-        "INSERT INTO members (department_id, id, user_id, name, role, joined_at)
-         VALUES (?, ?, ?, ?, ?, ?)",
-        department_id,
-        id,
-        user.id,
-        user.name,
-        role,
-        now,
+        "INSERT INTO members (department_id, id, user_id, name, rank_title, role, email, phone,
+                              station_id, active, joined_at)
+         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)",
+        member.department_id,
+        member.id,
+        member.user_id,
+        member.name,
+        member.rank,
+        member.role,
+        get_roster_email(member),
+        member.phone,
+        member.station_id,
+        member.active,
+        member.joined_at,
     )
     .execute(connection)
     .await?;
-    Ok(id)
+    Ok(())
+}
+
+pub async fn update_member(connection: &mut MySqlConnection, member: &Member) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE members
+         SET user_id = ?, name = ?, rank_title = ?, role = ?, email = ?, phone = ?, station_id = ?,
+             active = ?
+         WHERE department_id = ? AND id = ?",
+        member.user_id,
+        member.name,
+        member.rank,
+        member.role,
+        get_roster_email(member),
+        member.phone,
+        member.station_id,
+        member.active,
+        member.department_id,
+        member.id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Returns the value of `members.email`. An account's address is stored in `users` only.
+fn get_roster_email(member: &Member) -> Option<&str> {
+    member.email.as_deref().filter(|_| member.user_id.is_none())
+}
+
+pub async fn find_member(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+    id: Uuid,
+) -> sqlx::Result<Option<Member>> {
+    sqlx::query_as!(
+        Member,
+        "SELECT members.id, members.department_id, user_id, members.name, rank_title AS `rank`,
+                role AS `role: Role`, COALESCE(users.email, members.email) AS email, phone,
+                stations.id AS `station_id?`, stations.name AS `station_name?`, active, joined_at
+         FROM members
+         LEFT JOIN users ON users.id = members.user_id
+         LEFT JOIN stations ON stations.department_id = members.department_id
+           AND stations.id = members.station_id AND stations.removed_at IS NULL
+         WHERE members.department_id = ? AND members.id = ?",
+        department_id,
+        id,
+    )
+    .fetch_optional(connection)
+    .await
 }
 
 pub async fn get_member(
@@ -37,41 +83,67 @@ pub async fn get_member(
     department_id: Uuid,
     id: Uuid,
 ) -> ApiResult<Member> {
-    sqlx::query_as!(
-        Member,
-        "SELECT id, department_id, user_id, name, rank_title AS `rank`, role AS `role: Role`,
-                phone, active, joined_at
-         FROM members WHERE department_id = ? AND id = ?",
-        department_id,
-        id,
-    )
-    .fetch_optional(connection)
-    .await?
-    .ok_or_else(|| ApiError::not_found("member", id))
+    let member = find_member(connection, department_id, id).await?;
+    member.ok_or_else(|| ApiError::not_found("member", id))
 }
 
 pub async fn list_members(
     connection: &mut MySqlConnection,
     department_id: Uuid,
+    filter: &MemberFilter,
     page: &PageQuery,
 ) -> ApiResult<Page<Member>> {
     let (after_name, after_id): (String, Uuid) = page.decode_cursor()?.unwrap_or_default();
+    let search = filter.search.clone().unwrap_or_default();
+    let pattern = format!("%{}%", escape_like_pattern(&search));
     let rows = sqlx::query_as!(
         Member,
-        "SELECT id, department_id, user_id, name, rank_title AS `rank`, role AS `role: Role`,
-                phone, active, joined_at
+        "SELECT members.id, members.department_id, user_id, members.name, rank_title AS `rank`,
+                role AS `role: Role`, COALESCE(users.email, members.email) AS email, phone,
+                stations.id AS `station_id?`, stations.name AS `station_name?`, active, joined_at
          FROM members
-         WHERE department_id = ? AND (name > ? OR (name = ? AND id > ?))
-         ORDER BY name, id LIMIT ?",
+         LEFT JOIN users ON users.id = members.user_id
+         LEFT JOIN stations ON stations.department_id = members.department_id
+           AND stations.id = members.station_id AND stations.removed_at IS NULL
+         WHERE members.department_id = ?
+           AND (members.name > ? OR (members.name = ? AND members.id > ?))
+           AND (members.name LIKE ? OR rank_title LIKE ?
+                OR COALESCE(users.email, members.email) LIKE ?)
+           AND (? IS NULL OR role = ?) AND (? IS NULL OR stations.id = ?)
+           AND (? IS NULL OR active = ?)
+         ORDER BY members.name, members.id LIMIT ?",
         department_id,
         after_name,
         after_name,
         after_id,
+        pattern,
+        pattern,
+        pattern.to_lowercase(),
+        filter.role,
+        filter.role,
+        filter.station_id,
+        filter.station_id,
+        filter.active,
+        filter.active,
         page.row_limit(),
     )
     .fetch_all(connection)
     .await?;
     Ok(page.build_page(rows, |member| (member.name.clone(), member.id)))
+}
+
+/// Counts the active admins who have an account.
+pub async fn count_active_admins(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+) -> sqlx::Result<i64> {
+    sqlx::query_scalar!(
+        "SELECT COUNT(*) FROM members
+         WHERE department_id = ? AND role = 'admin' AND active AND user_id IS NOT NULL",
+        department_id,
+    )
+    .fetch_one(connection)
+    .await
 }
 
 /// Fails on `field` unless each of `ids` is a member of the department, active or not.

@@ -1,4 +1,5 @@
 //! A department's stations.
 
+pub mod models;
 pub mod queries;
 pub mod routes;

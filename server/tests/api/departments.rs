@@ -1,8 +1,17 @@
+use crate::account::verify_email;
 use crate::support::*;
 
 async fn post_department(user: &Client, overrides: Value) -> TestResponse {
     let defaults = json!({"name": "Test Fire", "type": "career", "timeZone": "America/Chicago"});
     user.post("/departments", merge_json(defaults, overrides)).await
+}
+
+async fn get_department(member: &Client) -> Value {
+    member.get("/memberships").await.expect_success()["items"][0]["department"].take()
+}
+
+async fn patch_department(admin: &Client, department_id: &str, body: Value) -> TestResponse {
+    admin.patch(&format!("/departments/{department_id}"), body).await
 }
 
 #[sqlx::test]
@@ -60,4 +69,53 @@ async fn department_route_rejects_a_user_who_is_not_a_member(pool: MySqlPool) {
     other_admin.department_id = admin.department_id;
 
     other_admin.get("/incidents").await.assert_problem(403, "not_member");
+}
+
+#[sqlx::test]
+async fn listed_creator_must_verify_the_address_first(pool: MySqlPool) {
+    let variables = [("DEPARTMENT_CREATOR_EMAILS", "chief@example.org")];
+    let app = TestApp::start_with_variables(pool, &variables).await;
+    let body = json!({"email": "chief@example.org", "password": TEST_PASSWORD, "name": "Chief"});
+    let session = app.create_anonymous_client().post("/auth/signup", body).await.expect_success();
+    let user = app.create_session_client(&session);
+    post_department(&user, json!({})).await.assert_problem(403, "department_creation_restricted");
+
+    verify_email(&app, &user).await;
+
+    assert_eq!(post_department(&user, json!({})).await.status, 201);
+}
+
+#[sqlx::test]
+async fn patch_changes_only_the_given_profile_fields(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+
+    for changes in [json!({"name": "Alder Fire"}), json!({"type": "career", "timeZone": "UTC"})] {
+        let stored = get_department(&admin).await;
+
+        patch_department(&admin, &admin.department_id, changes.clone()).await.expect_success();
+
+        assert_eq!(get_department(&admin).await, merge_json(stored, changes));
+    }
+}
+
+#[sqlx::test]
+async fn repeated_patch_records_one_activity_entry(pool: MySqlPool) {
+    let (app, admin) = TestApp::start_with_admin(pool).await;
+    let id = &admin.department_id;
+
+    for _ in 0..2 {
+        patch_department(&admin, id, json!({"name": "Alder Fire"})).await.expect_success();
+    }
+
+    assert_eq!(app.list_activity_actions(id).await, ["department_created", "department_updated"]);
+}
+
+#[sqlx::test]
+async fn patch_of_another_department_is_not_found(pool: MySqlPool) {
+    let (app, admin) = TestApp::start_with_admin(pool).await;
+    let other_id = app.create_admin().await.department_id;
+
+    let response = patch_department(&admin, &other_id, json!({"name": "Alder Fire"})).await;
+
+    response.assert_problem(404, "not_found");
 }

@@ -1,18 +1,9 @@
 use chrono::TimeDelta;
+use futures_util::future::join_all;
 
+use super::{create_invite_code, redeem_code};
+use crate::members::list_member_names;
 use crate::support::*;
-
-async fn post_invite(client: &Client) -> TestResponse {
-    client.post("/invites", json!({"email": "new@example.org", "role": "dispatcher"})).await
-}
-
-async fn create_invite_code(admin: &Client) -> String {
-    post_invite(admin).await.expect_success()["code"].as_str().unwrap().to_owned()
-}
-
-async fn redeem_code(user: &Client, code: &str) -> TestResponse {
-    user.post("/invites/redeem", json!({"code": code})).await
-}
 
 #[sqlx::test]
 async fn redeem_invite_grants_the_invited_role(pool: MySqlPool) {
@@ -79,9 +70,14 @@ async fn redeem_invite_rejects_an_unknown_code(pool: MySqlPool) {
 }
 
 #[sqlx::test]
-async fn dispatcher_cannot_create_an_invite(pool: MySqlPool) {
+async fn twenty_concurrent_redemptions_admit_one_member(pool: MySqlPool) {
     let (app, admin) = TestApp::start_with_admin(pool).await;
-    let dispatcher = app.create_member(&admin, "dispatcher").await;
+    let code = create_invite_code(&admin).await;
+    let users = join_all((0..20).map(|_| app.create_user("New Member"))).await;
 
-    post_invite(&dispatcher).await.assert_problem(403, "permission_denied");
+    let mut responses = join_all(users.iter().map(|user| redeem_code(user, &code))).await;
+
+    responses.sort_by_key(|response| response.status);
+    responses[1..].iter().for_each(|response| response.assert_problem(409, "invite_already_used"));
+    assert_eq!(list_member_names(&admin, "").await, ["New Member", "Test Admin"]);
 }

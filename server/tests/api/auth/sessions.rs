@@ -1,17 +1,14 @@
 use chrono::TimeDelta;
 use reqwest::Method;
+use watchdesk_server::auth::jobs::delete_expired_sessions;
 
+use super::sign_in;
 use crate::support::*;
 
 async fn sign_up(app: &TestApp, overrides: Value) -> TestResponse {
     let defaults =
         json!({"email": "chief@example.org", "password": TEST_PASSWORD, "name": "Chief"});
     app.create_anonymous_client().post("/auth/signup", merge_json(defaults, overrides)).await
-}
-
-async fn sign_in(app: &TestApp, email: &str, password: &str) -> TestResponse {
-    let body = json!({"email": email, "password": password});
-    app.create_anonymous_client().post("/auth/login", body).await
 }
 
 async fn refresh_session(app: &TestApp, session: &Value) -> TestResponse {
@@ -147,4 +144,18 @@ async fn sign_out_revokes_both_tokens(pool: MySqlPool) {
 
     assert_eq!(send_with_token(&app, &session["accessToken"]).await.status, 401);
     assert_eq!(refresh_session(&app, &session).await.status, 401);
+}
+
+#[sqlx::test]
+async fn cleanup_job_deletes_only_expired_sessions(pool: MySqlPool) {
+    let app = TestApp::start(pool).await;
+    let expired_user = app.create_user("Expired User").await;
+    app.clock.advance_by(TimeDelta::days(2));
+    let current_user = app.create_user("Current User").await;
+    app.clock.advance_by(TimeDelta::days(179));
+
+    delete_expired_sessions(&app.state).await.unwrap();
+
+    assert_eq!(expired_user.get("/account").await.status, 401);
+    assert_eq!(current_user.get("/account").await.status, 200);
 }

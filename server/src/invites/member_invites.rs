@@ -1,0 +1,76 @@
+//! Keeps invites consistent with changes to the member that they name.
+
+use chrono::{DateTime, Utc};
+use sqlx::MySqlConnection;
+
+use crate::members::models::Member;
+
+pub async fn revoke_member_invites(
+    connection: &mut MySqlConnection,
+    member: &Member,
+    now: DateTime<Utc>,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE invites SET revoked_at = ?
+         WHERE department_id = ? AND member_id = ? AND used_at IS NULL AND revoked_at IS NULL",
+        now,
+        member.department_id,
+        member.id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Gives a pending invite the member's role, so that redeeming it cannot undo a role change.
+pub async fn update_member_invite_role(
+    connection: &mut MySqlConnection,
+    member: &Member,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE invites SET role = ?
+         WHERE department_id = ? AND member_id = ? AND used_at IS NULL AND revoked_at IS NULL",
+        member.role,
+        member.department_id,
+        member.id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Erases the member's address from the department's invites and revokes the unused ones. Their
+/// activity entries get the member's name in its place, which is the only edit of a stored entry.
+pub async fn redact_member_invites(
+    connection: &mut MySqlConnection,
+    member: &Member,
+    now: DateTime<Utc>,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE invites
+         STRAIGHT_JOIN activity_entries AS entry FORCE INDEX (activity_by_entity)
+           ON entry.department_id = invites.department_id AND entry.entity_id = invites.id
+             AND entry.entity_type = 'invite'
+         SET entry.entity_label = ?
+         WHERE invites.department_id = ? AND (invites.member_id = ? OR invites.email = ?)",
+        member.name,
+        member.department_id,
+        member.id,
+        member.email,
+    )
+    .execute(&mut *connection)
+    .await?;
+
+    sqlx::query!(
+        "UPDATE invites
+         SET email = '', revoked_at = IF(used_at IS NULL, COALESCE(revoked_at, ?), NULL)
+         WHERE department_id = ? AND (member_id = ? OR email = ?)",
+        now,
+        member.department_id,
+        member.id,
+        member.email,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}

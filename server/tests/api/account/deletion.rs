@@ -1,0 +1,100 @@
+use crate::auth::sign_in;
+use crate::invites::{create_invite, join_department};
+use crate::members::get_member;
+use crate::support::*;
+
+async fn delete_account(user: &Client) -> TestResponse {
+    user.post("/account/delete", json!({"currentPassword": TEST_PASSWORD})).await
+}
+
+async fn start_with_responder(pool: MySqlPool) -> (TestApp, Client, Client) {
+    let (app, admin) = TestApp::start_with_admin(pool).await;
+    let responder = app.create_member(&admin, "responder").await;
+    (app, admin, responder)
+}
+
+#[sqlx::test]
+async fn deleted_account_has_no_session_and_no_password(pool: MySqlPool) {
+    let (app, _, responder) = start_with_responder(pool).await;
+
+    delete_account(&responder).await.expect_success();
+
+    responder.get("/members").await.assert_problem(401, "unauthenticated");
+    sign_in(&app, &responder.email, TEST_PASSWORD).await.assert_problem(401, "invalid_credentials");
+}
+
+#[sqlx::test]
+async fn deletion_leaves_a_named_member_without_contact_details(pool: MySqlPool) {
+    let (_app, admin, responder) = start_with_responder(pool).await;
+    let stored = responder.patch("/account/membership", json!({"phone": "555-0100"})).await;
+
+    delete_account(&responder).await.expect_success();
+
+    let changes = json!({"userId": null, "email": null, "phone": null, "active": false});
+    let expected = merge_json(stored.expect_success(), changes);
+    assert_eq!(get_member(&admin, &responder.member_id).await, expected);
+}
+
+#[sqlx::test]
+async fn deletion_erases_the_address_from_every_table(pool: MySqlPool) {
+    let (app, admin, responder) = start_with_responder(pool).await;
+    create_invite(&admin, json!({"email": responder.email})).await;
+
+    delete_account(&responder).await.expect_success();
+
+    let addresses: Vec<String> = sqlx::query_scalar(
+        "SELECT email FROM users UNION SELECT email FROM link_tokens
+         UNION SELECT email FROM invites UNION SELECT email FROM members WHERE email IS NOT NULL
+         UNION SELECT entity_label COLLATE utf8mb4_bin FROM activity_entries",
+    )
+    .fetch_all(&app.state.pool)
+    .await
+    .unwrap();
+    assert!(addresses.contains(&admin.email));
+    assert!(!addresses.contains(&responder.email));
+}
+
+#[sqlx::test]
+async fn deletion_clears_the_member_from_an_active_incident(pool: MySqlPool) {
+    let (_app, admin, responder) = start_with_responder(pool).await;
+    let incident_id = admin.open_incident().await;
+    responder.set_status(&incident_id, "responding").await;
+
+    delete_account(&responder).await.expect_success();
+
+    let timeline = &admin.get_incident(&incident_id).await["timeline"];
+    assert_eq!(collect_field(timeline, "state"), ["responding", "cleared"]);
+    assert_eq!(collect_field(timeline, "memberName"), ["Test responder"; 2]);
+}
+
+#[sqlx::test]
+async fn deletion_requires_the_current_password(pool: MySqlPool) {
+    let (_app, _, responder) = start_with_responder(pool).await;
+
+    let response = responder.post("/account/delete", json!({})).await;
+
+    response.assert_field_error("currentPassword", "required");
+}
+
+#[sqlx::test]
+async fn deletion_by_a_last_admin_changes_no_membership(pool: MySqlPool) {
+    let (app, other_admin) = TestApp::start_with_admin(pool).await;
+    let admin = app.create_admin().await;
+    let other_membership = join_department(&other_admin, &admin).await;
+
+    delete_account(&admin).await.assert_problem(409, "last_admin");
+
+    assert_eq!(other_membership.get("/members").await.status, 200);
+}
+
+#[sqlx::test]
+async fn concurrent_deletions_by_two_admins_leave_one(pool: MySqlPool) {
+    let (app, first) = TestApp::start_with_admin(pool).await;
+    let second = app.create_member(&first, "admin").await;
+
+    let responses = tokio::join!(delete_account(&first), delete_account(&second));
+
+    let mut statuses = [responses.0.status, responses.1.status];
+    statuses.sort();
+    assert_eq!(statuses, [204, 409]);
+}

@@ -3,31 +3,27 @@
 use std::time::Duration;
 
 use actix_web::web::Data;
-use tokio::time::MissedTickBehavior;
 
 use crate::http::ApiResult;
 use crate::state::AppState;
 
-const HOURLY: Duration = Duration::from_hours(1);
+const JOB_INTERVAL: Duration = Duration::from_mins(15);
 
-pub fn start_jobs(state: &Data<AppState>) {
-    schedule_job(state, HOURLY, crate::auth::jobs::delete_expired_sessions);
+/// Runs every job at once and then after each `JOB_INTERVAL`, until its task is aborted.
+pub async fn run_jobs_periodically(state: Data<AppState>) {
+    loop {
+        run_job(&state, crate::auth::jobs::delete_expired_sessions).await;
+        run_job(&state, crate::auth::jobs::delete_expired_link_tokens).await;
+        run_job(&state, crate::media::jobs::delete_unreferenced_media).await;
+        run_job(&state, crate::pings::jobs::delete_expired_pings).await;
+        run_job(&state, crate::rate_limits::jobs::delete_expired_counters).await;
+        tokio::time::sleep(JOB_INTERVAL).await;
+    }
 }
 
-/// Runs `job` at once and then every `period`. A failed run is logged, and the next one retries.
-fn schedule_job<Job>(state: &Data<AppState>, period: Duration, job: Job)
-where
-    Job: AsyncFn(&AppState) -> ApiResult<()> + 'static,
-{
-    let state = state.clone();
-    actix_web::rt::spawn(async move {
-        let mut interval = tokio::time::interval(period);
-        interval.set_missed_tick_behavior(MissedTickBehavior::Delay);
-        loop {
-            interval.tick().await;
-            if let Err(error) = job(&state).await {
-                tracing::error!(job = std::any::type_name::<Job>(), %error, "job failed");
-            }
-        }
-    });
+/// Logs a failure, which the next run retries.
+async fn run_job<Job: AsyncFn(&AppState) -> ApiResult<()>>(state: &AppState, job: Job) {
+    if let Err(error) = job(state).await {
+        tracing::error!(job = std::any::type_name::<Job>(), %error, "job failed");
+    }
 }

@@ -55,7 +55,12 @@ async fn run_server() -> anyhow::Result<()> {
     let mailer = Mailer::new(&config)?;
     let state = Data::new(AppState::new(config, Arc::new(SystemClock), mailer));
     let application = Application::bind(state.clone())?;
-    jobs::start_jobs(&state);
+    let job_task = actix_web::rt::spawn(jobs::run_jobs_periodically(state.clone()));
     tracing::info!(address = %application.address, "listening");
-    Ok(application.run_until_stopped().await?)
+    let result = application.run_until_stopped().await;
+
+    // The mailer needs the runtime when it is dropped, so no task may hold `state` after this.
+    job_task.abort();
+    let _ = job_task.await;
+    Ok(result?)
 }

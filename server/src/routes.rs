@@ -10,6 +10,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .configure(crate::members::routes::configure_routes)
         .configure(crate::incidents::routes::configure_routes)
         .configure(crate::responders::routes::configure_routes)
+        .configure(crate::activity::routes::configure_routes)
         .configure(crate::account::routes::configure_routes)
         .configure(crate::stations::routes::configure_routes)
         .configure(crate::pings::routes::configure_routes)

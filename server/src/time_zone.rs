@@ -31,11 +31,14 @@ impl TimeZone {
     }
 
     pub fn to_local_time(&self, instant: DateTime<Utc>) -> DateTime<FixedOffset> {
-        let timestamp =
-            Timestamp::from_second(instant.timestamp()).expect("instant is within SUPPORTED_YEARS");
-        let offset = FixedOffset::east_opt(self.0.to_offset(timestamp).seconds())
+        let offset = FixedOffset::east_opt(self.0.to_offset(convert_instant(instant)).seconds())
             .expect("a zone offset is shorter than 24 hours");
         instant.with_timezone(&offset)
+    }
+
+    /// Returns the abbreviation in effect at `instant`, such as `CST`.
+    pub fn get_abbreviation(&self, instant: DateTime<Utc>) -> String {
+        self.0.to_offset_info(convert_instant(instant)).abbreviation().to_owned()
     }
 
     pub fn to_local_date(&self, instant: DateTime<Utc>) -> NaiveDate {
@@ -55,6 +58,10 @@ impl TimeZone {
     pub fn to_instant_range(&self, from: NaiveDate, to: NaiveDate) -> Range<DateTime<Utc>> {
         self.get_start_of_day(from)..self.get_start_of_day(to + Days::new(1))
     }
+}
+
+fn convert_instant(instant: DateTime<Utc>) -> Timestamp {
+    Timestamp::from_second(instant.timestamp()).expect("instant is within SUPPORTED_YEARS")
 }
 
 #[cfg(test)]

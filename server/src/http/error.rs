@@ -1,6 +1,6 @@
 use std::fmt::{self, Display};
 
-use actix_web::http::StatusCode;
+use actix_web::http::{StatusCode, header};
 use actix_web::{HttpResponse, ResponseError};
 use serde::Serialize;
 use sqlx::mysql::MySqlDatabaseError;
@@ -21,6 +21,7 @@ pub struct ApiError {
     pub code: ErrorCode,
     detail: String,
     field_errors: Vec<FieldError>,
+    retry_after_seconds: Option<i64>,
 }
 
 #[derive(Clone, Debug, Serialize, ToSchema)]
@@ -51,7 +52,11 @@ impl FieldError {
 
 impl ApiError {
     pub fn new(code: ErrorCode, detail: impl Into<String>) -> Self {
-        Self { code, detail: detail.into(), field_errors: Vec::new() }
+        Self { code, detail: detail.into(), field_errors: Vec::new(), retry_after_seconds: None }
+    }
+
+    pub fn with_retry_after(self, seconds: i64) -> Self {
+        Self { retry_after_seconds: Some(seconds), ..self }
     }
 
     pub fn not_found(record_type: &str, id: impl Display) -> Self {
@@ -71,7 +76,8 @@ impl ApiError {
 impl From<Vec<FieldError>> for ApiError {
     fn from(field_errors: Vec<FieldError>) -> Self {
         let details: Vec<&str> = field_errors.iter().map(|error| error.detail.as_str()).collect();
-        Self { code: ErrorCode::ValidationFailed, detail: details.join("; "), field_errors }
+        let error = Self::new(ErrorCode::ValidationFailed, details.join("; "));
+        Self { field_errors, ..error }
     }
 }
 
@@ -118,7 +124,11 @@ impl ResponseError for ApiError {
 
     fn error_response(&self) -> HttpResponse {
         let (status, title) = self.code.get_status_and_title();
-        HttpResponse::build(status).content_type(PROBLEM_CONTENT_TYPE).json(Problem {
+        let mut response = HttpResponse::build(status);
+        if let Some(seconds) = self.retry_after_seconds {
+            response.insert_header((header::RETRY_AFTER, seconds));
+        }
+        response.content_type(PROBLEM_CONTENT_TYPE).json(Problem {
             status: status.as_u16(),
             code: self.code,
             title,

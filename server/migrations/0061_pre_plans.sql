@@ -10,7 +10,6 @@ CREATE TABLE pre_plans (
   contact_role VARCHAR(200) NOT NULL,
   contact_phone VARCHAR(200),
   nfpa_rating JSON,
-  floor_plan_key BINARY(16),
   updated_at DATETIME(6) NOT NULL,
   updated_by BINARY(16) NOT NULL,
   PRIMARY KEY (department_id, id),

@@ -58,20 +58,21 @@ pub async fn validate_occupancy_id(
     id: Option<Uuid>,
 ) -> ApiResult<()> {
     let Some(id) = id else { return Ok(()) };
-    sqlx::query_scalar!(
+    let stored_id = sqlx::query_scalar!(
         "SELECT id FROM occupancies WHERE department_id = ? AND id = ?",
         department_id,
         id,
     )
     .fetch_optional(connection)
-    .await?
-    .ok_or_else(|| build_unknown_occupancy_error(id))?;
-    Ok(())
-}
+    .await?;
 
-pub(super) fn build_unknown_occupancy_error(id: Uuid) -> FieldError {
-    let message = format!("({id}) is not an occupancy of this department");
-    FieldError::new("occupancyId", FieldErrorCode::UnknownReference, message)
+    if stored_id.is_none() {
+        let message = format!("({id}) is not an occupancy of this department");
+        return Err(
+            FieldError::new("occupancyId", FieldErrorCode::UnknownReference, message).into()
+        );
+    }
+    Ok(())
 }
 
 /// Returns the occupancy `linked_id`, then the others in its building. Without a link, returns

@@ -2,5 +2,11 @@
 
 mod address;
 mod address_words;
+mod incident_history;
+mod list_keys;
+mod list_queries;
+pub mod lock;
 pub mod matching;
+pub mod models;
+pub mod queries;
 pub mod routes;

@@ -1,1 +1,3 @@
-
+mod follow_ups;
+mod notice;
+mod records;

@@ -1,1 +1,4 @@
-
+mod incident_links;
+mod list;
+mod records;
+pub mod support;

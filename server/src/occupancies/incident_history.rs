@@ -1,0 +1,64 @@
+use actix_web::get;
+use actix_web::web::{Data, Path};
+use uuid::Uuid;
+
+use crate::http::{ApiError, ApiResult, ETagJson, Page, PageQuery, Query};
+use crate::incidents::models::Incident;
+use crate::incidents::queries::list_incidents_by_id;
+use crate::members::CurrentMember;
+use crate::state::AppState;
+use crate::values::Timestamp;
+
+/// Lists the incidents linked to an occupancy, and unlinked ones in its building, such as those
+/// that precede its record. Newest first. Voided incidents are omitted.
+#[utoipa::path(
+    tag = "occupancies",
+    params(PageQuery),
+    responses((status = OK, body = Page<Incident>))
+)]
+#[get("/occupancies/{id}/incidents")]
+pub async fn list_occupancy_incidents(
+    state: Data<AppState>,
+    member: CurrentMember,
+    id: Path<Uuid>,
+    Query(page): Query<PageQuery>,
+) -> ApiResult<ETagJson<Page<Incident>>> {
+    let (before_time, before_sequence) = page.decode_cursor::<(Timestamp, u32)>()?.unzip();
+    let mut connection = state.pool.acquire().await?;
+    let building_key = sqlx::query_scalar!(
+        "SELECT NULLIF(building_key, '') FROM occupancies WHERE department_id = ? AND id = ?",
+        member.department_id,
+        *id,
+    )
+    .fetch_optional(&mut *connection)
+    .await?
+    .ok_or_else(|| ApiError::not_found("occupancy", *id))?;
+
+    let rows = sqlx::query!(
+        "SELECT incidents.id, opened_at, number_sequence
+         FROM (SELECT id FROM incidents FORCE INDEX (incidents_by_occupancy)
+               WHERE department_id = ? AND occupancy_id = ?
+               UNION ALL
+               SELECT id FROM incidents FORCE INDEX (incidents_by_building)
+               WHERE department_id = ? AND building_key = ? AND occupancy_id IS NULL) AS matches
+         STRAIGHT_JOIN incidents ON department_id = ? AND incidents.id = matches.id
+         WHERE voided_at IS NULL AND (? IS NULL OR (opened_at, number_sequence) < (?, ?))
+         ORDER BY opened_at DESC, number_sequence DESC LIMIT ?",
+        member.department_id,
+        *id,
+        member.department_id,
+        building_key,
+        member.department_id,
+        before_sequence,
+        before_time,
+        before_sequence,
+        page.row_limit(),
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+
+    let keys = page.build_page(rows, |row| (row.opened_at, row.number_sequence));
+    let ids: Vec<Uuid> = keys.items.iter().map(|key| key.id).collect();
+    let items = list_incidents_by_id(&mut connection, &member, &ids).await?;
+    Ok(ETagJson(Page { items, next_cursor: keys.next_cursor }))
+}

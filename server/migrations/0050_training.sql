@@ -8,8 +8,8 @@ CREATE TABLE training_sessions (
   category ENUM('company', 'facility', 'officer', 'driver', 'hazmat', 'ems', 'other') NOT NULL,
   PRIMARY KEY (department_id, id),
   UNIQUE KEY training_sessions_by_date (department_id, date, id),
-  -- Covers a search, so that one without matches reads no table rows.
-  KEY training_sessions_for_search (department_id, date, id, category, topic, instructor),
+  -- Covers the list, so that a search without matches reads no table rows.
+  KEY training_sessions_for_list (department_id, date, id, category, hours, topic, instructor),
   FOREIGN KEY (department_id) REFERENCES departments (id)
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_520_ci;
 

@@ -11,7 +11,8 @@ CREATE TABLE certifications (
   -- The certification that renewed this one.
   superseded_by_id BINARY(16),
   PRIMARY KEY (department_id, id),
-  KEY certifications_by_expiry (department_id, expiry_sort_date, id, superseded_by_id, member_id),
+  -- Lists the current certifications without reading the superseded ones.
+  KEY certifications_by_expiry (department_id, superseded_by_id, expiry_sort_date, id),
   KEY certifications_by_member (department_id, member_id, expiry_sort_date, id),
   KEY certifications_by_name (department_id, name),
   KEY certifications_by_issuer (department_id, issuer),

@@ -1,3 +1,12 @@
 //! Members' certifications and their expiry.
 
+mod digest;
+pub mod expiry;
+pub mod jobs;
+pub mod list_queries;
+pub mod models;
+mod queries;
+mod reminder_queries;
+mod renewal;
 pub mod routes;
+mod suggestions;

@@ -1,3 +1,15 @@
-//! Training sessions and hours.
+//! Training sessions, and members' hours toward the department's yearly targets.
 
+pub mod access;
+mod designations;
+mod hours;
+mod hours_queries;
+mod hours_routes;
+mod list_queries;
+pub mod models;
+mod progress;
+mod queries;
 pub mod routes;
+mod targets;
+mod transcript;
+mod year;

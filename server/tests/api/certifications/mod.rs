@@ -1,1 +1,8 @@
+mod list;
+mod photos;
+mod records;
+mod reminders;
+mod renewal;
+mod support;
 
+pub use support::{create_certification, renew_certification};

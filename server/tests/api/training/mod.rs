@@ -1,1 +1,6 @@
-
+mod access;
+mod hours;
+mod session_list;
+mod sessions;
+mod support;
+mod transcript;

@@ -1,0 +1,111 @@
+use std::collections::HashMap;
+
+use chrono::NaiveDate;
+use sqlx::MySqlConnection;
+use uuid::Uuid;
+
+use super::access::get_member_restriction;
+use super::models::{TraineeFilter, TrainingCategory};
+use super::progress::HoursByCategory;
+use crate::database::{encode_id_list, escape_like_pattern};
+use crate::http::{ApiError, ApiResult, Page, PageQuery};
+use crate::members::CurrentMember;
+
+/// A member with the designations that decide which targets apply.
+pub struct Trainee {
+    pub id: Uuid,
+    pub name: String,
+    pub rank: String,
+    pub is_officer: bool,
+    pub is_driver: bool,
+}
+
+/// Lists the active members whose hours `viewer` may read, by name.
+pub async fn list_trainees(
+    connection: &mut MySqlConnection,
+    viewer: &CurrentMember,
+    filter: TraineeFilter,
+    page: &PageQuery,
+) -> ApiResult<Page<Trainee>> {
+    let (after_name, after_id): (String, Uuid) = page.decode_cursor()?.unwrap_or_default();
+    let member_id = get_member_restriction(viewer);
+    let rows = sqlx::query_as!(
+        Trainee,
+        "SELECT id, name, rank_title AS `rank`, is_officer IS TRUE AS `is_officer: bool`,
+                is_driver IS TRUE AS `is_driver: bool`
+         FROM members
+         LEFT JOIN training_designations AS designations
+           ON designations.department_id = members.department_id AND member_id = id
+         WHERE members.department_id = ? AND active AND name LIKE ?
+           AND (? IS NULL OR id = ?) AND (? IS NULL OR station_id = ?)
+           AND (name > ? OR (name = ? AND id > ?))
+         ORDER BY name, id LIMIT ?",
+        viewer.department_id,
+        format!("%{}%", escape_like_pattern(&filter.search.unwrap_or_default())),
+        member_id,
+        member_id,
+        filter.station_id,
+        filter.station_id,
+        after_name,
+        after_name,
+        after_id,
+        page.row_limit(),
+    )
+    .fetch_all(connection)
+    .await?;
+    Ok(page.build_page(rows, |trainee| (trainee.name.clone(), trainee.id)))
+}
+
+pub async fn get_trainee(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+    id: Uuid,
+) -> ApiResult<Trainee> {
+    sqlx::query_as!(
+        Trainee,
+        "SELECT id, name, rank_title AS `rank`, is_officer IS TRUE AS `is_officer: bool`,
+                is_driver IS TRUE AS `is_driver: bool`
+         FROM members
+         LEFT JOIN training_designations AS designations
+           ON designations.department_id = members.department_id AND member_id = id
+         WHERE members.department_id = ? AND id = ?",
+        department_id,
+        id,
+    )
+    .fetch_optional(connection)
+    .await?
+    .ok_or_else(|| ApiError::not_found("member", id))
+}
+
+/// Returns the hours of `trainees` in `year`, up to and including `today`, keyed by member id.
+pub async fn sum_hours(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+    trainees: &[Trainee],
+    year: i32,
+    today: NaiveDate,
+) -> sqlx::Result<HashMap<Uuid, HoursByCategory>> {
+    let rows = sqlx::query!(
+        "SELECT member_id, category AS `category: TrainingCategory`, SUM(hours) AS `hours!`
+         FROM JSON_TABLE(?, '$[*]' COLUMNS (id CHAR(32) PATH '$')) AS ids
+         STRAIGHT_JOIN training_attendees AS attendees FORCE INDEX (training_attendees_by_member)
+           ON attendees.department_id = ? AND member_id = UNHEX(ids.id)
+         STRAIGHT_JOIN training_sessions
+           ON training_sessions.department_id = attendees.department_id
+          AND training_sessions.id = session_id
+         WHERE YEAR(session_date) = ? AND session_date <= ?
+         GROUP BY member_id, category",
+        encode_id_list(trainees.iter().map(|trainee| &trainee.id)),
+        department_id,
+        year,
+        today,
+    )
+    .fetch_all(connection)
+    .await?;
+
+    let mut hours_by_member: HashMap<Uuid, HoursByCategory> = HashMap::new();
+    for row in rows {
+        hours_by_member.entry(row.member_id).or_default().insert(row.category, row.hours);
+    }
+    Ok(hours_by_member)
+}

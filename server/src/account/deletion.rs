@@ -17,8 +17,8 @@ use crate::members::queries::update_member;
 use crate::members::responses::clear_from_active_incidents;
 use crate::state::AppState;
 
-/// Deletes the account with its address, password, phone numbers and sessions. Each department
-/// keeps a deactivated member with the name and rank, so its records keep their author.
+/// Deletes the account with its address, password, phone numbers, locations and sessions. Each
+/// department keeps a deactivated member with the name and rank, so its records keep their author.
 ///
 /// While the user is the last active admin of a department, it answers 409 `last_admin` and
 /// deletes nothing.
@@ -44,6 +44,7 @@ pub async fn delete_account(
 
     for actor in actors {
         clear_from_active_incidents(&state, actor, actor.member_id).await?;
+        queries::delete_member_pings(&state.pool, actor).await?;
     }
     Ok(HttpResponse::NoContent().finish())
 }

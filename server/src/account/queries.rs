@@ -1,4 +1,4 @@
-use sqlx::MySqlConnection;
+use sqlx::{MySqlConnection, MySqlPool};
 use uuid::Uuid;
 
 use crate::activity::Actor;
@@ -53,6 +53,17 @@ pub async fn update_password_hash(
 /// Also deletes the user's sessions.
 pub async fn delete_user(connection: &mut MySqlConnection, user_id: Uuid) -> sqlx::Result<()> {
     sqlx::query!("DELETE FROM users WHERE id = ?", user_id).execute(connection).await?;
+    Ok(())
+}
+
+pub async fn delete_member_pings(pool: &MySqlPool, actor: Actor) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM location_pings WHERE department_id = ? AND member_id = ?",
+        actor.department_id,
+        actor.member_id,
+    )
+    .execute(pool)
+    .await?;
     Ok(())
 }
 

@@ -69,7 +69,7 @@ impl RateLimit {
             subject.max_attempts(),
             self.window().num_minutes(),
         );
-        ApiError::new(ErrorCode::RateLimited, detail)
+        ApiError::new(ErrorCode::RateLimited, detail).with_retry_after(retry_seconds)
     }
 }
 

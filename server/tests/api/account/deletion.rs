@@ -68,6 +68,22 @@ async fn deletion_clears_the_member_from_an_active_incident(pool: MySqlPool) {
 }
 
 #[sqlx::test]
+async fn deletion_erases_the_pings_of_that_member_only(pool: MySqlPool) {
+    let (app, admin, responder) = start_with_responder(pool).await;
+    let incident_id = admin.open_incident().await;
+    for (member, lat) in [(&admin, 41.0), (&responder, 42.0)] {
+        member.set_status(&incident_id, "responding").await;
+        let ping = json!({"lat": lat, "lng": -87.6, "accuracyM": 10});
+        member.post(&format!("/incidents/{incident_id}/pings"), ping).await.expect_success();
+    }
+
+    delete_account(&responder).await.expect_success();
+
+    let query = sqlx::query_scalar::<_, f64>("SELECT lat FROM location_pings");
+    assert_eq!(query.fetch_all(&app.state.pool).await.unwrap(), [41.0]);
+}
+
+#[sqlx::test]
 async fn deletion_requires_the_current_password(pool: MySqlPool) {
     let (_app, _, responder) = start_with_responder(pool).await;
 

@@ -14,6 +14,7 @@ pub async fn run_jobs_periodically(state: Data<AppState>) {
     loop {
         run_job(&state, crate::auth::jobs::delete_expired_sessions).await;
         run_job(&state, crate::auth::jobs::delete_expired_link_tokens).await;
+        run_job(&state, crate::certifications::jobs::send_expiry_reminders).await;
         run_job(&state, crate::media::jobs::delete_unreferenced_media).await;
         run_job(&state, crate::pings::jobs::delete_expired_pings).await;
         run_job(&state, crate::rate_limits::jobs::delete_expired_counters).await;

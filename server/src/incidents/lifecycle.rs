@@ -12,6 +12,7 @@ use super::queries::{get_incident_detail, update_incident_state};
 use crate::activity::{ActivityAction, record_activity};
 use crate::http::{ApiError, ApiResult, ErrorCode, Json};
 use crate::members::{CurrentMember, Permission};
+use crate::reports::revisions::require_no_revisions;
 use crate::responders::queries::list_timeline;
 use crate::responders::recording::force_clear_members;
 use crate::state::AppState;
@@ -70,7 +71,7 @@ pub async fn reopen_incident(
     let mut transaction = state.pool.begin().await?;
     let mut incident = lock_incident(&mut transaction, member.department_id, *id).await?;
     incident.require_not_voided()?;
-    incident.require_no_approved_report()?;
+    require_no_revisions(&mut transaction, &incident).await?;
 
     if incident.closed_at.is_some() {
         incident.closed_at = None;
@@ -95,7 +96,7 @@ pub async fn void_incident(
     member.require_permission(Permission::VoidIncidents)?;
     let mut transaction = state.pool.begin().await?;
     let mut incident = lock_incident(&mut transaction, member.department_id, *id).await?;
-    incident.require_no_approved_report()?;
+    require_no_revisions(&mut transaction, &incident).await?;
     let now = state.clock.now();
 
     if incident.voided_at.is_none() {

@@ -58,12 +58,4 @@ impl LockedIncident {
         }
         Ok(())
     }
-
-    pub fn require_no_approved_report(&self) -> ApiResult<()> {
-        if self.report_status == ReportStatus::Approved {
-            let detail = format!("incident {} has an approved report", self.number);
-            return Err(ApiError::new(ErrorCode::ReportApproved, detail));
-        }
-        Ok(())
-    }
 }

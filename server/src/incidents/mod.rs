@@ -5,6 +5,7 @@ mod lifecycle;
 pub mod list_queries;
 pub mod lock;
 pub mod models;
+mod notifications;
 pub mod numbering;
 mod opening_time;
 pub mod queries;

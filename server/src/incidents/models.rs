@@ -26,6 +26,19 @@ pub enum IncidentType {
 }
 impl_text_column!(IncidentType);
 
+impl IncidentType {
+    pub fn label(self) -> &'static str {
+        match self {
+            Self::Fire => "Fire",
+            Self::Ems => "EMS",
+            Self::Rescue => "Rescue",
+            Self::Hazmat => "Hazmat",
+            Self::Service => "Service",
+            Self::Other => "Other",
+        }
+    }
+}
+
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, Encode, Decode)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(rename_all = "snake_case")]

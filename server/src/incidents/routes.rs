@@ -9,6 +9,8 @@ use super::lock::lock_incident;
 use super::models::{
     CreateIncidentRequest, Incident, IncidentDetail, IncidentFilter, UpdateIncidentRequest,
 };
+use super::notifications::mail::{build_incident_mails, send_incident_mails};
+use super::notifications::preferences;
 use super::numbering::allocate_incident_number;
 use super::opening_time::{clamp_opened_at, validate_edited_opened_at};
 use super::queries::{self, NewIncident};
@@ -35,10 +37,13 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .service(update_incident)
         .service(lifecycle::close_incident)
         .service(lifecycle::reopen_incident)
-        .service(lifecycle::void_incident);
+        .service(lifecycle::void_incident)
+        .service(preferences::get_notification_preferences)
+        .service(preferences::save_notification_preferences);
 }
 
 /// Opens an incident and assigns its number. A repeated `id` returns the stored incident.
+/// Members who opted in get a mail, unless `openedAt` is more than an hour in the past.
 #[utoipa::path(tag = "incidents", responses((status = CREATED, body = IncidentDetail)))]
 #[post("/incidents")]
 async fn create_incident(
@@ -75,8 +80,10 @@ async fn create_incident(
     let activity = NewActivity::new(ActivityAction::IncidentOpened, id, number);
     record_activity(&mut transaction, member.as_actor(), activity, now).await?;
     let detail = queries::get_incident_detail(&mut transaction, &member, id).await?;
+    let mails = build_incident_mails(&mut transaction, &detail.incident, &member.time_zone).await?;
     transaction.commit().await?;
 
+    send_incident_mails(state.mailer.clone(), mails);
     Ok(Created(detail))
 }
 

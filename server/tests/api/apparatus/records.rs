@@ -129,3 +129,14 @@ async fn unit_of_another_department_returns_404(pool: MySqlPool) {
         response.assert_problem(404, "not_found");
     }
 }
+
+#[sqlx::test]
+async fn unit_of_a_removed_station_has_no_station(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+    let station_id = create_station(&admin, "North").await;
+    let unit = post_apparatus(&admin, json!({"stationId": station_id})).await.expect_success();
+
+    admin.delete(&format!("/stations/{station_id}")).await.expect_success();
+
+    assert_eq!(get_apparatus(&admin, &get_id(&unit)).await["stationId"], Value::Null);
+}

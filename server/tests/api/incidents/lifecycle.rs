@@ -122,13 +122,17 @@ async fn voided_incident_cannot_be_reopened(pool: MySqlPool) {
 
 #[sqlx::test]
 async fn incident_with_an_approved_report_cannot_be_reopened_or_voided(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
     let incident_id = admin.open_incident().await;
     admin.force_close_incident(&incident_id).await;
-    sqlx::query("UPDATE incidents SET report_status = 'approved'")
-        .execute(&app.state.pool)
-        .await
-        .unwrap();
+    let report = admin.post("/reports", json!({"incidentId": incident_id})).await.expect_success();
+    let path = format!("/reports/{}", get_id(&report));
+    let draft = json!({"version": report["version"], "narrative": "Kitchen fire, out on arrival."});
+    let mut report = admin.put(&path, draft).await.expect_success();
+    for action in ["submit", "approve"] {
+        let body = json!({"version": report["version"]});
+        report = admin.post(&format!("{path}/{action}"), body).await.expect_success();
+    }
 
     for action in ["reopen", "void"] {
         post_action(&admin, &incident_id, action).await.assert_problem(409, "report_approved");

@@ -256,3 +256,15 @@ async fn member_of_another_department_is_rejected(pool: MySqlPool) {
 
     admin.post_status(&incident_id, body).await.assert_field_error("memberId", "unknown_reference");
 }
+
+#[sqlx::test]
+async fn dispatcher_cannot_set_a_deactivated_member_responding(pool: MySqlPool) {
+    let (app, admin) = TestApp::start_with_admin(pool).await;
+    let member_id = app.create_member(&admin, "responder").await.member_id;
+    admin.patch(&format!("/members/{member_id}"), json!({"active": false})).await.expect_success();
+
+    let change = json!({"state": "responding", "memberId": member_id});
+    let response = admin.post_status(&admin.open_incident().await, change).await;
+
+    response.assert_field_error("memberId", "invalid_value");
+}

@@ -73,7 +73,7 @@ async fn store_image(
     }
     result?;
 
-    let quota_bytes = 100 * 1024 * 1024 * 1024;
+    let quota_bytes = state.config.media_quota_bytes;
     queries::reserve_quota(&mut transaction, department_id, byte_count, quota_bytes).await?;
     MediaFiles::new(&state.config.media_directory, department_id, key).write_image(image).await?;
     Ok(transaction.commit().await?)

@@ -37,7 +37,8 @@ impl PrintContext {
 
     pub fn format_date_time(&self, instant: &DateTime<Utc>) -> String {
         let time = self.time_zone.to_local_time(*instant);
-        format!("{} {}", self.format_date(&time.date_naive()), time.format("%H:%M"))
+        let abbreviation = self.time_zone.get_abbreviation(*instant);
+        format!("{} {} {abbreviation}", self.format_date(&time.date_naive()), time.format("%H:%M"))
     }
 
     /// `amount` must not be negative.
@@ -69,7 +70,7 @@ mod tests {
     fn date_time_is_24_hour_in_the_department_time_zone() {
         let instant = "2027-01-10T05:30:00Z".parse().unwrap();
 
-        assert_eq!(build_context().format_date_time(&instant), "Jan 9, 2027 23:30");
+        assert_eq!(build_context().format_date_time(&instant), "Jan 9, 2027 23:30 CST");
     }
 
     #[test]

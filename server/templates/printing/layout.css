@@ -75,7 +75,7 @@ footer,
 .fields {
   display: grid;
   grid-template-columns: repeat(4, 1fr);
-  gap: 8pt 14pt;
+  gap: 8pt;
   break-inside: avoid;
 }
 

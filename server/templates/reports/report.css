@@ -20,7 +20,7 @@
 .personnel {
   padding: 0;
   columns: 2;
-  column-gap: 14pt;
+  column-gap: 8pt;
   list-style: none;
 }
 

@@ -20,10 +20,8 @@
   <h2>{{ heading }}</h2>
   {% if text.is_empty() %}
   <p class="muted">None recorded.</p>
-  {% else if includes_narrative %}
-  <p class="text">{{ text }}</p>
   {% else %}
-  <p class="muted">Not included in this copy.</p>
+  <p class="text">{{ text }}</p>
   {% endif %}
 </section>
 {% endmacro %}
@@ -150,10 +148,12 @@
   </ul>
 </section>
 
+{% if includes_narrative %}
 {{ text_section("Narrative", report.content.narrative) }}
 {{ text_section("Actions taken", report.content.actions_taken) }}
 {% if let Some(reason) = report.amendment_reason %}
 {{ text_section("Reason for amendment", reason) }}
+{% endif %}
 {% endif %}
 
 <section class="approval">
@@ -184,14 +184,18 @@
   </dl>
 </section>
 
-{% if !report.content.photo_keys.is_empty() %}
+{% let omits_photos = photos.len() < report.content.photo_keys.len() %}
+{% if !includes_narrative || omits_photos %}
+<p class="notice">
+  {% if !includes_narrative %}The narrative and actions taken are not included in this copy.{% endif %}
+  {% if omits_photos %}Photos are on file with the department.{% endif %}
+</p>
+{% endif %}
+
+{% if !photos.is_empty() %}
 <section>
   <h2>Photos</h2>
-  {% if photos.is_empty() %}
-  <p class="muted">Not included in this copy.</p>
-  {% else %}
   {% include "printing/photos.html" %}
-  {% endif %}
 </section>
 {% endif %}
 {% endblock %}

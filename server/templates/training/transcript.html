@@ -8,6 +8,10 @@
 .nowrap {
   white-space: nowrap;
 }
+
+.instructor {
+  width: 22%;
+}
 {% endblock %}
 
 {% block content %}
@@ -115,7 +119,7 @@
         <th>Date</th>
         <th>Topic</th>
         <th>Category</th>
-        <th>Instructor</th>
+        <th class="instructor">Instructor</th>
         <th class="number">Hours</th>
       </tr>
     </thead>

@@ -1,0 +1,9 @@
+const { name, slug, version } = require('../app.json').expo;
+
+module.exports = {
+  name,
+  slug,
+  version,
+  platforms: ['web'],
+  web: { output: 'single', favicon: '../assets/splash-icon.png' },
+};

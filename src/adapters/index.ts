@@ -1,0 +1,17 @@
+import type { AxiosAdapter } from 'axios';
+import type { ComponentType } from 'react';
+
+import type { DatePickerProps } from './date-picker';
+import type { NetworkAdapter } from './network';
+import type { SharingAdapter } from './sharing';
+import type { KeyValueStorage, SecureStorage } from './storage';
+
+/** Everything that the app needs from the device and that cannot run outside a phone. */
+export interface Adapters {
+  httpAdapter: AxiosAdapter;
+  secureStorage: SecureStorage;
+  openStorage: () => Promise<KeyValueStorage>;
+  network: NetworkAdapter;
+  sharing: SharingAdapter;
+  DatePicker: ComponentType<DatePickerProps>;
+}

@@ -1,0 +1,51 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Platform } from 'react-native';
+
+import type { DatePickerProps } from '@/adapters/date-picker';
+
+/** iOS has no 24-hour option; the picker follows its locale. */
+const LOCALE_WITH_24_HOUR_CLOCK = 'en-GB';
+
+function IosDatePicker(props: DatePickerProps) {
+  const { mode, initialValue, timeZone, colorScheme, onConfirm, renderSheet } = props;
+  const [value, setValue] = useState(initialValue);
+
+  return renderSheet(
+    <DateTimePicker
+      mode={mode}
+      display="spinner"
+      value={value}
+      timeZoneName={timeZone}
+      themeVariant={colorScheme}
+      locale={mode === 'datetime' ? LOCALE_WITH_24_HOUR_CLOCK : undefined}
+      onValueChange={(_event, date) => setValue(date)}
+      style={{ alignSelf: 'center' }}
+    />,
+    () => onConfirm(value),
+  );
+}
+
+/** Android has no combined picker, so `datetime` opens the date dialog and then the time dialog. */
+function AndroidDatePicker({ mode, initialValue, timeZone, onConfirm, onCancel }: DatePickerProps) {
+  function openDialog(dialogMode: 'date' | 'time', value: Date, onSelect: (date: Date) => void) {
+    DateTimePickerAndroid.open({
+      mode: dialogMode,
+      value,
+      timeZoneName: timeZone,
+      is24Hour: true,
+      onValueChange: (_event, date) => onSelect(date),
+      onDismiss: onCancel,
+    });
+  }
+
+  const openFirstDialog = useEffectEvent(() => {
+    const openTimeDialog = (date: Date) => openDialog('time', date, onConfirm);
+    openDialog('date', initialValue, mode === 'datetime' ? openTimeDialog : onConfirm);
+  });
+  useEffect(() => openFirstDialog(), []);
+
+  return null;
+}
+
+export const NativeDatePicker = Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker;

@@ -1,0 +1,30 @@
+import { type ApiClientOptions, createApiClient } from './client';
+import type { Session, SignInRequest, SignUpRequest } from './schema';
+
+export interface AuthApi {
+  signUp: (request: SignUpRequest) => Promise<Session>;
+  signIn: (request: SignInRequest) => Promise<Session>;
+  refreshSession: (refreshToken: string) => Promise<Session>;
+  revokeSession: (session: Session) => Promise<void>;
+}
+
+export function createAuthApi(options: ApiClientOptions): AuthApi {
+  const client = createApiClient(options);
+  const refreshSession = (refreshToken: string) =>
+    client.request('post', '/auth/refresh', { body: { refreshToken } });
+
+  return {
+    signUp: (body) => client.request('post', '/auth/signup', { body }),
+    signIn: (body) => client.request('post', '/auth/login', { body }),
+    refreshSession,
+    async revokeSession({ accessToken, refreshToken }) {
+      const credentials = {
+        getAccessToken: () => accessToken,
+        async refreshTokens() {
+          accessToken = (await refreshSession(refreshToken)).accessToken;
+        },
+      };
+      await createApiClient({ ...options, credentials }).request('post', '/auth/logout', {});
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import type { ApiClient } from './client';
+
+export function checkHealth(client: ApiClient) {
+  return client.request('get', '/health', {});
+}

@@ -1,0 +1,34 @@
+import type { ErrorCode, FieldError, Problem } from '@/api/schema';
+import { t } from '@/translations';
+
+/** The server answered with problem details. */
+export class ApiError extends Error {
+  readonly status: number;
+  readonly code: ErrorCode;
+  readonly fieldErrors: FieldError[];
+
+  constructor({ status, code, detail, errors = [] }: Omit<Problem, 'title'>) {
+    super(detail);
+    this.status = status;
+    this.code = code;
+    this.fieldErrors = errors;
+  }
+}
+
+/** No answer came from the server. It may or may not have processed the request. */
+export class NetworkError extends Error {}
+
+export function hasErrorCode(error: unknown, code: ErrorCode): error is ApiError {
+  return error instanceof ApiError && error.code === code;
+}
+
+/** Returns whether the server refused the request, so that repeating it cannot succeed. */
+export function isRejection(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.status < 500 && ![401, 408, 429].includes(error.status);
+}
+
+/** Returns the text that tells a member what went wrong. */
+export function describeError(error: unknown): string {
+  if (error instanceof ApiError) return t(`errors.codes.${error.code}`);
+  return t(error instanceof NetworkError ? 'errors.offline' : 'errors.unexpected');
+}

@@ -1,0 +1,65 @@
+import type { DefaultValues } from 'react-hook-form';
+import { z } from 'zod';
+
+import type { Incident, UpdateIncidentRequest } from '@/api/schema';
+import { t } from '@/translations';
+
+import { pickChangedFields } from './changed-fields';
+import { formatCoordinates, getCoordinates } from './coordinates';
+import { INCIDENT_TYPES } from './incidents';
+import { HOUR_MS, toEpochMs } from './instants';
+import { coordinatesSchema, longTextSchema, shortTextSchema } from './validation';
+
+export const incidentFormSchema = z.object({
+  type: z.enum(INCIDENT_TYPES, t('incidents.form.typeRequired')),
+  address: shortTextSchema.min(1, t('incidents.form.addressRequired')),
+  notes: longTextSchema,
+  coordinates: coordinatesSchema,
+  externalNumber: shortTextSchema,
+  /** Null means the time at which the server receives the incident. */
+  openedAt: z.string().nullable(),
+  shouldClose: z.boolean(),
+});
+
+export type IncidentFormInput = z.input<typeof incidentFormSchema>;
+export type IncidentFormOutput = z.output<typeof incidentFormSchema>;
+
+export function buildIncidentFormValues(incident?: Incident): DefaultValues<IncidentFormInput> {
+  return {
+    type: incident?.type,
+    address: incident?.address ?? '',
+    notes: incident?.notes ?? '',
+    coordinates: incident ? formatCoordinates(getCoordinates(incident)) : '',
+    externalNumber: incident?.externalNumber ?? '',
+    openedAt: incident?.openedAt ?? null,
+    shouldClose: false,
+  };
+}
+
+export function buildIncidentFields(values: IncidentFormOutput) {
+  return {
+    type: values.type,
+    address: values.address,
+    notes: values.notes,
+    lat: values.coordinates?.lat ?? null,
+    lng: values.coordinates?.lng ?? null,
+    externalNumber: values.externalNumber || null,
+    openedAt: values.openedAt,
+  };
+}
+
+/** Returns only the edited fields, so that a save keeps another dispatcher's edits to the rest. */
+export function buildIncidentChanges(
+  original: Incident,
+  values: IncidentFormOutput,
+): UpdateIncidentRequest {
+  const originalFields = buildIncidentFields(
+    incidentFormSchema.parse(buildIncidentFormValues(original)),
+  );
+  return pickChangedFields(originalFields, buildIncidentFields(values));
+}
+
+/** Returns whether the incident was taken on paper and is probably over. */
+export function isBackdated(openedAt: string | null, now: number): boolean {
+  return openedAt !== null && now - toEpochMs(openedAt) > HOUR_MS;
+}

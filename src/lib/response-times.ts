@@ -1,0 +1,74 @@
+/** The four times that a report, and each unit on an incident, records. */
+
+import type { Incident, ResponderState, ResponderStatus } from '@/api/schema';
+import { t } from '@/translations';
+
+import { formatTimeRelativeTo, toEpochMs, truncateToMinute } from './instants';
+
+export const TIME_FIELDS = ['dispatchedAt', 'enRouteAt', 'onSceneAt', 'clearedAt'] as const;
+
+export type TimeField = (typeof TIME_FIELDS)[number];
+export type ResponseTimes = Record<TimeField, string | null>;
+
+/** Returns the given times of the fields before `field` that are later than `time`. */
+function listConflictingTimes(times: ResponseTimes, field: TimeField, time: string) {
+  return TIME_FIELDS.slice(0, TIME_FIELDS.indexOf(field)).flatMap((earlierField) => {
+    const earlierTime = times[earlierField];
+    return earlierTime && toEpochMs(earlierTime) > toEpochMs(time)
+      ? [{ earlierField, earlierTime }]
+      : [];
+  });
+}
+
+/** Compares every pair of given times, and puts each error on the later field. */
+export function findTimeOrderErrors(times: ResponseTimes, timeZone: string) {
+  return TIME_FIELDS.flatMap((field) => {
+    const time = times[field];
+    const conflict = time && listConflictingTimes(times, field, time).at(-1);
+    if (!conflict) return [];
+    const message = t('incidents.times.outOfOrder', {
+      later: t(`incidents.times.${field}`),
+      earlier: t(`incidents.times.${conflict.earlierField}`).toLowerCase(),
+      time: formatTimeRelativeTo(conflict.earlierTime, time, timeZone),
+    });
+    return [{ field, message }];
+  });
+}
+
+/**
+ * Recorded times have seconds and picked times have none. This moves a picked 14:34 up to an
+ * earlier field's 14:34:40, so that two times that look equal are not out of order.
+ */
+export function alignPickedTime(times: ResponseTimes, field: TimeField, picked: string): string {
+  const sameMinute = listConflictingTimes(times, field, picked).filter(
+    ({ earlierTime }) => truncateToMinute(earlierTime) === truncateToMinute(picked),
+  );
+  return sameMinute.at(-1)?.earlierTime ?? picked;
+}
+
+/** Returns the first departure, the first arrival and, once nobody remains, the last clearing. */
+export function deriveTimesFromTimeline(
+  incident: Incident,
+  timeline: ResponderStatus[],
+): ResponseTimes {
+  // A member's own Cleared that synced after a force-clear has the real time.
+  const entries = timeline.filter(
+    (entry, index) =>
+      !entry.isForced ||
+      !timeline
+        .slice(index + 1)
+        .some((later) => later.memberId === entry.memberId && later.state === 'cleared'),
+  );
+  const listTimes = (state: ResponderState) =>
+    entries
+      .filter((entry) => entry.state === state)
+      .map((entry) => entry.occurredAt)
+      .sort((first, second) => toEpochMs(first) - toEpochMs(second));
+
+  return {
+    dispatchedAt: incident.openedAt,
+    enRouteAt: listTimes('responding')[0] ?? null,
+    onSceneAt: listTimes('on_scene')[0] ?? null,
+    clearedAt: incident.responderCount === 0 ? (listTimes('cleared').at(-1) ?? null) : null,
+  };
+}

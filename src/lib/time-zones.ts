@@ -1,0 +1,18 @@
+// Hermes has no `Intl.supportedValuesOf`, and IANA names alone are hard to search.
+import timeZones from '@vvo/tzdb/raw-time-zones.json';
+
+export function listTimeZoneOptions() {
+  return timeZones.map(({ name, alternativeName, countryName, mainCities }) => ({
+    value: name,
+    label: `${alternativeName} (${name.split('/').at(-1)?.replaceAll('_', ' ')})`,
+    description: `${countryName}: ${mainCities.join(', ')}`,
+  }));
+}
+
+/** Returns the listed zone whose clocks agree with `name`, as New York's do with Detroit's. */
+export function findListedTimeZone(name: string): string | undefined {
+  const zone =
+    timeZones.find((other) => other.name === name) ??
+    timeZones.find(({ group }) => group.includes(name));
+  return zone?.name;
+}

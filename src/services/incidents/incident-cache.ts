@@ -1,0 +1,34 @@
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+
+import type { Page } from '@/api/pagination';
+import type { Incident, IncidentDetail } from '@/api/schema';
+
+export const incidentKeys = {
+  all: ['incidents'],
+  inProgress: ['incidents', 'in-progress'],
+  list: (filter: object) => ['incidents', 'list', filter],
+  calendar: (filter: object) => ['incidents', 'calendar', filter],
+  detail: (id: string) => ['incidents', 'detail', id],
+};
+
+/** Shows the response to a write at once, and refreshes the other incident queries. */
+export function cacheIncident(queryClient: QueryClient, incident: IncidentDetail): void {
+  // Cancels polls that started before the write, whose responses would undo it on screen.
+  void queryClient.cancelQueries({ queryKey: incidentKeys.all });
+
+  queryClient.setQueryData(incidentKeys.detail(incident.id), incident);
+  queryClient.setQueryData<Incident[]>(incidentKeys.inProgress, (incidents) =>
+    incidents
+      ?.map((other) => (other.id === incident.id ? incident : other))
+      .filter(({ status }) => status !== 'closed'),
+  );
+  void queryClient.invalidateQueries({ queryKey: incidentKeys.all });
+}
+
+export function findCachedSummary(queryClient: QueryClient, id: string): Incident | undefined {
+  const inProgress = queryClient.getQueryData<Incident[]>(incidentKeys.inProgress) ?? [];
+  const listed = queryClient
+    .getQueriesData<InfiniteData<Page<Incident>>>({ queryKey: incidentKeys.list({}) })
+    .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? []);
+  return [...inProgress, ...listed].find((incident) => incident.id === id);
+}

@@ -1,0 +1,71 @@
+import { createStore } from 'zustand';
+
+import { type AuthApi, createAuthApi } from '@/api/auth';
+import type { ApiClientOptions } from '@/api/client';
+import type { Session } from '@/api/schema';
+
+import { type AccountServices, createAccountServices } from './account';
+import { createSessionCredentials } from './credentials';
+import type { DeviceServices } from './device';
+
+const SESSION_KEY = 'session';
+
+/** Tokens are stored with their server's address, and are sent to no other. */
+interface StoredSession {
+  serverUrl: string;
+  session: Session;
+}
+
+interface SessionState {
+  account: AccountServices | null;
+  /** Whether the server ended the last session, as opposed to the member. */
+  wasRevoked: boolean;
+}
+
+export async function loadSessionService(device: DeviceServices) {
+  const { secureStorage, httpAdapter } = device.adapters;
+  const store = createStore<SessionState>(() => ({ account: null, wasRevoked: false }));
+
+  function buildClientOptions(serverUrl: string): ApiClientOptions {
+    return { serverUrl, httpAdapter, onSettled: device.connectivity.recordRequestResult };
+  }
+
+  function storeSession(stored: StoredSession) {
+    return secureStorage.setItem(SESSION_KEY, JSON.stringify(stored));
+  }
+
+  function openAccount({ serverUrl, session }: StoredSession) {
+    const clientOptions = buildClientOptions(serverUrl);
+    const credentials = createSessionCredentials({
+      session,
+      authApi: createAuthApi(clientOptions),
+      storeSession: (refreshed) => storeSession({ serverUrl, session: refreshed }),
+      onRevoked: () => closeAccount({ wasRevoked: true }),
+    });
+    store.getState().account?.closeAccount();
+    const account = createAccountServices(device, clientOptions, credentials);
+    store.setState({ account, wasRevoked: false });
+  }
+
+  async function closeAccount({ wasRevoked }: { wasRevoked: boolean }) {
+    await secureStorage.removeItem(SESSION_KEY);
+    store.getState().account?.closeAccount();
+    store.setState({ account: null, wasRevoked });
+  }
+
+  const stored = await secureStorage.getItem(SESSION_KEY);
+  if (stored) openAccount(JSON.parse(stored) as StoredSession);
+
+  return {
+    store,
+
+    /** Runs `authenticate` against the server, and signs in with the session that it returns. */
+    async signIn(serverUrl: string, authenticate: (authApi: AuthApi) => Promise<Session>) {
+      const session = await authenticate(createAuthApi(buildClientOptions(serverUrl)));
+      await storeSession({ serverUrl, session });
+      openAccount({ serverUrl, session });
+    },
+
+    signOut: () => closeAccount({ wasRevoked: false }),
+  };
+}

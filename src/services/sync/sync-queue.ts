@@ -1,0 +1,153 @@
+import { randomUUID } from 'expo-crypto';
+import type { StoreApi } from 'zustand';
+
+import { ApiError, describeError, isRejection, NetworkError } from '@/lib/errors';
+import type {
+  MutationKind,
+  NewMutation,
+  QueuedMutation,
+  SyncQueueState,
+} from '@/stores/sync-queue';
+import { showToast } from '@/stores/toasts';
+import { t } from '@/translations';
+
+import { appendMutation, findNextMutation, rejectMutation } from './queue-order';
+
+const INITIAL_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 15_000;
+const MAX_INTERNAL_ERRORS = 5;
+
+interface SyncQueueOptions {
+  store: StoreApi<SyncQueueState>;
+  isReady: (mutation: QueuedMutation) => boolean;
+  send: (mutation: QueuedMutation) => Promise<void>;
+}
+
+export interface EnqueueOptions {
+  /** Replaces the record's last mutation, if that has the same kind and was never attempted. */
+  replacesPrevious?: boolean;
+  /** Waits this long before sending, unless another mutation is queued first. */
+  debounceMs?: number;
+}
+
+export type SyncQueue = ReturnType<typeof createSyncQueue>;
+
+/** Sends stored mutations one at a time, first in, first out, until the server acknowledges each. */
+export function createSyncQueue({ store, isReady, send }: SyncQueueOptions) {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let isSending = false;
+  let isStopped = false;
+  let retryDelayMs = INITIAL_RETRY_DELAY_MS;
+  let debounce = { id: '', endsAt: 0 };
+
+  function updateMutations(update: (mutations: QueuedMutation[]) => QueuedMutation[]) {
+    // After sign-out, the stored queue can belong to a new instance.
+    if (!isStopped) store.setState(({ mutations }) => ({ mutations: update(mutations) }));
+  }
+
+  function updateMutation(id: string, changes: Partial<QueuedMutation>) {
+    updateMutations((mutations) =>
+      mutations.map((mutation) => (mutation.id === id ? { ...mutation, ...changes } : mutation)),
+    );
+  }
+
+  function removeMutations(predicate: (mutation: QueuedMutation) => boolean) {
+    updateMutations((mutations) => mutations.filter((mutation) => !predicate(mutation)));
+    scheduleNextAttempt(0);
+  }
+
+  function scheduleNextAttempt(delayMs: number) {
+    clearTimeout(timer);
+    // Android suspends timers in the background, so an immediate attempt does not use one.
+    if (delayMs === 0) queueMicrotask(sendNextMutation);
+    else timer = setTimeout(sendNextMutation, delayMs);
+  }
+
+  async function sendNextMutation() {
+    if (isSending || isStopped) return;
+    const mutation = findNextMutation(store.getState().mutations, isReady);
+    if (!mutation) return;
+    if (mutation.id === debounce.id && Date.now() < debounce.endsAt) {
+      scheduleNextAttempt(debounce.endsAt - Date.now());
+      return;
+    }
+
+    isSending = true;
+    try {
+      if (!mutation.wasAttempted) updateMutation(mutation.id, { wasAttempted: true });
+      await send(mutation);
+      retryDelayMs = INITIAL_RETRY_DELAY_MS;
+      removeMutations(({ id }) => id === mutation.id);
+    } catch (error) {
+      if (!isStopped) handleFailure(mutation, error);
+    } finally {
+      isSending = false;
+    }
+  }
+
+  function handleFailure(mutation: QueuedMutation, error: unknown) {
+    const internalErrorCount = mutation.internalErrorCount + Number(isInternalError(error));
+    if (isRejection(error)) {
+      updateMutations((mutations) => rejectMutation(mutations, mutation, error.code));
+    } else if (internalErrorCount >= MAX_INTERNAL_ERRORS) {
+      updateMutation(mutation.id, { status: 'failed', errorCode: 'internal_error' });
+    } else {
+      updateMutation(mutation.id, { internalErrorCount });
+      scheduleNextAttempt(retryDelayMs);
+      retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
+      return;
+    }
+    showToast(
+      t('sync.notSentToast', { label: mutation.label, reason: describeError(error) }),
+      'danger',
+    );
+    scheduleNextAttempt(0);
+  }
+
+  return {
+    store,
+    removeMutations,
+
+    /** Stores the mutation before it returns, so that it survives the app being killed. */
+    enqueueMutation<Kind extends MutationKind>(
+      departmentId: string,
+      mutation: NewMutation<Kind>,
+      { replacesPrevious = false, debounceMs = 0 }: EnqueueOptions = {},
+    ) {
+      const queued: QueuedMutation = {
+        ...mutation,
+        id: randomUUID(),
+        departmentId,
+        createdAt: Date.now(),
+        status: 'pending',
+        wasAttempted: false,
+        internalErrorCount: 0,
+      };
+      updateMutations((mutations) => appendMutation(mutations, queued, replacesPrevious));
+      debounce = { id: queued.id, endsAt: queued.createdAt + debounceMs };
+      scheduleNextAttempt(0);
+    },
+
+    retryMutation(id: string) {
+      updateMutation(id, { status: 'pending', internalErrorCount: 0, errorCode: undefined });
+      scheduleNextAttempt(0);
+    },
+
+    resumeSending: () => scheduleNextAttempt(0),
+
+    stopSending() {
+      isStopped = true;
+      clearTimeout(timer);
+    },
+  };
+}
+
+/** A 500, or an exception in the app itself: either may recur for this one mutation forever. */
+function isInternalError(error: unknown): boolean {
+  return error instanceof ApiError ? error.status === 500 : !(error instanceof NetworkError);
+}
+
+/** Returns `ageMs` for an attempt that starts now. */
+export function getMutationAgeMs(mutation: QueuedMutation): number {
+  return Math.max(0, Date.now() - mutation.createdAt);
+}

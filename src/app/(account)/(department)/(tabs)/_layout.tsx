@@ -1,0 +1,15 @@
+import { Tabs } from 'expo-router/js-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Settings from 'lucide-react-native/icons/settings';
+
+import { BottomTabBar, buildTabOptions } from '@/components/shell/bottom-tab-bar';
+import { t } from '@/translations';
+
+export default function TabsLayout() {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <BottomTabBar {...props} />}>
+      <Tabs.Screen name="index" options={buildTabOptions(t('common.tabs.home'), CalendarDays)} />
+      <Tabs.Screen name="settings" options={buildTabOptions(t('common.tabs.settings'), Settings)} />
+    </Tabs>
+  );
+}

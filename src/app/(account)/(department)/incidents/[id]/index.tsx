@@ -1,0 +1,6 @@
+import { IncidentDetailScreen } from '@/components/incidents/incident-detail-screen';
+import { useRouteId } from '@/hooks/common/use-route-id';
+
+export default function IncidentRoute() {
+  return <IncidentDetailScreen id={useRouteId()} />;
+}

@@ -1,0 +1,1 @@
+export { DepartmentPickerScreen as default } from '@/components/departments/department-picker-screen';

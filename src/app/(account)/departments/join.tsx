@@ -1,0 +1,1 @@
+export { JoinDepartmentScreen as default } from '@/components/departments/join-department-screen';

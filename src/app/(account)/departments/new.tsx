@@ -1,0 +1,1 @@
+export { CreateDepartmentScreen as default } from '@/components/departments/create-department-screen';

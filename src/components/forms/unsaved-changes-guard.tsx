@@ -1,0 +1,31 @@
+import { useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useState } from 'react';
+
+import { ConfirmSheet } from '@/components/common/confirm-sheet';
+import { t } from '@/translations';
+
+/** Intercepts the back button and the back gesture while a form has unsaved input. */
+export function UnsavedChangesGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }) {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+
+  // A form that saves at once navigates before it has rendered as saved.
+  useEffect(() => {
+    if (blockedAction && !hasUnsavedChanges) navigation.dispatch(blockedAction);
+  }, [blockedAction, hasUnsavedChanges, navigation]);
+
+  return (
+    <ConfirmSheet
+      isDestructive
+      isOpen={blockedAction !== null && hasUnsavedChanges}
+      onClose={() => setBlockedAction(null)}
+      title={t('forms.discard.title')}
+      message={t('forms.discard.message')}
+      confirmLabel={t('forms.discard.confirm')}
+      cancelLabel={t('forms.discard.cancel')}
+      onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { Fab } from '@/components/common/fab';
+import { PagedList } from '@/components/common/paged-list';
+import { Screen } from '@/components/common/screen';
+import { GroupHeading } from '@/components/common/section';
+import { IncidentCard } from '@/components/incidents/incident-card';
+import { Button } from '@/components/ui/button';
+import { usePreference } from '@/hooks/common/use-services';
+import { useMembership, usePermission, useToday } from '@/hooks/departments/use-department';
+import {
+  useIncidentCalendar,
+  useIncidentList,
+  useIncidentsInProgress,
+} from '@/hooks/incidents/use-incidents';
+import { type AgendaRow, buildAgendaRows, getAgendaRange, getGridRange } from '@/lib/calendar';
+import { formatDayHeading } from '@/lib/dates';
+import { t } from '@/translations';
+
+import { IncidentCalendar } from './incident-calendar';
+import { LiveIncidents } from './live-incidents';
+import { NoIncidents } from './no-incidents';
+
+export function HomeScreen() {
+  const { department } = useMembership();
+  const canDispatch = usePermission('dispatch_incidents');
+  const today = useToday();
+  const [preferredView, setPreferredView] = usePreference('calendarView');
+  // Null follows today, so a screen that stays open moves on at midnight.
+  const [pickedDate, setPickedDate] = useState<string | null>(null);
+  const selectedDate = pickedDate ?? today;
+
+  const inProgress = useIncidentsInProgress();
+  const calendar = useIncidentCalendar(getGridRange(preferredView ?? 'month', selectedDate));
+  const agenda = useIncidentList(getAgendaRange(preferredView ?? 'month', selectedDate));
+  const liveIncidents = inProgress.data ?? [];
+  const days = calendar.data?.days ?? [];
+  const isNewDepartment = calendar.data?.hasIncidents === false && liveIncidents.length === 0;
+  // An empty month grid would push the empty state off the screen.
+  const view = preferredView ?? (isNewDepartment ? 'week' : 'month');
+  const rows = agenda.data && buildAgendaRows(agenda.data, selectedDate, department.timeZone);
+  const refetchAll = () =>
+    Promise.all([inProgress.refetch(), calendar.refetch(), agenda.refetch()]);
+
+  function renderRow(row: AgendaRow) {
+    if (row.kind === 'incident') return <IncidentCard incident={row.incident} />;
+    const count = days.find(({ date }) => date === row.date)?.incidentCount ?? 0;
+    return (
+      <GroupHeading
+        title={formatDayHeading(row.date, today)}
+        detail={calendar.data && t('incidents.count', { count })}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      navigation="menu"
+      title={department.name}
+      subtitle={inProgress.data && t('home.callsInProgress', { count: liveIncidents.length })}
+      actions={
+        selectedDate !== today && (
+          <Button
+            variant="link"
+            className="px-3"
+            label={t('common.today')}
+            onPress={() => setPickedDate(null)}
+          />
+        )
+      }
+    >
+      <PagedList
+        layout="cards"
+        query={{ ...agenda, data: isNewDepartment ? [] : rows, refetch: refetchAll }}
+        renderItem={renderRow}
+        getItemType={(row) => row.kind}
+        emptyState={<NoIncidents />}
+        header={
+          <>
+            {liveIncidents.length > 0 && <LiveIncidents incidents={liveIncidents} />}
+            <IncidentCalendar
+              view={view}
+              onChangeView={setPreferredView}
+              today={today}
+              selectedDate={selectedDate}
+              days={days}
+              onSelectDate={(date) => setPickedDate(date === today ? null : date)}
+            />
+          </>
+        }
+      />
+      {canDispatch && !isNewDepartment && (
+        <Fab label={t('incidents.new')} onPress={() => router.navigate('/incidents/new')} />
+      )}
+    </Screen>
+  );
+}

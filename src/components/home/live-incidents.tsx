@@ -1,0 +1,52 @@
+import { useEffect, useState } from 'react';
+
+import type { Incident, ResponderState } from '@/api/schema';
+import { ContentColumn } from '@/components/common/screen';
+import { LiveIncidentCard } from '@/components/incidents/live-incident-card';
+import { PreviousIncidentsSheet } from '@/components/incidents/previous-incidents-sheet';
+import { Button } from '@/components/ui/button';
+import { useOwnStatus } from '@/hooks/incidents/use-own-status';
+import { t } from '@/translations';
+
+const COLLAPSED_CARD_COUNT = 2;
+
+/** A press relabels its button and can reorder the cards, so a double tap must not count twice. */
+const PRESS_COOLDOWN_MS = 1000;
+
+export function LiveIncidents({ incidents }: { incidents: Incident[] }) {
+  const ownStatus = useOwnStatus();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [isCoolingDown, setIsCoolingDown] = useState(false);
+
+  useEffect(() => {
+    if (!isCoolingDown) return;
+    const timer = setTimeout(() => setIsCoolingDown(false), PRESS_COOLDOWN_MS);
+    return () => clearTimeout(timer);
+  }, [isCoolingDown]);
+
+  function changeStatus(incident: Incident, state: ResponderState) {
+    ownStatus.setOwnStatus(incident, state);
+    setIsCoolingDown(true);
+  }
+
+  return (
+    <ContentColumn className="gap-3 py-3">
+      {(isExpanded ? incidents : incidents.slice(0, COLLAPSED_CARD_COUNT)).map((incident) => (
+        <LiveIncidentCard
+          key={incident.id}
+          incident={incident}
+          isButtonDisabled={isCoolingDown}
+          onChangeStatus={(state) => changeStatus(incident, state)}
+        />
+      ))}
+      {incidents.length > COLLAPSED_CARD_COUNT && (
+        <Button
+          variant="outline"
+          label={isExpanded ? t('home.showFewer') : t('home.showAll', { count: incidents.length })}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+      <PreviousIncidentsSheet ownStatus={ownStatus} />
+    </ContentColumn>
+  );
+}

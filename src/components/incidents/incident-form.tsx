@@ -1,0 +1,163 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { type Control, useController, useForm, useWatch } from 'react-hook-form';
+
+import type { Incident } from '@/api/schema';
+import { Notice } from '@/components/common/notice';
+import { Section } from '@/components/common/section';
+import { SwitchRow } from '@/components/common/switch-row';
+import { TileChoiceField } from '@/components/forms/choice-fields';
+import { DateTimeField } from '@/components/forms/date-fields';
+import { FormScreen } from '@/components/forms/form-screen';
+import { TextField } from '@/components/forms/text-field';
+import { Card } from '@/components/ui/card';
+import { useFormSubmit } from '@/hooks/common/use-form-submit';
+import { useNow } from '@/hooks/common/use-now';
+import { useIncidentsInProgress } from '@/hooks/incidents/use-incidents';
+import {
+  buildIncidentFormValues,
+  type IncidentFormInput,
+  type IncidentFormOutput,
+  incidentFormSchema,
+  isBackdated,
+} from '@/lib/incident-form';
+import { findIncidentAtAddress, INCIDENT_TYPES } from '@/lib/incidents';
+import { joinDetails } from '@/lib/text';
+import { t } from '@/translations';
+
+import { INCIDENT_TYPE_ICONS } from './icons';
+
+const TYPE_OPTIONS = INCIDENT_TYPES.map((value) => ({
+  value,
+  label: t(`incidents.types.${value}`),
+  icon: INCIDENT_TYPE_ICONS[value],
+}));
+
+type IncidentControl = Control<IncidentFormInput, unknown, IncidentFormOutput>;
+
+interface IncidentFormProps {
+  /** The incident to edit. Without it, the form opens a new one. */
+  incident?: Incident;
+  onSubmit: (values: IncidentFormOutput) => Promise<void>;
+}
+
+export function IncidentForm({ incident, onSubmit }: IncidentFormProps) {
+  const form = useForm<IncidentFormInput, unknown, IncidentFormOutput>({
+    resolver: zodResolver(incidentFormSchema),
+    defaultValues: buildIncidentFormValues(incident),
+  });
+  const { control } = form;
+  const submitForm = useFormSubmit(form, onSubmit, {
+    describeFieldError: ({ code }) =>
+      code === 'out_of_order' ? t('incidents.form.openedAfterEvents') : undefined,
+  });
+
+  return (
+    <FormScreen
+      title={t(incident ? 'incidents.edit' : 'incidents.new')}
+      subtitle={incident?.number}
+      control={control}
+      submitLabel={t(incident ? 'common.saveChanges' : 'incidents.form.submit')}
+      onSubmit={submitForm}
+    >
+      <Section>
+        <TileChoiceField
+          control={control}
+          name="type"
+          label={t('incidents.form.type')}
+          options={TYPE_OPTIONS}
+        />
+        <TextField
+          control={control}
+          name="address"
+          label={t('incidents.form.address')}
+          placeholder={t('incidents.form.addressPlaceholder')}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+        <DuplicateAddressNotice control={control} editedId={incident?.id} />
+        <TextField
+          multiline
+          control={control}
+          name="notes"
+          label={t('incidents.form.notes')}
+          placeholder={t('incidents.form.notesPlaceholder')}
+        />
+      </Section>
+
+      <Section title={t('incidents.form.optional')}>
+        <DateTimeField
+          control={control}
+          name="openedAt"
+          label={t('incidents.form.openedAt')}
+          hint={t('incidents.form.openedAtHint')}
+          placeholder={t('common.now')}
+          isOptional={!incident}
+        />
+        {!incident && <CloseAtOnceSwitch control={control} />}
+        <TextField
+          control={control}
+          name="coordinates"
+          label={t('incidents.form.coordinates')}
+          hint={t('incidents.form.coordinatesHint')}
+          keyboardType="numbers-and-punctuation"
+          autoCorrect={false}
+        />
+        <TextField
+          control={control}
+          name="externalNumber"
+          label={t('incidents.form.externalNumber')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      </Section>
+    </FormScreen>
+  );
+}
+
+function DuplicateAddressNotice({
+  control,
+  editedId,
+}: {
+  control: IncidentControl;
+  editedId?: string;
+}) {
+  const address = useWatch({ control, name: 'address' });
+  const { data: incidents = [] } = useIncidentsInProgress();
+  const duplicate = findIncidentAtAddress(
+    incidents.filter(({ id }) => id !== editedId),
+    address,
+  );
+  if (!duplicate) return null;
+
+  return (
+    <Notice
+      title={t('incidents.form.duplicateAddress')}
+      message={joinDetails(
+        t(`incidents.types.${duplicate.type}`),
+        duplicate.number,
+        duplicate.address,
+      )}
+      onPress={() => router.push(`/incidents/${duplicate.id}`)}
+    />
+  );
+}
+
+function CloseAtOnceSwitch({ control }: { control: IncidentControl }) {
+  const openedAt = useWatch({ control, name: 'openedAt' });
+  const { value, onChange } = useController({ control, name: 'shouldClose' }).field;
+  const now = useNow();
+  if (!isBackdated(openedAt, now)) return null;
+
+  return (
+    <Card>
+      <SwitchRow
+        title={t('incidents.form.closeAtOnce')}
+        subtitle={t('incidents.form.closeAtOnceHint')}
+        value={value}
+        onChange={onChange}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,98 @@
+import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+
+import type { IncidentDetail } from '@/api/schema';
+import { ActionMenu } from '@/components/common/action-menu';
+import { ConfirmSheet } from '@/components/common/confirm-sheet';
+import { useDisclosure } from '@/hooks/common/use-disclosure';
+import { usePermission } from '@/hooks/departments/use-department';
+import { useIncidentActions } from '@/hooks/incidents/use-incident-actions';
+import { isActiveState, listCurrentStatuses } from '@/lib/transitions';
+import { showToast } from '@/stores/toasts';
+import { t } from '@/translations';
+
+/** The dispatcher's actions on an incident, each with its confirmation. */
+export function IncidentMenu({ incident }: { incident: IncidentDetail }) {
+  const canVoid = usePermission('void_incidents');
+  const { closeIncident, reopenIncident, voidIncident } = useIncidentActions();
+  const closeSheet = useDisclosure();
+  const reopenSheet = useDisclosure();
+  const voidSheet = useDisclosure();
+
+  const { id, number } = incident;
+  const isClosed = incident.status === 'closed';
+  const isReported = incident.reportStatus === 'approved';
+  const unclearedNames = listCurrentStatuses(incident.timeline)
+    .filter(({ state }) => isActiveState(state))
+    .map(({ memberName }) => memberName);
+  const forceClear = unclearedNames.length > 0;
+
+  return (
+    <>
+      <ActionMenu
+        title={t('incidents.titleWithNumber', { number })}
+        actions={[
+          {
+            label: t('incidents.edit'),
+            icon: Pencil,
+            onPress: () => router.navigate(`/incidents/${id}/edit`),
+          },
+          {
+            label: t('incidents.close.action'),
+            icon: CircleCheck,
+            onPress: closeSheet.open,
+            isHidden: isClosed,
+          },
+          {
+            label: t('incidents.reopen.action'),
+            icon: RotateCcw,
+            onPress: reopenSheet.open,
+            isHidden: !isClosed || isReported,
+          },
+          {
+            label: t('incidents.void.action'),
+            icon: Ban,
+            onPress: voidSheet.open,
+            isDestructive: true,
+            isHidden: !canVoid || isReported,
+          },
+        ]}
+      />
+      <ConfirmSheet
+        isDestructive={forceClear}
+        title={t('incidents.close.title', { number })}
+        message={
+          forceClear
+            ? t('incidents.close.forceMessage', {
+                count: unclearedNames.length,
+                names: unclearedNames.join(', '),
+              })
+            : t('incidents.close.message')
+        }
+        confirmLabel={t(forceClear ? 'incidents.close.forceAction' : 'incidents.close.action')}
+        onConfirm={() =>
+          closeIncident(id, { forceClear }).then(() => showToast(t('incidents.close.done')))
+        }
+        {...closeSheet.props}
+      />
+      <ConfirmSheet
+        title={t('incidents.reopen.title', { number })}
+        message={t('incidents.reopen.message')}
+        confirmLabel={t('incidents.reopen.action')}
+        onConfirm={() => reopenIncident(id).then(() => showToast(t('incidents.reopen.done')))}
+        {...reopenSheet.props}
+      />
+      <ConfirmSheet
+        isDestructive
+        title={t('incidents.void.title', { number })}
+        message={t('incidents.void.message')}
+        confirmLabel={t('incidents.void.action')}
+        onConfirm={() => voidIncident(id).then(() => showToast(t('incidents.void.done')))}
+        {...voidSheet.props}
+      />
+    </>
+  );
+}

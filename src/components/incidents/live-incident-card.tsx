@@ -1,0 +1,115 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { View } from 'react-native';
+
+import type { Incident, ResponderState } from '@/api/schema';
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
+import { Text } from '@/components/ui/text';
+import { useNow } from '@/hooks/common/use-now';
+import { useTheme } from '@/hooks/common/use-theme';
+import { useTimeZone } from '@/hooks/departments/use-department';
+import { useUnsentPayloads } from '@/hooks/sync/use-queued-mutations';
+import { formatTimeRelativeTo } from '@/lib/instants';
+import { joinDetails } from '@/lib/text';
+import { getDefaultNextState } from '@/lib/transitions';
+import { t } from '@/translations';
+
+import { INCIDENT_TYPE_ICONS, RESPONDER_STATE_ICONS } from './icons';
+import { ResponderCount } from './responder-count';
+
+const OPEN_COLORS = { fill: 'bg-danger-fill', text: 'on-fill', accent: 'danger-on-white' } as const;
+const ACTIVE_COLORS = {
+  fill: 'bg-warning-fill',
+  text: 'on-warning-fill',
+  accent: 'warning-on-white',
+} as const;
+
+interface LiveIncidentCardProps {
+  incident: Incident;
+  isButtonDisabled: boolean;
+  onChangeStatus: (state: ResponderState) => void;
+}
+
+/** A call in progress, with the member's next status as its one button. */
+export function LiveIncidentCard({
+  incident,
+  isButtonDisabled,
+  onChangeStatus,
+}: LiveIncidentCardProps) {
+  const { colors } = useTheme();
+  const openedAt = formatTimeRelativeTo(incident.openedAt, useNow(), useTimeZone());
+  const isPending = useUnsentPayloads('statusChange').some(
+    ({ incidentId }) => incidentId === incident.id,
+  );
+  const palette = incident.status === 'open' ? OPEN_COLORS : ACTIVE_COLORS;
+  const textStyle = { color: colors[palette.text] };
+  const { ownState, responderCount, onSceneCount } = incident;
+  const nextState = getDefaultNextState(ownState);
+
+  return (
+    <View className={cn('rounded-xl', palette.fill)}>
+      <Pressable
+        onPress={() => router.navigate(`/incidents/${incident.id}`)}
+        className="gap-1 px-4 py-3"
+      >
+        <View className="flex-row items-center gap-2">
+          <Icon as={INCIDENT_TYPE_ICONS[incident.type]} color={palette.text} size={18} />
+          <Text variant="label" className="flex-1" style={textStyle}>
+            {joinDetails(t(`incidents.types.${incident.type}`), incident.number)}
+          </Text>
+          <Text variant="secondary" maxFontSizeMultiplier={1.4} style={textStyle}>
+            {openedAt}
+          </Text>
+          <View className="rounded-full bg-on-fill px-2.5 py-1">
+            <Text
+              maxFontSizeMultiplier={1.4}
+              className="font-semibold text-xs"
+              style={{ color: colors[palette.accent] }}
+            >
+              {t(`incidents.statuses.${incident.status}`)}
+            </Text>
+          </View>
+        </View>
+        <View className="flex-row items-center gap-3">
+          <Text numberOfLines={2} className="flex-1 font-bold text-xl" style={textStyle}>
+            {incident.address}
+          </Text>
+          <ResponderCount incident={incident} color={palette.text} />
+        </View>
+        {incident.notes !== '' && (
+          <Text variant="secondary" numberOfLines={2} style={textStyle}>
+            {incident.notes}
+          </Text>
+        )}
+        {responderCount > 0 && (
+          <Text variant="secondary" style={textStyle}>
+            {t('incidents.liveCounts', {
+              respondingCount: responderCount - onSceneCount,
+              onSceneCount,
+            })}
+          </Text>
+        )}
+        {ownState && (
+          <View className="flex-row items-center gap-1.5">
+            <Icon as={isPending ? CloudUpload : Check} color={palette.text} size={16} />
+            <Text variant="label" className="flex-1" style={textStyle}>
+              {joinDetails(t(`incidents.ownStates.${ownState}`), isPending && t('sync.pending'))}
+            </Text>
+          </View>
+        )}
+      </Pressable>
+      <Button
+        label={t(`incidents.states.${nextState}`)}
+        icon={RESPONDER_STATE_ICONS[nextState]}
+        color={palette.accent}
+        isDisabled={isButtonDisabled}
+        onPress={() => onChangeStatus(nextState)}
+        className="mx-3 mb-3 min-h-14 bg-on-fill"
+      />
+    </View>
+  );
+}

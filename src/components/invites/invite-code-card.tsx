@@ -1,0 +1,77 @@
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
+import Share from 'lucide-react-native/icons/share-2';
+import { View } from 'react-native';
+
+import type { Invite } from '@/api/schema';
+import { Section } from '@/components/common/section';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { useServices } from '@/hooks/common/use-services';
+import { useMembership } from '@/hooks/departments/use-department';
+import { useAccount } from '@/hooks/session/use-account';
+import { formatInviteCode } from '@/lib/department-forms';
+import { formatDateTime } from '@/lib/instants';
+import { formatServerUrl } from '@/lib/server-url';
+import { showToast } from '@/stores/toasts';
+import { t } from '@/translations';
+
+export function InviteCodeCard({ invite }: { invite: Invite }) {
+  const { sharing } = useServices().adapters;
+  const { serverUrl } = useAccount();
+  const { department } = useMembership();
+  const code = formatInviteCode(invite.code);
+  const message = t('members.invite.shareMessage', {
+    department: department.name,
+    server: formatServerUrl(serverUrl),
+    code,
+  });
+
+  async function copyCode() {
+    await setStringAsync(code);
+    showToast(t('members.invite.copied'));
+  }
+
+  return (
+    <Section>
+      <View>
+        <Text variant="strong" className="text-center">
+          {invite.email}
+        </Text>
+        <Text variant="secondary" className="text-center">
+          {t(`members.roles.${invite.role}`)}
+        </Text>
+      </View>
+      <View className="rounded-xl bg-primary-tint py-6">
+        <Text
+          selectable
+          maxFontSizeMultiplier={1}
+          className="text-center font-bold text-3xl tracking-[3px] text-primary"
+        >
+          {code}
+        </Text>
+      </View>
+      <Text variant="secondary" className="text-center">
+        {t('members.invite.validity', {
+          time: formatDateTime(invite.expiresAt, department.timeZone),
+        })}
+      </Text>
+      <View className="flex-row gap-2">
+        <Button
+          variant="outline"
+          className="flex-1"
+          icon={Copy}
+          label={t('common.copy')}
+          onPress={copyCode}
+        />
+        <Button
+          variant="outline"
+          className="flex-1"
+          icon={Share}
+          label={t('common.share')}
+          onPress={() => sharing.shareText(message)}
+        />
+      </View>
+    </Section>
+  );
+}

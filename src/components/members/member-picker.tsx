@@ -1,0 +1,125 @@
+import { type ReactNode, useState } from 'react';
+
+import type { Member } from '@/api/schema';
+import { ListRow } from '@/components/common/list-row';
+import { QueryContent } from '@/components/common/query-content';
+import { SearchableList } from '@/components/common/searchable-list';
+import { Avatar } from '@/components/ui/avatar';
+import { Button } from '@/components/ui/button';
+import { SelectionMark } from '@/components/ui/selection-mark';
+import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
+import { useRoster } from '@/hooks/members/use-roster';
+import { joinDetails } from '@/lib/text';
+import { t } from '@/translations';
+
+interface MultiMemberPickerProps extends SheetControlProps {
+  title: string;
+  selectedIds: string[];
+  onChange: (ids: string[]) => void;
+  toolbar?: ReactNode;
+}
+
+/** Picks any number of members. The selection holds across searches. */
+export function MultiMemberPicker({
+  selectedIds,
+  onChange,
+  toolbar,
+  ...sheetProps
+}: MultiMemberPickerProps) {
+  function toggleMember({ id }: Member) {
+    onChange(
+      selectedIds.includes(id) ? selectedIds.filter((other) => other !== id) : [...selectedIds, id],
+    );
+  }
+
+  return (
+    <Sheet
+      isTall
+      headerAction={
+        <Button
+          label={t('members.picker.done', { count: selectedIds.length })}
+          onPress={sheetProps.onClose}
+        />
+      }
+      {...sheetProps}
+    >
+      <MemberOptions
+        role="checkbox"
+        selectedIds={selectedIds}
+        onPress={toggleMember}
+        toolbar={toolbar}
+      />
+    </Sheet>
+  );
+}
+
+interface SingleMemberPickerProps extends SheetControlProps {
+  title: string;
+  selectedId?: string | null;
+  onSelect: (member: Member) => void;
+}
+
+export function SingleMemberPicker({
+  selectedId,
+  onSelect,
+  ...sheetProps
+}: SingleMemberPickerProps) {
+  function selectMember(member: Member) {
+    sheetProps.onClose();
+    onSelect(member);
+  }
+
+  return (
+    <Sheet isTall {...sheetProps}>
+      <MemberOptions
+        role="radio"
+        selectedIds={selectedId ? [selectedId] : []}
+        onPress={selectMember}
+      />
+    </Sheet>
+  );
+}
+
+interface MemberOptionsProps {
+  role: 'checkbox' | 'radio';
+  selectedIds: string[];
+  onPress: (member: Member) => void;
+  toolbar?: ReactNode;
+}
+
+function MemberOptions({ role, selectedIds, onPress, toolbar }: MemberOptionsProps) {
+  const roster = useRoster();
+  // Those selected on opening come first, active or not. A row does not move when it is pressed.
+  const [initialIds] = useState(() => new Set(selectedIds));
+  const orderMembers = (members: Member[]) => [
+    ...members.filter(({ id }) => initialIds.has(id)),
+    ...members.filter(({ id, active }) => active && !initialIds.has(id)),
+  ];
+
+  return (
+    <QueryContent isCompact query={roster}>
+      {(members) => (
+        <SearchableList
+          items={orderMembers(members)}
+          toolbar={toolbar}
+          getKey={(member) => member.id}
+          getSearchText={(member) => `${member.name} ${member.rank}`}
+          renderItem={(member) => (
+            <ListRow
+              role={role}
+              aria-checked={selectedIds.includes(member.id)}
+              title={member.name}
+              subtitle={joinDetails(
+                member.rank || t(`members.roles.${member.role}`),
+                !member.active && t('members.deactivated'),
+              )}
+              leading={<Avatar name={member.name} />}
+              trailing={<SelectionMark shape={role} isSelected={selectedIds.includes(member.id)} />}
+              onPress={() => onPress(member)}
+            />
+          )}
+        />
+      )}
+    </QueryContent>
+  );
+}

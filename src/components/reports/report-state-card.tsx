@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
+
+import type { Incident, ReportSummary } from '@/api/schema';
+import { ListRow } from '@/components/common/list-row';
+import { PendingMarker } from '@/components/sync/pending-marker';
+import { Card } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Text } from '@/components/ui/text';
+import { useReportAccess } from '@/hooks/reports/use-report-access';
+import { joinDetails } from '@/lib/text';
+import { getReportRecordKey } from '@/services/reports/report-sync';
+import { t } from '@/translations';
+
+interface ReportStateCardProps {
+  incident: Incident;
+  report: ReportSummary | null | undefined;
+}
+
+export function ReportStateCard({ incident, report }: ReportStateCardProps) {
+  const { status, action } = useReportAccess(incident, report);
+  return (
+    <Card>
+      <ListRow
+        title={t('reports.title')}
+        subtitle={joinDetails(t(`reports.statuses.${status}`), report?.authorName)}
+        leading={<IconTile icon={FileText} />}
+        trailing={
+          action && (
+            <Text variant="label" className="text-primary">
+              {t(`reports.actions.${action}`)}
+            </Text>
+          )
+        }
+        onPress={action && (() => router.navigate(`/incidents/${incident.id}/report`))}
+      >
+        <PendingMarker matches={({ recordKey }) => recordKey === getReportRecordKey(incident.id)} />
+      </ListRow>
+    </Card>
+  );
+}

@@ -1,0 +1,23 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+
+import { EmptyState } from '@/components/common/empty-state';
+import { Button } from '@/components/ui/button';
+import { t } from '@/translations';
+
+interface CrashScreenProps {
+  cause: 'render' | 'storage';
+  onRetry: () => void;
+}
+
+export function CrashScreen({ cause, onRetry }: CrashScreenProps) {
+  return (
+    <EmptyState
+      icon={TriangleAlert}
+      tone="danger"
+      title={t('errors.title')}
+      message={t(`errors.crash.${cause}`)}
+    >
+      <Button label={t('common.retry')} onPress={onRetry} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,54 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { type ReactNode, useCallback, useState } from 'react';
+import { Drawer } from 'react-native-drawer-layout';
+
+import { OpenDrawerContext } from '@/components/common/navigation';
+import { useBackHandler } from '@/hooks/common/use-back-handler';
+import { POLL_INTERVAL_MS } from '@/hooks/common/use-polling';
+import { useIsWideLayout, useTheme } from '@/hooks/common/use-theme';
+import { useIncidentsInProgress } from '@/hooks/incidents/use-incidents';
+import { useRoster } from '@/hooks/members/use-roster';
+import { t } from '@/translations';
+
+import { DrawerContent } from './drawer-content';
+
+const DRAWER_WIDTH = 288;
+
+/** Keeps loaded, on every screen, the data that must be on the phone before the signal is lost. */
+function BackgroundQueries() {
+  useIncidentsInProgress({ refetchInterval: POLL_INTERVAL_MS });
+  useRoster();
+  return null;
+}
+
+/** Surrounds a department's screens with the drawer, which is a fixed sidebar on a wide screen. */
+export function DepartmentShell({ children }: { children: ReactNode }) {
+  const { colors } = useTheme();
+  const isWide = useIsWideLayout();
+  const [isOpen, setIsOpen] = useState(false);
+  const openDrawer = useCallback(() => setIsOpen(true), []);
+  const closeDrawer = useCallback(() => setIsOpen(false), []);
+  useBackHandler(isOpen && !isWide, closeDrawer);
+
+  return (
+    // A sheet renders at its provider, so this one gives sheets the department's contexts.
+    <BottomSheetModalProvider>
+      <BackgroundQueries />
+      <Drawer
+        open={isOpen}
+        onOpen={openDrawer}
+        onClose={closeDrawer}
+        drawerType={isWide ? 'permanent' : 'front'}
+        // A swipe from the edge is the system's back gesture.
+        swipeEnabled={isOpen}
+        overlayAccessibilityLabel={t('common.dismiss')}
+        drawerStyle={{ width: DRAWER_WIDTH, backgroundColor: colors.surface }}
+        renderDrawerContent={() => (
+          <DrawerContent isVisible={isOpen || isWide} onNavigate={closeDrawer} />
+        )}
+      >
+        <OpenDrawerContext value={isWide ? null : openDrawer}>{children}</OpenDrawerContext>
+      </Drawer>
+    </BottomSheetModalProvider>
+  );
+}

@@ -1,0 +1,50 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { FLOATING_SHADOW, TONE_CLASSES } from '@/lib/theme';
+import { hideToast, toastStore } from '@/stores/toasts';
+
+const DURATIONS_MS = { success: 2500, danger: 7000 };
+const HEADER_HEIGHT = 64;
+
+/** Shows the current toast under the header, clear of the keyboard. It never takes a touch. */
+export function ToastHost() {
+  const { toast } = useStore(toastStore);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, DURATIONS_MS[toast.tone]);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  return (
+    <View
+      className="absolute inset-x-4 items-center"
+      style={{ top: insets.top + HEADER_HEIGHT, pointerEvents: 'none' }}
+    >
+      <View
+        role="status"
+        className={cn(
+          'max-w-full flex-row items-center gap-2 rounded-xl px-4 py-3',
+          TONE_CLASSES[toast.tone].fill,
+        )}
+        style={FLOATING_SHADOW}
+      >
+        <Icon as={toast.tone === 'success' ? CircleCheck : CircleAlert} color="on-fill" />
+        <Text variant="label" className="shrink text-on-fill">
+          {toast.message}
+        </Text>
+      </View>
+    </View>
+  );
+}

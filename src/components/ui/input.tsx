@@ -1,0 +1,50 @@
+import { cn, tva } from '@gluestack-ui/utils/nativewind-utils';
+import { type ReactNode, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { useTheme } from '@/hooks/common/use-theme';
+
+export const getInputFrameClasses = tva({
+  base: 'min-h-12 flex-row items-center rounded-lg border border-input-border bg-surface',
+  variants: {
+    isFocused: { true: 'border-primary' },
+    isInvalid: { true: 'border-2 border-danger' },
+  },
+});
+
+export interface InputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  isInvalid?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function Input({ isInvalid, leading, trailing, className, onBlur, ...props }: InputProps) {
+  const { colors, colorScheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <View className={getInputFrameClasses({ isFocused, isInvalid })}>
+      {leading && <View className="pl-3">{leading}</View>}
+      <TextInput
+        placeholderTextColor={colors.muted}
+        keyboardAppearance={colorScheme}
+        maxFontSizeMultiplier={2}
+        textAlignVertical={props.multiline ? 'top' : 'center'}
+        onFocus={() => setIsFocused(true)}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        // A line height, which `text-base` sets, shifts the text of a one-line input on iOS.
+        className={cn(
+          'min-w-0 flex-1 self-stretch p-3 font-normal text-[16px] text-foreground',
+          props.multiline && 'max-h-64 min-h-24 leading-[22px]',
+          className,
+        )}
+        {...props}
+      />
+      {trailing}
+    </View>
+  );
+}

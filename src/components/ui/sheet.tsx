@@ -1,0 +1,102 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBackHandler } from '@/hooks/common/use-back-handler';
+import { useTheme } from '@/hooks/common/use-theme';
+import { t } from '@/translations';
+
+import { Text } from './text';
+
+const SHEET_MAX_WIDTH = 560;
+const TALL_SNAP_POINTS = ['92%'];
+
+export interface SheetControlProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+interface SheetProps extends SheetControlProps {
+  title: string;
+  headerAction?: ReactNode;
+  /** Takes most of the screen, for children that scroll by themselves. */
+  isTall?: boolean;
+  children: ReactNode;
+}
+
+/** The app's one bottom sheet. A form with text fields is a screen, never a sheet. */
+export function Sheet(props: SheetProps) {
+  return props.isOpen ? <OpenSheet {...props} /> : null;
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.55}
+      accessibilityLabel={t('common.dismiss')}
+    />
+  );
+}
+
+function OpenSheet({ title, headerAction, isTall = false, onClose, children }: SheetProps) {
+  const modalRef = useRef<BottomSheetModal>(null);
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+
+  useBackHandler(true, onClose);
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+
+  const content = (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      className={isTall ? 'flex-1' : undefined}
+      style={{ paddingBottom: isTall ? 0 : insets.bottom + 16 }}
+    >
+      <View className="min-h-12 flex-row items-center gap-3 px-4 pb-1">
+        <Text variant="heading" role="heading" className="flex-1">
+          {title}
+        </Text>
+        {headerAction}
+      </View>
+      {children}
+    </View>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // An unmounted sheet also reports its dismissal, by when the next sheet may be open.
+      onDismiss={() => modalRef.current && onClose()}
+      stackBehavior="push"
+      // The default makes the sheet one element, which hides its children from VoiceOver.
+      accessible={false}
+      // Dragging the content would take vertical swipes from the wheels of the iOS date picker.
+      enableContentPanningGesture={false}
+      enableDynamicSizing={!isTall}
+      snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+      topInset={insets.top}
+      backdropComponent={Backdrop}
+      style={{ marginHorizontal: Math.max(0, (width - SHEET_MAX_WIDTH) / 2) }}
+      backgroundStyle={{ backgroundColor: colors.surface, borderRadius: 24 }}
+      handleIndicatorStyle={{ backgroundColor: colors['input-border'], width: 44 }}
+    >
+      {isTall ? content : <BottomSheetScrollView>{content}</BottomSheetScrollView>}
+    </BottomSheetModal>
+  );
+}

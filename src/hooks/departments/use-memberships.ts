@@ -1,0 +1,63 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useStore } from 'zustand';
+
+import { createDepartment, fetchMemberships } from '@/api/departments';
+import { redeemInvite } from '@/api/invites';
+import type { CreateDepartmentRequest, Membership } from '@/api/schema';
+import { POLL_INTERVAL_MS } from '@/hooks/common/use-polling';
+import { useIsOffline } from '@/hooks/common/use-services';
+import { useAccount } from '@/hooks/session/use-account';
+import { MINUTE_MS } from '@/lib/instants';
+import { MEMBERSHIPS_QUERY_KEY } from '@/services/account';
+
+/** Polls on every screen, so it is also the request that notices when the server is back. */
+export function useMemberships() {
+  const { client, queryClient } = useAccount();
+  const refetchInterval = useIsOffline() ? POLL_INTERVAL_MS : MINUTE_MS;
+  return useQuery(
+    { queryKey: MEMBERSHIPS_QUERY_KEY, queryFn: () => fetchMemberships(client), refetchInterval },
+    queryClient,
+  );
+}
+
+/** Returns a function that reloads the memberships, after a write that changed one. */
+export function useRefreshMemberships() {
+  const { queryClient } = useAccount();
+  return () =>
+    queryClient.invalidateQueries({ queryKey: MEMBERSHIPS_QUERY_KEY, refetchType: 'all' });
+}
+
+export function useSelectedMembership(): Membership | undefined {
+  const { departmentId } = useStore(useAccount().departmentSelection);
+  return useMemberships().data?.find(
+    ({ department, member }) => department.id === departmentId && member.active,
+  );
+}
+
+export function useDepartmentActions() {
+  const { client, departmentSelection } = useAccount();
+  const refreshMemberships = useRefreshMemberships();
+
+  function openDepartment(departmentId: string) {
+    departmentSelection.setState({ departmentId });
+    if (router.canDismiss()) router.dismissAll();
+    router.replace('/');
+  }
+
+  return {
+    openDepartment,
+
+    async createDepartment(request: CreateDepartmentRequest) {
+      const department = await createDepartment(client, request);
+      await refreshMemberships();
+      openDepartment(department.id);
+    },
+
+    async joinDepartment(inviteCode: string) {
+      const member = await redeemInvite(client, inviteCode);
+      await refreshMemberships();
+      openDepartment(member.departmentId);
+    },
+  };
+}

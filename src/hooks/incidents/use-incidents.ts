@@ -1,0 +1,80 @@
+import { useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import {
+  fetchCalendar,
+  fetchIncident,
+  fetchIncidents,
+  fetchIncidentsInProgress,
+} from '@/api/incidents';
+import type { Incident, IncidentDetail } from '@/api/schema';
+import { usePagedQuery } from '@/hooks/common/use-paged-query';
+import { usePolling } from '@/hooks/common/use-polling';
+import { useDepartmentServices } from '@/hooks/departments/use-department';
+import { useUnsentPayloads } from '@/hooks/sync/use-queued-mutations';
+import type { DateRange } from '@/lib/dates';
+import { sortOwnIncidentsFirst } from '@/lib/incidents';
+import { applyPendingToDetail, applyPendingToIncident } from '@/lib/pending-statuses';
+import { findCachedSummary, incidentKeys } from '@/services/incidents/incident-cache';
+
+export function useIncidentsInProgress({ refetchInterval }: { refetchInterval?: number } = {}) {
+  const { client } = useDepartmentServices();
+  const pending = useUnsentPayloads('statusChange');
+  return useQuery({
+    queryKey: incidentKeys.inProgress,
+    queryFn: () => fetchIncidentsInProgress(client),
+    select: useCallback(
+      (incidents: Incident[]) =>
+        sortOwnIncidentsFirst(
+          incidents.map((incident) => applyPendingToIncident(incident, pending)),
+        ),
+      [pending],
+    ),
+    refetchInterval,
+  });
+}
+
+export function useIncidentList(range: DateRange) {
+  const { client } = useDepartmentServices();
+  return usePagedQuery({
+    queryKey: incidentKeys.list(range),
+    fetchPage: (page) => fetchIncidents(client, { ...range, ...page }),
+    ...usePolling(),
+  });
+}
+
+export function useIncidentCalendar(range: DateRange) {
+  const { client } = useDepartmentServices();
+  return useQuery({
+    queryKey: incidentKeys.calendar(range),
+    queryFn: () => fetchCalendar(client, range),
+    ...usePolling(),
+  });
+}
+
+/**
+ * Queries an incident. Until the detail has loaded, `summary` is the row of a cached list, so that
+ * a member with no signal can still read the address and set their status.
+ */
+export function useIncident(id: string) {
+  const { client, queryClient } = useDepartmentServices();
+  const pending = useUnsentPayloads('statusChange');
+  const query = useQuery({
+    queryKey: incidentKeys.detail(id),
+    queryFn: () => fetchIncident(client, id),
+    select: useCallback(
+      (incident: IncidentDetail) => applyPendingToDetail(incident, pending),
+      [pending],
+    ),
+    ...usePolling(),
+  });
+
+  if (query.data) return { query, summary: query.data };
+  const cached = findCachedSummary(queryClient, id);
+  return { query, summary: cached && applyPendingToIncident(cached, pending) };
+}
+
+/** Applies the member's unsent status changes to a row of a list or of the calendar. */
+export function useIncidentWithPendingChanges(incident: Incident): Incident {
+  return applyPendingToIncident(incident, useUnsentPayloads('statusChange'));
+}

@@ -1,0 +1,38 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useDepartmentServices } from '@/hooks/departments/use-department';
+import { useAccount } from '@/hooks/session/use-account';
+import {
+  isMutationOfKind,
+  type MutationKind,
+  type MutationPayloads,
+  type QueuedMutation,
+} from '@/stores/sync-queue';
+
+/** Selects from the queue. The component renders again only when the result differs shallowly. */
+export function useSyncQueue<Result>(select: (mutations: QueuedMutation[]) => Result): Result {
+  return useStore(
+    useAccount().syncQueue.store,
+    useShallow(({ mutations }) => select(mutations)),
+  );
+}
+
+export function useUnsentCount(): number {
+  return useSyncQueue(
+    (mutations) => mutations.filter(({ status }) => status !== 'rejected').length,
+  );
+}
+
+/** Returns the payloads of the open department's unsent mutations of one kind, oldest first. */
+export function useUnsentPayloads<Kind extends MutationKind>(kind: Kind): MutationPayloads[Kind][] {
+  const { departmentId } = useDepartmentServices();
+  return useSyncQueue((mutations) =>
+    mutations
+      .filter(
+        (mutation) => mutation.departmentId === departmentId && mutation.status !== 'rejected',
+      )
+      .filter((mutation) => isMutationOfKind(mutation, kind))
+      .map(({ payload }) => payload),
+  );
+}

@@ -1,0 +1,41 @@
+import { type ChildProcess, spawn } from 'node:child_process';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const SERVER_BINARY = 'server/target/debug/watchdesk-server';
+const HEALTH_POLL_INTERVAL_MS = 200;
+
+interface ServerOptions {
+  databaseUrl: URL;
+  bindHost: string;
+  publicUrl: URL;
+  mediaDirectory: string;
+  smtpPort: number;
+  allowedOrigins: string[];
+}
+
+/** Starts the debug build of the server, and resolves once it has migrated and answers. */
+export async function startServerProcess(options: ServerOptions): Promise<ChildProcess> {
+  const { port } = options.publicUrl;
+  const server = spawn(SERVER_BINARY, {
+    stdio: ['ignore', 'inherit', 'inherit'],
+    env: {
+      RUST_LOG: 'warn',
+      JWT_SECRET: 'development-only-secret-0123456789',
+      ...process.env,
+      DATABASE_URL: options.databaseUrl.href,
+      BIND_ADDRESS: `${options.bindHost}:${port}`,
+      PUBLIC_URL: options.publicUrl.href,
+      MEDIA_DIRECTORY: options.mediaDirectory,
+      SMTP_URL: `smtp://127.0.0.1:${options.smtpPort}`,
+      MAIL_FROM: 'Watchdesk <watchdesk@example.org>',
+      CORS_ALLOWED_ORIGINS: options.allowedOrigins.join(','),
+    },
+  });
+
+  while (server.exitCode === null && server.signalCode === null) {
+    await sleep(HEALTH_POLL_INTERVAL_MS);
+    const response = await fetch(`http://127.0.0.1:${port}/health`).catch(() => undefined);
+    if (response?.ok) return server;
+  }
+  throw new Error(`${SERVER_BINARY} exited with code ${server.exitCode} before it answered`);
+}

@@ -1,0 +1,22 @@
+/** A demo department, created through the API. Every person and address in it is invented. */
+
+import { getAdapter } from 'axios';
+
+import { hasErrorCode } from '@/lib/errors';
+
+import { seedDepartment } from './department';
+import { seedIncidents } from './incidents';
+import { seedReports } from './reports';
+
+/** Does nothing when the demo admin already has an account. */
+export async function seedDemoDepartment(serverUrl: string): Promise<void> {
+  const department = await seedDepartment({ serverUrl, httpAdapter: getAdapter('http') }).catch(
+    (error: unknown) => {
+      if (!hasErrorCode(error, 'email_taken')) throw error;
+    },
+  );
+  if (!department) return;
+
+  const incidents = await seedIncidents(department);
+  await seedReports(department, incidents);
+}

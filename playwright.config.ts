@@ -1,0 +1,29 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+export default defineConfig<{ backend: 'fake' | 'real' }>({
+  globalSetup: './e2e/support/global-setup.ts',
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  workers: 2,
+  reporter: 'list',
+  timeout: 120_000,
+  // Longer than one 10-second poll, by which a change reaches another phone.
+  expect: { timeout: 20_000 },
+  projects: [
+    { name: 'contract-fake', testDir: 'test/contract', use: { backend: 'fake' } },
+    { name: 'contract-real', testDir: 'test/contract', use: { backend: 'real' } },
+    {
+      name: 'app',
+      testDir: 'e2e',
+      use: {
+        actionTimeout: 20_000,
+        viewport: { width: 390, height: 844 },
+        // Differs from the department's zone and from UTC, so that using either by mistake fails.
+        timezoneId: 'Asia/Tokyo',
+        screenshot: 'only-on-failure',
+        launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+      },
+    },
+  ],
+});

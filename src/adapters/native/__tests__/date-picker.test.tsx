@@ -1,0 +1,53 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, render } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { NativeDatePicker } from '../date-picker';
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+const PICKED_DATE = new Date('2027-01-08T20:32:00Z');
+const PICKED_DATE_TIME = new Date('2027-01-08T09:15:00Z');
+
+function renderPicker() {
+  const props = {
+    onConfirm: jest.fn(),
+    onCancel: jest.fn(),
+    renderSheet: jest.fn((picker) => picker),
+  };
+  render(
+    <NativeDatePicker
+      mode="datetime"
+      initialValue={new Date()}
+      timeZone="America/Chicago"
+      colorScheme="dark"
+      {...props}
+    />,
+  );
+  return props;
+}
+
+const getSystemPickerProps = () =>
+  (Platform.OS === 'ios' ? DateTimePicker : DateTimePickerAndroid.open).mock.lastCall[0];
+
+test('the system picker uses the department time zone', () => {
+  renderPicker();
+
+  expect(getSystemPickerProps().timeZoneName).toBe('America/Chicago');
+});
+
+test('picking a date and then a time confirms once, with both', () => {
+  const { onConfirm, renderSheet } = renderPicker();
+
+  act(() => getSystemPickerProps().onValueChange({}, PICKED_DATE));
+  expect(getSystemPickerProps().value).toBe(PICKED_DATE);
+  act(() => getSystemPickerProps().onValueChange({}, PICKED_DATE_TIME));
+  const pressDone = renderSheet.mock.lastCall?.[1];
+  if (Platform.OS === 'ios') pressDone();
+
+  expect(onConfirm.mock.calls).toEqual([[PICKED_DATE_TIME]]);
+});

@@ -1,0 +1,69 @@
+import { createMember } from '@dev/api-users';
+import { createTestDepartment } from '@test/render-app';
+
+import { fetchMemberships } from '@/api/departments';
+
+async function createSignedInPhone() {
+  const context = await createTestDepartment();
+  return { ...context, account: await context.phone.signIn(context.admin) };
+}
+
+test('the session is restored after a restart', async () => {
+  const { phone, admin } = await createSignedInPhone();
+
+  phone.killApp();
+
+  expect((await phone.getAccount()).userId).toBe(admin.session.user.id);
+});
+
+test('concurrent requests with an expired token share one refresh', async () => {
+  const { server, account } = await createSignedInPhone();
+  const refreshSession = jest.spyOn(server.authApi, 'refreshSession');
+  server.authApi.expireAccessTokens();
+
+  await Promise.all([fetchMemberships(account.client), fetchMemberships(account.client)]);
+
+  expect(refreshSession).toHaveBeenCalledTimes(1);
+});
+
+test('a revoked session signs the phone out', async () => {
+  const { server, phone, account } = await createSignedInPhone();
+  await server.authApi.revokeSession(account.credentials.store.getState());
+
+  await expect(fetchMemberships(account.client)).rejects.toMatchObject({ status: 401 });
+
+  expect((await phone.loadServices()).session.store.getState()).toEqual({
+    account: null,
+    wasRevoked: true,
+  });
+});
+
+test('a read error in secure storage keeps the session', async () => {
+  const { phone, admin } = await createSignedInPhone();
+  phone.killApp();
+  jest.spyOn(phone.adapters.secureStorage, 'getItem').mockRejectedValueOnce(new Error('locked'));
+
+  await expect(phone.loadServices()).rejects.toThrow('locked');
+
+  expect((await phone.getAccount()).userId).toBe(admin.session.user.id);
+});
+
+test('signing out deletes the tokens and the cached records', async () => {
+  const { phone } = await createSignedInPhone();
+
+  await (await phone.loadServices()).session.signOut();
+
+  expect(phone.secureItems.size).toBe(0);
+  expect([...phone.storedItems.values()].join()).not.toContain('Test Fire');
+});
+
+test("a refresh that fails after sign-out leaves the next user's session intact", async () => {
+  const { phone, admin, account } = await createSignedInPhone();
+  const responder = await createMember(admin, 'responder');
+  await (await phone.loadServices()).session.signOut();
+  await phone.signIn(responder);
+
+  await expect(fetchMemberships(account.client)).rejects.toMatchObject({ status: 401 });
+
+  expect((await phone.getAccount()).userId).toBe(responder.session.user.id);
+});

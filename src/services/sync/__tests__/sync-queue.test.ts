@@ -1,0 +1,121 @@
+import { throwProblem } from '@test/fake-server/responses';
+import { openIncident } from '@test/records';
+import { advanceTime, createTestDepartment } from '@test/render-app';
+
+import { closeIncident, fetchIncident } from '@/api/incidents';
+import { MINUTE_MS } from '@/lib/instants';
+import { enqueueStatusChange } from '@/services/incidents/status-changes';
+import { toastStore } from '@/stores/toasts';
+
+async function createQueueContext() {
+  const { server, admin, phone } = await createTestDepartment();
+  const incident = await openIncident(admin);
+  const account = await phone.signIn(admin);
+  const department = account.getDepartment(admin.member.departmentId);
+  return {
+    server,
+    admin,
+    phone,
+    incident,
+    listMutations: () => account.syncQueue.store.getState().mutations,
+    changeStatus: (state, target = incident) =>
+      enqueueStatusChange(department, { incident: target, state, member: admin.member }),
+    fetchTimeline: async (target = incident) =>
+      (await fetchIncident(admin.client, target.id)).timeline,
+  };
+}
+
+test('changes made offline are sent in order after a restart', async () => {
+  const { phone, changeStatus, fetchTimeline } = await createQueueContext();
+  phone.setConnected(false);
+  ['responding', 'on_scene', 'cleared'].forEach((state) => changeStatus(state));
+
+  phone.killApp();
+  phone.setConnected(true);
+  await phone.loadServices();
+  await advanceTime();
+
+  expect(await fetchTimeline()).toMatchObject([
+    { state: 'responding' },
+    { state: 'on_scene' },
+    { state: 'cleared' },
+  ]);
+});
+
+test('a delayed change keeps the time at which it happened', async () => {
+  const { phone, changeStatus, fetchTimeline } = await createQueueContext();
+  await advanceTime(5 * MINUTE_MS);
+  phone.setConnected(false);
+  changeStatus('on_scene');
+  await advanceTime(30 * MINUTE_MS);
+
+  phone.setConnected(true);
+  await advanceTime();
+
+  expect(await fetchTimeline()).toMatchObject([{ occurredAt: '2027-01-09T20:37:00.000Z' }]);
+});
+
+test('changes on two incidents each apply to their own', async () => {
+  const { admin, phone, changeStatus, fetchTimeline } = await createQueueContext();
+  const second = await openIncident(admin);
+  phone.setConnected(false);
+  changeStatus('cleared');
+  changeStatus('responding', second);
+
+  phone.setConnected(true);
+  await advanceTime();
+
+  expect(await fetchTimeline()).toMatchObject([{ state: 'cleared' }]);
+  expect(await fetchTimeline(second)).toMatchObject([{ state: 'responding' }]);
+});
+
+test('a change whose response is lost is stored once', async () => {
+  const { server, changeStatus, fetchTimeline, listMutations } = await createQueueContext();
+  server.loseNextResponse('post', /status$/);
+
+  changeStatus('responding');
+  await advanceTime(MINUTE_MS);
+
+  expect(await fetchTimeline()).toHaveLength(1);
+  expect(listMutations()).toEqual([]);
+});
+
+test('a rejected change tells the member and does not block the next', async () => {
+  const { admin, incident, changeStatus, fetchTimeline } = await createQueueContext();
+  const second = await openIncident(admin);
+  await closeIncident(admin.client, incident.id, false);
+
+  changeStatus('responding');
+  changeStatus('responding', second);
+  await advanceTime();
+
+  expect(toastStore.getState().toast.message).toBe(
+    'Not sent: Responding for 2027-0001. The incident was already closed.',
+  );
+  expect(await fetchTimeline(second)).toHaveLength(1);
+});
+
+test('five 500s mark a change as failed', async () => {
+  const { server, changeStatus, listMutations } = await createQueueContext();
+  const handler = jest.fn(() => throwProblem(500, 'internal_error'));
+  server.router.addRoute('post', '/incidents/{id}/status', handler);
+
+  changeStatus('responding');
+  await advanceTime(10 * MINUTE_MS);
+
+  expect(handler).toHaveBeenCalledTimes(5);
+  expect(listMutations()).toMatchObject([{ status: 'failed' }]);
+});
+
+test.each([
+  [429, 'rate_limited'],
+  [503, 'service_unavailable'],
+])('status %i is retried without limit', async (status, code) => {
+  const { server, changeStatus, listMutations } = await createQueueContext();
+  server.router.addRoute('post', '/incidents/{id}/status', () => throwProblem(status, code));
+
+  changeStatus('responding');
+  await advanceTime(10 * MINUTE_MS);
+
+  expect(listMutations()).toMatchObject([{ status: 'pending' }]);
+});

@@ -1,0 +1,89 @@
+import { type ApiMember, type ApiUser, TEST_PASSWORD } from '@dev/api-users';
+import { act } from '@testing-library/react-native';
+
+import type { Adapters } from '@/adapters';
+import { fetchMemberships } from '@/api/departments';
+import { loadServices, type Services } from '@/services';
+import { MEMBERSHIPS_QUERY_KEY } from '@/services/account';
+
+import { FakeDatePicker } from './fake-date-picker';
+import type { FakeServer } from './fake-server';
+
+/** A device with fake adapters. Its storage outlives each launch of the app. */
+export class FakePhone {
+  readonly storedItems = new Map<string, string>();
+  readonly secureItems = new Map<string, string>();
+  readonly sharing = { shareText: jest.fn(async () => {}) };
+  adapters: Adapters;
+  private isConnected = true;
+  private connectionListeners: ((isConnected: boolean) => void)[] = [];
+
+  constructor(readonly server: FakeServer) {
+    this.adapters = this.createAdapters();
+  }
+
+  loadServices(): Promise<Services> {
+    return loadServices(this.adapters);
+  }
+
+  /** Signs in without the screens, and selects the department of a member. */
+  async signIn(user: ApiUser | ApiMember) {
+    const { session } = await this.loadServices();
+    await session.signIn(this.server.serverUrl, (authApi) =>
+      authApi.signIn({ email: user.session.user.email, password: TEST_PASSWORD }),
+    );
+    const account = await this.getAccount();
+    await account.queryClient.prefetchQuery({
+      queryKey: MEMBERSHIPS_QUERY_KEY,
+      queryFn: () => fetchMemberships(account.client),
+    });
+    if ('member' in user)
+      account.departmentSelection.setState({ departmentId: user.member.departmentId });
+    return account;
+  }
+
+  async getAccount() {
+    const { account } = (await this.loadServices()).session.store.getState();
+    if (!account) throw new Error('no user is signed in on this phone');
+    return account;
+  }
+
+  setConnected(isConnected: boolean) {
+    this.isConnected = isConnected;
+    act(() => this.connectionListeners.forEach((listener) => listener(isConnected)));
+  }
+
+  /** Ends the process: the running services can no longer write, send or receive. */
+  killApp() {
+    this.connectionListeners = [];
+    this.adapters = this.createAdapters();
+  }
+
+  private createAdapters(): Adapters {
+    const isRunning = () => this.adapters === adapters;
+    const suspendIfKilled = () => new Promise<void>((resolve) => isRunning() && resolve());
+
+    const adapters: Adapters = {
+      httpAdapter: async (request) => {
+        await suspendIfKilled();
+        if (!this.isConnected) throw new Error('the phone has no connection');
+        return this.server.httpAdapter(request).finally(suspendIfKilled);
+      },
+      secureStorage: {
+        getItem: async (key) => this.secureItems.get(key) ?? null,
+        setItem: async (key, value) => void (isRunning() && this.secureItems.set(key, value)),
+        removeItem: async (key) => void (isRunning() && this.secureItems.delete(key)),
+      },
+      openStorage: async () => ({
+        getItem: (key) => this.storedItems.get(key) ?? null,
+        setItem: (key, value) => isRunning() && this.storedItems.set(key, value),
+        removeItem: (key) => isRunning() && this.storedItems.delete(key),
+        listKeys: () => [...this.storedItems.keys()],
+      }),
+      network: { addConnectionListener: (listener) => this.connectionListeners.push(listener) },
+      sharing: this.sharing,
+      DatePicker: FakeDatePicker,
+    };
+    return adapters;
+  }
+}

@@ -29,7 +29,8 @@ impl AddressKey {
             if word == NUMBER_SIGN && (building.is_empty() || ends_with_route_type(&building)) {
                 continue;
             }
-            let is_designator = contains_word(UNIT_DESIGNATORS, word);
+            let is_designator =
+                contains_word(UNIT_DESIGNATORS, word) && !lacks_street_name(&building);
             match words.next_if(|next| is_designator && is_unit_identifier(next)) {
                 Some(identifier) => unit.extend([abbreviate_word(word), identifier]),
                 None => building.push(word),
@@ -44,11 +45,20 @@ fn is_unit_identifier(word: &str) -> bool {
     word.chars().count() == 1 || word.contains(char::is_numeric)
 }
 
+/// Holds for the words before "FL" in "100 N FL 50", where "FL 50" is a road and not a floor.
+fn lacks_street_name(words: &[&str]) -> bool {
+    words.split_first().is_some_and(|(first, rest)| {
+        first.starts_with(char::is_numeric)
+            && rest.iter().all(|word| contains_word(DIRECTIONS, word))
+    })
+}
+
 fn ends_with_route_type(words: &[&str]) -> bool {
     let mut words = words.iter().rev().map(|word| abbreviate_word(word));
     matches!(
         (words.next(), words.next()),
-        (Some("hwy" | "rt"), _) | (Some("rd"), Some("co" | "state" | "township"))
+        (Some("cr" | "fm" | "hwy" | "interstate" | "rt" | "sr" | "us"), _)
+            | (Some("rd"), Some("co" | "state" | "township"))
     )
 }
 
@@ -123,6 +133,8 @@ mod tests {
             ["5 Oak Rd Apt 1 Bldg 2", "5 Oak Rd Apt 1 Bldg 3"],
             ["Mile 12, County Road #4", "Mile 12, County Road #5"],
             ["Mile 1.5, Route 9", "Mile 15, Route 9"],
+            ["100 N FL 50", "100 N FL 60"],
+            ["100 US #1", "100 US #9"],
             ["#418 Alder St", "#419 Alder St"],
         ] {
             let [first, second] = addresses.map(AddressKey::from_address);

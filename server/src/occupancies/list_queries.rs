@@ -1,4 +1,4 @@
-//! Queries that filter and count occupancies from indexes alone.
+//! Queries that filter and count occupancies.
 
 use chrono::NaiveDate;
 use sqlx::{MySql, MySqlConnection, QueryBuilder};
@@ -65,11 +65,7 @@ fn push_filter_conditions(
         query.push(" AND open_follow_up_date <= ").push_bind(today).push(")");
     }
     if filter.no_pre_plan {
-        query.push(
-            " AND NOT EXISTS (SELECT 1 FROM pre_plans
-                              WHERE pre_plans.department_id = occupancies.department_id
-                                AND pre_plans.occupancy_id = occupancies.id)",
-        );
+        query.push(" AND NOT has_pre_plan");
     }
 }
 
@@ -81,18 +77,19 @@ pub async fn count_occupancies(
 ) -> sqlx::Result<OccupancyCounts> {
     sqlx::query_as!(
         OccupancyCounts,
-        "SELECT COUNT(*) AS total_count, COUNT(due.occupancy_id) AS follow_up_due_count,
-                COUNT(*) - COUNT(pre_plans.occupancy_id) AS no_pre_plan_count
+        "SELECT COUNT(*) AS total_count, COUNT(IF(has_pre_plan, NULL, 1)) AS no_pre_plan_count,
+                (SELECT COUNT(DISTINCT occupancy_id)
+                 FROM inspections FORCE INDEX (inspections_by_open_follow_up)
+                 STRAIGHT_JOIN occupancies AS due
+                   ON due.department_id = inspections.department_id AND due.id = occupancy_id
+                 WHERE inspections.department_id = ? AND open_follow_up_date <= ?
+                   AND (? IS NULL OR due.station_id = ?)) AS `follow_up_due_count!`
          FROM occupancies
-         LEFT JOIN pre_plans ON pre_plans.department_id = occupancies.department_id
-                            AND pre_plans.occupancy_id = occupancies.id
-         LEFT JOIN (SELECT DISTINCT occupancy_id FROM inspections
-                    WHERE department_id = ? AND open_follow_up_date <= ?) AS due
-           ON due.occupancy_id = occupancies.id
-         WHERE occupancies.department_id = ? AND removed_at IS NULL
-           AND (? IS NULL OR station_id = ?)",
+         WHERE department_id = ? AND removed_at IS NULL AND (? IS NULL OR station_id = ?)",
         department_id,
         today,
+        station_id,
+        station_id,
         department_id,
         station_id,
         station_id,

@@ -11,6 +11,7 @@ pub struct LockedOccupancy {
     pub department_id: Uuid,
     pub id: Uuid,
     pub name: String,
+    pub has_pre_plan: bool,
     pub removed_at: Option<DateTime<Utc>>,
 }
 
@@ -23,7 +24,7 @@ pub async fn lock_occupancy(
 ) -> ApiResult<LockedOccupancy> {
     sqlx::query_as!(
         LockedOccupancy,
-        "SELECT department_id, id, name, removed_at FROM occupancies
+        "SELECT department_id, id, name, has_pre_plan, removed_at FROM occupancies
          WHERE department_id = ? AND id = ? FOR UPDATE",
         department_id,
         id,

@@ -84,7 +84,7 @@ pub async fn list_pre_plan_summaries(
     address: &str,
 ) -> sqlx::Result<Vec<PrePlanSummary>> {
     sqlx::query!(
-        "SELECT occupancies.id, name, address, hazards AS `hazards?`,
+        "SELECT occupancies.id, name, address, has_pre_plan, hazards AS `hazards?`,
                 hydrant_note AS `hydrant_note?`, nfpa_rating AS `nfpa_rating?: Json<NfpaRating>`
          FROM occupancies FORCE INDEX (occupancies_by_building)
          LEFT JOIN pre_plans ON pre_plans.department_id = occupancies.department_id
@@ -93,7 +93,7 @@ pub async fn list_pre_plan_summaries(
            AND building_key = COALESCE((SELECT linked.building_key FROM occupancies AS linked
                                         WHERE linked.department_id = ? AND linked.id = ?), ?)
            AND (occupancies.id = ? OR (removed_at IS NULL AND building_key <> ''))
-         ORDER BY occupancies.id <=> ? DESC, pre_plans.id IS NULL, sort_key, name, occupancies.id",
+         ORDER BY occupancies.id <=> ? DESC, has_pre_plan DESC, sort_key, name, occupancies.id",
         department_id,
         department_id,
         linked_id,
@@ -105,7 +105,7 @@ pub async fn list_pre_plan_summaries(
         occupancy_id: row.id,
         name: row.name,
         address: row.address,
-        has_pre_plan: row.hazards.is_some(),
+        has_pre_plan: row.has_pre_plan,
         hazards: row.hazards.unwrap_or_default(),
         hydrant_note: row.hydrant_note.unwrap_or_default(),
         nfpa_rating: row.nfpa_rating.map(|rating| rating.0),

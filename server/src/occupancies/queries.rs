@@ -66,7 +66,10 @@ pub async fn update_occupancy(
     )
     .execute(&mut *connection)
     .await?;
-    record_pre_plan_change(connection, occupancy).await
+    if occupancy.has_pre_plan {
+        record_pre_plan_change(connection, occupancy).await?;
+    }
+    Ok(())
 }
 
 /// Stores `removed_at`, and its effect on the occupancy's follow-ups and synchronised pre-plan.
@@ -83,7 +86,26 @@ pub async fn update_removal_state(
     .execute(&mut *connection)
     .await?;
     update_open_follow_ups(connection, occupancy).await?;
-    record_pre_plan_change(connection, occupancy).await
+    if occupancy.has_pre_plan {
+        record_pre_plan_change(connection, occupancy).await?;
+    }
+    Ok(())
+}
+
+pub async fn set_has_pre_plan(
+    connection: &mut MySqlConnection,
+    occupancy: &LockedOccupancy,
+    has_pre_plan: bool,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE occupancies SET has_pre_plan = ? WHERE department_id = ? AND id = ?",
+        has_pre_plan,
+        occupancy.department_id,
+        occupancy.id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
 }
 
 /// Returns the occupancies with `ids`, in that order.
@@ -97,7 +119,7 @@ pub async fn list_occupancies_by_id(
         "SELECT occupancies.id AS `id!`, occupancies.name AS `name!`,
                 occupancies.address AS `address!`, occupancies.lat, occupancies.lng,
                 occupancies.removed_at, stations.id AS `station_id?`,
-                stations.name AS `station_name?`, pre_plans.id AS `pre_plan_id?`,
+                stations.name AS `station_name?`, has_pre_plan AS `has_pre_plan!`,
                 latest.date AS `last_date?`, latest.result AS `last_result?: InspectionResult`,
                 (SELECT MIN(open_follow_up_date)
                  FROM inspections FORCE INDEX (inspections_by_occupancy)
@@ -109,8 +131,6 @@ pub async fn list_occupancies_by_id(
          LEFT JOIN stations
            ON stations.department_id = occupancies.department_id AND stations.id = station_id
           AND stations.removed_at IS NULL
-         LEFT JOIN pre_plans ON pre_plans.department_id = occupancies.department_id
-                            AND pre_plans.occupancy_id = occupancies.id
          LEFT JOIN inspections AS latest
            ON latest.department_id = occupancies.department_id
           AND latest.id = (SELECT inspections.id
@@ -135,7 +155,7 @@ pub async fn list_occupancies_by_id(
             station_id: row.station_id,
         },
         station_name: row.station_name,
-        has_pre_plan: row.pre_plan_id.is_some(),
+        has_pre_plan: row.has_pre_plan,
         last_inspection_date: row.last_date,
         last_inspection_result: row.last_result,
         follow_up_date: row.follow_up_date,

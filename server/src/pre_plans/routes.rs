@@ -22,6 +22,7 @@ use crate::media::references::{
 };
 use crate::members::{CurrentMember, Permission};
 use crate::occupancies::lock::{LockedOccupancy, lock_referenced_occupancy};
+use crate::occupancies::queries::set_has_pre_plan;
 use crate::state::AppState;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
@@ -70,6 +71,7 @@ async fn create_pre_plan(
         return Err(FieldError::new("id", FieldErrorCode::Duplicate, message).into());
     }
     result?;
+    set_has_pre_plan(&mut transaction, &occupancy, true).await?;
     let saved = complete_save(&mut transaction, &member, &occupancy, id, &content, now).await?;
     transaction.commit().await?;
     Ok(Created(saved))
@@ -154,9 +156,9 @@ async fn delete_pre_plan(
     let now = state.clock.now();
     let owner = MediaOwner::new(MediaOwnerType::PrePlan, *id);
     delete_media_references(&mut transaction, member.department_id, owner, now).await?;
-    // Precedes the deletion, because it ignores an occupancy without a pre-plan.
-    record_pre_plan_change(&mut transaction, &occupancy).await?;
     queries::delete_pre_plan(&mut transaction, member.department_id, *id).await?;
+    set_has_pre_plan(&mut transaction, &occupancy, false).await?;
+    record_pre_plan_change(&mut transaction, &occupancy).await?;
     let activity = occupancy.build_activity(ActivityAction::PrePlanDeleted);
     record_activity(&mut transaction, member.as_actor(), activity, now).await?;
     transaction.commit().await?;

@@ -92,7 +92,7 @@ pub async fn list_pre_plan_changes(
     }))
 }
 
-/// Moves the occupancy to the end of the feed, if it has a pre-plan.
+/// Moves the occupancy to the end of the feed.
 ///
 /// The department's sequence row stays locked until the transaction ends, so sequences commit in
 /// ascending order and no change can appear behind a cursor. Take other exclusive locks first.
@@ -100,17 +100,6 @@ pub async fn record_pre_plan_change(
     connection: &mut MySqlConnection,
     occupancy: &LockedOccupancy,
 ) -> sqlx::Result<()> {
-    let pre_plan_id = sqlx::query_scalar!(
-        "SELECT id FROM pre_plans WHERE department_id = ? AND occupancy_id = ?",
-        occupancy.department_id,
-        occupancy.id,
-    )
-    .fetch_optional(&mut *connection)
-    .await?;
-    if pre_plan_id.is_none() {
-        return Ok(());
-    }
-
     sqlx::query!(
         "INSERT INTO pre_plan_change_sequences (department_id, last_sequence) VALUES (?, 1)
          ON DUPLICATE KEY UPDATE last_sequence = last_sequence + 1",

@@ -61,16 +61,7 @@
   </div>
   <div>
     <dt>Incident type</dt>
-    <dd class="prominent">
-      {% match report.incident.type %}
-      {% when IncidentType::Fire %}Fire
-      {% when IncidentType::Ems %}EMS
-      {% when IncidentType::Rescue %}Rescue
-      {% when IncidentType::Hazmat %}Hazmat
-      {% when IncidentType::Service %}Service
-      {% when IncidentType::Other %}Other
-      {% endmatch %}
-    </dd>
+    <dd class="prominent">{{ report.incident.type.label() }}</dd>
   </div>
   <div>
     <dt>Opened</dt>

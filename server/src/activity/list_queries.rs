@@ -6,7 +6,7 @@
 
 use std::ops::Range;
 
-use chrono::{DateTime, Utc};
+use chrono::{DateTime, NaiveDateTime, Utc};
 use sqlx::MySqlConnection;
 use uuid::Uuid;
 
@@ -16,10 +16,14 @@ use crate::http::{ApiResult, Page, PageQuery};
 use crate::members::{CurrentMember, Permission};
 use crate::values::Timestamp;
 
-/// The newest `row_limit` entries from `start_time` up to, and excluding, `end_key`.
+/// The newest `row_limit` entries from `start_time` up to, and excluding, `(end_time, end_id)`.
+///
+/// The times are naive UTC, which SQLx binds as DATETIME. It binds `DateTime<Utc>` as TIMESTAMP,
+/// with which MariaDB matches no row for a range that has no `from` and `to`.
 struct KeyRange {
-    start_time: DateTime<Utc>,
-    end_key: EntryKey,
+    start_time: NaiveDateTime,
+    end_time: NaiveDateTime,
+    end_id: Uuid,
     row_limit: u32,
 }
 
@@ -30,11 +34,12 @@ pub async fn list_entry_keys(
     filter: &ActivityFilter,
     page: &PageQuery,
 ) -> ApiResult<Page<EntryKey>> {
-    let end_key = match page.decode_cursor::<(Timestamp, Uuid)>()? {
-        Some((at, id)) => EntryKey { at: *at, id },
-        None => EntryKey { at: times.end, id: Uuid::nil() },
+    let (end_time, end_id) = match page.decode_cursor::<(Timestamp, Uuid)>()? {
+        Some((at, id)) => (at.naive_utc(), id),
+        None => (times.end.naive_utc(), Uuid::nil()),
     };
-    let range = KeyRange { start_time: times.start, end_key, row_limit: page.row_limit() };
+    let start_time = times.start.naive_utc();
+    let range = KeyRange { start_time, end_time, end_id, row_limit: page.row_limit() };
 
     let keys = if filter.entity_type.is_none_or(|entity_type| can_read_all(viewer, entity_type)) {
         list_keys_by_time(connection, viewer, filter, range).await?
@@ -95,9 +100,9 @@ async fn list_keys_by_time(
         filter.entity_type,
         filter.entity_type,
         range.start_time,
-        range.end_key.at,
-        range.end_key.at,
-        range.end_key.id,
+        range.end_time,
+        range.end_time,
+        range.end_id,
         can_read_all(viewer, EntityType::Invite),
         can_read_all(viewer, EntityType::Report),
         viewer.id,
@@ -150,9 +155,9 @@ async fn list_keys_by_own_record(
         filter.member_id,
         filter.member_id,
         range.start_time,
-        range.end_key.at,
-        range.end_key.at,
-        range.end_key.id,
+        range.end_time,
+        range.end_time,
+        range.end_id,
         range.row_limit,
     )
     .fetch_all(connection)

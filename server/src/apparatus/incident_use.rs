@@ -55,6 +55,7 @@ async fn list_assigned_keys(
     page: &PageQuery,
 ) -> ApiResult<Vec<SortKey>> {
     let (before_time, before_id) = page.decode_cursor::<(Timestamp, Uuid)>()?.unzip();
+    let before_time = before_time.map(|time| time.naive_utc());
     let keys = sqlx::query!(
         "SELECT incident_opened_at, incident_id
          FROM incident_apparatus AS assignment FORCE INDEX (incident_apparatus_by_unit)
@@ -84,6 +85,8 @@ async fn list_reported_keys(
     page: &PageQuery,
 ) -> ApiResult<Vec<SortKey>> {
     let (before_time, before_id) = page.decode_cursor::<(Timestamp, Uuid)>()?.unzip();
+    let before_time = before_time.map(|time| time.naive_utc());
+    let earliest = earliest.map(|time| time.naive_utc());
     // The optimizer starts from the time range or from the unit, whichever has fewer rows.
     let keys = sqlx::query!(
         "SELECT incidents.opened_at, incidents.id

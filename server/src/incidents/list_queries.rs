@@ -1,4 +1,7 @@
 //! Queries that select incident keys from an index, newest first. Voided incidents are omitted.
+//!
+//! Bounds are naive times. SQLx binds a `DateTime<Utc>` as `TIMESTAMP`, and MariaDB matches no row
+//! for a `BETWEEN` whose bound is outside that type's years, 1970 to 2038.
 
 use std::ops::Range;
 
@@ -25,54 +28,64 @@ pub async fn list_incident_keys(
 ) -> ApiResult<Page<IncidentKey>> {
     // Sequences start at 1, so the key (range.end, 0) excludes `range.end` itself.
     let (before_time, before_sequence) = match page.decode_cursor::<(Timestamp, u32)>()? {
-        Some((opened_at, sequence)) => (*opened_at, sequence),
-        None => (range.end, 0),
+        Some((opened_at, sequence)) => (opened_at.naive_utc(), sequence),
+        None => (range.end.naive_utc(), 0),
     };
+    let start_time = range.start.naive_utc();
     let select_status = |status| filter.includes_status(status).then_some(status);
     let (open, active) =
         (select_status(IncidentStatus::Open), select_status(IncidentStatus::Active));
 
     // Without the index hints, the optimizer can scan all of history for the few in progress.
-    let keys =
-        if filter.includes_status(IncidentStatus::Closed) {
-            sqlx::query_as!(
-                IncidentKey,
-                "SELECT id, opened_at, number_sequence
+    let keys = if filter.includes_status(IncidentStatus::Closed) {
+        sqlx::query_as!(
+            IncidentKey,
+            "SELECT id, opened_at, number_sequence
              FROM incidents FORCE INDEX (incidents_by_time, incidents_by_station)
              WHERE department_id = ? AND status IN (?, ?, 'closed') AND voided_at IS NULL
                AND (? IS NULL OR type = ?) AND (? IS NULL OR station_id = ?)
                AND opened_at BETWEEN ? AND ? AND (opened_at < ? OR number_sequence < ?)
              ORDER BY opened_at DESC, number_sequence DESC LIMIT ?",
-                department_id,
-                open,
-                active,
-                filter.r#type,
-                filter.r#type,
-                filter.station_id,
-                filter.station_id,
-                range.start,
-                before_time,
-                before_time,
-                before_sequence,
-                page.row_limit(),
-            )
-            .fetch_all(connection)
-            .await?
-        } else {
-            sqlx::query_as!(
+            department_id,
+            open,
+            active,
+            filter.r#type,
+            filter.r#type,
+            filter.station_id,
+            filter.station_id,
+            start_time,
+            before_time,
+            before_time,
+            before_sequence,
+            page.row_limit(),
+        )
+        .fetch_all(connection)
+        .await?
+    } else {
+        sqlx::query_as!(
             IncidentKey,
-            "SELECT id, opened_at, number_sequence FROM incidents FORCE INDEX (incidents_by_status)
+            "SELECT id, opened_at, number_sequence
+             FROM incidents FORCE INDEX (incidents_by_status)
              WHERE department_id = ? AND status IN (?, ?)
                AND (? IS NULL OR type = ?) AND (? IS NULL OR station_id = ?)
                AND opened_at BETWEEN ? AND ? AND (opened_at < ? OR number_sequence < ?)
              ORDER BY opened_at DESC, number_sequence DESC LIMIT ?",
-            department_id, open, active, filter.r#type, filter.r#type,
-            filter.station_id, filter.station_id,
-            range.start, before_time, before_time, before_sequence, page.row_limit(),
+            department_id,
+            open,
+            active,
+            filter.r#type,
+            filter.r#type,
+            filter.station_id,
+            filter.station_id,
+            start_time,
+            before_time,
+            before_time,
+            before_sequence,
+            page.row_limit(),
         )
-            .fetch_all(connection)
-            .await?
-        };
+        .fetch_all(connection)
+        .await?
+    };
     Ok(page.build_page(keys, |key| (key.opened_at, key.number_sequence)))
 }
 
@@ -90,8 +103,8 @@ pub async fn list_calendar_keys(
            AND (? IS NULL OR station_id = ?)
          ORDER BY opened_at DESC, number_sequence DESC",
         department_id,
-        range.start,
-        range.end,
+        range.start.naive_utc(),
+        range.end.naive_utc(),
         station_id,
         station_id,
     )

@@ -51,7 +51,7 @@ pub async fn insert_incident(
         request.notes.clone().unwrap_or_default(),
         request.station_id,
         incident.occupancy_id,
-        incident.opened_at,
+        incident.opened_at.naive_utc(),
         now,
         creator.id,
     )
@@ -78,7 +78,7 @@ pub async fn update_incident(
         incident.notes,
         incident.station_id,
         incident.occupancy_id,
-        incident.opened_at,
+        incident.opened_at.naive_utc(),
         incident.department_id,
         incident.id,
     )

@@ -45,12 +45,12 @@ pub async fn upsert_assignment(
         incident.department_id,
         incident.id,
         apparatus_id,
-        incident.opened_at,
+        incident.opened_at.naive_utc(),
         now,
-        times.dispatched_at,
-        times.en_route_at,
-        times.on_scene_at,
-        times.cleared_at,
+        times.dispatched_at.map(|time| time.naive_utc()),
+        times.en_route_at.map(|time| time.naive_utc()),
+        times.on_scene_at.map(|time| time.naive_utc()),
+        times.cleared_at.map(|time| time.naive_utc()),
     )
     .execute(connection)
     .await?;
@@ -84,7 +84,7 @@ pub async fn copy_opened_at(
     sqlx::query!(
         "UPDATE incident_apparatus SET incident_opened_at = ?
          WHERE department_id = ? AND incident_id = ?",
-        opened_at,
+        opened_at.naive_utc(),
         incident.department_id,
         incident.id,
     )

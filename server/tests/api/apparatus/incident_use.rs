@@ -49,3 +49,15 @@ async fn voided_incident_is_omitted(pool: MySqlPool) {
 
     assert!(list_incident_ids(&admin, &id).await.is_empty());
 }
+
+#[sqlx::test]
+async fn pages_continue_through_incidents_before_1970(pool: MySqlPool) {
+    let (_app, admin, id) = start_with_apparatus(pool).await;
+    for day in 1..=4 {
+        let body = json!({"openedAt": format!("1965-05-0{day}T12:00:00Z")});
+        let incident = admin.post_incident(body).await.expect_success();
+        put_assignment(&admin, &get_id(&incident), &id, json!({})).await.expect_success();
+    }
+
+    assert_eq!(list_incident_ids(&admin, &id).await.len(), 4);
+}

@@ -68,6 +68,8 @@ export function addAccountRoutes(router: FakeRouter) {
     return buildPage(members, query);
   });
 
+  router.addRoute('get', '/stations', () => buildPage([]));
+
   router.addRoute('post', '/invites', ({ body }, caller) => {
     caller.requirePermission('manage_members');
     return caller.getTable(INVITES).insertRow({

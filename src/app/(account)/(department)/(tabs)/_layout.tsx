@@ -1,4 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs';
+import Building from 'lucide-react-native/icons/building-2';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Settings from 'lucide-react-native/icons/settings';
 
@@ -9,6 +10,10 @@ export default function TabsLayout() {
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <BottomTabBar {...props} />}>
       <Tabs.Screen name="index" options={buildTabOptions(t('common.tabs.home'), CalendarDays)} />
+      <Tabs.Screen
+        name="department"
+        options={buildTabOptions(t('common.tabs.department'), Building)}
+      />
       <Tabs.Screen name="settings" options={buildTabOptions(t('common.tabs.settings'), Settings)} />
     </Tabs>
   );

@@ -1,0 +1,26 @@
+import { RowGroup } from '@/components/common/list-row';
+import { Screen } from '@/components/common/screen';
+import { ScrollContent } from '@/components/common/scroll-content';
+import { MembersMenuRow } from '@/components/members/members-menu-row';
+import { useDepartmentServices, useMembership } from '@/hooks/departments/use-department';
+import { joinDetails } from '@/lib/text';
+import { t } from '@/translations';
+
+export function DepartmentScreen() {
+  const { department } = useMembership();
+  const { queryClient } = useDepartmentServices();
+
+  return (
+    <Screen
+      title={t('common.tabs.department')}
+      subtitle={joinDetails(department.name, t(`departments.types.${department.type}`))}
+      navigation="menu"
+    >
+      <ScrollContent onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+        <RowGroup>
+          <MembersMenuRow />
+        </RowGroup>
+      </ScrollContent>
+    </Screen>
+  );
+}

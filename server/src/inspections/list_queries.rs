@@ -26,25 +26,46 @@ pub async fn list_inspection_keys(
             Some((date, created_at, id)) => (*date, Some(created_at), Some(id)),
             None => (to, None, None),
         };
-    let keys = sqlx::query_as!(
-        InspectionKey,
-        "SELECT id, date, created_at
-         FROM inspections FORCE INDEX (inspections_by_date, inspections_by_occupancy)
-         WHERE department_id = ? AND (? IS NULL OR occupancy_id = ?) AND date BETWEEN ? AND ?
-           AND (? IS NULL OR (date, created_at, id) < (?, ?, ?))
-         ORDER BY date DESC, created_at DESC, id DESC LIMIT ?",
-        department_id,
-        filter.occupancy_id,
-        filter.occupancy_id,
-        from,
-        to,
-        before_id,
-        to,
-        before_time,
-        before_id,
-        page.row_limit(),
-    )
-    .fetch_all(connection)
-    .await?;
+    // Offered both indexes, the optimizer scans from the newest row instead of seeking the cursor.
+    let keys = if let Some(occupancy_id) = filter.occupancy_id {
+        sqlx::query_as!(
+            InspectionKey,
+            "SELECT id, date, created_at
+                 FROM inspections FORCE INDEX (inspections_by_occupancy)
+                 WHERE department_id = ? AND occupancy_id = ? AND date BETWEEN ? AND ?
+                   AND (? IS NULL OR (date, created_at, id) < (?, ?, ?))
+                 ORDER BY date DESC, created_at DESC, id DESC LIMIT ?",
+            department_id,
+            occupancy_id,
+            from,
+            to,
+            before_id,
+            to,
+            before_time,
+            before_id,
+            page.row_limit(),
+        )
+        .fetch_all(connection)
+        .await?
+    } else {
+        sqlx::query_as!(
+            InspectionKey,
+            "SELECT id, date, created_at
+                 FROM inspections FORCE INDEX (inspections_by_date)
+                 WHERE department_id = ? AND date BETWEEN ? AND ?
+                   AND (? IS NULL OR (date, created_at, id) < (?, ?, ?))
+                 ORDER BY date DESC, created_at DESC, id DESC LIMIT ?",
+            department_id,
+            from,
+            to,
+            before_id,
+            to,
+            before_time,
+            before_id,
+            page.row_limit(),
+        )
+        .fetch_all(connection)
+        .await?
+    };
     Ok(page.build_page(keys, |key| (key.date, key.created_at, key.id)))
 }

@@ -1,0 +1,4 @@
+export const apparatusKeys = {
+  all: ['apparatus'],
+  fleet: ['apparatus', 'fleet'],
+};

@@ -5,6 +5,7 @@ import type { Problem } from '@/api/schema';
 import { ApiError } from '@/lib/errors';
 
 import { addAccountRoutes } from './accounts';
+import { addApparatusRoutes } from './apparatus';
 import { addIncidentRoutes } from './incidents';
 import { addReportRoutes } from './reports';
 import { FakeRouter } from './router';
@@ -15,7 +16,7 @@ export type Interceptor = (
   forwardRequest: () => Promise<AxiosResponse>,
 ) => Promise<AxiosResponse>;
 
-const ROUTE_GROUPS = [addAccountRoutes, addIncidentRoutes, addReportRoutes];
+const ROUTE_GROUPS = [addAccountRoutes, addApparatusRoutes, addIncidentRoutes, addReportRoutes];
 
 /** The API in memory, behind an axios adapter. The contract suite checks it against the real one. */
 export class FakeServer {

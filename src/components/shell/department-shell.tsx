@@ -3,6 +3,7 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { Drawer } from 'react-native-drawer-layout';
 
 import { OpenDrawerContext } from '@/components/common/navigation';
+import { useFleet } from '@/hooks/apparatus/use-apparatus';
 import { useBackHandler } from '@/hooks/common/use-back-handler';
 import { POLL_INTERVAL_MS } from '@/hooks/common/use-polling';
 import { useIsWideLayout, useTheme } from '@/hooks/common/use-theme';
@@ -18,6 +19,7 @@ const DRAWER_WIDTH = 288;
 function BackgroundQueries() {
   useIncidentsInProgress({ refetchInterval: POLL_INTERVAL_MS });
   useRoster();
+  useFleet();
   return null;
 }
 

@@ -22,5 +22,10 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .configure(crate::occupancies::routes::configure_routes)
         .configure(crate::inspections::routes::configure_routes)
         .configure(crate::pre_plans::routes::configure_routes)
+        .configure(crate::search::routes::configure_routes)
+        .configure(crate::statistics::routes::configure_routes)
+        .configure(crate::imports::routes::configure_routes)
+        .configure(crate::exports::routes::configure_routes)
+        .configure(crate::neris::routes::configure_routes)
         .configure(crate::reports::routes::configure_routes);
 }

@@ -31,6 +31,11 @@ pub enum ActivityAction {
     DepartmentCreated,
     DepartmentUpdated,
     TrainingTargetsUpdated,
+    ResponseGoalUpdated,
+    NerisSettingsUpdated,
+    RecordsImported,
+    ImportUndone,
+    RecordsExported,
 
     StationCreated,
     StationUpdated,
@@ -70,6 +75,7 @@ pub enum ActivityAction {
     ReportReassigned,
     ReportDiscarded,
     ReportPrinted,
+    ReportExported,
 
     ApparatusCreated,
     ApparatusUpdated,
@@ -111,9 +117,14 @@ impl ActivityAction {
     pub fn entity_type(self) -> EntityType {
         use ActivityAction::*;
         match self {
-            DepartmentCreated | DepartmentUpdated | TrainingTargetsUpdated => {
-                EntityType::Department
-            }
+            DepartmentCreated
+            | DepartmentUpdated
+            | TrainingTargetsUpdated
+            | ResponseGoalUpdated
+            | NerisSettingsUpdated
+            | RecordsImported
+            | ImportUndone
+            | RecordsExported => EntityType::Department,
             StationCreated | StationUpdated | StationDeleted => EntityType::Station,
             MemberJoined | MemberAdded | MemberUpdated | MemberRoleChanged | MemberDeactivated
             | MemberReactivated | AccountDeleted => EntityType::Member,
@@ -131,9 +142,8 @@ impl ActivityAction {
             | ApparatusUnassigned
             | ApparatusTimesUpdated => EntityType::Incident,
             ReportStarted | ReportSaved | ReportSubmitted | ReportApproved | ReportReturned
-            | ReportAmended | ReportReassigned | ReportDiscarded | ReportPrinted => {
-                EntityType::Report
-            }
+            | ReportAmended | ReportReassigned | ReportDiscarded | ReportPrinted
+            | ReportExported => EntityType::Report,
             ApparatusCreated | ApparatusUpdated | ApparatusRemoved | EquipmentAdded
             | EquipmentUpdated | EquipmentRemoved | EquipmentChecked | DefectResolved
             | MaintenanceRecorded | MaintenanceUpdated | MaintenanceDeleted => {

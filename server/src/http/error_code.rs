@@ -41,6 +41,10 @@ pub enum ErrorCode {
     OccupancyRemoved,
     AlreadyRenewed,
     RecordInUse,
+    ImportRunning,
+    ImportExpired,
+    NerisDisabled,
+    NerisIncomplete,
 
     PayloadTooLarge,
     MediaQuotaExceeded,
@@ -90,6 +94,10 @@ impl ErrorCode {
             Self::ApparatusRemoved => (Status::CONFLICT, "Apparatus removed"),
             Self::OccupancyRemoved => (Status::CONFLICT, "Occupancy removed"),
             Self::AlreadyRenewed => (Status::CONFLICT, "Certification already renewed"),
+            Self::ImportRunning => (Status::CONFLICT, "Import running"),
+            Self::ImportExpired => (Status::CONFLICT, "Import expired"),
+            Self::NerisDisabled => (Status::CONFLICT, "NERIS not enabled"),
+            Self::NerisIncomplete => (Status::CONFLICT, "NERIS section incomplete"),
             Self::RecordInUse => (Status::CONFLICT, "Record in use"),
 
             Self::PayloadTooLarge => (Status::PAYLOAD_TOO_LARGE, "Payload too large"),
@@ -121,6 +129,9 @@ pub enum FieldErrorCode {
     IncorrectPassword,
     InvalidImage,
     ImageTooLarge,
+    UnsupportedFile,
+    UnsupportedEncoding,
+    EmptyFile,
     /// The id names no record in this department.
     UnknownReference,
 }

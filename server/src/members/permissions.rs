@@ -19,7 +19,7 @@ pub enum Permission {
     ManageApparatus,
     /// Edit occupancies, pre-plans and other members' inspections.
     ManageOccupancies,
-    /// Edit the department's profile and stations.
+    /// Edit the department's profile and stations, and import and export its records.
     ManageDepartment,
 }
 

@@ -1,0 +1,3 @@
+//! Records read from a spreadsheet.
+
+pub mod routes;

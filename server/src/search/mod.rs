@@ -1,0 +1,3 @@
+//! The word index over incidents.
+
+pub mod routes;

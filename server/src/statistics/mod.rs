@@ -1,0 +1,3 @@
+//! Figures for a range of dates.
+
+pub mod routes;

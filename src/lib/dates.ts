@@ -2,6 +2,7 @@
 
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { endOfWeek } from 'date-fns/endOfWeek';
 import { format } from 'date-fns/format';
@@ -56,6 +57,11 @@ export function addDaysToDate(date: string, dayCount: number): string {
 
 export function addMonthsToDate(date: string, monthCount: number): string {
   return toDateString(addMonths(parseISO(date), monthCount));
+}
+
+/** The result is negative when `to` precedes `from`. */
+export function countDaysBetween(from: string, to: string): number {
+  return differenceInCalendarDays(parseISO(to), parseISO(from));
 }
 
 export function getWeekRange(date: string): DateRange {

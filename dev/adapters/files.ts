@@ -1,0 +1,61 @@
+import type { FilesAdapter, FileStore, StoredFile } from '@/adapters/files';
+
+export function downloadFile({ name, uri }: Pick<StoredFile, 'name' | 'uri'>): void {
+  Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+}
+
+function describeBlob(path: string, blob: Blob): StoredFile {
+  const name = path.slice(path.lastIndexOf('/') + 1);
+  return { name, uri: URL.createObjectURL(blob), sizeBytes: blob.size };
+}
+
+async function readBlob(uri: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
+}
+
+/** Keeps files in the browser's Cache Storage, which survives a reload. */
+function createFileStore(cacheName: string): FileStore {
+  async function findFile(path: string) {
+    const response = await (await caches.open(cacheName)).match(`/${path}`);
+    return response ? describeBlob(path, await response.blob()) : null;
+  }
+
+  async function writeBlob(path: string, blob: Blob) {
+    await (await caches.open(cacheName)).put(`/${path}`, new Response(blob));
+    return describeBlob(path, blob);
+  }
+
+  async function deleteFile(path: string) {
+    await (await caches.open(cacheName)).delete(`/${path}`);
+  }
+
+  async function listPaths(directoryPath: string) {
+    const requests = await (await caches.open(cacheName)).keys();
+    return requests
+      .map(({ url }) => decodeURI(new URL(url).pathname.slice(1)))
+      .filter((path) => path.startsWith(`${directoryPath}/`));
+  }
+
+  return {
+    findFile,
+    deleteFile,
+    writeFile: (path, content) => writeBlob(path, new Blob([content])),
+    importFile: async (sourceUri, path) => writeBlob(path, await readBlob(sourceUri)),
+
+    async listFiles(directoryPath) {
+      const files = await Promise.all((await listPaths(directoryPath)).map(findFile));
+      return files.filter((file) => file !== null);
+    },
+
+    async deleteDirectory(directoryPath) {
+      await Promise.all((await listPaths(directoryPath)).map(deleteFile));
+    },
+  };
+}
+
+export const browserFiles: FilesAdapter = {
+  documents: createFileStore('documents'),
+  cache: createFileStore('cache'),
+  createFormPart: async ({ uri, name }, type) => new File([await readBlob(uri)], name, { type }),
+  shareFile: async (file) => downloadFile(file),
+};

@@ -1,0 +1,13 @@
+export type ImageSource = 'camera' | 'library';
+
+export class CameraPermissionError extends Error {}
+
+export interface ImagesAdapter {
+  /**
+   * Returns the URIs of temporary files, or none if the member cancels. Some pickers ignore
+   * `maxCount`. It rejects with `CameraPermissionError` when camera access is denied.
+   */
+  pickImages: (source: ImageSource, maxCount: number) => Promise<string[]>;
+  /** Returns the URI of a temporary, upright JPEG whose long edge is at most `maxEdgePx`. */
+  resizeImage: (uri: string, maxEdgePx: number) => Promise<string>;
+}

@@ -1,0 +1,55 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { FilesAdapter, FileStore, StoredFile } from '@/adapters/files';
+
+function describeFile({ name, uri, size }: File): StoredFile {
+  return { name, uri, sizeBytes: size };
+}
+
+function deleteIfPresent(entry: File | Directory) {
+  if (entry.exists) entry.delete();
+}
+
+function createFileStore(root: Directory): FileStore {
+  async function moveFile(source: File, path: string) {
+    const destination = new File(root, path);
+    destination.parentDirectory.create({ intermediates: true, idempotent: true });
+    await source.move(destination, { overwrite: true });
+    return describeFile(destination);
+  }
+
+  return {
+    async findFile(path) {
+      const file = new File(root, path);
+      return file.exists ? describeFile(file) : null;
+    },
+
+    async listFiles(directoryPath) {
+      const directory = new Directory(root, directoryPath);
+      const entries = directory.exists ? directory.list() : [];
+      return entries.filter((entry) => entry instanceof File).map(describeFile);
+    },
+
+    async writeFile(path, content) {
+      // An interrupted write must not leave a truncated file at `path`.
+      const temporaryFile = new File(Paths.cache, randomUUID());
+      temporaryFile.create();
+      temporaryFile.write(new Uint8Array(content));
+      return moveFile(temporaryFile, path);
+    },
+
+    importFile: async (sourceUri, path) => moveFile(new File(sourceUri), path),
+    deleteFile: async (path) => deleteIfPresent(new File(root, path)),
+    deleteDirectory: async (directoryPath) => deleteIfPresent(new Directory(root, directoryPath)),
+  };
+}
+
+export const nativeFiles: FilesAdapter = {
+  documents: createFileStore(Paths.document),
+  cache: createFileStore(Paths.cache),
+  // React Native's FormData takes this descriptor in place of a Blob, and streams the file.
+  createFormPart: async ({ uri, name }, type) => ({ uri, name, type }) as unknown as Blob,
+  shareFile: ({ uri }, mimeType) => shareAsync(uri, { mimeType }),
+};

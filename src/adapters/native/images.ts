@@ -1,0 +1,48 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+import { CameraPermissionError, type ImagesAdapter } from '@/adapters/images';
+
+const JPEG_QUALITY = 0.8;
+
+async function launchCamera() {
+  const { granted, status } = await ImagePicker.requestCameraPermissionsAsync();
+  if (!granted) throw new CameraPermissionError(`the camera permission is ${status}`);
+  return ImagePicker.launchCameraAsync({ mediaTypes: 'images' });
+}
+
+/** The system's photo picker needs no permission. */
+function launchLibrary(maxCount: number) {
+  return ImagePicker.launchImageLibraryAsync({
+    mediaTypes: 'images',
+    allowsMultipleSelection: maxCount > 1,
+    selectionLimit: maxCount,
+    orderedSelection: true,
+  });
+}
+
+export const nativeImages: ImagesAdapter = {
+  async pickImages(source, maxCount) {
+    const { assets } = await (source === 'camera' ? launchCamera() : launchLibrary(maxCount));
+    return assets?.map(({ uri }) => uri) ?? [];
+  },
+
+  async resizeImage(uri, maxEdgePx) {
+    const context = ImageManipulator.manipulate(uri);
+    // Decoded bitmaps are native memory, which the garbage collector frees too late.
+    const nativeObjects: { release: () => void }[] = [context];
+    try {
+      // The picker can report dimensions of 0, so they are read from the decoded image.
+      let image = await context.renderAsync();
+      nativeObjects.push(image);
+      if (Math.max(image.width, image.height) > maxEdgePx) {
+        context.resize(image.width >= image.height ? { width: maxEdgePx } : { height: maxEdgePx });
+        image = await context.renderAsync();
+        nativeObjects.push(image);
+      }
+      return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+    } finally {
+      nativeObjects.forEach((object) => object.release());
+    }
+  },
+};

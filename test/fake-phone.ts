@@ -7,6 +7,7 @@ import { loadServices, type Services } from '@/services';
 import { MEMBERSHIPS_QUERY_KEY } from '@/services/account';
 
 import { FakeDatePicker } from './fake-date-picker';
+import { FakeFiles, FakeImages } from './fake-files';
 import type { FakeServer } from './fake-server';
 
 /** A device with fake adapters. Its storage outlives each launch of the app. */
@@ -14,6 +15,9 @@ export class FakePhone {
   readonly storedItems = new Map<string, string>();
   readonly secureItems = new Map<string, string>();
   readonly sharing = { shareText: jest.fn(async () => {}) };
+  readonly files = new FakeFiles();
+  readonly images = new FakeImages(this.files);
+  readonly printing = { sharePdf: jest.fn(async () => {}) };
   adapters: Adapters;
   private isConnected = true;
   private connectionListeners: ((isConnected: boolean) => void)[] = [];
@@ -82,6 +86,9 @@ export class FakePhone {
       }),
       network: { addConnectionListener: (listener) => this.connectionListeners.push(listener) },
       sharing: this.sharing,
+      files: this.files,
+      images: this.images,
+      printing: this.printing,
       DatePicker: FakeDatePicker,
     };
     return adapters;

@@ -3,7 +3,10 @@ import { getAdapter } from 'axios';
 import type { Adapters } from '@/adapters';
 
 import { BrowserDatePicker } from './date-picker';
+import { browserFiles } from './files';
+import { browserImages } from './images';
 import { browserNetwork } from './network';
+import { browserPrinting } from './printing';
 import { browserSharing } from './sharing';
 import { browserSecureStorage, openBrowserStorage } from './storage';
 
@@ -13,5 +16,8 @@ export const browserAdapters: Adapters = {
   openStorage: openBrowserStorage,
   network: browserNetwork,
   sharing: browserSharing,
+  files: browserFiles,
+  images: browserImages,
+  printing: browserPrinting,
   DatePicker: BrowserDatePicker,
 };

@@ -2,7 +2,10 @@ import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 
 import type { DatePickerProps } from './date-picker';
+import type { FilesAdapter } from './files';
+import type { ImagesAdapter } from './images';
 import type { NetworkAdapter } from './network';
+import type { PrintingAdapter } from './printing';
 import type { SharingAdapter } from './sharing';
 import type { KeyValueStorage, SecureStorage } from './storage';
 
@@ -13,5 +16,8 @@ export interface Adapters {
   openStorage: () => Promise<KeyValueStorage>;
   network: NetworkAdapter;
   sharing: SharingAdapter;
+  files: FilesAdapter;
+  images: ImagesAdapter;
+  printing: PrintingAdapter;
   DatePicker: ComponentType<DatePickerProps>;
 }

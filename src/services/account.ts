@@ -7,6 +7,7 @@ import { createSyncQueueStore } from '@/stores/sync-queue';
 import type { SessionCredentials } from './credentials';
 import { createDepartmentServices, type DepartmentServices } from './department';
 import type { DeviceServices } from './device';
+import { deleteDownloads } from './media/media-downloads';
 import { createQueryCache, deleteStoredQueries } from './query-cache';
 import { isMutationReady, sendMutation } from './sync/mutation-handlers';
 import { createSyncQueue } from './sync/sync-queue';
@@ -73,6 +74,7 @@ export function createAccountServices(
     departmentsById.forEach((department) => department.closeDepartment());
     queryCache.closeCache();
     deleteStoredQueries(storage);
+    void deleteDownloads(device.adapters.files);
   }
 
   syncQueue.resumeSending();

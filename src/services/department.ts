@@ -3,6 +3,8 @@ import type { ApiClient } from '@/api/client';
 import { createReportDrafts } from '@/stores/report-drafts';
 
 import type { DeviceServices } from './device';
+import { createMediaDownloads } from './media/media-downloads';
+import { createMediaUploads } from './media/media-uploads';
 import { createQueryCache } from './query-cache';
 import type { SyncQueue } from './sync/sync-queue';
 
@@ -19,19 +21,26 @@ export type DepartmentServices = ReturnType<typeof createDepartmentServices>;
 
 export function createDepartmentServices(scope: DepartmentScope) {
   const queryCache = createQueryCache(scope.storage);
+  const mediaUploads = createMediaUploads(scope);
+  const mediaDownloads = createMediaDownloads(scope);
 
   return {
     ...scope,
     queryClient: queryCache.queryClient,
+    mediaUploads,
+    mediaDownloads,
     reportDrafts: createReportDrafts(scope.storage),
 
     /** Runs when the server may be reachable again. */
     resumeWork() {
       queryCache.refetchStaleQueries();
+      mediaUploads.resumeUploads();
     },
 
     closeDepartment() {
       queryCache.closeCache();
+      mediaUploads.stopUploads();
+      mediaDownloads.stopDownloads();
     },
   };
 }

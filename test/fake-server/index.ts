@@ -7,6 +7,7 @@ import { ApiError } from '@/lib/errors';
 import { addAccountRoutes } from './accounts';
 import { addApparatusRoutes } from './apparatus';
 import { addIncidentRoutes } from './incidents';
+import { addMediaRoutes } from './media';
 import { addReportRoutes } from './reports';
 import { FakeRouter } from './router';
 
@@ -16,7 +17,13 @@ export type Interceptor = (
   forwardRequest: () => Promise<AxiosResponse>,
 ) => Promise<AxiosResponse>;
 
-const ROUTE_GROUPS = [addAccountRoutes, addApparatusRoutes, addIncidentRoutes, addReportRoutes];
+const ROUTE_GROUPS = [
+  addAccountRoutes,
+  addApparatusRoutes,
+  addIncidentRoutes,
+  addMediaRoutes,
+  addReportRoutes,
+];
 
 /** The API in memory, behind an axios adapter. The contract suite checks it against the real one. */
 export class FakeServer {

@@ -3,7 +3,10 @@ import { getAdapter } from 'axios';
 import type { Adapters } from '@/adapters';
 
 import { NativeDatePicker } from './date-picker';
+import { nativeFiles } from './files';
+import { nativeImages } from './images';
 import { nativeNetwork } from './network';
+import { nativePrinting } from './printing';
 import { nativeSharing } from './sharing';
 import { nativeSecureStorage, openEncryptedStorage } from './storage';
 
@@ -13,5 +16,8 @@ export const nativeAdapters: Adapters = {
   openStorage: openEncryptedStorage,
   network: nativeNetwork,
   sharing: nativeSharing,
+  files: nativeFiles,
+  images: nativeImages,
+  printing: nativePrinting,
   DatePicker: NativeDatePicker,
 };

@@ -1,5 +1,6 @@
 import { createScopedStorage } from '@/adapters/storage';
 import { type ApiClientOptions, createApiClient } from '@/api/client';
+import type { Membership } from '@/api/schema';
 import { ApiError } from '@/lib/errors';
 import { createDepartmentSelectionStore } from '@/stores/department-selection';
 import { createSyncQueueStore } from '@/stores/sync-queue';
@@ -8,6 +9,7 @@ import type { SessionCredentials } from './credentials';
 import { createDepartmentServices, type DepartmentServices } from './department';
 import type { DeviceServices } from './device';
 import { deleteDownloads } from './media/media-downloads';
+import { watchDeactivations } from './membership-changes';
 import { createQueryCache, deleteStoredQueries } from './query-cache';
 import { isMutationReady, sendMutation } from './sync/mutation-handlers';
 import { createSyncQueue } from './sync/sync-queue';
@@ -43,6 +45,12 @@ export function createAccountServices(
     departmentsById.forEach((department) => department.resumeWork());
   });
 
+  const stopWatchingDeactivations = watchDeactivations(
+    queryCache.queryClient,
+    MEMBERSHIPS_QUERY_KEY,
+    closeDepartment,
+  );
+
   function handleRequestResult(error?: unknown) {
     serverOptions.onSettled?.(error);
     // A 403 can mean that an admin changed this member's role or deactivated them.
@@ -65,12 +73,22 @@ export function createAccountServices(
     return department;
   }
 
+  /** Also covers a department that was last opened before this launch. */
+  function closeDepartment(departmentId: string) {
+    getDepartment(departmentId).closeDepartment();
+    departmentsById.delete(departmentId);
+  }
+
   /** Deletes cached records. Drafts and queued mutations stay for the user's next sign-in. */
   function closeAccount() {
     removeRetryListener();
+    stopWatchingDeactivations();
     syncQueue.stopSending();
     credentials.revokeSession();
     departmentSelection.setState({ departmentId: null });
+    const memberships = queryCache.queryClient.getQueryData<Membership[]>(MEMBERSHIPS_QUERY_KEY);
+    // A department that this launch has not opened can still have stored records.
+    memberships?.forEach(({ department }) => getDepartment(department.id));
     departmentsById.forEach((department) => department.closeDepartment());
     queryCache.closeCache();
     deleteStoredQueries(storage);

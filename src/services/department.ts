@@ -1,6 +1,7 @@
 import type { KeyValueStorage } from '@/adapters/storage';
 import type { ApiClient } from '@/api/client';
 import { createReportDrafts } from '@/stores/report-drafts';
+import { createStationFilterStore } from '@/stores/station-filter';
 
 import type { DeviceServices } from './device';
 import { createMediaDownloads } from './media/media-downloads';
@@ -27,6 +28,7 @@ export function createDepartmentServices(scope: DepartmentScope) {
   return {
     ...scope,
     queryClient: queryCache.queryClient,
+    stationFilter: createStationFilterStore(scope.storage),
     mediaUploads,
     mediaDownloads,
     reportDrafts: createReportDrafts(scope.storage),
@@ -37,6 +39,7 @@ export function createDepartmentServices(scope: DepartmentScope) {
       mediaUploads.resumeUploads();
     },
 
+    /** Runs on sign-out and deactivation. Stops all work and deletes cached records, not drafts. */
     closeDepartment() {
       queryCache.closeCache();
       mediaUploads.stopUploads();

@@ -26,8 +26,8 @@ interface PagedListProps<Item> {
   emptyState: ReactNode;
   /** Scrolls with the list, and stays mounted through every state. */
   header?: ReactNode;
-  /** `rows` draws one card around all items. With `cards`, each item draws its own. */
-  layout?: 'rows' | 'cards';
+  /** `rows` draws one card around all items. `cards` spaces them apart, and `plain` adds nothing. */
+  layout?: 'rows' | 'cards' | 'plain';
   getItemType?: (item: Item) => string;
 }
 
@@ -60,7 +60,7 @@ export function PagedList<Item extends { id: string }>({
       getItemType={getItemType}
       renderItem={({ item, index }) => (
         <ContentColumn className={cn(layout === 'cards' && 'pb-3')}>
-          {layout === 'cards' ? (
+          {layout !== 'rows' ? (
             renderItem(item)
           ) : (
             <CardSegment isFirst={index === 0} isLast={index + 1 === items?.length}>

@@ -31,6 +31,8 @@ pub struct PrePlanContent {
 pub struct PrePlan {
     pub id: Uuid,
     pub occupancy_id: Uuid,
+    /// Equals the `buildingKey` of each incident in the same building.
+    pub building_key: String,
     pub occupancy: OccupancyContent,
     /// Starts at 1 and increases with each change of the pre-plan's own fields.
     pub version: u32,

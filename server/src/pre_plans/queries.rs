@@ -91,7 +91,8 @@ pub async fn list_pre_plans_by_occupancy(
         "SELECT pre_plans.id, occupancy_id, version, hazards, hydrant_note, access_notes,
                 contact_role, contact_phone, nfpa_rating AS `nfpa_rating: Json<NfpaRating>`,
                 pre_plans.updated_at, members.name AS updated_by_name, occupancies.name,
-                occupancies.address, occupancies.lat, occupancies.lng, stations.id AS `station_id?`
+                occupancies.address, occupancies.building_key, occupancies.lat, occupancies.lng,
+                stations.id AS `station_id?`
          FROM JSON_TABLE(?, '$[*]' COLUMNS (list_index FOR ORDINALITY, id CHAR(32) PATH '$')) AS ids
          STRAIGHT_JOIN pre_plans ON pre_plans.department_id = ? AND occupancy_id = UNHEX(ids.id)
          STRAIGHT_JOIN occupancies
@@ -113,6 +114,7 @@ pub async fn list_pre_plans_by_occupancy(
     let pre_plans = rows.into_iter().map(|row| PrePlan {
         id: row.id,
         occupancy_id: row.occupancy_id,
+        building_key: row.building_key,
         occupancy: OccupancyContent {
             name: row.name,
             address: row.address,

@@ -36,56 +36,49 @@ pub async fn list_incident_keys(
     let (open, active) =
         (select_status(IncidentStatus::Open), select_status(IncidentStatus::Active));
 
-    // Without the index hints, the optimizer can scan all of history for the few in progress.
-    let keys = if filter.includes_status(IncidentStatus::Closed) {
-        sqlx::query_as!(
+    // Each query forces one index. Given a choice, the optimizer can scan all of history.
+    let keys =
+        if !filter.includes_status(IncidentStatus::Closed) {
+            sqlx::query_as!(
             IncidentKey,
-            "SELECT id, opened_at, number_sequence
-             FROM incidents FORCE INDEX (incidents_by_time, incidents_by_station)
-             WHERE department_id = ? AND status IN (?, ?, 'closed') AND voided_at IS NULL
-               AND (? IS NULL OR type = ?) AND (? IS NULL OR station_id = ?)
-               AND opened_at BETWEEN ? AND ? AND (opened_at < ? OR number_sequence < ?)
-             ORDER BY opened_at DESC, number_sequence DESC LIMIT ?",
-            department_id,
-            open,
-            active,
-            filter.r#type,
-            filter.r#type,
-            filter.station_id,
-            filter.station_id,
-            start_time,
-            before_time,
-            before_time,
-            before_sequence,
-            page.row_limit(),
-        )
-        .fetch_all(connection)
-        .await?
-    } else {
-        sqlx::query_as!(
-            IncidentKey,
-            "SELECT id, opened_at, number_sequence
-             FROM incidents FORCE INDEX (incidents_by_status)
+            "SELECT id, opened_at, number_sequence FROM incidents FORCE INDEX (incidents_by_status)
              WHERE department_id = ? AND status IN (?, ?)
                AND (? IS NULL OR type = ?) AND (? IS NULL OR station_id = ?)
                AND opened_at BETWEEN ? AND ? AND (opened_at < ? OR number_sequence < ?)
              ORDER BY opened_at DESC, number_sequence DESC LIMIT ?",
-            department_id,
-            open,
-            active,
-            filter.r#type,
-            filter.r#type,
-            filter.station_id,
-            filter.station_id,
-            start_time,
-            before_time,
-            before_time,
-            before_sequence,
-            page.row_limit(),
+            department_id, open, active, filter.r#type, filter.r#type,
+            filter.station_id, filter.station_id,
+            start_time, before_time, before_time, before_sequence, page.row_limit(),
         )
-        .fetch_all(connection)
-        .await?
-    };
+            .fetch_all(connection)
+            .await?
+        } else if let Some(station_id) = filter.station_id {
+            sqlx::query_as!(
+            IncidentKey,
+            "SELECT id, opened_at, number_sequence FROM incidents FORCE INDEX (incidents_by_station)
+             WHERE department_id = ? AND status IN (?, ?, 'closed') AND voided_at IS NULL
+               AND (? IS NULL OR type = ?) AND station_id = ?
+               AND opened_at BETWEEN ? AND ? AND (opened_at < ? OR number_sequence < ?)
+             ORDER BY opened_at DESC, number_sequence DESC LIMIT ?",
+            department_id, open, active, filter.r#type, filter.r#type, station_id,
+            start_time, before_time, before_time, before_sequence, page.row_limit(),
+        )
+            .fetch_all(connection)
+            .await?
+        } else {
+            sqlx::query_as!(
+            IncidentKey,
+            "SELECT id, opened_at, number_sequence FROM incidents FORCE INDEX (incidents_by_time)
+             WHERE department_id = ? AND status IN (?, ?, 'closed') AND voided_at IS NULL
+               AND (? IS NULL OR type = ?)
+               AND opened_at BETWEEN ? AND ? AND (opened_at < ? OR number_sequence < ?)
+             ORDER BY opened_at DESC, number_sequence DESC LIMIT ?",
+            department_id, open, active, filter.r#type, filter.r#type,
+            start_time, before_time, before_time, before_sequence, page.row_limit(),
+        )
+            .fetch_all(connection)
+            .await?
+        };
     Ok(page.build_page(keys, |key| (key.opened_at, key.number_sequence)))
 }
 

@@ -61,6 +61,8 @@ pub struct Incident {
     pub external_number: Option<String>,
     pub r#type: IncidentType,
     pub address: String,
+    /// Equal for all addresses in one building.
+    pub building_key: String,
     #[schema(required)]
     pub lat: Option<f64>,
     #[schema(required)]

@@ -133,7 +133,7 @@ pub async fn list_incidents_by_id(
     sqlx::query!(
         "SELECT incidents.id, number_year, number_sequence, external_number,
                 type AS `type: IncidentType`, incidents.address, incidents.lat, incidents.lng,
-                notes, station_id, stations.name AS `station_name?`, occupancy_id,
+                building_key, notes, station_id, stations.name AS `station_name?`, occupancy_id,
                 status AS `status: IncidentStatus`, report_status AS `report_status: ReportStatus`,
                 responding_count, on_scene_count, total_responded,
                 opened_at, closed_at, voided_at, created_at, created_by,
@@ -159,6 +159,7 @@ pub async fn list_incidents_by_id(
         external_number: row.external_number,
         r#type: row.r#type,
         address: row.address,
+        building_key: row.building_key,
         lat: row.lat,
         lng: row.lng,
         notes: row.notes,

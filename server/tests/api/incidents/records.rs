@@ -219,3 +219,15 @@ async fn incident_of_another_department_returns_404(pool: MySqlPool) {
         response.assert_problem(404, "not_found");
     }
 }
+
+#[sqlx::test]
+async fn building_key_is_equal_only_within_one_building(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+    let first = create_incident(&admin, json!({"address": "418 Alder Street"})).await;
+
+    for (address, is_equal) in [("418 alder st.", true), ("420 Alder Street", false)] {
+        let incident = create_incident(&admin, json!({"address": address})).await;
+
+        assert_eq!(incident["buildingKey"] == first["buildingKey"], is_equal, "{address}");
+    }
+}

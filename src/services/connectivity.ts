@@ -41,7 +41,7 @@ export function createConnectivity(network: NetworkAdapter) {
     /** Calls `listener` when a network appears, the app comes to the front or the server is back. */
     addRetryListener(listener: () => void) {
       retryListeners.add(listener);
-      return () => retryListeners.delete(listener);
+      return () => void retryListeners.delete(listener);
     },
   };
 }

@@ -59,7 +59,7 @@ export function createQueryCache(parentStorage: KeyValueStorage) {
   function evictOldestQuery() {
     if (cache.getAll().length <= MAX_CACHED_QUERIES) return;
     const [oldest] = cache
-      .findAll({ predicate: (query) => query.getObserversCount() === 0 })
+      .findAll({ fetchStatus: 'idle', predicate: (query) => query.getObserversCount() === 0 })
       .sort((first, second) => first.state.dataUpdatedAt - second.state.dataUpdatedAt);
     if (oldest) cache.remove(oldest);
   }
@@ -94,10 +94,19 @@ export function createQueryCache(parentStorage: KeyValueStorage) {
   };
 }
 
+/** Returns null for a corrupt entry, which would otherwise crash every launch. */
+function parseStoredQuery(json: string | null): StoredQuery | null {
+  try {
+    return JSON.parse(json ?? 'null') as StoredQuery | null;
+  } catch {
+    return null;
+  }
+}
+
 function readStoredQueries(storage: KeyValueStorage) {
   const queries = [];
   for (const key of storage.listKeys()) {
-    const stored = JSON.parse(storage.getItem(key) ?? 'null') as StoredQuery | null;
+    const stored = parseStoredQuery(storage.getItem(key));
     if (stored?.version === CACHE_VERSION) queries.push(stored.query);
     else storage.removeItem(key);
   }

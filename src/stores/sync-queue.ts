@@ -32,7 +32,10 @@ export interface QueuedMutation<
   /** Once true, the server may have stored the payload, so it must not change. */
   wasAttempted: boolean;
   internalErrorCount: number;
+  /** Why the mutation is failed or rejected. */
   errorCode?: ErrorCode;
+  /** Why the last attempt of a pending mutation has to be repeated. */
+  retryCause?: 'noResponse' | 'error';
 }
 
 export interface SyncQueueState {

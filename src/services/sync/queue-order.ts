@@ -47,3 +47,21 @@ export function rejectMutation(
       : mutation;
   });
 }
+
+/** Returns whether a failed mutation of the same record precedes `mutation`. */
+export function isBlockedByFailure(mutations: QueuedMutation[], mutation: QueuedMutation): boolean {
+  return mutations
+    .slice(0, mutations.indexOf(mutation))
+    .some((earlier) => earlier.status === 'failed' && isSameRecord(earlier, mutation));
+}
+
+/** Returns `discarded` and, if it is failed, the later mutations of its record, which depend on it. */
+export function listMutationsToDiscard(
+  mutations: QueuedMutation[],
+  discarded: QueuedMutation,
+): QueuedMutation[] {
+  const dependents = mutations
+    .slice(mutations.indexOf(discarded) + 1)
+    .filter((later) => discarded.status === 'failed' && isSameRecord(discarded, later));
+  return [discarded, ...dependents];
+}

@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { AppState } from 'react-native';
 import type { StoreApi } from 'zustand';
 
 import { ApiError, describeError, isRejection, NetworkError } from '@/lib/errors';
@@ -38,7 +39,14 @@ export function createSyncQueue({ store, isReady, send }: SyncQueueOptions) {
   let isSending = false;
   let isStopped = false;
   let retryDelayMs = INITIAL_RETRY_DELAY_MS;
+  let backoffEndsAt = 0;
   let debounce = { id: '', endsAt: 0 };
+
+  // The debounce timer would not fire in the background.
+  const appStateSubscription = AppState.addEventListener('change', () => {
+    debounce.endsAt = 0;
+    sendDueMutations();
+  });
 
   function updateMutations(update: (mutations: QueuedMutation[]) => QueuedMutation[]) {
     // After sign-out, the stored queue can belong to a new instance.
@@ -53,22 +61,36 @@ export function createSyncQueue({ store, isReady, send }: SyncQueueOptions) {
 
   function removeMutations(predicate: (mutation: QueuedMutation) => boolean) {
     updateMutations((mutations) => mutations.filter((mutation) => !predicate(mutation)));
-    scheduleNextAttempt(0);
+    sendDueMutations();
   }
 
-  function scheduleNextAttempt(delayMs: number) {
-    clearTimeout(timer);
-    // Android suspends timers in the background, so an immediate attempt does not use one.
-    if (delayMs === 0) queueMicrotask(sendNextMutation);
-    else timer = setTimeout(sendNextMutation, delayMs);
+  /** Sends what is past its backoff and debounce. It needs no timer, which Android can suspend. */
+  function sendDueMutations() {
+    queueMicrotask(sendNextMutation);
+  }
+
+  /** Ends the backoff, and starts the next one from its initial delay. */
+  function resumeSending() {
+    backoffEndsAt = 0;
+    retryDelayMs = INITIAL_RETRY_DELAY_MS;
+    sendDueMutations();
+  }
+
+  function handleTimeout() {
+    // The deadlines are cleared, not compared, because the phone's clock can have been set back.
+    backoffEndsAt = 0;
+    debounce.endsAt = 0;
+    sendDueMutations();
   }
 
   async function sendNextMutation() {
     if (isSending || isStopped) return;
+    clearTimeout(timer);
     const mutation = findNextMutation(store.getState().mutations, isReady);
     if (!mutation) return;
-    if (mutation.id === debounce.id && Date.now() < debounce.endsAt) {
-      scheduleNextAttempt(debounce.endsAt - Date.now());
+    const dueAt = Math.max(backoffEndsAt, mutation.id === debounce.id ? debounce.endsAt : 0);
+    if (Date.now() < dueAt) {
+      timer = setTimeout(handleTimeout, dueAt - Date.now());
       return;
     }
 
@@ -76,8 +98,8 @@ export function createSyncQueue({ store, isReady, send }: SyncQueueOptions) {
     try {
       if (!mutation.wasAttempted) updateMutation(mutation.id, { wasAttempted: true });
       await send(mutation);
-      retryDelayMs = INITIAL_RETRY_DELAY_MS;
-      removeMutations(({ id }) => id === mutation.id);
+      updateMutations((mutations) => mutations.filter(({ id }) => id !== mutation.id));
+      resumeSending();
     } catch (error) {
       if (!isStopped) handleFailure(mutation, error);
     } finally {
@@ -92,21 +114,25 @@ export function createSyncQueue({ store, isReady, send }: SyncQueueOptions) {
     } else if (internalErrorCount >= MAX_INTERNAL_ERRORS) {
       updateMutation(mutation.id, { status: 'failed', errorCode: 'internal_error' });
     } else {
-      updateMutation(mutation.id, { internalErrorCount });
-      scheduleNextAttempt(retryDelayMs);
+      const retryCause = error instanceof NetworkError ? 'noResponse' : 'error';
+      updateMutation(mutation.id, { internalErrorCount, retryCause });
+      backoffEndsAt = Date.now() + retryDelayMs;
       retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
+      sendDueMutations();
       return;
     }
     showToast(
       t('sync.notSentToast', { label: mutation.label, reason: describeError(error) }),
       'danger',
     );
-    scheduleNextAttempt(0);
+    resumeSending();
   }
 
   return {
     store,
     removeMutations,
+    resumeSending,
+    sendDueMutations,
 
     /** Stores the mutation before it returns, so that it survives the app being killed. */
     enqueueMutation<Kind extends MutationKind>(
@@ -125,19 +151,20 @@ export function createSyncQueue({ store, isReady, send }: SyncQueueOptions) {
       };
       updateMutations((mutations) => appendMutation(mutations, queued, replacesPrevious));
       debounce = { id: queued.id, endsAt: queued.createdAt + debounceMs };
-      scheduleNextAttempt(0);
+      // A debounced mutation is queued on each keystroke, which must not each cause an attempt.
+      if (debounceMs > 0) sendDueMutations();
+      else resumeSending();
     },
 
     retryMutation(id: string) {
       updateMutation(id, { status: 'pending', internalErrorCount: 0, errorCode: undefined });
-      scheduleNextAttempt(0);
+      resumeSending();
     },
-
-    resumeSending: () => scheduleNextAttempt(0),
 
     stopSending() {
       isStopped = true;
       clearTimeout(timer);
+      appStateSubscription.remove();
     },
   };
 }

@@ -1,0 +1,1 @@
+export { OverviewMapScreen as default } from '@/components/map/overview-map-screen';

@@ -1,0 +1,1 @@
+export { UnsentItemsScreen as default } from '@/components/sync/unsent-items-screen';

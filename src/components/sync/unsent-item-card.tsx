@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { useNow } from '@/hooks/common/use-now';
+import { useMemberships, useSelectedMembership } from '@/hooks/departments/use-memberships';
+import { formatTimeAgo } from '@/lib/instants';
+import { joinDetails } from '@/lib/text';
+import type { QueuedMutation } from '@/stores/sync-queue';
+import { t } from '@/translations';
+
+function getRecordPath({ payload }: QueuedMutation): string | undefined {
+  if ('reportId' in payload) return `/incidents/${payload.incidentId}/report`;
+  if ('incidentId' in payload) return `/incidents/${payload.incidentId}`;
+  return undefined;
+}
+
+function describeState({ errorCode, retryCause }: QueuedMutation, isBlocked: boolean): string {
+  if (errorCode) return t(`errors.codes.${errorCode}`);
+  if (isBlocked) return t('sync.list.blocked');
+  return t(retryCause === 'error' ? 'sync.list.retrying' : 'sync.list.awaitingConnection');
+}
+
+interface UnsentItemCardProps {
+  mutation: QueuedMutation;
+  isBlocked: boolean;
+  onRetry: () => void;
+  onDiscard: () => void;
+}
+
+export function UnsentItemCard({ mutation, isBlocked, onRetry, onDiscard }: UnsentItemCardProps) {
+  const { label, status, createdAt, departmentId } = mutation;
+  const now = useNow();
+  const isInOpenDepartment = useSelectedMembership()?.department.id === departmentId;
+  const membership = useMemberships().data?.find(
+    ({ department }) => department.id === departmentId,
+  );
+  const recordPath = isInOpenDepartment ? getRecordPath(mutation) : undefined;
+  const isPending = status === 'pending';
+
+  return (
+    <Card className="gap-2 p-4">
+      <View className="flex-row items-start gap-3">
+        <View className="flex-1">
+          <Text variant="strong">{label}</Text>
+          <Text variant="secondary">
+            {joinDetails(
+              t('sync.list.queuedAt', { time: formatTimeAgo(createdAt, now) }),
+              !isInOpenDepartment && membership?.department.name,
+            )}
+          </Text>
+        </View>
+        <Badge tone={isPending ? 'warning' : 'danger'} label={t(`sync.list.statuses.${status}`)} />
+      </View>
+      <Text variant="secondary" className={isPending ? 'text-neutral' : 'text-danger'}>
+        {describeState(mutation, isBlocked)}
+      </Text>
+      {!isPending && (
+        <View className="flex-row flex-wrap gap-2 pt-1">
+          {status === 'failed' && (
+            <Button className="grow px-3" label={t('common.retry')} onPress={onRetry} />
+          )}
+          {recordPath !== undefined && (
+            <Button
+              variant="outline"
+              className="grow px-3"
+              label={t('sync.list.open')}
+              onPress={() => router.dismissTo(recordPath)}
+            />
+          )}
+          <Button
+            variant="outline"
+            color="danger"
+            className="grow px-3"
+            label={t('sync.list.discard')}
+            onPress={onDiscard}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,22 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { fetchIncidents } from '@/api/incidents';
+import { useDepartmentServices } from '@/hooks/departments/use-department';
+import { type Coordinates, getCoordinates } from '@/lib/coordinates';
+import { MINUTE_MS } from '@/lib/instants';
+
+const RECENT_INCIDENT_COUNT = 20;
+
+/** Returns where recent incidents were. A department has no coordinates of its own to start from. */
+export function useRecentCoordinates(): Coordinates[] {
+  const { client } = useDepartmentServices();
+  const { data = [] } = useQuery({
+    queryKey: ['recent-coordinates'],
+    async queryFn() {
+      const { items } = await fetchIncidents(client, { limit: RECENT_INCIDENT_COUNT });
+      return items.flatMap((incident) => getCoordinates(incident) ?? []);
+    },
+    staleTime: MINUTE_MS,
+  });
+  return data;
+}

@@ -1,0 +1,127 @@
+import { createMember } from '@dev/api-users';
+import {
+  createTestDepartment,
+  fillField,
+  pickDate,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '@test/render-app';
+import { addCertification } from '@test/training-records';
+import { screen, within } from '@testing-library/react-native';
+
+import { fetchCertifications } from '@/api/certifications';
+
+const LIST_URL = '/training?tab=certifications';
+
+async function createAdminContext() {
+  const context = await createTestDepartment();
+  context.server.router.addRoute('get', '/certifications/suggestions', () => ({
+    names: ['EMT Basic', 'Firefighter II'],
+    issuers: ['National Registry'],
+  }));
+  await context.phone.signIn(context.admin);
+  return context;
+}
+
+async function chooseHolder(name: RegExp) {
+  await pressControl(/^Member,/);
+  await pressControl(name, 'radio');
+}
+
+async function fillRequiredFields() {
+  await chooseHolder(/Test Admin/);
+  await pressControl('EMT Basic');
+  await pressControl('National Registry');
+}
+
+async function findRow() {
+  return within(await screen.findByRole('button', { name: /EMT Basic/ }));
+}
+
+test.each([
+  ['2027-01-08', 'Expired'],
+  ['2027-01-09', 'Last day'],
+  ['2027-03-10', '60 days'],
+  ['2027-03-11', 'Current'],
+  [null, 'No expiry'],
+])('on January 9 in Chicago and January 10 in UTC, %s shows "%s"', async (expiresOn, expected) => {
+  jest.setSystemTime(new Date('2027-01-10T05:30:00Z'));
+  const { admin, phone } = await createAdminContext();
+  await addCertification(admin, { expiresOn });
+
+  await renderApp(phone, LIST_URL);
+
+  expect((await findRow()).getByText(expected)).toBeVisible();
+});
+
+test('a cached certification expires while the phone is offline', async () => {
+  const { admin, phone } = await createAdminContext();
+  await addCertification(admin, { expiresOn: '2027-01-10' });
+  await renderApp(phone, LIST_URL);
+  await screen.findByText('1 day');
+
+  phone.setConnected(false);
+  jest.setSystemTime(new Date('2027-01-11T18:00:00Z'));
+  await restartApp(phone, LIST_URL);
+
+  expect((await findRow()).getByText('Expired')).toBeVisible();
+});
+
+test('typing narrows the suggested names', async () => {
+  await renderApp((await createAdminContext()).phone, '/certifications/new');
+
+  await fillField('Certification', 'fire');
+
+  expect(screen.getByRole('button', { name: 'Firefighter II' })).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'EMT Basic' })).toBeNull();
+});
+
+test('an expiry before the issue date blocks the save with a field error', async () => {
+  const { admin, phone } = await createAdminContext();
+  await renderApp(phone, '/certifications/new');
+  await fillRequiredFields();
+
+  await pickDate('Expires', '2027-01-08');
+  await pressControl('Save certification');
+
+  expect(screen.getByText("The expiry can't be before the issue date.")).toBeVisible();
+  expect((await fetchCertifications(admin.client, {})).items).toEqual([]);
+});
+
+test('a term sets the expiry from the issue date', async () => {
+  await renderApp((await createAdminContext()).phone, '/certifications/new');
+  await pickDate('Issued', '2026-11-20');
+
+  await pressControl('2 years', 'radio');
+
+  expect(screen.getByRole('button', { name: 'Expires, Nov 20, 2028' })).toBeVisible();
+});
+
+test('changing the holder after a lost response gives one certification', async () => {
+  const { server, admin, phone } = await createAdminContext();
+  const { member } = await createMember(admin, 'responder');
+  await renderApp(phone, '/certifications/new');
+  await fillRequiredFields();
+  server.loseNextResponse('post', /^\/certifications$/);
+  await pressControl('Save certification');
+
+  await chooseHolder(/Test responder/);
+  await pressControl('Save certification');
+
+  expect((await fetchCertifications(admin.client, {})).items).toMatchObject([
+    { memberId: member.id },
+  ]);
+});
+
+test('a holder without the permission cannot renew, edit or delete', async () => {
+  const { admin, phone } = await createTestDepartment();
+  const dispatcher = await createMember(admin, 'dispatcher');
+  const { id } = await addCertification(admin, { memberId: dispatcher.member.id });
+  await phone.signIn(dispatcher);
+
+  await renderApp(phone, `/certifications/${id}`);
+
+  expect(await screen.findByText('National Registry')).toBeVisible();
+  expect(screen.queryByRole('button', { name: /Renew|More actions/ })).toBeNull();
+});

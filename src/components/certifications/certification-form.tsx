@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { Section } from '@/components/common/section';
+import { DateField } from '@/components/forms/date-fields';
+import { FormScreen } from '@/components/forms/form-screen';
+import { SuggestedTextField } from '@/components/forms/suggested-text-field';
+import { PhotoField } from '@/components/media/photo-field';
+import { useCertificationSuggestions } from '@/hooks/certifications/use-certifications';
+import { useFormSubmit } from '@/hooks/common/use-form-submit';
+import { useDepartmentServices } from '@/hooks/departments/use-department';
+import { certificationFormSchema, type CertificationFormValues } from '@/lib/certification-form';
+import { t } from '@/translations';
+
+import { ExpiryField } from './expiry-field';
+import { HolderField } from './holder-field';
+
+interface CertificationFormProps {
+  title: string;
+  submitLabel: string;
+  /** The name of a holder who cannot be changed. Without it, the form has a member field. */
+  holderName?: string;
+  notice?: ReactNode;
+  defaultValues: CertificationFormValues;
+  /** Called once the server has the photo. */
+  onSubmit: (values: CertificationFormValues) => Promise<void>;
+}
+
+export function CertificationForm({
+  holderName,
+  notice,
+  defaultValues,
+  onSubmit,
+  ...screenProps
+}: CertificationFormProps) {
+  const { mediaUploads } = useDepartmentServices();
+  const { data: suggestions } = useCertificationSuggestions();
+  const form = useForm<CertificationFormValues, unknown>({
+    resolver: zodResolver(certificationFormSchema),
+    defaultValues,
+  });
+  const { control } = form;
+  const submitForm = useFormSubmit(form, async (values) => {
+    await mediaUploads.waitForUploads([values.photoKey]);
+    await onSubmit(values);
+  });
+
+  return (
+    <FormScreen subtitle={holderName} control={control} onSubmit={submitForm} {...screenProps}>
+      {notice}
+      <Section>
+        {holderName === undefined && <HolderField control={control} />}
+        <SuggestedTextField
+          control={control}
+          name="name"
+          label={t('certifications.fields.name')}
+          placeholder={t('certifications.form.namePlaceholder')}
+          suggestions={suggestions?.names ?? []}
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
+        <SuggestedTextField
+          control={control}
+          name="issuer"
+          label={t('certifications.fields.issuer')}
+          placeholder={t('certifications.form.issuerPlaceholder')}
+          suggestions={suggestions?.issuers ?? []}
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
+      </Section>
+      <Section>
+        <DateField control={control} name="issuedOn" label={t('certifications.fields.issuedOn')} />
+        <ExpiryField form={form} />
+      </Section>
+      <PhotoField control={control} name="photoKey" label={t('certifications.fields.photo')} />
+    </FormScreen>
+  );
+}

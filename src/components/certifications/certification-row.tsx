@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import type { Certification } from '@/api/schema';
+import { ListRow } from '@/components/common/list-row';
+import { Avatar } from '@/components/ui/avatar';
+import { Text } from '@/components/ui/text';
+import { formatDate } from '@/lib/dates';
+
+import { ExpiryBadge } from './expiry-badge';
+
+interface CertificationRowProps {
+  certification: Certification;
+  /** Shows the issuer in place of the holder, for a list of one member's certifications. */
+  isHolderHidden?: boolean;
+}
+
+export function CertificationRow({ certification, isHolderHidden }: CertificationRowProps) {
+  const { id, name, issuer, memberName, expiresOn } = certification;
+  return (
+    <ListRow
+      title={name}
+      subtitle={isHolderHidden ? issuer : memberName}
+      leading={!isHolderHidden && <Avatar name={memberName} />}
+      trailing={
+        <View className="items-end gap-1">
+          <ExpiryBadge certification={certification} />
+          {expiresOn !== null && (
+            <Text variant="caption" maxFontSizeMultiplier={1.4}>
+              {formatDate(expiresOn)}
+            </Text>
+          )}
+        </View>
+      }
+      onPress={() => router.navigate(`/certifications/${id}`)}
+    />
+  );
+}

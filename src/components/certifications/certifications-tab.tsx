@@ -1,0 +1,110 @@
+import { router } from 'expo-router';
+import Award from 'lucide-react-native/icons/award';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+
+import type { CertificationCounts } from '@/api/schema';
+import { EmptyState, NoResults } from '@/components/common/empty-state';
+import { Fab } from '@/components/common/fab';
+import { FilterBar, FilterChips } from '@/components/common/filter-bar';
+import { PagedList } from '@/components/common/paged-list';
+import { ContentColumn } from '@/components/common/screen';
+import { SearchField } from '@/components/common/search-field';
+import { Button } from '@/components/ui/button';
+import {
+  useCertificationCounts,
+  useCertifications,
+} from '@/hooks/certifications/use-certifications';
+import { useDebouncedValue } from '@/hooks/common/use-debounced-value';
+import { usePermission } from '@/hooks/departments/use-department';
+import { EXPIRY_WARNING_DAYS } from '@/lib/certifications';
+import { t } from '@/translations';
+
+import { CertificationRow } from './certification-row';
+
+const FILTERS = [
+  { value: 'all', countName: 'totalCount' },
+  { value: 'expiring', countName: 'expiringCount' },
+  { value: 'expired', countName: 'expiredCount' },
+] as const;
+
+type Filter = (typeof FILTERS)[number]['value'];
+
+const CREATE_ACTION = {
+  icon: Plus,
+  label: t('certifications.add'),
+  onPress: () => router.navigate('/certifications/new'),
+};
+
+function buildFilterOptions(counts: CertificationCounts | undefined) {
+  return FILTERS.map(({ value, countName }) => {
+    const label = t(`certifications.filters.${value}`);
+    return {
+      value,
+      label: counts
+        ? t('certifications.filters.withCount', { label, total: counts[countName] })
+        : label,
+    };
+  });
+}
+
+export function CertificationsTab() {
+  const canManage = usePermission('manage_training');
+  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useState<Filter>('all');
+  const search = useDebouncedValue(searchText.trim()) || undefined;
+  const expiry = filter === 'all' ? undefined : filter;
+  const query = useCertifications({ search, expiry });
+  const counts = useCertificationCounts(search);
+  const hasNoCertifications = !search && !expiry && query.data?.length === 0;
+  const emptyReason = expiry ?? (canManage ? 'all' : 'own');
+
+  return (
+    <>
+      <PagedList
+        query={{ ...query, refetch: () => Promise.all([query.refetch(), counts.refetch()]) }}
+        renderItem={(certification) => (
+          <CertificationRow certification={certification} isHolderHidden={!canManage} />
+        )}
+        header={
+          !hasNoCertifications && (
+            <ContentColumn className="gap-3 pt-3">
+              {canManage && (
+                <SearchField
+                  label={t('certifications.search')}
+                  value={searchText}
+                  onChange={setSearchText}
+                />
+              )}
+              <FilterBar>
+                <FilterChips
+                  options={buildFilterOptions(counts.data)}
+                  value={filter}
+                  onChange={setFilter}
+                />
+              </FilterBar>
+            </ContentColumn>
+          )
+        }
+        emptyState={
+          search ? (
+            <NoResults />
+          ) : (
+            <EmptyState
+              icon={expiry ? CircleCheck : Award}
+              tone={expiry ? 'success' : 'primary'}
+              title={t(`certifications.empty.${emptyReason}.title`)}
+              message={t(`certifications.empty.${emptyReason}.message`, {
+                dayCount: EXPIRY_WARNING_DAYS,
+              })}
+            >
+              {emptyReason === 'all' && <Button {...CREATE_ACTION} />}
+            </EmptyState>
+          )
+        }
+      />
+      {canManage && !hasNoCertifications && <Fab {...CREATE_ACTION} />}
+    </>
+  );
+}

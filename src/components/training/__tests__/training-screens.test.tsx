@@ -1,0 +1,158 @@
+import { createMember } from '@dev/api-users';
+import { throwFieldError, throwProblem } from '@test/fake-server/responses';
+import {
+  advanceTime,
+  createTestDepartment,
+  fillField,
+  pressControl,
+  renderApp,
+} from '@test/render-app';
+import { recordSession } from '@test/training-records';
+import { screen } from '@testing-library/react-native';
+
+import { fetchTrainingSessions } from '@/api/training';
+import { ISO_TRAINING_TARGETS } from '@/lib/training-forms';
+
+async function createAdminContext() {
+  const context = await createTestDepartment();
+  await context.phone.signIn(context.admin);
+  return context;
+}
+
+test('a session needs only a topic and its attendees', async () => {
+  const { admin, phone } = await createAdminContext();
+  await renderApp(phone, '/training/new');
+
+  await fillField('Topic', 'Ice rescue');
+  await pressControl('Add');
+  await pressControl('Everyone', 'checkbox');
+  await pressControl('Done (1)');
+  await pressControl('Save session');
+
+  expect((await fetchTrainingSessions(admin.client, {})).items).toMatchObject([
+    {
+      topic: 'Ice rescue',
+      category: 'company',
+      date: '2027-01-09',
+      hours: 2,
+      instructor: 'Test Admin',
+      attendeeIds: [admin.member.id],
+    },
+  ]);
+});
+
+test('hours over 24 show a field error', async () => {
+  await renderApp((await createAdminContext()).phone, '/training/new');
+
+  await fillField('Hours', '24.5');
+  await pressControl('Save session');
+
+  expect(screen.getByText('Hours must be more than 0 and at most 24.')).toBeVisible();
+});
+
+test('an attendee that the server rejects shows a field error, and the input is kept', async () => {
+  const { server, phone } = await createAdminContext();
+  server.router.addRoute('post', '/training', () =>
+    throwFieldError('attendeeIds', 'unknown_reference'),
+  );
+  await renderApp(phone, '/training/new');
+
+  await fillField('Topic', 'Ice rescue');
+  await pressControl('Save session');
+
+  expect(screen.getByText(/is not in this department/)).toBeVisible();
+  expect(screen.getByLabelText('Topic')).toHaveDisplayValue('Ice rescue');
+});
+
+test('saving again after a lost response gives one session with the latest input', async () => {
+  const { server, admin, phone } = await createAdminContext();
+  await renderApp(phone, '/training/new');
+  await fillField('Topic', 'Ice rescue');
+  server.loseNextResponse('post', /^\/training$/);
+  await pressControl('Save session');
+
+  await fillField('Hours', '3.5');
+  await pressControl('Save session');
+
+  expect((await fetchTrainingSessions(admin.client, {})).items).toMatchObject([{ hours: 3.5 }]);
+});
+
+test('deleting again after a lost response returns to the updated list', async () => {
+  const { server, admin, phone } = await createAdminContext();
+  await recordSession(admin);
+  await renderApp(phone, '/training');
+  await pressControl(/Ground ladders/);
+  await pressControl('More actions');
+  await pressControl('Delete session');
+  server.loseNextResponse('delete', /^\/training/);
+  await pressControl('Delete session');
+
+  await pressControl('Delete session');
+
+  expect(await screen.findByText('No sessions yet')).toBeVisible();
+});
+
+test('a search without a match shows No results', async () => {
+  const { admin, phone } = await createAdminContext();
+  await recordSession(admin);
+  await renderApp(phone, '/training');
+
+  await fillField('Search topic or instructor', 'pump');
+  await advanceTime(500);
+
+  expect(await screen.findByText('No results')).toBeVisible();
+});
+
+test('a responder sees their sessions without an attendee count or a create button', async () => {
+  const { admin, phone } = await createTestDepartment();
+  const responder = await createMember(admin, 'responder');
+  await recordSession(admin, { attendeeIds: [admin.member.id, responder.member.id] });
+  await phone.signIn(responder);
+
+  await renderApp(phone, '/training');
+
+  expect(await screen.findByText('Ground ladders')).toBeVisible();
+  expect(screen.queryByText(/attended|New session/)).toBeNull();
+});
+
+test('saving the targets sends only the edited ones', async () => {
+  const { server, phone } = await createAdminContext();
+  const bodies: unknown[] = [];
+  server.router.addRoute('get', '/training/targets', () => ISO_TRAINING_TARGETS);
+  server.router.addRoute('patch', '/training/targets', ({ body }) => {
+    bodies.push(body);
+    return ISO_TRAINING_TARGETS;
+  });
+  await renderApp(phone, '/training/targets');
+
+  await fillField('Company', '96');
+  await fillField('Hazmat', '');
+  await pressControl('Save changes');
+
+  expect(bodies).toEqual([{ company: 96, hazmat: 0 }]);
+});
+
+test('a designation that fails to save reverts and shows the error', async () => {
+  const { server, admin, phone } = await createAdminContext();
+  server.router.addRoute('get', '/members/{id}/training-hours', ({ path }) => ({
+    memberId: path.id,
+    memberName: 'Test Admin',
+    rank: '',
+    year: 2027,
+    isOfficer: false,
+    isDriver: false,
+    totalHours: 0,
+    creditedHours: 0,
+    targetHours: 0,
+    categories: [],
+  }));
+  server.router.addRoute('patch', '/members/{id}/training-designations', () =>
+    throwProblem(500, 'internal_error'),
+  );
+  await renderApp(phone, `/training/members/${admin.member.id}`);
+
+  await pressControl(/Driver/, 'switch');
+
+  expect(screen.getByText('The server ran into a problem. Try again.')).toBeVisible();
+  expect(screen.getByRole('switch', { name: /Driver/ })).not.toBeChecked();
+});

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+
+import { useClientId } from '@/hooks/common/use-client-id';
+import { useMembership, useToday } from '@/hooks/departments/use-department';
+import { useTrainingActions } from '@/hooks/training/use-training-actions';
+import {
+  buildNewSessionValues,
+  buildSessionChanges,
+  type SessionFormOutput,
+} from '@/lib/training-forms';
+import { showToast } from '@/stores/toasts';
+import { t } from '@/translations';
+
+import { SessionForm } from './session-form';
+
+export function NewSessionScreen() {
+  const id = useClientId();
+  const today = useToday();
+  const { member } = useMembership();
+  const { createSession, updateSession } = useTrainingActions();
+
+  async function saveSession(values: SessionFormOutput) {
+    // After a lost response, the server has the first attempt's values and the form may have others.
+    const changes = buildSessionChanges(await createSession({ id, ...values }), values);
+    if (Object.keys(changes).length > 0) await updateSession(id, changes);
+    showToast(t('training.form.created'));
+    router.replace(`/training/${id}`);
+  }
+
+  return (
+    <SessionForm
+      title={t('training.sessions.new')}
+      submitLabel={t('training.form.submit')}
+      defaultValues={buildNewSessionValues(today, member.name)}
+      onSubmit={saveSession}
+    />
+  );
+}

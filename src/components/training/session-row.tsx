@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import type { TrainingSessionSummary } from '@/api/schema';
+import { ListRow } from '@/components/common/list-row';
+import { Badge } from '@/components/ui/badge';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Text } from '@/components/ui/text';
+import { usePermission, useToday } from '@/hooks/departments/use-department';
+import { formatShortDate } from '@/lib/dates';
+import { joinDetails } from '@/lib/text';
+import { t } from '@/translations';
+
+import { CATEGORY_ICONS } from './categories';
+
+export function SessionRow({ session }: { session: TrainingSessionSummary }) {
+  // Without the permission, `attendeeIds` holds only the signed-in member.
+  const canViewAttendance = usePermission('manage_training');
+  const today = useToday();
+  const isPlanned = session.date > today;
+
+  return (
+    <ListRow
+      title={session.topic}
+      subtitle={joinDetails(
+        formatShortDate(session.date, today),
+        t(`training.categories.${session.category}`),
+      )}
+      leading={<IconTile icon={CATEGORY_ICONS[session.category]} tone="primary" />}
+      trailing={
+        <View className="items-end gap-0.5">
+          <Text variant="strong">{t('training.hoursShort', { hours: session.hours })}</Text>
+          {isPlanned && <Badge label={t('training.sessions.planned')} />}
+          {!isPlanned && canViewAttendance && (
+            <Text variant="caption" maxFontSizeMultiplier={1.4}>
+              {t('training.sessions.attendeeCount', { count: session.attendeeIds.length })}
+            </Text>
+          )}
+        </View>
+      }
+      onPress={() => router.navigate(`/training/${session.id}`)}
+    />
+  );
+}

@@ -5,9 +5,12 @@ import type { Adapters } from '@/adapters';
 import { fetchMemberships } from '@/api/departments';
 import { loadServices, type Services } from '@/services';
 import { MEMBERSHIPS_QUERY_KEY } from '@/services/account';
+import { registerLocationTask } from '@/services/location/location-task';
 
 import { FakeDatePicker } from './fake-date-picker';
 import { FakeFiles, FakeImages } from './fake-files';
+import { FakeLocation } from './fake-location';
+import { createFakeMap } from './fake-map';
 import type { FakeServer } from './fake-server';
 
 /** A device with fake adapters. Its storage outlives each launch of the app. */
@@ -18,6 +21,8 @@ export class FakePhone {
   readonly files = new FakeFiles();
   readonly images = new FakeImages(this.files);
   readonly printing = { sharePdf: jest.fn(async () => {}) };
+  readonly location = new FakeLocation();
+  readonly map = createFakeMap();
   adapters: Adapters;
   private isConnected = true;
   private connectionListeners: ((isConnected: boolean) => void)[] = [];
@@ -89,8 +94,11 @@ export class FakePhone {
       files: this.files,
       images: this.images,
       printing: this.printing,
+      location: this.location,
+      map: this.map,
       DatePicker: FakeDatePicker,
     };
+    registerLocationTask(adapters);
     return adapters;
   }
 }

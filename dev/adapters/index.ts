@@ -5,6 +5,8 @@ import type { Adapters } from '@/adapters';
 import { BrowserDatePicker } from './date-picker';
 import { browserFiles } from './files';
 import { browserImages } from './images';
+import { browserLocation } from './location';
+import { browserMap } from './map';
 import { browserNetwork } from './network';
 import { browserPrinting } from './printing';
 import { browserSharing } from './sharing';
@@ -19,5 +21,7 @@ export const browserAdapters: Adapters = {
   files: browserFiles,
   images: browserImages,
   printing: browserPrinting,
+  location: browserLocation,
+  map: browserMap,
   DatePicker: BrowserDatePicker,
 };

@@ -6,6 +6,7 @@ import { hasErrorCode } from '@/lib/errors';
 
 import { seedDepartment } from './department';
 import { seedIncidents } from './incidents';
+import { seedPings } from './pings';
 import { seedReports } from './reports';
 
 /** Does nothing when the demo admin already has an account. */
@@ -19,4 +20,5 @@ export async function seedDemoDepartment(serverUrl: string): Promise<void> {
 
   const incidents = await seedIncidents(department);
   await seedReports(department, incidents);
+  await seedPings(department, incidents);
 }

@@ -4,6 +4,8 @@ import type { ComponentType } from 'react';
 import type { DatePickerProps } from './date-picker';
 import type { FilesAdapter } from './files';
 import type { ImagesAdapter } from './images';
+import type { LocationAdapter } from './location';
+import type { MapAdapter } from './map';
 import type { NetworkAdapter } from './network';
 import type { PrintingAdapter } from './printing';
 import type { SharingAdapter } from './sharing';
@@ -19,5 +21,7 @@ export interface Adapters {
   files: FilesAdapter;
   images: ImagesAdapter;
   printing: PrintingAdapter;
+  location: LocationAdapter;
+  map: MapAdapter;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -29,7 +29,10 @@ export interface ApiClient {
     method: Method,
     route: Route,
     parts: RequestOf<Method, Route>,
-    overrides?: Pick<AxiosRequestConfig, 'timeout' | 'responseType' | 'onUploadProgress'>,
+    overrides?: Pick<
+      AxiosRequestConfig,
+      'timeout' | 'responseType' | 'transformResponse' | 'onUploadProgress'
+    >,
   ) => Promise<ResponseOf<Method, Route>>;
 }
 

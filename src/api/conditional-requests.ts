@@ -24,7 +24,7 @@ export function withConditionalRequests(httpAdapter: AxiosAdapter): AxiosAdapter
     const received = await httpAdapter(config);
     const response = cached && received.status === 304 ? cached : received;
     if (response.headers.etag) cacheResponse(key, response);
-    // axios parses the body in place, so it gets a copy.
-    return { ...response };
+    // axios parses the body in place, so it gets a copy. A 304 carries the current `Date`.
+    return { ...response, headers: { ...response.headers, date: received.headers.date } };
   };
 }

@@ -8,6 +8,7 @@ import { createSyncQueueStore } from '@/stores/sync-queue';
 import type { SessionCredentials } from './credentials';
 import { createDepartmentServices, type DepartmentServices } from './department';
 import type { DeviceServices } from './device';
+import { createLocationSharing } from './location/location-sharing';
 import { deleteDownloads } from './media/media-downloads';
 import { watchDeactivations } from './membership-changes';
 import { createQueryCache, deleteStoredQueries } from './query-cache';
@@ -38,6 +39,8 @@ export function createAccountServices(
     isReady: (mutation) => isMutationReady(mutation, getDepartment(mutation.departmentId)),
     send: (mutation) => sendMutation(mutation, getDepartment(mutation.departmentId)),
   });
+
+  const locationSharing = createLocationSharing({ device, storage, syncQueue, getDepartment });
 
   const removeRetryListener = device.connectivity.addRetryListener(() => {
     syncQueue.resumeSending();
@@ -75,6 +78,7 @@ export function createAccountServices(
 
   /** Also covers a department that was last opened before this launch. */
   function closeDepartment(departmentId: string) {
+    locationSharing.endDepartmentSessions(departmentId);
     getDepartment(departmentId).closeDepartment();
     departmentsById.delete(departmentId);
   }
@@ -84,6 +88,7 @@ export function createAccountServices(
     removeRetryListener();
     stopWatchingDeactivations();
     syncQueue.stopSending();
+    locationSharing.stopSharing();
     credentials.revokeSession();
     departmentSelection.setState({ departmentId: null });
     const memberships = queryCache.queryClient.getQueryData<Membership[]>(MEMBERSHIPS_QUERY_KEY);
@@ -106,6 +111,7 @@ export function createAccountServices(
     queryClient: queryCache.queryClient,
     departmentSelection,
     syncQueue,
+    locationSharing,
     getDepartment,
     closeAccount,
   };

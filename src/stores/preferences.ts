@@ -14,6 +14,7 @@ export interface Preferences {
   theme: ThemePreference;
   /** Null until the member has chosen one. */
   calendarView: CalendarView | null;
+  isLocationSharingEnabled: boolean;
 }
 
 const BUILD_SERVER_URL = parseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
@@ -26,6 +27,11 @@ export function createPreferencesStore(storage: KeyValueStorage) {
   return createPersistedStore<Preferences>(storage, {
     name: 'preferences',
     version: 1,
-    initialState: { customServerUrl: null, theme: 'system', calendarView: null },
+    initialState: {
+      customServerUrl: null,
+      theme: 'system',
+      calendarView: null,
+      isLocationSharingEnabled: true,
+    },
   });
 }

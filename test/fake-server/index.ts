@@ -8,6 +8,7 @@ import { addAccountRoutes } from './accounts';
 import { addApparatusRoutes } from './apparatus';
 import { addIncidentRoutes } from './incidents';
 import { addMediaRoutes } from './media';
+import { addPingRoutes } from './pings';
 import { addReportRoutes } from './reports';
 import { FakeRouter } from './router';
 
@@ -22,6 +23,7 @@ const ROUTE_GROUPS = [
   addApparatusRoutes,
   addIncidentRoutes,
   addMediaRoutes,
+  addPingRoutes,
   addReportRoutes,
 ];
 

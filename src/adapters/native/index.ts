@@ -5,6 +5,8 @@ import type { Adapters } from '@/adapters';
 import { NativeDatePicker } from './date-picker';
 import { nativeFiles } from './files';
 import { nativeImages } from './images';
+import { nativeLocation } from './location';
+import { createNativeMap } from './map';
 import { nativeNetwork } from './network';
 import { nativePrinting } from './printing';
 import { nativeSharing } from './sharing';
@@ -19,5 +21,7 @@ export const nativeAdapters: Adapters = {
   files: nativeFiles,
   images: nativeImages,
   printing: nativePrinting,
+  location: nativeLocation,
+  map: createNativeMap(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
   DatePicker: NativeDatePicker,
 };

@@ -1,9 +1,10 @@
-import { useEffect, useState } from 'react';
+import { Fragment, useEffect, useState } from 'react';
 
 import type { Incident, ResponderState } from '@/api/schema';
 import { ContentColumn } from '@/components/common/screen';
 import { LiveIncidentCard } from '@/components/incidents/live-incident-card';
 import { PreviousIncidentsSheet } from '@/components/incidents/previous-incidents-sheet';
+import { LocationSharingStatus } from '@/components/location/location-sharing-status';
 import { Button } from '@/components/ui/button';
 import { useOwnStatus } from '@/hooks/incidents/use-own-status';
 import { t } from '@/translations';
@@ -32,12 +33,14 @@ export function LiveIncidents({ incidents }: { incidents: Incident[] }) {
   return (
     <ContentColumn className="gap-3 py-3">
       {(isExpanded ? incidents : incidents.slice(0, COLLAPSED_CARD_COUNT)).map((incident) => (
-        <LiveIncidentCard
-          key={incident.id}
-          incident={incident}
-          isButtonDisabled={isCoolingDown}
-          onChangeStatus={(state) => changeStatus(incident, state)}
-        />
+        <Fragment key={incident.id}>
+          <LiveIncidentCard
+            incident={incident}
+            isButtonDisabled={isCoolingDown}
+            onChangeStatus={(state) => changeStatus(incident, state)}
+          />
+          <LocationSharingStatus incident={incident} />
+        </Fragment>
       ))}
       {incidents.length > COLLAPSED_CARD_COUNT && (
         <Button

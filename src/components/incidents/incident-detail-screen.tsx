@@ -4,6 +4,8 @@ import { Notice } from '@/components/common/notice';
 import { QueryScreen } from '@/components/common/query-content';
 import { Screen, ScreenFooter } from '@/components/common/screen';
 import { ScrollContent } from '@/components/common/scroll-content';
+import { LocationSharingStatus } from '@/components/location/location-sharing-status';
+import { MemberStatusButton } from '@/components/map/member-status-entry';
 import { ReportStateCard } from '@/components/reports/report-state-card';
 import { useNow } from '@/hooks/common/use-now';
 import { usePermission, useTimeZone } from '@/hooks/departments/use-department';
@@ -60,12 +62,16 @@ export function IncidentDetailScreen({ id }: { id: string }) {
               <ReportStateCard incident={incident} report={query.data?.report} />
             )}
             <IncidentTabsCard query={query} />
+            {canDispatch && query.data && incident.status !== 'closed' && (
+              <MemberStatusButton incident={query.data} />
+            )}
             {incident.status !== 'closed' && (
               <ReportStateCard incident={incident} report={query.data?.report} />
             )}
           </ScrollContent>
           {incident.status !== 'closed' && (
             <ScreenFooter>
+              <LocationSharingStatus incident={incident} />
               <StatusButtons
                 currentState={incident.ownState}
                 onChange={(state) => ownStatus.setOwnStatus(incident, state)}

@@ -10,6 +10,7 @@ import { TileChoiceField } from '@/components/forms/choice-fields';
 import { DateTimeField } from '@/components/forms/date-fields';
 import { FormScreen } from '@/components/forms/form-screen';
 import { TextField } from '@/components/forms/text-field';
+import { CoordinatesField } from '@/components/map/coordinates-field';
 import { Card } from '@/components/ui/card';
 import { useFormSubmit } from '@/hooks/common/use-form-submit';
 import { useNow } from '@/hooks/common/use-now';
@@ -96,14 +97,7 @@ export function IncidentForm({ incident, onSubmit }: IncidentFormProps) {
           isOptional={!incident}
         />
         {!incident && <CloseAtOnceSwitch control={control} />}
-        <TextField
-          control={control}
-          name="coordinates"
-          label={t('incidents.form.coordinates')}
-          hint={t('incidents.form.coordinatesHint')}
-          keyboardType="numbers-and-punctuation"
-          autoCorrect={false}
-        />
+        <CoordinatesField control={control} name="coordinates" />
         <TextField
           control={control}
           name="externalNumber"

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import type { Incident } from '@/api/schema';
+import { IncidentMapPreview } from '@/components/map/incident-map-preview';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
@@ -54,6 +55,7 @@ export function IncidentSummaryCard({ incident }: { incident: Incident }) {
           </Text>
         )}
       </View>
+      <IncidentMapPreview incident={incident} />
     </Card>
   );
 }

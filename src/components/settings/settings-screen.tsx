@@ -4,11 +4,13 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 
+import { EmailAlertsRow } from '@/components/alerts/email-alerts-row';
 import { SignOutSheet } from '@/components/auth/sign-out-sheet';
 import { ListRow, RowGroup } from '@/components/common/list-row';
 import { Screen } from '@/components/common/screen';
 import { ScrollContent } from '@/components/common/scroll-content';
 import { Section } from '@/components/common/section';
+import { LocationPreferenceRow } from '@/components/location/location-preference-row';
 import { Avatar } from '@/components/ui/avatar';
 import { IconTile } from '@/components/ui/icon-tile';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -40,6 +42,10 @@ export function SettingsScreen() {
             subtitle={user.email}
             leading={<Avatar isLarge name={member.name} />}
           />
+        </RowGroup>
+        <RowGroup>
+          <LocationPreferenceRow />
+          <EmailAlertsRow />
         </RowGroup>
         <Section title={t('settings.theme')}>
           <SegmentedControl options={THEME_OPTIONS} value={theme} onChange={setTheme} />

@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { type ReactNode, useCallback, useState } from 'react';
 import { Drawer } from 'react-native-drawer-layout';
 
+import { IncidentAlertHost } from '@/components/alerts/incident-alert-host';
 import { OpenDrawerContext } from '@/components/common/navigation';
 import { useFleet } from '@/hooks/apparatus/use-apparatus';
 import { useBackHandler } from '@/hooks/common/use-back-handler';
@@ -49,7 +50,9 @@ export function DepartmentShell({ children }: { children: ReactNode }) {
           <DrawerContent isVisible={isOpen || isWide} onNavigate={closeDrawer} />
         )}
       >
-        <OpenDrawerContext value={isWide ? null : openDrawer}>{children}</OpenDrawerContext>
+        <OpenDrawerContext value={isWide ? null : openDrawer}>
+          <IncidentAlertHost>{children}</IncidentAlertHost>
+        </OpenDrawerContext>
       </Drawer>
     </BottomSheetModalProvider>
   );

@@ -77,7 +77,7 @@ export function DrawerContent({ isVisible, onNavigate }: DrawerContentProps) {
       </View>
 
       <Divider />
-      <SyncStatusRow />
+      <SyncStatusRow onPress={() => openRoute('/unsent')} />
       <ListRow
         title={t('departments.switch')}
         subtitle={department.name}

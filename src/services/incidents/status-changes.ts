@@ -12,9 +12,9 @@ import { cacheIncident } from './incident-cache';
 interface StatusChange {
   incident: Pick<Incident, 'id' | 'number'>;
   state: ResponderState;
-  member: Member;
+  member: Pick<Member, 'id' | 'name' | 'rank'>;
   /** The signed-in member, when they enter the status of another. */
-  recorder?: Member;
+  recorder?: Pick<Member, 'id' | 'name'>;
 }
 
 export function enqueueStatusChange(
@@ -24,10 +24,14 @@ export function enqueueStatusChange(
   const now = new Date().toISOString();
   department.syncQueue.enqueueMutation(department.departmentId, {
     kind: 'statusChange',
-    label: t('incidents.statusChangeLabel', {
-      state: t(`incidents.states.${state}`),
-      number: incident.number,
-    }),
+    label: t(
+      recorder.id === member.id ? 'incidents.statusChangeLabel' : 'map.memberStatus.mutationLabel',
+      {
+        name: member.name,
+        state: t(`incidents.states.${state}`),
+        number: incident.number,
+      },
+    ),
     payload: {
       id: randomUUID(),
       incidentId: incident.id,

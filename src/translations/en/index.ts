@@ -1,5 +1,6 @@
 import account from './account.json';
 import activity from './activity.json';
+import alerts from './alerts.json';
 import apparatus from './apparatus.json';
 import auth from './auth.json';
 import certifications from './certifications.json';
@@ -25,6 +26,7 @@ import training from './training.json';
 export const en = {
   account,
   activity,
+  alerts,
   apparatus,
   auth,
   certifications,

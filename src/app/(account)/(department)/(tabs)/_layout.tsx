@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import Building from 'lucide-react-native/icons/building-2';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import MapIcon from 'lucide-react-native/icons/map';
 import Settings from 'lucide-react-native/icons/settings';
 
 import { BottomTabBar, buildTabOptions } from '@/components/shell/bottom-tab-bar';
@@ -10,6 +11,7 @@ export default function TabsLayout() {
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <BottomTabBar {...props} />}>
       <Tabs.Screen name="index" options={buildTabOptions(t('common.tabs.home'), CalendarDays)} />
+      <Tabs.Screen name="map" options={buildTabOptions(t('common.tabs.map'), MapIcon)} />
       <Tabs.Screen
         name="department"
         options={buildTabOptions(t('common.tabs.department'), Building)}

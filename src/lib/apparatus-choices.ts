@@ -1,7 +1,7 @@
 import type { Apparatus } from '@/api/schema';
 import { t } from '@/translations';
 
-import { type ApparatusReference, formatUnitNumber } from './apparatus';
+import { type ApparatusReference, formatUnitNumber, isActiveApparatus } from './apparatus';
 
 const MAX_SUGGESTED_APPARATUS = 12;
 
@@ -14,7 +14,7 @@ export function listApparatusChoices(
   references: ApparatusReference[],
   selectedIds: string[],
 ) {
-  const activeFleet = fleet.filter(({ status }) => status !== 'retired');
+  const activeFleet = fleet.filter(isActiveApparatus);
   const suggested = activeFleet.length <= MAX_SUGGESTED_APPARATUS ? activeFleet : [];
   const ids = new Set([...[...references, ...suggested].map(({ id }) => id), ...selectedIds]);
 

@@ -1,0 +1,1 @@
+export { ApparatusListScreen as default } from '@/components/apparatus/apparatus-list-screen';

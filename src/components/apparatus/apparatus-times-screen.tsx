@@ -1,0 +1,75 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { FormProvider, useForm } from 'react-hook-form';
+
+import type { AssignedApparatus, Incident } from '@/api/schema';
+import { navigateBack } from '@/components/common/navigation';
+import { Section } from '@/components/common/section';
+import { FormScreen } from '@/components/forms/form-screen';
+import { ResponseTimeFields } from '@/components/forms/response-time-fields';
+import { useApparatusActions } from '@/hooks/apparatus/use-apparatus-actions';
+import { useFormSubmit } from '@/hooks/common/use-form-submit';
+import { useTimeZone } from '@/hooks/departments/use-department';
+import { useIncident } from '@/hooks/incidents/use-incidents';
+import { createApparatusTimesSchema } from '@/lib/apparatus-forms';
+import { pickChangedFields } from '@/lib/changed-fields';
+import { joinDetails } from '@/lib/text';
+import { showToast } from '@/stores/toasts';
+import { t } from '@/translations';
+
+import { ListedRecordScreen } from './listed-record-screen';
+
+export function ApparatusTimesScreen({
+  apparatusId,
+  incidentId,
+}: {
+  apparatusId: string;
+  incidentId: string;
+}) {
+  const { query, summary: incident } = useIncident(incidentId);
+  return (
+    <ListedRecordScreen
+      title={t('apparatus.times.title')}
+      query={{ data: incident?.apparatus, error: query.error, refetch: query.refetch }}
+      recordId={apparatusId}
+    >
+      {(assignment) => incident && <TimesForm incident={incident} assignment={assignment} />}
+    </ListedRecordScreen>
+  );
+}
+
+function TimesForm({
+  incident,
+  assignment,
+}: {
+  incident: Incident;
+  assignment: AssignedApparatus;
+}) {
+  const { assignApparatus } = useApparatusActions();
+  const { dispatchedAt, enRouteAt, onSceneAt, clearedAt } = assignment;
+  const original = { dispatchedAt, enRouteAt, onSceneAt, clearedAt };
+  const form = useForm({
+    resolver: zodResolver(createApparatusTimesSchema(useTimeZone())),
+    defaultValues: original,
+  });
+  const submitForm = useFormSubmit(form, async (times) => {
+    await assignApparatus(incident.id, assignment.id, pickChangedFields(original, times));
+    showToast(t('common.saved'));
+    navigateBack();
+  });
+
+  return (
+    <FormScreen
+      title={t('apparatus.times.title')}
+      subtitle={joinDetails(incident.number, incident.address)}
+      control={form.control}
+      submitLabel={t('common.saveChanges')}
+      onSubmit={submitForm}
+    >
+      <Section title={assignment.unitNumber}>
+        <FormProvider {...form}>
+          <ResponseTimeFields />
+        </FormProvider>
+      </Section>
+    </FormScreen>
+  );
+}

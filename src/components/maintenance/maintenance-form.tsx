@@ -1,0 +1,89 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+
+import { DeleteRecordButton } from '@/components/apparatus/delete-record-button';
+import { navigateBack } from '@/components/common/navigation';
+import { Section } from '@/components/common/section';
+import { DateField } from '@/components/forms/date-fields';
+import { FormScreen } from '@/components/forms/form-screen';
+import { TextField } from '@/components/forms/text-field';
+import { MoneyField } from '@/components/forms/typed-text-fields';
+import { useApparatus } from '@/hooks/apparatus/use-apparatus';
+import { useFormSubmit } from '@/hooks/common/use-form-submit';
+import { useToday } from '@/hooks/departments/use-department';
+import { createMaintenanceFormSchema, type MaintenanceFields } from '@/lib/apparatus-forms';
+import { formatMoneyInput } from '@/lib/money';
+import { showToast } from '@/stores/toasts';
+import { t } from '@/translations';
+
+interface MaintenanceFormProps {
+  apparatusId: string;
+  title: string;
+  submitLabel: string;
+  successMessage: string;
+  initialFields?: Partial<MaintenanceFields>;
+  onSubmit: (fields: MaintenanceFields) => Promise<void>;
+  onDelete?: () => Promise<void>;
+}
+
+export function MaintenanceForm({
+  apparatusId,
+  successMessage,
+  initialFields,
+  onSubmit,
+  onDelete,
+  ...screenProps
+}: MaintenanceFormProps) {
+  const { data: apparatus } = useApparatus(apparatusId);
+  const today = useToday();
+  const form = useForm({
+    resolver: zodResolver(createMaintenanceFormSchema(today)),
+    defaultValues: {
+      date: initialFields?.date ?? today,
+      description: initialFields?.description ?? '',
+      cost: formatMoneyInput(initialFields?.cost ?? null),
+    },
+  });
+  const { control } = form;
+  const submitForm = useFormSubmit(form, async (fields) => {
+    await onSubmit(fields);
+    showToast(successMessage);
+    navigateBack();
+  });
+
+  return (
+    <FormScreen
+      {...screenProps}
+      subtitle={apparatus?.unitNumber}
+      control={control}
+      onSubmit={submitForm}
+      actions={
+        onDelete && (
+          <DeleteRecordButton
+            label={t('apparatus.maintenance.delete')}
+            title={t('apparatus.maintenance.deleteTitle')}
+            message={t('apparatus.maintenance.deleteMessage')}
+            successMessage={t('apparatus.maintenance.deleted')}
+            onDelete={() => onDelete().then(() => form.reset())}
+          />
+        )
+      }
+    >
+      <Section>
+        <DateField control={control} name="date" label={t('apparatus.maintenance.date')} />
+        <TextField
+          multiline
+          control={control}
+          name="description"
+          label={t('apparatus.maintenance.description')}
+        />
+        <MoneyField
+          control={control}
+          name="cost"
+          label={t('apparatus.maintenance.cost')}
+          hint={t('apparatus.maintenance.costHint')}
+        />
+      </Section>
+    </FormScreen>
+  );
+}

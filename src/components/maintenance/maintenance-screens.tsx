@@ -1,0 +1,93 @@
+import { useRef } from 'react';
+
+import { ListedRecordScreen } from '@/components/apparatus/listed-record-screen';
+import { useClientId } from '@/hooks/common/use-client-id';
+import { useEquipmentActions, useOpenDefects } from '@/hooks/equipment/use-equipment';
+import { useMaintenanceActions, useMaintenanceEntries } from '@/hooks/maintenance/use-maintenance';
+import type { MaintenanceFields } from '@/lib/apparatus-forms';
+import { t } from '@/translations';
+
+import { MaintenanceForm } from './maintenance-form';
+
+export function NewMaintenanceScreen({ apparatusId }: { apparatusId: string }) {
+  const entryId = useClientId();
+  const { saveEntry } = useMaintenanceActions(apparatusId);
+  return (
+    <MaintenanceForm
+      apparatusId={apparatusId}
+      title={t('apparatus.maintenance.new')}
+      submitLabel={t('common.save')}
+      successMessage={t('apparatus.maintenance.created')}
+      onSubmit={(fields) => saveEntry(entryId, fields)}
+    />
+  );
+}
+
+export function EditMaintenanceScreen({
+  apparatusId,
+  entryId,
+}: {
+  apparatusId: string;
+  entryId: string;
+}) {
+  const { saveEntry, deleteEntry } = useMaintenanceActions(apparatusId);
+  const title = t('apparatus.maintenance.edit');
+  return (
+    <ListedRecordScreen title={title} query={useMaintenanceEntries(apparatusId)} recordId={entryId}>
+      {(entry) => (
+        <MaintenanceForm
+          apparatusId={apparatusId}
+          title={title}
+          submitLabel={t('common.saveChanges')}
+          successMessage={t('common.saved')}
+          initialFields={entry}
+          onSubmit={(fields) => saveEntry(entryId, fields, entry)}
+          onDelete={() => deleteEntry(entryId)}
+        />
+      )}
+    </ListedRecordScreen>
+  );
+}
+
+/** Resolves a defect together with a new maintenance entry. */
+export function ResolveDefectScreen({
+  apparatusId,
+  defectId,
+}: {
+  apparatusId: string;
+  defectId: string;
+}) {
+  const entryId = useClientId();
+  const attemptCountRef = useRef(0);
+  const { resolveDefect } = useEquipmentActions(apparatusId);
+  const { saveEntry } = useMaintenanceActions(apparatusId);
+  const title = t('apparatus.defects.title');
+
+  async function resolveWithEntry(fields: MaintenanceFields) {
+    attemptCountRef.current += 1;
+    await resolveDefect(defectId, { maintenance: { id: entryId, ...fields } });
+    // After a lost response, the stored entry has the first attempt's values.
+    if (attemptCountRef.current > 1) await saveEntry(entryId, fields);
+  }
+
+  return (
+    <ListedRecordScreen title={title} query={useOpenDefects(apparatusId)} recordId={defectId}>
+      {({ itemName, result, note }) => (
+        <MaintenanceForm
+          apparatusId={apparatusId}
+          title={title}
+          submitLabel={title}
+          successMessage={t('apparatus.defects.done')}
+          initialFields={{
+            description: t('apparatus.defects.description', {
+              name: itemName,
+              result: t(`apparatus.check.results.${result}`).toLowerCase(),
+              note,
+            }),
+          }}
+          onSubmit={resolveWithEntry}
+        />
+      )}
+    </ListedRecordScreen>
+  );
+}

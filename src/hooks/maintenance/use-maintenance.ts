@@ -1,0 +1,46 @@
+import { useQuery } from '@tanstack/react-query';
+
+import {
+  createMaintenanceEntry,
+  deleteMaintenanceEntry,
+  fetchMaintenanceLog,
+  updateMaintenanceEntry,
+} from '@/api/maintenance';
+import type { MaintenanceEntry } from '@/api/schema';
+import { useApparatusWrites } from '@/hooks/apparatus/use-apparatus-writes';
+import { usePagedQuery } from '@/hooks/common/use-paged-query';
+import { useDepartmentServices } from '@/hooks/departments/use-department';
+import type { MaintenanceFields } from '@/lib/apparatus-forms';
+import { apparatusKeys } from '@/services/apparatus/apparatus-cache';
+
+export function useMaintenanceEntries(apparatusId: string) {
+  const { client } = useDepartmentServices();
+  return usePagedQuery({
+    queryKey: apparatusKeys.maintenance(apparatusId),
+    fetchPage: (page) => fetchMaintenanceLog(client, apparatusId, page),
+  });
+}
+
+export function useMaintenanceTotals(apparatusId: string) {
+  const { client } = useDepartmentServices();
+  return useQuery({
+    queryKey: apparatusKeys.maintenanceTotals(apparatusId),
+    queryFn: async () =>
+      (await fetchMaintenanceLog(client, apparatusId, { limit: 1 })).yearlyTotals,
+  });
+}
+
+export function useMaintenanceActions(apparatusId: string) {
+  const { client } = useDepartmentServices();
+  const { runWrite, saveRecord } = useApparatusWrites();
+  return {
+    saveEntry: (id: string, fields: MaintenanceFields, original?: MaintenanceEntry) =>
+      saveRecord({
+        fields,
+        original,
+        createRecord: () => createMaintenanceEntry(client, apparatusId, { id, ...fields }),
+        updateRecord: (changes) => updateMaintenanceEntry(client, apparatusId, id, changes),
+      }),
+    deleteEntry: (id: string) => runWrite(deleteMaintenanceEntry(client, apparatusId, id)),
+  };
+}

@@ -1,0 +1,65 @@
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+
+import { createEquipmentCheck } from '@/api/equipment';
+import type { Page } from '@/api/pagination';
+import type { Apparatus, EquipmentCheck, EquipmentCheckDetail, EquipmentItem } from '@/api/schema';
+import { applyChecksToFleet, applyChecksToItems, prependChecks } from '@/lib/equipment-checks';
+import { apparatusKeys } from '@/services/apparatus/apparatus-cache';
+import type { DepartmentServices } from '@/services/department';
+import type { MutationHandler } from '@/services/sync/mutation-handlers';
+import { getMutationAgeMs } from '@/services/sync/sync-queue';
+import { t } from '@/translations';
+
+/** Queues the check before it deletes the draft, so that one of the two is always stored. */
+export function enqueueEquipmentCheck(
+  department: DepartmentServices,
+  check: EquipmentCheckDetail,
+  unitNumber: string,
+): void {
+  department.syncQueue.enqueueMutation(department.departmentId, {
+    kind: 'equipmentCheck',
+    label: t('apparatus.check.mutationLabel', { unitNumber }),
+    payload: check,
+  });
+  department.equipmentCheckDrafts.deleteDraft(check.apparatusId);
+}
+
+/** Keeps the check on screen between its removal from the queue and the next responses. */
+function cacheEquipmentCheck(queryClient: QueryClient, check: EquipmentCheckDetail) {
+  const { apparatusId } = check;
+  void queryClient.cancelQueries({ queryKey: apparatusKeys.all });
+  queryClient.setQueryData(apparatusKeys.check(apparatusId, check.id), check);
+  queryClient.setQueryData<Apparatus[]>(
+    apparatusKeys.fleet,
+    (fleet) => fleet && applyChecksToFleet(fleet, [check]),
+  );
+  queryClient.setQueryData<EquipmentItem[]>(
+    apparatusKeys.equipment(apparatusId),
+    (items) => items && applyChecksToItems(items, [check]),
+  );
+  queryClient.setQueryData<InfiniteData<Page<EquipmentCheck>>>(
+    apparatusKeys.checks(apparatusId),
+    (data) =>
+      data && {
+        ...data,
+        pages: data.pages.map((page, index) =>
+          index === 0 ? { ...page, items: prependChecks(page.items, [check]) } : page,
+        ),
+      },
+  );
+  void queryClient.invalidateQueries({ queryKey: apparatusKeys.all });
+}
+
+export const equipmentCheckHandler: MutationHandler<'equipmentCheck'> = {
+  async send(mutation, { client, queryClient }) {
+    const { id, apparatusId, items, notes, odometer } = mutation.payload;
+    const check = await createEquipmentCheck(client, apparatusId, {
+      id,
+      notes,
+      odometer,
+      items: items.map(({ itemId, result, note }) => ({ itemId, result, note })),
+      ageMs: getMutationAgeMs(mutation),
+    });
+    cacheEquipmentCheck(queryClient, check);
+  },
+};

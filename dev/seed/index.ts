@@ -4,10 +4,12 @@ import { getAdapter } from 'axios';
 
 import { hasErrorCode } from '@/lib/errors';
 
+import { seedCertifications } from './certifications';
 import { seedDepartment } from './department';
 import { seedIncidents } from './incidents';
 import { seedPings } from './pings';
 import { seedReports } from './reports';
+import { seedTraining } from './training';
 
 /** Does nothing when the demo admin already has an account. */
 export async function seedDemoDepartment(serverUrl: string): Promise<void> {
@@ -18,6 +20,8 @@ export async function seedDemoDepartment(serverUrl: string): Promise<void> {
   );
   if (!department) return;
 
+  await seedTraining(department);
+  await seedCertifications(department);
   const incidents = await seedIncidents(department);
   await seedReports(department, incidents);
   await seedPings(department, incidents);

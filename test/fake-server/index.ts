@@ -6,11 +6,13 @@ import { ApiError } from '@/lib/errors';
 
 import { addAccountRoutes } from './accounts';
 import { addApparatusRoutes } from './apparatus';
+import { addCertificationRoutes } from './certifications';
 import { addIncidentRoutes } from './incidents';
 import { addMediaRoutes } from './media';
 import { addPingRoutes } from './pings';
 import { addReportRoutes } from './reports';
 import { FakeRouter } from './router';
+import { addTrainingRoutes } from './training';
 
 /** Stands between the app and the fake server, to drop a request or lose its response. */
 export type Interceptor = (
@@ -21,10 +23,12 @@ export type Interceptor = (
 const ROUTE_GROUPS = [
   addAccountRoutes,
   addApparatusRoutes,
+  addCertificationRoutes,
   addIncidentRoutes,
   addMediaRoutes,
   addPingRoutes,
   addReportRoutes,
+  addTrainingRoutes,
 ];
 
 /** The API in memory, behind an axios adapter. The contract suite checks it against the real one. */

@@ -2,6 +2,7 @@ import { RowGroup } from '@/components/common/list-row';
 import { Screen } from '@/components/common/screen';
 import { ScrollContent } from '@/components/common/scroll-content';
 import { MembersMenuRow } from '@/components/members/members-menu-row';
+import { TrainingMenuRow } from '@/components/training/training-menu-row';
 import { useDepartmentServices, useMembership } from '@/hooks/departments/use-department';
 import { joinDetails } from '@/lib/text';
 import { t } from '@/translations';
@@ -19,6 +20,7 @@ export function DepartmentScreen() {
       <ScrollContent onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
         <RowGroup>
           <MembersMenuRow />
+          <TrainingMenuRow />
         </RowGroup>
       </ScrollContent>
     </Screen>

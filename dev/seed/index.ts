@@ -5,6 +5,7 @@ import { getAdapter } from 'axios';
 import { hasErrorCode } from '@/lib/errors';
 
 import { seedCertifications } from './certifications';
+import { seedApparatus } from './apparatus';
 import { seedDepartment } from './department';
 import { seedIncidents } from './incidents';
 import { seedPings } from './pings';
@@ -23,6 +24,7 @@ export async function seedDemoDepartment(serverUrl: string): Promise<void> {
   await seedTraining(department);
   await seedCertifications(department);
   const incidents = await seedIncidents(department);
+  await seedApparatus(department, incidents);
   await seedReports(department, incidents);
   await seedPings(department, incidents);
 }

@@ -1,5 +1,6 @@
 import type { KeyValueStorage } from '@/adapters/storage';
 import type { ApiClient } from '@/api/client';
+import { createEquipmentCheckDrafts } from '@/stores/equipment-check-drafts';
 import { createReportDrafts } from '@/stores/report-drafts';
 import { createStationFilterStore } from '@/stores/station-filter';
 
@@ -31,6 +32,7 @@ export function createDepartmentServices(scope: DepartmentScope) {
     stationFilter: createStationFilterStore(scope.storage),
     mediaUploads,
     mediaDownloads,
+    equipmentCheckDrafts: createEquipmentCheckDrafts(scope.storage),
     reportDrafts: createReportDrafts(scope.storage),
 
     /** Runs when the server may be reachable again. */

@@ -1,3 +1,4 @@
+import { ApparatusMenuRow } from '@/components/apparatus/apparatus-menu-row';
 import { RowGroup } from '@/components/common/list-row';
 import { Screen } from '@/components/common/screen';
 import { ScrollContent } from '@/components/common/scroll-content';
@@ -21,6 +22,7 @@ export function DepartmentScreen() {
         <RowGroup>
           <MembersMenuRow />
           <TrainingMenuRow />
+          <ApparatusMenuRow />
         </RowGroup>
       </ScrollContent>
     </Screen>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { IncidentDetail } from '@/api/schema';
+import { IncidentApparatusList } from '@/components/apparatus/incident-apparatus-list';
 import { QueryContent, type QueryState } from '@/components/common/query-content';
 import { Card } from '@/components/ui/card';
 import { TabBar } from '@/components/ui/tab-bar';
@@ -10,7 +11,7 @@ import { t } from '@/translations';
 
 import { StatusList } from './status-list';
 
-const TABS = ['timeline', 'responders'] as const;
+const TABS = ['timeline', 'responders', 'apparatus'] as const;
 const TAB_OPTIONS = TABS.map((value) => ({ value, label: t(`incidents.detail.tabs.${value}`) }));
 
 export function IncidentTabsCard({ query }: { query: QueryState<IncidentDetail> }) {
@@ -22,6 +23,8 @@ export function IncidentTabsCard({ query }: { query: QueryState<IncidentDetail> 
         return <StatusList incident={incident} entries={[...incident.timeline].reverse()} />;
       case 'responders':
         return <StatusList incident={incident} entries={listCurrentStatuses(incident.timeline)} />;
+      case 'apparatus':
+        return <IncidentApparatusList incident={incident} />;
     }
   }
 

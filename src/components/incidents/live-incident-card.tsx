@@ -13,6 +13,7 @@ import { useNow } from '@/hooks/common/use-now';
 import { useTheme } from '@/hooks/common/use-theme';
 import { useTimeZone } from '@/hooks/departments/use-department';
 import { useUnsentPayloads } from '@/hooks/sync/use-queued-mutations';
+import { formatUnclearedApparatus } from '@/lib/apparatus-assignments';
 import { formatTimeRelativeTo } from '@/lib/instants';
 import { joinDetails } from '@/lib/text';
 import { getDefaultNextState } from '@/lib/transitions';
@@ -49,6 +50,11 @@ export function LiveIncidentCard({
   const textStyle = { color: colors[palette.text] };
   const { ownState, responderCount, onSceneCount } = incident;
   const nextState = getDefaultNextState(ownState);
+  const responseSummary = joinDetails(
+    formatUnclearedApparatus(incident),
+    responderCount > 0 &&
+      t('incidents.liveCounts', { respondingCount: responderCount - onSceneCount, onSceneCount }),
+  );
 
   return (
     <View className={cn('rounded-xl', palette.fill)}>
@@ -85,12 +91,9 @@ export function LiveIncidentCard({
             {incident.notes}
           </Text>
         )}
-        {responderCount > 0 && (
+        {responseSummary !== '' && (
           <Text variant="secondary" style={textStyle}>
-            {t('incidents.liveCounts', {
-              respondingCount: responderCount - onSceneCount,
-              onSceneCount,
-            })}
+            {responseSummary}
           </Text>
         )}
         {ownState && (

@@ -4,10 +4,10 @@ import { Drawer } from 'react-native-drawer-layout';
 
 import { IncidentAlertHost } from '@/components/alerts/incident-alert-host';
 import { OpenDrawerContext } from '@/components/common/navigation';
-import { useFleet } from '@/hooks/apparatus/use-apparatus';
 import { useBackHandler } from '@/hooks/common/use-back-handler';
 import { POLL_INTERVAL_MS } from '@/hooks/common/use-polling';
 import { useIsWideLayout, useTheme } from '@/hooks/common/use-theme';
+import { useFleetPrefetch } from '@/hooks/equipment/use-equipment';
 import { useIncidentsInProgress } from '@/hooks/incidents/use-incidents';
 import { useRoster } from '@/hooks/members/use-roster';
 import { t } from '@/translations';
@@ -20,7 +20,7 @@ const DRAWER_WIDTH = 288;
 function BackgroundQueries() {
   useIncidentsInProgress({ refetchInterval: POLL_INTERVAL_MS });
   useRoster();
-  useFleet();
+  useFleetPrefetch();
   return null;
 }
 

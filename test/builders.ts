@@ -10,6 +10,7 @@ export function buildIncident(overrides: Partial<IncidentDetail> = {}): Incident
     externalNumber: null,
     type: 'fire',
     address: '418 Alder Street',
+    buildingKey: '418 alder st',
     lat: null,
     lng: null,
     notes: '',

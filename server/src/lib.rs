@@ -8,6 +8,7 @@ pub mod auth;
 pub mod certifications;
 pub mod clock;
 pub mod config;
+pub mod csv_output;
 pub mod database;
 pub mod departments;
 pub mod equipment;

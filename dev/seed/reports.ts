@@ -1,16 +1,73 @@
-import { createReport, saveReport, submitReport } from '@/api/reports';
+import { fetchIncident } from '@/api/incidents';
+import {
+  amendReport,
+  approveReport,
+  createReport,
+  returnReport,
+  saveReport,
+  submitReport,
+} from '@/api/reports';
+import type { Report } from '@/api/schema';
 import { buildDraftContent, buildPrefilledValues } from '@/lib/report-form';
 
+import type { ApiMember } from '../api-users';
+import { uploadPng } from '../images';
 import type { DemoDepartment } from './department';
 import type { DemoIncidents } from './incidents';
+import { drawHousePhoto } from './report-photos';
 
-const UNREPORTED_INCIDENT_COUNT = 2;
+/** How far the reports of the latest incidents have got, newest first. Older ones are approved. */
+const RECENT_STAGES = [
+  'none',
+  'draft',
+  'submitted',
+  'returned',
+  'submitted',
+  'none',
+  'submitted',
+  'approved',
+  'approved',
+  'approved',
+  'approved',
+  'amended',
+] as const;
 
-export async function seedReports(_department: DemoDepartment, { closed }: DemoIncidents) {
-  for (const { incident, scenario, author } of closed.slice(0, -UNREPORTED_INCIDENT_COUNT)) {
-    const { id, version } = await createReport(author.client, { incidentId: incident.id });
-    const prefilled = buildDraftContent(buildPrefilledValues(incident, incident.timeline));
-    const saved = await saveReport(author.client, id, { ...prefilled, ...scenario, version });
-    await submitReport(author.client, id, saved.version);
+const PHOTO_ZOOMS = [1, 1.6, 3];
+
+async function writeDraft(author: ApiMember, closed: DemoIncidents['closed'][number]) {
+  const { client } = author;
+  const incident = await fetchIncident(client, closed.incident.id);
+  const { id, version } = await createReport(client, { incidentId: incident.id });
+  const zooms = incident.type === 'fire' ? PHOTO_ZOOMS : [];
+  const photoKeys = await Promise.all(zooms.map((zoom) => uploadPng(client, drawHousePhoto(zoom))));
+  const prefilled = buildDraftContent(buildPrefilledValues(incident, incident.timeline));
+  return saveReport(client, id, { ...prefilled, ...closed.scenario, photoKeys, version });
+}
+
+async function amendPropertyLoss({ client }: ApiMember, { id, version }: Report) {
+  const comment = "Property loss corrected to the insurance adjuster's figure.";
+  const draft = await amendReport(client, id, { version, comment });
+  const saved = await saveReport(client, id, { version: draft.version, propertyLoss: 3150 });
+  await approveReport(client, id, (await submitReport(client, id, saved.version)).version);
+}
+
+export async function seedReports({ admin, responder }: DemoDepartment, { closed }: DemoIncidents) {
+  for (const [index, closedIncident] of closed.entries()) {
+    const stage = RECENT_STAGES[closed.length - 1 - index] ?? 'approved';
+    if (stage === 'none') continue;
+
+    // The responder's test login has the reports that still need work.
+    const author = stage === 'draft' || stage === 'returned' ? responder : closedIncident.author;
+    const draft = await writeDraft(author, closedIncident);
+    if (stage === 'draft') continue;
+
+    const { id, version } = await submitReport(author.client, draft.id, draft.version);
+    if (stage === 'returned') {
+      const comment = 'Add which ambulance took over care, and at what time.';
+      await returnReport(admin.client, id, { version, comment });
+    } else if (stage !== 'submitted') {
+      const approved = await approveReport(admin.client, id, version);
+      if (stage === 'amended') await amendPropertyLoss(admin, approved);
+    }
   }
 }

@@ -3,8 +3,14 @@ import { z } from 'zod';
 import type { Incident, Report, ResponderStatus, SaveReportRequest } from '@/api/schema';
 import { t } from '@/translations';
 
+import { MAX_PHOTO_COUNT } from './media';
 import { formatMoneyInput } from './money';
-import { deriveTimesFromTimeline, findTimeOrderErrors } from './response-times';
+import {
+  deriveTimesFromTimeline,
+  findTimeOrderErrors,
+  TIME_FIELDS,
+  type TimeField,
+} from './response-times';
 import { countCharacters } from './text';
 import { longTextSchema, moneySchema } from './validation';
 
@@ -27,12 +33,25 @@ const reportFieldsSchema = z.object({
   enRouteAt: timeSchema,
   onSceneAt: timeSchema,
   clearedAt: timeSchema,
+  apparatusIds: z.array(z.string()),
   personnelIds: z.array(z.string()),
   propertyLoss: moneySchema,
   injuries: injuriesSchema,
+  photoKeys: z.array(z.string()).max(MAX_PHOTO_COUNT, t('errors.fields.too_many')),
 });
 
 export type ReportFormValues = z.input<typeof reportFieldsSchema>;
+export type ReportField = keyof ReportFormValues;
+
+export const REPORT_FIELDS = Object.keys(reportFieldsSchema.shape) as ReportField[];
+
+export function getFieldLabel(field: ReportField): string {
+  return t(isTimeField(field) ? `incidents.times.${field}` : `reports.fields.${field}`);
+}
+
+export function isTimeField(field: ReportField): field is TimeField {
+  return TIME_FIELDS.some((timeField) => timeField === field);
+}
 
 /** The rules for Submit. A draft saves without meeting them. */
 export function createSubmissionSchema(timeZone: string) {
@@ -47,6 +66,10 @@ export function createSubmissionSchema(timeZone: string) {
   );
 }
 
+export const reviewCommentSchema = z.object({
+  comment: longTextSchema.min(1, t('errors.fields.required')),
+});
+
 export function buildPrefilledValues(
   incident: Incident,
   timeline: ResponderStatus[],
@@ -57,9 +80,11 @@ export function buildPrefilledValues(
     narrative: '',
     actionsTaken: '',
     ...deriveTimesFromTimeline(incident, timeline),
+    apparatusIds: incident.apparatus.map(({ id }) => id),
     personnelIds: [...new Set(attendedEntries.map(({ memberId }) => memberId))],
     propertyLoss: '',
     injuries: '0',
+    photoKeys: [],
   };
 }
 
@@ -72,21 +97,40 @@ export function buildStoredValues(report: Report): ReportFormValues {
     enRouteAt,
     onSceneAt,
     clearedAt,
+    apparatusIds: report.apparatusIds,
     personnelIds: report.personnelIds,
     propertyLoss: formatMoneyInput(report.propertyLoss),
     injuries: String(report.injuries),
+    photoKeys: report.photoKeys,
   };
 }
 
-export type DraftContent = Omit<SaveReportRequest, 'version'>;
+/** What the server can store. Unlike a submission, a draft's narrative can be short. */
+const draftSchema = reportFieldsSchema.extend({ narrative: longTextSchema });
 
-/** Omits a field that the server could not store, so that the rest of the draft still syncs. */
-export function buildDraftContent(values: ReportFormValues): DraftContent {
-  return {
-    ...values,
-    narrative: longTextSchema.safeParse(values.narrative).data,
-    actionsTaken: longTextSchema.safeParse(values.actionsTaken).data,
-    propertyLoss: moneySchema.safeParse(values.propertyLoss).data,
-    injuries: injuriesSchema.safeParse(values.injuries).data,
-  };
+export function isStorable(values: ReportFormValues): boolean {
+  return draftSchema.safeParse(values).success;
+}
+
+/** Takes from `fallback` each field that the server could not store, so that the rest syncs. */
+export function buildStorableValues(
+  values: ReportFormValues,
+  fallback: ReportFormValues,
+): ReportFormValues {
+  const invalidFields = REPORT_FIELDS.filter(
+    (field) => !draftSchema.shape[field].safeParse(values[field]).success,
+  );
+  return { ...values, ...pickFields(fallback, invalidFields) };
+}
+
+/** `values` must be storable. */
+export function buildDraftContent(values: ReportFormValues): Omit<SaveReportRequest, 'version'> {
+  return draftSchema.parse(values);
+}
+
+export function pickFields(
+  values: Partial<ReportFormValues>,
+  fields: readonly ReportField[],
+): Partial<ReportFormValues> {
+  return Object.fromEntries(fields.map((field) => [field, values[field]]));
 }

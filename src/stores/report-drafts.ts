@@ -1,34 +1,47 @@
 import type { KeyValueStorage } from '@/adapters/storage';
-import type { DraftContent, ReportFormValues } from '@/lib/report-form';
+import type { ErrorCode, FieldError, Report } from '@/api/schema';
+import type { ReportFormValues } from '@/lib/report-form';
+import type { IncidentReference } from '@/lib/reports';
 
 import { createPersistedStore } from './persisted-store';
 
-/** The version of a report that the server has just created, or has yet to create. */
-export const INITIAL_REPORT_VERSION = 1;
-
 export interface ReportDraft {
+  incident: IncidentReference;
   reportId: string;
-  /** The server's version that `values` is based on. */
-  version: number;
+  /** The server's report that `values` is based on. Undefined until the server has created it. */
+  base: Report | undefined;
   values: ReportFormValues;
   /** Whether `values` has edits that the server has not acknowledged. */
   isDirty: boolean;
+  /** The values of saves that got no response since `base`. The server may hold any of them. */
+  unacknowledgedValues: ReportFormValues[];
+  /** Why the server refused the draft. Automatic saves stop while it is set. */
+  rejection?: { code: ErrorCode; fieldErrors: FieldError[] };
+}
+
+/** The member's own entries, kept for reuse after they loaded a conflicting version. */
+export interface ConflictCopy {
+  id: string;
+  incidentId: string;
+  values: Partial<ReportFormValues>;
 }
 
 export interface ReportMutationPayloads {
-  reportSave: { incidentId: string; reportId: string; content: DraftContent };
+  reportSave: { incidentId: string; reportId: string; values: ReportFormValues };
   reportSubmit: { incidentId: string; reportId: string };
 }
 
+interface ReportDraftsState {
+  byIncidentId: Partial<Record<string, ReportDraft>>;
+  conflictCopies: ConflictCopy[];
+}
+
 export function createReportDrafts(storage: KeyValueStorage) {
-  const store = createPersistedStore<{ byIncidentId: Partial<Record<string, ReportDraft>> }>(
-    storage,
-    {
-      name: 'report-drafts',
-      version: 1,
-      initialState: { byIncidentId: {} },
-    },
-  );
+  const store = createPersistedStore<ReportDraftsState>(storage, {
+    name: 'report-drafts',
+    version: 1,
+    initialState: { byIncidentId: {}, conflictCopies: [] },
+  });
 
   function setDraft(incidentId: string, draft: ReportDraft | undefined) {
     store.setState(({ byIncidentId }) => ({
@@ -36,10 +49,30 @@ export function createReportDrafts(storage: KeyValueStorage) {
     }));
   }
 
+  function findDraftByReportId(reportId: string) {
+    return Object.values(store.getState().byIncidentId).find(
+      (draft) => draft?.reportId === reportId,
+    );
+  }
+
   return {
     store,
     setDraft,
+    findDraftByReportId,
     getDraft: (incidentId: string) => store.getState().byIncidentId[incidentId],
     deleteDraft: (incidentId: string) => setDraft(incidentId, undefined),
+
+    /** Does nothing if the member has discarded the draft, as they can during a request. */
+    updateDraft(reportId: string, getChanges: (draft: ReportDraft) => Partial<ReportDraft>) {
+      const draft = findDraftByReportId(reportId);
+      if (draft) setDraft(draft.incident.id, { ...draft, ...getChanges(draft) });
+    },
+
+    /** Adds or replaces `copy`. A copy without values is deleted. */
+    setConflictCopy(copy: ConflictCopy) {
+      const others = store.getState().conflictCopies.filter(({ id }) => id !== copy.id);
+      const isEmpty = Object.keys(copy.values).length === 0;
+      store.setState({ conflictCopies: isEmpty ? others : [copy, ...others] });
+    },
   };
 }

@@ -6,6 +6,7 @@ import { buildStoredValues, createSubmissionSchema } from '@/lib/report-form';
 
 import type { Caller } from './caller';
 import { canReadReport, INCIDENTS, REPORTS } from './incident-records';
+import { requireMediaKeys } from './media';
 import { getCurrentTime, throwFieldError, throwProblem } from './responses';
 import type { FakeRouter } from './router';
 
@@ -80,6 +81,7 @@ export function addReportRoutes(router: FakeRouter) {
     const changes = pickChangedFields<typeof content>(report, content);
     if (Object.keys(changes).length === 0) return report;
     if (!isEditable(report)) throwProblem(409, 'report_read_only');
+    requireMediaKeys(caller, 'photoKeys', content.photoKeys ?? []);
     return updateReport(report, version, changes);
   });
 

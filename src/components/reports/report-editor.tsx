@@ -1,76 +1,73 @@
 import { FormProvider } from 'react-hook-form';
-import { View } from 'react-native';
 
-import type { Incident, Report, ResponderStatus } from '@/api/schema';
-import { navigateBack } from '@/components/common/navigation';
-import { Notice } from '@/components/common/notice';
+import type { Incident, IncidentDetail, Report } from '@/api/schema';
+import { ApparatusSectionField } from '@/components/apparatus/apparatus-section-field';
 import { Screen } from '@/components/common/screen';
 import { Section } from '@/components/common/section';
 import { FormLayout } from '@/components/forms/form-layout';
 import { ResponseTimeFields } from '@/components/forms/response-time-fields';
 import { TextField } from '@/components/forms/text-field';
 import { MoneyField } from '@/components/forms/typed-text-fields';
+import { PhotoField } from '@/components/media/photo-field';
 import { MembersSectionField } from '@/components/members/members-section-field';
-import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { useFormSubmit } from '@/hooks/common/use-form-submit';
+import { useMembership } from '@/hooks/departments/use-department';
+import { useDraftState } from '@/hooks/reports/use-report-drafts';
 import { useReportEditor } from '@/hooks/reports/use-report-editor';
-import { useReportSyncState } from '@/hooks/reports/use-report-sync-state';
-import { showToast } from '@/stores/toasts';
+import { useUnsentPayloads } from '@/hooks/sync/use-queued-mutations';
+import { buildPrefilledValues } from '@/lib/report-form';
 import { t } from '@/translations';
+
+import { ConflictCopies } from './conflict-copies';
+import { ReportEditorFooter } from './report-editor-footer';
+import { ReportMenu } from './report-menu';
+import { ReviewNotices } from './review-notices';
+import { AttendanceSuggestion, TimesSuggestion } from './timeline-suggestions';
 
 interface ReportEditorProps {
   incident: Incident;
-  timeline: ResponderStatus[];
+  detail: IncidentDetail | undefined;
   report: Report | undefined;
 }
 
-export function ReportEditor({ incident, timeline, report }: ReportEditorProps) {
-  const { form, saveDraft, submitDraft } = useReportEditor(incident, timeline, report);
-  const { isDirty, errorCode } = useReportSyncState(incident.id);
-  const { control } = form;
+export function ReportEditor({ incident, detail, report }: ReportEditorProps) {
+  const { member } = useMembership();
+  const unsentEntries = useUnsentPayloads('statusChange');
+  const timeline =
+    detail?.timeline ?? unsentEntries.filter(({ incidentId }) => incidentId === incident.id);
+  const prefilledValues = buildPrefilledValues(incident, timeline);
+  const editor = useReportEditor(incident, report, prefilledValues);
+  const { isDirty } = useDraftState(incident.id);
+  const { control } = editor.form;
   const cleanState = report ? 'synced' : 'new';
-
-  function saveAndLeave() {
-    saveDraft();
-    showToast(t('reports.editor.draftSaved'));
-    navigateBack();
-  }
-
-  const submitForm = useFormSubmit(form, () => {
-    submitDraft();
-    showToast(t('reports.editor.submitted'));
-    navigateBack();
-  });
+  const suggestionProps = { incident, editor, prefilledValues };
 
   return (
     <Screen
       title={t('reports.titleWithNumber', { number: incident.number })}
       subtitle={t(`reports.editor.saveStates.${isDirty ? 'local' : cleanState}`)}
+      actions={<ReportMenu incidentId={incident.id} report={report} />}
     >
       <FormLayout
         footer={
-          <>
-            {errorCode && (
-              <Notice
-                tone="danger"
-                title={t(`errors.codes.${errorCode}`)}
-                message={t('reports.editor.textKept')}
-              />
-            )}
-            <View className="flex-row gap-2">
-              <Button
-                variant="outline"
-                className="flex-1"
-                label={t('reports.editor.saveDraft')}
-                onPress={saveAndLeave}
-              />
-              <Button className="flex-1" label={t('reports.editor.submit')} onPress={submitForm} />
-            </View>
-          </>
+          <ReportEditorFooter
+            incidentId={incident.id}
+            authorName={detail?.report?.authorName}
+            editor={editor}
+          />
         }
       >
-        <Section title={t('reports.fields.narrative')}>
+        {report && <ReviewNotices report={report} />}
+        <ConflictCopies incidentId={incident.id} onReuse={editor.addValues} />
+        <Section
+          title={t('reports.fields.narrative')}
+          accessory={
+            report &&
+            report.authorId !== member.id && (
+              <Text variant="caption">{t('reports.byAuthor', { name: report.author.name })}</Text>
+            )
+          }
+        >
           <TextField
             multiline
             isLabelHidden
@@ -89,21 +86,29 @@ export function ReportEditor({ incident, timeline, report }: ReportEditorProps) 
           />
         </Section>
         <Section
-          title={t('reports.fields.times')}
+          title={t('reports.sections.times')}
           accessory={
             timeline.length > 0 && <Text variant="caption">{t('reports.editor.prefilled')}</Text>
           }
         >
-          <FormProvider {...form}>
+          <FormProvider {...editor.form}>
             <ResponseTimeFields />
           </FormProvider>
+          <TimesSuggestion {...suggestionProps} />
         </Section>
+        <ApparatusSectionField
+          control={control}
+          name="apparatusIds"
+          label={t('reports.fields.apparatusIds')}
+          referencedApparatus={[...incident.apparatus, ...(report?.apparatus ?? [])]}
+        />
         <MembersSectionField
           control={control}
           name="personnelIds"
-          label={t('reports.fields.personnel')}
+          label={t('reports.fields.personnelIds')}
         />
-        <Section title={t('reports.fields.losses')}>
+        <AttendanceSuggestion {...suggestionProps} />
+        <Section title={t('reports.sections.losses')}>
           <MoneyField
             control={control}
             name="propertyLoss"
@@ -118,6 +123,7 @@ export function ReportEditor({ incident, timeline, report }: ReportEditorProps) 
             selectTextOnFocus
           />
         </Section>
+        <PhotoField control={control} name="photoKeys" label={t('reports.fields.photoKeys')} />
       </FormLayout>
     </Screen>
   );

@@ -1,13 +1,25 @@
+import Lock from 'lucide-react-native/icons/lock';
+
 import type { Incident, IncidentDetail } from '@/api/schema';
-import { QueryScreen } from '@/components/common/query-content';
-import { useDepartmentServices } from '@/hooks/departments/use-department';
+import { EmptyState } from '@/components/common/empty-state';
+import {
+  getVisibleData,
+  QueryFallback,
+  QueryScreen,
+  type QueryState,
+} from '@/components/common/query-content';
+import { Screen } from '@/components/common/screen';
+import { ScrollContent } from '@/components/common/scroll-content';
+import { Card } from '@/components/ui/card';
+import { useDepartmentServices, useMembership } from '@/hooks/departments/use-department';
 import { useIncident } from '@/hooks/incidents/use-incidents';
-import { useReport } from '@/hooks/reports/use-report';
-import { useReportAccess } from '@/hooks/reports/use-report-access';
-import { useUnsentPayloads } from '@/hooks/sync/use-queued-mutations';
-import { buildStoredValues } from '@/lib/report-form';
+import { useIncidentReport } from '@/hooks/reports/use-report';
+import { useDraftState } from '@/hooks/reports/use-report-drafts';
+import { canEditReport } from '@/lib/reports';
 import { t } from '@/translations';
 
+import { ConflictCopies } from './conflict-copies';
+import { QueuedReportView } from './queued-report-view';
 import { ReportEditor } from './report-editor';
 import { ReportView } from './report-view';
 
@@ -18,40 +30,65 @@ export function ReportScreen({ incidentId }: { incidentId: string }) {
       title={t('reports.title')}
       query={{ data: summary, error: query.error, refetch: query.refetch }}
     >
-      {(incident) => <IncidentReport incident={incident} detail={query.data} />}
+      {(incident) => <IncidentReport incident={incident} detailQuery={query} />}
     </QueryScreen>
   );
 }
 
-/** `detail` is undefined for an incident that this phone has seen only in a list. */
-function IncidentReport({ incident, detail }: { incident: Incident; detail?: IncidentDetail }) {
-  const { status, action } = useReportAccess(incident, detail?.report);
-  const reportQuery = useReport(detail?.report?.id);
-  const draft = useDepartmentServices().reportDrafts.getDraft(incident.id);
-  const unsentEntries = useUnsentPayloads('statusChange').filter(
-    ({ incidentId }) => incidentId === incident.id,
-  );
+interface IncidentReportProps {
+  incident: Incident;
+  /** It has no data for an incident that this phone has seen only in a list. */
+  detailQuery: QueryState<IncidentDetail>;
+}
 
-  if (action === 'write' || (action === 'edit' && (draft || reportQuery.data))) {
-    return (
-      <ReportEditor
-        incident={incident}
-        timeline={detail?.timeline ?? unsentEntries}
-        report={reportQuery.data}
-      />
-    );
+/** Shows the editor or the readable view, by the state of the report and of this phone's draft. */
+function IncidentReport({ incident, detailQuery }: IncidentReportProps) {
+  const membership = useMembership();
+  const { reportDrafts } = useDepartmentServices();
+  const { hasDraft, base, isDirty, isSubmitQueued } = useDraftState(incident.id);
+  const detail = detailQuery.data;
+  const readableSummary = detail?.report?.isReadable ? detail.report : undefined;
+  const reportId = (hasDraft ? base : readableSummary)?.id;
+  const reportQuery = useIncidentReport(reportId, detail);
+  const loadedReport = getVisibleData(reportQuery);
+  const report = hasDraft ? base : loadedReport;
+
+  const queuedDraft = isSubmitQueued && reportDrafts.getDraft(incident.id);
+  if (queuedDraft) return <QueuedReportView draft={queuedDraft} />;
+
+  const isUnstarted = incident.reportStatus === 'none' && !incident.voidedAt;
+  if (isDirty || (report ? canEditReport(membership, report) : isUnstarted)) {
+    return <ReportEditor incident={incident} detail={detail} report={report} />;
   }
-  if (draft && status !== incident.reportStatus) {
-    return <ReportView incident={incident} status={status} values={draft.values} />;
+  if (report) {
+    return <ReportView incident={incident} report={report} onRefresh={reportQuery.refetch} />;
   }
+
   return (
-    <QueryScreen
-      title={t('reports.titleWithNumber', { number: incident.number })}
-      query={reportQuery}
-    >
-      {(report) => (
-        <ReportView incident={incident} status={status} values={buildStoredValues(report)} />
-      )}
-    </QueryScreen>
+    <Screen title={t('reports.titleWithNumber', { number: incident.number })}>
+      <ScrollContent>
+        {detail && !reportId ? (
+          <UnreadableReport authorName={detail.report?.authorName} />
+        ) : (
+          <QueryFallback query={detail ? reportQuery : detailQuery} />
+        )}
+        <ConflictCopies incidentId={incident.id} />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+/** Without `authorName` there is no report, and none can be started. */
+function UnreadableReport({ authorName: name }: { authorName: string | undefined }) {
+  return (
+    <Card>
+      <EmptyState
+        isCompact
+        icon={Lock}
+        tone="neutral"
+        title={name ? t('reports.unreadable.title', { name }) : t('reports.statuses.none')}
+        message={t(name ? 'reports.unreadable.message' : 'errors.codes.incident_voided')}
+      />
+    </Card>
   );
 }

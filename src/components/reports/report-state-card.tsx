@@ -3,14 +3,15 @@ import FileText from 'lucide-react-native/icons/file-text';
 
 import type { Incident, ReportSummary } from '@/api/schema';
 import { ListRow } from '@/components/common/list-row';
-import { PendingMarker } from '@/components/sync/pending-marker';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { useReportAccess } from '@/hooks/reports/use-report-access';
+import { REPORT_STATUS_TONES } from '@/lib/reports';
 import { joinDetails } from '@/lib/text';
-import { getReportRecordKey } from '@/services/reports/report-sync';
 import { t } from '@/translations';
+
+import { ReportSyncMarker } from './report-sync-marker';
 
 interface ReportStateCardProps {
   incident: Incident;
@@ -24,7 +25,7 @@ export function ReportStateCard({ incident, report }: ReportStateCardProps) {
       <ListRow
         title={t('reports.title')}
         subtitle={joinDetails(t(`reports.statuses.${status}`), report?.authorName)}
-        leading={<IconTile icon={FileText} />}
+        leading={<IconTile icon={FileText} tone={REPORT_STATUS_TONES[status]} />}
         trailing={
           action && (
             <Text variant="label" className="text-primary">
@@ -34,7 +35,7 @@ export function ReportStateCard({ incident, report }: ReportStateCardProps) {
         }
         onPress={action && (() => router.navigate(`/incidents/${incident.id}/report`))}
       >
-        <PendingMarker matches={({ recordKey }) => recordKey === getReportRecordKey(incident.id)} />
+        <ReportSyncMarker incidentId={incident.id} />
       </ListRow>
     </Card>
   );

@@ -1,72 +1,97 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { View } from 'react-native';
 
-import type { Incident, ReportStatus } from '@/api/schema';
-import { Screen } from '@/components/common/screen';
+import type { Incident, Report } from '@/api/schema';
+import { ConfirmSheet } from '@/components/common/confirm-sheet';
+import { Notice } from '@/components/common/notice';
+import { Screen, ScreenFooter } from '@/components/common/screen';
 import { ScrollContent } from '@/components/common/scroll-content';
-import { LabeledValue, Section } from '@/components/common/section';
-import { MemberSummary } from '@/components/members/members-section-field';
-import { Text } from '@/components/ui/text';
-import { useTimeZone } from '@/hooks/departments/use-department';
-import { formatTimeRelativeTo } from '@/lib/instants';
-import { formatMoney, parseMoney } from '@/lib/money';
-import type { ReportFormValues } from '@/lib/report-form';
-import { TIME_FIELDS } from '@/lib/response-times';
+import { Button } from '@/components/ui/button';
+import { useDisclosure } from '@/hooks/common/use-disclosure';
+import { usePermission } from '@/hooks/departments/use-department';
+import { useReportActions } from '@/hooks/reports/use-report-actions';
+import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
-interface ReportViewProps {
+import { ConflictCopies } from './conflict-copies';
+import { ReportDocument } from './report-document';
+import { ReportMenu } from './report-menu';
+
+interface ReportProps {
   incident: Incident;
-  status: ReportStatus;
-  values: ReportFormValues;
+  report: Report;
 }
 
-export function ReportView({ incident, status, values }: ReportViewProps) {
-  const timeZone = useTimeZone();
-  const propertyLoss = parseMoney(values.propertyLoss);
-  const formatReportTime = (time: string | null) =>
-    time ? formatTimeRelativeTo(time, incident.openedAt, timeZone) : t('forms.notSet');
+export function ReportView({
+  incident,
+  report,
+  onRefresh,
+}: ReportProps & { onRefresh: () => Promise<unknown> }) {
+  const canReview = usePermission('review_reports');
+  const isAmended = report.status === 'approved' && report.revisionCount > 1;
 
   return (
     <Screen
       title={t('reports.titleWithNumber', { number: incident.number })}
-      subtitle={t(`reports.statuses.${status}`)}
+      subtitle={
+        isAmended ? t('reports.revisions.number', { number: report.revisionCount }) : undefined
+      }
+      actions={<ReportMenu incidentId={incident.id} report={report} />}
     >
-      <ScrollContent>
-        <Section title={t('reports.fields.narrative')}>
-          <Text selectable>{values.narrative}</Text>
-          {values.actionsTaken !== '' && (
-            <LabeledValue label={t('reports.fields.actionsTaken')} value={values.actionsTaken} />
-          )}
-        </Section>
-        <Section title={t('reports.fields.times')}>
-          <View className="flex-row flex-wrap gap-y-3">
-            {TIME_FIELDS.map((field) => (
-              <LabeledValue
-                key={field}
-                className="w-1/2"
-                label={t(`incidents.times.${field}`)}
-                value={formatReportTime(values[field])}
-              />
-            ))}
-          </View>
-        </Section>
-        <Section title={t('reports.fields.personnel')}>
-          <MemberSummary memberIds={values.personnelIds} />
-        </Section>
-        <Section title={t('reports.fields.losses')}>
-          <View className="flex-row">
-            <LabeledValue
-              className="w-1/2"
-              label={t('reports.fields.propertyLoss')}
-              value={propertyLoss === undefined ? t('common.unknown') : formatMoney(propertyLoss)}
-            />
-            <LabeledValue
-              className="w-1/2"
-              label={t('reports.fields.injuries')}
-              value={values.injuries}
-            />
-          </View>
-        </Section>
+      <ScrollContent onRefresh={onRefresh}>
+        <ConflictCopies incidentId={incident.id} />
+        <ReportDocument report={report} />
       </ScrollContent>
+      {canReview && report.status === 'submitted' && (
+        <ReviewFooter incident={incident} report={report} />
+      )}
     </Screen>
+  );
+}
+
+function ReviewFooter({ incident, report }: ReportProps) {
+  const { approveReport } = useReportActions();
+  const approveSheet = useDisclosure();
+  const isClosed = incident.status === 'closed';
+
+  async function confirmApproval() {
+    await approveReport(report);
+    showToast(t('reports.approve.done'));
+  }
+
+  return (
+    <ScreenFooter>
+      {!isClosed && (
+        <Notice
+          title={t('reports.approve.needsClosedIncident')}
+          onPress={() => router.navigate(`/incidents/${incident.id}`)}
+        />
+      )}
+      <View className="flex-row gap-2">
+        <Button
+          variant="outline"
+          icon={Undo2}
+          className="flex-1"
+          label={t('reports.return.action')}
+          onPress={() => router.navigate(`/reports/${report.id}/return`)}
+        />
+        <Button
+          icon={Check}
+          className="flex-1"
+          label={t('reports.approve.action')}
+          isDisabled={!isClosed}
+          onPress={approveSheet.open}
+        />
+      </View>
+      <ConfirmSheet
+        title={t('reports.approve.title')}
+        message={t('reports.approve.message')}
+        confirmLabel={t('reports.approve.confirm')}
+        onConfirm={confirmApproval}
+        {...approveSheet.props}
+      />
+    </ScreenFooter>
   );
 }

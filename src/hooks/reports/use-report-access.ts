@@ -1,10 +1,11 @@
-import type { Incident, ReportStatus, ReportSummary } from '@/api/schema';
-import { useMembership, usePermission } from '@/hooks/departments/use-department';
+import type { Incident, ReportSummary } from '@/api/schema';
+import { useMembership } from '@/hooks/departments/use-department';
+import { canEditReport, type ReportDisplayStatus } from '@/lib/reports';
 
-import { useReportSyncState } from './use-report-sync-state';
+import { useConflictCopies, useDraftState } from './use-report-drafts';
 
 interface ReportAccess {
-  status: ReportStatus;
+  status: ReportDisplayStatus;
   /** What opening the report does for this member. Undefined when they may not open it. */
   action?: 'write' | 'edit' | 'view';
 }
@@ -14,17 +15,16 @@ export function useReportAccess(
   incident: Incident,
   report: ReportSummary | null | undefined,
 ): ReportAccess {
-  const { member } = useMembership();
-  const canReview = usePermission('review_reports');
-  const { isDirty, isSubmitPending } = useReportSyncState(incident.id);
+  const membership = useMembership();
+  const { isDirty, isSubmitQueued, base } = useDraftState(incident.id);
+  const hasConflictCopy = useConflictCopies(incident.id).length > 0;
   const status = incident.reportStatus;
 
-  if (isSubmitPending) return { status: 'submitted', action: 'view' };
+  if (isSubmitQueued) return { status: 'queued', action: 'view' };
   if (isDirty) return { status: status === 'none' ? 'draft' : status, action: 'edit' };
-  if (status === 'none') return { status, action: incident.voidedAt ? undefined : 'write' };
-
-  const isEditable = status === 'draft' || status === 'returned';
-  if (isEditable && (canReview || report?.authorId === member.id))
+  if (status === 'none' && !incident.voidedAt) return { status, action: 'write' };
+  if (canEditReport(membership, { status, authorId: (report ?? base)?.authorId })) {
     return { status, action: 'edit' };
-  return { status, action: report?.isReadable ? 'view' : undefined };
+  }
+  return { status, action: report?.isReadable || hasConflictCopy ? 'view' : undefined };
 }

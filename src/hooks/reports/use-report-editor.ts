@@ -1,85 +1,89 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import type { Incident, Report, ResponderStatus } from '@/api/schema';
-import { useClientId } from '@/hooks/common/use-client-id';
+import type { Incident, Report } from '@/api/schema';
 import { useDepartmentServices, useTimeZone } from '@/hooks/departments/use-department';
-import { buildPrefilledValues, buildStoredValues, createSubmissionSchema } from '@/lib/report-form';
+import { pickChangedFields } from '@/lib/changed-fields';
+import { mergeValues } from '@/lib/report-conflicts';
 import {
-  enqueueReportSave,
-  enqueueReportSubmit,
-  getReportRecordKey,
-} from '@/services/reports/report-sync';
-import { INITIAL_REPORT_VERSION, type ReportDraft } from '@/stores/report-drafts';
+  buildStoredValues,
+  createSubmissionSchema,
+  REPORT_FIELDS,
+  type ReportFormValues,
+} from '@/lib/report-form';
+import { toIncidentReference } from '@/lib/reports';
+import { autosaveDraft, saveDraft, submitDraft } from '@/services/reports/report-queue';
+import type { ReportDraft } from '@/stores/report-drafts';
 
-import { useReportSyncState } from './use-report-sync-state';
+import { useDraftState } from './use-report-drafts';
 
-const AUTOSAVE_DEBOUNCE_MS = 2000;
+export type ReportEditorState = ReturnType<typeof useReportEditor>;
 
 /** Holds the report form, and stores each edit on the phone before it queues a save. */
 export function useReportEditor(
   incident: Incident,
-  timeline: ResponderStatus[],
   report: Report | undefined,
+  prefilledValues: ReportFormValues,
 ) {
   const department = useDepartmentServices();
-  const { reportDrafts, syncQueue } = department;
-  const { errorCode } = useReportSyncState(incident.id);
-  const newReportId = useClientId();
-
-  const [initialDraft] = useState((): ReportDraft => {
-    const stored = reportDrafts.getDraft(incident.id);
-    if (stored && (stored.isDirty || !report || stored.version >= report.version)) return stored;
-    return {
-      reportId: report?.id ?? newReportId,
-      version: report?.version ?? INITIAL_REPORT_VERSION,
-      values: report ? buildStoredValues(report) : buildPrefilledValues(incident, timeline),
-      isDirty: false,
-    };
-  });
-
+  const { reportDrafts } = department;
+  const { hasDraft } = useDraftState(incident.id);
+  const buildServerValues = () => (report ? buildStoredValues(report) : prefilledValues);
+  const [initialValues] = useState(
+    () => reportDrafts.getDraft(incident.id)?.values ?? buildServerValues(),
+  );
   const form = useForm({
     resolver: zodResolver(createSubmissionSchema(useTimeZone())),
-    defaultValues: initialDraft.values,
+    defaultValues: initialValues,
   });
+  // The form also notifies of a reset, which must not count as an edit.
+  const lastValuesRef = useRef(initialValues);
+  const hasChanged = (values: ReportFormValues) =>
+    Object.keys(pickChangedFields(lastValuesRef.current, values)).length > 0;
 
-  function storeDraft(): ReportDraft {
-    const stored = reportDrafts.getDraft(incident.id);
-    const base = stored && stored.version >= initialDraft.version ? stored : initialDraft;
-    const draft = { ...base, values: form.getValues(), isDirty: true };
-    reportDrafts.setDraft(incident.id, draft);
-    return draft;
+  // Without a draft the form shows `report`, so that the first edit is based on what is on screen.
+  const showServerValues = useEffectEvent(() => {
+    const values = buildServerValues();
+    if (reportDrafts.getDraft(incident.id) || !hasChanged(values)) return;
+    lastValuesRef.current = values;
+    form.reset(values);
+  });
+  useLayoutEffect(() => showServerValues(), [report, hasDraft]);
+
+  function buildDraft(): ReportDraft {
+    const draft = reportDrafts.getDraft(incident.id) ?? {
+      incident: toIncidentReference(incident),
+      reportId: report?.id ?? randomUUID(),
+      base: report,
+      unacknowledgedValues: [],
+    };
+    return { ...draft, values: form.getValues(), isDirty: true };
   }
 
-  function removeUnsendableMutations() {
-    syncQueue.removeMutations(
-      ({ recordKey, status }) =>
-        recordKey === getReportRecordKey(incident.id) && status !== 'pending',
-    );
-  }
-
-  const handleEdit = useEffectEvent(() => {
-    const draft = storeDraft();
-    // After a rejection, each automatic save would only be rejected again.
-    if (!errorCode) enqueueReportSave(department, incident, draft, AUTOSAVE_DEBOUNCE_MS);
+  const handleChange = useEffectEvent(() => {
+    if (!hasChanged(form.getValues())) return;
+    lastValuesRef.current = form.getValues();
+    autosaveDraft(department, buildDraft());
   });
   useEffect(
-    () => form.subscribe({ formState: { values: true }, callback: () => handleEdit() }),
+    () => form.subscribe({ formState: { values: true }, callback: () => handleChange() }),
     [form],
   );
 
   return {
     form,
+    initialValues,
+    saveDraft: () => saveDraft(department, buildDraft()),
+    submitDraft: () => submitDraft(department, buildDraft()),
 
-    saveDraft() {
-      removeUnsendableMutations();
-      enqueueReportSave(department, incident, storeDraft());
-    },
-
-    submitDraft() {
-      removeUnsendableMutations();
-      enqueueReportSubmit(department, incident, storeDraft());
+    /** Merges `values` into the form, as an edit. */
+    addValues(values: Partial<ReportFormValues>) {
+      const merged = mergeValues(form.getValues(), values);
+      for (const field of REPORT_FIELDS.filter((name) => name in values)) {
+        form.setValue(field, merged[field], { shouldValidate: form.formState.isSubmitted });
+      }
     },
   };
 }

@@ -137,6 +137,9 @@ export function createMediaUploads(scope: DepartmentScope) {
     /** The `isReady` of a queued mutation that refers to `keys`. */
     areUploaded: (keys: readonly string[]) => !keys.some(findUpload),
 
+    hasPermanentFailure: (keys: readonly string[]) =>
+      keys.some((key) => isPermanentFailure(findUpload(key)?.failure)),
+
     /** Uploads `keys` now, for a direct save. It rejects with the first failure. */
     async waitForUploads(keys: readonly (string | null | undefined)[]) {
       for (const key of keys) if (key) await attemptUpload(key);

@@ -1,103 +1,134 @@
-import { createReport, saveReport, submitReport } from '@/api/reports';
-import type { Incident, Report } from '@/api/schema';
-import { buildDraftContent } from '@/lib/report-form';
+/** Sends a report's queued mutations. Each takes its version from the draft's `base`. */
+
+import { createReport, fetchReport, saveReport, submitReport } from '@/api/reports';
+import type { Report } from '@/api/schema';
+import { ApiError, hasErrorCode, isRejection } from '@/lib/errors';
+import { hasSameContent } from '@/lib/report-conflicts';
+import {
+  buildDraftContent,
+  buildStorableValues,
+  buildStoredValues,
+  isStorable,
+  type ReportFormValues,
+} from '@/lib/report-form';
 import type { DepartmentServices } from '@/services/department';
 import { incidentKeys } from '@/services/incidents/incident-cache';
 import type { MutationHandler } from '@/services/sync/mutation-handlers';
-import { INITIAL_REPORT_VERSION, type ReportDraft } from '@/stores/report-drafts';
+import type { ReportDraft } from '@/stores/report-drafts';
+import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
-type IncidentReference = Pick<Incident, 'id' | 'number'>;
+import { cacheReport } from './report-cache';
 
-export const reportKeys = {
-  detail: (id: string | undefined) => ['reports', 'detail', id],
-};
+const INITIAL_REPORT_VERSION = 1;
 
-export function getReportRecordKey(incidentId: string): string {
-  return `report:${incidentId}`;
+export function recordRejection(department: DepartmentServices, reportId: string, error: ApiError) {
+  const rejection = { code: error.code, fieldErrors: error.fieldErrors };
+  department.reportDrafts.updateDraft(reportId, () => ({ rejection, isDirty: true }));
+  void department.queryClient.invalidateQueries({ queryKey: incidentKeys.all });
 }
 
-export function enqueueReportSave(
+/** Runs `send`, unless the draft was discarded or its submission was already acknowledged. */
+async function sendDraft(
   department: DepartmentServices,
-  incident: IncidentReference,
-  draft: ReportDraft,
-  debounceMs = 0,
-): void {
-  department.syncQueue.enqueueMutation(
-    department.departmentId,
-    {
-      kind: 'reportSave',
-      label: t('reports.saveLabel', { number: incident.number }),
-      recordKey: getReportRecordKey(incident.id),
-      payload: {
-        incidentId: incident.id,
-        reportId: draft.reportId,
-        content: buildDraftContent(draft.values),
-      },
-    },
-    { replacesPrevious: true, debounceMs },
-  );
-}
-
-export function enqueueReportSubmit(
-  department: DepartmentServices,
-  incident: IncidentReference,
-  draft: ReportDraft,
-): void {
-  enqueueReportSave(department, incident, draft);
-  department.syncQueue.enqueueMutation(department.departmentId, {
-    kind: 'reportSubmit',
-    label: t('reports.submitLabel', { number: incident.number }),
-    recordKey: getReportRecordKey(incident.id),
-    payload: { incidentId: incident.id, reportId: draft.reportId },
-  });
-}
-
-/** Only an acknowledgement changes it while mutations are queued, so each retry sends the same. */
-function getAcknowledgedVersion({ reportDrafts }: DepartmentServices, incidentId: string): number {
-  return reportDrafts.getDraft(incidentId)?.version ?? INITIAL_REPORT_VERSION;
-}
-
-function cacheReport({ queryClient }: DepartmentServices, report: Report): void {
-  const queryKey = reportKeys.detail(report.id);
-  const previous = queryClient.getQueryData<Report>(queryKey);
-  void queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData(queryKey, report);
-  if (previous?.status !== report.status) {
-    void queryClient.invalidateQueries({ queryKey: incidentKeys.all });
+  reportId: string,
+  send: (draft: ReportDraft, base: Report) => Promise<void>,
+) {
+  const draft = department.reportDrafts.findDraftByReportId(reportId);
+  if (!draft) return;
+  try {
+    await send(draft, draft.base ?? (await createBase(department, draft)));
+  } catch (error) {
+    if (isRejection(error)) recordRejection(department, reportId, error);
+    throw error;
   }
 }
 
+async function createBase({ client, reportDrafts }: DepartmentServices, draft: ReportDraft) {
+  const base = await createReport(client, { id: draft.reportId, incidentId: draft.incident.id });
+  // A repeated request returns the stored report, which an admin may have edited since.
+  if (base.version !== INITIAL_REPORT_VERSION) {
+    const detail = `report ${base.id} reached version ${base.version} before its first save`;
+    throw new ApiError({ status: 409, code: 'version_conflict', detail });
+  }
+  reportDrafts.updateDraft(base.id, () => ({ base }));
+  return base;
+}
+
+/**
+ * A new status or author also increments the version. This returns the current report if `error`
+ * is a version conflict and its content is one of `knownValues`, and rethrows `error` otherwise.
+ */
+async function resolveFalseConflict(
+  { client }: DepartmentServices,
+  error: unknown,
+  reportId: string,
+  knownValues: ReportFormValues[],
+): Promise<Report> {
+  if (!hasErrorCode(error, 'version_conflict')) throw error;
+  const current = await fetchReport(client, reportId);
+  if (knownValues.some((values) => hasSameContent(values, buildStoredValues(current)))) {
+    return current;
+  }
+  throw error;
+}
+
 export const reportSaveHandler: MutationHandler<'reportSave'> = {
-  async send({ id, recordKey, payload }, department) {
-    const { client, reportDrafts, syncQueue } = department;
-    const { incidentId, reportId, content } = payload;
-    const version = getAcknowledgedVersion(department, incidentId);
+  isReady: ({ payload }, { mediaUploads }) => mediaUploads.areUploaded(payload.values.photoKeys),
 
-    if (version === INITIAL_REPORT_VERSION)
-      await createReport(client, { id: reportId, incidentId });
-    const report = await saveReport(client, reportId, { ...content, version });
-
-    const draft = reportDrafts.getDraft(incidentId);
-    const hasLaterSave = syncQueue.store
-      .getState()
-      .mutations.some(
-        (other) => other.kind === 'reportSave' && other.recordKey === recordKey && other.id !== id,
+  send: ({ payload }, department) =>
+    sendDraft(department, payload.reportId, async (draft, base) => {
+      const { client, queryClient, reportDrafts } = department;
+      const baseValues = buildStoredValues(base);
+      const values = buildStorableValues(payload.values, baseValues);
+      const earlierValues = draft.unacknowledgedValues.filter(
+        (other) => !hasSameContent(other, values),
       );
-    if (draft)
-      reportDrafts.setDraft(incidentId, {
-        ...draft,
-        version: report.version,
-        isDirty: hasLaterSave,
-      });
-    cacheReport(department, report);
-  },
+      const saveOver = ({ id, version }: Report) =>
+        saveReport(client, id, { ...buildDraftContent(values), version });
+
+      reportDrafts.updateDraft(base.id, () => ({
+        unacknowledgedValues: [...earlierValues, values],
+      }));
+      const report = await saveOver(base).catch((error: unknown) =>
+        resolveFalseConflict(department, error, base.id, [baseValues, ...earlierValues]).then(
+          saveOver,
+        ),
+      );
+
+      reportDrafts.updateDraft(base.id, (latest) => ({
+        base: report,
+        unacknowledgedValues: [],
+        isDirty: !isStorable(latest.values) || !hasSameContent(latest.values, values),
+      }));
+      cacheReport(queryClient, report);
+    }),
 };
 
+function wasSubmittedSince(base: Report, current: Report): boolean {
+  return (
+    current.status !== base.status ||
+    current.returnedAt !== base.returnedAt ||
+    current.revisionCount !== base.revisionCount
+  );
+}
+
 export const reportSubmitHandler: MutationHandler<'reportSubmit'> = {
-  async send({ payload: { incidentId, reportId } }, department) {
-    const version = getAcknowledgedVersion(department, incidentId);
-    cacheReport(department, await submitReport(department.client, reportId, version));
-    department.reportDrafts.deleteDraft(incidentId);
-  },
+  send: ({ payload }, department) =>
+    sendDraft(department, payload.reportId, async ({ incident }, base) => {
+      const { client, queryClient, reportDrafts } = department;
+      const submitVersion = ({ id, version }: Report) => submitReport(client, id, version);
+
+      const report = await submitVersion(base).catch(async (error: unknown) => {
+        const knownValues = [buildStoredValues(base)];
+        const current = await resolveFalseConflict(department, error, base.id, knownValues);
+        // After a lost response, an admin may have returned the report. It must stay returned.
+        return wasSubmittedSince(base, current) ? current : submitVersion(current);
+      });
+
+      cacheReport(queryClient, report);
+      // The member can cancel a submission that is in flight, and edit again.
+      if (!reportDrafts.getDraft(incident.id)?.isDirty) reportDrafts.deleteDraft(incident.id);
+      showToast(t('reports.submitted', { number: incident.number }));
+    }),
 };

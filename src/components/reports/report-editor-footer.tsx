@@ -1,0 +1,115 @@
+import { useMutation } from '@tanstack/react-query';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { Keyboard, View } from 'react-native';
+
+import { navigateBack } from '@/components/common/navigation';
+import { Notice } from '@/components/common/notice';
+import { Button } from '@/components/ui/button';
+import { useFormSubmit } from '@/hooks/common/use-form-submit';
+import { useIsOffline } from '@/hooks/common/use-services';
+import { useDepartmentServices } from '@/hooks/departments/use-department';
+import { useDraftState } from '@/hooks/reports/use-report-drafts';
+import type { ReportEditorState } from '@/hooks/reports/use-report-editor';
+import { describeError } from '@/lib/errors';
+import { type ConflictCode, findConflictCode } from '@/lib/report-conflicts';
+import { getFieldLabel, REPORT_FIELDS } from '@/lib/report-form';
+import { reloadReport } from '@/services/reports/report-reconciliation';
+import type { ReportDraft } from '@/stores/report-drafts';
+import { hideToast, showToast } from '@/stores/toasts';
+import { t } from '@/translations';
+
+interface FooterProps {
+  incidentId: string;
+  /** The author according to the server. */
+  authorName: string | undefined;
+}
+
+export function ReportEditorFooter({
+  editor,
+  ...props
+}: FooterProps & { editor: ReportEditorState }) {
+  const { mediaUploads } = useDepartmentServices();
+  const { rejection } = useDraftState(props.incidentId);
+  const isOffline = useIsOffline();
+
+  function saveAndLeave() {
+    editor.saveDraft();
+    showToast(t(isOffline ? 'reports.editor.draftSavedOffline' : 'reports.editor.draftSaved'));
+    navigateBack();
+  }
+
+  const submitForm = useFormSubmit(editor.form, ({ photoKeys }) => {
+    if (mediaUploads.hasPermanentFailure(photoKeys)) {
+      const message = t('reports.editor.removeFailedPhotos');
+      return editor.form.setError('photoKeys', { message }, { shouldFocus: true });
+    }
+    editor.submitDraft();
+    // The mutation's handler confirms the submission, once the server has acknowledged it.
+    if (isOffline) showToast(t('reports.queued.offlineToast'));
+    else if (!mediaUploads.areUploaded(photoKeys)) showToast(t('reports.queued.uploadingToast'));
+    navigateBack();
+  });
+
+  const conflictCode = findConflictCode(rejection?.code);
+  if (conflictCode) return <ConflictActions code={conflictCode} {...props} />;
+
+  return (
+    <>
+      {rejection && (
+        <Notice
+          tone="danger"
+          title={describeRejection(rejection)}
+          message={t('reports.editor.textKept')}
+        />
+      )}
+      <View className="flex-row gap-2">
+        <Button
+          variant="outline"
+          className="flex-1"
+          label={t('reports.editor.saveDraft')}
+          onPress={saveAndLeave}
+        />
+        <Button className="flex-1" label={t('reports.editor.submit')} onPress={submitForm} />
+      </View>
+    </>
+  );
+}
+
+function describeRejection({ code, fieldErrors: [error] }: NonNullable<ReportDraft['rejection']>) {
+  const field = REPORT_FIELDS.find((name) => error?.field.startsWith(name));
+  return error && field
+    ? `${getFieldLabel(field)}: ${t(`errors.fields.${error.code}`)}`
+    : t(`errors.codes.${code}`);
+}
+
+function ConflictActions({ code, incidentId, authorName }: FooterProps & { code: ConflictCode }) {
+  const department = useDepartmentServices();
+  const reload = useMutation({
+    mutationFn: () => reloadReport(department, incidentId),
+    onMutate: Keyboard.dismiss,
+    // The toast of the rejection would cover the member's own version.
+    onSuccess: hideToast,
+    onError: (error) => showToast(describeError(error), 'danger'),
+  });
+  const name = authorName ?? t('reports.conflict.unknownAuthor');
+
+  return (
+    <>
+      <Notice
+        tone="danger"
+        title={
+          code === 'version_conflict'
+            ? t('errors.codes.version_conflict')
+            : t(`reports.conflict.titles.${code}`, { name })
+        }
+        message={t('reports.conflict.message')}
+      />
+      <Button
+        icon={RefreshCw}
+        label={t('reports.conflict.reload')}
+        isBusy={reload.isPending}
+        onPress={reload.mutate}
+      />
+    </>
+  );
+}

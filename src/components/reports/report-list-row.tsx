@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { ListRow } from '@/components/common/list-row';
+import { INCIDENT_TYPE_ICONS } from '@/components/incidents/icons';
+import { Badge } from '@/components/ui/badge';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Text } from '@/components/ui/text';
+import { useTimeZone } from '@/hooks/departments/use-department';
+import { useDraftState } from '@/hooks/reports/use-report-drafts';
+import { formatTimeAgo, formatTimeRelativeTo } from '@/lib/instants';
+import type { ReportRow } from '@/lib/reports';
+import { joinDetails } from '@/lib/text';
+import { t } from '@/translations';
+
+import { ReportStatusBadge } from './report-status-badge';
+import { ReportSyncMarker } from './report-sync-marker';
+
+export function ReportListRow({ row, now }: { row: ReportRow; now: number }) {
+  const timeZone = useTimeZone();
+  const { isSubmitQueued } = useDraftState(row.id);
+  const status = isSubmitQueued ? 'queued' : row.status;
+  const { report } = row;
+
+  return (
+    <ListRow
+      hasChevron
+      title={row.address}
+      subtitle={joinDetails(formatTimeRelativeTo(row.openedAt, now, timeZone), row.number)}
+      leading={<IconTile icon={INCIDENT_TYPE_ICONS[row.type]} />}
+      onPress={() => router.navigate(`/incidents/${row.id}/report`)}
+    >
+      {status !== 'none' && (
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-1.5">
+          {status !== 'submitted' && <ReportStatusBadge status={status} />}
+          {report?.isAmendment && <Badge tone="primary" label={t('reports.amend.badge')} />}
+          {report && (
+            <Text variant="caption">
+              {report.submittedAt
+                ? joinDetails(report.authorName, formatTimeAgo(report.submittedAt, now))
+                : formatTimeAgo(report.updatedAt, now)}
+            </Text>
+          )}
+        </View>
+      )}
+      {status === 'returned' && (
+        <Text variant="secondary" numberOfLines={2} className="pt-1 text-danger">
+          {report?.reviewComment}
+        </Text>
+      )}
+      <ReportSyncMarker incidentId={row.id} />
+    </ListRow>
+  );
+}

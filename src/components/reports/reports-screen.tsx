@@ -1,0 +1,67 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState } from 'react';
+
+import { EmptyState } from '@/components/common/empty-state';
+import { PagedList } from '@/components/common/paged-list';
+import { Screen } from '@/components/common/screen';
+import { Button } from '@/components/ui/button';
+import { TabBar } from '@/components/ui/tab-bar';
+import { useNow } from '@/hooks/common/use-now';
+import { useMembership, usePermission } from '@/hooks/departments/use-department';
+import {
+  type ReportListName,
+  useReportCounts,
+  useReportList,
+} from '@/hooks/reports/use-report-lists';
+import { t } from '@/translations';
+
+import { ReportListRow } from './report-list-row';
+
+const MEMBER_LISTS = ['drafts', 'unreported'] as const;
+const REVIEWER_LISTS = ['review', ...MEMBER_LISTS] as const;
+
+export function ReportsScreen() {
+  const { department } = useMembership();
+  const listNames = usePermission('review_reports') ? REVIEWER_LISTS : MEMBER_LISTS;
+  const [selectedName, setSelectedName] = useState<ReportListName>();
+  const listName = listNames.find((name) => name === selectedName) ?? listNames[0];
+  const counts = useReportCounts();
+  const query = useReportList(listName);
+  const now = useNow();
+
+  const options = listNames.map((name) => {
+    const label = t(`reports.lists.${name}.label`);
+    const count = counts[name];
+    return {
+      value: name,
+      label: count > 0 ? t('reports.lists.withCount', { label, count }) : label,
+    };
+  });
+
+  return (
+    <Screen navigation="menu" title={t('common.tabs.reports')} subtitle={department.name}>
+      <TabBar options={options} value={listName} onChange={setSelectedName} />
+      <PagedList
+        key={listName}
+        query={query}
+        renderItem={(row) => <ReportListRow row={row} now={now} />}
+        emptyState={
+          <EmptyState
+            icon={CircleCheck}
+            tone="success"
+            title={t(`reports.lists.${listName}.emptyTitle`)}
+            message={t(`reports.lists.${listName}.emptyMessage`)}
+          >
+            {listName !== 'unreported' && counts.unreported > 0 && (
+              <Button
+                variant="outline"
+                label={t('reports.lists.showUnreported')}
+                onPress={() => setSelectedName('unreported')}
+              />
+            )}
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useDepartmentServices } from '@/hooks/departments/use-department';
+import { useSyncQueue } from '@/hooks/sync/use-queued-mutations';
+import { isReportMutation } from '@/services/reports/report-queue';
+
+/** Says what this phone holds of an incident's report. It does not change with each keystroke. */
+export function useDraftState(incidentId: string) {
+  const draftState = useStore(
+    useDepartmentServices().reportDrafts.store,
+    useShallow(({ byIncidentId }) => {
+      const draft = byIncidentId[incidentId];
+      return {
+        hasDraft: draft !== undefined,
+        isDirty: draft?.isDirty ?? false,
+        base: draft?.base,
+        rejection: draft?.rejection,
+      };
+    }),
+  );
+  const isSubmitQueued = useSyncQueue((mutations) =>
+    mutations.some(
+      (mutation) =>
+        isReportMutation(mutation, incidentId) &&
+        mutation.kind === 'reportSubmit' &&
+        mutation.status !== 'rejected',
+    ),
+  );
+  return { ...draftState, isSubmitQueued };
+}
+
+/** Returns the incidents whose drafts have edits that are only on this phone. */
+export function useDirtyDraftIncidents() {
+  return useStore(
+    useDepartmentServices().reportDrafts.store,
+    useShallow(({ byIncidentId }) =>
+      Object.values(byIncidentId).flatMap((draft) => (draft?.isDirty ? [draft.incident] : [])),
+    ),
+  );
+}
+
+/** Counts the drafts whose reports the server has yet to create. */
+export function useUncreatedDraftCount(): number {
+  return useStore(
+    useDepartmentServices().reportDrafts.store,
+    ({ byIncidentId }) =>
+      Object.values(byIncidentId).filter((draft) => draft && !draft.base).length,
+  );
+}
+
+export function useConflictCopies(incidentId: string) {
+  return useStore(
+    useDepartmentServices().reportDrafts.store,
+    useShallow((state) => state.conflictCopies.filter((copy) => copy.incidentId === incidentId)),
+  );
+}

@@ -1,0 +1,49 @@
+import type { Incident, Membership, ReportListItem, ReportStatus } from '@/api/schema';
+
+import type { Tone } from './theme';
+
+/** `queued` is a submission that this phone has yet to send. */
+export type ReportDisplayStatus = ReportStatus | 'queued';
+
+export const REPORT_STATUS_TONES: Record<ReportDisplayStatus, Tone> = {
+  none: 'neutral',
+  draft: 'neutral',
+  queued: 'neutral',
+  submitted: 'primary',
+  approved: 'success',
+  returned: 'danger',
+};
+
+export function canEditReport(
+  { member, permissions }: Membership,
+  { status, authorId }: { status: ReportStatus; authorId: string | undefined },
+): boolean {
+  const isEditor = authorId === member.id || permissions.includes('review_reports');
+  return isEditor && (status === 'draft' || status === 'returned');
+}
+
+/** What a list of reports shows of an incident. */
+export type IncidentReference = Pick<Incident, 'id' | 'number' | 'address' | 'type' | 'openedAt'>;
+
+export function toIncidentReference(incident: IncidentReference): IncidentReference {
+  const { id, number, address, type, openedAt } = incident;
+  return { id, number, address, type, openedAt };
+}
+
+/** A row of the Reports tab. `id` is the incident's, because the report may not exist yet. */
+export interface ReportRow extends IncidentReference {
+  status: ReportStatus;
+  report?: ReportListItem;
+}
+
+export function toReportRow(report: ReportListItem): ReportRow {
+  return {
+    id: report.incidentId,
+    number: report.incidentNumber,
+    address: report.incidentAddress,
+    type: report.incidentType,
+    openedAt: report.incidentOpenedAt,
+    status: report.status,
+    report,
+  };
+}

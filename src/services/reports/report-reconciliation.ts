@@ -1,0 +1,84 @@
+/** Keeps a stored draft consistent with what the server says of its report. */
+
+import { randomUUID } from 'expo-crypto';
+
+import { fetchIncident } from '@/api/incidents';
+import { discardReport, fetchReport } from '@/api/reports';
+import type { Report } from '@/api/schema';
+import { hasErrorCode, isRejection } from '@/lib/errors';
+import { pickConflictingValues } from '@/lib/report-conflicts';
+import { buildPrefilledValues, buildStoredValues } from '@/lib/report-form';
+import type { DepartmentServices } from '@/services/department';
+import { cacheIncident } from '@/services/incidents/incident-cache';
+
+import { cacheReport, cacheReportState } from './report-cache';
+import { isReportMutation, listReportMutations } from './report-queue';
+import { recordRejection } from './report-sync';
+
+/** Returns the report's draft if it has nothing left to send. */
+function findSyncedDraft(department: DepartmentServices, reportId: string) {
+  const draft = department.reportDrafts.findDraftByReportId(reportId);
+  if (!draft || draft.isDirty) return undefined;
+  return listReportMutations(department, draft.incident.id).length === 0 ? draft : undefined;
+}
+
+export function deleteSupersededDraft(department: DepartmentServices, report: Report): void {
+  const base = findSyncedDraft(department, report.id)?.base;
+  if (base && base.version < report.version) department.reportDrafts.deleteDraft(report.incidentId);
+}
+
+function deleteDraftAndMutations(department: DepartmentServices, incidentId: string) {
+  department.syncQueue.removeMutations((mutation) => isReportMutation(mutation, incidentId));
+  department.reportDrafts.deleteDraft(incidentId);
+}
+
+export async function loadReport(department: DepartmentServices, id: string): Promise<Report> {
+  try {
+    const report = await fetchReport(department.client, id);
+    deleteSupersededDraft(department, report);
+    return report;
+  } catch (error) {
+    // The report was discarded or reassigned, so the draft is the member's only copy of the text.
+    if (isRejection(error) && findSyncedDraft(department, id)) {
+      recordRejection(department, id, error);
+    }
+    throw error;
+  }
+}
+
+/** Replaces a conflicting draft with the server's state, and keeps what differs as a copy. */
+export async function reloadReport(department: DepartmentServices, incidentId: string) {
+  const { client, queryClient, reportDrafts } = department;
+  const incident = await fetchIncident(client, incidentId);
+  const report = incident.report?.isReadable && (await fetchReport(client, incident.report.id));
+  const loadedValues = report
+    ? buildStoredValues(report)
+    : buildPrefilledValues(incident, incident.timeline);
+
+  cacheIncident(queryClient, incident);
+  if (report) cacheReport(queryClient, report);
+  const draft = reportDrafts.getDraft(incidentId);
+  if (draft) {
+    const values = pickConflictingValues(draft.values, loadedValues);
+    reportDrafts.setConflictCopy({ id: randomUUID(), incidentId, values });
+  }
+  deleteDraftAndMutations(department, incidentId);
+}
+
+/** Deletes the draft on this phone and, when the server has it as `report`, on the server. */
+export async function discardDraft(
+  department: DepartmentServices,
+  incidentId: string,
+  report: Report | undefined,
+) {
+  if (report) {
+    await discardReport(department.client, report.id, report.version).catch((error: unknown) => {
+      // A request whose response was lost has already deleted it.
+      if (!hasErrorCode(error, 'not_found')) throw error;
+    });
+    cacheReportState(department.queryClient, incidentId, { report: null, reportStatus: 'none' });
+  }
+  const photoKeys = department.reportDrafts.getDraft(incidentId)?.values.photoKeys ?? [];
+  deleteDraftAndMutations(department, incidentId);
+  photoKeys.forEach((key) => void department.mediaUploads.cancelUpload(key));
+}

@@ -1,0 +1,1 @@
+export { OccupanciesScreen as default } from '@/components/occupancies/occupancies-screen';

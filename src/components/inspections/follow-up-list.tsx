@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { View } from 'react-native';
+
+import { EmptyState, NoResults } from '@/components/common/empty-state';
+import { FilterBar } from '@/components/common/filter-bar';
+import { ListRow } from '@/components/common/list-row';
+import { PagedList } from '@/components/common/paged-list';
+import { ContentColumn } from '@/components/common/screen';
+import { StationFilter } from '@/components/stations/station-filter';
+import { useToday } from '@/hooks/departments/use-department';
+import type { useFollowUps } from '@/hooks/inspections/use-inspections';
+import { useStationOptions } from '@/hooks/stations/use-stations';
+import { describeViolationCount } from '@/lib/inspections';
+import { joinDetails } from '@/lib/text';
+import { t } from '@/translations';
+
+import { FollowUpBadge, InspectionPendingMarker, InspectionResultBadge } from './inspection-badges';
+
+interface FollowUpListProps {
+  query: ReturnType<typeof useFollowUps>;
+  stationId: string | null;
+  onStationChange: (stationId: string | null) => void;
+}
+
+export function FollowUpList({ query, stationId, onStationChange }: FollowUpListProps) {
+  const today = useToday();
+  const hasStations = useStationOptions().length > 0;
+  return (
+    <PagedList
+      query={query}
+      header={
+        hasStations && (
+          <ContentColumn className="pt-3">
+            <FilterBar>
+              <StationFilter value={stationId} onChange={onStationChange} />
+            </FilterBar>
+          </ContentColumn>
+        )
+      }
+      renderItem={(inspection) => (
+        <ListRow
+          hasChevron
+          title={inspection.occupancyAddress}
+          subtitle={joinDetails(inspection.occupancyName, describeViolationCount(inspection))}
+          onPress={() => router.navigate(`/inspections/${inspection.id}`)}
+        >
+          <View className="flex-row flex-wrap gap-1.5 pt-1.5">
+            <FollowUpBadge date={inspection.followUpDate} today={today} />
+            <InspectionResultBadge result={inspection.result} />
+          </View>
+          <InspectionPendingMarker id={inspection.id} />
+        </ListRow>
+      )}
+      emptyState={
+        stationId ? (
+          <NoResults />
+        ) : (
+          <EmptyState
+            icon={CalendarClock}
+            title={t('inspections.followUp.emptyTitle')}
+            message={t('inspections.followUp.emptyMessage')}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+
+import type { Inspection } from '@/api/schema';
+import { UnavailableState } from '@/components/common/error-state';
+import { QueryScreen } from '@/components/common/query-content';
+import { Screen } from '@/components/common/screen';
+import { useDepartmentServices } from '@/hooks/departments/use-department';
+import { useNewInspectionDraft } from '@/hooks/inspections/use-inspection-drafts';
+import { useInspection } from '@/hooks/inspections/use-inspections';
+import { useOccupancy } from '@/hooks/occupancies/use-occupancies';
+import { pickInspectionContent } from '@/lib/inspection-form';
+import { getInspectionOccupancy, type OccupancySummary } from '@/lib/occupancies';
+import type { InspectionDraft } from '@/stores/inspection-drafts';
+import { t } from '@/translations';
+
+import { InspectionForm } from './inspection-form';
+
+export function NewInspectionScreen({ occupancyId }: { occupancyId: string }) {
+  const { query, summary } = useOccupancy(occupancyId);
+  return (
+    <QueryScreen
+      title={t('inspections.new')}
+      query={{ data: summary, error: query.error, refetch: query.refetch }}
+    >
+      {(occupancy) => <NewInspectionForm occupancy={occupancy} />}
+    </QueryScreen>
+  );
+}
+
+export function FollowUpInspectionScreen({ previousId }: { previousId: string }) {
+  return (
+    <QueryScreen title={t('inspections.followUp.title')} query={useInspection(previousId)}>
+      {(previous) => (
+        <NewInspectionForm occupancy={getInspectionOccupancy(previous)} previous={previous} />
+      )}
+    </QueryScreen>
+  );
+}
+
+/** A stored draft opens without the server's record, which may not exist. */
+export function EditInspectionScreen({ id }: { id: string }) {
+  const { inspectionDrafts } = useDepartmentServices();
+  const [storedDraft] = useState(() => inspectionDrafts.getDraft(id));
+  return storedDraft ? (
+    <InspectionForm initialDraft={storedDraft} />
+  ) : (
+    <SavedInspectionForm id={id} />
+  );
+}
+
+function NewInspectionForm({
+  occupancy,
+  previous,
+}: {
+  occupancy: OccupancySummary;
+  previous?: Inspection;
+}) {
+  return <InspectionForm initialDraft={useNewInspectionDraft(occupancy, previous)} />;
+}
+
+function SavedInspectionForm({ id }: { id: string }) {
+  return (
+    <QueryScreen title={t('inspections.edit')} query={useInspection(id)}>
+      {(inspection) =>
+        inspection.canEdit ? (
+          <InspectionForm initialDraft={buildEditDraft(inspection)} />
+        ) : (
+          <Screen title={t('inspections.edit')}>
+            <UnavailableState reason="noPermission" />
+          </Screen>
+        )
+      }
+    </QueryScreen>
+  );
+}
+
+function buildEditDraft(inspection: Inspection): InspectionDraft {
+  const content = pickInspectionContent(inspection);
+  return {
+    record: inspection,
+    values: content,
+    hasUnsavedEdits: false,
+    edit: { base: content, changes: {} },
+  };
+}

@@ -1,0 +1,117 @@
+import Trash from 'lucide-react-native/icons/trash';
+
+import { ConfirmSheet } from '@/components/common/confirm-sheet';
+import { navigateBack } from '@/components/common/navigation';
+import { Screen } from '@/components/common/screen';
+import { Section } from '@/components/common/section';
+import { TileChoiceField } from '@/components/forms/choice-fields';
+import { DateField } from '@/components/forms/date-fields';
+import { FormLayout } from '@/components/forms/form-layout';
+import { SubmitButton } from '@/components/forms/form-screen';
+import { TextField } from '@/components/forms/text-field';
+import { PhotoField } from '@/components/media/photo-field';
+import { IconButton } from '@/components/ui/icon-button';
+import { useDisclosure } from '@/hooks/common/use-disclosure';
+import { useFormSubmit } from '@/hooks/common/use-form-submit';
+import { useInspectionEditor } from '@/hooks/inspections/use-inspection-editor';
+import { formatDate } from '@/lib/dates';
+import { INSPECTION_RESULTS } from '@/lib/inspections';
+import { joinDetails } from '@/lib/text';
+import type { InspectionDraft } from '@/stores/inspection-drafts';
+import { showToast } from '@/stores/toasts';
+import { t } from '@/translations';
+
+import { INSPECTION_RESULT_ICONS } from './inspection-badges';
+import { FollowUpDateField, InspectorField } from './inspection-fields';
+
+const RESULT_OPTIONS = INSPECTION_RESULTS.map((value) => ({
+  value,
+  label: t(`inspections.results.${value}`),
+  icon: INSPECTION_RESULT_ICONS[value],
+}));
+
+/** Every edit is stored on the phone, so leaving the form loses nothing and asks nothing. */
+export function InspectionForm({ initialDraft }: { initialDraft: InspectionDraft }) {
+  const editor = useInspectionEditor(initialDraft);
+  const { form, draft, previous, isUnfinished } = editor;
+  const { control } = form;
+  const discardSheet = useDisclosure();
+  const newTitle = t(
+    draft.record.previousInspectionId ? 'inspections.followUp.title' : 'inspections.new',
+  );
+
+  const submitForm = useFormSubmit(form, (content) => {
+    editor.saveInspection(content);
+    showToast(t('inspections.saved'));
+    navigateBack();
+  });
+
+  function discardDraft() {
+    editor.discardDraft();
+    navigateBack();
+  }
+
+  return (
+    <Screen
+      title={draft.edit ? t('inspections.edit') : newTitle}
+      subtitle={joinDetails(
+        draft.record.occupancyName,
+        isUnfinished && t('inspections.draft.status'),
+      )}
+      actions={
+        isUnfinished && (
+          <IconButton
+            icon={Trash}
+            label={t('inspections.draft.discard')}
+            onPress={discardSheet.open}
+          />
+        )
+      }
+    >
+      <FormLayout
+        footer={
+          <SubmitButton
+            control={control}
+            submitLabel={t('inspections.form.submit')}
+            onSubmit={submitForm}
+          />
+        }
+      >
+        <Section>
+          <DateField control={control} name="date" label={t('inspections.form.date')} />
+          <InspectorField control={control} getInspectorName={editor.getInspectorName} />
+        </Section>
+        <Section>
+          <TileChoiceField
+            control={control}
+            name="result"
+            label={t('inspections.form.result')}
+            options={RESULT_OPTIONS}
+          />
+          <TextField
+            multiline
+            className="min-h-32"
+            control={control}
+            name="violations"
+            label={t('inspections.form.violations')}
+            placeholder={t('inspections.form.violationsPlaceholder')}
+            hint={
+              previous &&
+              t('inspections.form.violationsCopied', { date: formatDate(previous.date) })
+            }
+          />
+          <FollowUpDateField control={control} />
+        </Section>
+        <PhotoField control={control} name="photoKeys" label={t('inspections.form.photos')} />
+      </FormLayout>
+      <ConfirmSheet
+        isDestructive
+        title={t('inspections.draft.discardTitle')}
+        message={t('inspections.draft.discardMessage')}
+        confirmLabel={t('inspections.draft.discard')}
+        onConfirm={discardDraft}
+        {...discardSheet.props}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import Siren from 'lucide-react-native/icons/siren';
+
+import { EmptyState } from '@/components/common/empty-state';
+import { ListRow } from '@/components/common/list-row';
+import { PagedList } from '@/components/common/paged-list';
+import { IncidentStatusBadge } from '@/components/incidents/badges';
+import { INCIDENT_TYPE_ICONS } from '@/components/incidents/icons';
+import { IconTile } from '@/components/ui/icon-tile';
+import { useTimeZone } from '@/hooks/departments/use-department';
+import { useOccupancyIncidents } from '@/hooks/occupancies/use-occupancies';
+import { formatDateTime } from '@/lib/instants';
+import { joinDetails } from '@/lib/text';
+import { t } from '@/translations';
+
+export function OccupancyIncidents({ occupancyId }: { occupancyId: string }) {
+  const query = useOccupancyIncidents(occupancyId);
+  const timeZone = useTimeZone();
+  return (
+    <PagedList
+      query={query}
+      renderItem={(incident) => (
+        <ListRow
+          title={formatDateTime(incident.openedAt, timeZone)}
+          subtitle={joinDetails(
+            t(`incidents.types.${incident.type}`),
+            incident.number,
+            incident.notes,
+          )}
+          leading={<IconTile icon={INCIDENT_TYPE_ICONS[incident.type]} />}
+          trailing={<IncidentStatusBadge incident={incident} />}
+          onPress={() => router.navigate(`/incidents/${incident.id}`)}
+        />
+      )}
+      emptyState={
+        <EmptyState
+          icon={Siren}
+          title={t('occupancies.noIncidents.title')}
+          message={t('occupancies.noIncidents.message')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,110 @@
+import { router } from 'expo-router';
+import Building from 'lucide-react-native/icons/building';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+
+import type { OccupancyCounts } from '@/api/schema';
+import { EmptyState, NoResults } from '@/components/common/empty-state';
+import { Fab } from '@/components/common/fab';
+import { FilterBar, FilterChips } from '@/components/common/filter-bar';
+import { PagedList } from '@/components/common/paged-list';
+import { ContentColumn } from '@/components/common/screen';
+import { SearchField } from '@/components/common/search-field';
+import { InspectionDraftNotice } from '@/components/inspections/inspection-notices';
+import { StationFilter } from '@/components/stations/station-filter';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { useDebouncedValue } from '@/hooks/common/use-debounced-value';
+import { usePermission, useToday } from '@/hooks/departments/use-department';
+import { useUnfinishedInspections } from '@/hooks/inspections/use-inspection-drafts';
+import { useOccupancyCounts, useOccupancySearch } from '@/hooks/occupancies/use-occupancies';
+import type { OccupancySummary } from '@/lib/occupancies';
+import { t } from '@/translations';
+
+import { OccupancyRow } from './occupancy-row';
+
+type ListFilter = 'all' | 'followUpDue' | 'noPrePlan' | 'removed';
+
+function buildFilterOptions(counts: OccupancyCounts | undefined, canManage: boolean) {
+  function buildOption(value: ListFilter, count?: number) {
+    const label = t(`occupancies.filters.${value}`);
+    return { value, label: count ? t('occupancies.filters.withCount', { label, count }) : label };
+  }
+  return [
+    buildOption('all', counts?.totalCount),
+    buildOption('followUpDue', counts?.followUpDueCount),
+    buildOption('noPrePlan', counts?.noPrePlanCount),
+    ...(canManage ? [buildOption('removed')] : []),
+  ];
+}
+
+interface OccupancyListProps {
+  stationId: string | null;
+  onStationChange: (stationId: string | null) => void;
+}
+
+export function OccupancyList({ stationId, onStationChange }: OccupancyListProps) {
+  const canManage = usePermission('manage_occupancies');
+  const today = useToday();
+  const drafts = useUnfinishedInspections();
+  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useState<ListFilter>('all');
+  const search = useDebouncedValue(searchText.trim());
+  const counts = useOccupancyCounts(stationId ?? undefined);
+  const { query, isLocal } = useOccupancySearch({
+    search: search || undefined,
+    stationId: stationId ?? undefined,
+    ...(filter !== 'all' && { [filter]: true }),
+  });
+  const isFiltered = search !== '' || filter !== 'all' || stationId !== null;
+  const isEmpty = !isFiltered && query.data?.length === 0;
+  const addButtonProps = {
+    label: t('occupancies.add'),
+    onPress: () => router.navigate('/occupancies/new'),
+  };
+
+  return (
+    <>
+      <ContentColumn className="gap-3 pb-1 pt-3">
+        <SearchField label={t('occupancies.search')} value={searchText} onChange={setSearchText} />
+        <FilterBar>
+          <FilterChips
+            options={buildFilterOptions(counts.data, canManage)}
+            value={filter}
+            onChange={setFilter}
+          />
+          <StationFilter value={stationId} onChange={onStationChange} />
+        </FilterBar>
+        {isLocal && <Text variant="secondary">{t('occupancies.localResults')}</Text>}
+      </ContentColumn>
+      <PagedList<OccupancySummary>
+        // A new key starts other results at their first row.
+        key={`${filter}/${stationId}/${search}`}
+        query={{ ...query, refetch: () => Promise.all([query.refetch(), counts.refetch()]) }}
+        header={
+          !isFiltered &&
+          drafts.map((draft) => (
+            <ContentColumn key={draft.record.id} className="pt-2">
+              <InspectionDraftNotice draft={draft} />
+            </ContentColumn>
+          ))
+        }
+        renderItem={(occupancy) => <OccupancyRow occupancy={occupancy} today={today} />}
+        emptyState={
+          isFiltered ? (
+            <NoResults />
+          ) : (
+            <EmptyState
+              icon={Building}
+              title={t('occupancies.empty.title')}
+              message={t('occupancies.empty.message')}
+            >
+              {canManage && <Button icon={Plus} {...addButtonProps} />}
+            </EmptyState>
+          )
+        }
+      />
+      {canManage && !isEmpty && <Fab {...addButtonProps} />}
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+import { router } from 'expo-router';
+import Building from 'lucide-react-native/icons/building';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import type { Incident, PrePlanSummary } from '@/api/schema';
+import { Notice } from '@/components/common/notice';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { useStoredPrePlans } from '@/hooks/pre-plans/use-stored-pre-plans';
+import { describeNfpaRating, listIncidentPrePlans, summarizePrePlan } from '@/lib/pre-plans';
+import { t } from '@/translations';
+
+import { NfpaDiamond } from './nfpa-diamond';
+
+const MAX_HAZARD_LINES = 8;
+const MAX_UNPLANNED_BANNERS = 2;
+
+interface HazardBannersProps {
+  incident: Incident;
+  /** From the incident's detail. Until that has loaded, the stored pre-plans are used. */
+  occupancies: PrePlanSummary[] | undefined;
+}
+
+/** The hazards and the hydrant of every occupancy at an incident. */
+export function HazardBanners({ incident, occupancies }: HazardBannersProps) {
+  const { prePlans } = useStoredPrePlans();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const summaries = occupancies ?? listIncidentPrePlans(prePlans, incident).map(summarizePrePlan);
+  const unplanned = summaries.filter(({ hasPrePlan }) => !hasPrePlan);
+  const visibleUnplanned = isExpanded ? unplanned : unplanned.slice(0, MAX_UNPLANNED_BANNERS);
+  const hiddenCount = unplanned.length - visibleUnplanned.length;
+
+  return (
+    <>
+      {summaries
+        .filter(({ hasPrePlan }) => hasPrePlan)
+        .map((summary) => (
+          <HazardBanner
+            key={summary.occupancyId}
+            summary={summary}
+            incidentAddress={incident.address}
+          />
+        ))}
+      {visibleUnplanned.map(({ occupancyId, name }) => (
+        <Notice
+          key={occupancyId}
+          tone="neutral"
+          icon={Building}
+          title={name}
+          message={t('prePlans.banner.noPrePlan')}
+          onPress={() => router.navigate(`/occupancies/${occupancyId}`)}
+        />
+      ))}
+      {hiddenCount > 0 && (
+        <Button
+          variant="link"
+          label={t('prePlans.banner.showUnplanned', { count: hiddenCount })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </>
+  );
+}
+
+function HazardBanner({
+  summary,
+  incidentAddress,
+}: {
+  summary: PrePlanSummary;
+  incidentAddress: string;
+}) {
+  const { occupancyId, name, address, hazards, hydrantNote, nfpaRating } = summary;
+  return (
+    <Notice
+      title={t('prePlans.banner.title', { name })}
+      onPress={() => router.navigate(`/occupancies/${occupancyId}`)}
+    >
+      <View className="gap-1">
+        {address !== incidentAddress && (
+          <Text variant="caption" className="text-warning">
+            {address}
+          </Text>
+        )}
+        <Text variant="secondary" numberOfLines={MAX_HAZARD_LINES} className="text-warning">
+          {hazards || t('prePlans.noHazards')}
+        </Text>
+        {hydrantNote !== '' && (
+          <Text variant="secondary" className="text-warning">
+            <Text variant="label" className="text-warning">
+              {t('prePlans.banner.hydrant')}
+            </Text>{' '}
+            {hydrantNote}
+          </Text>
+        )}
+        {nfpaRating && (
+          <View className="flex-row items-center gap-2">
+            <NfpaDiamond rating={nfpaRating} size={52} />
+            <Text aria-hidden variant="caption" className="flex-1 text-warning">
+              {describeNfpaRating(nfpaRating)}
+            </Text>
+          </View>
+        )}
+      </View>
+    </Notice>
+  );
+}

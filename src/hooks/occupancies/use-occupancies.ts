@@ -1,0 +1,105 @@
+import { useQuery } from '@tanstack/react-query';
+
+import {
+  fetchOccupancies,
+  fetchOccupancy,
+  fetchOccupancyCounts,
+  fetchOccupancyIncidents,
+  type OccupancyQuery,
+} from '@/api/occupancies';
+import type { Inspection, Occupancy } from '@/api/schema';
+import { usePagedQuery } from '@/hooks/common/use-paged-query';
+import { useIsOffline } from '@/hooks/common/use-services';
+import { useDepartmentServices } from '@/hooks/departments/use-department';
+import { useStoredPrePlans } from '@/hooks/pre-plans/use-stored-pre-plans';
+import {
+  getInspectionOccupancy,
+  getPrePlanOccupancy,
+  type OccupancySummary,
+} from '@/lib/occupancies';
+import { filterBySearch } from '@/lib/text';
+import { incidentKeys } from '@/services/incidents/incident-cache';
+import { inspectionKeys } from '@/services/inspections/inspection-cache';
+import { listCachedRows, occupancyKeys } from '@/services/occupancies/occupancy-cache';
+
+/** Returns a function that lists every occupancy that a cached list or a stored pre-plan names. */
+function useLocalOccupancies(): () => OccupancySummary[] {
+  const { queryClient } = useDepartmentServices();
+  const { prePlans } = useStoredPrePlans();
+  return () => {
+    const occupancies = [
+      ...listCachedRows<Inspection>(queryClient, inspectionKeys.lists).map(getInspectionOccupancy),
+      ...prePlans.map(getPrePlanOccupancy),
+      ...listCachedRows<Occupancy>(queryClient, occupancyKeys.list({})),
+    ];
+    return [...new Map(occupancies.map((occupancy) => [occupancy.id, occupancy])).values()];
+  };
+}
+
+export function useOccupancyList(filter: OccupancyQuery, { enabled = true } = {}) {
+  const { client } = useDepartmentServices();
+  return usePagedQuery({
+    queryKey: occupancyKeys.list(filter),
+    fetchPage: (page) => fetchOccupancies(client, { ...filter, ...page }),
+    enabled,
+  });
+}
+
+/**
+ * Queries the list. With no signal and no cached response, a filter that has only `search` is
+ * applied to the occupancies on the phone, and `isLocal` is true.
+ */
+export function useOccupancySearch(filter: OccupancyQuery) {
+  const query = useOccupancyList(filter);
+  const listLocalOccupancies = useLocalOccupancies();
+  const isOffline = useIsOffline();
+  const { search, ...otherFilters } = filter;
+  if (query.data || !isOffline || Object.values(otherFilters).some(Boolean))
+    return { query, isLocal: false };
+
+  const matches = filterBySearch(
+    listLocalOccupancies().filter(({ removedAt }) => !removedAt),
+    search ?? '',
+    ({ name, address }) => `${name} ${address}`,
+  );
+  if (matches.length === 0) return { query, isLocal: false };
+  return { query: { data: matches, error: null, refetch: query.refetch }, isLocal: true };
+}
+
+export function useOccupancyCounts(stationId?: string) {
+  const { client } = useDepartmentServices();
+  return useQuery({
+    queryKey: occupancyKeys.counts(stationId),
+    queryFn: () => fetchOccupancyCounts(client, stationId),
+  });
+}
+
+/**
+ * Queries an occupancy. `summary` and `prePlan` fall back to what is on the phone, so a record that
+ * was never opened opens with no signal. `prePlan` is null when there is none, and undefined when
+ * that is unknown.
+ */
+export function useOccupancy(id: string) {
+  const { client } = useDepartmentServices();
+  const { prePlans, refreshedAt } = useStoredPrePlans();
+  const listLocalOccupancies = useLocalOccupancies();
+  const query = useQuery({
+    queryKey: occupancyKeys.detail(id),
+    queryFn: () => fetchOccupancy(client, id),
+  });
+
+  const summary: OccupancySummary | undefined =
+    query.data ?? listLocalOccupancies().find((occupancy) => occupancy.id === id);
+  const stored = prePlans.find(({ occupancyId }) => occupancyId === id);
+  if (stored && (!query.data || (refreshedAt ?? 0) > query.dataUpdatedAt))
+    return { query, summary, prePlan: stored };
+  return { query, summary, prePlan: summary?.hasPrePlan === false ? null : query.data?.prePlan };
+}
+
+export function useOccupancyIncidents(occupancyId: string) {
+  const { client } = useDepartmentServices();
+  return usePagedQuery({
+    queryKey: incidentKeys.list({ occupancyId }),
+    fetchPage: (page) => fetchOccupancyIncidents(client, occupancyId, page),
+  });
+}

@@ -1,0 +1,40 @@
+import { buildIncident } from '@test/builders';
+import { buildPrePlan } from '@test/pre-plan-builders';
+
+import { buildDialUrl } from '../pre-plan-form';
+import { listIncidentPrePlans } from '../pre-plans';
+
+describe('listIncidentPrePlans', () => {
+  const store = buildPrePlan({ buildingKey: '418 alder st' });
+  const apartment = buildPrePlan({ buildingKey: '418 alder st' });
+  const neighbor = buildPrePlan({ buildingKey: '418 n alder st' });
+  const prePlans = [store, apartment, neighbor, buildPrePlan({ buildingKey: '' })];
+
+  test('without a link, returns every pre-plan in the building', () => {
+    expect(listIncidentPrePlans(prePlans, buildIncident({ buildingKey: '418 alder st' }))).toEqual([
+      store,
+      apartment,
+    ]);
+  });
+
+  test('a link selects the building and comes first', () => {
+    const incident = buildIncident({
+      buildingKey: neighbor.buildingKey,
+      occupancyId: apartment.occupancyId,
+    });
+
+    expect(listIncidentPrePlans(prePlans, incident)).toEqual([apartment, store]);
+  });
+
+  test('an empty building key matches nothing', () => {
+    expect(listIncidentPrePlans(prePlans, buildIncident({ buildingKey: '' }))).toEqual([]);
+  });
+});
+
+test.each([
+  ['(715) 555-0142', 'tel:7155550142'],
+  ['+1 715.555.0142 ext. 3', 'tel:+17155550142,3'],
+  ['ask the manager', undefined],
+])('buildDialUrl turns "%s" into %s', (phone, expectedUrl) => {
+  expect(buildDialUrl(phone)).toBe(expectedUrl);
+});

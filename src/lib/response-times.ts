@@ -46,7 +46,10 @@ export function alignPickedTime(times: ResponseTimes, field: TimeField, picked: 
   return sameMinute.at(-1)?.earlierTime ?? picked;
 }
 
-/** Returns the first departure, the first arrival and, once nobody remains, the last clearing. */
+/**
+ * Returns, among the incident's apparatus and responders, the first dispatch, departure and
+ * arrival and, once no responder remains, the last clearing.
+ */
 export function deriveTimesFromTimeline(
   incident: Incident,
   timeline: ResponderStatus[],
@@ -59,16 +62,22 @@ export function deriveTimesFromTimeline(
         .slice(index + 1)
         .some((later) => later.memberId === entry.memberId && later.state === 'cleared'),
   );
-  const listTimes = (state: ResponderState) =>
-    entries
-      .filter((entry) => entry.state === state)
-      .map((entry) => entry.occurredAt)
-      .sort((first, second) => toEpochMs(first) - toEpochMs(second));
-
-  return {
-    dispatchedAt: incident.openedAt,
-    enRouteAt: listTimes('responding')[0] ?? null,
-    onSceneAt: listTimes('on_scene')[0] ?? null,
-    clearedAt: incident.responderCount === 0 ? (listTimes('cleared').at(-1) ?? null) : null,
+  const listTimes = (field: TimeField, state?: ResponderState) =>
+    [
+      ...incident.apparatus.flatMap((apparatus) => apparatus[field] ?? []),
+      ...entries.filter((entry) => entry.state === state).map((entry) => entry.occurredAt),
+    ].sort((first, second) => toEpochMs(first) - toEpochMs(second));
+  const lastClearedAt = listTimes('clearedAt', 'cleared').at(-1) ?? null;
+  const times = {
+    dispatchedAt: listTimes('dispatchedAt')[0] ?? incident.openedAt,
+    enRouteAt: listTimes('enRouteAt', 'responding')[0] ?? null,
+    onSceneAt: listTimes('onSceneAt', 'on_scene')[0] ?? null,
+    clearedAt: incident.responderCount === 0 ? lastClearedAt : null,
   };
+
+  // Apparatus can be dispatched after the first responder has left.
+  const isDispatchLate = Object.values(times).some(
+    (time) => time && toEpochMs(time) < toEpochMs(times.dispatchedAt),
+  );
+  return isDispatchLate ? { ...times, dispatchedAt: incident.openedAt } : times;
 }

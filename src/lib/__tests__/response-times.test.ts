@@ -63,3 +63,32 @@ test("a member's own clearing that synced late replaces their force-clear", () =
     buildInstant('21:00:00'),
   );
 });
+
+test('apparatus times count beside those of the responders', () => {
+  const engine = {
+    dispatchedAt: buildInstant('20:33:00'),
+    enRouteAt: buildInstant('20:36:00'),
+    onSceneAt: buildInstant('20:38:00'),
+    clearedAt: buildInstant('21:45:00'),
+  };
+  const timeline = [
+    buildEntry('first', 'responding', '20:35:00'),
+    buildEntry('first', 'on_scene', '20:39:00'),
+    buildEntry('first', 'cleared', '21:30:00'),
+  ];
+
+  expect(deriveTimesFromTimeline(buildIncident({ apparatus: [engine] }), timeline)).toEqual({
+    ...engine,
+    enRouteAt: buildInstant('20:35:00'),
+  });
+});
+
+test('apparatus dispatched after the first departure does not put the times out of order', () => {
+  const incident = buildIncident({
+    apparatus: [{ ...NO_TIMES, dispatchedAt: buildInstant('20:40:00') }],
+  });
+
+  const times = deriveTimesFromTimeline(incident, [buildEntry('first', 'responding', '20:35:00')]);
+
+  expect(times.dispatchedAt).toBe(incident.openedAt);
+});

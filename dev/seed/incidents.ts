@@ -35,7 +35,8 @@ async function seedClosedIncidents({ dispatcher, responder, otherResponders }: D
   for (const [index, scenario] of scenarios.entries()) {
     const hoursAgo = (scenarios.length - index) * AVERAGE_INTERVAL_HOURS - ((index * 7.3) % 15);
     const openedAt = new Date(Date.now() - hoursAgo * HOUR_MS).toISOString();
-    const incident = await createIncident(dispatcher.client, { ...scenario, openedAt });
+    const stationId = otherResponders[index % otherResponders.length]?.member.stationId;
+    const incident = await createIncident(dispatcher.client, { ...scenario, openedAt, stationId });
 
     const responders = [responder, ...otherResponders].filter(
       (_, memberIndex) => (memberIndex + index) % (2 + (index % 3)) === 0,

@@ -8,6 +8,7 @@ import { seedCertifications } from './certifications';
 import { seedApparatus } from './apparatus';
 import { seedDepartment } from './department';
 import { seedIncidents } from './incidents';
+import { seedMemberRecords } from './members';
 import { seedPings } from './pings';
 import { seedReports } from './reports';
 import { seedTraining } from './training';
@@ -27,4 +28,5 @@ export async function seedDemoDepartment(serverUrl: string): Promise<void> {
   await seedApparatus(department, incidents);
   await seedReports(department, incidents);
   await seedPings(department, incidents);
+  await seedMemberRecords(department);
 }

@@ -12,6 +12,10 @@ import type {
 
 type IncidentQuery = RequestOf<'get', '/incidents'>['query'];
 
+export interface CalendarFilter extends DateRange {
+  stationId?: string | null;
+}
+
 export function fetchIncidents(client: ApiClient, query: IncidentQuery): Promise<Page<Incident>> {
   return client.request('get', '/incidents', { query });
 }
@@ -20,7 +24,7 @@ export function fetchIncidentsInProgress(client: ApiClient) {
   return fetchAllPages((page) => fetchIncidents(client, { status: 'open,active', ...page }));
 }
 
-export function fetchCalendar(client: ApiClient, query: DateRange) {
+export function fetchCalendar(client: ApiClient, query: CalendarFilter) {
   return client.request('get', '/incidents/calendar', { query });
 }
 

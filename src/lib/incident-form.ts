@@ -16,6 +16,7 @@ export const incidentFormSchema = z.object({
   notes: longTextSchema,
   coordinates: coordinatesSchema,
   externalNumber: shortTextSchema,
+  stationId: z.string().nullable(),
   /** Null means the time at which the server receives the incident. */
   openedAt: z.string().nullable(),
   shouldClose: z.boolean(),
@@ -31,6 +32,7 @@ export function buildIncidentFormValues(incident?: Incident): DefaultValues<Inci
     notes: incident?.notes ?? '',
     coordinates: incident ? formatCoordinates(getCoordinates(incident)) : '',
     externalNumber: incident?.externalNumber ?? '',
+    stationId: incident?.stationId ?? null,
     openedAt: incident?.openedAt ?? null,
     shouldClose: false,
   };
@@ -44,6 +46,7 @@ export function buildIncidentFields(values: IncidentFormOutput) {
     lat: values.coordinates?.lat ?? null,
     lng: values.coordinates?.lng ?? null,
     externalNumber: values.externalNumber || null,
+    stationId: values.stationId,
     openedAt: values.openedAt,
   };
 }

@@ -5,10 +5,12 @@ import type { Problem } from '@/api/schema';
 import { ApiError } from '@/lib/errors';
 
 import { addAccountRoutes } from './accounts';
+import { addActivityRoutes } from './activity';
 import { addApparatusRoutes } from './apparatus';
 import { addCertificationRoutes } from './certifications';
 import { addIncidentRoutes } from './incidents';
 import { addMediaRoutes } from './media';
+import { addMemberRoutes } from './members';
 import { addPingRoutes } from './pings';
 import { addReportRoutes } from './reports';
 import { FakeRouter } from './router';
@@ -22,10 +24,12 @@ export type Interceptor = (
 
 const ROUTE_GROUPS = [
   addAccountRoutes,
+  addActivityRoutes,
   addApparatusRoutes,
   addCertificationRoutes,
   addIncidentRoutes,
   addMediaRoutes,
+  addMemberRoutes,
   addPingRoutes,
   addReportRoutes,
   addTrainingRoutes,

@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 
+import { AccountSetupGate } from '@/components/account/account-setup-gate';
 import { AppStack } from '@/components/shell/app-stack';
 import { AccountContext, useSessionState } from '@/hooks/session/use-account';
 
@@ -9,10 +10,12 @@ export default function AccountLayout() {
   if (!account) return null;
 
   return (
-    <AccountContext value={account}>
+    <AccountContext key={account.credentials.instanceId} value={account}>
       <QueryClientProvider client={account.queryClient}>
         <BottomSheetModalProvider>
-          <AppStack />
+          <AccountSetupGate>
+            <AppStack />
+          </AccountSetupGate>
         </BottomSheetModalProvider>
       </QueryClientProvider>
     </AccountContext>

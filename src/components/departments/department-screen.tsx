@@ -1,4 +1,8 @@
+<<<<<<< Updated upstream
 import { ApparatusMenuRow } from '@/components/apparatus/apparatus-menu-row';
+=======
+import { ActivityMenuRow } from '@/components/activity/activity-menu-row';
+>>>>>>> Stashed changes
 import { RowGroup } from '@/components/common/list-row';
 import { Screen } from '@/components/common/screen';
 import { ScrollContent } from '@/components/common/scroll-content';
@@ -23,6 +27,9 @@ export function DepartmentScreen() {
           <MembersMenuRow />
           <TrainingMenuRow />
           <ApparatusMenuRow />
+        </RowGroup>
+        <RowGroup>
+          <ActivityMenuRow />
         </RowGroup>
       </ScrollContent>
     </Screen>

@@ -6,6 +6,7 @@ import { PagedList } from '@/components/common/paged-list';
 import { Screen } from '@/components/common/screen';
 import { GroupHeading } from '@/components/common/section';
 import { IncidentCard } from '@/components/incidents/incident-card';
+import { HomeStationFilter } from '@/components/stations/home-station-filter';
 import { Button } from '@/components/ui/button';
 import { usePreference } from '@/hooks/common/use-services';
 import { useMembership, usePermission, useToday } from '@/hooks/departments/use-department';
@@ -14,8 +15,10 @@ import {
   useIncidentList,
   useIncidentsInProgress,
 } from '@/hooks/incidents/use-incidents';
+import { useStationFilter } from '@/hooks/stations/use-station-filter';
 import { type AgendaRow, buildAgendaRows, getAgendaRange, getGridRange } from '@/lib/calendar';
 import { formatDayHeading } from '@/lib/dates';
+import { filterLiveIncidents } from '@/lib/stations';
 import { t } from '@/translations';
 
 import { IncidentCalendar } from './incident-calendar';
@@ -31,10 +34,18 @@ export function HomeScreen() {
   const [pickedDate, setPickedDate] = useState<string | null>(null);
   const selectedDate = pickedDate ?? today;
 
+  const { stationId } = useStationFilter();
   const inProgress = useIncidentsInProgress();
-  const calendar = useIncidentCalendar(getGridRange(preferredView ?? 'month', selectedDate));
-  const agenda = useIncidentList(getAgendaRange(preferredView ?? 'month', selectedDate));
+  const calendar = useIncidentCalendar({
+    ...getGridRange(preferredView ?? 'month', selectedDate),
+    stationId,
+  });
+  const agenda = useIncidentList({
+    ...getAgendaRange(preferredView ?? 'month', selectedDate),
+    stationId,
+  });
   const liveIncidents = inProgress.data ?? [];
+  const visibleIncidents = filterLiveIncidents(liveIncidents, stationId);
   const days = calendar.data?.days ?? [];
   const isNewDepartment = calendar.data?.hasIncidents === false && liveIncidents.length === 0;
   // An empty month grid would push the empty state off the screen.
@@ -78,7 +89,8 @@ export function HomeScreen() {
         emptyState={<NoIncidents />}
         header={
           <>
-            {liveIncidents.length > 0 && <LiveIncidents incidents={liveIncidents} />}
+            <HomeStationFilter hiddenCount={liveIncidents.length - visibleIncidents.length} />
+            {visibleIncidents.length > 0 && <LiveIncidents incidents={visibleIncidents} />}
             <IncidentCalendar
               view={view}
               onChangeView={setPreferredView}

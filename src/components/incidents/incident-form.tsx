@@ -11,6 +11,7 @@ import { DateTimeField } from '@/components/forms/date-fields';
 import { FormScreen } from '@/components/forms/form-screen';
 import { TextField } from '@/components/forms/text-field';
 import { CoordinatesField } from '@/components/map/coordinates-field';
+import { StationField } from '@/components/stations/station-field';
 import { Card } from '@/components/ui/card';
 import { useFormSubmit } from '@/hooks/common/use-form-submit';
 import { useNow } from '@/hooks/common/use-now';
@@ -88,6 +89,7 @@ export function IncidentForm({ incident, onSubmit }: IncidentFormProps) {
       </Section>
 
       <Section title={t('incidents.form.optional')}>
+        <StationField control={control} name="stationId" />
         <DateTimeField
           control={control}
           name="openedAt"

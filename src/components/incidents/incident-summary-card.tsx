@@ -18,6 +18,7 @@ export function IncidentSummaryCard({ incident }: { incident: Incident }) {
   const timeZone = useTimeZone();
   const { openedAt, closedAt, externalNumber } = incident;
   const details = joinDetails(
+    incident.stationName,
     closedAt &&
       t('incidents.detail.closedAt', { time: formatTimeRelativeTo(closedAt, openedAt, timeZone) }),
     externalNumber && t('incidents.detail.externalNumber', { number: externalNumber }),

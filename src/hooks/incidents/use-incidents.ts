@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import {
+  type CalendarFilter,
   fetchCalendar,
   fetchIncident,
   fetchIncidents,
@@ -12,7 +13,6 @@ import { usePagedQuery } from '@/hooks/common/use-paged-query';
 import { usePolling } from '@/hooks/common/use-polling';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { useUnsentPayloads } from '@/hooks/sync/use-queued-mutations';
-import type { DateRange } from '@/lib/dates';
 import { sortOwnIncidentsFirst } from '@/lib/incidents';
 import { applyPendingToDetail, applyPendingToIncident } from '@/lib/pending-statuses';
 import { findCachedSummary, incidentKeys } from '@/services/incidents/incident-cache';
@@ -34,20 +34,20 @@ export function useIncidentsInProgress({ refetchInterval }: { refetchInterval?: 
   });
 }
 
-export function useIncidentList(range: DateRange) {
+export function useIncidentList(filter: CalendarFilter) {
   const { client } = useDepartmentServices();
   return usePagedQuery({
-    queryKey: incidentKeys.list(range),
-    fetchPage: (page) => fetchIncidents(client, { ...range, ...page }),
+    queryKey: incidentKeys.list(filter),
+    fetchPage: (page) => fetchIncidents(client, { ...filter, ...page }),
     ...usePolling(),
   });
 }
 
-export function useIncidentCalendar(range: DateRange) {
+export function useIncidentCalendar(filter: CalendarFilter) {
   const { client } = useDepartmentServices();
   return useQuery({
-    queryKey: incidentKeys.calendar(range),
-    queryFn: () => fetchCalendar(client, range),
+    queryKey: incidentKeys.calendar(filter),
+    queryFn: () => fetchCalendar(client, filter),
     ...usePolling(),
   });
 }

@@ -1,8 +1,5 @@
-<<<<<<< Updated upstream
 import { ApparatusMenuRow } from '@/components/apparatus/apparatus-menu-row';
-=======
 import { ActivityMenuRow } from '@/components/activity/activity-menu-row';
->>>>>>> Stashed changes
 import { RowGroup } from '@/components/common/list-row';
 import { Screen } from '@/components/common/screen';
 import { ScrollContent } from '@/components/common/scroll-content';

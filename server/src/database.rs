@@ -25,6 +25,8 @@ pub fn create_pool(options: MySqlConnectOptions) -> MySqlPool {
                 connection
                     .execute("SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED")
                     .await?;
+                // MySQL's default of 1,024 bytes holds only 64 concatenated ids.
+                connection.execute("SET SESSION group_concat_max_len = 1048576").await?;
                 Ok(())
             })
         })

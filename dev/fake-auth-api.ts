@@ -6,7 +6,9 @@ import { ApiError } from '@/lib/errors';
 
 /** Accounts and sessions in memory. */
 export class FakeAuthApi implements AuthApi {
-  private readonly accountsByEmail = new Map<string, { user: User; password: string }>();
+  private readonly accountsByEmail = new Map<string, { user: User; password?: string }>();
+  /** Stands in for the mailed links. */
+  readonly emailsByLinkToken = new Map<string, string>();
   private sessions: Session[] = [];
 
   async signUp({ email, password, name }: SignUpRequest) {
@@ -24,7 +26,7 @@ export class FakeAuthApi implements AuthApi {
 
   async signIn({ email, password }: SignInRequest) {
     const account = this.accountsByEmail.get(normalizeEmail(email));
-    if (account?.password !== password) {
+    if (!account || account.password !== password) {
       throw new ApiError({
         status: 401,
         code: 'invalid_credentials',
@@ -32,6 +34,33 @@ export class FakeAuthApi implements AuthApi {
       });
     }
     return this.createSession(account.user);
+  }
+
+  async requestMagicLink(email: string) {
+    this.emailsByLinkToken.set(randomUUID(), normalizeEmail(email));
+  }
+
+  async redeemMagicLink(token: string) {
+    const email = this.emailsByLinkToken.get(token);
+    if (!email) {
+      throw new ApiError({ status: 401, code: 'invalid_link', detail: 'token is unknown or used' });
+    }
+    this.emailsByLinkToken.delete(token);
+
+    const storedUser = this.accountsByEmail.get(email)?.user;
+    if (storedUser?.emailVerified) return this.createSession(storedUser);
+
+    const user = {
+      ...(storedUser ?? buildUser(email, email)),
+      emailVerified: true,
+      hasPassword: false,
+      currentPasswordRequired: false,
+      nameRequired: storedUser === undefined,
+      newPasswordRequired: storedUser !== undefined,
+    };
+    this.accountsByEmail.set(email, { user });
+    this.sessions = this.sessions.filter((session) => session.user.id !== user.id);
+    return this.createSession(user);
   }
 
   async refreshSession(refreshToken: string) {

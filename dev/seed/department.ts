@@ -1,4 +1,6 @@
+import { updateMember } from '@/api/members';
 import type { Role } from '@/api/schema';
+import { createStation } from '@/api/stations';
 
 import { type ApiMember, type ApiServer, createAdmin, createMember } from '../api-users';
 import { DEMO_LOGINS, DEMO_PASSWORD } from './logins';
@@ -16,6 +18,8 @@ const OTHER_RESPONDERS = [
   { name: 'Tess Vang', rank: 'Probationary firefighter' },
 ];
 
+const SECOND_STATION_MEMBERS = ['Ren Tanaka', 'Owen Kowalski', 'Priya Raman', 'Tess Vang'];
+
 export interface DemoDepartment {
   admin: ApiMember;
   dispatcher: ApiMember;
@@ -32,23 +36,29 @@ export async function seedDepartment(server: ApiServer): Promise<DemoDepartment>
     { name: 'Carla Whitfield', email: DEMO_LOGINS.admin, password: DEMO_PASSWORD },
   );
 
-  async function assignRank(user: ApiMember, rank: string): Promise<ApiMember> {
-    const member = await admin.client.request('patch', '/members/{id}', {
-      path: { id: user.member.id },
-      body: { rank },
+  const mainStation = await createStation(admin.client, { name: 'Station 1' });
+  const secondStation = await createStation(admin.client, { name: 'Station 2' });
+  let nextPhoneSuffix = 110;
+
+  async function completeProfile(user: ApiMember, rank: string): Promise<ApiMember> {
+    const station = SECOND_STATION_MEMBERS.includes(user.member.name) ? secondStation : mainStation;
+    const member = await updateMember(admin.client, user.member.id, {
+      rank,
+      stationId: station.id,
+      phone: `(715) 555-0${nextPhoneSuffix++}`,
     });
     return { ...user, member };
   }
 
   async function addMember(role: Role, name: string, rank: string, email = DEMO_LOGINS[role]) {
-    return assignRank(
+    return completeProfile(
       await createMember(admin, role, { name, email, password: DEMO_PASSWORD }),
       rank,
     );
   }
 
   return {
-    admin: await assignRank(admin, 'Chief'),
+    admin: await completeProfile(admin, 'Chief'),
     dispatcher: await addMember('dispatcher', 'Sam Novak', 'Senior dispatcher'),
     trainingOfficer: await addMember('training_officer', 'Eli Thornton', 'Assistant chief'),
     responder: await addMember('responder', 'Jo Lindqvist', 'Firefighter'),

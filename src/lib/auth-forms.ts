@@ -9,7 +9,9 @@ import { emailSchema, shortTextSchema } from './validation';
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 256;
 
-const newPasswordSchema = z
+export const userNameSchema = shortTextSchema.min(1, t('auth.nameRequired'));
+
+export const newPasswordSchema = z
   .string()
   .refine(
     (password) => countCharacters(password) >= MIN_PASSWORD_LENGTH,
@@ -26,7 +28,7 @@ export const signInSchema = z.object({
 });
 
 export const signUpSchema = z.object({
-  name: shortTextSchema.min(1, t('auth.nameRequired')),
+  name: userNameSchema,
   email: emailSchema,
   password: newPasswordSchema,
 });

@@ -16,3 +16,8 @@ export function findListedTimeZone(name: string): string | undefined {
     timeZones.find(({ group }) => group.includes(name));
   return zone?.name;
 }
+
+/** Returns a zone's common name, such as `Central Time`. */
+export function formatTimeZone(name: string): string {
+  return timeZones.find((zone) => zone.name === name)?.alternativeName ?? name;
+}

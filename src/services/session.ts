@@ -25,9 +25,17 @@ interface SessionState {
 export async function loadSessionService(device: DeviceServices) {
   const { secureStorage, httpAdapter } = device.adapters;
   const store = createStore<SessionState>(() => ({ account: null, wasRevoked: false }));
+  let lastWrite: Promise<unknown> = Promise.resolve();
 
   function buildClientOptions(serverUrl: string): ApiClientOptions {
     return { serverUrl, httpAdapter, onSettled: device.connectivity.recordRequestResult };
+  }
+
+  /** Overlapping writes could store an old refresh token, or delete the next user's session. */
+  function serializeWrite(write: () => Promise<void>) {
+    const result = lastWrite.then(write);
+    lastWrite = result.catch(() => {});
+    return result;
   }
 
   function storeSession(stored: StoredSession) {
@@ -39,6 +47,7 @@ export async function loadSessionService(device: DeviceServices) {
     const credentials = createSessionCredentials({
       session,
       authApi: createAuthApi(clientOptions),
+      serializeWrite,
       storeSession: (refreshed) => storeSession({ serverUrl, session: refreshed }),
       onRevoked: () => closeAccount({ wasRevoked: true }),
     });
@@ -62,10 +71,15 @@ export async function loadSessionService(device: DeviceServices) {
     /** Runs `authenticate` against the server, and signs in with the session that it returns. */
     async signIn(serverUrl: string, authenticate: (authApi: AuthApi) => Promise<Session>) {
       const session = await authenticate(createAuthApi(buildClientOptions(serverUrl)));
-      await storeSession({ serverUrl, session });
-      openAccount({ serverUrl, session });
+      await serializeWrite(async () => {
+        await storeSession({ serverUrl, session });
+        openAccount({ serverUrl, session });
+      });
     },
 
-    signOut: () => closeAccount({ wasRevoked: false }),
+    requestMagicLink: (serverUrl: string, email: string) =>
+      createAuthApi(buildClientOptions(serverUrl)).requestMagicLink(email),
+
+    signOut: () => serializeWrite(() => closeAccount({ wasRevoked: false })),
   };
 }

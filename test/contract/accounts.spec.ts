@@ -2,7 +2,7 @@ import { createMember, createUser, TEST_PASSWORD } from '@dev/api-users';
 
 import { createAuthApi } from '@/api/auth';
 import { fetchMemberships } from '@/api/departments';
-import { createInvite, redeemInvite } from '@/api/invites';
+import { createInvite, fetchInvites, redeemInvite } from '@/api/invites';
 import { fetchRoster } from '@/api/members';
 import { ROLES } from '@/lib/department-forms';
 
@@ -78,4 +78,17 @@ test('members are listed by name', async ({ admin }) => {
     { name: 'Ana Silva' },
     { name: 'Test Admin' },
   ]);
+});
+
+test('an unknown magic link token is rejected', async ({ server }) => {
+  const request = createAuthApi(server).redeemMagicLink('unknown');
+
+  await expect(request).rejects.toMatchObject({ status: 401, code: 'invalid_link' });
+});
+
+test('pending invites omit used ones', async ({ admin }) => {
+  await createMember(admin, 'responder');
+  await createInvite(admin.client, { email: 'new@example.org', role: 'responder' });
+
+  expect(await fetchInvites(admin.client)).toMatchObject([{ email: 'new@example.org' }]);
 });

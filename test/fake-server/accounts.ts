@@ -5,26 +5,17 @@ import { DAY_MS } from '@/lib/instants';
 
 import { ROLE_PERMISSIONS } from './caller';
 import { defineTable, FakeDepartment, MEMBERS } from './database';
+import { buildMember } from './members';
 import { buildPage, getCurrentTime, throwProblem } from './responses';
 import type { FakeRouter } from './router';
 
 const INVITES = defineTable<Invite>();
 
 function insertMember(department: FakeDepartment, user: User, role: Role): Member {
-  return department.getTable(MEMBERS).insertRow({
-    id: randomUUID(),
-    departmentId: department.record.id,
-    userId: user.id,
-    name: user.name,
-    email: user.email,
-    rank: '',
-    role,
-    phone: null,
-    stationId: null,
-    stationName: null,
-    active: true,
-    joinedAt: getCurrentTime(),
-  });
+  const { id: userId, name, email } = user;
+  return department
+    .getTable(MEMBERS)
+    .insertRow(buildMember({ departmentId: department.record.id, userId, name, email, role }));
 }
 
 export function addAccountRoutes(router: FakeRouter) {
@@ -33,8 +24,11 @@ export function addAccountRoutes(router: FakeRouter) {
   router.addRoute('get', '/health', () => ({ version: '0.0.0' }));
   router.addRoute('post', '/auth/signup', ({ body }) => authApi.signUp(body));
   router.addRoute('post', '/auth/login', ({ body }) => authApi.signIn(body));
+  router.addRoute('post', '/auth/magic', ({ body }) => authApi.requestMagicLink(body.email));
+  router.addRoute('post', '/auth/magic/redeem', ({ body }) => authApi.redeemMagicLink(body.token));
   router.addRoute('post', '/auth/refresh', ({ body }) => authApi.refreshSession(body.refreshToken));
   router.addRoute('post', '/auth/logout', (_, { session }) => authApi.revokeSession(session));
+  router.addRoute('get', '/account', (_, { session }) => session.user);
 
   router.addRoute('post', '/departments', ({ body }, { session }) => {
     const department = new FakeDepartment({
@@ -61,14 +55,11 @@ export function addAccountRoutes(router: FakeRouter) {
     return buildPage(memberships, query);
   });
 
-  router.addRoute('get', '/members', ({ query }, caller) => {
-    const members = caller
-      .getTable(MEMBERS)
-      .rows.toSorted((first, second) => first.name.localeCompare(second.name));
-    return buildPage(members, query);
+  router.addRoute('get', '/invites', ({ query }, caller) => {
+    caller.requirePermission('manage_members');
+    const invites = caller.getTable(INVITES).rows.filter(({ usedAt }) => usedAt === null);
+    return buildPage(invites.reverse(), query);
   });
-
-  router.addRoute('get', '/stations', () => buildPage([]));
 
   router.addRoute('post', '/invites', ({ body }, caller) => {
     caller.requirePermission('manage_members');

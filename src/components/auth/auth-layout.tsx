@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
+import type { LucideIcon } from 'lucide-react-native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import Server from 'lucide-react-native/icons/server';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -9,9 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
-import { useServerUrl } from '@/hooks/session/use-account';
-import { formatServerUrl } from '@/lib/server-url';
-import { t } from '@/translations';
+import { type Tone, TONE_CLASSES } from '@/lib/theme';
 
 /** Keeps the submit button, which follows the last field, above the keyboard. */
 const KEYBOARD_OFFSET = 130;
@@ -19,12 +17,22 @@ const KEYBOARD_OFFSET = 130;
 interface AuthLayoutProps {
   title: string;
   subtitle: string;
+  /** Replaces the app's logo, in the colors of `tone`. */
+  icon?: LucideIcon;
+  tone?: Tone;
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-export function AuthLayout({ title, subtitle, children }: AuthLayoutProps) {
+export function AuthLayout({
+  title,
+  subtitle,
+  icon,
+  tone = 'primary',
+  footer,
+  children,
+}: AuthLayoutProps) {
   const insets = useSafeAreaInsets();
-  const serverUrl = useServerUrl();
 
   return (
     <View className="flex-1 bg-surface" style={{ paddingTop: insets.top }}>
@@ -34,8 +42,13 @@ export function AuthLayout({ title, subtitle, children }: AuthLayoutProps) {
         contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}
       >
         <View className="w-full max-w-md grow justify-center gap-4 self-center p-6">
-          <View className="h-16 w-16 items-center justify-center rounded-2xl bg-danger-fill">
-            <Icon as={BellRing} color="on-fill" size={36} />
+          <View
+            className={cn(
+              'h-16 w-16 items-center justify-center rounded-2xl',
+              icon ? TONE_CLASSES[tone].tint : 'bg-danger-fill',
+            )}
+          >
+            <Icon as={icon ?? BellRing} color={icon ? tone : 'on-fill'} size={36} />
           </View>
           <View className="gap-2 py-2">
             <Text role="heading" className="font-bold text-3xl">
@@ -45,19 +58,7 @@ export function AuthLayout({ title, subtitle, children }: AuthLayoutProps) {
           </View>
           {children}
         </View>
-
-        <Pressable
-          onPress={() => router.push('/server')}
-          className="mb-2 min-h-12 flex-row items-center justify-center gap-2 px-6"
-        >
-          <Icon as={Server} color="muted" size={18} />
-          <Text variant="secondary" numberOfLines={1} className="shrink">
-            {serverUrl ? formatServerUrl(serverUrl) : t('auth.server.none')}
-          </Text>
-          <Text variant="label" className="text-primary">
-            {t(serverUrl ? 'auth.server.change' : 'auth.server.set')}
-          </Text>
-        </Pressable>
+        {footer}
       </KeyboardAwareScrollView>
     </View>
   );

@@ -1,20 +1,27 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
+import Mail from 'lucide-react-native/icons/mail';
 import { useForm } from 'react-hook-form';
 
 import { Notice } from '@/components/common/notice';
 import { SubmitButton } from '@/components/forms/form-screen';
 import { EmailField, PasswordField } from '@/components/forms/typed-text-fields';
+import { Button } from '@/components/ui/button';
 import { useFormSubmit } from '@/hooks/common/use-form-submit';
 import { useSessionState } from '@/hooks/session/use-account';
-import { useSignIn } from '@/hooks/session/use-sign-in';
+import { useAuthRequest } from '@/hooks/session/use-auth-request';
+import { useMagicLinkRequest, useSignIn } from '@/hooks/session/use-sign-in';
 import { signInSchema } from '@/lib/auth-forms';
+import { describeError } from '@/lib/errors';
 import { t } from '@/translations';
 
 import { AuthLayout, AuthLink } from './auth-layout';
+import { MagicLinkSent } from './magic-link-sent';
+import { ServerFooter } from './server-footer';
 
 export function SignInScreen() {
   const signIn = useSignIn();
+  const { recipient, requestLink, clearRecipient } = useMagicLinkRequest();
   const { wasRevoked } = useSessionState();
   const form = useForm({
     resolver: zodResolver(signInSchema),
@@ -23,9 +30,23 @@ export function SignInScreen() {
   const submitForm = useFormSubmit(form, (values) => signIn((authApi) => authApi.signIn(values)), {
     fieldsByErrorCode: { invalid_credentials: 'password' },
   });
+  const linkRequest = useAuthRequest(async () => {
+    form.clearErrors();
+    const isEmailValid = await form.trigger('email', { shouldFocus: true });
+    if (isEmailValid) await requestLink(form.getValues('email').trim());
+  });
 
+  if (recipient) {
+    return (
+      <MagicLinkSent
+        email={recipient}
+        onResend={() => requestLink(recipient)}
+        onBack={clearRecipient}
+      />
+    );
+  }
   return (
-    <AuthLayout title={t('common.appName')} subtitle={t('auth.tagline')}>
+    <AuthLayout title={t('common.appName')} subtitle={t('auth.tagline')} footer={<ServerFooter />}>
       {wasRevoked && <Notice title={t('auth.revoked.title')} message={t('auth.revoked.message')} />}
       <EmailField
         control={form.control}
@@ -33,17 +54,29 @@ export function SignInScreen() {
         label={t('auth.email')}
         enterKeyHint="next"
         submitBehavior="submit"
+        onChange={() => form.clearErrors('email')}
         onSubmitEditing={() => form.setFocus('password')}
       />
       <PasswordField
         control={form.control}
         name="password"
         label={t('auth.password')}
+        hint={t('auth.forgotPassword')}
         autoComplete="current-password"
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />
       <SubmitButton control={form.control} submitLabel={t('auth.signIn')} onSubmit={submitForm} />
+      <Button
+        variant="outline"
+        icon={Mail}
+        label={t('auth.magicLink.request')}
+        isBusy={linkRequest.status === 'pending'}
+        onPress={linkRequest.startRequest}
+      />
+      {linkRequest.status === 'error' && (
+        <Notice tone="danger" title={describeError(linkRequest.error)} />
+      )}
       <AuthLink
         prompt={t('auth.newHere')}
         label={t('auth.createAnAccount')}

@@ -11,6 +11,7 @@ import { MIN_PASSWORD_LENGTH, signUpSchema } from '@/lib/auth-forms';
 import { t } from '@/translations';
 
 import { AuthLayout, AuthLink } from './auth-layout';
+import { ServerFooter } from './server-footer';
 
 export function SignUpScreen() {
   const signIn = useSignIn();
@@ -23,7 +24,11 @@ export function SignUpScreen() {
   });
 
   return (
-    <AuthLayout title={t('auth.createAnAccount')} subtitle={t('auth.signUpSubtitle')}>
+    <AuthLayout
+      title={t('auth.createAnAccount')}
+      subtitle={t('auth.signUpSubtitle')}
+      footer={<ServerFooter />}
+    >
       <TextField
         control={form.control}
         name="name"

@@ -3,6 +3,7 @@ import Building from 'lucide-react-native/icons/building-2';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
+import UserRound from 'lucide-react-native/icons/user-round';
 
 import type { Membership } from '@/api/schema';
 import { SignOutSheet } from '@/components/auth/sign-out-sheet';
@@ -40,7 +41,14 @@ export function DepartmentPickerScreen() {
       subtitle={user.email}
       navigation={selectedId ? 'back' : 'none'}
       actions={
-        <IconButton icon={LogOut} label={t('auth.signOut.action')} onPress={signOutSheet.open} />
+        <>
+          <IconButton
+            icon={UserRound}
+            label={t('account.title')}
+            onPress={() => router.push('/account')}
+          />
+          <IconButton icon={LogOut} label={t('auth.signOut.action')} onPress={signOutSheet.open} />
+        </>
       }
     >
       <ScrollContent onRefresh={query.refetch}>

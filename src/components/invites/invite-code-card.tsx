@@ -1,3 +1,4 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share-2';
@@ -7,12 +8,15 @@ import type { Invite } from '@/api/schema';
 import { Section } from '@/components/common/section';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+import { useNow } from '@/hooks/common/use-now';
 import { useServices } from '@/hooks/common/use-services';
 import { useMembership } from '@/hooks/departments/use-department';
 import { useAccount } from '@/hooks/session/use-account';
 import { formatInviteCode } from '@/lib/department-forms';
 import { formatDateTime } from '@/lib/instants';
+import { isInviteExpired } from '@/lib/invites';
 import { formatServerUrl } from '@/lib/server-url';
+import { joinDetails } from '@/lib/text';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
@@ -20,6 +24,7 @@ export function InviteCodeCard({ invite }: { invite: Invite }) {
   const { sharing } = useServices().adapters;
   const { serverUrl } = useAccount();
   const { department } = useMembership();
+  const isExpired = isInviteExpired(invite, useNow());
   const code = formatInviteCode(invite.code);
   const message = t('members.invite.shareMessage', {
     department: department.name,
@@ -39,7 +44,7 @@ export function InviteCodeCard({ invite }: { invite: Invite }) {
           {invite.email}
         </Text>
         <Text variant="secondary" className="text-center">
-          {t(`members.roles.${invite.role}`)}
+          {joinDetails(invite.memberName, t(`members.roles.${invite.role}`))}
         </Text>
       </View>
       <View className="rounded-xl bg-primary-tint py-6">
@@ -51,8 +56,8 @@ export function InviteCodeCard({ invite }: { invite: Invite }) {
           {code}
         </Text>
       </View>
-      <Text variant="secondary" className="text-center">
-        {t('members.invite.validity', {
+      <Text variant="secondary" className={cn('text-center', isExpired && 'text-danger')}>
+        {t(isExpired ? 'members.invite.expiredAt' : 'members.invite.validity', {
           time: formatDateTime(invite.expiresAt, department.timeZone),
         })}
       </Text>

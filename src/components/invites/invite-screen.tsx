@@ -1,8 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useForm } from 'react-hook-form';
 
-import type { CreateInviteRequest } from '@/api/schema';
+import type { CreateInviteRequest, Member } from '@/api/schema';
 import { navigateBack } from '@/components/common/navigation';
+import { Notice } from '@/components/common/notice';
+import { QueryScreen } from '@/components/common/query-content';
 import { Screen, ScreenFooter } from '@/components/common/screen';
 import { ScrollContent } from '@/components/common/scroll-content';
 import { Section } from '@/components/common/section';
@@ -12,53 +15,63 @@ import { EmailField } from '@/components/forms/typed-text-fields';
 import { Button } from '@/components/ui/button';
 import { useFormSubmit } from '@/hooks/common/use-form-submit';
 import { useCreateInvite } from '@/hooks/invites/use-invites';
-import { inviteSchema, ROLES } from '@/lib/department-forms';
+import { useMember } from '@/hooks/members/use-member';
+import { inviteSchema } from '@/lib/department-forms';
+import { ROLE_OPTIONS } from '@/lib/members';
 import { t } from '@/translations';
 
 import { InviteCodeCard } from './invite-code-card';
 
-const ROLE_OPTIONS = ROLES.map((value) => ({
-  value,
-  label: t(`members.roles.${value}`),
-  description: t(`members.roleDescriptions.${value}`),
-}));
+export function MemberInviteScreen({ id }: { id: string }) {
+  return (
+    <QueryScreen title={t('members.invite.title')} query={useMember(id)}>
+      {(member) => <InviteScreen member={member} />}
+    </QueryScreen>
+  );
+}
 
-export function InviteScreen() {
+/** With `member`, whoever redeems the invite takes over that record, which has no account. */
+export function InviteScreen({ member }: { member?: Member }) {
   const { data: invite, mutateAsync: createInvite, reset } = useCreateInvite();
-  if (!invite) return <InviteForm onSubmit={createInvite} />;
+  if (!invite) return <InviteForm member={member} onSubmit={createInvite} />;
 
   return (
     <Screen title={t('members.invite.created')}>
       <ScrollContent>
+        <Notice tone="success" icon={MailCheck} title={t('members.invite.mailed')} />
         <InviteCodeCard invite={invite} />
       </ScrollContent>
       <ScreenFooter className="flex-row">
-        <Button
-          variant="outline"
-          className="flex-1"
-          label={t('members.invite.another')}
-          onPress={reset}
-        />
+        {!member && (
+          <Button
+            variant="outline"
+            className="flex-1"
+            label={t('members.invite.another')}
+            onPress={reset}
+          />
+        )}
         <Button className="flex-1" label={t('common.done')} onPress={navigateBack} />
       </ScreenFooter>
     </Screen>
   );
 }
 
-function InviteForm({
-  onSubmit,
-}: {
+interface InviteFormProps {
+  member?: Member;
   onSubmit: (request: CreateInviteRequest) => Promise<unknown>;
-}) {
+}
+
+function InviteForm({ member, onSubmit }: InviteFormProps) {
   const form = useForm({
     resolver: zodResolver(inviteSchema),
-    defaultValues: { email: '', role: 'responder' as const },
+    defaultValues: { email: member?.email ?? '', role: member?.role ?? 'responder' },
   });
-  const submitForm = useFormSubmit(form, onSubmit);
+  const submitForm = useFormSubmit(form, (values) => onSubmit({ ...values, memberId: member?.id }));
 
   return (
     <FormScreen
       title={t('members.invite.title')}
+      subtitle={member?.name}
       control={form.control}
       submitLabel={t('members.invite.submit')}
       onSubmit={submitForm}

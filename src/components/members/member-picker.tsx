@@ -56,11 +56,14 @@ export function MultiMemberPicker({
 interface SingleMemberPickerProps extends SheetControlProps {
   title: string;
   selectedId?: string | null;
+  /** Leaves out the members for whom it returns false. */
+  isEligible?: (member: Member) => boolean;
   onSelect: (member: Member) => void;
 }
 
 export function SingleMemberPicker({
   selectedId,
+  isEligible,
   onSelect,
   ...sheetProps
 }: SingleMemberPickerProps) {
@@ -74,6 +77,7 @@ export function SingleMemberPicker({
       <MemberOptions
         role="radio"
         selectedIds={selectedId ? [selectedId] : []}
+        isEligible={isEligible}
         onPress={selectMember}
       />
     </Sheet>
@@ -83,11 +87,18 @@ export function SingleMemberPicker({
 interface MemberOptionsProps {
   role: 'checkbox' | 'radio';
   selectedIds: string[];
+  isEligible?: (member: Member) => boolean;
   onPress: (member: Member) => void;
   toolbar?: ReactNode;
 }
 
-function MemberOptions({ role, selectedIds, onPress, toolbar }: MemberOptionsProps) {
+function MemberOptions({
+  role,
+  selectedIds,
+  isEligible = () => true,
+  onPress,
+  toolbar,
+}: MemberOptionsProps) {
   const roster = useRoster();
   // Those selected on opening come first, active or not. A row does not move when it is pressed.
   const [initialIds] = useState(() => new Set(selectedIds));
@@ -100,7 +111,7 @@ function MemberOptions({ role, selectedIds, onPress, toolbar }: MemberOptionsPro
     <QueryContent isCompact query={roster}>
       {(members) => (
         <SearchableList
-          items={orderMembers(members)}
+          items={orderMembers(members.filter(isEligible))}
           toolbar={toolbar}
           getKey={(member) => member.id}
           getSearchText={(member) => `${member.name} ${member.rank}`}

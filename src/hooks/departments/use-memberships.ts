@@ -2,9 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useStore } from 'zustand';
 
-import { createDepartment, fetchMemberships } from '@/api/departments';
+import { createDepartment, fetchMemberships, updateDepartment } from '@/api/departments';
 import { redeemInvite } from '@/api/invites';
-import type { CreateDepartmentRequest, Membership } from '@/api/schema';
+import type { CreateDepartmentRequest, Membership, UpdateDepartmentRequest } from '@/api/schema';
 import { POLL_INTERVAL_MS } from '@/hooks/common/use-polling';
 import { useIsOffline } from '@/hooks/common/use-services';
 import { useAccount } from '@/hooks/session/use-account';
@@ -36,7 +36,7 @@ export function useSelectedMembership(): Membership | undefined {
 }
 
 export function useDepartmentActions() {
-  const { client, departmentSelection } = useAccount();
+  const { client, departmentSelection, getDepartment } = useAccount();
   const refreshMemberships = useRefreshMemberships();
 
   function openDepartment(departmentId: string) {
@@ -52,6 +52,14 @@ export function useDepartmentActions() {
       const department = await createDepartment(client, request);
       await refreshMemberships();
       openDepartment(department.id);
+    },
+
+    async updateDepartment(id: string, changes: UpdateDepartmentRequest) {
+      const department = getDepartment(id);
+      await updateDepartment(department.client, id, changes);
+      await refreshMemberships();
+      // The server groups records into days by the time zone.
+      if (changes.timeZone) void department.queryClient.invalidateQueries();
     },
 
     async joinDepartment(inviteCode: string) {

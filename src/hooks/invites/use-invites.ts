@@ -1,12 +1,57 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { createInvite } from '@/api/invites';
-import type { CreateInviteRequest } from '@/api/schema';
-import { useDepartmentServices } from '@/hooks/departments/use-department';
+import { createInvite, fetchInvites, resendInvite, revokeInvite } from '@/api/invites';
+import type { CreateInviteRequest, Invite } from '@/api/schema';
+import { useClientIdByContent } from '@/hooks/common/use-client-id';
+import { usePolling } from '@/hooks/common/use-polling';
+import { useDepartmentServices, usePermission } from '@/hooks/departments/use-department';
+
+export const INVITES_QUERY_KEY = ['invites'];
+
+/** Queries the invites that are neither used nor revoked, for a member who may manage them. */
+export function usePendingInvites() {
+  const { client } = useDepartmentServices();
+  return useQuery({
+    queryKey: INVITES_QUERY_KEY,
+    queryFn: () => fetchInvites(client),
+    enabled: usePermission('manage_members'),
+    ...usePolling(),
+  });
+}
+
+/** Returns a function that shows a write in the list at once, and then reloads the list. */
+function useUpdateInviteCache() {
+  const { queryClient } = useDepartmentServices();
+  return (update: (invites: Invite[]) => Invite[]) => {
+    queryClient.setQueryData<Invite[]>(INVITES_QUERY_KEY, (invites) => invites && update(invites));
+    void queryClient.invalidateQueries({ queryKey: INVITES_QUERY_KEY });
+  };
+}
 
 export function useCreateInvite() {
   const { client } = useDepartmentServices();
+  const updateCache = useUpdateInviteCache();
+  const getClientId = useClientIdByContent();
   return useMutation({
-    mutationFn: (request: CreateInviteRequest) => createInvite(client, request),
+    mutationFn: (request: CreateInviteRequest) =>
+      createInvite(client, { id: getClientId(request), ...request }),
+    onSuccess: (invite) =>
+      updateCache((invites) => [invite, ...invites.filter(({ id }) => id !== invite.id)]),
   });
+}
+
+export function useInviteActions(id: string) {
+  const { client } = useDepartmentServices();
+  const updateCache = useUpdateInviteCache();
+  return {
+    async resendInvite() {
+      const invite = await resendInvite(client, id);
+      updateCache((invites) => invites.map((other) => (other.id === id ? invite : other)));
+    },
+
+    async revokeInvite() {
+      await revokeInvite(client, id);
+      updateCache((invites) => invites.filter((other) => other.id !== id));
+    },
+  };
 }

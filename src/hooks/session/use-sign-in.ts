@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 
 import type { AuthApi } from '@/api/auth';
 import type { Session } from '@/api/schema';
@@ -15,4 +16,19 @@ export function useSignIn() {
     if (serverUrl) await session.signIn(serverUrl, authenticate);
     else router.push('/server');
   };
+}
+
+/** Requests magic links. `recipient` is the address that the last one was mailed to. */
+export function useMagicLinkRequest() {
+  const { session } = useServices();
+  const serverUrl = useServerUrl();
+  const [recipient, setRecipient] = useState<string>();
+
+  async function requestLink(email: string) {
+    if (!serverUrl) return router.push('/server');
+    await session.requestMagicLink(serverUrl, email);
+    setRecipient(email);
+  }
+
+  return { recipient, requestLink, clearRecipient: () => setRecipient(undefined) };
 }

@@ -67,3 +67,20 @@ test("a refresh that fails after sign-out leaves the next user's session intact"
 
   expect((await phone.getAccount()).userId).toBe(responder.session.user.id);
 });
+
+test('a slow write of the user does not overwrite newer tokens', async () => {
+  const { phone, admin, account } = await createSignedInPhone();
+  jest.spyOn(phone.adapters.secureStorage, 'setItem').mockImplementationOnce(async (key, value) => {
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    phone.secureItems.set(key, value);
+  });
+
+  void account.credentials.storeUser(admin.session.user);
+  void account.credentials.refreshTokens();
+  await jest.advanceTimersByTimeAsync(100);
+  phone.killApp();
+
+  expect((await phone.getAccount()).credentials.getAccessToken()).toBe(
+    account.credentials.getAccessToken(),
+  );
+});

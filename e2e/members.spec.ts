@@ -1,0 +1,145 @@
+import { createAdmin, createMember, createUser } from '@dev/api-users';
+import type { Page } from '@playwright/test';
+import { openIncident, setStatus } from '@test/records';
+
+import { fetchIncident } from '@/api/incidents';
+import { createInvite, redeemInvite } from '@/api/invites';
+import { fetchMember } from '@/api/members';
+
+import {
+  chooseMenuAction,
+  getButton,
+  getField,
+  getText,
+  pressSheetButton,
+} from './support/actions';
+import { expect, test } from './support/fixtures';
+import { readMail } from './support/mail';
+
+async function openDepartmentRow(page: Page, name: RegExp) {
+  await page.getByRole('tab', { name: 'Department' }).click();
+  await getButton(page, name).click();
+}
+
+function readStoredData(page: Page) {
+  return page.evaluate(() => JSON.stringify(localStorage));
+}
+
+test('a mailed invite links an account to a member who had none', async ({
+  openApp,
+  server,
+  admin,
+}) => {
+  const invitee = await createUser(server, { name: 'Noor Haddad' });
+  const { id: userId, email } = invitee.session.user;
+  const adminPage = await openApp(admin);
+  await openDepartmentRow(adminPage, /^Members/);
+  await getButton(adminPage, 'Add member').click();
+  await pressSheetButton(adminPage, 'Add member', /^Add without an account/);
+  await getField(adminPage, 'Full name').fill('Noor Haddad');
+  await getField(adminPage, 'Email').fill(email);
+  await getButton(adminPage, 'Add member').click();
+  await getButton(adminPage, /^Invite to the app/).click();
+  await getButton(adminPage, 'Create invite').click();
+  const memberId = /members\/([\w-]+)/.exec(adminPage.url())![1]!;
+  const [code] = /\b[A-Z\d]{4}-[A-Z\d]{4}\b/.exec(await readMail(email, /invited/))!;
+
+  const page = await openApp(invitee);
+  await getButton(page, 'Enter invite code').click();
+  await getField(page, 'Invite code').fill(code);
+  await getButton(page, 'Join department').click();
+
+  await expect(page.getByRole('heading', { name: 'Test Fire' })).toBeVisible();
+  expect(await fetchMember(admin.client, memberId)).toMatchObject({ userId });
+});
+
+test('an admin resends a pending invite, then revokes it', async ({ openApp, server, admin }) => {
+  const { code } = await createInvite(admin.client, {
+    email: 'kim@example.org',
+    role: 'dispatcher',
+  });
+  const page = await openApp(admin);
+  await openDepartmentRow(page, /^Members/);
+  await getButton(page, '1 pending invite').click();
+  await getButton(page, /^kim@example.org/).click();
+
+  await getButton(page, 'Resend invite').click();
+  await getText(page, 'Invite sent again').waitFor();
+  await getButton(page, 'Revoke invite').click();
+  await pressSheetButton(page, 'Revoke this invite?', 'Revoke invite');
+
+  await expect(getText(page, 'No pending invites')).toBeVisible();
+  await expect(redeemInvite((await createUser(server)).client, code)).rejects.toMatchObject({
+    code: 'invite_not_found',
+  });
+});
+
+test('deactivation while signed in removes that department, and the other still opens', async ({
+  openApp,
+  server,
+  admin,
+}) => {
+  const responder = await createMember(admin, 'responder', { name: 'Jo Lindqvist' });
+  const otherAdmin = await createAdmin(server, { name: 'County Rescue' });
+  const invite = await createInvite(otherAdmin.client, {
+    email: 'jo@example.org',
+    role: 'responder',
+  });
+  await redeemInvite(responder.client, invite.code);
+  const incident = await openIncident(admin);
+  await setStatus(responder, incident.id, 'on_scene');
+  const page = await openApp(responder);
+  await expect.poll(() => readStoredData(page)).toContain(incident.address);
+
+  const adminPage = await openApp(admin);
+  await openDepartmentRow(adminPage, /^Members/);
+  await getButton(adminPage, /^Jo Lindqvist/).click();
+  await chooseMenuAction(adminPage, 'Deactivate');
+  await pressSheetButton(adminPage, 'Deactivate Jo Lindqvist?', 'Deactivate');
+
+  await getText(page, 'Your membership was deactivated.').waitFor();
+  expect(await readStoredData(page)).not.toContain(incident.address);
+  expect(await fetchIncident(admin.client, incident.id)).toMatchObject({ responderCount: 0 });
+  await getButton(page, /^County Rescue/).click();
+  await expect(getText(page, 'No incidents yet')).toBeVisible();
+});
+
+test('a first station adds the incident field and the Home filter', async ({ openApp, admin }) => {
+  const page = await openApp(admin);
+  await expect(getButton(page, 'Station')).toBeHidden();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await getButton(page, /^Stations/).click();
+  await getButton(page, 'Add station').click();
+  await getField(page, 'Station name').fill('North');
+  await getButton(page, 'Save').click();
+  await getText(page, 'No members').waitFor();
+  await getButton(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await expect(getButton(page, 'Station')).toBeVisible();
+
+  await getButton(page, 'New incident').click();
+  await page.getByRole('radio', { name: 'Fire' }).click();
+  await getField(page, 'Address').fill('15 Mill Road');
+  await getButton(page, /^Station,/).click();
+  await page.getByRole('radio', { name: 'North' }).click();
+  await getButton(page, 'Open incident').click();
+
+  await page.getByRole('tab', { name: 'Timeline' }).waitFor();
+  await expect(getText(page, 'North')).toBeVisible();
+});
+
+test('an Activity Log entry reads as a sentence and opens its record', async ({
+  openApp,
+  admin,
+}) => {
+  const { number } = await openIncident(admin);
+  const page = await openApp(admin);
+  await openDepartmentRow(page, /^Activity Log/);
+  await getButton(page, 'Type').click();
+  await page.getByRole('radio', { name: 'Incidents' }).click();
+  await expect(getText(page, 'Test Admin created Test Fire')).toBeHidden();
+
+  await getText(page, `Test Admin opened incident ${number}`).click();
+
+  await expect(page.getByRole('heading', { name: number })).toBeVisible();
+});

@@ -1,0 +1,1 @@
+export { CorrectEmailScreen as default } from '@/components/account/correct-email-screen';

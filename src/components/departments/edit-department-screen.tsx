@@ -1,0 +1,32 @@
+import { useState } from 'react';
+
+import type { CreateDepartmentRequest } from '@/api/schema';
+import { navigateBack } from '@/components/common/navigation';
+import { useMembership } from '@/hooks/departments/use-department';
+import { useDepartmentActions } from '@/hooks/departments/use-memberships';
+import { pickChangedFields } from '@/lib/changed-fields';
+import { showToast } from '@/stores/toasts';
+import { t } from '@/translations';
+
+import { DepartmentForm } from './department-form';
+
+export function EditDepartmentScreen() {
+  const { id, name, type, timeZone } = useMembership().department;
+  const { updateDepartment } = useDepartmentActions();
+  const [original] = useState({ name, type, timeZone });
+
+  async function saveDepartment(values: CreateDepartmentRequest) {
+    await updateDepartment(id, pickChangedFields(original, values));
+    showToast(t('common.saved'));
+    navigateBack();
+  }
+
+  return (
+    <DepartmentForm
+      title={t('departments.profile')}
+      submitLabel={t('common.saveChanges')}
+      defaultValues={original}
+      onSubmit={saveDepartment}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import { useMutation } from '@tanstack/react-query';
+import Send from 'lucide-react-native/icons/send';
+import TicketCheck from 'lucide-react-native/icons/ticket-check';
+
+import type { Invite } from '@/api/schema';
+import { ConfirmSheet } from '@/components/common/confirm-sheet';
+import { EmptyState } from '@/components/common/empty-state';
+import { navigateBack } from '@/components/common/navigation';
+import { Notice } from '@/components/common/notice';
+import { QueryScreen } from '@/components/common/query-content';
+import { Screen, ScreenFooter } from '@/components/common/screen';
+import { ScrollContent } from '@/components/common/scroll-content';
+import { Button } from '@/components/ui/button';
+import { useDisclosure } from '@/hooks/common/use-disclosure';
+import { useInviteActions, usePendingInvites } from '@/hooks/invites/use-invites';
+import { describeError } from '@/lib/errors';
+import { showToast } from '@/stores/toasts';
+import { t } from '@/translations';
+
+import { InviteCodeCard } from './invite-code-card';
+
+export function InviteDetailScreen({ id }: { id: string }) {
+  const query = usePendingInvites();
+  const invite = query.data?.find((other) => other.id === id);
+  const title = t('members.invite.detailTitle');
+
+  return (
+    <QueryScreen title={title} query={query}>
+      {() => (
+        <Screen title={title}>{invite ? <PendingInvite invite={invite} /> : <NotPending />}</Screen>
+      )}
+    </QueryScreen>
+  );
+}
+
+function NotPending() {
+  return (
+    <EmptyState
+      icon={TicketCheck}
+      tone="neutral"
+      title={t('members.invite.notPending.title')}
+      message={t('members.invite.notPending.message')}
+    >
+      <Button variant="outline" label={t('common.goBack')} onPress={navigateBack} />
+    </EmptyState>
+  );
+}
+
+function PendingInvite({ invite }: { invite: Invite }) {
+  const { resendInvite, revokeInvite } = useInviteActions(invite.id);
+  const confirmation = useDisclosure();
+  const resend = useMutation({
+    mutationFn: resendInvite,
+    onSuccess: () => showToast(t('members.invite.resent')),
+  });
+
+  async function confirmRevocation() {
+    await revokeInvite();
+    showToast(t('members.invite.revoke.done'));
+    navigateBack();
+  }
+
+  return (
+    <>
+      <ScrollContent>
+        <InviteCodeCard invite={invite} />
+      </ScrollContent>
+      <ScreenFooter>
+        {resend.error && <Notice tone="danger" title={describeError(resend.error)} />}
+        <Button
+          icon={Send}
+          label={t('members.invite.resend')}
+          isBusy={resend.isPending}
+          onPress={resend.mutate}
+        />
+        <Button
+          variant="outline"
+          color="danger"
+          label={t('members.invite.revoke.action')}
+          onPress={confirmation.open}
+        />
+      </ScreenFooter>
+      <ConfirmSheet
+        isDestructive
+        title={t('members.invite.revoke.title')}
+        message={t('members.invite.revoke.message', { email: invite.email })}
+        confirmLabel={t('members.invite.revoke.action')}
+        onConfirm={confirmRevocation}
+        {...confirmation.props}
+      />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import Siren from 'lucide-react-native/icons/siren';
+
+import type { MemberResponse } from '@/api/schema';
+import { EmptyState } from '@/components/common/empty-state';
+import { ListRow } from '@/components/common/list-row';
+import { PagedList } from '@/components/common/paged-list';
+import { Screen } from '@/components/common/screen';
+import { IncidentStatusBadge } from '@/components/incidents/badges';
+import { INCIDENT_TYPE_ICONS } from '@/components/incidents/icons';
+import { IconTile } from '@/components/ui/icon-tile';
+import { useTimeZone } from '@/hooks/departments/use-department';
+import { useMember, useMemberResponses } from '@/hooks/members/use-member';
+import { formatDateTime } from '@/lib/instants';
+import { t } from '@/translations';
+
+export function MemberResponsesScreen({ id }: { id: string }) {
+  const member = useMember(id).data;
+  const query = useMemberResponses(id);
+  return (
+    <Screen title={t('members.detail.tabs.responses')} subtitle={member?.name}>
+      <PagedList
+        query={query}
+        renderItem={(response) => <ResponseRow response={response} />}
+        emptyState={<NoResponses />}
+      />
+    </Screen>
+  );
+}
+
+export function ResponseRow({ response: { incident, respondedAt } }: { response: MemberResponse }) {
+  return (
+    <ListRow
+      title={incident.address}
+      subtitle={formatDateTime(respondedAt, useTimeZone())}
+      leading={<IconTile icon={INCIDENT_TYPE_ICONS[incident.type]} />}
+      trailing={<IncidentStatusBadge incident={incident} />}
+      onPress={() => router.navigate(`/incidents/${incident.id}`)}
+    />
+  );
+}
+
+export function NoResponses() {
+  return (
+    <EmptyState
+      isCompact
+      icon={Siren}
+      tone="neutral"
+      title={t('members.detail.noResponses.title')}
+      message={t('members.detail.noResponses.message')}
+    />
+  );
+}

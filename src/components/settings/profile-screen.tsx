@@ -1,0 +1,71 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import IdCard from 'lucide-react-native/icons/id-card';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { ListRow, RowGroup } from '@/components/common/list-row';
+import { navigateBack } from '@/components/common/navigation';
+import { Section } from '@/components/common/section';
+import { FormScreen } from '@/components/forms/form-screen';
+import { TextField } from '@/components/forms/text-field';
+import { IconTile } from '@/components/ui/icon-tile';
+import { useFormSubmit } from '@/hooks/common/use-form-submit';
+import { useMembership } from '@/hooks/departments/use-department';
+import { useMemberActions } from '@/hooks/members/use-member-actions';
+import { profileSchema } from '@/lib/account-forms';
+import { pickChangedFields } from '@/lib/changed-fields';
+import { describeMember } from '@/lib/members';
+import { showToast } from '@/stores/toasts';
+import { t } from '@/translations';
+
+export function ProfileScreen() {
+  const { department, member } = useMembership();
+  const { updateOwnProfile } = useMemberActions();
+  const [original] = useState({ name: member.name, phone: member.phone });
+  const form = useForm({
+    resolver: zodResolver(profileSchema),
+    defaultValues: { name: original.name, phone: original.phone ?? '' },
+  });
+  const submitForm = useFormSubmit(form, async (values) => {
+    await updateOwnProfile(pickChangedFields(original, values));
+    showToast(t('common.saved'));
+    navigateBack();
+  });
+
+  return (
+    <FormScreen
+      title={t('settings.profile.title')}
+      control={form.control}
+      submitLabel={t('common.saveChanges')}
+      onSubmit={submitForm}
+    >
+      <Section>
+        <TextField
+          control={form.control}
+          name="name"
+          label={t('auth.name')}
+          autoComplete="name"
+          autoCapitalize="words"
+        />
+        <TextField
+          control={form.control}
+          name="phone"
+          label={t('members.phone')}
+          hint={t('settings.profile.phoneHint', { department: department.name })}
+          inputMode="tel"
+          autoComplete="tel"
+        />
+      </Section>
+      <RowGroup>
+        <ListRow
+          hasChevron
+          title={t('settings.profile.record')}
+          subtitle={describeMember(member)}
+          leading={<IconTile icon={IdCard} />}
+          onPress={() => router.push(`/members/${member.id}`)}
+        />
+      </RowGroup>
+    </FormScreen>
+  );
+}

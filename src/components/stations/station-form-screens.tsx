@@ -1,0 +1,71 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+
+import type { Station } from '@/api/schema';
+import { UnavailableState } from '@/components/common/error-state';
+import { navigateBack } from '@/components/common/navigation';
+import { QueryScreen } from '@/components/common/query-content';
+import { Screen } from '@/components/common/screen';
+import { Section } from '@/components/common/section';
+import { FormScreen } from '@/components/forms/form-screen';
+import { TextField } from '@/components/forms/text-field';
+import { useClientId } from '@/hooks/common/use-client-id';
+import { useFormSubmit } from '@/hooks/common/use-form-submit';
+import { useStationActions } from '@/hooks/stations/use-station-actions';
+import { useStations } from '@/hooks/stations/use-stations';
+import { stationFormSchema } from '@/lib/stations';
+import { showToast } from '@/stores/toasts';
+import { t } from '@/translations';
+
+export function RenameStationScreen({ id }: { id: string }) {
+  const query = useStations();
+  const station = query.data?.find((other) => other.id === id);
+  if (station) return <StationFormScreen station={station} />;
+
+  return (
+    <QueryScreen title={t('stations.rename')} query={query}>
+      {() => (
+        <Screen title={t('stations.rename')}>
+          <UnavailableState reason="notFound" />
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}
+
+/** Renames `station`. Without it, the form adds one. */
+export function StationFormScreen({ station }: { station?: Station }) {
+  const newId = useClientId();
+  const { createStation, renameStation } = useStationActions();
+  const form = useForm({
+    resolver: zodResolver(stationFormSchema),
+    defaultValues: { name: station?.name ?? '' },
+  });
+  const submitForm = useFormSubmit(form, async ({ name }) => {
+    await (station ? renameStation(station.id, name) : createStation(newId, name));
+    showToast(station ? t('common.saved') : t('stations.form.added', { name }));
+    navigateBack();
+  });
+
+  return (
+    <FormScreen
+      title={t(station ? 'stations.rename' : 'stations.add')}
+      control={form.control}
+      submitLabel={t('common.save')}
+      onSubmit={submitForm}
+    >
+      <Section>
+        <TextField
+          control={form.control}
+          name="name"
+          label={t('stations.form.name')}
+          placeholder={t('stations.form.placeholder')}
+          autoFocus
+          autoCapitalize="words"
+          enterKeyHint="done"
+          onSubmitEditing={submitForm}
+        />
+      </Section>
+    </FormScreen>
+  );
+}

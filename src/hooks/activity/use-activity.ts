@@ -1,0 +1,46 @@
+import { type InfiniteData, useQuery } from '@tanstack/react-query';
+
+import { createNote, fetchActivity } from '@/api/activity';
+import { useClientIdByContent } from '@/hooks/common/use-client-id';
+import { usePagedQuery } from '@/hooks/common/use-paged-query';
+import { usePolling } from '@/hooks/common/use-polling';
+import { useDepartmentServices } from '@/hooks/departments/use-department';
+import type { ActivityFilter } from '@/lib/activity';
+
+export const activityKeys = {
+  all: ['activity'],
+  list: (filter: ActivityFilter) => ['activity', 'list', filter],
+  recent: (query: object) => ['activity', 'recent', query],
+};
+
+export function useActivityList(filter: ActivityFilter) {
+  const { client, queryClient } = useDepartmentServices();
+  const { refetchInterval } = usePolling();
+  const queryKey = activityKeys.list(filter);
+  const pageCount = queryClient.getQueryData<InfiniteData<unknown>>(queryKey)?.pages.length ?? 0;
+  return usePagedQuery({
+    queryKey,
+    fetchPage: (page) => fetchActivity(client, { ...filter, ...page }),
+    // A poll reloads every page, so this keeps the request rate constant as the member scrolls.
+    refetchInterval: refetchInterval && refetchInterval * Math.max(1, pageCount),
+  });
+}
+
+export function useRecentActivity(query: { limit: number; memberId?: string }) {
+  const { client } = useDepartmentServices();
+  return useQuery({
+    queryKey: activityKeys.recent(query),
+    queryFn: () => fetchActivity(client, query),
+    ...usePolling(),
+  });
+}
+
+export function useCreateNote() {
+  const { client, queryClient } = useDepartmentServices();
+  const getClientId = useClientIdByContent();
+
+  return async (content: { note: string }) => {
+    await createNote(client, { id: getClientId(content), ...content });
+    void queryClient.invalidateQueries({ queryKey: activityKeys.all });
+  };
+}

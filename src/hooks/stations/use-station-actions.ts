@@ -1,0 +1,26 @@
+import { createStation, deleteStation, updateStation } from '@/api/stations';
+import { useDepartmentServices } from '@/hooks/departments/use-department';
+import { useRefreshMemberships } from '@/hooks/departments/use-memberships';
+
+export function useStationActions() {
+  const { client, queryClient } = useDepartmentServices();
+  const refreshMemberships = useRefreshMemberships();
+
+  /** Members, incidents and apparatus all show their station's name. */
+  function refreshQueries() {
+    void queryClient.invalidateQueries();
+    void refreshMemberships();
+  }
+
+  return {
+    async createStation(id: string, name: string) {
+      const station = await createStation(client, { id, name });
+      // After a lost response, the server has the name of the first attempt.
+      if (station.name !== name) await updateStation(client, id, { name });
+      refreshQueries();
+    },
+    renameStation: (id: string, name: string) =>
+      updateStation(client, id, { name }).then(refreshQueries),
+    deleteStation: (id: string) => deleteStation(client, id).then(refreshQueries),
+  };
+}

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+import type { Member, UpdateMemberRequest } from '@/api/schema';
+import { t } from '@/translations';
+
+import { pickChangedFields } from './changed-fields';
+import { ROLES } from './department-forms';
+import { createOptionalParsedSchema, emailSchema, shortTextSchema } from './validation';
+
+export const phoneSchema = shortTextSchema.transform((phone) => phone || null);
+
+export const memberFormSchema = z.object({
+  name: shortTextSchema.min(1, t('members.form.nameRequired')),
+  rank: shortTextSchema,
+  role: z.enum(ROLES),
+  stationId: z.string().nullable(),
+  phone: phoneSchema,
+  email: createOptionalParsedSchema(
+    (text) => emailSchema.safeParse(text).data?.toLowerCase(),
+    t('forms.invalidEmail'),
+  ),
+});
+
+export type MemberFields = z.output<typeof memberFormSchema>;
+
+export function buildMemberFormValues(member?: Member): z.input<typeof memberFormSchema> {
+  return {
+    name: member?.name ?? '',
+    rank: member?.rank ?? '',
+    role: member?.role ?? 'responder',
+    stationId: member?.stationId ?? null,
+    phone: member?.phone ?? '',
+    email: member?.email ?? '',
+  };
+}
+
+export function buildMemberChanges(original: Member, fields: MemberFields): UpdateMemberRequest {
+  return pickChangedFields<MemberFields>(original, fields);
+}

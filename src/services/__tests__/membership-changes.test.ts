@@ -1,0 +1,52 @@
+import { createMember } from '@dev/api-users';
+import { openIncident } from '@test/records';
+import {
+  advanceTime,
+  createTestDepartment,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '@test/render-app';
+import { act, screen } from '@testing-library/react-native';
+
+import { updateMember } from '@/api/members';
+import { POLL_INTERVAL_MS } from '@/hooks/common/use-polling';
+import { MINUTE_MS } from '@/lib/instants';
+
+async function renderHomeWithCachedIncident() {
+  const { phone, admin } = await createTestDepartment();
+  const responder = await createMember(admin, 'responder');
+  const { address } = await openIncident(admin);
+  const account = await phone.signIn(responder);
+  await renderApp(phone);
+  const isIncidentStored = () => [...phone.storedItems.values()].join().includes(address);
+  expect(isIncidentStored()).toBe(true);
+  const setActive = (active: boolean) =>
+    updateMember(admin.client, responder.member.id, { active });
+  return { phone, account, isIncidentStored, setActive };
+}
+
+test('deactivation deletes the records of a department that this launch never opened', async () => {
+  const { phone, account, isIncidentStored, setActive } = await renderHomeWithCachedIncident();
+  act(() => account.departmentSelection.setState({ departmentId: null }));
+  await advanceTime(POLL_INTERVAL_MS);
+  await setActive(false);
+
+  await restartApp(phone);
+
+  expect(screen.getByText(/^Your membership of Test Fire was deactivated/)).toBeVisible();
+  expect(isIncidentStored()).toBe(false);
+});
+
+test('a reactivated member opens the department, and its records are stored again', async () => {
+  const { isIncidentStored, setActive } = await renderHomeWithCachedIncident();
+  await setActive(false);
+  await advanceTime(POLL_INTERVAL_MS);
+  expect(isIncidentStored()).toBe(false);
+  await setActive(true);
+  await advanceTime(MINUTE_MS);
+
+  await pressControl('Test Fire');
+
+  expect(isIncidentStored()).toBe(true);
+});

@@ -39,22 +39,31 @@ const OPTIONAL_SUBJECT_ACTIONS = [
   'responder_cleared',
 ] as const satisfies ActivityAction[];
 
-const DELETION_ACTIONS: ActivityAction[] = [
-  'station_deleted',
-  'invite_revoked',
-  'training_deleted',
-  'certification_deleted',
-  'inspection_deleted',
-];
+/** The actions that do not open their entity type's screen. */
+const ROUTES_BY_ACTION: Partial<Record<ActivityAction, string | null>> = {
+  training_targets_updated: '/training',
+  response_goal_updated: null,
+  neris_settings_updated: null,
+  records_imported: null,
+  import_undone: null,
+  records_exported: null,
+  station_deleted: null,
+  invite_revoked: null,
+  training_deleted: null,
+  certification_deleted: null,
+  inspection_deleted: null,
+};
 
 /** Returns the entry's sentence without its first words, which are the actor's name. */
 export function describeActivity({ action, entityLabel, subjectLabel }: ActivityEntry): string {
   const role = action === 'member_role_changed' && ROLES.find((other) => other === subjectLabel);
   const values = { label: entityLabel, subject: role ? t(`members.roles.${role}`) : subjectLabel };
   const subjectAction = OPTIONAL_SUBJECT_ACTIONS.find((other) => other === action);
-  return subjectAction && subjectLabel !== null
-    ? t(`activity.actionsWithSubject.${subjectAction}`, values)
-    : t(`activity.actions.${action}`, values);
+  if (subjectAction && subjectLabel !== null) {
+    return t(`activity.actionsWithSubject.${subjectAction}`, values);
+  }
+  // The first key must exist for every action. The second is for an action of a newer server.
+  return t([`activity.actions.${action}`, 'activity.unknownAction'], values);
 }
 
 /** Returns the route of the entry's record, or null when there is none that the member can open. */
@@ -62,8 +71,8 @@ export function getActivityRoute(
   { action, entityType, entityId, incidentId }: ActivityEntry,
   permissions: Permission[],
 ): string | null {
-  if (DELETION_ACTIONS.includes(action)) return null;
-  if (action === 'training_targets_updated') return '/training';
+  const actionRoute = ROUTES_BY_ACTION[action];
+  if (actionRoute !== undefined) return actionRoute;
 
   const canManageDepartment = permissions.includes('manage_department');
   const routes: Record<EntityType, string | null> = {

@@ -2,6 +2,7 @@ import { QueryScreen } from '@/components/common/query-content';
 import { Screen } from '@/components/common/screen';
 import { ScrollContent } from '@/components/common/scroll-content';
 import { MemberInviteNotice } from '@/components/invites/invite-notices';
+import { MemberTrainingSection } from '@/components/training/member-training-section';
 import { useDepartmentServices, usePermission } from '@/hooks/departments/use-department';
 import { useMember } from '@/hooks/members/use-member';
 import { t } from '@/translations';
@@ -23,6 +24,7 @@ export function MemberDetailScreen({ id }: { id: string }) {
             {canManage && member.active && member.userId === null && (
               <MemberInviteNotice memberId={id} />
             )}
+            <MemberTrainingSection member={member} />
             <MemberHistoryCard memberId={id} />
           </ScrollContent>
         </Screen>

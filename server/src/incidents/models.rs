@@ -91,6 +91,8 @@ pub struct Incident {
     pub voided_at: Option<DateTime<Utc>>,
     pub created_at: DateTime<Utc>,
     pub created_by: Uuid,
+    /// An import created the incident, so it does not count toward attendance.
+    pub is_imported: bool,
     /// The assigned units, in order of assignment.
     pub apparatus: Vec<AssignedApparatus>,
 }

@@ -17,6 +17,7 @@ use crate::reports::queries::find_report_summary;
 use crate::responders::models::ResponderState;
 use crate::responders::queries::list_timeline;
 use crate::responders::timeline::Timeline;
+use crate::statistics::summaries::update_incident_summaries;
 
 pub struct NewIncident<'a> {
     pub id: Uuid,
@@ -87,8 +88,8 @@ pub async fn update_incident(
     Ok(())
 }
 
-/// Stores `closed_at` and `voided_at`, and the status and counts that follow from the timeline.
-/// Returns that timeline.
+/// Stores `closed_at` and `voided_at`, and the status, counts and summary that follow from the
+/// timeline. Returns that timeline.
 pub async fn update_incident_state(
     connection: &mut MySqlConnection,
     incident: &LockedIncident,
@@ -114,8 +115,9 @@ pub async fn update_incident_state(
         incident.department_id,
         incident.id,
     )
-    .execute(connection)
+    .execute(&mut *connection)
     .await?;
+    update_incident_summaries(connection, incident.department_id, &[incident.id]).await?;
     Ok(timeline)
 }
 
@@ -136,7 +138,7 @@ pub async fn list_incidents_by_id(
                 building_key, notes, station_id, stations.name AS `station_name?`, occupancy_id,
                 status AS `status: IncidentStatus`, report_status AS `report_status: ReportStatus`,
                 responding_count, on_scene_count, total_responded,
-                opened_at, closed_at, voided_at, created_at, created_by,
+                opened_at, closed_at, voided_at, created_at, created_by, is_imported,
                 (SELECT IF(is_historical, 'cleared', state)
                  FROM responder_statuses AS own FORCE INDEX (PRIMARY)
                  WHERE own.department_id = incidents.department_id
@@ -177,6 +179,7 @@ pub async fn list_incidents_by_id(
         voided_at: row.voided_at,
         created_at: row.created_at,
         created_by: row.created_by,
+        is_imported: row.is_imported,
         apparatus: apparatus.remove(&row.id).unwrap_or_default(),
     })
     .fetch_all(connection)

@@ -23,8 +23,10 @@ use crate::http::{
 };
 use crate::members::{CurrentMember, Permission};
 use crate::occupancies::matching::{find_unique_occupancy_id, validate_occupancy_id};
+use crate::search::indexing::index_incidents;
 use crate::state::AppState;
 use crate::stations::queries::validate_station_id;
+use crate::statistics::summaries::update_incident_summaries;
 use crate::values::{DateRangeQuery, validate_coordinate_pair};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
@@ -77,6 +79,8 @@ async fn create_incident(
         return Ok(Created(stored));
     }
     result?;
+    update_incident_summaries(&mut transaction, member.department_id, &[id]).await?;
+    index_incidents(&mut transaction, member.department_id, &[id]).await?;
     let activity = NewActivity::new(ActivityAction::IncidentOpened, id, number);
     record_activity(&mut transaction, member.as_actor(), activity, now).await?;
     let detail = queries::get_incident_detail(&mut transaction, &member, id).await?;
@@ -175,6 +179,8 @@ async fn update_incident(
     }
 
     queries::update_incident(&mut transaction, &incident).await?;
+    update_incident_summaries(&mut transaction, member.department_id, &[*id]).await?;
+    index_incidents(&mut transaction, member.department_id, &[*id]).await?;
     let activity = locked.build_activity(ActivityAction::IncidentUpdated);
     record_activity(&mut transaction, member.as_actor(), activity, now).await?;
     let detail = queries::get_incident_detail(&mut transaction, &member, *id).await?;

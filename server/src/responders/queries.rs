@@ -57,22 +57,14 @@ pub async fn insert_responder_status(
     kind: EntryKind,
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
-    let timeline_index = sqlx::query_scalar!(
-        "SELECT COUNT(*) FROM responder_statuses WHERE department_id = ? AND incident_id = ?",
-        incident.department_id,
-        incident.id,
-    )
-    .fetch_one(&mut *connection)
-    .await?;
-
     sqlx::query!(
         "INSERT INTO responder_statuses (department_id, incident_id, timeline_index, id, member_id,
                                          state, changed_at, occurred_at, recorded_by,
                                          is_forced, is_historical)
-         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)",
+         SELECT ?, ?, COUNT(*), ?, ?, ?, ?, ?, ?, ?, ?
+         FROM responder_statuses FORCE INDEX (PRIMARY) WHERE department_id = ? AND incident_id = ?",
         incident.department_id,
         incident.id,
-        timeline_index,
         change.id,
         change.member_id,
         change.state,
@@ -81,6 +73,8 @@ pub async fn insert_responder_status(
         actor.member_id,
         kind == EntryKind::Forced,
         kind == EntryKind::Historical,
+        incident.department_id,
+        incident.id,
     )
     .execute(connection)
     .await?;

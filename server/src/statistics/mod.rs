@@ -1,3 +1,4 @@
 //! Figures for a range of dates.
 
 pub mod routes;
+pub mod summaries;

@@ -13,6 +13,7 @@ use crate::incidents::models::IncidentDetail;
 use crate::incidents::queries::get_incident_detail;
 use crate::members::{CurrentMember, Permission};
 use crate::state::AppState;
+use crate::statistics::summaries::update_incident_summaries;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config.service(assign_apparatus).service(unassign_apparatus);
@@ -49,6 +50,7 @@ async fn assign_apparatus(
     let times = request.merge_times(stored_times.unwrap_or_default())?;
     if stored_times != Some(times) {
         upsert_assignment(&mut transaction, &incident, apparatus_id, times, now).await?;
+        update_incident_summaries(&mut transaction, member.department_id, &[id]).await?;
         let activity = incident.build_activity(action).with_subject(apparatus.unit_number);
         record_activity(&mut transaction, member.as_actor(), activity, now).await?;
     }
@@ -74,6 +76,7 @@ async fn unassign_apparatus(
     incident.require_not_voided()?;
     let apparatus = lock_apparatus(&mut transaction, member.department_id, apparatus_id).await?;
     if delete_assignment(&mut transaction, &incident, apparatus_id).await? {
+        update_incident_summaries(&mut transaction, member.department_id, &[id]).await?;
         let activity = incident
             .build_activity(ActivityAction::ApparatusUnassigned)
             .with_subject(apparatus.unit_number);

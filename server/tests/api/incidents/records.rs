@@ -133,7 +133,8 @@ async fn update_keeps_omitted_fields(pool: MySqlPool) {
     let response =
         patch_incident(&admin, &get_id(&stored), json!({"address": "72 Orchard Lane"})).await;
 
-    assert_eq!(response.body, merge_json(stored, json!({"address": "72 Orchard Lane"})));
+    let changes = json!({"address": "72 Orchard Lane", "buildingKey": "72 orchard ln"});
+    assert_eq!(response.body, merge_json(stored, changes));
 }
 
 #[sqlx::test]

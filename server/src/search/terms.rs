@@ -1,0 +1,84 @@
+//! Converts an incident to the terms that index it, and search text to the prefixes that find it.
+//!
+//! A term is a word, or begins with a sign that no word has: `#` for a number, `@` for a filter.
+
+use std::collections::BTreeSet;
+
+use unicode_normalization::UnicodeNormalization;
+use unicode_normalization::char::is_combining_mark;
+use uuid::Uuid;
+
+use crate::incidents::models::IncidentType;
+use crate::incidents::numbering::IncidentNumber;
+
+/// At four bytes per character, a word and its trailing space fit `search_postings.term`.
+const MAX_WORD_LENGTH: usize = 24;
+
+/// Returns the terms of an address, notes or an external number.
+pub fn extract_text_terms(text: &str) -> BTreeSet<String> {
+    let mut terms = BTreeSet::new();
+    for words in split_compounds(text) {
+        terms.extend(list_number_pairs(&words).map(|(left, right)| format!("#{left}-{right}")));
+        terms.extend(words);
+    }
+    terms
+}
+
+/// The parts of `number` are not words: "20 oak" must not match every number of the year 2027.
+pub fn format_number_terms(number: IncidentNumber) -> [String; 2] {
+    [format!("#{number}"), format!("#{:04}", number.sequence)]
+}
+
+pub fn format_type_term(r#type: IncidentType) -> String {
+    format!("@{type:?}")
+}
+
+pub fn format_station_term(station_id: Uuid) -> String {
+    format!("@{}", station_id.simple())
+}
+
+/// Splits `text` into groups of hyphenated words. A word without a hyphen is a group of one.
+pub fn split_compounds(text: &str) -> Vec<Vec<String>> {
+    let truncate_word = |word: &str| word.chars().take(MAX_WORD_LENGTH).collect();
+    normalize_text(text)
+        .split_whitespace()
+        .map(|compound| compound.split('-').filter(|word| !word.is_empty()))
+        .map(|words| words.map(truncate_word).collect())
+        .collect()
+}
+
+/// Returns the adjacent numbers in a group of hyphenated `words`, such as those of "2027-0054".
+pub fn list_number_pairs(words: &[String]) -> impl Iterator<Item = (&String, &String)> {
+    words
+        .iter()
+        .zip(words.iter().skip(1))
+        .filter(|(left, right)| is_number(left) && is_number(right))
+}
+
+pub fn is_number(word: &str) -> bool {
+    word.bytes().all(|byte| byte.is_ascii_digit())
+}
+
+/// Removes case, accents and apostrophes, and replaces punctuation other than hyphens with spaces.
+fn normalize_text(text: &str) -> String {
+    let mut output = String::with_capacity(text.len());
+    for character in text.nfkd().flat_map(char::to_lowercase) {
+        match character {
+            '\'' | '’' | 'ʻ' => {}
+            _ if is_combining_mark(character) => {}
+            '-' | '‐' | '–' => output.push('-'),
+            // Unicode has no decomposition for these letters.
+            'ß' => output.push_str("ss"),
+            'æ' => output.push_str("ae"),
+            'œ' => output.push_str("oe"),
+            'đ' => output.push('d'),
+            'ı' => output.push('i'),
+            'ł' => output.push('l'),
+            'ø' => output.push('o'),
+            'ς' => output.push('σ'),
+            _ if character.is_alphanumeric() => output.push(character),
+            _ => output.push(' '),
+        }
+    }
+    output
+}

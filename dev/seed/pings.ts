@@ -1,4 +1,4 @@
-import { changeStatus } from '@/api/incidents';
+import { changeStatus, fetchIncident } from '@/api/incidents';
 import { createPing } from '@/api/pings';
 import { getCoordinates } from '@/lib/coordinates';
 import { MINUTE_MS } from '@/lib/instants';
@@ -15,13 +15,14 @@ const POSITIONS = [
 
 /** Gives the first incident in progress responders who share their location. */
 export async function seedPings(
-  { otherResponders }: DemoDepartment,
+  { dispatcher, otherResponders }: DemoDepartment,
   { inProgress: [incident] }: DemoIncidents,
 ) {
   const destination = incident && getCoordinates(incident);
   if (!destination) throw new Error('inProgress[0] must be an incident with coordinates');
 
-  const onSceneIds = incident.timeline
+  const { timeline } = await fetchIncident(dispatcher.client, incident.id);
+  const onSceneIds = timeline
     .filter(({ state }) => state === 'on_scene')
     .map(({ memberId }) => memberId);
   const responders = otherResponders.filter(({ member }) => !onSceneIds.includes(member.id));

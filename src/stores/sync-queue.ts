@@ -1,13 +1,15 @@
 import type { KeyValueStorage } from '@/adapters/storage';
-import type { ErrorCode, ResponderStatus } from '@/api/schema';
+import type { EquipmentCheckDetail, ErrorCode, ResponderStatus } from '@/api/schema';
 
+import type { InspectionMutationPayloads } from './inspection-drafts';
 import { createPersistedStore } from './persisted-store';
 import type { ReportMutationPayloads } from './report-drafts';
 
 /** The payload of each kind of queued mutation. */
-export interface MutationPayloads extends ReportMutationPayloads {
+export interface MutationPayloads extends InspectionMutationPayloads, ReportMutationPayloads {
   /** The timeline entry as the phone shows it until the server has stored it. */
   statusChange: ResponderStatus;
+  equipmentCheck: EquipmentCheckDetail;
 }
 
 export type MutationKind = keyof MutationPayloads;

@@ -9,13 +9,21 @@ import { useNow } from '@/hooks/common/use-now';
 import { useMemberships, useSelectedMembership } from '@/hooks/departments/use-memberships';
 import { formatTimeAgo } from '@/lib/instants';
 import { joinDetails } from '@/lib/text';
-import type { QueuedMutation } from '@/stores/sync-queue';
+import type { MutationKind, MutationPayloads, QueuedMutation } from '@/stores/sync-queue';
 import { t } from '@/translations';
 
-function getRecordPath({ payload }: QueuedMutation): string | undefined {
-  if ('reportId' in payload) return `/incidents/${payload.incidentId}/report`;
-  if ('incidentId' in payload) return `/incidents/${payload.incidentId}`;
-  return undefined;
+const RECORD_PATH_BUILDERS: {
+  [Kind in MutationKind]: (payload: MutationPayloads[Kind]) => string;
+} = {
+  statusChange: ({ incidentId }) => `/incidents/${incidentId}`,
+  reportSave: ({ incidentId }) => `/incidents/${incidentId}/report`,
+  reportSubmit: ({ incidentId }) => `/incidents/${incidentId}/report`,
+  equipmentCheck: ({ apparatusId, id }) => `/apparatus/${apparatusId}/checks/${id}`,
+  inspectionSave: ({ inspection }) => `/inspections/${inspection.id}/edit`,
+};
+
+function getRecordPath<Kind extends MutationKind>({ kind, payload }: QueuedMutation<Kind>): string {
+  return RECORD_PATH_BUILDERS[kind](payload);
 }
 
 function describeState({ errorCode, retryCause }: QueuedMutation, isBlocked: boolean): string {

@@ -1,5 +1,7 @@
 import type { DepartmentServices } from '@/services/department';
+import { equipmentCheckHandler } from '@/services/equipment/equipment-checks';
 import { statusChangeHandler } from '@/services/incidents/status-changes';
+import { inspectionSaveHandler } from '@/services/inspections/inspection-sync';
 import { reportSaveHandler, reportSubmitHandler } from '@/services/reports/report-sync';
 import type { MutationKind, QueuedMutation } from '@/stores/sync-queue';
 
@@ -14,6 +16,8 @@ const MUTATION_HANDLERS: { [Kind in MutationKind]: MutationHandler<Kind> } = {
   statusChange: statusChangeHandler,
   reportSave: reportSaveHandler,
   reportSubmit: reportSubmitHandler,
+  equipmentCheck: equipmentCheckHandler,
+  inspectionSave: inspectionSaveHandler,
 };
 
 export function sendMutation<Kind extends MutationKind>(

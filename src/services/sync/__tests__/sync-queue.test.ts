@@ -1,11 +1,16 @@
+import { createMember } from '@dev/api-users';
 import { throwProblem } from '@test/fake-server/responses';
 import { openIncident } from '@test/records';
 import { advanceTime, createTestDepartment } from '@test/render-app';
+import { saveNarrative } from '@test/sync-actions';
 
 import { closeIncident, fetchIncident } from '@/api/incidents';
+import { fetchReport } from '@/api/reports';
 import { MINUTE_MS } from '@/lib/instants';
 import { enqueueStatusChange } from '@/services/incidents/status-changes';
 import { toastStore } from '@/stores/toasts';
+
+import { listMutationsToDiscard } from '../queue-order';
 
 async function createQueueContext() {
   const { server, admin, phone } = await createTestDepartment();
@@ -17,6 +22,7 @@ async function createQueueContext() {
     admin,
     phone,
     incident,
+    department,
     listMutations: () => account.syncQueue.store.getState().mutations,
     changeStatus: (state, target = incident) =>
       enqueueStatusChange(department, { incident: target, state, member: admin.member }),
@@ -118,4 +124,72 @@ test.each([
   await advanceTime(10 * MINUTE_MS);
 
   expect(listMutations()).toMatchObject([{ status: 'pending' }]);
+});
+
+test('debounced saves do not end the backoff', async () => {
+  const { server, department, incident, changeStatus, listMutations } = await createQueueContext();
+  server.router.addRoute('post', '/incidents/{id}/status', () =>
+    throwProblem(500, 'internal_error'),
+  );
+  changeStatus('responding');
+
+  for (const narrative of 'keystrokes') {
+    saveNarrative(department, incident, narrative, 2000);
+    await advanceTime();
+  }
+
+  expect(listMutations()[0]).toMatchObject({ status: 'pending', internalErrorCount: 1 });
+});
+
+test('discarding a failed save includes the later saves of its report only', async () => {
+  const { server, phone, department, incident, changeStatus, listMutations } =
+    await createQueueContext();
+  server.router.addRoute('put', '/reports/{id}', () => throwProblem(500, 'internal_error'));
+  saveNarrative(department, incident, 'First');
+  await advanceTime(MINUTE_MS);
+  phone.setConnected(false);
+  changeStatus('cleared');
+  saveNarrative(department, incident, 'Second');
+
+  const [failedSave, , laterSave] = listMutations();
+
+  expect(listMutationsToDiscard(listMutations(), failedSave)).toEqual([failedSave, laterSave]);
+});
+
+test('three changes arrive after the token expires and the first refresh response is lost', async () => {
+  const { server, phone, department, incident, changeStatus } = await createQueueContext();
+  phone.setConnected(false);
+  ['responding', 'on_scene', 'cleared'].forEach((state) => changeStatus(state));
+  server.authApi.expireAccessTokens();
+  server.loseNextResponse('post', /refresh$/);
+
+  phone.setConnected(true);
+  await advanceTime(MINUTE_MS);
+
+  await expect(phone.getAccount()).resolves.toBeDefined();
+  expect((await fetchIncident(department.client, incident.id)).timeline).toHaveLength(3);
+});
+
+test("a signed-out user's draft is withheld from the next user and sent on their return", async () => {
+  const { admin, phone, department, incident } = await createQueueContext();
+  const otherUser = await createMember(admin, 'responder');
+  const fetchReportSummary = async () => (await fetchIncident(admin.client, incident.id)).report;
+  phone.setConnected(false);
+  saveNarrative(department, incident, 'Written offline');
+  await advanceTime();
+  await (await phone.loadServices()).session.signOut();
+  phone.setConnected(true);
+
+  const otherAccount = await phone.signIn(otherUser);
+  await advanceTime(MINUTE_MS);
+  expect(otherAccount.syncQueue.store.getState().mutations).toEqual([]);
+  expect(
+    otherAccount.getDepartment(department.departmentId).reportDrafts.getDraft(incident.id),
+  ).toBeUndefined();
+  expect(await fetchReportSummary()).toBeNull();
+
+  await phone.signIn(admin);
+  await advanceTime();
+  const report = await fetchReport(admin.client, (await fetchReportSummary()).id);
+  expect(report.narrative).toBe('Written offline');
 });

@@ -1,0 +1,46 @@
+import { createMember } from '@dev/api-users';
+import { openIncident } from '@test/records';
+
+import { fetchIncidentsInProgress } from '@/api/incidents';
+
+import { getButton, getField, getText, pressSheetButton } from './support/actions';
+import { expect, test } from './support/fixtures';
+
+test('a tap on the map places the pin of a new incident', async ({ openApp, admin }) => {
+  await openIncident(admin, { lat: 44.5236, lng: -89.5746 });
+  const page = await openApp(admin);
+  await getButton(page, 'New incident').click();
+  await page.getByRole('radio', { name: 'Rescue' }).click();
+  await getField(page, 'Address').fill('Mile 12, County Road 4');
+
+  await getButton(page, 'Pick on map').click();
+  await page.getByRole('dialog').getByRole('region', { name: 'Map' }).click();
+  await pressSheetButton(page, 'Place the pin', 'Done');
+  await getButton(page, 'Open incident').click();
+
+  await expect(page.getByRole('img', { name: 'Incident at Mile 12, County Road 4' })).toBeVisible();
+  const [incident] = await fetchIncidentsInProgress(admin.client);
+  expect(incident).toMatchObject({
+    lat: expect.closeTo(44.5236, 3),
+    lng: expect.closeTo(-89.5746, 3),
+  });
+});
+
+test('a dispatcher enters the status of a member who reports by radio', async ({
+  openApp,
+  admin,
+}) => {
+  await createMember(admin, 'responder', { name: 'Jo Lindqvist' });
+  const { id } = await openIncident(admin);
+  const page = await openApp(await createMember(admin, 'dispatcher', { name: 'Sam Novak' }));
+  await page.goto(`/incidents/${id}`);
+
+  await getButton(page, "Set a member's status").click();
+  await page.getByRole('radio', { name: /Jo Lindqvist/ }).click();
+  await pressSheetButton(page, 'Jo Lindqvist', 'On Scene');
+
+  await expect(getText(page, 'Entered by Sam Novak')).toBeVisible();
+  await expect
+    .poll(() => fetchIncidentsInProgress(admin.client))
+    .toMatchObject([{ onSceneCount: 1 }]);
+});

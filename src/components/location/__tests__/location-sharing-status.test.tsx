@@ -1,0 +1,77 @@
+import { openIncident } from '@test/records';
+import {
+  advanceTime,
+  createTestDepartment,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '@test/render-app';
+import { act, screen } from '@testing-library/react-native';
+
+async function createIncidentContext() {
+  const { server, admin, phone } = await createTestDepartment();
+  server.router.addRoute('get', '/notification-preferences', () => ({ emailOnNewIncident: false }));
+  const { id } = await openIncident(admin);
+  await phone.signIn(admin);
+  return { phone, incidentUrl: `/incidents/${id}` };
+}
+
+test('the sharing line shows from Responding until On Scene', async () => {
+  const { phone, incidentUrl } = await createIncidentContext();
+  await renderApp(phone, incidentUrl);
+  await pressControl('Responding');
+  await act(() => phone.location.emitPosition());
+  expect(screen.getByText('Sharing your location with dispatch')).toBeVisible();
+
+  await pressControl('On Scene');
+
+  expect(screen.queryByText('Sharing your location with dispatch')).toBeNull();
+});
+
+test.each(['denied', 'servicesDisabled'])(
+  "with access %s, the banner opens the phone's settings",
+  async (access) => {
+    const { phone } = await createIncidentContext();
+    phone.location.access = access;
+    await renderApp(phone);
+    await pressControl('Responding');
+
+    await pressControl(/Location not shared/);
+
+    expect(phone.location.openSettings).toHaveBeenCalled();
+  },
+);
+
+test('a failed start shows the banner', async () => {
+  const { phone, incidentUrl } = await createIncidentContext();
+  phone.location.startUpdates.mockRejectedValue(new Error('the foreground service cannot start'));
+  await renderApp(phone, incidentUrl);
+
+  await pressControl('Responding');
+
+  expect(screen.getByText('Location not shared')).toBeVisible();
+});
+
+test('disabling location services while sharing shows the banner', async () => {
+  const { phone, incidentUrl } = await createIncidentContext();
+  await renderApp(phone, incidentUrl);
+  await pressControl('Responding');
+
+  phone.location.access = 'servicesDisabled';
+  await advanceTime(15_000);
+
+  expect(screen.getByText('Location not shared')).toBeVisible();
+});
+
+test('a disabled preference survives a restart and shows the banner', async () => {
+  const { phone, incidentUrl } = await createIncidentContext();
+  await renderApp(phone, '/settings');
+  await pressControl(/Share my location/, 'switch');
+  await restartApp(phone, incidentUrl);
+
+  await pressControl('Responding');
+
+  expect(screen.getByText('Location not shared')).toBeVisible();
+  expect(phone.location.requestAccess).not.toHaveBeenCalled();
+  expect(phone.location.isSubscribed).toBe(false);
+});

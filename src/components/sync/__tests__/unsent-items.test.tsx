@@ -1,0 +1,57 @@
+import { addIncidentRoutes } from '@test/fake-server/incidents';
+import { throwProblem } from '@test/fake-server/responses';
+import { openIncident } from '@test/records';
+import {
+  advanceTime,
+  createTestDepartment,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '@test/render-app';
+import { screen } from '@testing-library/react-native';
+
+import { fetchIncident } from '@/api/incidents';
+import { MINUTE_MS } from '@/lib/instants';
+
+async function respondWithProblem(status: number, code: string) {
+  const { server, admin, phone } = await createTestDepartment();
+  const { id } = await openIncident(admin);
+  await phone.signIn(admin);
+  server.router.addRoute('post', '/incidents/{id}/status', () => throwProblem(status, code));
+  await renderApp(phone, `/incidents/${id}`);
+  await pressControl('On Scene');
+  await advanceTime(MINUTE_MS);
+  return { server, admin, phone, id };
+}
+
+test('a queue that retries a server error shows a banner while online', async () => {
+  await respondWithProblem(429, 'rate_limited');
+
+  await pressControl(/1 waiting to send/);
+
+  expect(screen.getByText(/Watchdesk keeps trying/)).toBeVisible();
+});
+
+test('Retry sends a failed item', async () => {
+  const { server, admin, id } = await respondWithProblem(500, 'internal_error');
+  addIncidentRoutes(server.router);
+  await pressControl(/1 item was not sent/);
+
+  await pressControl('Retry');
+
+  expect(screen.getByRole('heading', { name: 'Everything is sent' })).toBeVisible();
+  expect((await fetchIncident(admin.client, id)).onSceneCount).toBe(1);
+});
+
+test('a rejected item is listed with its reason after a restart, until it is discarded', async () => {
+  const { phone } = await respondWithProblem(409, 'incident_closed');
+  await restartApp(phone);
+  await pressControl(/1 item was not sent/);
+  expect(screen.getByText('On Scene for 2027-0001')).toBeVisible();
+  expect(screen.getByText('The incident was already closed.')).toBeVisible();
+
+  await pressControl('Discard');
+  await pressControl('Discard');
+
+  expect(screen.getByRole('heading', { name: 'Everything is sent' })).toBeVisible();
+});

@@ -1,0 +1,31 @@
+import { createQueryCache } from '../query-cache';
+
+function createStorage(items = new Map<string, string>()) {
+  return {
+    getItem: (key) => items.get(key) ?? null,
+    setItem: (key, value) => items.set(key, value),
+    removeItem: (key) => items.delete(key),
+    listKeys: () => [...items.keys()],
+  };
+}
+
+test('a corrupt entry is deleted, and the others are restored', () => {
+  const storage = createStorage();
+  createQueryCache(storage).queryClient.setQueryData(['roster'], ['Jo']);
+  storage.setItem('queries/corrupt', '{"version":');
+
+  const { queryClient } = createQueryCache(storage);
+
+  expect(queryClient.getQueryData(['roster'])).toEqual(['Jo']);
+  expect(storage.listKeys()).toHaveLength(1);
+});
+
+test('a full cache evicts its oldest result and keeps a prefetch in flight', () => {
+  const { queryClient } = createQueryCache(createStorage());
+  void queryClient.prefetchQuery({ queryKey: ['prefetch'], queryFn: () => new Promise(() => {}) });
+
+  for (let index = 0; index < 400; index++) queryClient.setQueryData([index], index);
+
+  expect(queryClient.getQueryState(['prefetch'])).toMatchObject({ fetchStatus: 'fetching' });
+  expect(queryClient.getQueryState([0])).toBeUndefined();
+});

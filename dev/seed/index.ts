@@ -4,11 +4,12 @@ import { getAdapter } from 'axios';
 
 import { hasErrorCode } from '@/lib/errors';
 
-import { seedCertifications } from './certifications';
 import { seedApparatus } from './apparatus';
+import { seedCertifications } from './certifications';
 import { seedDepartment } from './department';
 import { seedIncidents } from './incidents';
 import { seedMemberRecords } from './members';
+import { seedOccupancies } from './occupancies';
 import { seedPings } from './pings';
 import { seedReports } from './reports';
 import { seedTraining } from './training';
@@ -24,6 +25,7 @@ export async function seedDemoDepartment(serverUrl: string): Promise<void> {
 
   await seedTraining(department);
   await seedCertifications(department);
+  await seedOccupancies(department);
   const incidents = await seedIncidents(department);
   await seedApparatus(department, incidents);
   await seedReports(department, incidents);

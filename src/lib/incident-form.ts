@@ -13,6 +13,8 @@ import { coordinatesSchema, longTextSchema, shortTextSchema } from './validation
 export const incidentFormSchema = z.object({
   type: z.enum(INCIDENT_TYPES, t('incidents.form.typeRequired')),
   address: shortTextSchema.min(1, t('incidents.form.addressRequired')),
+  /** A chosen suggestion. Without one, the server links by `address`. */
+  occupancyId: z.string().optional(),
   notes: longTextSchema,
   coordinates: coordinatesSchema,
   externalNumber: shortTextSchema,
@@ -42,6 +44,7 @@ export function buildIncidentFields(values: IncidentFormOutput) {
   return {
     type: values.type,
     address: values.address,
+    occupancyId: values.occupancyId,
     notes: values.notes,
     lat: values.coordinates?.lat ?? null,
     lng: values.coordinates?.lng ?? null,

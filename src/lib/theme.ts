@@ -12,6 +12,12 @@ const FILL_COLORS = {
   'danger-on-white': '#B91C1C',
   'warning-on-white': '#92400E',
   scrim: '#020617',
+  // The NFPA 704 placard.
+  'nfpa-health': '#1D4ED8',
+  'nfpa-flammability': '#DC2626',
+  'nfpa-instability': '#FACC15',
+  'nfpa-special': '#FFFFFF',
+  'nfpa-ink': '#0F172A',
 };
 
 const LIGHT_COLORS = {

@@ -1,12 +1,14 @@
 import type { KeyValueStorage } from '@/adapters/storage';
 import type { ApiClient } from '@/api/client';
 import { createEquipmentCheckDrafts } from '@/stores/equipment-check-drafts';
+import { createInspectionDrafts } from '@/stores/inspection-drafts';
 import { createReportDrafts } from '@/stores/report-drafts';
 import { createStationFilterStore } from '@/stores/station-filter';
 
 import type { DeviceServices } from './device';
 import { createMediaDownloads } from './media/media-downloads';
 import { createMediaUploads } from './media/media-uploads';
+import { createPrePlanStore } from './pre-plans/pre-plan-store';
 import { createQueryCache } from './query-cache';
 import type { SyncQueue } from './sync/sync-queue';
 
@@ -25,6 +27,7 @@ export function createDepartmentServices(scope: DepartmentScope) {
   const queryCache = createQueryCache(scope.storage);
   const mediaUploads = createMediaUploads(scope);
   const mediaDownloads = createMediaDownloads(scope);
+  const prePlanStore = createPrePlanStore(scope, mediaDownloads);
 
   return {
     ...scope,
@@ -33,17 +36,21 @@ export function createDepartmentServices(scope: DepartmentScope) {
     mediaUploads,
     mediaDownloads,
     equipmentCheckDrafts: createEquipmentCheckDrafts(scope.storage),
+    prePlanStore,
+    inspectionDrafts: createInspectionDrafts(scope.storage),
     reportDrafts: createReportDrafts(scope.storage),
 
     /** Runs when the server may be reachable again. */
     resumeWork() {
       queryCache.refetchStaleQueries();
       mediaUploads.resumeUploads();
+      prePlanStore.refreshInBackground();
     },
 
     /** Runs on sign-out and deactivation. Stops all work and deletes cached records, not drafts. */
     closeDepartment() {
       queryCache.closeCache();
+      void prePlanStore.closeStore();
       mediaUploads.stopUploads();
       mediaDownloads.stopDownloads();
     },

@@ -9,9 +9,12 @@ import { addActivityRoutes } from './activity';
 import { addApparatusRoutes } from './apparatus';
 import { addCertificationRoutes } from './certifications';
 import { addIncidentRoutes } from './incidents';
+import { addInspectionRoutes } from './inspections';
 import { addMediaRoutes } from './media';
 import { addMemberRoutes } from './members';
+import { addOccupancyRoutes } from './occupancies';
 import { addPingRoutes } from './pings';
+import { addPrePlanRoutes } from './pre-plans';
 import { addReportRoutes } from './reports';
 import { FakeRouter } from './router';
 import { addTrainingRoutes } from './training';
@@ -28,9 +31,12 @@ const ROUTE_GROUPS = [
   addApparatusRoutes,
   addCertificationRoutes,
   addIncidentRoutes,
+  addInspectionRoutes,
   addMediaRoutes,
   addMemberRoutes,
+  addOccupancyRoutes,
   addPingRoutes,
+  addPrePlanRoutes,
   addReportRoutes,
   addTrainingRoutes,
 ];

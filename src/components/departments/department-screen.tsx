@@ -4,6 +4,7 @@ import { RowGroup } from '@/components/common/list-row';
 import { Screen } from '@/components/common/screen';
 import { ScrollContent } from '@/components/common/scroll-content';
 import { MembersMenuRow } from '@/components/members/members-menu-row';
+import { OccupanciesMenuRow } from '@/components/occupancies/occupancies-menu-row';
 import { TrainingMenuRow } from '@/components/training/training-menu-row';
 import { useDepartmentServices, useMembership } from '@/hooks/departments/use-department';
 import { joinDetails } from '@/lib/text';
@@ -24,6 +25,7 @@ export function DepartmentScreen() {
           <MembersMenuRow />
           <TrainingMenuRow />
           <ApparatusMenuRow />
+          <OccupanciesMenuRow />
         </RowGroup>
         <RowGroup>
           <ActivityMenuRow />

@@ -13,7 +13,10 @@ import { Text } from '@/components/ui/text';
 
 import { type BoundFieldProps, Field } from './field';
 
-interface ChoiceFieldProps<Values extends FieldValues> extends BoundFieldProps<Values, string> {
+interface ChoiceFieldProps<Values extends FieldValues> extends BoundFieldProps<
+  Values,
+  string | null
+> {
   options: readonly Option[];
 }
 

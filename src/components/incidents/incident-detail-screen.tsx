@@ -6,6 +6,7 @@ import { Screen, ScreenFooter } from '@/components/common/screen';
 import { ScrollContent } from '@/components/common/scroll-content';
 import { LocationSharingStatus } from '@/components/location/location-sharing-status';
 import { MemberStatusButton } from '@/components/map/member-status-entry';
+import { HazardBanners } from '@/components/pre-plans/hazard-banners';
 import { ReportStateCard } from '@/components/reports/report-state-card';
 import { useNow } from '@/hooks/common/use-now';
 import { usePermission, useTimeZone } from '@/hooks/departments/use-department';
@@ -58,6 +59,7 @@ export function IncidentDetailScreen({ id }: { id: string }) {
               />
             )}
             <IncidentSummaryCard incident={incident} />
+            <HazardBanners incident={incident} occupancies={query.data?.occupancies} />
             {incident.status === 'closed' && (
               <ReportStateCard incident={incident} report={query.data?.report} />
             )}

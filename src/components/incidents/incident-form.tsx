@@ -12,6 +12,7 @@ import { FormScreen } from '@/components/forms/form-screen';
 import { TextField } from '@/components/forms/text-field';
 import { CoordinatesField } from '@/components/map/coordinates-field';
 import { StationField } from '@/components/stations/station-field';
+import { OccupancySuggestions } from '@/components/occupancies/occupancy-suggestions';
 import { Card } from '@/components/ui/card';
 import { useFormSubmit } from '@/hooks/common/use-form-submit';
 import { useNow } from '@/hooks/common/use-now';
@@ -78,6 +79,7 @@ export function IncidentForm({ incident, onSubmit }: IncidentFormProps) {
           autoComplete="off"
           autoCorrect={false}
         />
+        <OccupancySuggestions form={form} />
         <DuplicateAddressNotice control={control} editedId={incident?.id} />
         <TextField
           multiline

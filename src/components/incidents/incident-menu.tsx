@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
+import Building from 'lucide-react-native/icons/building';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -39,6 +40,11 @@ export function IncidentMenu({ incident }: { incident: IncidentDetail }) {
             label: t('incidents.edit'),
             icon: Pencil,
             onPress: () => router.navigate(`/incidents/${id}/edit`),
+          },
+          {
+            label: t('occupancies.link.action'),
+            icon: Building,
+            onPress: () => router.navigate(`/incidents/${id}/occupancy`),
           },
           {
             label: t('incidents.close.action'),

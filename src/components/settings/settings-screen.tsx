@@ -7,6 +7,7 @@ import { Screen } from '@/components/common/screen';
 import { ScrollContent } from '@/components/common/scroll-content';
 import { GroupHeading, Section } from '@/components/common/section';
 import { LocationPreferenceRow } from '@/components/location/location-preference-row';
+import { PrePlanStorageRow } from '@/components/pre-plans/pre-plan-storage-row';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { usePreference } from '@/hooks/common/use-services';
@@ -30,6 +31,7 @@ export function SettingsScreen() {
         <RowGroup>
           <LocationPreferenceRow />
           <EmailAlertsRow />
+          <PrePlanStorageRow />
         </RowGroup>
         <Section title={t('settings.theme')}>
           <SegmentedControl options={THEME_OPTIONS} value={theme} onChange={setTheme} />

@@ -10,6 +10,7 @@ import { useIsWideLayout, useTheme } from '@/hooks/common/use-theme';
 import { useFleetPrefetch } from '@/hooks/equipment/use-equipment';
 import { useIncidentsInProgress } from '@/hooks/incidents/use-incidents';
 import { useRoster } from '@/hooks/members/use-roster';
+import { usePrePlanRefresh } from '@/hooks/pre-plans/use-stored-pre-plans';
 import { t } from '@/translations';
 
 import { DrawerContent } from './drawer-content';
@@ -20,6 +21,7 @@ const DRAWER_WIDTH = 288;
 function BackgroundQueries() {
   useIncidentsInProgress({ refetchInterval: POLL_INTERVAL_MS });
   useRoster();
+  usePrePlanRefresh();
   useFleetPrefetch();
   return null;
 }

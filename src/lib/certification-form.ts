@@ -7,6 +7,8 @@ import { pickChangedFields } from './changed-fields';
 import { addMonthsToDate, countDaysBetween } from './dates';
 import { shortTextSchema } from './validation';
 
+export const COMMON_TERM_YEARS = [1, 2, 3, 4, 5];
+
 const AVERAGE_DAYS_PER_MONTH = 365.25 / 12;
 
 export const certificationFormSchema = z
@@ -55,4 +57,13 @@ export function buildCertificationChanges(
   values: CertificationFormValues,
 ): UpdateCertificationRequest {
   return pickChangedFields(buildCertificationValues(original), values);
+}
+
+export function getTermEnd(issuedOn: string, termYears: number): string {
+  return addMonthsToDate(issuedOn, termYears * 12);
+}
+
+/** Returns the entry of `COMMON_TERM_YEARS` that ends exactly on `expiresOn`. */
+export function findTermYears(issuedOn: string, expiresOn: string | null): number | undefined {
+  return COMMON_TERM_YEARS.find((termYears) => getTermEnd(issuedOn, termYears) === expiresOn);
 }

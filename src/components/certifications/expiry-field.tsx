@@ -1,20 +1,30 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { FilterBar } from '@/components/common/filter-bar';
 import { DateField } from '@/components/forms/date-fields';
 import { Chip } from '@/components/ui/chip';
-import type { CertificationFormValues } from '@/lib/certification-form';
-import { addMonthsToDate } from '@/lib/dates';
+import {
+  type CertificationFormValues,
+  COMMON_TERM_YEARS,
+  findTermYears,
+  getTermEnd,
+} from '@/lib/certification-form';
 import { t } from '@/translations';
-
-const COMMON_TERM_YEARS = [1, 2, 3, 4, 5];
 
 /** The expiry date, above chips that set it to a number of years after the issue date. */
 export function ExpiryField({ form }: { form: UseFormReturn<CertificationFormValues, unknown> }) {
-  const { control, setValue, trigger } = form;
+  const { control, getValues, setValue, trigger } = form;
   const [issuedOn, expiresOn] = useWatch({ control, name: ['issuedOn', 'expiresOn'] });
+  const previousIssuedOnRef = useRef(issuedOn);
+
+  // While a term is selected, the expiry date moves with the issue date.
+  useEffect(() => {
+    const termYears = findTermYears(previousIssuedOnRef.current, getValues('expiresOn'));
+    previousIssuedOnRef.current = issuedOn;
+    if (termYears) setValue('expiresOn', getTermEnd(issuedOn, termYears), { shouldDirty: true });
+  }, [issuedOn, getValues, setValue]);
 
   // A change to either date can cause or resolve the error on this field.
   useEffect(() => void trigger('expiresOn'), [issuedOn, expiresOn, trigger]);
@@ -30,17 +40,16 @@ export function ExpiryField({ form }: { form: UseFormReturn<CertificationFormVal
       />
       <View role="radiogroup" aria-label={t('certifications.form.term')}>
         <FilterBar>
-          {COMMON_TERM_YEARS.map((count) => {
-            const termEnd = addMonthsToDate(issuedOn, count * 12);
-            return (
-              <Chip
-                key={count}
-                label={t('certifications.form.termYears', { count })}
-                isSelected={expiresOn === termEnd}
-                onPress={() => setValue('expiresOn', termEnd, { shouldDirty: true })}
-              />
-            );
-          })}
+          {COMMON_TERM_YEARS.map((count) => (
+            <Chip
+              key={count}
+              label={t('certifications.form.termYears', { count })}
+              isSelected={count === findTermYears(issuedOn, expiresOn)}
+              onPress={() =>
+                setValue('expiresOn', getTermEnd(issuedOn, count), { shouldDirty: true })
+              }
+            />
+          ))}
         </FilterBar>
       </View>
     </View>

@@ -75,6 +75,7 @@ export function SessionForm({ defaultValues, onSubmit, ...screenProps }: Session
               name="hours"
               label={t('training.fields.hours')}
               inputMode="decimal"
+              className="min-h-12"
             />
           </View>
         </View>

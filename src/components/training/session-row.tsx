@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
+import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
 
 import type { TrainingSessionSummary } from '@/api/schema';
 import { ListRow } from '@/components/common/list-row';
 import { Badge } from '@/components/ui/badge';
+import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { usePermission, useToday } from '@/hooks/departments/use-department';
@@ -30,15 +32,30 @@ export function SessionRow({ session }: { session: TrainingSessionSummary }) {
       trailing={
         <View className="items-end gap-0.5">
           <Text variant="strong">{t('training.hoursShort', { hours: session.hours })}</Text>
-          {isPlanned && <Badge label={t('training.sessions.planned')} />}
-          {!isPlanned && canViewAttendance && (
-            <Text variant="caption" maxFontSizeMultiplier={1.4}>
-              {t('training.sessions.attendeeCount', { count: session.attendeeIds.length })}
-            </Text>
-          )}
+          {!isPlanned && canViewAttendance && <AttendeeCount count={session.attendeeIds.length} />}
         </View>
       }
       onPress={() => router.navigate(`/training/${session.id}`)}
-    />
+    >
+      {isPlanned && (
+        <View className="flex-row pt-1">
+          <Badge label={t('training.sessions.planned')} />
+        </View>
+      )}
+    </ListRow>
+  );
+}
+
+function AttendeeCount({ count }: { count: number }) {
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('training.sessions.attendeeCount', { count })}
+      className="flex-row items-center gap-1"
+    >
+      <Icon as={Users} color="muted" size={16} />
+      <Text variant="secondary">{count}</Text>
+    </View>
   );
 }

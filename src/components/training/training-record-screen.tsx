@@ -60,7 +60,7 @@ export function TrainingRecordScreen({ memberId }: { memberId: string }) {
             {memberName !== undefined && (
               <TranscriptButton memberId={memberId} memberName={memberName} year={year} />
             )}
-            <GroupHeading title={t('training.record.sessions')} />
+            <GroupHeading title={t('training.tabs.sessions')} />
           </ContentColumn>
         }
         emptyState={

@@ -33,7 +33,7 @@ export function useTrainingActions() {
     deleteSession: (id: string) => cacheDeletion(id, deleteTrainingSession(client, id)),
 
     async updateTargets(body: UpdateTrainingTargetsRequest) {
-      queryClient.setQueryData(trainingKeys.targets, await updateTrainingTargets(client, body));
+      await updateTrainingTargets(client, body);
       void queryClient.invalidateQueries({ queryKey: trainingKeys.all });
     },
   };

@@ -68,6 +68,18 @@ test('a cached certification expires while the phone is offline', async () => {
   expect((await findRow()).getByText('Expired')).toBeVisible();
 });
 
+test('a listed certification opens offline', async () => {
+  const { admin, phone } = await createAdminContext();
+  await addCertification(admin);
+  await renderApp(phone, LIST_URL);
+  await findRow();
+
+  phone.setConnected(false);
+  await pressControl(/EMT Basic/);
+
+  expect(screen.getByText('Jan 15, 2020')).toBeVisible();
+});
+
 test('typing narrows the suggested names', async () => {
   await renderApp((await createAdminContext()).phone, '/certifications/new');
 
@@ -89,11 +101,11 @@ test('an expiry before the issue date blocks the save with a field error', async
   expect((await fetchCertifications(admin.client, {})).items).toEqual([]);
 });
 
-test('a term sets the expiry from the issue date', async () => {
+test('the expiry of a selected term moves with the issue date', async () => {
   await renderApp((await createAdminContext()).phone, '/certifications/new');
-  await pickDate('Issued', '2026-11-20');
-
   await pressControl('2 years', 'radio');
+
+  await pickDate('Issued', '2026-11-20');
 
   expect(screen.getByRole('button', { name: 'Expires, Nov 20, 2028' })).toBeVisible();
 });

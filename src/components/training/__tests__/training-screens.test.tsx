@@ -112,7 +112,8 @@ test('a responder sees their sessions without an attendee count or a create butt
   await renderApp(phone, '/training');
 
   expect(await screen.findByText('Ground ladders')).toBeVisible();
-  expect(screen.queryByText(/attended|New session/)).toBeNull();
+  expect(screen.queryByLabelText(/attended/)).toBeNull();
+  expect(screen.queryByText('New session')).toBeNull();
 });
 
 test('saving the targets sends only the edited ones', async () => {
@@ -130,6 +131,21 @@ test('saving the targets sends only the edited ones', async () => {
   await pressControl('Save changes');
 
   expect(bodies).toEqual([{ company: 96, hazmat: 0 }]);
+});
+
+test('a refetch of the targets updates only the fields that were not edited', async () => {
+  const { server, phone } = await createAdminContext();
+  server.router.addRoute('get', '/training/targets', () => ISO_TRAINING_TARGETS);
+  await renderApp(phone, '/training/targets');
+  await fillField('Company', '96');
+  phone.setConnected(false);
+  await advanceTime(10_000);
+
+  server.router.addRoute('get', '/training/targets', () => ({ ...ISO_TRAINING_TARGETS, ems: 8 }));
+  phone.setConnected(true);
+
+  expect(await screen.findByDisplayValue('8')).toBeVisible();
+  expect(screen.getByLabelText('Company')).toHaveDisplayValue('96');
 });
 
 test('a designation that fails to save reverts and shows the error', async () => {

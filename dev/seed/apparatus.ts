@@ -1,4 +1,5 @@
 import { assignApparatus, createApparatus } from '@/api/apparatus';
+import { fetchIncident } from '@/api/incidents';
 import type { Apparatus, CreateApparatusRequest, IncidentDetail, IncidentType } from '@/api/schema';
 import { fetchStations } from '@/api/stations';
 import { deriveTimesFromTimeline } from '@/lib/response-times';
@@ -56,7 +57,8 @@ const FLEET: DemoApparatus[] = [
 
 /** Updates `incident` in place, so that later seeds read its apparatus. */
 async function seedAssignment({ client }: ApiMember, incident: IncidentDetail, { id }: Apparatus) {
-  const times = deriveTimesFromTimeline(incident, incident.timeline);
+  const current = await fetchIncident(client, incident.id);
+  const times = deriveTimesFromTimeline(current, current.timeline);
   Object.assign(incident, await assignApparatus(client, incident.id, id, times));
 }
 

@@ -66,7 +66,7 @@ function ApparatusDetail({ apparatus }: { apparatus: Apparatus }) {
 
 function ApparatusTabs({ apparatus, isEditable }: { apparatus: Apparatus; isEditable: boolean }) {
   const [tabName, setTabName] = useState<(typeof TABS)[number]>('equipment');
-  const { refreshQueries } = useApparatusWrites();
+  const { refreshQueries } = useApparatusWrites(apparatus.id);
   const isWide = useIsWideLayout();
   const equipmentTab = useEquipmentTab(apparatus.id, isEditable);
   const maintenanceTab = useMaintenanceTab(apparatus.id, isEditable);

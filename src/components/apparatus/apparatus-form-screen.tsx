@@ -40,7 +40,7 @@ export function EditApparatusScreen({ id }: { id: string }) {
 }
 
 function ApparatusForm({ id, apparatus }: { id: string; apparatus?: Apparatus }) {
-  const { saveApparatus } = useApparatusActions();
+  const { saveApparatus } = useApparatusActions(id);
   // A refetch can change `apparatus`, but the edits are relative to what the form started with.
   const [original] = useState(apparatus);
   const form = useForm({
@@ -56,7 +56,7 @@ function ApparatusForm({ id, apparatus }: { id: string; apparatus?: Apparatus })
   const { control } = form;
 
   async function saveFields(fields: ApparatusFields) {
-    await saveApparatus(id, fields, original);
+    await saveApparatus(fields, original);
     showToast(
       original ? t('common.saved') : t('apparatus.form.created', { unitNumber: fields.unitNumber }),
     );

@@ -72,12 +72,12 @@ export function ApparatusListScreen() {
             <ContentColumn className="gap-3 pt-3">
               <SearchField label={t('apparatus.search')} value={search} onChange={setSearch} />
               <FilterBar>
+                <StationFilter value={stationId} onChange={setStationId} />
                 <FilterChips
                   options={buildFilterOptions(matches)}
                   value={filter}
                   onChange={setFilter}
                 />
-                <StationFilter value={stationId} onChange={setStationId} />
               </FilterBar>
             </ContentColumn>
           )

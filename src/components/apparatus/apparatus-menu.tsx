@@ -29,14 +29,14 @@ function describeRemoval(preview: ApparatusRemovalPreview | undefined): string {
 /** The admin's actions on an apparatus. */
 export function ApparatusMenu({ apparatus }: { apparatus: Apparatus }) {
   const { id, unitNumber } = apparatus;
-  const { setApparatusStatus, removeApparatus } = useApparatusActions();
+  const { setApparatusStatus, removeApparatus } = useApparatusActions(id);
   const { data: preview, refetch: refetchPreview } = useRemovalPreview(id);
   const removalSheet = useDisclosure();
   const isInService = apparatus.status === 'in_service';
 
   async function changeStatus(status: ApparatusStatus) {
     try {
-      await setApparatusStatus(id, status);
+      await setApparatusStatus(status);
       showToast(
         t('apparatus.statusChanged', { unitNumber, status: t(`apparatus.statuses.${status}`) }),
       );
@@ -56,7 +56,7 @@ export function ApparatusMenu({ apparatus }: { apparatus: Apparatus }) {
   }
 
   async function confirmRemoval() {
-    await removeApparatus(id);
+    await removeApparatus();
     showToast(t('apparatus.removal.done', { unitNumber }));
     navigateBack();
   }

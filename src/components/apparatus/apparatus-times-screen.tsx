@@ -6,7 +6,7 @@ import { navigateBack } from '@/components/common/navigation';
 import { Section } from '@/components/common/section';
 import { FormScreen } from '@/components/forms/form-screen';
 import { ResponseTimeFields } from '@/components/forms/response-time-fields';
-import { useApparatusActions } from '@/hooks/apparatus/use-apparatus-actions';
+import { useAssignmentActions } from '@/hooks/apparatus/use-assignment-actions';
 import { useFormSubmit } from '@/hooks/common/use-form-submit';
 import { useTimeZone } from '@/hooks/departments/use-department';
 import { useIncident } from '@/hooks/incidents/use-incidents';
@@ -44,7 +44,7 @@ function TimesForm({
   incident: Incident;
   assignment: AssignedApparatus;
 }) {
-  const { assignApparatus } = useApparatusActions();
+  const { assignApparatus } = useAssignmentActions(incident.id);
   const { dispatchedAt, enRouteAt, onSceneAt, clearedAt } = assignment;
   const original = { dispatchedAt, enRouteAt, onSceneAt, clearedAt };
   const form = useForm({
@@ -52,7 +52,7 @@ function TimesForm({
     defaultValues: original,
   });
   const submitForm = useFormSubmit(form, async (times) => {
-    await assignApparatus(incident.id, assignment.id, pickChangedFields(original, times));
+    await assignApparatus(assignment.id, pickChangedFields(original, times));
     showToast(t('common.saved'));
     navigateBack();
   });

@@ -6,7 +6,7 @@ import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import { Notice } from '@/components/common/notice';
 import { Button } from '@/components/ui/button';
 import { useFleet } from '@/hooks/apparatus/use-apparatus';
-import { useApparatusActions } from '@/hooks/apparatus/use-apparatus-actions';
+import { useAssignmentActions } from '@/hooks/apparatus/use-assignment-actions';
 import { usePolling } from '@/hooks/common/use-polling';
 import { isActiveApparatus } from '@/lib/apparatus';
 import { listAssignmentWarnings } from '@/lib/apparatus-assignments';
@@ -24,7 +24,7 @@ export function AssignApparatusSheet({
   onClose: () => void;
 }) {
   const { data: fleet = [] } = useFleet(usePolling());
-  const { assignApparatus } = useApparatusActions();
+  const { assignApparatus } = useAssignmentActions(incident.id);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [warnings, setWarnings] = useState<string[]>([]);
 
@@ -34,7 +34,7 @@ export function AssignApparatusSheet({
 
   const { mutate, mutateAsync, isPending, error } = useMutation({
     async mutationFn() {
-      for (const { id } of selected) await assignApparatus(incident.id, id);
+      for (const { id } of selected) await assignApparatus(id);
     },
     onSuccess: onClose,
   });

@@ -9,8 +9,8 @@ import { ListRow } from '@/components/common/list-row';
 import { Notice } from '@/components/common/notice';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
-import { useApparatusActions } from '@/hooks/apparatus/use-apparatus-actions';
 import { useApparatusTimes } from '@/hooks/apparatus/use-apparatus-times';
+import { useAssignmentActions } from '@/hooks/apparatus/use-assignment-actions';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
 import { useNow } from '@/hooks/common/use-now';
 import { listRecordableFields } from '@/lib/apparatus-assignments';
@@ -29,7 +29,7 @@ interface AssignmentRowProps {
 
 export function AssignmentRow({ incident, assignment, isEditable }: AssignmentRowProps) {
   const { id, unitNumber, kind, removedAt } = assignment;
-  const { unassignApparatus } = useApparatusActions();
+  const { unassignApparatus } = useAssignmentActions(incident.id);
   const recorder = useApparatusTimes(incident.id, assignment);
   const unassignSheet = useDisclosure();
   const now = useNow();
@@ -95,7 +95,7 @@ export function AssignmentRow({ incident, assignment, isEditable }: AssignmentRo
         title={t('apparatus.unassign.title', { unitNumber })}
         message={t('apparatus.unassign.message')}
         confirmLabel={t('apparatus.unassign.confirm')}
-        onConfirm={() => unassignApparatus(incident.id, id)}
+        onConfirm={() => unassignApparatus(id)}
         {...unassignSheet.props}
       />
     </View>

@@ -1,30 +1,48 @@
-import { useMutation } from '@tanstack/react-query';
+import { type MutationState, useMutation, useMutationState } from '@tanstack/react-query';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
 import type { AssignedApparatus } from '@/api/schema';
-import { alignPickedTime, type ResponseTimes, type TimeField } from '@/lib/response-times';
+import { useDepartmentServices } from '@/hooks/departments/use-department';
+import {
+  alignPickedTime,
+  type ResponseTimes,
+  TIME_FIELDS,
+  type TimeField,
+} from '@/lib/response-times';
 
-import { useApparatusActions } from './use-apparatus-actions';
+import { useAssignmentActions } from './use-assignment-actions';
+
+type TimeChanges = Partial<ResponseTimes>;
 
 /** Records the times of one assignment. After a failure, a retry sends the original instants. */
 export function useApparatusTimes(incidentId: string, assignment: AssignedApparatus) {
-  const { assignApparatus } = useApparatusActions();
-  const { mutate, reset, variables, error, isSuccess } = useMutation({
-    mutationFn: (changes: Partial<ResponseTimes>) =>
-      assignApparatus(incidentId, assignment.id, changes),
+  const mutationCache = useDepartmentServices().queryClient.getMutationCache();
+  const { assignApparatus } = useAssignmentActions(incidentId);
+  const mutationKey = ['apparatus-times', incidentId, assignment.id, assignment.assignedAt];
+  const { mutate } = useMutation({
+    mutationKey,
+    mutationFn: (changes: TimeChanges) => assignApparatus(assignment.id, changes),
+    // A failed attempt must still be there after a visit to another tab or screen.
+    gcTime: Infinity,
   });
+  const attempt = useMutationState<MutationState<void, Error, TimeChanges>>({
+    filters: { mutationKey },
+  }).at(-1);
+  const attemptedTimes = attempt?.status === 'success' ? undefined : attempt?.variables;
+
   // A time that the server has since stored, from this phone or another, takes precedence.
-  const unsavedTimes: Partial<ResponseTimes> = Object.fromEntries(
-    Object.entries(isSuccess ? {} : (variables ?? {})).filter(
-      ([field]) => assignment[field as TimeField] === null,
-    ),
+  const unsavedFields = TIME_FIELDS.filter(
+    (field) => attemptedTimes?.[field] && !assignment[field],
+  );
+  const unsavedTimes: TimeChanges = Object.fromEntries(
+    unsavedFields.map((field) => [field, attemptedTimes?.[field]]),
   );
   const times: ResponseTimes = { ...assignment, ...unsavedTimes };
 
   return {
     times,
     unsavedTimes,
-    error: Object.keys(unsavedTimes).length > 0 ? error : null,
+    error: unsavedFields.length > 0 ? attempt?.error : null,
 
     recordTime(field: TimeField) {
       mutate({ ...unsavedTimes, [field]: alignPickedTime(times, field, new Date().toISOString()) });
@@ -32,6 +50,9 @@ export function useApparatusTimes(incidentId: string, assignment: AssignedAppara
     },
 
     retrySave: () => mutate(unsavedTimes),
-    discardUnsavedTimes: reset,
+
+    discardUnsavedTimes() {
+      mutationCache.findAll({ mutationKey }).forEach((mutation) => mutationCache.remove(mutation));
+    },
   };
 }

@@ -1,7 +1,7 @@
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { pickChangedFields } from '@/lib/changed-fields';
 import { isRejection } from '@/lib/errors';
-import { apparatusKeys } from '@/services/apparatus/apparatus-cache';
+import { invalidateApparatus } from '@/services/apparatus/apparatus-cache';
 
 interface SaveOptions<Fields> {
   fields: Fields;
@@ -12,9 +12,9 @@ interface SaveOptions<Fields> {
 }
 
 /** Runs direct writes to an apparatus or its logs. Each resolves once open screens show it. */
-export function useApparatusWrites() {
+export function useApparatusWrites(apparatusId: string) {
   const { queryClient } = useDepartmentServices();
-  const refreshQueries = () => queryClient.invalidateQueries({ queryKey: apparatusKeys.all });
+  const refreshQueries = () => invalidateApparatus(queryClient, apparatusId);
 
   async function runWrite(request: Promise<unknown>) {
     try {

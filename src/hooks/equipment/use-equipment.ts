@@ -64,7 +64,7 @@ export function useOpenDefects(apparatusId: string) {
 
 export function useEquipmentActions(apparatusId: string) {
   const { client } = useDepartmentServices();
-  const { runWrite, saveRecord } = useApparatusWrites();
+  const { runWrite, saveRecord } = useApparatusWrites(apparatusId);
   return {
     saveItem: (id: string, fields: EquipmentItemFields, original?: EquipmentItem) =>
       saveRecord({

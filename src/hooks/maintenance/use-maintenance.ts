@@ -32,7 +32,7 @@ export function useMaintenanceTotals(apparatusId: string) {
 
 export function useMaintenanceActions(apparatusId: string) {
   const { client } = useDepartmentServices();
-  const { runWrite, saveRecord } = useApparatusWrites();
+  const { runWrite, saveRecord } = useApparatusWrites(apparatusId);
   return {
     saveEntry: (id: string, fields: MaintenanceFields, original?: MaintenanceEntry) =>
       saveRecord({

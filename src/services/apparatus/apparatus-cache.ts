@@ -1,5 +1,6 @@
+import type { QueryClient } from '@tanstack/react-query';
+
 export const apparatusKeys = {
-  all: ['apparatus'],
   fleet: ['apparatus', 'fleet'],
   detail: (id: string) => ['apparatus', id, 'detail'],
   removalPreview: (id: string) => ['apparatus', id, 'removal-preview'],
@@ -10,3 +11,14 @@ export const apparatusKeys = {
   maintenance: (id: string) => ['apparatus', id, 'maintenance'],
   maintenanceTotals: (id: string) => ['apparatus', id, 'maintenance-totals'],
 };
+
+/** Refetches the fleet and the queries of one apparatus. Other prefetched lists stay fresh. */
+export async function invalidateApparatus(queryClient: QueryClient, id: string): Promise<void> {
+  await Promise.all(
+    [apparatusKeys.fleet, ['apparatus', id]].map(async (queryKey) => {
+      // Invalidation alone would reuse a first request that started before the write.
+      await queryClient.cancelQueries({ queryKey });
+      await queryClient.invalidateQueries({ queryKey });
+    }),
+  );
+}

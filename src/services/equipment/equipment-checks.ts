@@ -4,7 +4,7 @@ import { createEquipmentCheck } from '@/api/equipment';
 import type { Page } from '@/api/pagination';
 import type { Apparatus, EquipmentCheck, EquipmentCheckDetail, EquipmentItem } from '@/api/schema';
 import { applyChecksToFleet, applyChecksToItems, prependChecks } from '@/lib/equipment-checks';
-import { apparatusKeys } from '@/services/apparatus/apparatus-cache';
+import { apparatusKeys, invalidateApparatus } from '@/services/apparatus/apparatus-cache';
 import type { DepartmentServices } from '@/services/department';
 import type { MutationHandler } from '@/services/sync/mutation-handlers';
 import { getMutationAgeMs } from '@/services/sync/sync-queue';
@@ -27,7 +27,6 @@ export function enqueueEquipmentCheck(
 /** Keeps the check on screen between its removal from the queue and the next responses. */
 function cacheEquipmentCheck(queryClient: QueryClient, check: EquipmentCheckDetail) {
   const { apparatusId } = check;
-  void queryClient.cancelQueries({ queryKey: apparatusKeys.all });
   queryClient.setQueryData(apparatusKeys.check(apparatusId, check.id), check);
   queryClient.setQueryData<Apparatus[]>(
     apparatusKeys.fleet,
@@ -47,7 +46,7 @@ function cacheEquipmentCheck(queryClient: QueryClient, check: EquipmentCheckDeta
         ),
       },
   );
-  void queryClient.invalidateQueries({ queryKey: apparatusKeys.all });
+  void invalidateApparatus(queryClient, apparatusId);
 }
 
 export const equipmentCheckHandler: MutationHandler<'equipmentCheck'> = {

@@ -1,25 +1,24 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Incident } from '@/api/schema';
-import { buildPrefilledValues } from '@/lib/report-form';
+import { buildPrefilledValues, type ReportFormValues } from '@/lib/report-form';
 import type { DepartmentServices } from '@/services/department';
-import { enqueueReportSave } from '@/services/reports/report-sync';
-import { INITIAL_REPORT_VERSION } from '@/stores/report-drafts';
+import { saveDraft } from '@/services/reports/report-queue';
 
-/** Stores a draft and queues its save, as the report editor does on each edit. */
-export function saveNarrative(
+/** Stores an edit of a report and queues it, as the report editor does. */
+export function editReport(
   department: DepartmentServices,
   incident: Incident,
-  narrative: string,
-  debounceMs = 0,
+  values: Partial<ReportFormValues>,
+  enqueueDraft = saveDraft,
 ) {
-  const draft = {
+  enqueueDraft(department, {
+    incident,
     reportId: randomUUID(),
-    version: INITIAL_REPORT_VERSION,
+    base: undefined,
+    unacknowledgedValues: [],
     ...department.reportDrafts.getDraft(incident.id),
-    values: { ...buildPrefilledValues(incident, []), narrative },
+    values: { ...buildPrefilledValues(incident, []), ...values },
     isDirty: true,
-  };
-  department.reportDrafts.setDraft(incident.id, draft);
-  enqueueReportSave(department, incident, draft, debounceMs);
+  });
 }

@@ -21,11 +21,10 @@ import { StateCounts } from './state-counts';
 
 const PANEL_RADIUS = 24;
 const PANEL_STYLE = {
-  maxHeight: '40%',
   marginTop: -PANEL_RADIUS,
   borderTopLeftRadius: PANEL_RADIUS,
   borderTopRightRadius: PANEL_RADIUS,
-} as const;
+};
 
 interface MapListScreenProps<Item> extends Omit<ScreenProps, 'children'> {
   /** The incidents whose responders the header counts. */
@@ -97,7 +96,7 @@ export function MapListScreen<Item extends { id: string }>({
           />
           <View
             className="overflow-hidden border border-b-0 border-border bg-surface"
-            style={PANEL_STYLE}
+            style={[PANEL_STYLE, { maxHeight: items?.length ? '42%' : '60%' }]}
           >
             <FlatList
               data={items}

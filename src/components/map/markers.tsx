@@ -43,7 +43,7 @@ function PinLabel({ name, detail }: { name: string; detail?: string }) {
         {name}
       </Text>
       {detail ? (
-        <Text allowFontScaling={false} className="font-semibold text-xs">
+        <Text allowFontScaling={false} className="shrink-0 font-semibold text-xs">
           {` · ${detail}`}
         </Text>
       ) : null}

@@ -12,13 +12,9 @@ import { joinDetails } from '@/lib/text';
 import { isMutationOfKind } from '@/stores/sync-queue';
 import { t } from '@/translations';
 
-function describeLocation({ isStale, isApproximate }: LiveLocation, distanceM?: number): string {
-  return joinDetails(
-    distanceM === undefined
-      ? t('incidents.states.responding')
-      : t(isStale ? 'map.staleDistance' : 'map.distance', { distance: formatDistance(distanceM) }),
-    isApproximate && t('map.approximate'),
-  );
+function describeLocation({ isStale }: LiveLocation, distanceM?: number): string {
+  if (distanceM === undefined) return t('incidents.states.responding');
+  return t(isStale ? 'map.staleDistance' : 'map.distance', { distance: formatDistance(distanceM) });
 }
 
 interface ResponderRowProps {
@@ -58,6 +54,7 @@ export function ResponderRow({ responder, onPress }: ResponderRowProps) {
       }
       onPress={onPress}
     >
+      {location?.isApproximate && <Text variant="caption">{t('map.approximate')}</Text>}
       <PendingMarker
         matches={(mutation) =>
           isMutationOfKind(mutation, 'statusChange') && mutation.payload.id === id

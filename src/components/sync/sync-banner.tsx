@@ -15,7 +15,7 @@ import { useNow } from '@/hooks/common/use-now';
 import { useIsOffline } from '@/hooks/common/use-services';
 import { useSelectedMembership } from '@/hooks/departments/use-memberships';
 import { useDataUpdatedAt } from '@/hooks/sync/use-data-updated-at';
-import { useQueueSummary } from '@/hooks/sync/use-queued-mutations';
+import { useQueueSummary } from '@/hooks/sync/use-queue-summary';
 import { formatTimeRelativeTo } from '@/lib/instants';
 import { type Tone, TONE_CLASSES } from '@/lib/theme';
 import { t } from '@/translations';

@@ -4,7 +4,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 
 import { ListRow } from '@/components/common/list-row';
 import { IconTile } from '@/components/ui/icon-tile';
-import { useQueueSummary } from '@/hooks/sync/use-queued-mutations';
+import { useQueueSummary } from '@/hooks/sync/use-queue-summary';
 import { t } from '@/translations';
 
 export function SyncStatusRow({ onPress }: { onPress: () => void }) {

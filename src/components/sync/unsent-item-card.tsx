@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useNow } from '@/hooks/common/use-now';
 import { useMemberships, useSelectedMembership } from '@/hooks/departments/use-memberships';
+import { type UploadState, useUploadState } from '@/hooks/sync/use-upload-states';
 import { formatTimeAgo } from '@/lib/instants';
 import { joinDetails } from '@/lib/text';
 import type { MutationKind, MutationPayloads, QueuedMutation } from '@/stores/sync-queue';
@@ -26,8 +27,14 @@ function getRecordPath<Kind extends MutationKind>({ kind, payload }: QueuedMutat
   return RECORD_PATH_BUILDERS[kind](payload);
 }
 
-function describeState({ errorCode, retryCause }: QueuedMutation, isBlocked: boolean): string {
+function describeState(
+  { errorCode, retryCause }: QueuedMutation,
+  isBlocked: boolean,
+  uploadState: UploadState | undefined,
+): string {
   if (errorCode) return t(`errors.codes.${errorCode}`);
+  if (uploadState === 'uploading') return t('sync.list.awaitingPhotos');
+  if (uploadState) return t(`media.failures.${uploadState}`);
   if (isBlocked) return t('sync.list.blocked');
   return t(retryCause === 'error' ? 'sync.list.retrying' : 'sync.list.awaitingConnection');
 }
@@ -47,24 +54,27 @@ export function UnsentItemCard({ mutation, isBlocked, onRetry, onDiscard }: Unse
     ({ department }) => department.id === departmentId,
   );
   const recordPath = isInOpenDepartment ? getRecordPath(mutation) : undefined;
-  const isPending = status === 'pending';
+  const uploadState = useUploadState(mutation);
+  const hasUploadFailure = uploadState !== undefined && uploadState !== 'uploading';
+  const isPending = status === 'pending' && !hasUploadFailure;
 
   return (
     <Card className="gap-2 p-4">
-      <View className="flex-row items-start gap-3">
-        <View className="flex-1">
-          <Text variant="strong">{label}</Text>
-          <Text variant="secondary">
-            {joinDetails(
-              t('sync.list.queuedAt', { time: formatTimeAgo(createdAt, now) }),
-              !isInOpenDepartment && membership?.department.name,
-            )}
-          </Text>
-        </View>
-        <Badge tone={isPending ? 'warning' : 'danger'} label={t(`sync.list.statuses.${status}`)} />
+      <View className="flex-row items-center gap-3">
+        <Badge
+          tone={isPending ? 'warning' : 'danger'}
+          label={t(`sync.list.statuses.${hasUploadFailure ? 'failed' : status}`)}
+        />
+        <Text variant="secondary" className="flex-1 text-right">
+          {joinDetails(
+            !isInOpenDepartment && membership?.department.name,
+            formatTimeAgo(createdAt, now),
+          )}
+        </Text>
       </View>
+      <Text variant="strong">{label}</Text>
       <Text variant="secondary" className={isPending ? 'text-neutral' : 'text-danger'}>
-        {describeState(mutation, isBlocked)}
+        {describeState(mutation, isBlocked, uploadState)}
       </Text>
       {!isPending && (
         <View className="flex-row flex-wrap gap-2 pt-1">

@@ -24,18 +24,6 @@ export function useUnsentCount(): number {
   );
 }
 
-export function useQueueSummary() {
-  return useSyncQueue((mutations) => {
-    const pending = mutations.filter(({ status }) => status === 'pending');
-    return {
-      pendingCount: pending.length,
-      /** Failed and rejected mutations, which wait for the member. */
-      failedCount: mutations.length - pending.length,
-      isRetrying: pending.some(({ retryCause }) => retryCause !== undefined),
-    };
-  });
-}
-
 /** Returns the payloads of the open department's unsent mutations of one kind, oldest first. */
 export function useUnsentPayloads<Kind extends MutationKind>(kind: Kind): MutationPayloads[Kind][] {
   const { departmentId } = useDepartmentServices();

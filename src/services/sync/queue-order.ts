@@ -55,13 +55,13 @@ export function isBlockedByFailure(mutations: QueuedMutation[], mutation: Queued
     .some((earlier) => earlier.status === 'failed' && isSameRecord(earlier, mutation));
 }
 
-/** Returns `discarded` and, if it is failed, the later mutations of its record, which depend on it. */
+/** Returns `discarded` and, unless it is rejected, the later mutations that depend on it. */
 export function listMutationsToDiscard(
   mutations: QueuedMutation[],
   discarded: QueuedMutation,
 ): QueuedMutation[] {
   const dependents = mutations
     .slice(mutations.indexOf(discarded) + 1)
-    .filter((later) => discarded.status === 'failed' && isSameRecord(discarded, later));
+    .filter((later) => discarded.status !== 'rejected' && isSameRecord(discarded, later));
   return [discarded, ...dependents];
 }

@@ -85,7 +85,7 @@ test('an accuracy over 200 m shows as approximate', async () => {
 
   await renderApp(phone, mapUrl);
 
-  expect(screen.getByText('1.0 mi away · Approximate')).toBeVisible();
+  expect(screen.getByText('Approximate')).toBeVisible();
 });
 
 test('the camera fits the pins until the user moves it, and again after Recenter', async () => {

@@ -8,10 +8,12 @@ import {
   renderApp,
   restartApp,
 } from '@test/render-app';
+import { editReport } from '@test/sync-actions';
 import { screen } from '@testing-library/react-native';
 
 import { fetchIncident } from '@/api/incidents';
 import { MINUTE_MS } from '@/lib/instants';
+import { t } from '@/translations';
 
 async function respondWithProblem(status: number, code: string) {
   const { server, admin, phone } = await createTestDepartment();
@@ -54,4 +56,19 @@ test('a rejected item is listed with its reason after a restart, until it is dis
   await pressControl('Discard');
 
   expect(screen.getByRole('heading', { name: 'Everything is sent' })).toBeVisible();
+});
+
+test('a draft that a missing photo holds back is reported as not sent', async () => {
+  const { admin, phone } = await createTestDepartment();
+  const incident = await openIncident(admin);
+  const department = (await phone.signIn(admin)).getDepartment(admin.member.departmentId);
+  department.mediaUploads.store.setState({ uploads: [{ key: 'missing' }] });
+  editReport(department, incident, { photoKeys: ['missing'] });
+  await renderApp(phone);
+
+  department.mediaUploads.resumeUploads();
+  await advanceTime(10_000);
+  await pressControl(/1 item was not sent/);
+
+  expect(screen.getByText(t('media.failures.missingFile'))).toBeVisible();
 });

@@ -2,12 +2,13 @@ import { createMember } from '@dev/api-users';
 import { throwProblem } from '@test/fake-server/responses';
 import { openIncident } from '@test/records';
 import { advanceTime, createTestDepartment } from '@test/render-app';
-import { saveNarrative } from '@test/sync-actions';
+import { editReport } from '@test/sync-actions';
 
 import { closeIncident, fetchIncident } from '@/api/incidents';
 import { fetchReport } from '@/api/reports';
 import { MINUTE_MS } from '@/lib/instants';
 import { enqueueStatusChange } from '@/services/incidents/status-changes';
+import { autosaveDraft } from '@/services/reports/report-queue';
 import { toastStore } from '@/stores/toasts';
 
 import { listMutationsToDiscard } from '../queue-order';
@@ -134,7 +135,7 @@ test('debounced saves do not end the backoff', async () => {
   changeStatus('responding');
 
   for (const narrative of 'keystrokes') {
-    saveNarrative(department, incident, narrative, 2000);
+    editReport(department, incident, { narrative }, autosaveDraft);
     await advanceTime();
   }
 
@@ -145,11 +146,11 @@ test('discarding a failed save includes the later saves of its report only', asy
   const { server, phone, department, incident, changeStatus, listMutations } =
     await createQueueContext();
   server.router.addRoute('put', '/reports/{id}', () => throwProblem(500, 'internal_error'));
-  saveNarrative(department, incident, 'First');
+  editReport(department, incident, { narrative: 'First' });
   await advanceTime(MINUTE_MS);
   phone.setConnected(false);
   changeStatus('cleared');
-  saveNarrative(department, incident, 'Second');
+  editReport(department, incident, { narrative: 'Second' });
 
   const [failedSave, , laterSave] = listMutations();
 
@@ -175,7 +176,7 @@ test("a signed-out user's draft is withheld from the next user and sent on their
   const otherUser = await createMember(admin, 'responder');
   const fetchReportSummary = async () => (await fetchIncident(admin.client, incident.id)).report;
   phone.setConnected(false);
-  saveNarrative(department, incident, 'Written offline');
+  editReport(department, incident, { narrative: 'Written offline' });
   await advanceTime();
   await (await phone.loadServices()).session.signOut();
   phone.setConnected(true);

@@ -1,13 +1,12 @@
 import { openIncident } from '@test/records';
 import { advanceTime, createTestDepartment } from '@test/render-app';
-import { saveNarrative } from '@test/sync-actions';
+import { editReport } from '@test/sync-actions';
 import fc from 'fast-check';
 
 import { fetchIncident } from '@/api/incidents';
 import { fetchReport } from '@/api/reports';
 import { getDefaultNextState } from '@/lib/transitions';
 import { enqueueStatusChange } from '@/services/incidents/status-changes';
-import { INITIAL_REPORT_VERSION } from '@/stores/report-drafts';
 
 const PARAMETERS = { seed: 20270109, numRuns: 100 };
 
@@ -55,7 +54,7 @@ async function runScenario(steps, faults) {
       );
       if (!report) continue;
       const { version, narrative } = await fetchReport(admin.client, report.id);
-      if (version > INITIAL_REPORT_VERSION) recordWrite(`${report.id}/${version}`, narrative);
+      if (narrative !== '') recordWrite(`${report.id}/${version}`, narrative);
     }
   }
 
@@ -81,7 +80,7 @@ async function runScenario(steps, faults) {
     },
     saveReport(department, index) {
       const narrative = `report ${index} ${madeWrites.length}`;
-      saveNarrative(department, incidents[index], narrative);
+      editReport(department, incidents[index], { narrative });
       madeWrites.push(narrative);
     },
     async restartApp() {

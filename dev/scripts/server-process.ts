@@ -1,10 +1,12 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-const SERVER_BINARY = 'server/target/debug/watchdesk-server';
+const DEBUG_BINARY_PATH = 'server/target/debug/watchdesk-server';
 const HEALTH_POLL_INTERVAL_MS = 200;
 
 interface ServerOptions {
+  /** Defaults to the debug build. */
+  binaryPath?: string;
   databaseUrl: URL;
   bindHost: string;
   publicUrl: URL;
@@ -13,10 +15,11 @@ interface ServerOptions {
   allowedOrigins: string[];
 }
 
-/** Starts the debug build of the server, and resolves once it has migrated and answers. */
+/** Starts the server, and resolves once it has migrated and answers. */
 export async function startServerProcess(options: ServerOptions): Promise<ChildProcess> {
+  const { binaryPath = DEBUG_BINARY_PATH } = options;
   const { port } = options.publicUrl;
-  const server = spawn(SERVER_BINARY, {
+  const server = spawn(binaryPath, {
     stdio: ['ignore', 'inherit', 'inherit'],
     env: {
       RUST_LOG: 'warn',
@@ -37,5 +40,5 @@ export async function startServerProcess(options: ServerOptions): Promise<ChildP
     const response = await fetch(`http://127.0.0.1:${port}/health`).catch(() => undefined);
     if (response?.ok) return server;
   }
-  throw new Error(`${SERVER_BINARY} exited with code ${server.exitCode} before it answered`);
+  throw new Error(`${binaryPath} exited with code ${server.exitCode} before it answered`);
 }

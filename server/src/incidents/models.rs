@@ -1,9 +1,8 @@
 use chrono::{DateTime, Utc};
-use serde::de::IntoDeserializer;
 use serde::{Deserialize, Serialize};
 use serde_with::rust::double_option;
 use sqlx::{Decode, Encode};
-use utoipa::{IntoParams, ToSchema};
+use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::apparatus::assignments::models::AssignedApparatus;
@@ -13,7 +12,9 @@ use crate::reports::models::{ReportStatus, ReportSummary};
 use crate::responders::models::{ResponderState, ResponderStatus};
 use crate::values::{Latitude, LongText, Longitude, RequiredShortText, Timestamp};
 
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, Encode, Decode)]
+#[derive(
+    Clone, Copy, Debug, PartialEq, Eq, Hash, Serialize, Deserialize, ToSchema, Encode, Decode,
+)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(rename_all = "snake_case")]
 pub enum IncidentType {
@@ -27,6 +28,9 @@ pub enum IncidentType {
 impl_text_column!(IncidentType);
 
 impl IncidentType {
+    pub const ALL: [Self; 6] =
+        [Self::Fire, Self::Ems, Self::Rescue, Self::Hazmat, Self::Service, Self::Other];
+
     pub fn label(self) -> &'static str {
         match self {
             Self::Fire => "Fire",
@@ -147,35 +151,4 @@ pub struct UpdateIncidentRequest {
     #[serde(default, with = "double_option")]
     pub occupancy_id: Option<Option<Uuid>>,
     pub opened_at: Option<Timestamp>,
-}
-
-#[derive(Deserialize, IntoParams)]
-#[serde(rename_all = "camelCase")]
-pub struct IncidentFilter {
-    /// Comma-separated statuses, such as `open,active`.
-    #[param(value_type = Option<String>)]
-    pub status: Option<StatusList>,
-    pub r#type: Option<IncidentType>,
-    pub station_id: Option<Uuid>,
-}
-
-#[derive(Deserialize)]
-#[serde(try_from = "String")]
-pub struct StatusList(Vec<IncidentStatus>);
-
-impl TryFrom<String> for StatusList {
-    type Error = serde::de::value::Error;
-
-    fn try_from(text: String) -> Result<Self, Self::Error> {
-        text.split(',')
-            .map(|name| IncidentStatus::deserialize(name.trim().into_deserializer()))
-            .collect::<Result<_, _>>()
-            .map(Self)
-    }
-}
-
-impl IncidentFilter {
-    pub fn includes_status(&self, status: IncidentStatus) -> bool {
-        self.status.as_ref().is_none_or(|list| list.0.contains(&status))
-    }
 }

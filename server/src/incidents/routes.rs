@@ -4,11 +4,8 @@ use chrono::Datelike;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
-use super::list_queries::list_incident_keys;
 use super::lock::lock_incident;
-use super::models::{
-    CreateIncidentRequest, Incident, IncidentDetail, IncidentFilter, UpdateIncidentRequest,
-};
+use super::models::{CreateIncidentRequest, IncidentDetail, UpdateIncidentRequest};
 use super::notifications::mail::{build_incident_mails, send_incident_mails};
 use super::notifications::preferences;
 use super::numbering::allocate_incident_number;
@@ -18,21 +15,18 @@ use super::{calendar, lifecycle};
 use crate::activity::{ActivityAction, NewActivity, record_activity};
 use crate::apparatus::assignments::queries::copy_opened_at;
 use crate::database::is_duplicate_key;
-use crate::http::{
-    ApiResult, Created, ETagJson, Json, Page, PageQuery, Query, apply_change, apply_nullable_change,
-};
+use crate::http::{ApiResult, Created, ETagJson, Json, apply_change, apply_nullable_change};
 use crate::members::{CurrentMember, Permission};
 use crate::occupancies::matching::{find_unique_occupancy_id, validate_occupancy_id};
 use crate::search::indexing::index_incidents;
 use crate::state::AppState;
 use crate::stations::queries::validate_station_id;
 use crate::statistics::summaries::update_incident_summaries;
-use crate::values::{DateRangeQuery, validate_coordinate_pair};
+use crate::values::validate_coordinate_pair;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
         .service(create_incident)
-        .service(list_incidents)
         // Precedes `get_incident`, whose `{id}` would match "calendar".
         .service(calendar::get_calendar)
         .service(get_incident)
@@ -89,31 +83,6 @@ async fn create_incident(
 
     send_incident_mails(state.mailer.clone(), mails);
     Ok(Created(detail))
-}
-
-/// Lists incidents, newest first. Voided incidents are omitted.
-#[utoipa::path(
-    tag = "incidents",
-    params(DateRangeQuery, IncidentFilter, PageQuery),
-    responses((status = OK, body = Page<Incident>))
-)]
-#[get("/incidents")]
-async fn list_incidents(
-    state: Data<AppState>,
-    member: CurrentMember,
-    Query(dates): Query<DateRangeQuery>,
-    Query(filter): Query<IncidentFilter>,
-    Query(page): Query<PageQuery>,
-) -> ApiResult<ETagJson<Page<Incident>>> {
-    let (from, to) = dates.resolve_bounds()?;
-    let range = member.time_zone.to_instant_range(from, to);
-
-    let mut connection = state.pool.acquire().await?;
-    let keys =
-        list_incident_keys(&mut connection, member.department_id, range, &filter, &page).await?;
-    let ids: Vec<Uuid> = keys.items.iter().map(|key| key.id).collect();
-    let items = queries::list_incidents_by_id(&mut connection, &member, &ids).await?;
-    Ok(ETagJson(Page { items, next_cursor: keys.next_cursor }))
 }
 
 /// Returns an incident with its timeline, units, pre-plan summaries and the state of its report.

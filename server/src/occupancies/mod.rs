@@ -1,7 +1,7 @@
 //! Buildings that the department inspects and plans for.
 
 mod address;
-mod address_words;
+pub mod address_words;
 mod incident_history;
 mod list_keys;
 mod list_queries;

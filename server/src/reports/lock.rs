@@ -12,6 +12,7 @@ use crate::activity::{NewActivity, record_activity};
 use crate::http::{ApiError, ApiResult};
 use crate::incidents::lock::{LockedIncident, lock_incident};
 use crate::members::CurrentMember;
+use crate::statistics::summaries::update_incident_summaries;
 
 /// Locks the report's incident, whose lock guards the report, and then reads the report.
 pub async fn lock_report(
@@ -36,6 +37,7 @@ pub async fn commit_report_change(
     now: DateTime<Utc>,
 ) -> ApiResult<Report> {
     update_report(&mut transaction, incident, report, now).await?;
+    update_incident_summaries(&mut transaction, member.department_id, &[incident.id]).await?;
     let stored = get_current_report(&mut transaction, member.department_id, report.id).await?;
     if stored.status == ReportStatus::Approved {
         insert_revision(&mut transaction, member.department_id, &stored, now).await?;

@@ -108,11 +108,16 @@ async fn build_documents(
     .map(|row| {
         let number = IncidentNumber::new(row.number_year, row.number_sequence);
         let fields = [row.external_number.unwrap_or_default(), row.address, row.notes];
-        let mut terms = Vec::from_iter(extract_text_terms(&fields.join(" ")));
+        let mut terms = extract_text_terms(&fields.join(" "));
         terms.extend(format_number_terms(number));
-        terms.push(format_type_term(row.r#type));
+        terms.insert(format_type_term(row.r#type));
         terms.extend(row.station_id.map(format_station_term));
-        Document::new(row.id, row.opened_at, number, format!(" {} ", terms.join(" ")))
+        Document::new(
+            row.id,
+            row.opened_at,
+            number,
+            format!(" {} ", Vec::from_iter(terms).join(" ")),
+        )
     })
     .fetch_all(connection)
     .await

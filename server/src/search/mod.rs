@@ -1,5 +1,9 @@
-//! The word index over incidents.
+//! The word index over incidents, and the filtered list of incidents that reads it.
 
+mod criteria;
 pub mod indexing;
+mod patterns;
+mod queries;
 pub mod routes;
+mod scan;
 mod terms;

@@ -1,4 +1,4 @@
-//! Converts an incident to the terms that index it, and search text to the prefixes that find it.
+//! Converts an incident to the terms that index it.
 //!
 //! A term is a word, or begins with a sign that no word has: `#` for a number, `@` for a filter.
 
@@ -18,7 +18,7 @@ const MAX_WORD_LENGTH: usize = 24;
 pub fn extract_text_terms(text: &str) -> BTreeSet<String> {
     let mut terms = BTreeSet::new();
     for words in split_compounds(text) {
-        terms.extend(list_number_pairs(&words).map(|(left, right)| format!("#{left}-{right}")));
+        terms.extend(list_number_pairs(&words).map(|[left, right]| format_pair_term(left, right)));
         terms.extend(words);
     }
     terms
@@ -27,6 +27,10 @@ pub fn extract_text_terms(text: &str) -> BTreeSet<String> {
 /// The parts of `number` are not words: "20 oak" must not match every number of the year 2027.
 pub fn format_number_terms(number: IncidentNumber) -> [String; 2] {
     [format!("#{number}"), format!("#{:04}", number.sequence)]
+}
+
+pub fn format_pair_term(left: &str, right: &str) -> String {
+    format!("#{left}-{right}")
 }
 
 pub fn format_type_term(r#type: IncidentType) -> String {
@@ -48,11 +52,9 @@ pub fn split_compounds(text: &str) -> Vec<Vec<String>> {
 }
 
 /// Returns the adjacent numbers in a group of hyphenated `words`, such as those of "2027-0054".
-pub fn list_number_pairs(words: &[String]) -> impl Iterator<Item = (&String, &String)> {
-    words
-        .iter()
-        .zip(words.iter().skip(1))
-        .filter(|(left, right)| is_number(left) && is_number(right))
+pub fn list_number_pairs(words: &[String]) -> impl Iterator<Item = [&String; 2]> {
+    let pairs = words.windows(2).map(|pair| [&pair[0], &pair[1]]);
+    pairs.filter(|pair| pair.iter().all(|word| is_number(word)))
 }
 
 pub fn is_number(word: &str) -> bool {

@@ -1,4 +1,19 @@
-//! Figures for a range of dates.
+//! Figures for a range of dates, as JSON, as a printable board report and as CSV.
 
+pub mod bounded_integer;
+mod calculation;
+mod charts;
+mod csv_export;
+mod distribution;
+mod models;
+mod overview;
+mod periods;
+mod print;
+mod queries;
+pub mod response_goal;
 pub mod routes;
+mod scope;
 pub mod summaries;
+mod table_value;
+mod tables;
+mod totals;

@@ -37,6 +37,18 @@ impl TrainingCategory {
         Self::Ems,
         Self::Other,
     ];
+
+    pub fn label(self) -> &'static str {
+        match self {
+            Self::Company => "Company",
+            Self::Facility => "Facility",
+            Self::Officer => "Officer",
+            Self::Driver => "Driver",
+            Self::Hazmat => "Hazmat",
+            Self::Ems => "EMS",
+            Self::Other => "Other",
+        }
+    }
 }
 
 #[derive(Serialize, ToSchema)]

@@ -46,18 +46,6 @@ impl Transcript {
         let years = self.sessions.chunk_by(|first, second| first.date.year() == second.date.year());
         years.map(YearTotals::from_sessions).collect()
     }
-
-    fn get_category_label(category: &TrainingCategory) -> &'static str {
-        match category {
-            TrainingCategory::Company => "Company",
-            TrainingCategory::Facility => "Facility",
-            TrainingCategory::Officer => "Officer",
-            TrainingCategory::Driver => "Driver",
-            TrainingCategory::Hazmat => "Hazmat",
-            TrainingCategory::Ems => "EMS",
-            TrainingCategory::Other => "Other",
-        }
-    }
 }
 
 impl YearTotals {

@@ -90,7 +90,7 @@
       <tr>
         <th>Year</th>
         {% for category in TrainingCategory::ALL.iter() %}
-        <th class="number">{{ Self::get_category_label(category) }}</th>
+        <th class="number">{{ category.label() }}</th>
         {% endfor %}
         <th class="number">Total</th>
       </tr>
@@ -128,7 +128,7 @@
       <tr>
         <td class="nowrap">{{ context.format_date(session.date) }}</td>
         <td>{{ session.topic }}</td>
-        <td class="nowrap">{{ Self::get_category_label(session.category) }}</td>
+        <td class="nowrap">{{ session.category.label() }}</td>
         <td>{{ session.instructor }}</td>
         <td class="number">{{ "{:.2}"|format(session.hours) }}</td>
       </tr>

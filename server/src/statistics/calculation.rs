@@ -1,0 +1,199 @@
+//! Combines the incident totals with the department's other records.
+
+use std::cmp::Reverse;
+
+use chrono::{DateTime, Utc};
+use sqlx::{MySqlConnection, MySqlPool};
+use uuid::Uuid;
+
+use super::distribution::calculate_percent;
+use super::models::{
+    ApparatusStatistics, AttendanceStatistics, DateRangeCount, IncidentTypeCount,
+    InspectionStatistics, MemberStatistics, PeriodCount, Statistics, TrainingStatistics,
+};
+use super::periods::{DateRange, PeriodInterval};
+use super::queries::{self, ApparatusRow, MemberRow};
+use super::response_goal::{ResponseGoal, get_goal};
+use super::scope::Scope;
+use super::totals::{IncidentTotals, sum_incidents};
+use crate::http::ApiResult;
+use crate::incidents::list_queries::find_opening_time_bounds;
+use crate::incidents::models::IncidentType;
+use crate::state::AppState;
+use crate::training::access::get_member_restriction;
+
+/// What the statistics need besides the incidents in their own range.
+struct RelatedRecords {
+    station_name: Option<String>,
+    previous_year: Option<DateRangeCount>,
+    /// Each period, with its count a year earlier.
+    periods: Vec<(DateRange, Option<DateRangeCount>)>,
+    goal: ResponseGoal,
+    members: Vec<MemberRow>,
+    apparatus: Vec<ApparatusRow>,
+    training: TrainingStatistics,
+    inspections: InspectionStatistics,
+}
+
+pub async fn calculate_statistics(state: &AppState, scope: Scope<'_>) -> ApiResult<Statistics> {
+    // Not `try_join!`: it would cancel the other query, and the MySQL driver is not cancel-safe.
+    let (totals, related) = tokio::join!(
+        sum_incidents(&state.pool, scope),
+        load_related_records(&state.pool, scope, state.clock.now()),
+    );
+    let (totals, related) = (totals?, related?);
+
+    let previous_count = related.previous_year.as_ref().map_or(0, |year| year.incident_count);
+    let change = f64::from(totals.incident_count) - f64::from(previous_count);
+    let periods = related.periods.into_iter().map(|(dates, previous_year)| PeriodCount {
+        dates,
+        incident_count: totals.count_incidents(dates),
+        previous_year,
+    });
+    Ok(Statistics {
+        from: scope.dates.from,
+        to: scope.dates.to,
+        station_name: related.station_name,
+        incident_count: totals.incident_count,
+        previous_year: related.previous_year,
+        change_percent: calculate_percent(change, previous_count),
+        interval: scope.dates.choose_interval(),
+        periods: periods.collect(),
+        by_type: build_type_counts(&totals),
+        by_weekday_and_hour: totals.by_weekday_and_hour,
+        turnout_time: totals.turnout.to_statistics(),
+        travel_time: totals.travel.to_statistics(),
+        response_time: totals.response.to_statistics(),
+        response_goal: related.goal.evaluate_times(&totals.response),
+        attendance: build_attendance(related.members, &totals, scope),
+        apparatus: build_apparatus_use(related.apparatus, &totals, scope),
+        training: related.training,
+        inspections: related.inspections,
+        losses: totals.losses,
+    })
+}
+
+async fn load_related_records(
+    pool: &MySqlPool,
+    scope: Scope<'_>,
+    now: DateTime<Utc>,
+) -> ApiResult<RelatedRecords> {
+    let connection = &mut *pool.acquire().await?;
+    let station_name = queries::get_station_name(connection, scope).await?;
+    let previous_year = match scope.dates.truncate_after(scope.viewer.time_zone.to_local_date(now))
+    {
+        Some(dates) => count_previous_year(connection, Scope { dates, ..scope }).await?,
+        None => None,
+    };
+    let mut periods = Vec::new();
+    for dates in list_periods(connection, scope).await? {
+        periods.push((dates, count_previous_year(connection, Scope { dates, ..scope }).await?));
+    }
+    Ok(RelatedRecords {
+        station_name,
+        previous_year,
+        periods,
+        goal: get_goal(connection, scope.viewer.department_id).await?,
+        members: queries::list_members(connection, scope).await?,
+        apparatus: queries::list_apparatus(connection, scope.viewer.department_id).await?,
+        training: queries::sum_training(connection, scope).await?,
+        inspections: queries::count_inspections(connection, scope).await?,
+    })
+}
+
+async fn list_periods(
+    connection: &mut MySqlConnection,
+    Scope { viewer, dates, .. }: Scope<'_>,
+) -> sqlx::Result<Vec<DateRange>> {
+    let interval = dates.choose_interval();
+    let mut periods = dates.split_into_periods(interval);
+    // A range without `from` or `to` spans centuries.
+    if interval == PeriodInterval::Year {
+        let range = viewer.time_zone.to_instant_range(dates.from, dates.to);
+        let bounds = find_opening_time_bounds(connection, viewer.department_id, &range).await?;
+        periods.retain(|period| {
+            bounds.is_some_and(|(earliest, latest)| {
+                period.to >= viewer.time_zone.to_local_date(earliest)
+                    && period.from <= viewer.time_zone.to_local_date(latest)
+            })
+        });
+    }
+    Ok(periods)
+}
+
+async fn count_previous_year(
+    connection: &mut MySqlConnection,
+    scope: Scope<'_>,
+) -> sqlx::Result<Option<DateRangeCount>> {
+    let Some(dates) = scope.dates.to_previous_year() else { return Ok(None) };
+    let incident_count = queries::count_incidents(connection, Scope { dates, ..scope }).await?;
+    Ok(Some(DateRangeCount { dates, incident_count }))
+}
+
+fn build_type_counts(totals: &IncidentTotals) -> Vec<IncidentTypeCount> {
+    let mut counts = Vec::from(IncidentType::ALL.map(|r#type| {
+        let incident_count = totals.by_type.get(&r#type).copied().unwrap_or_default();
+        let percent = calculate_percent(incident_count, totals.incident_count);
+        IncidentTypeCount { r#type, incident_count, percent }
+    }));
+    counts.sort_by_key(|count| Reverse(count.incident_count));
+    counts
+}
+
+fn build_attendance(
+    rows: Vec<MemberRow>,
+    totals: &IncidentTotals,
+    scope: Scope,
+) -> AttendanceStatistics {
+    let eligible_count = totals.incident_count - totals.imported_count;
+    let mut members = Vec::from_iter(rows.into_iter().filter_map(|row| {
+        let incident_count = totals.by_member.get(&row.id).copied().unwrap_or_default();
+        let has_record = row.active || row.training_hours.is_some();
+        let is_listed = match get_member_restriction(scope.viewer) {
+            Some(own_id) => row.id == own_id,
+            None => incident_count > 0 || (has_record && includes_station(scope, row.station_id)),
+        };
+        is_listed.then(|| MemberStatistics {
+            member_id: row.id,
+            name: row.name,
+            rank: row.rank_title,
+            active: row.active,
+            incident_count,
+            percent: calculate_percent(incident_count, eligible_count),
+            training_hours: row.training_hours.unwrap_or_default(),
+        })
+    }));
+    members.sort_by_key(|member| Reverse(member.incident_count));
+    AttendanceStatistics {
+        incident_count: eligible_count,
+        imported_count: totals.imported_count,
+        members,
+    }
+}
+
+fn build_apparatus_use(
+    rows: Vec<ApparatusRow>,
+    totals: &IncidentTotals,
+    scope: Scope,
+) -> Vec<ApparatusStatistics> {
+    let mut units = Vec::from_iter(rows.into_iter().filter_map(|row| {
+        let usage = totals.by_apparatus.get(&row.id).copied().unwrap_or_default();
+        let is_listed = usage.incident_count > 0
+            || (row.is_current() && includes_station(scope, row.station_id));
+        is_listed.then(|| ApparatusStatistics {
+            apparatus_id: row.id,
+            unit_number: row.unit_number,
+            kind: row.kind,
+            is_removed: row.is_removed,
+            incident_count: usage.incident_count,
+            percent: calculate_percent(usage.incident_count, totals.incident_count),
+            committed_seconds: usage.committed_seconds,
+        })
+    }));
+    units.sort_by_key(|unit| Reverse(unit.incident_count));
+    units
+}
+
+fn includes_station(scope: Scope, station_id: Option<Uuid>) -> bool {
+    scope.station_id.is_none() || scope.station_id == station_id
+}

@@ -42,7 +42,7 @@ test('a mailed invite links an account to a member who had none', async ({
   await getButton(adminPage, /^Invite to the app/).click();
   await getButton(adminPage, 'Create invite').click();
   const memberId = /members\/([\w-]+)/.exec(adminPage.url())![1]!;
-  const [code] = /\b[A-Z\d]{4}-[A-Z\d]{4}\b/.exec(await readMail(email, /invited/))!;
+  const code = /invite code: (\S+)/.exec(await readMail(email, /invited/))![1]!;
 
   const page = await openApp(invitee);
   await getButton(page, 'Enter invite code').click();

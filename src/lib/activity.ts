@@ -41,7 +41,7 @@ const OPTIONAL_SUBJECT_ACTIONS = [
 
 /** The actions that do not open their entity type's screen. */
 const ROUTES_BY_ACTION: Partial<Record<ActivityAction, string | null>> = {
-  training_targets_updated: '/training',
+  training_targets_updated: '/training?tab=hours',
   response_goal_updated: null,
   neris_settings_updated: null,
   records_imported: null,

@@ -32,7 +32,8 @@ export function filterMembers(
 }
 
 export function describeMember({ rank, role, stationName }: Member): string {
-  return joinDetails(rank, t(`members.roles.${role}`), stationName);
+  // No-break spaces keep a station's number on the same line as its name.
+  return joinDetails(rank, t(`members.roles.${role}`), stationName?.replaceAll(' ', '\u00a0'));
 }
 
 /** Returns a `tel:` URL for the first number in `phone`, without an extension that follows it. */

@@ -18,7 +18,7 @@ export function MemberDetailScreen({ id }: { id: string }) {
   return (
     <QueryScreen title={t('members.member')} query={useMember(id)}>
       {(member) => (
-        <Screen title={t('members.member')} actions={canManage && <MemberMenu member={member} />}>
+        <Screen title={member.name} actions={canManage && <MemberMenu member={member} />}>
           <ScrollContent onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
             <MemberSummaryCard member={member} />
             {canManage && member.active && member.userId === null && (

@@ -30,7 +30,7 @@ export function MemberSummaryCard({ member }: { member: Member }) {
         <View className="flex-row items-center gap-3">
           <Avatar isLarge name={name} tone={member.active ? 'primary' : 'neutral'} />
           <View className="flex-1">
-            <Text selectable variant="title" role="heading">
+            <Text selectable variant="title">
               {name}
             </Text>
             {details !== '' && <Text className="text-muted">{details}</Text>}

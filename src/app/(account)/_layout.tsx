@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 
 import { AccountSetupGate } from '@/components/account/account-setup-gate';
@@ -12,11 +11,9 @@ export default function AccountLayout() {
   return (
     <AccountContext key={account.credentials.instanceId} value={account}>
       <QueryClientProvider client={account.queryClient}>
-        <BottomSheetModalProvider>
-          <AccountSetupGate>
-            <AppStack />
-          </AccountSetupGate>
-        </BottomSheetModalProvider>
+        <AccountSetupGate>
+          <AppStack />
+        </AccountSetupGate>
       </QueryClientProvider>
     </AccountContext>
   );

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { type ReactNode, useCallback, useState } from 'react';
 import { Drawer } from 'react-native-drawer-layout';
 
@@ -36,8 +35,7 @@ export function DepartmentShell({ children }: { children: ReactNode }) {
   useBackHandler(isOpen && !isWide, closeDrawer);
 
   return (
-    // A sheet renders at its provider, so this one gives sheets the department's contexts.
-    <BottomSheetModalProvider>
+    <>
       <BackgroundQueries />
       <Drawer
         open={isOpen}
@@ -56,6 +54,6 @@ export function DepartmentShell({ children }: { children: ReactNode }) {
           <IncidentAlertHost>{children}</IncidentAlertHost>
         </OpenDrawerContext>
       </Drawer>
-    </BottomSheetModalProvider>
+    </>
   );
 }

@@ -9,6 +9,7 @@ import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '@/hooks/common/use-back-handler';
+import { useContextBridge } from '@/hooks/common/use-context-bridge';
 import { useTheme } from '@/hooks/common/use-theme';
 import { t } from '@/translations';
 
@@ -52,6 +53,7 @@ function OpenSheet({ title, headerAction, isTall = false, onClose, children }: S
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const provideContexts = useContextBridge();
 
   useBackHandler(true, onClose);
   useEffect(() => {
@@ -59,7 +61,7 @@ function OpenSheet({ title, headerAction, isTall = false, onClose, children }: S
     modalRef.current?.present();
   }, []);
 
-  const content = (
+  const content = provideContexts(
     <View
       role="dialog"
       aria-modal
@@ -75,7 +77,7 @@ function OpenSheet({ title, headerAction, isTall = false, onClose, children }: S
         {headerAction}
       </View>
       {children}
-    </View>
+    </View>,
   );
 
   return (

@@ -4,6 +4,7 @@ import type { NfpaSpecialHazard, PrePlanContent } from '@/api/schema';
 import { t } from '@/translations';
 
 import { pickChangedFields } from './changed-fields';
+import { buildPhoneUrl } from './members';
 import { longTextSchema, shortTextSchema } from './validation';
 
 export const NFPA_CATEGORIES = ['health', 'flammability', 'instability'] as const;
@@ -14,14 +15,6 @@ export const NFPA_SPECIAL_HAZARDS = [
   'simple_asphyxiant',
 ] as const satisfies NfpaSpecialHazard[];
 
-const PHONE_NUMBER = /^(\+?[\s().-]*(?:\d[\s().-]*){3,}?)(?:,?\s*(?:x|ext\.?)\s*(\d+))?$/i;
-
-/** Returns the `tel:` URL of a number. An extension follows a pause, so it is not dialed with it. */
-export function buildDialUrl(phone: string): string | undefined {
-  const [, number, extension] = PHONE_NUMBER.exec(phone) ?? [];
-  return number && `tel:${number.replace(/[^+\d]/g, '')}${extension ? `,${extension}` : ''}`;
-}
-
 export const prePlanFormSchema = z
   .object({
     hazards: longTextSchema,
@@ -29,7 +22,7 @@ export const prePlanFormSchema = z
     accessNotes: longTextSchema,
     contactRole: shortTextSchema,
     contactPhone: shortTextSchema.refine(
-      (phone) => phone === '' || buildDialUrl(phone) !== undefined,
+      (phone) => phone === '' || buildPhoneUrl(phone) !== undefined,
       t('prePlans.form.invalidPhone'),
     ),
     nfpaRating: z

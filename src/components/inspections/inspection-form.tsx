@@ -21,13 +21,11 @@ import type { InspectionDraft } from '@/stores/inspection-drafts';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
-import { INSPECTION_RESULT_ICONS } from './inspection-badges';
 import { FollowUpDateField, InspectorField } from './inspection-fields';
 
 const RESULT_OPTIONS = INSPECTION_RESULTS.map((value) => ({
   value,
   label: t(`inspections.results.${value}`),
-  icon: INSPECTION_RESULT_ICONS[value],
 }));
 
 /** Every edit is stored on the phone, so leaving the form loses nothing and asks nothing. */

@@ -55,7 +55,6 @@ export function InspectionHistory({ occupancy }: { occupancy: OccupancySummary }
         }
         renderItem={(inspection) => (
           <ListRow
-            hasChevron
             title={formatDate(inspection.date)}
             subtitle={joinDetails(inspection.inspectorName, describeViolationCount(inspection))}
             trailing={<InspectionResultBadge result={inspection.result} />}

@@ -7,9 +7,11 @@ import { PagedList } from '@/components/common/paged-list';
 import { IncidentStatusBadge } from '@/components/incidents/badges';
 import { INCIDENT_TYPE_ICONS } from '@/components/incidents/icons';
 import { IconTile } from '@/components/ui/icon-tile';
+import { Text } from '@/components/ui/text';
 import { useTimeZone } from '@/hooks/departments/use-department';
 import { useOccupancyIncidents } from '@/hooks/occupancies/use-occupancies';
-import { formatDateTime } from '@/lib/instants';
+import { formatDate } from '@/lib/dates';
+import { formatTime, toZonedDate } from '@/lib/instants';
 import { joinDetails } from '@/lib/text';
 import { t } from '@/translations';
 
@@ -21,16 +23,22 @@ export function OccupancyIncidents({ occupancyId }: { occupancyId: string }) {
       query={query}
       renderItem={(incident) => (
         <ListRow
-          title={formatDateTime(incident.openedAt, timeZone)}
+          title={formatDate(toZonedDate(incident.openedAt, timeZone))}
           subtitle={joinDetails(
+            formatTime(incident.openedAt, timeZone),
             t(`incidents.types.${incident.type}`),
             incident.number,
-            incident.notes,
           )}
           leading={<IconTile icon={INCIDENT_TYPE_ICONS[incident.type]} />}
           trailing={<IncidentStatusBadge incident={incident} />}
           onPress={() => router.navigate(`/incidents/${incident.id}`)}
-        />
+        >
+          {incident.notes !== '' && (
+            <Text variant="caption" numberOfLines={1}>
+              {incident.notes}
+            </Text>
+          )}
+        </ListRow>
       )}
       emptyState={
         <EmptyState

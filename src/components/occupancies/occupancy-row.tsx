@@ -1,12 +1,10 @@
 import { router } from 'expo-router';
-import Building from 'lucide-react-native/icons/building';
 import { memo } from 'react';
 import { View } from 'react-native';
 
 import { ListRow } from '@/components/common/list-row';
 import { FollowUpBadge } from '@/components/inspections/inspection-badges';
 import { Badge } from '@/components/ui/badge';
-import { IconTile } from '@/components/ui/icon-tile';
 import { formatShortDate } from '@/lib/dates';
 import { INSPECTION_RESULT_TONES } from '@/lib/inspections';
 import type { OccupancySummary } from '@/lib/occupancies';
@@ -24,7 +22,6 @@ export const OccupancyRow = memo(function OccupancyRow({ occupancy, today }: Occ
       hasChevron
       title={occupancy.address}
       subtitle={joinDetails(occupancy.name, occupancy.stationName)}
-      leading={<IconTile icon={Building} tone={occupancy.hasPrePlan ? 'primary' : 'neutral'} />}
       onPress={() => router.navigate(`/occupancies/${occupancy.id}`)}
     >
       <OccupancyBadges occupancy={occupancy} today={today} />

@@ -6,16 +6,16 @@ import { View } from 'react-native';
 import type { Occupancy } from '@/api/schema';
 import { ListRow, RowGroup } from '@/components/common/list-row';
 import { Notice } from '@/components/common/notice';
-import { Badge } from '@/components/ui/badge';
+import { ScrollAnchor } from '@/components/forms/field';
 import { Text } from '@/components/ui/text';
 import { useDebouncedValue } from '@/hooks/common/use-debounced-value';
-import { useOccupancyList } from '@/hooks/occupancies/use-occupancies';
+import { useOccupancySuggestions } from '@/hooks/occupancies/use-occupancies';
 import { formatCoordinates, getCoordinates } from '@/lib/coordinates';
 import type { IncidentFormInput, IncidentFormOutput } from '@/lib/incident-form';
+import { joinDetails } from '@/lib/text';
 import { t } from '@/translations';
 
 const MIN_SEARCH_LENGTH = 2;
-const MAX_SUGGESTIONS = 4;
 const EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 interface OccupancySuggestionsProps {
@@ -29,10 +29,7 @@ export function OccupancySuggestions({ form }: OccupancySuggestionsProps) {
   const [selected, setSelected] = useState<Occupancy | null>(null);
   const search = useDebouncedValue(address.trim());
   const isSearching = !selected && search !== initialAddress && search.length >= MIN_SEARCH_LENGTH;
-  const { data: suggestions = [] } = useOccupancyList(
-    { search, limit: MAX_SUGGESTIONS },
-    { enabled: isSearching },
-  );
+  const suggestions = useOccupancySuggestions(search, { enabled: isSearching });
 
   // An edited address may be another building, so it keeps neither the link nor its coordinates.
   useEffect(() => {
@@ -67,18 +64,19 @@ export function OccupancySuggestions({ form }: OccupancySuggestionsProps) {
         title={t('occupancies.link.linked', { name: selected.name })}
       />
     );
-  if (!isSearching || suggestions.length === 0) return null;
+  if (suggestions.length === 0) return null;
 
   return (
     <View className="gap-1.5">
+      {/* Moves the address field to the top, so that the keyboard does not cover the rows. */}
+      <ScrollAnchor className="-top-16" />
       <Text variant="caption">{t('occupancies.link.suggestions')}</Text>
       <RowGroup>
         {suggestions.map((occupancy) => (
           <ListRow
             key={occupancy.id}
             title={occupancy.address}
-            subtitle={occupancy.name}
-            trailing={occupancy.hasPrePlan && <Badge tone="primary" label={t('prePlans.title')} />}
+            subtitle={joinDetails(occupancy.name, occupancy.hasPrePlan && t('prePlans.title'))}
             onPress={() => selectOccupancy(occupancy)}
           />
         ))}

@@ -1,14 +1,18 @@
 import { router } from 'expo-router';
 import Building from 'lucide-react-native/icons/building';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { Incident, PrePlanSummary } from '@/api/schema';
 import { Notice } from '@/components/common/notice';
 import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useStoredPrePlans } from '@/hooks/pre-plans/use-stored-pre-plans';
-import { describeNfpaRating, listIncidentPrePlans, summarizePrePlan } from '@/lib/pre-plans';
+import { listIncidentPrePlans, summarizePrePlan } from '@/lib/pre-plans';
 import { t } from '@/translations';
 
 import { NfpaDiamond } from './nfpa-diamond';
@@ -72,36 +76,44 @@ function HazardBanner({
 }) {
   const { occupancyId, name, address, hazards, hydrantNote, nfpaRating } = summary;
   return (
-    <Notice
-      title={t('prePlans.banner.title', { name })}
+    <Pressable
+      className="gap-1.5 rounded-xl bg-warning-tint px-4 py-3"
       onPress={() => router.navigate(`/occupancies/${occupancyId}`)}
     >
-      <View className="gap-1">
-        {address !== incidentAddress && (
-          <Text variant="caption" className="text-warning">
-            {address}
+      <View className="flex-row items-center gap-2">
+        <Icon as={TriangleAlert} color="warning" />
+        <View className="flex-1">
+          <Text variant="strong" numberOfLines={2} className="text-warning">
+            {t('prePlans.banner.title', { name })}
           </Text>
-        )}
-        <Text variant="secondary" numberOfLines={MAX_HAZARD_LINES} className="text-warning">
-          {hazards || t('prePlans.noHazards')}
-        </Text>
-        {hydrantNote !== '' && (
-          <Text variant="secondary" className="text-warning">
-            <Text variant="label" className="text-warning">
-              {t('prePlans.banner.hydrant')}
-            </Text>{' '}
-            {hydrantNote}
-          </Text>
-        )}
-        {nfpaRating && (
-          <View className="flex-row items-center gap-2">
-            <NfpaDiamond rating={nfpaRating} size={52} />
-            <Text aria-hidden variant="caption" className="flex-1 text-warning">
-              {describeNfpaRating(nfpaRating)}
+          {address !== incidentAddress && (
+            <Text variant="caption" className="text-warning">
+              {address}
             </Text>
-          </View>
-        )}
+          )}
+        </View>
+        <Icon as={ChevronRight} color="warning" />
       </View>
-    </Notice>
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1 gap-1.5">
+          <Text
+            variant="secondary"
+            numberOfLines={MAX_HAZARD_LINES}
+            className="font-medium text-foreground"
+          >
+            {hazards || t('prePlans.noHazards')}
+          </Text>
+          {hydrantNote !== '' && (
+            <Text variant="secondary" className="text-foreground">
+              <Text variant="label" className="text-warning">
+                {t('prePlans.banner.hydrant')}
+              </Text>{' '}
+              {hydrantNote}
+            </Text>
+          )}
+        </View>
+        {nfpaRating && <NfpaDiamond rating={nfpaRating} size={64} />}
+      </View>
+    </Pressable>
   );
 }

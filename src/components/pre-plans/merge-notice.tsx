@@ -1,9 +1,9 @@
-import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
 
 import type { PrePlan } from '@/api/schema';
 import { Notice } from '@/components/common/notice';
 import { LabeledValue } from '@/components/common/section';
-import { Field } from '@/components/forms/field';
+import { ScrollAnchor } from '@/components/forms/field';
 import type { PrePlanField } from '@/lib/pre-plan-form';
 import { describeNfpaRating } from '@/lib/pre-plans';
 import { t } from '@/translations';
@@ -23,11 +23,9 @@ function describeField(prePlan: PrePlan, field: PrePlanField): string | null {
 
 /** Scrolls into view after a reload, with the other editor's values that a save would replace. */
 export function MergeNotice({ latest, conflictingFields }: MergeNoticeProps) {
-  const focusRef = useRef<{ focus: () => void }>(null);
-  useEffect(() => focusRef.current?.focus(), [conflictingFields]);
-
   return (
-    <Field focusRef={focusRef}>
+    <View>
+      <ScrollAnchor key={latest?.version} />
       {latest ? (
         <Notice
           title={t('prePlans.conflict.mergedTitle', { name: latest.updatedByName })}
@@ -52,6 +50,6 @@ export function MergeNotice({ latest, conflictingFields }: MergeNoticeProps) {
           message={t('prePlans.conflict.deletedMessage')}
         />
       )}
-    </Field>
+    </View>
   );
 }

@@ -92,9 +92,9 @@ function Quadrant({ className, children }: { className: string; children: ReactN
 /** The diamond beside its meaning in words. */
 export function NfpaSummary({ rating }: { rating: NfpaRating }) {
   return (
-    <View className="flex-row items-center gap-4">
+    <View className="flex-row flex-wrap items-center justify-center gap-x-4 gap-y-2">
       <NfpaDiamond rating={rating} size={104} />
-      <View className="flex-1 gap-0.5">
+      <View className="min-w-48 grow gap-0.5">
         {NFPA_CATEGORIES.map((category) => (
           <Text key={category} variant="secondary">
             <Text variant="label">{t(`prePlans.nfpa.categories.${category}`)}</Text>

@@ -23,8 +23,8 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { usePermission, useTimeZone } from '@/hooks/departments/use-department';
 import { formatDateTime } from '@/lib/instants';
+import { buildPhoneUrl } from '@/lib/members';
 import type { OccupancySummary } from '@/lib/occupancies';
-import { buildDialUrl } from '@/lib/pre-plan-form';
 import type { Tone } from '@/lib/theme';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
@@ -146,7 +146,7 @@ function NoteRow({ icon, tone, label, text, children }: NoteRowProps) {
 }
 
 function CallButton({ phone }: { phone: string }) {
-  const url = buildDialUrl(phone);
+  const url = buildPhoneUrl(phone);
   if (!url) return null;
   return (
     <IconButton

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import {
   fetchOccupancies,
@@ -22,6 +22,10 @@ import { incidentKeys } from '@/services/incidents/incident-cache';
 import { inspectionKeys } from '@/services/inspections/inspection-cache';
 import { listCachedRows, occupancyKeys } from '@/services/occupancies/occupancy-cache';
 
+/** Without a search, one page puts all of a small department's occupancies on the phone. */
+const BROWSING_PAGE_SIZE = 200;
+const MAX_SUGGESTIONS = 4;
+
 /** Returns a function that lists every occupancy that a cached list or a stored pre-plan names. */
 function useLocalOccupancies(): () => OccupancySummary[] {
   const { queryClient } = useDepartmentServices();
@@ -38,9 +42,10 @@ function useLocalOccupancies(): () => OccupancySummary[] {
 
 export function useOccupancyList(filter: OccupancyQuery, { enabled = true } = {}) {
   const { client } = useDepartmentServices();
+  const limit = filter.search ? undefined : BROWSING_PAGE_SIZE;
   return usePagedQuery({
     queryKey: occupancyKeys.list(filter),
-    fetchPage: (page) => fetchOccupancies(client, { ...filter, ...page }),
+    fetchPage: (page) => fetchOccupancies(client, { ...filter, limit, ...page }),
     enabled,
   });
 }
@@ -64,6 +69,18 @@ export function useOccupancySearch(filter: OccupancyQuery) {
   );
   if (matches.length === 0) return { query, isLocal: false };
   return { query: { data: matches, error: null, refetch: query.refetch }, isLocal: true };
+}
+
+/** Keeps the previous suggestions while the next load, so that none disappears under a press. */
+export function useOccupancySuggestions(search: string, { enabled }: { enabled: boolean }) {
+  const { client } = useDepartmentServices();
+  const { data } = useQuery({
+    queryKey: occupancyKeys.suggestions(search),
+    queryFn: () => fetchOccupancies(client, { search, limit: MAX_SUGGESTIONS }),
+    placeholderData: keepPreviousData,
+    enabled,
+  });
+  return enabled && data ? data.items : [];
 }
 
 export function useOccupancyCounts(stationId?: string) {

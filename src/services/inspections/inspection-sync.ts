@@ -6,6 +6,7 @@ import { pickInspectionContent } from '@/lib/inspection-form';
 import type { DepartmentServices } from '@/services/department';
 import type { MutationHandler } from '@/services/sync/mutation-handlers';
 import type { InspectionDraft } from '@/stores/inspection-drafts';
+import { isMutationOfKind } from '@/stores/sync-queue';
 import { t } from '@/translations';
 
 import { cacheInspection } from './inspection-cache';
@@ -17,7 +18,8 @@ export function getInspectionRecordKey(inspectionId: string): string {
 function listQueuedSaves({ syncQueue }: DepartmentServices, inspectionId: string) {
   return syncQueue.store
     .getState()
-    .mutations.filter(({ recordKey }) => recordKey === getInspectionRecordKey(inspectionId));
+    .mutations.filter((mutation) => isMutationOfKind(mutation, 'inspectionSave'))
+    .filter(({ recordKey }) => recordKey === getInspectionRecordKey(inspectionId));
 }
 
 function removeUnsendableSaves({ syncQueue }: DepartmentServices, inspectionId: string) {
@@ -60,12 +62,15 @@ export function enqueueInspectionSave(
 export function discardInspectionDraft(department: DepartmentServices, inspectionId: string): void {
   const { inspectionDrafts, mediaUploads } = department;
   removeUnsendableSaves(department, inspectionId);
-  if (listQueuedSaves(department, inspectionId).length === 0) {
-    inspectionDrafts
-      .getDraft(inspectionId)
-      ?.values.photoKeys.forEach((key) => void mediaUploads.cancelUpload(key));
+  const draft = inspectionDrafts.getDraft(inspectionId);
+  const pendingSave = listQueuedSaves(department, inspectionId).at(-1);
+  if (draft && pendingSave) {
+    const values = pickInspectionContent(pendingSave.payload.inspection);
+    inspectionDrafts.setDraft({ ...draft, values, hasUnsavedEdits: false });
+  } else {
+    draft?.values.photoKeys.forEach((key) => void mediaUploads.cancelUpload(key));
+    inspectionDrafts.deleteDraft(inspectionId);
   }
-  inspectionDrafts.deleteDraft(inspectionId);
 }
 
 async function sendNewInspection(client: ApiClient, inspection: Inspection): Promise<Inspection> {

@@ -6,6 +6,7 @@ import type { OccupancyDetail } from '@/api/schema';
 export const occupancyKeys = {
   all: ['occupancies'],
   list: (filter: object) => ['occupancies', 'list', filter],
+  suggestions: (search: string) => ['occupancies', 'suggestions', search],
   counts: (stationId?: string) => ['occupancies', 'counts', { stationId }],
   detail: (id: string) => ['occupancies', 'detail', id],
 };

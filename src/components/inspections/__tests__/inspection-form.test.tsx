@@ -29,6 +29,13 @@ async function writeFailedInspection({ isConnected = true } = {}) {
   return { server, phone, listStoredInspections };
 }
 
+async function editViolations(violations: string) {
+  await pressControl(/Jan 9, 2027/);
+  await pressControl('More actions');
+  await pressControl('Edit inspection');
+  await fillField('Violations', violations);
+}
+
 test('a half-written inspection survives the app being killed', async () => {
   const { phone } = await writeFailedInspection({ isConnected: false });
 
@@ -81,10 +88,7 @@ test('an edit of an inspection whose response was lost reaches the server', asyn
   await pressControl('Save inspection');
   phone.setConnected(false);
 
-  await pressControl(/Jan 9, 2027/);
-  await pressControl('More actions');
-  await pressControl('Edit inspection');
-  await fillField('Violations', 'Front exit blocked');
+  await editViolations('Front exit blocked');
   await pressControl('Save inspection');
   phone.setConnected(true);
   await advanceTime(RETRY_DELAY_MS);
@@ -127,4 +131,19 @@ test("an edit keeps another member's change to a different field", async () => {
     violations: 'Front exit blocked',
     followUpDate: '2026-05-01',
   });
+});
+
+test('discarding an edit keeps the queued inspection recoverable after a rejection', async () => {
+  const { server, phone } = await writeFailedInspection({ isConnected: false });
+  await pressControl('Save inspection');
+  await editViolations('Front exit blocked');
+  await pressControl('Discard draft');
+  await pressControl('Discard draft');
+  await pressControl('Back');
+
+  server.router.addRoute('post', '/inspections', () => throwProblem(422, 'validation_failed'));
+  phone.setConnected(true);
+  await pressControl(/Inspection not sent/);
+
+  expect(screen.getByLabelText('Violations')).toHaveDisplayValue(VIOLATIONS);
 });

@@ -19,11 +19,11 @@ async function createDepartmentWithPrePlan() {
 }
 
 test("with only its list row and no signal, an incident shows the whole building's hazards", async () => {
-  const { server, admin, phone, prePlan } = await createDepartmentWithPrePlan();
+  const { server, admin, phone } = await createDepartmentWithPrePlan();
   await addPrePlan(admin, (await addOccupancy(admin, { name: 'Apartment' })).id, {
     hazards: 'Home oxygen',
   });
-  const { id } = await openIncident(admin, { occupancyId: prePlan.occupancyId });
+  const { id } = await openIncident(admin);
   server.router.addRoute('get', '/incidents/{id}', () => new Promise(() => {}));
   await renderApp(phone);
 

@@ -94,6 +94,7 @@ export function addIncidentRoutes(router: FakeRouter) {
       id: body.id ?? randomUUID(),
       departmentId: caller.department.id,
       number: `${year}-${String(sequence).padStart(4, '0')}`,
+      buildingKey: body.address.toLowerCase(),
       notes: body.notes ?? '',
       openedAt,
       createdAt: getCurrentTime(),

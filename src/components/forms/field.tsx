@@ -1,6 +1,15 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { createContext, type ReactNode, type Ref, use, useImperativeHandle, useRef } from 'react';
+import {
+  createContext,
+  type ReactNode,
+  type Ref,
+  use,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+} from 'react';
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -58,4 +67,16 @@ export function FieldError({ message }: { message: string }) {
       </Text>
     </View>
   );
+}
+
+/** Scrolls the form to the top of its parent, once, when it mounts. */
+export function ScrollAnchor({ className = 'top-0' }: { className?: string }) {
+  const viewRef = useRef<View>(null);
+  const scrollToView = use(ScrollToViewContext);
+  const scrollToAnchor = useEffectEvent(() => {
+    if (viewRef.current) scrollToView?.(viewRef.current);
+  });
+  useEffect(() => scrollToAnchor(), []);
+
+  return <View ref={viewRef} collapsable={false} className={cn('absolute', className)} />;
 }

@@ -3,7 +3,7 @@
 
 use std::ops::Range;
 
-use chrono::{DateTime, Datelike, Days, FixedOffset, NaiveDate, Utc};
+use chrono::{DateTime, Datelike, Days, FixedOffset, NaiveDate, NaiveDateTime, TimeDelta, Utc};
 use jiff::Timestamp;
 use serde::Deserialize;
 use utoipa::ToSchema;
@@ -54,6 +54,17 @@ impl TimeZone {
             .expect("chrono's range contains jiff's")
     }
 
+    /// Returns the instants at which clocks show `local_time`, in order: none in the hour that a
+    /// clock change skips, and two in the hour that it repeats.
+    pub fn list_instants(&self, local_time: NaiveDateTime) -> Vec<DateTime<Utc>> {
+        let get_offset =
+            |days| *self.to_local_time(local_time.and_utc() + TimeDelta::days(days)).offset();
+        let mut instants = Vec::from([-1, 1].map(|days| (local_time - get_offset(days)).and_utc()));
+        instants.dedup();
+        instants.retain(|&instant| self.to_local_time(instant).naive_local() == local_time);
+        instants
+    }
+
     /// Returns the half-open range of instants that covers the dates `from` to `to`, inclusive.
     pub fn to_instant_range(&self, from: NaiveDate, to: NaiveDate) -> Range<DateTime<Utc>> {
         self.get_start_of_day(from)..self.get_start_of_day(to + Days::new(1))
@@ -66,8 +77,6 @@ fn convert_instant(instant: DateTime<Utc>) -> Timestamp {
 
 #[cfg(test)]
 mod tests {
-    use chrono::TimeDelta;
-
     use super::*;
 
     fn parse_zone(name: &str) -> TimeZone {

@@ -2,10 +2,11 @@
 
 mod digest;
 pub mod expiry;
+pub mod history;
 pub mod jobs;
 pub mod list_queries;
 pub mod models;
-mod queries;
+pub mod queries;
 mod reminder_queries;
 mod renewal;
 pub mod routes;

@@ -1,5 +1,5 @@
 use chrono::{DateTime, NaiveDate, Utc};
-use sqlx::MySqlConnection;
+use sqlx::{MySqlConnection, QueryBuilder};
 use uuid::Uuid;
 
 use super::expiry::{ExpiryState, get_expiry_state};
@@ -21,23 +21,26 @@ pub struct NewCertification {
     pub expires_on: Option<NaiveDate>,
 }
 
-pub async fn insert_certification(
+pub async fn insert_certifications(
     connection: &mut MySqlConnection,
     department_id: Uuid,
-    certification: &NewCertification,
+    certifications: impl IntoIterator<Item = &NewCertification>,
 ) -> sqlx::Result<()> {
-    sqlx::query!(
+    QueryBuilder::new(
         "INSERT INTO certifications (department_id, id, member_id, name, issuer, issued_on,
-                                     expires_on)
-         VALUES (?, ?, ?, ?, ?, ?, ?)",
-        department_id,
-        certification.id,
-        certification.member_id,
-        certification.name,
-        certification.issuer,
-        certification.issued_on,
-        certification.expires_on,
+                                     expires_on) ",
     )
+    .push_values(certifications, |mut values, certification| {
+        values
+            .push_bind(department_id)
+            .push_bind(certification.id)
+            .push_bind(certification.member_id)
+            .push_bind(&certification.name)
+            .push_bind(&certification.issuer)
+            .push_bind(certification.issued_on)
+            .push_bind(certification.expires_on);
+    })
+    .build()
     .execute(connection)
     .await?;
     Ok(())

@@ -42,7 +42,7 @@ pub async fn renew_certification(
     validate_expiry_date(renewal.issued_on, renewal.expires_on)?;
 
     let result =
-        queries::insert_certification(&mut transaction, member.department_id, &renewal).await;
+        queries::insert_certifications(&mut transaction, member.department_id, [&renewal]).await;
     if is_duplicate_key(&result) {
         let message = format!("({}) is the id of an existing certification", renewal.id);
         return Err(FieldError::new("id", FieldErrorCode::Duplicate, message).into());

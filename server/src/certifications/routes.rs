@@ -58,7 +58,8 @@ async fn create_certification(
     let holder_ids = [request.member_id].into();
     validate_member_ids(&mut transaction, member.department_id, "memberId", &holder_ids).await?;
     let result =
-        queries::insert_certification(&mut transaction, member.department_id, &certification).await;
+        queries::insert_certifications(&mut transaction, member.department_id, [&certification])
+            .await;
     if is_duplicate_key(&result) {
         let stored = queries::get_certification(&mut transaction, &member, id, now).await?;
         transaction.rollback().await?;

@@ -1,5 +1,6 @@
 use actix_multipart::Multipart;
-use actix_web::web::Path;
+use actix_web::http::header::ContentDisposition;
+use actix_web::web::{Data, Path};
 use actix_web::{HttpResponse, get, post};
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
@@ -7,10 +8,11 @@ use uuid::Uuid;
 use super::models::{
     Import, ImportInviteCounts, ImportPreview, ImportSettingsRequest, ImportUpload,
 };
-use crate::http::{
-    ApiError, ApiResult, Created, ETagJson, ErrorCode, Json, Page, PageQuery, Query,
-};
+use super::storage::ImportFiles;
+use super::{commit, invitations, preview, queries, undo, upload};
+use crate::http::{ApiResult, Created, ETagJson, Json, Page, PageQuery, Query};
 use crate::members::{CurrentMember, Permission};
+use crate::state::AppState;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
@@ -37,30 +39,41 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 )]
 #[post("/imports")]
 async fn create_import(
+    state: Data<AppState>,
     member: CurrentMember,
-    _multipart: Multipart,
+    multipart: Multipart,
 ) -> ApiResult<Created<ImportPreview>> {
     member.require_permission(Permission::ManageDepartment)?;
-    Err(ApiError::new(ErrorCode::ServiceUnavailable, "imports are not available"))
+    let upload = upload::receive_upload(multipart, &state.config.media_directory).await?;
+    let id = upload::store_upload(&state, &member, upload).await?;
+    let request = ImportSettingsRequest::default();
+    Ok(Created(preview::build_preview(&state, &member, id, request).await?))
 }
 
 /// Lists the imports that were committed, newest first.
 #[utoipa::path(tag = "imports", params(PageQuery), responses((status = OK, body = Page<Import>)))]
 #[get("/imports")]
 async fn list_imports(
+    state: Data<AppState>,
     member: CurrentMember,
-    Query(_page): Query<PageQuery>,
+    Query(page): Query<PageQuery>,
 ) -> ApiResult<ETagJson<Page<Import>>> {
     member.require_permission(Permission::ManageDepartment)?;
-    Err(ApiError::new(ErrorCode::ServiceUnavailable, "imports are not available"))
+    let mut connection = state.pool.acquire().await?;
+    let now = state.clock.now();
+    Ok(ETagJson(queries::list_imports(&mut connection, member.department_id, &page, now).await?))
 }
 
 /// Returns an import's status and counts. Poll it while the status is `running` or `undoing`.
 #[utoipa::path(tag = "imports", responses((status = OK, body = Import)))]
 #[get("/imports/{id}")]
-async fn get_import(member: CurrentMember, _id: Path<Uuid>) -> ApiResult<ETagJson<Import>> {
+async fn get_import(
+    state: Data<AppState>,
+    member: CurrentMember,
+    id: Path<Uuid>,
+) -> ApiResult<ETagJson<Import>> {
     member.require_permission(Permission::ManageDepartment)?;
-    Err(ApiError::new(ErrorCode::ServiceUnavailable, "imports are not available"))
+    Ok(ETagJson(queries::get_import(&state, member.department_id, *id).await?))
 }
 
 /// Saves changed settings and previews the file with them. `{}` repeats the latest preview.
@@ -69,12 +82,13 @@ async fn get_import(member: CurrentMember, _id: Path<Uuid>) -> ApiResult<ETagJso
 #[utoipa::path(tag = "imports", responses((status = OK, body = ImportPreview)))]
 #[post("/imports/{id}/preview")]
 async fn preview_import(
+    state: Data<AppState>,
     member: CurrentMember,
-    _id: Path<Uuid>,
-    Json(_request): Json<ImportSettingsRequest>,
+    id: Path<Uuid>,
+    Json(request): Json<ImportSettingsRequest>,
 ) -> ApiResult<Json<ImportPreview>> {
     member.require_permission(Permission::ManageDepartment)?;
-    Err(ApiError::new(ErrorCode::ServiceUnavailable, "imports are not available"))
+    Ok(Json(preview::build_preview(&state, &member, *id, request).await?))
 }
 
 /// Starts the import in the background. `{}` accepts the latest preview.
@@ -85,21 +99,32 @@ async fn preview_import(
 #[utoipa::path(tag = "imports", responses((status = OK, body = Import)))]
 #[post("/imports/{id}/commit")]
 async fn commit_import(
+    state: Data<AppState>,
     member: CurrentMember,
-    _id: Path<Uuid>,
-    Json(_request): Json<ImportSettingsRequest>,
+    id: Path<Uuid>,
+    Json(request): Json<ImportSettingsRequest>,
 ) -> ApiResult<Json<Import>> {
     member.require_permission(Permission::ManageDepartment)?;
-    Err(ApiError::new(ErrorCode::ServiceUnavailable, "imports are not available"))
+    commit::start_import(&state, &member, *id, request).await?;
+    Ok(Json(queries::get_import(&state, member.department_id, *id).await?))
 }
 
 /// Downloads the rejected rows of the latest preview or run as CSV, each with its row number and
 /// its errors. The corrected file can be imported. Fails with 409 `import_expired` after 7 days.
 #[utoipa::path(tag = "imports", responses((status = OK, body = String, content_type = "text/csv")))]
 #[get("/imports/{id}/rejected-rows")]
-async fn get_rejected_rows(member: CurrentMember, _id: Path<Uuid>) -> ApiResult<HttpResponse> {
+async fn get_rejected_rows(
+    state: Data<AppState>,
+    member: CurrentMember,
+    id: Path<Uuid>,
+) -> ApiResult<HttpResponse> {
     member.require_permission(Permission::ManageDepartment)?;
-    Err(ApiError::new(ErrorCode::ServiceUnavailable, "imports are not available"))
+    let import = queries::get_import(&state, member.department_id, *id).await?;
+    let files = ImportFiles::new(&state.config.media_directory, member.department_id, import.id);
+    Ok(HttpResponse::Ok()
+        .content_type("text/csv; charset=utf-8")
+        .insert_header(ContentDisposition::attachment("rejected-rows.csv"))
+        .streaming(files.stream_rejected_rows().await?))
 }
 
 /// Starts deleting, in the background, the imported records that nobody has changed or referenced.
@@ -108,9 +133,14 @@ async fn get_rejected_rows(member: CurrentMember, _id: Path<Uuid>) -> ApiResult<
 /// `import_running` while an import or another undo runs in the department.
 #[utoipa::path(tag = "imports", responses((status = OK, body = Import)))]
 #[post("/imports/{id}/undo")]
-async fn undo_import(member: CurrentMember, _id: Path<Uuid>) -> ApiResult<Json<Import>> {
+async fn undo_import(
+    state: Data<AppState>,
+    member: CurrentMember,
+    id: Path<Uuid>,
+) -> ApiResult<Json<Import>> {
     member.require_permission(Permission::ManageDepartment)?;
-    Err(ApiError::new(ErrorCode::ServiceUnavailable, "imports are not available"))
+    undo::start_undo(&state, &member, *id).await?;
+    Ok(Json(queries::get_import(&state, member.department_id, *id).await?))
 }
 
 /// Invites each active member that this import created and who has an email address, no account
@@ -118,9 +148,11 @@ async fn undo_import(member: CurrentMember, _id: Path<Uuid>) -> ApiResult<Json<I
 #[utoipa::path(tag = "imports", responses((status = OK, body = ImportInviteCounts)))]
 #[post("/imports/{id}/invites")]
 async fn invite_imported_members(
+    state: Data<AppState>,
     member: CurrentMember,
-    _id: Path<Uuid>,
+    id: Path<Uuid>,
 ) -> ApiResult<Json<ImportInviteCounts>> {
     member.require_permission(Permission::ManageDepartment)?;
-    Err(ApiError::new(ErrorCode::ServiceUnavailable, "imports are not available"))
+    let import = queries::get_import(&state, member.department_id, *id).await?;
+    Ok(Json(invitations::invite_members(&state, &member, import.id).await?))
 }

@@ -28,16 +28,28 @@ pub async fn allocate_incident_number(
     department_id: Uuid,
     year: i32,
 ) -> sqlx::Result<IncidentNumber> {
+    allocate_incident_numbers(connection, department_id, year, 1).await
+}
+
+/// Takes the next `count` numbers of `year`, and returns the first.
+pub async fn allocate_incident_numbers(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+    year: i32,
+    count: u32,
+) -> sqlx::Result<IncidentNumber> {
     sqlx::query!(
         "INSERT INTO incident_number_sequences (department_id, number_year, last_sequence)
-         VALUES (?, ?, 1) ON DUPLICATE KEY UPDATE last_sequence = last_sequence + 1",
+         VALUES (?, ?, ?) ON DUPLICATE KEY UPDATE last_sequence = last_sequence + ?",
         department_id,
         year,
+        count,
+        count,
     )
     .execute(&mut *connection)
     .await?;
 
-    let sequence = sqlx::query_scalar!(
+    let last_sequence = sqlx::query_scalar!(
         "SELECT last_sequence FROM incident_number_sequences
          WHERE department_id = ? AND number_year = ?",
         department_id,
@@ -45,5 +57,5 @@ pub async fn allocate_incident_number(
     )
     .fetch_one(connection)
     .await?;
-    Ok(IncidentNumber { year, sequence })
+    Ok(IncidentNumber { year, sequence: last_sequence + 1 - count })
 }

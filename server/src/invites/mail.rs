@@ -1,16 +1,18 @@
+use tokio::sync::mpsc::unbounded_channel;
+
 use super::models::Invite;
 use crate::auth::links::get_server_url;
-use crate::mail::Mail;
+use crate::mail::{Mail, Mailer};
 use crate::members::models::Role;
 use crate::state::AppState;
 use crate::time_zone::TimeZone;
 
-pub fn send_invite_mail(
+pub fn build_invite_mail(
     state: &AppState,
     invite: &Invite,
     department_name: &str,
     time_zone: &TimeZone,
-) {
+) -> Mail {
     let role = match invite.role {
         Role::Admin => "an admin",
         Role::Dispatcher => "a dispatcher",
@@ -29,9 +31,25 @@ pub fn send_invite_mail(
         expiry = time_zone.to_local_time(invite.expires_at).format("%B %-d, %Y at %H:%M"),
         zone_name = time_zone.name(),
     );
-    state.mailer.send_mail_in_background(Mail {
+    Mail {
         recipient: invite.email.clone(),
         subject: format!("You're invited to join {department_name} on Watchdesk"),
         body,
+    }
+}
+
+/// Returns a function that enqueues a mail. A task sends them one at a time, because mail servers
+/// refuse a connection for each member of a roster.
+pub fn start_mail_queue(mailer: &Mailer) -> impl Fn(Mail) {
+    let (sender, mut receiver) = unbounded_channel();
+    let mailer = mailer.clone();
+    tokio::spawn(async move {
+        while let Some(mail) = receiver.recv().await {
+            if let Err(error) = mailer.send_mail(mail).await {
+                tracing::error!(error = format!("{error:#}"), "invite delivery failed");
+            }
+        }
     });
+    // The receiver is dropped only at shutdown.
+    move |mail| drop(sender.send(mail))
 }

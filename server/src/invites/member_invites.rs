@@ -2,20 +2,22 @@
 
 use chrono::{DateTime, Utc};
 use sqlx::MySqlConnection;
+use uuid::Uuid;
 
 use crate::members::models::Member;
 
 pub async fn revoke_member_invites(
     connection: &mut MySqlConnection,
-    member: &Member,
+    department_id: Uuid,
+    member_id: Uuid,
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
     sqlx::query!(
         "UPDATE invites SET revoked_at = ?
          WHERE department_id = ? AND member_id = ? AND used_at IS NULL AND revoked_at IS NULL",
         now,
-        member.department_id,
-        member.id,
+        department_id,
+        member_id,
     )
     .execute(connection)
     .await?;

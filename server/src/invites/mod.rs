@@ -1,7 +1,8 @@
 //! Single-use codes that admit a user to a department.
 
 mod code;
-mod mail;
+pub mod creation;
+pub mod mail;
 pub mod member_invites;
 pub mod models;
 mod queries;

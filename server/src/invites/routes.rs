@@ -1,29 +1,23 @@
 use actix_web::web::{Data, Path};
 use actix_web::{HttpResponse, delete, get, post};
-use chrono::TimeDelta;
 use sqlx::MySqlConnection;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
-use super::code::generate_code;
-use super::mail::send_invite_mail;
-use super::member_invites::revoke_member_invites;
+use super::creation::{INVITE_LIFETIME, Invitee, issue_invite};
+use super::mail::build_invite_mail;
 use super::models::{CreateInviteRequest, Invite};
 use super::{queries, redemption};
 use crate::activity::{ActivityAction, record_activity};
-use crate::database::is_duplicate_key;
 use crate::departments::queries::lock_department;
 use crate::http::{
-    ApiError, ApiResult, Created, ETagJson, ErrorCode, FieldError, FieldErrorCode, Json, Page,
-    PageQuery, Query,
+    ApiError, ApiResult, Created, ETagJson, ErrorCode, Json, Page, PageQuery, Query,
 };
 use crate::members::models::Member;
 use crate::members::queries::{get_member, validate_member_ids};
 use crate::members::{CurrentMember, Permission};
 use crate::rate_limits::{RateLimit, Subject, count_attempt};
 use crate::state::AppState;
-
-const INVITE_LIFETIME: TimeDelta = TimeDelta::days(7);
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
@@ -58,35 +52,15 @@ async fn create_invite(
     let mut member_name = None;
     if let Some(member_id) = request.member_id {
         let invitee = get_unlinked_member(&mut transaction, department.id, member_id).await?;
-        revoke_member_invites(&mut transaction, &invitee, now).await?;
         member_name = Some(invitee.name);
     }
-    let subject = Subject::Department(department.id);
-    count_attempt(&mut transaction, RateLimit::Invites, subject, now).await?;
-
-    let invite = Invite {
-        id,
-        department_id: department.id,
-        email: request.email.into(),
-        role: request.role,
-        code: generate_code(),
-        member_id: request.member_id,
-        member_name,
-        created_at: now,
-        expires_at: now + INVITE_LIFETIME,
-        used_at: None,
-    };
-    let result = queries::insert_invite(&mut transaction, &invite).await;
-    if request.id.is_some() && is_duplicate_key(&result) {
-        let message = format!("({id}) belongs to a revoked invite");
-        return Err(FieldError::new("id", FieldErrorCode::Duplicate, message).into());
-    }
-    result?;
-    let activity = invite.build_activity(ActivityAction::InviteCreated);
-    record_activity(&mut transaction, member.as_actor(), activity, now).await?;
+    let CreateInviteRequest { email, role, member_id, .. } = request;
+    let invitee = Invitee { email: email.into(), role, member_id, member_name };
+    let invite = issue_invite(&mut transaction, member.as_actor(), id, invitee, now).await?;
     transaction.commit().await?;
 
-    send_invite_mail(&state, &invite, &department.name, &member.time_zone);
+    let mail = build_invite_mail(&state, &invite, &department.name, &member.time_zone);
+    state.mailer.send_mail_in_background(mail);
     Ok(Created(invite))
 }
 
@@ -127,7 +101,8 @@ async fn resend_invite(
     record_activity(&mut transaction, member.as_actor(), activity, now).await?;
     transaction.commit().await?;
 
-    send_invite_mail(&state, &invite, &department.name, &member.time_zone);
+    let mail = build_invite_mail(&state, &invite, &department.name, &member.time_zone);
+    state.mailer.send_mail_in_background(mail);
     Ok(Json(invite))
 }
 

@@ -8,4 +8,4 @@ mod queries;
 pub mod references;
 pub mod routes;
 pub mod storage;
-mod upload;
+pub mod upload;

@@ -110,7 +110,7 @@ pub async fn read_data_urls(
     Ok(urls)
 }
 
-pub(super) fn convert_storage_error(error: io::Error) -> ApiError {
+pub fn convert_storage_error(error: io::Error) -> ApiError {
     if matches!(error.kind(), ErrorKind::StorageFull | ErrorKind::QuotaExceeded) {
         tracing::error!(%error, "MEDIA_DIRECTORY has no free space");
         return ApiError::new(ErrorCode::StorageFull, "MEDIA_DIRECTORY has no free space");

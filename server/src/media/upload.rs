@@ -21,7 +21,9 @@ pub async fn receive_upload(
     let (mut file, mut key) = (None, None);
     while let Some(field) = multipart.try_next().await.map_err(convert_multipart_error)? {
         match field.name() {
-            Some("file") => file = Some(receive_file(field, media_directory).await?),
+            Some("file") => {
+                file = Some(receive_file(field, media_directory, MAX_FILE_BYTES).await?)
+            }
             Some("key") => key = Some(receive_key(field).await?),
             _ => {}
         }
@@ -31,13 +33,17 @@ pub async fn receive_upload(
     Ok(MediaUpload { file, key })
 }
 
-async fn receive_file(mut field: Field, media_directory: &Path) -> ApiResult<std::fs::File> {
+pub async fn receive_file(
+    mut field: Field,
+    media_directory: &Path,
+    max_bytes: usize,
+) -> ApiResult<std::fs::File> {
     let mut file = create_temporary_file(media_directory).await.map_err(convert_storage_error)?;
     let mut byte_count = 0;
     while let Some(chunk) = field.try_next().await.map_err(convert_multipart_error)? {
         byte_count += chunk.len();
-        if byte_count > MAX_FILE_BYTES {
-            let detail = format!("file must not exceed {MAX_FILE_BYTES} bytes");
+        if byte_count > max_bytes {
+            let detail = format!("file must not exceed {max_bytes} bytes");
             return Err(ApiError::new(ErrorCode::PayloadTooLarge, detail));
         }
         file.write_all(&chunk).await.map_err(convert_storage_error)?;
@@ -57,6 +63,6 @@ async fn receive_key(mut field: Field) -> ApiResult<Uuid> {
     Ok(Uuid::try_parse_ascii(&bytes).map_err(|_| build_error())?)
 }
 
-fn convert_multipart_error(error: MultipartError) -> ApiError {
+pub fn convert_multipart_error(error: MultipartError) -> ApiError {
     ApiError::new(ErrorCode::MalformedRequest, format!("body must be multipart/form-data: {error}"))
 }

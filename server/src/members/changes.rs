@@ -36,7 +36,7 @@ pub async fn save_member_changes(
         update_member_invite_role(connection, edited).await?;
     }
     if stored.active && !edited.active {
-        revoke_member_invites(connection, edited, now).await?;
+        revoke_member_invites(connection, edited.department_id, edited.id, now).await?;
     }
     for activity in build_change_activities(stored, edited) {
         record_activity(connection, actor, activity, now).await?;

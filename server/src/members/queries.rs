@@ -1,6 +1,6 @@
 use std::collections::BTreeSet;
 
-use sqlx::MySqlConnection;
+use sqlx::{MySqlConnection, QueryBuilder};
 use uuid::Uuid;
 
 use super::models::{Member, MemberFilter, Role};
@@ -8,22 +8,32 @@ use crate::database::{encode_id_list, escape_like_pattern};
 use crate::http::{ApiError, ApiResult, FieldError, FieldErrorCode, Page, PageQuery};
 
 pub async fn insert_member(connection: &mut MySqlConnection, member: &Member) -> sqlx::Result<()> {
-    sqlx::query!(
+    insert_members(connection, [member]).await
+}
+
+pub async fn insert_members(
+    connection: &mut MySqlConnection,
+    members: impl IntoIterator<Item = &Member>,
+) -> sqlx::Result<()> {
+    QueryBuilder::new(
         "INSERT INTO members (department_id, id, user_id, name, rank_title, role, email, phone,
-                              station_id, active, joined_at)
-         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)",
-        member.department_id,
-        member.id,
-        member.user_id,
-        member.name,
-        member.rank,
-        member.role,
-        get_roster_email(member),
-        member.phone,
-        member.station_id,
-        member.active,
-        member.joined_at,
+                              station_id, active, joined_at) ",
     )
+    .push_values(members, |mut values, member| {
+        values
+            .push_bind(member.department_id)
+            .push_bind(member.id)
+            .push_bind(member.user_id)
+            .push_bind(&member.name)
+            .push_bind(&member.rank)
+            .push_bind(member.role)
+            .push_bind(get_roster_email(member))
+            .push_bind(&member.phone)
+            .push_bind(member.station_id)
+            .push_bind(member.active)
+            .push_bind(member.joined_at.naive_utc());
+    })
+    .build()
     .execute(connection)
     .await?;
     Ok(())

@@ -6,7 +6,7 @@ use sqlx::types::Json;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::address::AddressKey;
+pub use super::address::AddressKey;
 use crate::http::{ApiResult, FieldError, FieldErrorCode};
 use crate::pre_plans::nfpa::NfpaRating;
 
@@ -36,19 +36,39 @@ pub async fn find_unique_occupancy_id(
     department_id: Uuid,
     address: &str,
 ) -> sqlx::Result<Option<Uuid>> {
-    let key = AddressKey::from_address(address);
-    let ids = sqlx::query_scalar!(
-        "SELECT id FROM occupancies FORCE INDEX (occupancies_by_building)
-         WHERE department_id = ? AND building_key = ? AND building_key <> '' AND unit_key = ?
-           AND removed_at IS NULL
-         LIMIT 2",
+    let keys = [AddressKey::from_address(address)];
+    Ok(find_unique_occupancy_ids(connection, department_id, &keys).await?[0])
+}
+
+/// Returns the result of [`find_unique_occupancy_id`] for each of `keys`.
+pub async fn find_unique_occupancy_ids(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+    keys: &[AddressKey],
+) -> sqlx::Result<Vec<Option<Uuid>>> {
+    let addresses = keys.iter().enumerate().filter(|(_, key)| !key.building.is_empty());
+    let matches = sqlx::query!(
+        "SELECT list_index AS `list_index!: u32`, MIN(id) AS `id!: Uuid`
+         FROM JSON_TABLE(?, '$[*]' COLUMNS (
+           list_index INT UNSIGNED PATH '$[0]',
+           building VARCHAR(400) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_520_ci PATH '$[1]',
+           unit VARCHAR(400) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_520_ci PATH '$[2]'
+         )) AS addresses
+         STRAIGHT_JOIN occupancies FORCE INDEX (occupancies_by_building)
+           ON department_id = ? AND building_key = building
+         WHERE unit_key = unit AND removed_at IS NULL
+         GROUP BY list_index HAVING COUNT(*) = 1",
+        Json(Vec::from_iter(addresses.map(|(index, key)| (index, &key.building, &key.unit)))),
         department_id,
-        key.building,
-        key.unit,
     )
     .fetch_all(connection)
     .await?;
-    Ok((ids.len() == 1).then(|| ids[0]))
+
+    let mut ids = vec![None; keys.len()];
+    for row in matches {
+        ids[row.list_index as usize] = Some(row.id);
+    }
+    Ok(ids)
 }
 
 /// Fails on `occupancyId` unless `id` is absent or an occupancy of the department, removed or not.

@@ -1,5 +1,5 @@
 use chrono::NaiveDate;
-use sqlx::MySqlConnection;
+use sqlx::{MySqlConnection, QueryBuilder};
 use uuid::Uuid;
 
 use super::address::AddressKey;
@@ -13,29 +13,31 @@ use crate::inspections::models::InspectionResult;
 use crate::pre_plans::queries::find_occupancy_pre_plan;
 use crate::pre_plans::sync::record_pre_plan_change;
 
-pub async fn insert_occupancy(
+pub async fn insert_occupancies(
     connection: &mut MySqlConnection,
     department_id: Uuid,
-    id: Uuid,
-    content: &OccupancyContent,
+    occupancies: impl IntoIterator<Item = (Uuid, &OccupancyContent)>,
 ) -> sqlx::Result<()> {
-    let key = AddressKey::from_address(&content.address);
-    sqlx::query!(
+    QueryBuilder::new(
         "INSERT INTO occupancies (department_id, id, name, address, building_key, unit_key,
-                                  sort_key, search_text, lat, lng, station_id)
-         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)",
-        department_id,
-        id,
-        content.name,
-        content.address,
-        key.building,
-        key.unit,
-        build_sort_key(&key),
-        build_search_text(&content.name, &content.address),
-        content.lat,
-        content.lng,
-        content.station_id,
+                                  sort_key, search_text, lat, lng, station_id) ",
     )
+    .push_values(occupancies, |mut values, (id, content)| {
+        let key = AddressKey::from_address(&content.address);
+        values
+            .push_bind(department_id)
+            .push_bind(id)
+            .push_bind(&content.name)
+            .push_bind(&content.address)
+            .push_bind(&key.building)
+            .push_bind(&key.unit)
+            .push_bind(build_sort_key(&key))
+            .push_bind(build_search_text(&content.name, &content.address))
+            .push_bind(content.lat)
+            .push_bind(content.lng)
+            .push_bind(content.station_id);
+    })
+    .build()
     .execute(connection)
     .await?;
     Ok(())

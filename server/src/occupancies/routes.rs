@@ -58,7 +58,7 @@ async fn create_occupancy(
     let mut transaction = state.pool.begin().await?;
     validate_station_id(&mut transaction, member.department_id, content.station_id).await?;
     let result =
-        queries::insert_occupancy(&mut transaction, member.department_id, id, &content).await;
+        queries::insert_occupancies(&mut transaction, member.department_id, [(id, &content)]).await;
     if !is_duplicate_key(&result) {
         result?;
         let activity = NewActivity::new(ActivityAction::OccupancyCreated, id, &content.name);

@@ -1,1 +1,11 @@
-
+mod duplicates;
+mod files;
+mod incident_times;
+mod incidents;
+mod members;
+mod other_records;
+mod preview;
+mod runs;
+pub mod support;
+mod undo;
+mod workbooks;

@@ -1,0 +1,76 @@
+//! Inserts the records of an import's plan.
+
+use std::collections::HashSet;
+use std::sync::Arc;
+
+use actix_web::web::Data;
+use uuid::Uuid;
+
+use super::models::{Import, ImportSettingsRequest, ImportStatus};
+use super::planning::build_plan;
+use super::provenance::insert_provenance;
+use super::queries;
+use super::records::references::insert_new_references;
+use super::records::{Record, call_for_entity_type};
+use super::run::{BATCH_SIZE, Run};
+use super::settings::{Source, load_source};
+use crate::activity::ActivityAction;
+use crate::http::{ApiResult, FieldError, FieldErrorCode};
+use crate::members::CurrentMember;
+use crate::state::AppState;
+
+pub async fn start_import(
+    state: &Data<AppState>,
+    member: &CurrentMember,
+    id: Uuid,
+    request: ImportSettingsRequest,
+) -> ApiResult<()> {
+    let import = queries::get_import(state, member.department_id, id).await?;
+    let source = load_source(state, member, &import, request).await?;
+    if let Some(field) = source.list_missing_fields().first() {
+        let message = format!("must have a column for {field}");
+        return Err(FieldError::new("mapping", FieldErrorCode::Required, message).into());
+    }
+
+    let actor = member.as_actor();
+    if let Some(run) = Run::acquire_lease(state, actor, id, ImportStatus::Running).await? {
+        run.clone().spawn_work(ImportStatus::Completed, async move {
+            call_for_entity_type!(import.entity_type, import_records(&run, &import, &source))
+        });
+    }
+    Ok(())
+}
+
+async fn import_records<R: Record>(
+    run: &Run,
+    import: &Import,
+    source: &Arc<Source>,
+) -> ApiResult<()> {
+    let plan = build_plan::<R>(&run.state, source).await?;
+    let mut transaction = run.begin_transaction().await?;
+    let department_id = source.department_id;
+    queries::update_plan(&mut transaction, department_id, import.id, &source.settings, plan.counts)
+        .await?;
+    transaction.commit().await?;
+
+    let mut inserted_reference_ids = HashSet::new();
+    for (batch_index, records) in plan.records.chunks(BATCH_SIZE).enumerate() {
+        let references = records.iter().flat_map(R::list_references);
+        let new_references: Vec<_> = references
+            .filter(|reference| reference.is_new && inserted_reference_ids.insert(reference.id))
+            .collect();
+        let keys = records.iter().map(|record| (record.id(), Some(record.build_key()))).collect();
+
+        let mut transaction = run.begin_transaction().await?;
+        if batch_index == 0 {
+            run.record_activity(&mut transaction, ActivityAction::RecordsImported, import).await?;
+        }
+        run.add_counts(&mut transaction, records.len(), 0).await?;
+        insert_provenance(&mut transaction, run, import.entity_type.into(), keys).await?;
+        insert_new_references(&mut transaction, run, &new_references).await?;
+        // Last, because incidents hold the lock on their number sequence until the commit.
+        R::insert_records(&mut transaction, run, records).await?;
+        transaction.commit().await?;
+    }
+    Ok(())
+}

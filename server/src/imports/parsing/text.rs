@@ -1,0 +1,62 @@
+use unicode_normalization::UnicodeNormalization;
+
+const PLACEHOLDERS: [&str; 11] =
+    ["na", "n/a", "n.a.", "#n/a", "<na>", "null", "(null)", "nil", "none", "nan", "\\n"];
+const NAME_SUFFIXES: [&str; 5] = ["jr", "sr", "ii", "iii", "iv"];
+
+/// Holds for empty text and for the ways in which people and programs write "no value".
+pub fn is_placeholder(text: &str) -> bool {
+    text.chars().all(|character| matches!(character, '-' | '–' | '—' | '?' | '.'))
+        || PLACEHOLDERS.iter().any(|placeholder| text.eq_ignore_ascii_case(placeholder))
+}
+
+/// Returns the runs of letters and the runs of digits, in lower case and without accents.
+pub fn split_words(text: &str) -> Vec<String> {
+    let text = if text.is_ascii() {
+        text.to_ascii_lowercase()
+    } else {
+        let is_accent = |character: &char| ('\u{300}'..='\u{36f}').contains(character);
+        // Upper case first, which turns "ß" into "SS".
+        let characters = text.nfkd().filter(|character| !is_accent(character));
+        characters.collect::<String>().to_uppercase().to_lowercase()
+    };
+    let mut words = Vec::new();
+    for mut rest in text.split(|character: char| !character.is_alphanumeric()) {
+        while !rest.is_empty() {
+            let is_number = rest.starts_with(char::is_numeric);
+            let end = rest.find(|character: char| character.is_numeric() != is_number);
+            let (word, remainder) = rest.split_at(end.unwrap_or(rest.len()));
+            words.push(word.to_owned());
+            rest = remainder;
+        }
+    }
+    words
+}
+
+/// Returns text that is equal for `E-01` and `e1`, and different for `E1-1` and `E11`.
+pub fn normalize_text(text: &str) -> String {
+    let words = split_words(text);
+    if words.is_empty() {
+        return text.to_owned();
+    }
+    words.iter().map(|word| word.trim_start_matches('0')).collect::<Vec<_>>().join(" ")
+}
+
+/// Returns text that is equal for "Ruiz, Ana" and "Ana Ruiz".
+pub fn normalize_person_name(name: &str) -> String {
+    match name.split_once(',') {
+        Some((last_name, rest)) if !NAME_SUFFIXES.contains(&normalize_text(rest).as_str()) => {
+            normalize_text(&format!("{rest} {last_name}"))
+        }
+        _ => normalize_text(name),
+    }
+}
+
+/// Parses text that consists only of digits, unlike `str::parse`, which accepts a sign.
+pub fn parse_digits(text: &str) -> Option<u32> {
+    text.parse().ok().filter(|_| is_digits(text))
+}
+
+pub fn is_digits(text: &str) -> bool {
+    !text.is_empty() && text.bytes().all(|byte| byte.is_ascii_digit())
+}

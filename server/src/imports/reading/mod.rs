@@ -1,0 +1,42 @@
+//! Converts an uploaded file to a stored table.
+
+mod delimited;
+mod workbook;
+
+use std::fmt::Display;
+use std::fs::File;
+use std::io::{BufRead, BufReader, Read};
+
+use super::storage::convert_file_error;
+use super::table::TableWriter;
+use crate::http::{ApiError, ApiResult, FieldError, FieldErrorCode};
+
+const ZIP_SIGNATURE: &[u8] = b"PK\x03\x04";
+const UNSUPPORTED_SIGNATURES: [(&[u8], &str); 3] = [
+    (b"\xD0\xCF\x11\xE0", "it is an XLS or a password-protected workbook"),
+    (b"%PDF", "it is a PDF"),
+    (b"\x1F\x8B", "it is compressed with gzip"),
+];
+
+pub fn convert_upload(upload: File, mut table: TableWriter) -> ApiResult<()> {
+    let mut upload = BufReader::new(upload);
+    let prefix = upload.fill_buf().map_err(convert_file_error)?;
+    if let Some((_, cause)) =
+        UNSUPPORTED_SIGNATURES.iter().find(|(signature, _)| prefix.starts_with(signature))
+    {
+        return Err(build_format_error(cause));
+    }
+    if prefix.starts_with(ZIP_SIGNATURE) {
+        workbook::copy_rows(upload, &mut table)?;
+    } else {
+        let mut bytes = Vec::new();
+        upload.read_to_end(&mut bytes).map_err(convert_file_error)?;
+        delimited::copy_rows(&bytes, &mut table)?;
+    }
+    table.finish_table()
+}
+
+fn build_format_error(cause: impl Display) -> ApiError {
+    let message = format!("must be saved as CSV, TSV or XLSX: {cause}");
+    FieldError::new("file", FieldErrorCode::UnsupportedFile, message).into()
+}

@@ -1,0 +1,111 @@
+use chrono::Datelike;
+use sqlx::{MySqlConnection, QueryBuilder};
+use uuid::Uuid;
+
+use super::{Assignment, IncidentRecord};
+use crate::imports::run::Run;
+use crate::incidents::models::IncidentStatus;
+use crate::incidents::numbering::allocate_incident_numbers;
+use crate::occupancies::matching::{AddressKey, find_unique_occupancy_ids};
+use crate::search::indexing::index_incidents;
+use crate::statistics::summaries::update_incident_summaries;
+
+/// Keeps a statement under MySQL's limit of 65,535 parameters.
+const MAX_ASSIGNMENTS_PER_STATEMENT: usize = 2000;
+
+/// `records` must be in the order of `opened_at`.
+pub async fn insert_batch(
+    connection: &mut MySqlConnection,
+    run: &Run,
+    records: &[IncidentRecord],
+) -> sqlx::Result<()> {
+    let department_id = run.actor.department_id;
+    for records in records.chunk_by(|left, right| left.opened_on.year() == right.opened_on.year()) {
+        insert_incidents(connection, run, records).await?;
+    }
+    let assignments: Vec<_> = records
+        .iter()
+        .flat_map(|record| record.assignments.iter().map(move |assignment| (record, assignment)))
+        .collect();
+    for assignments in assignments.chunks(MAX_ASSIGNMENTS_PER_STATEMENT) {
+        insert_assignments(connection, department_id, assignments).await?;
+    }
+    let ids: Vec<Uuid> = records.iter().map(|record| record.id).collect();
+    update_incident_summaries(connection, department_id, &ids).await?;
+    index_incidents(connection, department_id, &ids).await
+}
+
+/// `records` must be of one year.
+async fn insert_incidents(
+    connection: &mut MySqlConnection,
+    run: &Run,
+    records: &[IncidentRecord],
+) -> sqlx::Result<()> {
+    let (department_id, now) = (run.actor.department_id, run.state.clock.now());
+    let addresses = records.iter().map(|record| record.address.as_deref().unwrap_or_default());
+    let address_keys: Vec<AddressKey> = addresses.map(AddressKey::from_address).collect();
+    let occupancy_ids = find_unique_occupancy_ids(connection, department_id, &address_keys).await?;
+    let (year, count) = (records[0].opened_on.year(), records.len() as u32);
+    let first_number = allocate_incident_numbers(connection, department_id, year, count).await?;
+
+    QueryBuilder::new(
+        "INSERT INTO incidents (department_id, id, number_year, number_sequence, external_number,
+                                type, address, building_key, lat, lng, notes, station_id,
+                                occupancy_id, status, opened_at, closed_at, created_at, created_by,
+                                is_imported) ",
+    )
+    .push_values(records.iter().enumerate(), |mut values, (index, record)| {
+        let (lat, lng) = record.coordinates.unzip();
+        values
+            .push_bind(department_id)
+            .push_bind(record.id)
+            .push_bind(year)
+            .push_bind(first_number.sequence + index as u32)
+            .push_bind(&record.external_number)
+            .push_bind(record.incident_type())
+            .push_bind(record.address())
+            .push_bind(&address_keys[index].building)
+            .push_bind(lat)
+            .push_bind(lng)
+            .push_bind(&record.notes)
+            .push_bind(record.station.as_ref().map(|station| station.id))
+            .push_bind(occupancy_ids[index])
+            .push_bind(IncidentStatus::Closed)
+            .push_bind(record.opened_at.naive_utc())
+            .push_bind(record.derive_closed_at().naive_utc())
+            .push_bind(now)
+            .push_bind(run.actor.member_id)
+            .push_bind(true);
+    })
+    .build()
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+async fn insert_assignments(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+    assignments: &[(&IncidentRecord, &Assignment)],
+) -> sqlx::Result<()> {
+    QueryBuilder::new(
+        "INSERT INTO incident_apparatus (department_id, incident_id, apparatus_id,
+                                         incident_opened_at, assigned_at, dispatched_at,
+                                         en_route_at, on_scene_at, cleared_at) ",
+    )
+    .push_values(assignments, |mut values, (incident, Assignment { unit, times })| {
+        let [dispatched_at, ..] = times;
+        values.push_bind(department_id).push_bind(incident.id).push_bind(unit.id);
+        values.push_bind(incident.opened_at.naive_utc());
+        values.push_bind(dispatched_at.unwrap_or(incident.opened_at).naive_utc());
+        for time in times {
+            values.push_bind(time.map(|time| time.naive_utc()));
+        }
+    })
+    .build()
+    // The row count differs in each batch, so caching would evict the statements of live requests.
+    .persistent(false)
+    .execute(connection)
+    .await?;
+    Ok(())
+}

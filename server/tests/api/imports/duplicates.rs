@@ -1,0 +1,123 @@
+use super::support::*;
+use crate::support::*;
+
+#[sqlx::test]
+async fn second_import_of_a_file_creates_nothing(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+    for (entity_type, file) in [
+        ("incident", "Number,Date\n1,2026-03-01\n2,2026-03-01"),
+        ("incident", "Date,Time,Address\n2026-04-01,10:00,9 Elm St\n2026-04-01,10:00,4 Oak Rd"),
+        ("incident", "Date,Type\n2026-05-01,EMS\n2026-05-01,EMS"),
+        ("member", "Name,Badge\nAl Roy,7\nAl Roy,8"),
+        ("apparatus", "Unit,Type\nE1-1,Engine\nE11,Engine"),
+        (
+            "certification",
+            "Name,Course,Issued\nTest Admin,CPR,2024-01-05\nTest Admin,CPR,2026-01-05",
+        ),
+        ("occupancy", "Name,Address\nDeli,9 Elm St Suite 1\nDeli,9 Elm St Suite 2"),
+    ] {
+        let first = admin.import_file(entity_type, file).await;
+        let second = admin.import_file(entity_type, file.to_uppercase()).await;
+
+        assert_eq!([get_counts(&first), get_counts(&second)], [[2, 0, 0], [0, 2, 0]], "{file}");
+    }
+}
+
+#[sqlx::test]
+async fn repeated_row_is_skipped(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+    for (entity_type, header, row) in [
+        ("incident", "Number,Date,Unit", "1,2026-03-01,E1"),
+        ("incident", "Date,Time", "2026-04-01,10:00"),
+        ("member", "Name,Rank", "Al Roy,Captain"),
+        ("apparatus", "Unit,Type", "E1,Engine"),
+    ] {
+        let import = admin.import_file(entity_type, [header, row, row].join("\n")).await;
+
+        assert_eq!(get_counts(&import), [1, 1, 0], "{row}");
+    }
+}
+
+#[sqlx::test]
+async fn reused_number_is_another_incident(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+    let header = "Number,Date,Address,Unit\n";
+    admin.import_file("incident", format!("{header}1,2024-12-31 23:50,9 Elm St,E1")).await;
+
+    let rows = "1,2025-01-01 00:10,4 Oak Rd,E1\n1,2025-02-01 09:00,4 Oak Rd,E1\n\
+                1,2025-12-31 23:50,4 Oak Rd,E1\n1,2026-01-01 00:10,9 Elm St,E1";
+    let import = admin.import_file("incident", format!("{header}{rows}")).await;
+
+    assert_eq!(get_counts(&import), [4, 0, 0]);
+}
+
+#[sqlx::test]
+async fn units_dispatched_on_both_sides_of_new_year_share_their_incident(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+
+    let file = "Number,Unit,Dispatched\n9,E1,2025-12-31 23:58\n9,L1,2026-01-01 00:06";
+    let import = admin.import_file("incident", file).await;
+
+    assert_eq!(get_counts(&import), [1, 0, 0]);
+}
+
+#[sqlx::test]
+async fn records_entered_in_the_app_are_skipped(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+    for (path, record, entity_type, file) in [
+        (
+            "/incidents",
+            json!({"type": "ems", "address": "1 A St", "externalNumber": "0042"}),
+            "incident",
+            "Number,Date\n42,2027-01-08 23:59",
+        ),
+        (
+            "/incidents",
+            json!({"type": "ems", "address": "2 B St"}),
+            "incident",
+            "Number,Date,Address\n7,2027-01-09 12:00,2 B St",
+        ),
+        (
+            "/members",
+            json!({"name": "Al Roy", "phone": "555-0100"}),
+            "member",
+            "Name,Phone\n\"Roy, Al\",5550100",
+        ),
+        ("/apparatus", json!({"unitNumber": "E1", "kind": "Engine"}), "apparatus", "Unit\nE-1"),
+        (
+            "/occupancies",
+            json!({"name": "Mill", "address": "9 Elm Street"}),
+            "occupancy",
+            "Name,Address\nMill,9 Elm St.",
+        ),
+    ] {
+        admin.post(path, record).await.expect_success();
+
+        let import = admin.import_file(entity_type, file).await;
+
+        assert_eq!(get_counts(&import), [0, 1, 0], "{file}");
+    }
+}
+
+#[sqlx::test]
+async fn record_edited_since_its_import_is_skipped(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+    let file = "Name,Rank\nAl Roy,Lieutenant";
+    admin.import_file("member", file).await;
+    let id = get_id(&admin.get("/members?search=Roy").await.expect_success()["items"][0]);
+    admin.patch(&format!("/members/{id}"), json!({"rank": "Captain"})).await.expect_success();
+
+    let import = admin.import_file("member", file).await;
+
+    assert_eq!(get_counts(&import), [0, 1, 0]);
+}
+
+#[sqlx::test]
+async fn records_of_another_department_are_not_duplicates(pool: MySqlPool) {
+    let (app, admin) = TestApp::start_with_admin(pool).await;
+    app.create_admin().await.import_file("incident", build_incident_file(1..=2)).await;
+
+    let import = admin.import_file("incident", build_incident_file(1..=2)).await;
+
+    assert_eq!(get_counts(&import), [2, 0, 0]);
+}

@@ -1,0 +1,65 @@
+use crate::support::*;
+
+const ROSTER: &str = "Name,Rank,Phone\nZoë Ruiz,Fire Chief,555 0100\nAl Roy,Captain,\n";
+
+#[sqlx::test]
+async fn layouts_of_one_table_give_the_same_records(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+    let expected = admin.preview_file("member", ROSTER).await["sampleRecords"].clone();
+    let utf16 = format!("\u{feff}{ROSTER}").encode_utf16().flat_map(u16::to_le_bytes).collect();
+    let texts = [
+        ROSTER.replace(',', ";"),
+        ROSTER.replace(',', "\t"),
+        ROSTER.replace(',', " | "),
+        ROSTER.replace('\n', "\r\n,,\r\n\r\n"),
+        ROSTER.replace('\n', "\r"),
+        ROSTER.replace("Al Roy", "Name,Rank,Phone\nAl Roy"),
+        format!("\u{feff}{ROSTER}"),
+        format!("Roster, by name\nPrinted May 2, 2026\n\n{}", ROSTER.replace(',', ";")),
+    ];
+
+    for content in texts.map(String::into_bytes).into_iter().chain([utf16]) {
+        let preview = admin.preview_file("member", &content).await;
+
+        assert_eq!(preview["sampleRecords"], expected, "{}", String::from_utf8_lossy(&content));
+    }
+    assert_eq!(expected[0]["values"]["name"], "Zoë Ruiz");
+}
+
+#[sqlx::test]
+async fn rows_are_numbered_as_in_a_spreadsheet(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+    let file = "\nRoster\n\nName,Email\n\"Al\nRoy\",\n\n\nJo Kim,invalid\n";
+    for line_break in ["\n", "\r\n"] {
+        let preview = admin.preview_file("member", file.replace('\n', line_break)).await;
+
+        assert_eq!([&preview["headerRow"], &preview["errors"][0]["row"]], [4, 8]);
+    }
+}
+
+#[sqlx::test]
+async fn unreadable_file_is_refused_and_not_kept(pool: MySqlPool) {
+    let (app, admin) = TestApp::start_with_admin(pool).await;
+    for (content, code) in [
+        (&b""[..], "empty_file"),
+        (b" \n,,\n", "empty_file"),
+        (b"Name\nZo\xEB Ruiz", "unsupported_encoding"),
+        (b"N\0a\0m\0e\0", "unsupported_encoding"),
+        (b"\xD0\xCF\x11\xE0\xA1\xB1", "unsupported_file"),
+        (b"PK\x03\x04 truncated", "unsupported_file"),
+        (b"Name,Remark\nAl Roy,\"new\nJo Kim,\nBo Lund,", "invalid_value"),
+        (&b"a,".repeat(1001), "too_many"),
+    ] {
+        admin.post_import("member", content).await.assert_field_error("file", code);
+    }
+
+    let directory = app.state.config.media_directory.join("imports").join(&admin.department_id);
+    assert_eq!(directory.read_dir().unwrap().count(), 0);
+}
+
+#[sqlx::test]
+async fn unknown_entity_type_is_refused(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+
+    admin.post_import("hydrant", ROSTER).await.assert_field_error("entityType", "invalid_value");
+}

@@ -1,0 +1,67 @@
+use super::support::*;
+use crate::support::*;
+
+const HEADER: &str = "Date,Dispatch Time,En Route,Arrival,Cleared,Cleared Date\n";
+
+#[sqlx::test]
+async fn times_are_resolved_in_order_in_the_department_zone(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+    for (row, dispatched_at, cleared_at) in [
+        ("2026-03-01,23:58,23:59,00:04,01:00,", "2026-03-02T05:58:00Z", "2026-03-02T07:00:00Z"),
+        ("2026-03-01 00:00,0000,,,2400,", "2026-03-01T06:00:00Z", "2026-03-02T06:00:00Z"),
+        ("2026-11-01,01:55,,01:05,01:58,", "2026-11-01T06:55:00Z", "2026-11-01T07:58:00Z"),
+        ("2026-03-08,01:55,,,03:10,", "2026-03-08T07:55:00Z", "2026-03-08T08:10:00Z"),
+        ("2026-03-08,23:00,,,02:30,", "2026-03-09T04:00:00Z", "2026-03-09T07:30:00Z"),
+        ("2026-03-01,10:00,,,11:00,2026-03-03", "2026-03-01T16:00:00Z", "2026-03-03T17:00:00Z"),
+        (
+            ",2026-03-01 10:00 +0100,,,2026-03-01 05:00 EST,",
+            "2026-03-01T09:00:00Z",
+            "2026-03-01T10:00:00Z",
+        ),
+    ] {
+        let preview = admin.preview_file("incident", format!("{HEADER}{row}")).await;
+
+        assert_eq!(list_errors(&preview), json!([]), "{row}");
+        let times =
+            select_fields(&preview["sampleRecords"][0]["units"], &["dispatchedAt", "clearedAt"]);
+        assert_eq!(times, json!([[dispatched_at, cleared_at]]), "{row}");
+    }
+}
+
+#[sqlx::test]
+async fn unreadable_time_is_one_error_on_its_column(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+    for (row, column, code) in [
+        ("2026-03-01,14:30,14:34,14:31,,", "Arrival", "out_of_order"),
+        ("2026-03-01,14:30,,2026-03-01 14:00,,", "Arrival", "out_of_order"),
+        ("2026-03-08,02:30,,,,", "Dispatch Time", "nonexistent_time"),
+        ("2026-02-30,10:00,10:01,,,", "Date", "invalid_date"),
+        (",10:00,10:01,,,", "Date", "required"),
+        ("2027-01-10,10:00,,,,", "Date", "in_future"),
+        ("2026-03-01,10:00,,2026-03-01,,", "Arrival", "missing_time"),
+    ] {
+        let preview = admin.preview_file("incident", format!("{HEADER}{row}")).await;
+
+        assert_eq!(list_errors(&preview), json!([[2, column, code]]), "{row}");
+    }
+}
+
+#[sqlx::test]
+async fn column_name_can_declare_utc(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+
+    let preview =
+        admin.preview_file("incident", "Type,Alarm time (UTC)\nFire,2026-03-01 10:00").await;
+
+    assert_eq!(preview["sampleRecords"][0]["values"]["openedAt"], "2026-03-01T10:00:00Z");
+}
+
+#[sqlx::test]
+async fn incident_from_before_1970_is_stored(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+
+    admin.import_file("incident", format!("{HEADER}1962-02-01,10:00,,10:09,,")).await;
+
+    let incident = admin.get_newest_incident().await;
+    assert_eq!(incident["apparatus"][0]["onSceneAt"], "1962-02-01T16:09:00Z");
+}

@@ -1,0 +1,104 @@
+use super::support::*;
+use crate::support::*;
+
+#[sqlx::test]
+async fn preview_names_an_impossible_date_before_anything_is_written(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+    let file = build_incident_file(2..=101).replace("\n57,2026-03-01", "\n57,2026-02-30");
+
+    let preview = admin.preview_file("incident", file).await;
+
+    let error = json!({"row": 57, "column": "Alarm Time", "value": "2026-02-30 10:00", "code": "invalid_date"});
+    assert_eq!(preview["errors"], json!([error]));
+    assert_eq!([&preview["rowCount"], &preview["plannedCount"]], [100, 99]);
+    assert_eq!(admin.list_fields("/incidents", &["id"]).await, json!([]));
+}
+
+#[sqlx::test]
+async fn file_without_a_header_is_imported_once_it_is_mapped(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+    let preview = admin.preview_file("apparatus", "Truck,T1\nEngine,E1").await;
+    assert_eq!(preview["columns"][1], json!({"name": "B", "sampleValues": ["T1", "E1"]}));
+    assert_eq!(preview["missingFields"], json!(["unitNumber"]));
+    let response = admin.post_import_action(&preview, "commit", json!({})).await;
+    response.assert_field_error("mapping", "required");
+
+    let settings = json!({"mapping": {"kind": 0, "unitNumber": 1}});
+    admin.post_import_action(&preview, "preview", settings).await.expect_success();
+    admin.run_import_action(&preview, "commit").await;
+
+    let units = admin.list_fields("/apparatus", &["unitNumber", "kind"]).await;
+    assert_eq!(units, json!([["E1", "Engine"], ["T1", "Truck"]]));
+}
+
+#[sqlx::test]
+async fn chosen_header_row_is_not_a_record(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+    let preview = admin.preview_file("member", "Nom,Grade\nAl Roy,Chef").await;
+
+    let settings = json!({"headerRow": 1, "mapping": {"name": 0}});
+    let preview = admin.post_import_action(&preview, "preview", settings).await.expect_success();
+
+    assert_eq!(collect_field(&preview["columns"], "name"), ["Nom", "Grade"]);
+    assert_eq!(preview["plannedCount"], 1);
+}
+
+#[sqlx::test]
+async fn chosen_date_order_and_types_apply_to_the_import(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+    let preview = admin.preview_file("incident", "Date,Type\n03/04/2026,Signal 9").await;
+    assert_eq!(preview["isDateOrderAmbiguous"], true);
+    assert_eq!(
+        preview["typeValues"],
+        json!([{"value": "Signal 9", "type": "other", "rowCount": 1}])
+    );
+
+    for settings in [json!({"dateOrder": "day_first"}), json!({"typeMapping": {"Signal 9": "ems"}})]
+    {
+        admin.post_import_action(&preview, "preview", settings).await.expect_success();
+    }
+    admin.run_import_action(&preview, "commit").await;
+
+    let incidents = admin.list_fields("/incidents", &["openedAt", "type"]).await;
+    assert_eq!(incidents, json!([["2026-04-03T05:00:00Z", "ems"]]));
+}
+
+#[sqlx::test]
+async fn last_row_can_decide_the_date_order(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+
+    let file = format!("Date,Type\n{}13/04/2026,EMS", "03/04/2026,EMS\n".repeat(300));
+    let preview = admin.preview_file("incident", file).await;
+
+    assert_eq!(preview["dateOrder"], "day_first");
+    assert_eq!(preview["isDateOrderAmbiguous"], false);
+}
+
+#[sqlx::test]
+async fn invalid_settings_are_refused(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+    let preview = admin.preview_file("member", "Name\nAl Roy").await;
+    for (settings, field) in [
+        (json!({"mapping": {"name": 1}}), "mapping.name"),
+        (json!({"mapping": {"vin": 0}}), "mapping.vin"),
+        (json!({"headerRow": 3}), "headerRow"),
+    ] {
+        let response = admin.post_import_action(&preview, "preview", settings).await;
+
+        response.assert_field_error(field, "invalid_value");
+    }
+}
+
+#[sqlx::test]
+async fn rejected_rows_download_as_text_and_import_once_corrected(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+    let import = admin.import_file("member", "Name,Email\nAl Roy,\n=Jo Kim,jo.example.org").await;
+
+    let response = admin.get(&format!("/imports/{}/rejected-rows", get_id(&import))).await;
+
+    let file = response.expect_success().as_str().unwrap().to_owned();
+    let rows = Vec::from_iter(file.lines().skip(1));
+    assert_eq!(rows, ["3,Email: not an email address.,'=Jo Kim,jo.example.org"]);
+    let preview = admin.preview_file("member", file.replace("jo.", "jo@")).await;
+    assert_eq!(preview["sampleRecords"][0]["values"]["name"], "=Jo Kim");
+}

@@ -1,13 +1,35 @@
-import { createMember } from '@dev/api-users';
+import { type ApiMember, createMember } from '@dev/api-users';
+import { drawPng } from '@dev/images';
+import type { Page } from '@playwright/test';
 import { openIncident, setStatus } from '@test/records';
 
 import { closeIncident, fetchIncident } from '@/api/incidents';
-import { fetchReport } from '@/api/reports';
+import { createReport, fetchReport, saveReport } from '@/api/reports';
 
-import { getButton, getField, getText, pickDate } from './support/actions';
+import {
+  chooseMenuAction,
+  getButton,
+  getField,
+  getText,
+  pickDate,
+  pressSheetButton,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
+import { choosePhotos, readPrintedHtml } from './support/media';
 
 const NARRATIVE = 'Mattress fire in the rear bedroom, put out with one line.';
+
+async function createDraft(author: ApiMember, incidentId: string) {
+  const { id, version } = await createReport(author.client, { incidentId });
+  return saveReport(author.client, id, { version, narrative: NARRATIVE });
+}
+
+/** Reloads the Reports tab, and opens the only row of the list named `listName`. */
+async function openListedReport(page: Page, listName: string) {
+  await page.goto('/reports');
+  await page.getByRole('tab', { name: `${listName} (1)` }).click();
+  await getButton(page, /418 Alder Street/).click();
+}
 
 test('acceptance check 7: report time order', async ({ openApp, admin }) => {
   const { id } = await openIncident(admin, { openedAt: '2026-03-02T14:28:00-06:00' });
@@ -48,4 +70,180 @@ test('a responder submits a report prefilled from the timeline', async ({ openAp
     onSceneAt: timeline[0]!.occurredAt,
     personnelIds: [responder.member.id],
   });
+});
+
+test('a report is written, submitted, returned, fixed, approved, amended and printed', async ({
+  openApp,
+  admin,
+}) => {
+  test.slow();
+  const { id, number } = await openIncident(admin);
+  await closeIncident(admin.client, id, false);
+  const author = await openApp(await createMember(admin, 'responder'));
+  await openListedReport(author, 'No report');
+  await getField(author, 'Narrative').fill(NARRATIVE);
+  await choosePhotos(author);
+  await getButton(author, 'View photo 1').waitFor();
+  await getButton(author, 'Submit').click();
+  await getText(author, `Report ${number} submitted`).waitFor();
+
+  const reviewer = await openApp(admin);
+  await expect(reviewer.getByRole('tab', { name: /Reports/ })).toContainText('1');
+  await openListedReport(reviewer, 'Review');
+  await expect(getButton(reviewer, 'View photo 1').locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    400,
+  );
+  await getButton(reviewer, 'Return').click();
+  await getField(reviewer, 'What needs to change?').fill('Add the actions taken.');
+  await getButton(reviewer, 'Return to author').click();
+  await getText(reviewer, 'Returned to Test responder').waitFor();
+
+  await openListedReport(author, 'My drafts');
+  await expect(getText(author, 'Add the actions taken.')).toBeInViewport();
+  await getField(author, 'Actions taken').fill('Ventilated the second floor.');
+  await getButton(author, 'Submit').click();
+  await getText(author, `Report ${number} submitted`).waitFor();
+
+  await openListedReport(reviewer, 'Review');
+  await getText(reviewer, 'Ventilated the second floor.').waitFor();
+  await getButton(reviewer, 'Approve').click();
+  await pressSheetButton(reviewer, 'Approve this report?', 'Approve report');
+
+  await chooseMenuAction(reviewer, 'Amend report');
+  await getField(reviewer, 'Reason for the amendment').fill("Adjuster's figure");
+  await getButton(reviewer, 'Start amendment').click();
+  await getField(reviewer, 'Property loss').fill('3150');
+  await getButton(reviewer, 'Submit').click();
+  await getButton(reviewer, /418 Alder Street.*Amendment/).click();
+  await getButton(reviewer, 'Approve').click();
+  await pressSheetButton(reviewer, 'Approve this report?', 'Approve report');
+
+  await getButton(reviewer, 'Print or share').click();
+  const html = await readPrintedHtml(reviewer, () =>
+    pressSheetButton(reviewer, 'Print or share', 'Create PDF'),
+  );
+  expect(html).toContain(NARRATIVE);
+  expect(html).toContain('$3,150.00');
+
+  await chooseMenuAction(reviewer, 'Revisions');
+  await getButton(reviewer, /Revision 1/).click();
+  await expect(getText(reviewer, 'Unknown')).toBeVisible();
+  await reviewer.goto(`/incidents/${id}`);
+  await expect(getText(reviewer, 'Reported')).toBeVisible();
+});
+
+test('a conflict between two phones loses neither text', async ({ openApp, admin }) => {
+  const responder = await createMember(admin, 'responder');
+  const { id, incidentId } = await createDraft(responder, (await openIncident(admin)).id);
+  const [first, second] = await Promise.all([openApp(admin), openApp(responder)]);
+  for (const page of [first, second]) {
+    await page.goto(`/incidents/${incidentId}/report`);
+    await expect(getField(page, 'Narrative')).toHaveValue(NARRATIVE);
+  }
+
+  await second.context().setOffline(true);
+  await getField(second, 'Narrative').fill('From the second phone.');
+  await getField(first, 'Narrative').fill('From the first phone.');
+  await getText(first, 'Draft · saved').waitFor();
+  await second.context().setOffline(false);
+
+  await expect(getText(second, 'Updated elsewhere — reload')).toBeVisible();
+  await getButton(second, 'Reload').click();
+  await expect(getField(second, 'Narrative')).toHaveValue('From the first phone.');
+  await expect(getText(second, 'From the second phone.')).toBeInViewport();
+
+  await getButton(second, 'Add to report').click();
+  await expect
+    .poll(async () => (await fetchReport(admin.client, id)).narrative)
+    .toBe('From the first phone.\n\nFrom the second phone.');
+});
+
+test('an EMS report prints without its narrative unless it is switched on', async ({
+  openApp,
+  admin,
+}) => {
+  const { incidentId } = await createDraft(admin, (await openIncident(admin, { type: 'ems' })).id);
+  const page = await openApp(admin);
+  await page.goto(`/incidents/${incidentId}/report`);
+  const createPdf = () => pressSheetButton(page, 'Print or share', 'Create PDF');
+
+  await chooseMenuAction(page, 'Print or share');
+  expect(await readPrintedHtml(page, createPdf)).not.toContain(NARRATIVE);
+
+  await chooseMenuAction(page, 'Print or share');
+  await page.getByRole('switch', { name: /Include narrative/ }).click();
+  expect(await readPrintedHtml(page, createPdf)).toContain(NARRATIVE);
+});
+
+test('a draft is reassigned, and its new author discards it', async ({ openApp, admin }) => {
+  const responder = await createMember(admin, 'responder');
+  const { incidentId } = await createDraft(responder, (await openIncident(admin)).id);
+  const formerAuthor = await openApp(responder);
+  await openListedReport(formerAuthor, 'My drafts');
+
+  await chooseMenuAction(formerAuthor, 'Reassign author');
+  await formerAuthor.getByRole('radio', { name: /Test Admin/ }).click();
+  await pressSheetButton(formerAuthor, 'Make Test Admin the author?', 'Reassign');
+  await expect(getText(formerAuthor, 'No drafts')).toBeVisible();
+
+  const newAuthor = await openApp(admin);
+  await openListedReport(newAuthor, 'My drafts');
+  await chooseMenuAction(newAuthor, 'Discard draft');
+  await pressSheetButton(newAuthor, 'Discard this draft?', 'Discard draft');
+  await expect(getText(newAuthor, 'No drafts')).toBeVisible();
+  expect((await fetchIncident(admin.client, incidentId)).reportStatus).toBe('none');
+});
+
+test('an unsent photo survives a restart, and uploads at 1600 px', async ({ openApp, admin }) => {
+  const { id, incidentId } = await createDraft(admin, (await openIncident(admin)).id);
+  const page = await openApp(admin);
+  await page.goto(`/incidents/${incidentId}/report`);
+  await page.route('**/media', (route) => route.abort());
+  await choosePhotos(page, [drawPng(2000, 1000)]);
+  const image = getButton(page, 'View photo 1').locator('img');
+  await image.waitFor();
+
+  await page.reload();
+  await expect(image).toHaveJSProperty('naturalWidth', 1600);
+  await page.unroute('**/media');
+
+  await expect.poll(async () => (await fetchReport(admin.client, id)).photoKeys).toHaveLength(1);
+});
+
+test('a file that is not an image blocks Submit until it is removed', async ({
+  openApp,
+  admin,
+}) => {
+  const { incidentId, incident } = await createDraft(admin, (await openIncident(admin)).id);
+  const page = await openApp(admin);
+  await page.goto(`/incidents/${incidentId}/report`);
+
+  await choosePhotos(page, [Buffer.from('not an image')]);
+  await getText(page, 'Failed').waitFor();
+  await getButton(page, 'Submit').click();
+  await expect(getText(page, 'Remove the photos that failed, then submit.')).toBeInViewport();
+
+  await getButton(page, 'Remove photo 1').click();
+  await pressSheetButton(page, 'Remove this photo?', 'Remove');
+  await getButton(page, 'Submit').click();
+  await expect(getText(page, `Report ${incident.number} submitted`)).toBeVisible();
+});
+
+test("a report shows the department's date and time on a phone in another zone", async ({
+  openApp,
+  admin,
+}) => {
+  const { id, number } = await openIncident(admin, { openedAt: '2026-03-02T23:30:00-06:00' });
+  const page = await openApp(admin, { timezoneId: 'Asia/Tokyo' });
+  await page.goto(`/incidents/${id}/report`);
+  await getField(page, 'Narrative').fill(NARRATIVE);
+  await pickDate(page, 'Cleared', '2026-03-03T00:20');
+  await getButton(page, 'Submit').click();
+  await getText(page, `Report ${number} submitted`).waitFor();
+
+  await page.goto(`/incidents/${id}/report`);
+
+  await expect(getText(page, 'Mar 2, 2026, 23:30')).toBeVisible();
+  await expect(getText(page, 'Mar 3, 00:20')).toBeVisible();
 });

@@ -64,9 +64,15 @@ export class FakeImages implements ImagesAdapter {
     Promise.all(Array.from({ length: this.pickedCount }, () => this.writeImage())),
   );
 
-  readonly resizeImage = jest.fn(async (uri: string) => this.writeImage(this.files.readFile(uri)));
+  readonly resizeImage = jest.fn(
+    async (uri: string) => (await this.files.cache.importFile(uri, this.createPath())).uri,
+  );
 
-  private async writeImage(content = new ArrayBuffer(64)) {
-    return (await this.files.cache.writeFile(`picker/${++this.fileCount}.jpg`, content)).uri;
+  private async writeImage() {
+    return (await this.files.cache.writeFile(this.createPath(), new ArrayBuffer(64))).uri;
+  }
+
+  private createPath() {
+    return `picker/${++this.fileCount}.jpg`;
   }
 }

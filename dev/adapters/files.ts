@@ -4,25 +4,31 @@ export function downloadFile({ name, uri }: Pick<StoredFile, 'name' | 'uri'>): v
   Object.assign(document.createElement('a'), { href: uri, download: name }).click();
 }
 
-function describeBlob(path: string, blob: Blob): StoredFile {
-  const name = path.slice(path.lastIndexOf('/') + 1);
-  return { name, uri: URL.createObjectURL(blob), sizeBytes: blob.size };
-}
-
 async function readBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
 }
 
 /** Keeps files in the browser's Cache Storage, which survives a reload. */
 function createFileStore(cacheName: string): FileStore {
+  // A file keeps one URI, as on a phone. An image would reload with each new object URL.
+  const filesByPath = new Map<string, StoredFile>();
+
   async function findFile(path: string) {
-    const response = await (await caches.open(cacheName)).match(`/${path}`);
-    return response ? describeBlob(path, await response.blob()) : null;
+    const blob = await (await caches.match(`/${path}`, { cacheName }))?.blob();
+    if (!blob) return null;
+    return filesByPath.get(path) ?? registerBlob(path, blob);
+  }
+
+  function registerBlob(path: string, blob: Blob): StoredFile {
+    const name = path.slice(path.lastIndexOf('/') + 1);
+    const file = { name, uri: URL.createObjectURL(blob), sizeBytes: blob.size };
+    filesByPath.set(path, file);
+    return file;
   }
 
   async function writeBlob(path: string, blob: Blob) {
     await (await caches.open(cacheName)).put(`/${path}`, new Response(blob));
-    return describeBlob(path, blob);
+    return registerBlob(path, blob);
   }
 
   async function deleteFile(path: string) {

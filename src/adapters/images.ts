@@ -8,6 +8,6 @@ export interface ImagesAdapter {
    * `maxCount`. It rejects with `CameraPermissionError` when camera access is denied.
    */
   pickImages: (source: ImageSource, maxCount: number) => Promise<string[]>;
-  /** Returns the URI of a temporary, upright JPEG whose long edge is at most `maxEdgePx`. */
+  /** Replaces a picked file with an upright JPEG of at most `maxEdgePx`, and returns its URI. */
   resizeImage: (uri: string, maxEdgePx: number) => Promise<string>;
 }

@@ -51,13 +51,20 @@ export function hasSameContent(first: ReportFormValues, second: ReportFormValues
   return listDifferentFields(first, second).length === 0;
 }
 
-/** Returns the non-blank fields of `own` that loading `other` would lose. */
-export function pickConflictingValues(own: ReportFormValues, other: ReportFormValues) {
-  const fields = listDifferentFields(own, other);
-  return pickFields(
-    own,
-    fields.filter((field) => normalizeField(own, field) !== ''),
+/**
+ * Returns what the member entered in `own`, starting from `original`, that `other` lacks. Reusing a
+ * field that they never edited would undo the other member's change to it.
+ */
+export function pickConflictingValues(
+  own: ReportFormValues,
+  original: ReportFormValues,
+  other: ReportFormValues,
+) {
+  const editedFields = listDifferentFields(own, original);
+  const fields = listDifferentFields(own, other).filter(
+    (field) => editedFields.includes(field) && normalizeField(own, field) !== '',
   );
+  return pickFields(own, fields);
 }
 
 function mergeText(current: string, own = ''): string {

@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -19,6 +20,13 @@ function launchLibrary(maxCount: number) {
     selectionLimit: maxCount,
     orderedSelection: true,
   });
+}
+
+/** The picker's copy has the photo's metadata, and sign-out would not delete it. */
+function deletePickerCopy(uri: string) {
+  if (!uri.startsWith(Paths.cache.uri)) return;
+  const file = new File(uri);
+  if (file.exists) file.delete();
 }
 
 export const nativeImages: ImagesAdapter = {
@@ -43,6 +51,7 @@ export const nativeImages: ImagesAdapter = {
       return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
     } finally {
       nativeObjects.forEach((object) => object.release());
+      deletePickerCopy(uri);
     }
   },
 };

@@ -3,7 +3,7 @@ import { FormProvider } from 'react-hook-form';
 import type { Incident, IncidentDetail, Report } from '@/api/schema';
 import { ApparatusSectionField } from '@/components/apparatus/apparatus-section-field';
 import { Screen } from '@/components/common/screen';
-import { Section } from '@/components/common/section';
+import { GroupHeading, Section } from '@/components/common/section';
 import { FormLayout } from '@/components/forms/form-layout';
 import { ResponseTimeFields } from '@/components/forms/response-time-fields';
 import { TextField } from '@/components/forms/text-field';
@@ -57,6 +57,7 @@ export function ReportEditor({ incident, detail, report }: ReportEditorProps) {
           />
         }
       >
+        <GroupHeading title={incident.address} detail={t(`incidents.types.${incident.type}`)} />
         {report && <ReviewNotices report={report} />}
         <ConflictCopies incidentId={incident.id} onReuse={editor.addValues} />
         <Section

@@ -12,6 +12,7 @@ import { Button } from '@/components/ui/button';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
 import { usePermission } from '@/hooks/departments/use-department';
 import { useReportActions } from '@/hooks/reports/use-report-actions';
+import { joinDetails } from '@/lib/text';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
@@ -34,10 +35,11 @@ export function ReportView({
 
   return (
     <Screen
-      title={t('reports.titleWithNumber', { number: incident.number })}
-      subtitle={
-        isAmended ? t('reports.revisions.number', { number: report.revisionCount }) : undefined
-      }
+      title={incident.number}
+      subtitle={joinDetails(
+        t('reports.title'),
+        isAmended && t('reports.revisions.number', { number: report.revisionCount }),
+      )}
       actions={<ReportMenu incidentId={incident.id} report={report} />}
     >
       <ScrollContent onRefresh={onRefresh}>

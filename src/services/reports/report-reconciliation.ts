@@ -51,15 +51,19 @@ export async function reloadReport(department: DepartmentServices, incidentId: s
   const { client, queryClient, reportDrafts } = department;
   const incident = await fetchIncident(client, incidentId);
   const report = incident.report?.isReadable && (await fetchReport(client, incident.report.id));
-  const loadedValues = report
-    ? buildStoredValues(report)
-    : buildPrefilledValues(incident, incident.timeline);
+  const prefilledValues = buildPrefilledValues(incident, incident.timeline);
 
   cacheIncident(queryClient, incident);
   if (report) cacheReport(queryClient, report);
   const draft = reportDrafts.getDraft(incidentId);
   if (draft) {
-    const values = pickConflictingValues(draft.values, loadedValues);
+    // Once the draft's own report is gone or unreadable, its synced entries are kept as well.
+    const base = report && report.id === draft.reportId ? draft.base : undefined;
+    const values = pickConflictingValues(
+      draft.values,
+      base ? buildStoredValues(base) : prefilledValues,
+      report ? buildStoredValues(report) : prefilledValues,
+    );
     reportDrafts.setConflictCopy({ id: randomUUID(), incidentId, values });
   }
   deleteDraftAndMutations(department, incidentId);

@@ -1,5 +1,7 @@
 import { createMember } from '@dev/api-users';
-import { openIncident } from '@test/records';
+import { REPORTS } from '@test/fake-server/incident-records';
+import { throwProblem } from '@test/fake-server/responses';
+import { openIncident, setStatus } from '@test/records';
 import {
   advanceTime,
   createTestDepartment,
@@ -10,8 +12,10 @@ import {
 } from '@test/render-app';
 import { screen } from '@testing-library/react-native';
 
+import { CameraPermissionError } from '@/adapters/images';
 import { fetchIncident } from '@/api/incidents';
-import { fetchReport, saveReport } from '@/api/reports';
+import { createReport, fetchReport, saveReport, submitReport } from '@/api/reports';
+import { POLL_INTERVAL_MS } from '@/hooks/common/use-polling';
 
 const NARRATIVE = 'Mattress fire in the rear bedroom.';
 const SYNC_DURATION_MS = 5000;
@@ -29,7 +33,7 @@ async function renderEditor(memberNames = []) {
     const { report } = await fetchIncident(admin.client, id);
     return report && fetchReport(admin.client, report.id);
   }
-  return { server, admin, phone, url, fetchSyncedReport };
+  return { server, admin, phone, url, incidentId: id, fetchSyncedReport };
 }
 
 test('opening the editor without typing starts no report', async () => {
@@ -112,4 +116,170 @@ test('personnel chosen across two searches are all saved', async () => {
   await pressControl('José Ortega', 'checkbox');
 
   expect((await fetchSyncedReport()).personnelIds).toHaveLength(2);
+});
+
+test('a submission is confirmed only once the server has it', async () => {
+  const { phone } = await renderEditor();
+  phone.setConnected(false);
+  await fillField('Narrative', NARRATIVE);
+
+  await pressControl('Submit');
+  expect(screen.getByText(/It will be sent when you have a signal/)).toBeVisible();
+  expect(screen.queryByText(/submitted/i)).toBeNull();
+
+  phone.setConnected(true);
+  expect(await screen.findByText('Report 2027-0001 submitted')).toBeVisible();
+});
+
+test('a queued submission can be canceled to keep editing', async () => {
+  const { phone, url, fetchSyncedReport } = await renderEditor();
+  phone.setConnected(false);
+  await fillField('Narrative', NARRATIVE);
+  await pressControl('Submit');
+  await restartApp(phone, url);
+
+  await pressControl('Cancel and keep editing');
+  phone.setConnected(true);
+
+  expect(await fetchSyncedReport()).toMatchObject({ status: 'draft', narrative: NARRATIVE });
+});
+
+test('a draft written offline is listed on the Reports tab', async () => {
+  const { phone } = await renderEditor();
+  phone.setConnected(false);
+  await fillField('Narrative', NARRATIVE);
+
+  await restartApp(phone, '/reports');
+  await pressControl('My drafts (1)', 'tab');
+
+  expect(screen.getByText('418 Alder Street')).toBeVisible();
+});
+
+test('a stale cached report is replaced on opening, and the next edit causes no conflict', async () => {
+  const { admin, phone, url, fetchSyncedReport } = await renderEditor();
+  await fillField('Narrative', 'Smoke');
+  const { id, version } = await fetchSyncedReport();
+  await saveReport(admin.client, id, { version, narrative: NARRATIVE });
+
+  await restartApp(phone, url);
+  await fillField('Injuries', '2');
+
+  expect(await fetchSyncedReport()).toMatchObject({ narrative: NARRATIVE, injuries: 2 });
+});
+
+test('the second member to start a report is told the author, and keeps their text', async () => {
+  const { admin, phone } = await createTestDepartment();
+  const { id } = await openIncident(admin);
+  await phone.signIn(await createMember(admin, 'responder'));
+  await renderApp(phone, `/incidents/${id}/report`);
+  await fillField('Narrative', NARRATIVE);
+  await createReport(admin.client, { incidentId: id });
+  await advanceTime(SYNC_DURATION_MS);
+  expect(screen.getByText('Test Admin already started this report')).toBeVisible();
+
+  await pressControl('Reload');
+  await restartApp(phone, `/incidents/${id}/report`);
+
+  expect(screen.getByText('Test Admin is the author')).toBeVisible();
+  expect(screen.getByText(NARRATIVE)).toBeVisible();
+});
+
+test('an edit to a report that was submitted elsewhere is kept beside it', async () => {
+  const { admin, fetchSyncedReport } = await renderEditor();
+  await fillField('Narrative', NARRATIVE);
+  const { id, version } = await fetchSyncedReport();
+  await submitReport(admin.client, id, version);
+  await fillField('Actions taken', 'Ventilated');
+  await advanceTime(SYNC_DURATION_MS);
+
+  await pressControl('Reload');
+
+  expect(screen.getByText(NARRATIVE)).toBeVisible();
+  expect(screen.getByText('Ventilated')).toBeVisible();
+});
+
+test('the text of a report that was discarded elsewhere can start a new one', async () => {
+  const { server, fetchSyncedReport } = await renderEditor();
+  await fillField('Narrative', NARRATIVE);
+  const { id } = await fetchSyncedReport();
+  server.router.database.departments[0].getTable(REPORTS).deleteRow(id);
+  await advanceTime(POLL_INTERVAL_MS);
+
+  await pressControl('Reload');
+  await pressControl('Add to report');
+
+  expect(await fetchSyncedReport()).toMatchObject({ narrative: NARRATIVE });
+});
+
+test('a draft started mid-call takes the times and personnel recorded since', async () => {
+  const { admin, incidentId, fetchSyncedReport } = await renderEditor();
+  await fillField('Narrative', NARRATIVE);
+  const { timeline } = await setStatus(admin, incidentId, 'on_scene');
+  await advanceTime(POLL_INTERVAL_MS);
+
+  await pressControl(/Add times from the timeline/);
+  await pressControl(/Add others who were on the call/);
+
+  expect(await fetchSyncedReport()).toMatchObject({
+    onSceneAt: timeline[0].occurredAt,
+    personnelIds: [admin.member.id],
+  });
+});
+
+test('a failed submission keeps the photos', async () => {
+  await renderEditor();
+  await pressControl('Camera');
+
+  await pressControl('Submit');
+
+  expect(screen.getByText('Write at least 20 characters.')).toBeVisible();
+  expect(screen.getByLabelText('View photo 1')).toBeVisible();
+});
+
+test('a 21st photo is refused', async () => {
+  const { phone, fetchSyncedReport } = await renderEditor();
+  phone.images.pickedCount = 21;
+
+  await pressControl('Library');
+
+  expect(screen.getByText(/The limit is 20 photos/)).toBeVisible();
+  expect((await fetchSyncedReport()).photoKeys).toHaveLength(20);
+});
+
+test('a denied camera permission says how to allow it', async () => {
+  const { phone } = await renderEditor();
+  phone.images.pickImages.mockRejectedValue(new CameraPermissionError());
+
+  await pressControl('Camera');
+
+  expect(screen.getByText(/Turn it on in Settings/)).toBeVisible();
+});
+
+test('a full server disk is shown, and the draft stays', async () => {
+  const { server, phone, url } = await renderEditor();
+  server.router.addRoute('post', '/media', () => throwProblem(507, 'storage_full'));
+  await fillField('Narrative', NARRATIVE);
+
+  await pressControl('Camera');
+  await advanceTime(POLL_INTERVAL_MS);
+  await restartApp(phone, url);
+
+  expect(screen.getByText(/The server is out of storage space/)).toBeVisible();
+  expect(screen.getByLabelText('Narrative')).toHaveDisplayValue(NARRATIVE);
+});
+
+test("a queued photo's missing file shows an error, and a later status change syncs", async () => {
+  const { admin, phone, incidentId } = await renderEditor();
+  phone.setConnected(false);
+  await pressControl('Camera');
+  phone.files.clearDirectory('documents');
+  await restartApp(phone, `/incidents/${incidentId}`);
+
+  await pressControl('On Scene');
+  phone.setConnected(true);
+  await advanceTime(POLL_INTERVAL_MS);
+
+  expect((await fetchIncident(admin.client, incidentId)).ownState).toBe('on_scene');
+  await pressControl(/a photo failed to upload/);
+  expect(screen.getByText(/A photo is no longer on this phone/)).toBeVisible();
 });

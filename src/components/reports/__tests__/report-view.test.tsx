@@ -1,0 +1,59 @@
+import { createMember } from '@dev/api-users';
+import { throwProblem } from '@test/fake-server/responses';
+import { openIncident } from '@test/records';
+import { createTestDepartment, fillField, pressControl, renderApp } from '@test/render-app';
+import { screen } from '@testing-library/react-native';
+
+import { createReport, saveReport, submitReport } from '@/api/reports';
+
+const NARRATIVE = 'Mattress fire in the rear bedroom.';
+
+async function renderSubmittedReport(reader: 'admin' | 'author') {
+  const { server, admin, phone } = await createTestDepartment();
+  const author = await createMember(admin, 'responder');
+  const incidentId = (await openIncident(admin)).id;
+  const { id, version } = await createReport(author.client, { incidentId });
+  const saved = await saveReport(author.client, id, { version, narrative: NARRATIVE });
+  await submitReport(author.client, id, saved.version);
+  await phone.signIn({ admin, author }[reader]);
+  await renderApp(phone, `/incidents/${incidentId}/report`);
+  await screen.findByText(NARRATIVE);
+  return { server, phone };
+}
+
+test('the author can neither edit nor review a submitted report', async () => {
+  await renderSubmittedReport('author');
+
+  expect(screen.queryByLabelText('Narrative')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+});
+
+test('Approve is disabled while the incident is open', async () => {
+  await renderSubmittedReport('admin');
+
+  expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
+});
+
+test('a return that the server refuses keeps the comment', async () => {
+  const { server } = await renderSubmittedReport('admin');
+  server.router.addRoute('post', '/reports/{id}/return', () =>
+    throwProblem(409, 'version_conflict'),
+  );
+  await pressControl('Return');
+  await fillField('What needs to change?', 'Add the times.');
+
+  await pressControl('Return to author');
+
+  expect(screen.getByText('Updated elsewhere — reload')).toBeVisible();
+  expect(screen.getByLabelText('What needs to change?')).toHaveDisplayValue('Add the times.');
+});
+
+test('printing offline says that it needs a connection', async () => {
+  const { phone } = await renderSubmittedReport('author');
+  phone.setConnected(false);
+
+  await pressControl('Print or share');
+  await pressControl('Create PDF');
+
+  expect(screen.getByText(/Printing needs a connection/)).toBeVisible();
+});

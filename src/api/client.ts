@@ -55,6 +55,8 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     const headers = {
       Authorization: credentials && `Bearer ${credentials.getAccessToken()}`,
       'X-Department-Id': departmentId,
+      // The app stores downloads itself. A copy in the system's HTTP cache would outlive sign-out.
+      'Cache-Control': config.responseType && 'no-store',
     };
     return readResponse(axios.request({ ...config, headers }));
   }

@@ -4,7 +4,7 @@ import { openIncident, setStatus } from '@test/records';
 import { closeIncident, fetchIncident } from '@/api/incidents';
 import { fetchReport } from '@/api/reports';
 
-import { getButton, getField, getText } from './support/actions';
+import { getButton, getField, getText, pressSheetButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const NARRATIVE = 'Mattress fire in the rear bedroom, put out with one line.';
@@ -57,7 +57,7 @@ test('an unreachable server shows cached screens after a cold start', async ({
   await expect(getText(page, 'Offline')).toBeVisible();
 });
 
-test('a status rejected on replay is listed with its reason and its incident', async ({
+test('a status rejected on replay is listed with its reason until it is discarded', async ({
   openApp,
   admin,
 }) => {
@@ -75,5 +75,7 @@ test('a status rejected on replay is listed with its reason and its incident', a
   await getButton(page, 'View').click();
   await expect(page.getByRole('heading', { name: number })).toBeVisible();
   await getButton(page, 'Back').click();
-  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+  await getButton(page, 'Discard').click();
+  await pressSheetButton(page, 'Discard this item?', 'Discard');
+  await expect(getText(page, 'Everything is sent')).toBeVisible();
 });

@@ -2,6 +2,7 @@ import {
   dehydrate,
   type DehydratedState,
   hydrate,
+  type InfiniteData,
   type Query,
   QueryClient,
 } from '@tanstack/react-query';
@@ -16,6 +17,7 @@ const QUERY_SCOPE = 'queries';
 const CACHE_VERSION = 1;
 
 const MAX_CACHED_QUERIES = 400;
+const MAX_RETAINED_PAGES = 5;
 const STALE_TIME_MS = 5000;
 
 interface StoredQuery {
@@ -51,6 +53,7 @@ export function createQueryCache(parentStorage: KeyValueStorage) {
 
     const { queries } = dehydrate(queryClient, {
       shouldDehydrateQuery: (other) => other === query,
+      serializeData: truncatePages,
     });
     storage.setItem(query.queryHash, JSON.stringify({ version: CACHE_VERSION, query: queries[0] }));
     storedStates.set(query, query.state);
@@ -68,6 +71,10 @@ export function createQueryCache(parentStorage: KeyValueStorage) {
 
   const unsubscribe = cache.subscribe((event) => {
     if (event.type === 'removed') storage.removeItem(event.query.queryHash);
+    if (event.type === 'observerRemoved' && event.query.getObserversCount() === 0) {
+      const data = truncatePages(event.query.state.data);
+      if (data !== event.query.state.data) event.query.setState({ data });
+    }
     if (event.type !== 'updated') return;
     if (event.action.type === 'success') {
       storeQuery(event.query);
@@ -91,6 +98,16 @@ export function createQueryCache(parentStorage: KeyValueStorage) {
       queryClient.clear();
       unsubscribe();
     },
+  };
+}
+
+/** Bounds a paged list, every page of which would be stored, restored and refetched in sequence. */
+function truncatePages(data: unknown): unknown {
+  const { pages, pageParams } = (data ?? {}) as Partial<InfiniteData<unknown>>;
+  if (!pages || !pageParams || pages.length <= MAX_RETAINED_PAGES) return data;
+  return {
+    pages: pages.slice(0, MAX_RETAINED_PAGES),
+    pageParams: pageParams.slice(0, MAX_RETAINED_PAGES),
   };
 }
 

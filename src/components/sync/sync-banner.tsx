@@ -13,6 +13,7 @@ import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useNow } from '@/hooks/common/use-now';
 import { useIsOffline } from '@/hooks/common/use-services';
+import { DepartmentServicesContext } from '@/hooks/departments/use-department';
 import { useSelectedMembership } from '@/hooks/departments/use-memberships';
 import { useDataUpdatedAt } from '@/hooks/sync/use-data-updated-at';
 import { useQueueSummary } from '@/hooks/sync/use-queue-summary';
@@ -85,10 +86,11 @@ interface BannerProps {
 function Banner({ tone, icon, title, detail, isLink, linkLabel }: BannerProps) {
   const Container = isLink ? Pressable : View;
   const classes = TONE_CLASSES[tone];
+  const unsentPath = use(DepartmentServicesContext) ? '/unsent' : '/departments/unsent';
   return (
     <View role="status" aria-live="polite" className={classes.tint}>
       <Container
-        onPress={isLink ? () => router.navigate('/unsent') : undefined}
+        onPress={isLink ? () => router.navigate(unsentPath) : undefined}
         className={cn('flex-row items-center gap-2 py-2 pl-4 pr-3', isLink && 'min-h-12')}
       >
         <Icon as={icon} color={tone} size={16} />

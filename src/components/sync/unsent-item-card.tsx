@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { use } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
@@ -6,7 +7,8 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useNow } from '@/hooks/common/use-now';
-import { useMemberships, useSelectedMembership } from '@/hooks/departments/use-memberships';
+import { DepartmentServicesContext } from '@/hooks/departments/use-department';
+import { useMemberships } from '@/hooks/departments/use-memberships';
 import { type UploadState, useUploadState } from '@/hooks/sync/use-upload-states';
 import { formatTimeAgo } from '@/lib/instants';
 import { joinDetails } from '@/lib/text';
@@ -49,7 +51,7 @@ interface UnsentItemCardProps {
 export function UnsentItemCard({ mutation, isBlocked, onRetry, onDiscard }: UnsentItemCardProps) {
   const { label, status, createdAt, departmentId } = mutation;
   const now = useNow();
-  const isInOpenDepartment = useSelectedMembership()?.department.id === departmentId;
+  const isInOpenDepartment = use(DepartmentServicesContext)?.departmentId === departmentId;
   const membership = useMemberships().data?.find(
     ({ department }) => department.id === departmentId,
   );
@@ -86,7 +88,7 @@ export function UnsentItemCard({ mutation, isBlocked, onRetry, onDiscard }: Unse
               variant="outline"
               className="grow px-3"
               label={t('sync.list.open')}
-              onPress={() => router.dismissTo(recordPath)}
+              onPress={() => router.push(recordPath)}
             />
           )}
           <Button

@@ -1,3 +1,5 @@
+import { QueryObserver } from '@tanstack/react-query';
+
 import { createQueryCache } from '../query-cache';
 
 function createStorage(items = new Map<string, string>()) {
@@ -28,4 +30,31 @@ test('a full cache evicts its oldest result and keeps a prefetch in flight', () 
 
   expect(queryClient.getQueryState(['prefetch'])).toMatchObject({ fetchStatus: 'fetching' });
   expect(queryClient.getQueryState([0])).toBeUndefined();
+});
+
+function buildPagedData(pageCount: number) {
+  const indexes = Array.from({ length: pageCount }, (_, index) => index);
+  return { pages: indexes, pageParams: indexes };
+}
+
+test('only the first five pages of a list are stored', () => {
+  const storage = createStorage();
+
+  createQueryCache(storage).queryClient.setQueryData(['list'], buildPagedData(8));
+
+  expect(createQueryCache(storage).queryClient.getQueryData(['list'])).toEqual(buildPagedData(5));
+});
+
+test('a list keeps all its pages until its last observer is removed', () => {
+  const { queryClient } = createQueryCache(createStorage());
+  const unsubscribe = new QueryObserver(queryClient, {
+    queryKey: ['list'],
+    enabled: false,
+  }).subscribe(() => {});
+  queryClient.setQueryData(['list'], buildPagedData(8));
+  expect(queryClient.getQueryData(['list'])).toEqual(buildPagedData(8));
+
+  unsubscribe();
+
+  expect(queryClient.getQueryData(['list'])).toEqual(buildPagedData(5));
 });

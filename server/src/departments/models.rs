@@ -7,6 +7,7 @@ use uuid::Uuid;
 use crate::database::impl_text_column;
 use crate::members::Permission;
 use crate::members::models::Member;
+use crate::neris::models::NerisSettings;
 use crate::time_zone::TimeZone;
 use crate::values::RequiredShortText;
 
@@ -27,6 +28,9 @@ pub struct Department {
     pub name: String,
     pub r#type: DepartmentType,
     pub time_zone: String,
+    /// Null while NERIS is disabled.
+    #[schema(required)]
+    pub neris: Option<NerisSettings>,
     pub created_at: DateTime<Utc>,
 }
 

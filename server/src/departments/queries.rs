@@ -1,9 +1,35 @@
+use chrono::{DateTime, Utc};
 use sqlx::MySqlConnection;
 use uuid::Uuid;
 
 use super::models::{Department, DepartmentType, Membership};
 use crate::http::{ApiResult, Page, PageQuery};
 use crate::members::queries::get_member;
+use crate::neris::models::NerisSettings;
+
+struct DepartmentRow {
+    id: Uuid,
+    name: String,
+    r#type: DepartmentType,
+    time_zone: String,
+    created_at: DateTime<Utc>,
+    neris_id: Option<String>,
+    neris_default_city: Option<String>,
+    neris_default_state: Option<String>,
+}
+
+impl From<DepartmentRow> for Department {
+    fn from(row: DepartmentRow) -> Self {
+        let DepartmentRow { id, name, r#type, time_zone, created_at, .. } = row;
+        let neris = match (row.neris_id, row.neris_default_city, row.neris_default_state) {
+            (Some(neris_id), Some(default_city), Some(default_state)) => {
+                Some(NerisSettings { neris_id, default_city, default_state })
+            }
+            _ => None,
+        };
+        Self { id, name, r#type, time_zone, neris, created_at }
+    }
+}
 
 pub async fn insert_department(
     connection: &mut MySqlConnection,
@@ -27,13 +53,15 @@ pub async fn get_department(
     id: Uuid,
 ) -> sqlx::Result<Department> {
     sqlx::query_as!(
-        Department,
-        "SELECT id, name, type AS `type: DepartmentType`, time_zone, created_at
+        DepartmentRow,
+        "SELECT id, name, type AS `type: DepartmentType`, time_zone, created_at,
+                neris_id, neris_default_city, neris_default_state
          FROM departments WHERE id = ?",
         id,
     )
     .fetch_one(connection)
     .await
+    .map(Department::from)
 }
 
 /// Locks the department. Every transaction that writes its profile, members or invites starts here,
@@ -43,24 +71,33 @@ pub async fn lock_department(
     id: Uuid,
 ) -> sqlx::Result<Department> {
     sqlx::query_as!(
-        Department,
-        "SELECT id, name, type AS `type: DepartmentType`, time_zone, created_at
+        DepartmentRow,
+        "SELECT id, name, type AS `type: DepartmentType`, time_zone, created_at,
+                neris_id, neris_default_city, neris_default_state
          FROM departments WHERE id = ? FOR UPDATE",
         id,
     )
     .fetch_one(connection)
     .await
+    .map(Department::from)
 }
 
 pub async fn update_department(
     connection: &mut MySqlConnection,
     department: &Department,
 ) -> sqlx::Result<()> {
+    let neris = department.neris.as_ref();
     sqlx::query!(
-        "UPDATE departments SET name = ?, type = ?, time_zone = ? WHERE id = ?",
+        "UPDATE departments
+         SET name = ?, type = ?, time_zone = ?, neris_id = ?, neris_default_city = ?,
+             neris_default_state = ?
+         WHERE id = ?",
         department.name,
         department.r#type,
         department.time_zone,
+        neris.map(|settings| &settings.neris_id),
+        neris.map(|settings| &settings.default_city),
+        neris.map(|settings| &settings.default_state),
         department.id,
     )
     .execute(connection)

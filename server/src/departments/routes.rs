@@ -41,6 +41,7 @@ async fn create_department(
         name: request.name.into(),
         r#type: request.r#type,
         time_zone: request.time_zone.name().to_owned(),
+        neris: None,
         created_at: now,
     };
 

@@ -87,7 +87,7 @@ pub async fn list_unreported_keys(
         "SELECT id, opened_at, number_sequence
          FROM incidents FORCE INDEX (incidents_by_report_status)
          WHERE department_id = ? AND report_status = 'none' AND status = 'closed'
-           AND voided_at IS NULL
+           AND voided_at IS NULL AND is_imported = FALSE
            AND (? IS NULL OR opened_at < ? OR (opened_at = ? AND number_sequence < ?))
          ORDER BY opened_at DESC, number_sequence DESC LIMIT ?",
         department_id,

@@ -9,6 +9,8 @@ use uuid::Uuid;
 
 use crate::database::impl_text_column;
 use crate::incidents::models::IncidentType;
+use crate::neris::models::{NerisChecklistItem, NerisPrefill};
+use crate::neris::section::NerisSection;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, Encode, Decode)]
 #[serde(rename_all = "snake_case")]
@@ -53,6 +55,13 @@ pub struct Report {
     pub amendment_reason: Option<String>,
     /// The number of approvals so far, which is the number of the newest revision.
     pub revision_count: u32,
+    /// What the saved NERIS section still needs, in the order of its fields. An item blocks only
+    /// the export. Empty when the section is complete, and null while NERIS is disabled.
+    #[schema(required)]
+    pub neris_checklist: Option<Vec<NerisChecklistItem>>,
+    /// Null while NERIS is disabled.
+    #[schema(required)]
+    pub neris_prefill: Option<NerisPrefill>,
     pub updated_at: DateTime<Utc>,
 }
 
@@ -77,6 +86,9 @@ pub struct ReportContent {
     pub property_loss: Option<Decimal>,
     pub injuries: i32,
     pub photo_keys: Vec<Uuid>,
+    /// Null until a section is saved.
+    #[schema(required)]
+    pub neris: Option<NerisSection>,
 }
 
 /// The latest review. A return stays until the next review, and an approval until an amendment.
@@ -103,6 +115,10 @@ pub struct ReportIncident {
     pub external_number: Option<String>,
     pub r#type: IncidentType,
     pub address: String,
+    #[schema(required)]
+    pub lat: Option<f64>,
+    #[schema(required)]
+    pub lng: Option<f64>,
     pub opened_at: DateTime<Utc>,
     #[schema(required)]
     pub closed_at: Option<DateTime<Utc>>,

@@ -1,6 +1,7 @@
 //! Queries that read one report.
 
 use sqlx::MySqlConnection;
+use sqlx::types::Json;
 use uuid::Uuid;
 
 use super::access::can_read_report;
@@ -9,11 +10,14 @@ use super::models::{
     ReportStatus, ReportSummary,
 };
 use super::revisions::get_revision;
+use crate::departments::queries::get_department;
 use crate::http::{ApiError, ApiResult};
 use crate::incidents::models::IncidentType;
 use crate::incidents::numbering::IncidentNumber;
 use crate::media::references::{MediaOwner, MediaOwnerType, list_media_keys};
 use crate::members::CurrentMember;
+use crate::neris::record::apply_neris_settings;
+use crate::neris::section::NerisSection;
 
 /// Returns the report to one of its readers. An approved report comes from its newest revision,
 /// so a later change to a member, a unit or the incident does not alter it.
@@ -43,7 +47,8 @@ pub(super) async fn get_current_report(
                 review_comment, returned_by, returned_at, approved_by, approved_at,
                 amendment_reason, revision_count, reports.updated_at,
                 number_year, number_sequence, external_number, type AS `type: IncidentType`,
-                address, opened_at, closed_at, voided_at
+                address, lat, lng, opened_at, closed_at, voided_at,
+                neris AS `neris: Json<NerisSection>`
          FROM reports
          JOIN incidents
            ON incidents.department_id = reports.department_id AND incidents.id = incident_id
@@ -63,7 +68,7 @@ pub(super) async fn get_current_report(
         None => None,
     };
 
-    Ok(Report {
+    let report = Report {
         id,
         incident_id: row.incident_id,
         incident: ReportIncident {
@@ -71,6 +76,8 @@ pub(super) async fn get_current_report(
             external_number: row.external_number,
             r#type: row.r#type,
             address: row.address,
+            lat: row.lat,
+            lng: row.lng,
             opened_at: row.opened_at,
             closed_at: row.closed_at,
             voided_at: row.voided_at,
@@ -91,6 +98,7 @@ pub(super) async fn get_current_report(
             property_loss: row.property_loss,
             injuries: row.injuries,
             photo_keys: list_media_keys(connection, department_id, photo_owner).await?,
+            neris: row.neris.map(|Json(section)| section),
         },
         apparatus,
         personnel,
@@ -105,8 +113,14 @@ pub(super) async fn get_current_report(
         reviewer,
         amendment_reason: row.amendment_reason,
         revision_count: row.revision_count,
+        neris_checklist: None,
+        neris_prefill: None,
         updated_at: row.updated_at,
-    })
+    };
+    Ok(apply_neris_settings(
+        report,
+        get_department(connection, department_id).await?.neris.as_ref(),
+    ))
 }
 
 async fn get_report_member(

@@ -7,6 +7,7 @@ use uuid::Uuid;
 
 use super::models::ReportContent;
 use crate::http::{apply_change, apply_nullable_change};
+use crate::neris::section::NerisSection;
 use crate::values::{LongText, Money, RequiredLongText, Timestamp};
 
 #[derive(Deserialize, ToSchema)]
@@ -45,6 +46,9 @@ pub struct SaveReportRequest {
     /// At most 20, in display order. Each must be on the report already or be the member's own upload.
     #[serde(default, with = "double_option")]
     photo_keys: Option<Option<Vec<Uuid>>>,
+    /// Replaces the whole section. It is stored also while NERIS is disabled.
+    #[serde(default, with = "double_option")]
+    neris: Option<Option<NerisSection>>,
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -98,6 +102,7 @@ impl SaveReportRequest {
         apply_nullable_change(&mut content.property_loss, self.property_loss);
         apply_change(&mut content.injuries, self.injuries);
         apply_change(&mut content.photo_keys, self.photo_keys.map(Option::unwrap_or_default));
+        apply_change(&mut content.neris, self.neris);
         content
     }
 }

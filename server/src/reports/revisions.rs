@@ -6,9 +6,11 @@ use sqlx::types::Json;
 use uuid::Uuid;
 
 use super::models::{Report, ReportRevision};
+use crate::departments::queries::get_department;
 use crate::http::{ApiError, ApiResult, ErrorCode, Page, PageQuery};
 use crate::incidents::lock::LockedIncident;
 use crate::media::references::{MediaOwner, MediaOwnerType, copy_media_references};
+use crate::neris::record::apply_neris_settings;
 
 pub(super) async fn insert_revision(
     connection: &mut MySqlConnection,
@@ -47,10 +49,13 @@ pub(super) async fn get_revision(
         report_id,
         number,
     )
-    .fetch_optional(connection)
+    .fetch_optional(&mut *connection)
     .await?
     .ok_or_else(|| ApiError::not_found("revision", format!("{number} of report {report_id}")))?;
-    Ok(report)
+    Ok(apply_neris_settings(
+        report,
+        get_department(connection, department_id).await?.neris.as_ref(),
+    ))
 }
 
 pub(super) async fn list_revisions(

@@ -4,6 +4,7 @@ use std::collections::BTreeSet;
 
 use chrono::{DateTime, Utc};
 use sqlx::MySqlConnection;
+use sqlx::types::Json;
 use uuid::Uuid;
 
 use super::models::{Report, ReportStatus};
@@ -45,7 +46,8 @@ pub async fn update_report(
          SET author_id = ?, narrative = ?, actions_taken = ?, dispatched_at = ?, en_route_at = ?,
              on_scene_at = ?, cleared_at = ?, property_loss = ?, injuries = ?, submitted_at = ?,
              review_comment = ?, returned_by = ?, returned_at = ?, approved_by = ?, approved_at = ?,
-             amendment_reason = ?, revision_count = ?, updated_at = ?, version = version + 1
+             amendment_reason = ?, revision_count = ?, neris = ?, updated_at = ?,
+             version = version + 1
          WHERE department_id = ? AND id = ?",
         report.author_id,
         content.narrative,
@@ -64,6 +66,7 @@ pub async fn update_report(
         review.approved_at,
         report.amendment_reason,
         report.revision_count,
+        content.neris.as_ref().map(Json),
         now,
         incident.department_id,
         report.id,

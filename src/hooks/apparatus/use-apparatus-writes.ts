@@ -1,3 +1,5 @@
+import { notifyManager } from '@tanstack/react-query';
+
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { pickChangedFields } from '@/lib/changed-fields';
 import { isRejection } from '@/lib/errors';
@@ -25,6 +27,8 @@ export function useApparatusWrites(apparatusId: string) {
       throw error;
     }
     await refreshQueries();
+    // Observers are notified in a later task. Navigating before it would reveal a stale list.
+    await new Promise<void>((resolve) => notifyManager.schedule(resolve));
   }
 
   return {

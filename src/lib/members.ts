@@ -31,6 +31,10 @@ export function filterMembers(
   );
 }
 
+export function canSignIn({ active, userId }: Member): boolean {
+  return active && userId !== null;
+}
+
 export function describeMember({ rank, role, stationName }: Member): string {
   // No-break spaces keep a station's number on the same line as its name.
   return joinDetails(rank, t(`members.roles.${role}`), stationName?.replaceAll(' ', '\u00a0'));

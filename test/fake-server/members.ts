@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Member } from '@/api/schema';
+import { canSignIn } from '@/lib/members';
 
 import { MEMBERS } from './database';
 import { buildPage, getCurrentTime, throwProblem } from './responses';
@@ -24,8 +25,8 @@ export function buildMember(
   };
 }
 
-function canAdminister({ role, active, userId }: Member): boolean {
-  return role === 'admin' && active && userId !== null;
+function canAdminister(member: Member): boolean {
+  return member.role === 'admin' && canSignIn(member);
 }
 
 export function addMemberRoutes(router: FakeRouter) {

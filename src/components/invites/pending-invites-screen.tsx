@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import Mail from 'lucide-react-native/icons/mail';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { EmptyState, NoResults } from '@/components/common/empty-state';
 import { Fab } from '@/components/common/fab';
@@ -10,7 +10,6 @@ import { PagedList } from '@/components/common/paged-list';
 import { ContentColumn, Screen } from '@/components/common/screen';
 import { SearchField } from '@/components/common/search-field';
 import { Badge } from '@/components/ui/badge';
-import { IconTile } from '@/components/ui/icon-tile';
 import { useNow } from '@/hooks/common/use-now';
 import { usePendingInvites } from '@/hooks/invites/use-invites';
 import { isInviteExpired } from '@/lib/invites';
@@ -38,14 +37,14 @@ export function PendingInvitesScreen() {
             hasChevron
             title={invite.email}
             subtitle={joinDetails(invite.memberName, t(`members.roles.${invite.role}`))}
-            leading={<IconTile icon={Mail} />}
-            trailing={
-              isInviteExpired(invite, now) && (
-                <Badge tone="danger" label={t('members.invite.expired')} />
-              )
-            }
             onPress={() => router.navigate(`/invites/${invite.id}`)}
-          />
+          >
+            {isInviteExpired(invite, now) && (
+              <View className="items-start pt-1.5">
+                <Badge tone="danger" label={t('members.invite.expired')} />
+              </View>
+            )}
+          </ListRow>
         )}
         emptyState={
           search ? (

@@ -13,7 +13,6 @@ import { useTimeZone } from '@/hooks/departments/use-department';
 import { formatDate } from '@/lib/dates';
 import { toZonedDate } from '@/lib/instants';
 import { buildEmailUrl, buildPhoneUrl } from '@/lib/members';
-import { joinDetails } from '@/lib/text';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
@@ -22,7 +21,6 @@ import { MemberStatusBadge } from './member-status-badge';
 export function MemberSummaryCard({ member }: { member: Member }) {
   const { name, rank, role, stationName, phone, email } = member;
   const joinedDate = formatDate(toZonedDate(member.joinedAt, useTimeZone()), 'shortMonthYear');
-  const details = joinDetails(rank, stationName);
 
   return (
     <RowGroup>
@@ -33,11 +31,16 @@ export function MemberSummaryCard({ member }: { member: Member }) {
             <Text selectable variant="title">
               {name}
             </Text>
-            {details !== '' && <Text className="text-muted">{details}</Text>}
+            {rank !== '' && <Text className="text-muted">{rank}</Text>}
           </View>
         </View>
         <View className="flex-row flex-wrap items-center gap-2">
           <Badge tone="primary" label={t(`members.roles.${role}`)} />
+          {stationName !== null && (
+            <View className="max-w-full">
+              <Badge label={stationName} />
+            </View>
+          )}
           <MemberStatusBadge member={member} />
           <Text variant="secondary" className="ml-auto">
             {t('members.detail.joined', { date: joinedDate })}

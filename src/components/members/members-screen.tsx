@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
+import { View } from 'react-native';
 
 import type { Member } from '@/api/schema';
 import { NoResults } from '@/components/common/empty-state';
@@ -15,7 +16,13 @@ import { Avatar } from '@/components/ui/avatar';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
 import { usePermission } from '@/hooks/departments/use-department';
 import { useLiveRoster } from '@/hooks/members/use-roster';
-import { describeMember, filterMembers, type MemberFilter, ROLE_OPTIONS } from '@/lib/members';
+import {
+  canSignIn,
+  describeMember,
+  filterMembers,
+  type MemberFilter,
+  ROLE_OPTIONS,
+} from '@/lib/members';
 import { t } from '@/translations';
 
 import { AddMemberSheet } from './add-member-sheet';
@@ -86,8 +93,13 @@ function MemberRow({ member }: { member: Member }) {
       title={member.name}
       subtitle={describeMember(member)}
       leading={<Avatar name={member.name} tone={member.active ? 'primary' : 'neutral'} />}
-      trailing={<MemberStatusBadge member={member} />}
       onPress={() => router.navigate(`/members/${member.id}`)}
-    />
+    >
+      {!canSignIn(member) && (
+        <View className="items-start pt-1.5">
+          <MemberStatusBadge member={member} />
+        </View>
+      )}
+    </ListRow>
   );
 }

@@ -11,12 +11,14 @@ import {
 import type {
   CorrectEmailRequest,
   DeleteAccountRequest,
+  Membership,
   SetPasswordRequest,
   UpdateAccountRequest,
   User,
 } from '@/api/schema';
 import { useServices } from '@/hooks/common/use-services';
 import { hasErrorCode } from '@/lib/errors';
+import { MEMBERSHIPS_QUERY_KEY } from '@/services/account';
 
 import { useAccount } from './use-account';
 
@@ -42,7 +44,7 @@ export function useUserRefresh(): void {
 
 export function useAccountActions() {
   const { session } = useServices();
-  const { client, credentials, queryClient, storage } = useAccount();
+  const { client, credentials, queryClient, storage, getDepartment } = useAccount();
 
   /** A field error can mean that `currentPasswordRequired` has become true. */
   async function refreshUserAndRethrow(error: unknown): Promise<never> {
@@ -50,6 +52,15 @@ export function useAccountActions() {
       await queryClient.invalidateQueries({ queryKey: USER_QUERY_KEY });
     }
     throw error;
+  }
+
+  function deleteUnsentPhotos() {
+    const memberships = queryClient.getQueryData<Membership[]>(MEMBERSHIPS_QUERY_KEY) ?? [];
+    const deletions = memberships.flatMap(({ department }) => {
+      const { store, cancelUpload } = getDepartment(department.id).mediaUploads;
+      return store.getState().uploads.map(({ key }) => cancelUpload(key));
+    });
+    return Promise.allSettled(deletions);
   }
 
   const storeResponse = (response: Promise<User>) =>
@@ -63,7 +74,7 @@ export function useAccountActions() {
 
     async deleteAccount(request: DeleteAccountRequest) {
       await deleteAccount(client, request).catch(refreshUserAndRethrow);
-      await session.signOut();
+      await Promise.all([deleteUnsentPhotos(), session.signOut()]);
       // Sign-out keeps drafts and queued mutations, which no later sign-in can reach now.
       storage.listKeys().forEach((key) => storage.removeItem(key));
     },

@@ -12,6 +12,7 @@ import { act, screen } from '@testing-library/react-native';
 import { updateMember } from '@/api/members';
 import { POLL_INTERVAL_MS } from '@/hooks/common/use-polling';
 import { MINUTE_MS } from '@/lib/instants';
+import { getCachedMediaPath } from '@/services/media/media-paths';
 
 async function renderHomeWithCachedIncident() {
   const { phone, admin } = await createTestDepartment();
@@ -49,4 +50,18 @@ test('a reactivated member opens the department, and its records are stored agai
   await pressControl('Test Fire');
 
   expect(isIncidentStored()).toBe(true);
+});
+
+test("deactivation deletes that department's cached images only", async () => {
+  const { phone, account, setActive } = await renderHomeWithCachedIncident();
+  const { departmentId } = account.departmentSelection.getState();
+  const otherPath = getCachedMediaPath('other-department', 'photo', 'full');
+  for (const path of [getCachedMediaPath(departmentId!, 'photo', 'full'), otherPath]) {
+    await phone.files.cache.writeFile(path, new ArrayBuffer(64));
+  }
+
+  await setActive(false);
+  await advanceTime(POLL_INTERVAL_MS);
+
+  expect(phone.files.listUris('cache')).toEqual([`cache/${otherPath}`]);
 });

@@ -3,6 +3,8 @@ import { throwFieldError, throwProblem } from '@test/fake-server/responses';
 import { createTestDepartment, fillField, pressControl, renderApp } from '@test/render-app';
 import { screen } from '@testing-library/react-native';
 
+import { getUploadPath } from '@/services/media/media-paths';
+
 async function submitAccountDeletion() {
   await fillField('Current password', TEST_PASSWORD);
   await pressControl('Delete my account');
@@ -49,4 +51,19 @@ test("deleting the account removes the user's stored data from the phone", async
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
   expect([...phone.storedItems.keys()].join()).not.toContain(admin.session.user.id);
+});
+
+test('deleting the account deletes the files of unsent photos', async () => {
+  const { phone, server, admin } = await createTestDepartment();
+  server.router.addRoute('post', '/account/delete', () => {});
+  server.router.addRoute('post', '/media', () => throwProblem(507, 'storage_full'));
+  const { mediaUploads } = (await phone.signIn(admin)).getDepartment(admin.member.departmentId);
+  const { uri } = await phone.files.cache.writeFile('photo.jpg', new ArrayBuffer(64));
+  const path = getUploadPath(mediaUploads.addUpload(uri));
+  await renderApp(phone, '/account/delete');
+  expect(await phone.adapters.files.documents.findFile(path)).not.toBeNull();
+
+  await submitAccountDeletion();
+
+  expect(await phone.adapters.files.documents.findFile(path)).toBeNull();
 });

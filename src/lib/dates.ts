@@ -26,6 +26,12 @@ const DATE_PATTERNS = {
   weekday: 'EEEE, MMMM d',
   weekdayWithYear: 'EEEE, MMMM d, yyyy',
   weekdayInitial: 'EEEEE',
+  weekdayName: 'EEEE',
+  shortWeekdayName: 'EEE',
+  day: 'd',
+  monthInitial: 'MMMMM',
+  year: 'yyyy',
+  quarterYear: 'QQQ yyyy',
 };
 
 function toDateString(date: Date): string {
@@ -43,6 +49,11 @@ function isSameYear(first: string, second: string): boolean {
 /** Omits the year when it is the current one. */
 export function formatShortDate(date: string, today: string): string {
   return formatDate(date, isSameYear(date, today) ? 'monthDay' : 'medium');
+}
+
+/** States a year that both dates share once, as in `Jan 1 – Dec 31, 2026`. */
+export function formatDateRange({ from, to }: DateRange): string {
+  return from === to ? formatDate(to) : `${formatShortDate(from, to)} – ${formatDate(to)}`;
 }
 
 export function formatDayHeading(date: string, today: string): string {

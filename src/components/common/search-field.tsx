@@ -11,9 +11,10 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChange: (value: string) => void;
+  autoFocus?: boolean;
 }
 
-export function SearchField({ label, value, onChange }: SearchFieldProps) {
+export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps) {
   return (
     <Input
       aria-label={label}
@@ -21,6 +22,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
       value={value}
       onChangeText={onChange}
       maxLength={MAX_SHORT_TEXT_LENGTH}
+      autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

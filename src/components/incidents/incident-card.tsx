@@ -6,6 +6,7 @@ import type { Incident } from '@/api/schema';
 import { ListRow } from '@/components/common/list-row';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
+import { Text } from '@/components/ui/text';
 import { useTimeZone } from '@/hooks/departments/use-department';
 import { useIncidentWithPendingChanges } from '@/hooks/incidents/use-incidents';
 import { formatTime } from '@/lib/instants';
@@ -16,7 +17,13 @@ import { IncidentStatusBadge } from './badges';
 import { INCIDENT_TYPE_ICONS } from './icons';
 import { ResponderCount } from './responder-count';
 
-export const IncidentCard = memo(function IncidentCard(props: { incident: Incident }) {
+interface IncidentCardProps {
+  incident: Incident;
+  /** A line under the subtitle. */
+  detail?: string;
+}
+
+export const IncidentCard = memo(function IncidentCard(props: IncidentCardProps) {
   const incident = useIncidentWithPendingChanges(props.incident);
   const timeZone = useTimeZone();
 
@@ -37,7 +44,13 @@ export const IncidentCard = memo(function IncidentCard(props: { incident: Incide
           </View>
         }
         onPress={() => router.navigate(`/incidents/${incident.id}`)}
-      />
+      >
+        {props.detail ? (
+          <Text variant="caption" numberOfLines={2}>
+            {props.detail}
+          </Text>
+        ) : null}
+      </ListRow>
     </Card>
   );
 });

@@ -1,3 +1,4 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import type { LucideIcon } from 'lucide-react-native';
 
 import type { ColorName } from '@/lib/theme';
@@ -11,14 +12,19 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   color?: ColorName;
+  isDisabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, color }: IconButtonProps) {
+export function IconButton({ icon, label, onPress, color, isDisabled }: IconButtonProps) {
   return (
     <Pressable
       aria-label={label}
       onPress={() => onPress()}
-      className="h-12 w-12 items-center justify-center rounded-full"
+      disabled={isDisabled}
+      className={cn(
+        'h-12 w-12 items-center justify-center rounded-full',
+        isDisabled && 'opacity-30',
+      )}
     >
       <Icon as={icon} size={22} color={color} />
     </Pressable>

@@ -7,6 +7,7 @@ import { createStationFilterStore } from '@/stores/station-filter';
 
 import type { DeviceServices } from './device';
 import { createMediaDownloads } from './media/media-downloads';
+import { CACHED_MEDIA_DIRECTORY } from './media/media-paths';
 import { createMediaUploads } from './media/media-uploads';
 import { createPrePlanStore } from './pre-plans/pre-plan-store';
 import { createQueryCache } from './query-cache';
@@ -53,6 +54,9 @@ export function createDepartmentServices(scope: DepartmentScope) {
       void prePlanStore.closeStore();
       mediaUploads.stopUploads();
       mediaDownloads.stopDownloads();
+      void scope.device.adapters.files.cache.deleteDirectory(
+        `${CACHED_MEDIA_DIRECTORY}/${scope.departmentId}`,
+      );
     },
   };
 }

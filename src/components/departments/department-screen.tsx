@@ -1,5 +1,5 @@
-import { ApparatusMenuRow } from '@/components/apparatus/apparatus-menu-row';
 import { ActivityMenuRow } from '@/components/activity/activity-menu-row';
+import { ApparatusMenuRow } from '@/components/apparatus/apparatus-menu-row';
 import { RowGroup } from '@/components/common/list-row';
 import { Screen } from '@/components/common/screen';
 import { ScrollContent } from '@/components/common/scroll-content';

@@ -42,9 +42,7 @@ export function MemberSummaryCard({ member }: { member: Member }) {
             </View>
           )}
           <MemberStatusBadge member={member} />
-          <Text variant="secondary" className="ml-auto">
-            {t('members.detail.joined', { date: joinedDate })}
-          </Text>
+          <Text variant="secondary">{t('members.detail.joined', { date: joinedDate })}</Text>
         </View>
       </View>
       {phone !== null && (

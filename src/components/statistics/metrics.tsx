@@ -1,0 +1,74 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Pressable } from '@/components/ui/pressable';
+import { Text } from '@/components/ui/text';
+import { describeSeconds, formatSeconds } from '@/lib/statistics';
+
+/** Three tiles fit in a row at 320 pt. They wrap as the text size grows. */
+const TILE_MIN_WIDTH = 88;
+const LARGE_VALUE_MIN_WINDOW_WIDTH = 360;
+
+interface MetricProps {
+  label: string;
+  value: string;
+  /** Replaces `value` for screen readers. */
+  accessibleValue?: string;
+}
+
+function describeMetric({ label, value, accessibleValue = value }: MetricProps): string {
+  return `${label}: ${accessibleValue}`;
+}
+
+export function buildDurationMetric(label: string, seconds: number | null): MetricProps {
+  return { label, value: formatSeconds(seconds), accessibleValue: describeSeconds(seconds) };
+}
+
+function MetricText({ label, value }: MetricProps) {
+  const isNarrow = useWindowDimensions().width < LARGE_VALUE_MIN_WINDOW_WIDTH;
+  return (
+    <>
+      <Text
+        variant="title"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className={cn(isNarrow && 'text-xl')}
+      >
+        {value}
+      </Text>
+      <Text variant="caption">{label}</Text>
+    </>
+  );
+}
+
+export function MetricRow({ children }: { children: ReactNode }) {
+  return <View className="flex-row flex-wrap gap-2">{children}</View>;
+}
+
+/** A value above its label, for use inside a card. */
+export function Metric(props: MetricProps) {
+  return (
+    <View accessible role="group" aria-label={describeMetric(props)} className="max-w-full grow">
+      <MetricText {...props} />
+    </View>
+  );
+}
+
+/** A metric that is its own card. */
+export function MetricTile({ onPress, ...props }: MetricProps & { onPress?: () => void }) {
+  const { fontScale } = useWindowDimensions();
+  const Container = onPress ? Pressable : View;
+  return (
+    <Container
+      accessible
+      role={onPress ? 'button' : 'group'}
+      aria-label={describeMetric(props)}
+      onPress={onPress}
+      className="grow rounded-xl border border-border bg-surface py-3 pl-3 pr-1"
+      style={{ flexBasis: TILE_MIN_WIDTH * fontScale }}
+    >
+      <MetricText {...props} />
+    </Container>
+  );
+}

@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+
+import type { ResponseGoal } from '@/api/schema';
+import { navigateBack } from '@/components/common/navigation';
+import { QueryScreen } from '@/components/common/query-content';
+import { Section } from '@/components/common/section';
+import { FormScreen } from '@/components/forms/form-screen';
+import { TextField } from '@/components/forms/text-field';
+import { Text } from '@/components/ui/text';
+import { useFormSubmit } from '@/hooks/common/use-form-submit';
+import { useResponseGoal, useSaveResponseGoal } from '@/hooks/statistics/use-statistics';
+import {
+  buildResponseGoalValues,
+  type ResponseGoalFormInput,
+  responseGoalFormSchema,
+} from '@/lib/response-goal-form';
+import { showToast } from '@/stores/toasts';
+import { t } from '@/translations';
+
+export function ResponseGoalScreen() {
+  return (
+    <QueryScreen title={t('statistics.goal.title')} query={useResponseGoal()}>
+      {(goal) => <ResponseGoalForm goal={goal} />}
+    </QueryScreen>
+  );
+}
+
+function ResponseGoalForm({ goal }: { goal: ResponseGoal }) {
+  const saveGoal = useSaveResponseGoal();
+  const form = useForm<ResponseGoalFormInput, unknown, ResponseGoal>({
+    resolver: zodResolver(responseGoalFormSchema),
+    // The form opens on the cached goal. The refetch updates each field that has not been edited.
+    values: buildResponseGoalValues(goal),
+    resetOptions: { keepDirtyValues: true },
+  });
+  const submitForm = useFormSubmit(form, async (values) => {
+    await saveGoal(values);
+    showToast(t('common.saved'));
+    navigateBack();
+  });
+
+  const renderField = (name: keyof ResponseGoalFormInput) => (
+    <TextField
+      selectTextOnFocus
+      control={form.control}
+      name={name}
+      label={t(`statistics.goal.${name}`)}
+      inputMode="numeric"
+    />
+  );
+
+  return (
+    <FormScreen
+      title={t('statistics.goal.title')}
+      control={form.control}
+      submitLabel={t('common.saveChanges')}
+      onSubmit={submitForm}
+    >
+      <Section title={t('statistics.goal.timeTitle')}>
+        <View className="flex-row gap-3">
+          <View className="flex-1">{renderField('minutes')}</View>
+          <View className="flex-1">{renderField('seconds')}</View>
+        </View>
+        <Text variant="secondary">{t('statistics.goal.timeHint')}</Text>
+      </Section>
+      <Section title={t('statistics.goal.targetTitle')}>
+        {renderField('targetPercent')}
+        <Text variant="secondary">{t('statistics.goal.targetHint')}</Text>
+      </Section>
+    </FormScreen>
+  );
+}

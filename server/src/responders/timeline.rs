@@ -51,6 +51,14 @@ impl Timeline {
         self.entries.iter().any(|entry| entry.member_id == member_id && entry.changed_at > instant)
     }
 
+    pub fn was_cleared_after(&self, member_id: Uuid, instant: DateTime<Utc>) -> bool {
+        self.entries.iter().any(|entry| {
+            entry.member_id == member_id
+                && entry.state == ResponderState::Cleared
+                && entry.occurred_at > instant
+        })
+    }
+
     pub fn count_responders(&self) -> ResponderCounts {
         let states = self.get_current_states();
         let count_state =

@@ -1,8 +1,11 @@
-use chrono::{DateTime, Utc};
+use chrono::{DateTime, TimeDelta, Utc};
 
 use super::models::{EntryKind, ResponderState, StatusChange};
 use super::timeline::Timeline;
 use crate::http::{ApiError, ApiResult, ErrorCode};
+
+/// `occurredAt` is late by the request's time in transit, so closer times may be in either order.
+const MAX_TRANSIT_TIME: TimeDelta = TimeDelta::minutes(1);
 
 fn is_transition_allowed(from: ResponderState, to: ResponderState) -> bool {
     use ResponderState::{Cleared, OnScene, Responding};
@@ -37,6 +40,13 @@ pub fn classify_status_change(
             let detail =
                 format!("occurredAt ({occurred_at:?}) must precede closedAt ({closed_at:?})");
             Err(ApiError::new(ErrorCode::IncidentClosed, detail))
+        }
+        // A response that had ended before it arrived must not put the member back on the incident.
+        _ if change.state == ResponderState::Responding
+            && timeline
+                .was_cleared_after(change.member_id, change.occurred_at + MAX_TRANSIT_TIME) =>
+        {
+            Ok(Some(EntryKind::Historical))
         }
         _ if timeline.has_entry_after(change.member_id, change.occurred_at) => {
             as_current.or(as_historical)

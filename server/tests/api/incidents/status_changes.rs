@@ -268,3 +268,17 @@ async fn dispatcher_cannot_set_a_deactivated_member_responding(pool: MySqlPool) 
 
     response.assert_field_error("memberId", "invalid_value");
 }
+
+#[sqlx::test]
+async fn response_that_precedes_a_stored_clearing_leaves_the_member_cleared(pool: MySqlPool) {
+    let (app, admin) = TestApp::start_with_admin(pool).await;
+    let incident_id = admin.open_incident().await;
+    app.clock.advance_minutes(60);
+    admin.set_status(&incident_id, "cleared").await;
+
+    let response = post_delayed_status(&admin, &incident_id, "responding", 58).await;
+
+    let incident = response.expect_success();
+    assert_eq!(collect_field(&incident["timeline"], "state"), ["cleared", "responding"]);
+    assert_eq!(incident["responderCount"], 0);
+}

@@ -2,7 +2,7 @@
 
 mod actions;
 mod list_queries;
-mod models;
+pub mod models;
 mod queries;
 mod record;
 pub mod routes;

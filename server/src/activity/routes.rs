@@ -1,5 +1,6 @@
 use actix_web::web::Data;
 use actix_web::{get, post};
+use sqlx::MySqlConnection;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
@@ -34,14 +35,23 @@ async fn list_activity(
     Query(filter): Query<ActivityFilter>,
     Query(page): Query<PageQuery>,
 ) -> ApiResult<ETagJson<Page<ActivityEntry>>> {
+    let mut connection = state.pool.acquire().await?;
+    Ok(ETagJson(load_activity_page(&mut connection, &member, &dates, &filter, &page).await?))
+}
+
+pub async fn load_activity_page(
+    connection: &mut MySqlConnection,
+    member: &CurrentMember,
+    dates: &DateRangeQuery,
+    filter: &ActivityFilter,
+    page: &PageQuery,
+) -> ApiResult<Page<ActivityEntry>> {
     let (from, to) = dates.resolve_bounds()?;
     let range = member.time_zone.to_instant_range(from, to);
 
-    let mut connection = state.pool.acquire().await?;
-    let keys = list_entry_keys(&mut connection, &member, range, &filter, &page).await?;
-    let items =
-        queries::list_entries_by_key(&mut connection, member.department_id, &keys.items).await?;
-    Ok(ETagJson(Page { items, next_cursor: keys.next_cursor }))
+    let keys = list_entry_keys(connection, member, range, filter, page).await?;
+    let items = queries::list_entries_by_key(connection, member.department_id, &keys.items).await?;
+    Ok(Page { items, next_cursor: keys.next_cursor })
 }
 
 /// Adds a station log note, which every member can read and nobody can edit or delete. A repeated

@@ -42,6 +42,11 @@ impl TryFrom<u32> for PageSize {
 }
 
 impl PageQuery {
+    /// Requests a page of `MAX_PAGE_SIZE` rows.
+    pub fn from_cursor(cursor: Option<String>) -> Self {
+        Self { limit: Some(PageSize(MAX_PAGE_SIZE)), cursor }
+    }
+
     fn page_size(&self) -> u32 {
         self.limit.map_or(DEFAULT_PAGE_SIZE, |size| size.0)
     }

@@ -94,11 +94,21 @@ async fn list_inspections(
 ) -> ApiResult<ETagJson<Page<Inspection>>> {
     let now = state.clock.now();
     let mut connection = state.pool.acquire().await?;
-    let keys =
-        list_inspection_keys(&mut connection, member.department_id, &dates, &filter, &page).await?;
+    Ok(ETagJson(load_inspection_page(&mut connection, &member, &dates, &filter, &page, now).await?))
+}
+
+pub async fn load_inspection_page(
+    connection: &mut MySqlConnection,
+    member: &CurrentMember,
+    dates: &DateRangeQuery,
+    filter: &InspectionFilter,
+    page: &PageQuery,
+    now: DateTime<Utc>,
+) -> ApiResult<Page<Inspection>> {
+    let keys = list_inspection_keys(connection, member.department_id, dates, filter, page).await?;
     let ids: Vec<Uuid> = keys.items.iter().map(|key| key.id).collect();
-    let items = queries::list_inspections_by_id(&mut connection, &member, &ids, now).await?;
-    Ok(ETagJson(Page { items, next_cursor: keys.next_cursor }))
+    let items = queries::list_inspections_by_id(connection, member, &ids, now).await?;
+    Ok(Page { items, next_cursor: keys.next_cursor })
 }
 
 /// Returns an inspection.

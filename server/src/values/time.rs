@@ -24,7 +24,7 @@ pub struct Timestamp(DateTime<Utc>);
 #[sqlx(transparent)]
 pub struct CalendarDate(NaiveDate);
 
-#[derive(Deserialize, IntoParams)]
+#[derive(Default, Deserialize, IntoParams)]
 pub struct DateRangeQuery {
     /// The first date, in the department's time zone.
     #[param(value_type = Option<NaiveDate>)]

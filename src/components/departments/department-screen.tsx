@@ -5,6 +5,8 @@ import { Screen } from '@/components/common/screen';
 import { ScrollContent } from '@/components/common/scroll-content';
 import { MembersMenuRow } from '@/components/members/members-menu-row';
 import { OccupanciesMenuRow } from '@/components/occupancies/occupancies-menu-row';
+import { OverviewTiles } from '@/components/statistics/overview-tiles';
+import { StatisticsMenuRow } from '@/components/statistics/statistics-menu-row';
 import { TrainingMenuRow } from '@/components/training/training-menu-row';
 import { useDepartmentServices, useMembership } from '@/hooks/departments/use-department';
 import { joinDetails } from '@/lib/text';
@@ -21,6 +23,7 @@ export function DepartmentScreen() {
       navigation="menu"
     >
       <ScrollContent onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+        <OverviewTiles />
         <RowGroup>
           <MembersMenuRow />
           <TrainingMenuRow />
@@ -28,6 +31,7 @@ export function DepartmentScreen() {
           <OccupanciesMenuRow />
         </RowGroup>
         <RowGroup>
+          <StatisticsMenuRow />
           <ActivityMenuRow />
         </RowGroup>
       </ScrollContent>

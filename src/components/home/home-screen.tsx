@@ -6,6 +6,7 @@ import { PagedList } from '@/components/common/paged-list';
 import { Screen } from '@/components/common/screen';
 import { GroupHeading } from '@/components/common/section';
 import { IncidentCard } from '@/components/incidents/incident-card';
+import { SearchButton } from '@/components/search/search-button';
 import { HomeStationFilter } from '@/components/stations/home-station-filter';
 import { Button } from '@/components/ui/button';
 import { usePreference } from '@/hooks/common/use-services';
@@ -71,14 +72,17 @@ export function HomeScreen() {
       title={department.name}
       subtitle={inProgress.data && t('home.callsInProgress', { count: liveIncidents.length })}
       actions={
-        selectedDate !== today && (
-          <Button
-            variant="link"
-            className="px-3"
-            label={t('common.today')}
-            onPress={() => setPickedDate(null)}
-          />
-        )
+        <>
+          {selectedDate !== today && (
+            <Button
+              variant="link"
+              className="px-3"
+              label={t('common.today')}
+              onPress={() => setPickedDate(null)}
+            />
+          )}
+          <SearchButton />
+        </>
       }
     >
       <PagedList

@@ -34,7 +34,8 @@ CREATE TABLE incident_summaries (
   -- Concatenated 20-byte records: an apparatus id, then its committed seconds, big-endian.
   apparatus_records MEDIUMBLOB NOT NULL,
   PRIMARY KEY (department_id, opened_at, number_sequence, number_year),
-  UNIQUE KEY incident_summaries_by_incident (department_id, incident_id),
+  -- Not unique: a uniqueness check locks the adjacent entries, so concurrent edits would deadlock.
+  KEY incident_summaries_by_incident (department_id, incident_id),
   FOREIGN KEY (department_id, incident_id) REFERENCES incidents (department_id, id)
     ON DELETE CASCADE
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_520_ci;

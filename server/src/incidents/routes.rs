@@ -21,7 +21,7 @@ use crate::occupancies::matching::{find_unique_occupancy_id, validate_occupancy_
 use crate::search::indexing::index_incidents;
 use crate::state::AppState;
 use crate::stations::queries::validate_station_id;
-use crate::statistics::summaries::update_incident_summaries;
+use crate::statistics::summaries::{update_incident_summaries, update_summary_key};
 use crate::values::validate_coordinate_pair;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
@@ -145,6 +145,7 @@ async fn update_incident(
         incident.opened_at = clamp_opened_at(*opened_at, now)?;
         validate_edited_opened_at(incident.opened_at, &locked, &timeline, &member.time_zone)?;
         copy_opened_at(&mut transaction, &locked, incident.opened_at).await?;
+        update_summary_key(&mut transaction, &locked, incident.opened_at).await?;
     }
 
     queries::update_incident(&mut transaction, &incident).await?;

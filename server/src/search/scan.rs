@@ -11,9 +11,11 @@ use super::queries::{SortKey, Source, count_postings, list_candidates};
 use crate::incidents::list_queries::{IncidentKey, find_opening_time_bounds};
 use crate::incidents::models::IncidentStatus;
 
-/// Each batch of rows, and each window of time buckets, is this much larger than the one before.
-const GROWTH_FACTOR: u8 = 4;
+const BATCH_GROWTH_FACTOR: usize = 4;
 const MAX_BATCH_SIZE: usize = 4096;
+
+/// The time buckets per statement. The newest bucket can be nearly empty, so 1 comes twice.
+const INITIAL_WINDOW_SIZES: [i64; 5] = [1, 1, 4, 16, 64];
 const MAX_WINDOW_SIZE: i64 = 256;
 
 /// Returns the newest matches that precede `before`: at least `row_count`, or all that exist.
@@ -40,7 +42,7 @@ pub async fn list_matching_keys(
             if is_last_batch {
                 break;
             }
-            batch_size = MAX_BATCH_SIZE.min(batch_size * usize::from(GROWTH_FACTOR));
+            batch_size = MAX_BATCH_SIZE.min(batch_size * BATCH_GROWTH_FACTOR);
         }
     }
     Ok(keys)
@@ -94,11 +96,11 @@ async fn find_rarest_pattern<'a>(
 /// statements have few distinct texts and stay prepared.
 fn split_into_windows(time_buckets: RangeInclusive<i64>) -> Vec<RangeInclusive<i64>> {
     let mut windows = Vec::new();
-    let (mut end, mut size) = (*time_buckets.end(), 1);
+    let mut end = *time_buckets.end();
     while time_buckets.contains(&end) {
+        let size = INITIAL_WINDOW_SIZES.get(windows.len()).copied().unwrap_or(MAX_WINDOW_SIZE);
         windows.push(end - size + 1..=end);
         end -= size;
-        size = MAX_WINDOW_SIZE.min(size * i64::from(GROWTH_FACTOR));
     }
     windows
 }
@@ -109,6 +111,6 @@ mod tests {
 
     #[test]
     fn windows_cover_every_bucket_once() {
-        assert_eq!(split_into_windows(-2..=3), [3..=3, -1..=2, -17..=-2]);
+        assert_eq!(split_into_windows(-3..=3), [3..=3, 2..=2, -2..=1, -18..=-3]);
     }
 }

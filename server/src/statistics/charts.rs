@@ -5,7 +5,7 @@ use super::periods::PeriodInterval;
 use super::table_value::format_count;
 use super::tables::WEEKDAY_LABELS;
 
-const GRID_INTERVAL_COUNT: u32 = 4;
+const MAX_GRID_INTERVAL_COUNT: u32 = 4;
 
 /// The labels that fit under the chart are limited by their total length.
 const MAX_AXIS_CHARACTERS: usize = 100;
@@ -50,9 +50,10 @@ pub fn build_period_chart(statistics: &Statistics) -> PeriodChart {
     let counts = statistics.periods.iter().map(|period| {
         [period.incident_count, period.previous_year.as_ref().map_or(0, |year| year.incident_count)]
     });
-    let grid_step = choose_grid_step(counts.clone().flatten().max().unwrap_or_default());
-    let axis_max = grid_step * GRID_INTERVAL_COUNT;
-    let grid_lines = (0..=GRID_INTERVAL_COUNT).map(|index| GridLine {
+    let max_count = counts.clone().flatten().fold(1, u32::max);
+    let grid_step = choose_grid_step(max_count);
+    let axis_max = max_count.next_multiple_of(grid_step);
+    let grid_lines = (0..=axis_max / grid_step).map(|index| GridLine {
         y: 100.0 - scale_count(index * grid_step, axis_max),
         label: format_count((index * grid_step).into()),
     });
@@ -110,7 +111,7 @@ fn scale_count(count: u32, max_count: u32) -> f64 {
 
 /// Returns the smallest step with one significant digit whose grid reaches `max_count`.
 fn choose_grid_step(max_count: u32) -> u32 {
-    let min_step = max_count.div_ceil(GRID_INTERVAL_COUNT).max(1);
+    let min_step = max_count.div_ceil(MAX_GRID_INTERVAL_COUNT).max(1);
     min_step.next_multiple_of(10_u32.pow(min_step.ilog10()))
 }
 

@@ -1,9 +1,11 @@
 //! Maintains `incident_summaries`, which the statistics and the incident list read.
 
+use chrono::{DateTime, Utc};
 use sqlx::MySqlConnection;
 use uuid::Uuid;
 
 use crate::database::encode_id_list;
+use crate::incidents::lock::LockedIncident;
 
 /// Recomputes the summaries of `incident_ids`. A transaction calls it after it writes an incident,
 /// its timeline, its units or its report's status, while it holds the incident's row lock.
@@ -82,7 +84,7 @@ pub async fn update_incident_summaries(
            ON report.department_id = incident.department_id AND report.incident_id = incident.id
           AND incident.report_status IN ('submitted', 'approved')
          ON DUPLICATE KEY UPDATE
-           opened_at = VALUES(opened_at), type = VALUES(type), status = VALUES(status),
+           type = VALUES(type), status = VALUES(status),
            station_id = VALUES(station_id), is_voided = VALUES(is_voided),
            dispatched_at = VALUES(dispatched_at), en_route_at = VALUES(en_route_at),
            on_scene_at = VALUES(on_scene_at), cleared_at = VALUES(cleared_at),
@@ -92,6 +94,25 @@ pub async fn update_incident_summaries(
         department_id,
         department_id,
         department_id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Copies an edited `opened_at` to the incident's summary. It must precede
+/// `update_incident_summaries`, which finds the row to update by that time.
+pub async fn update_summary_key(
+    connection: &mut MySqlConnection,
+    incident: &LockedIncident,
+    opened_at: DateTime<Utc>,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE incident_summaries FORCE INDEX (incident_summaries_by_incident) SET opened_at = ?
+         WHERE department_id = ? AND incident_id = ?",
+        opened_at.naive_utc(),
+        incident.department_id,
+        incident.id,
     )
     .execute(connection)
     .await?;

@@ -6,6 +6,7 @@ use chrono::{DateTime, Datelike, NaiveDate, Timelike, Utc};
 use futures_util::TryStreamExt;
 use rust_decimal::Decimal;
 use sqlx::MySqlPool;
+use tokio::task::coop::consume_budget;
 use uuid::Uuid;
 
 use super::distribution::DurationHistogram;
@@ -68,6 +69,8 @@ pub async fn sum_incidents(pool: &MySqlPool, scope: Scope<'_>) -> sqlx::Result<I
     let mut totals = IncidentTotals::default();
     while let Some(summary) = summaries.try_next().await? {
         totals.add_summary(&summary, &scope.viewer.time_zone);
+        // While rows keep arriving, the stream never yields to the worker's other requests.
+        consume_budget().await;
     }
     Ok(totals)
 }

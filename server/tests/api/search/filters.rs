@@ -1,0 +1,53 @@
+use super::{create_incident, list_addresses};
+use crate::apparatus::helpers::create_station;
+use crate::support::*;
+
+#[sqlx::test]
+async fn filters_narrow_a_search(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+    let station_id = create_station(&admin, "North").await;
+    // 23:30 on Thursday 31 December in Chicago.
+    let id = create_incident(&admin, "1 Oak", json!({"openedAt": "2027-01-01T05:30:00Z"})).await;
+    admin.force_close_incident(&id).await;
+    create_incident(&admin, "2 Oak", json!({"type": "ems"})).await;
+    create_incident(&admin, "3 Oak", json!({"stationId": station_id})).await;
+    create_incident(&admin, "4 Elm", json!({"type": "ems", "stationId": station_id})).await;
+
+    let cases: [(_, &[_]); 7] = [
+        ("to=2026-12-31", &["1 Oak"]),
+        ("from=2027-01-01", &["3 Oak", "2 Oak"]),
+        ("weekday=4&hour=23", &["1 Oak"]),
+        ("status=closed", &["1 Oak"]),
+        ("status=open,active", &["3 Oak", "2 Oak"]),
+        ("type=ems", &["2 Oak"]),
+        (&format!("stationId={station_id}"), &["3 Oak"]),
+    ];
+    for (filter, expected) in cases {
+        let addresses = list_addresses(&admin, &format!("search=oak&{filter}")).await;
+
+        assert_eq!(addresses, expected, "{filter}");
+    }
+}
+
+#[sqlx::test]
+async fn value_past_its_limit_gets_a_field_error(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+
+    for (field, value) in [("weekday", "7"), ("hour", "24"), ("search", &"a".repeat(201))] {
+        let response = admin.get(&format!("/incidents?{field}={value}")).await;
+
+        response.assert_field_error(field, "invalid_value");
+    }
+}
+
+#[sqlx::test]
+async fn dispatcher_lists_only_their_own_attendance(pool: MySqlPool) {
+    let (app, admin) = TestApp::start_with_admin(pool).await;
+    let dispatcher = app.create_member(&admin, "dispatcher").await;
+
+    for (member_id, expected_status) in [(&dispatcher.member_id, 200), (&admin.member_id, 403)] {
+        let response = dispatcher.get(&format!("/incidents?memberId={member_id}")).await;
+
+        assert_eq!(response.status, expected_status);
+    }
+}

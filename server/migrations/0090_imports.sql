@@ -3,6 +3,7 @@ CREATE TABLE imports (
   id BINARY(16) NOT NULL,
   entity_type ENUM('incident', 'member', 'apparatus', 'certification', 'occupancy') NOT NULL,
   file_name VARCHAR(200) NOT NULL,
+  unread_sheet_count INT UNSIGNED NOT NULL DEFAULT 0,
   status ENUM('previewed', 'running', 'completed', 'failed', 'undoing', 'undone') NOT NULL
     DEFAULT 'previewed',
   settings JSON,

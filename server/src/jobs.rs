@@ -26,6 +26,7 @@ async fn run_deletion_jobs(state: &AppState) {
     loop {
         run_job(state, crate::auth::jobs::delete_expired_sessions).await;
         run_job(state, crate::auth::jobs::delete_expired_link_tokens).await;
+        run_job(state, crate::imports::jobs::delete_expired_import_files).await;
         run_job(state, crate::media::jobs::delete_unreferenced_media).await;
         run_job(state, crate::pings::jobs::delete_expired_pings).await;
         run_job(state, crate::rate_limits::jobs::delete_expired_counters).await;

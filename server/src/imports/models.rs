@@ -44,6 +44,8 @@ pub struct Import {
     pub id: Uuid,
     pub entity_type: ImportEntityType,
     pub file_name: String,
+    /// A workbook's further sheets with values. Each must be uploaded as a file of its own.
+    pub unread_sheet_count: u32,
     pub status: ImportStatus,
     /// The file's rows, without its title, header and empty rows.
     pub row_count: u32,

@@ -6,7 +6,7 @@ use std::sync::Arc;
 use uuid::Uuid;
 
 use super::models::{
-    ImportAnalysis, ImportColumn, ImportPreview, ImportSettingsRequest, ImportStatus,
+    Import, ImportAnalysis, ImportColumn, ImportPreview, ImportSettingsRequest, ImportStatus,
 };
 use super::planning::{PlanCounts, build_plan};
 use super::proposal::list_sample_values;
@@ -30,18 +30,27 @@ pub async fn build_preview(
     request: ImportSettingsRequest,
 ) -> ApiResult<ImportPreview> {
     let department_id = member.department_id;
-    let import = queries::get_import(state, department_id, id).await?;
-    if matches!(import.status, ImportStatus::Running | ImportStatus::Undoing) {
-        return Err(build_running_error(id));
-    }
+    let import = get_idle_import(state, department_id, id).await?;
     let source = load_source(state, member, &import, request).await?;
     let (analysis, counts) =
         call_for_entity_type!(import.entity_type, analyze_source(state, &source))?;
 
+    // A run that started during the analysis has stored its own settings and counts.
+    if get_idle_import(state, department_id, id).await?.status != import.status {
+        return Err(build_running_error(id));
+    }
     let mut connection = state.pool.acquire().await?;
     queries::update_plan(&mut connection, department_id, id, &source.settings, counts).await?;
     drop(connection);
     Ok(ImportPreview { import: queries::get_import(state, department_id, id).await?, analysis })
+}
+
+async fn get_idle_import(state: &AppState, department_id: Uuid, id: Uuid) -> ApiResult<Import> {
+    let import = queries::get_import(state, department_id, id).await?;
+    match import.status {
+        ImportStatus::Running | ImportStatus::Undoing => Err(build_running_error(id)),
+        _ => Ok(import),
+    }
 }
 
 async fn analyze_source<R: Record>(

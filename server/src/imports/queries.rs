@@ -38,6 +38,23 @@ pub async fn insert_import(
     Ok(())
 }
 
+pub async fn set_unread_sheet_count(
+    state: &AppState,
+    department_id: Uuid,
+    id: Uuid,
+    count: u32,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE imports SET unread_sheet_count = ? WHERE department_id = ? AND id = ?",
+        count,
+        department_id,
+        id,
+    )
+    .execute(&state.pool)
+    .await?;
+    Ok(())
+}
+
 pub async fn get_import(state: &AppState, department_id: Uuid, id: Uuid) -> ApiResult<Import> {
     let mut connection = state.pool.acquire().await?;
     let now = state.clock.now();
@@ -77,7 +94,7 @@ async fn list_imports_by_id(
         "SELECT imports.id, entity_type AS `entity_type: ImportEntityType`, file_name,
                 IF(lease_expires_at <= ?, 'failed', status) AS `status!: ImportStatus`, row_count,
                 planned_count, created_count, skipped_count, error_count, deleted_count,
-                created_at, members.name AS created_by_name, file_expires_at
+                unread_sheet_count, created_at, members.name AS created_by_name, file_expires_at
          FROM JSON_TABLE(?, '$[*]' COLUMNS (id CHAR(32) PATH '$')) AS ids
          STRAIGHT_JOIN imports ON imports.department_id = ? AND imports.id = UNHEX(ids.id)
          STRAIGHT_JOIN members

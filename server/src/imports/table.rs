@@ -1,5 +1,5 @@
 //! The stored form of any upload: UTF-8 CSV whose first column is the row number. Cells are
-//! trimmed and empty rows are omitted.
+//! trimmed, and rows without a letter or a digit, such as a report's rules, are omitted.
 
 use std::fs::File;
 use std::io;
@@ -56,6 +56,10 @@ impl TableWriter {
         Self { writer: csv::WriterBuilder::new().flexible(true).from_writer(file), row_count: 0 }
     }
 
+    pub fn row_count(&self) -> usize {
+        self.row_count
+    }
+
     pub fn write_row<'a>(
         &mut self,
         number: u32,
@@ -63,7 +67,7 @@ impl TableWriter {
     ) -> ApiResult<()> {
         let mut cells: Vec<&str> = cells.map(clean_cell).collect();
         while cells.pop_if(|cell| cell.is_empty()).is_some() {}
-        if cells.is_empty() {
+        if !cells.iter().any(|cell| cell.contains(char::is_alphanumeric)) {
             return Ok(());
         }
         self.row_count += 1;

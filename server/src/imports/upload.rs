@@ -76,5 +76,6 @@ pub async fn store_upload(
     if result.is_err() {
         files.delete_files().await?;
     }
-    result.map(|()| id)
+    queries::set_unread_sheet_count(state, member.department_id, id, result?).await?;
+    Ok(id)
 }

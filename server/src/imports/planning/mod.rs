@@ -73,7 +73,7 @@ pub async fn build_plan<R: Record>(state: &AppState, source: &Arc<Source>) -> Ap
 fn read_table<R: Record>(source: &Source, mut references: References) -> ApiResult<Plan<R>> {
     let profile = build_profile(source)?;
     let mut parsed = ParsedRows {
-        records: Vec::new(),
+        records: Vec::with_capacity(profile.row_count as usize),
         rejected_records: Vec::new(),
         errors: Vec::new(),
         repeated_row_count: 0,

@@ -13,8 +13,9 @@ use crate::imports::settings::Source;
 use crate::imports::table::Row;
 use crate::values::{EmailAddress, Latitude, Longitude, ShortText};
 
-const SUMMARY_WORDS: &str = "total totals subtotal grand sum count of end report row rows \
-    record records incidents calls members units certifications occupancies";
+const SUMMARY_KEYWORDS: [&str; 6] = ["total", "totals", "subtotal", "count", "rows", "records"];
+const SUMMARY_QUALIFIERS: [&str; 8] =
+    ["grand", "of", "incidents", "calls", "members", "units", "certifications", "occupancies"];
 
 pub struct CellError {
     pub row_number: u32,
@@ -168,7 +169,6 @@ impl<'a> RowReader<'a> {
 /// Holds for "Total: 25" and "25 records", and not for "Total Wine".
 fn is_summary_label(text: &str) -> bool {
     let mut words = split_words(text);
-    words.retain(|word| !is_digits(word));
-    !words.is_empty()
-        && words.iter().all(|word| SUMMARY_WORDS.split(' ').any(|other| other == word))
+    words.retain(|word| !is_digits(word) && !SUMMARY_QUALIFIERS.contains(&word.as_str()));
+    !words.is_empty() && words.iter().all(|word| SUMMARY_KEYWORDS.contains(&word.as_str()))
 }

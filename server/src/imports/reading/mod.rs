@@ -18,7 +18,8 @@ const UNSUPPORTED_SIGNATURES: [(&[u8], &str); 3] = [
     (b"\x1F\x8B", "it is compressed with gzip"),
 ];
 
-pub fn convert_upload(upload: File, mut table: TableWriter) -> ApiResult<()> {
+/// Returns the number of sheets with values that were not read.
+pub fn convert_upload(upload: File, mut table: TableWriter) -> ApiResult<u32> {
     let mut upload = BufReader::new(upload);
     let prefix = upload.fill_buf().map_err(convert_file_error)?;
     if let Some((_, cause)) =
@@ -26,14 +27,16 @@ pub fn convert_upload(upload: File, mut table: TableWriter) -> ApiResult<()> {
     {
         return Err(build_format_error(cause));
     }
+    let mut unread_sheet_count = 0;
     if prefix.starts_with(ZIP_SIGNATURE) {
-        workbook::copy_rows(upload, &mut table)?;
+        unread_sheet_count = workbook::copy_rows(upload, &mut table)?;
     } else {
         let mut bytes = Vec::new();
         upload.read_to_end(&mut bytes).map_err(convert_file_error)?;
         delimited::copy_rows(&bytes, &mut table)?;
     }
-    table.finish_table()
+    table.finish_table()?;
+    Ok(unread_sheet_count)
 }
 
 fn build_format_error(cause: impl Display) -> ApiError {

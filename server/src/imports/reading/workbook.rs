@@ -11,8 +11,8 @@ use crate::imports::table::{TableWriter, validate_column_count};
 /// The workbook reader holds the shared strings in memory.
 const MAX_UNCOMPRESSED_BYTES: u64 = 1024 * 1024 * 1024;
 
-/// Copies the first visible sheet that has a value.
-pub fn copy_rows(mut upload: BufReader<File>, table: &mut TableWriter) -> ApiResult<()> {
+/// Copies the first visible sheet that has a value, and returns the number of later such sheets.
+pub fn copy_rows(mut upload: BufReader<File>, table: &mut TableWriter) -> ApiResult<u32> {
     validate_uncompressed_size(&mut upload)?;
     let mut workbook = Xlsx::new(upload).map_err(build_format_error)?;
     let mut sheets = workbook.sheets_metadata().to_vec();
@@ -20,12 +20,18 @@ pub fn copy_rows(mut upload: BufReader<File>, table: &mut TableWriter) -> ApiRes
         sheet.typ == SheetType::WorkSheet && sheet.visible == SheetVisible::Visible
     });
 
+    let mut unread_sheet_count = 0;
     for sheet in sheets {
+        let is_unread = table.row_count() > 0;
         let mut reader =
             workbook.worksheet_cells_reader(&sheet.name).map_err(build_format_error)?;
         let (mut row_number, mut cells) = (0, Vec::<String>::new());
         while let Some(cell) = reader.next_cell().map_err(build_format_error)? {
             let Some(text) = format_cell(cell.get_value()) else { continue };
+            if is_unread {
+                unread_sheet_count += 1;
+                break;
+            }
             let (row_index, column_index) = cell.get_position();
             if row_index.saturating_add(1) != row_number {
                 table.write_row(row_number, cells.iter().map(String::as_str))?;
@@ -37,11 +43,9 @@ pub fn copy_rows(mut upload: BufReader<File>, table: &mut TableWriter) -> ApiRes
             cells.resize(cells.len().max(column_index + 1), String::new());
             cells[column_index] = text;
         }
-        if !cells.is_empty() {
-            return table.write_row(row_number, cells.iter().map(String::as_str));
-        }
+        table.write_row(row_number, cells.iter().map(String::as_str))?;
     }
-    Ok(())
+    Ok(unread_sheet_count)
 }
 
 /// Counts the bytes by decompressing them, because an archive can declare any size.

@@ -14,6 +14,7 @@ async fn layouts_of_one_table_give_the_same_records(pool: MySqlPool) {
         ROSTER.replace('\n', "\r\n,,\r\n\r\n"),
         ROSTER.replace('\n', "\r"),
         ROSTER.replace("Al Roy", "Name,Rank,Phone\nAl Roy"),
+        ROSTER.replace("Zoë", "-----,=====\nZoë"),
         format!("\u{feff}{ROSTER}"),
         format!("Roster, by name\nPrinted May 2, 2026\n\n{}", ROSTER.replace(',', ";")),
     ];

@@ -1,3 +1,5 @@
+use watchdesk_server::imports::fields::ImportEntityType::*;
+
 use super::support::*;
 use crate::support::*;
 
@@ -101,4 +103,17 @@ async fn rejected_rows_download_as_text_and_import_once_corrected(pool: MySqlPoo
     assert_eq!(rows, ["3,Email: not an email address.,'=Jo Kim,jo.example.org"]);
     let preview = admin.preview_file("member", file.replace("jo.", "jo@")).await;
     assert_eq!(preview["sampleRecords"][0]["values"]["name"], "=Jo Kim");
+}
+
+#[sqlx::test]
+async fn canonical_columns_map_to_their_own_fields(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+    for entity_type in [Incident, Member, Apparatus, Certification, Occupancy] {
+        let names: Vec<String> =
+            entity_type.list_canonical_columns().iter().map(ToString::to_string).collect();
+
+        let preview = admin.preview_file(&entity_type.to_string(), names.join(",")).await;
+
+        assert_eq!(preview["mapping"], Value::from_iter(names.into_iter().zip(0..)));
+    }
 }

@@ -12,7 +12,8 @@ const PACKAGE_RELATIONSHIPS: &str = r#"<Relationships><Relationship Id="rId1"
 const WORKBOOK: &str = r#"<workbook
     xmlns:r="http://schemas.openxmlformats.org/officeDocument/2006/relationships"><sheets>
     <sheet name="Lists" sheetId="1" state="hidden" r:id="lists"/>
-    <sheet name="Calls" sheetId="2" r:id="calls"/></sheets></workbook>"#;
+    <sheet name="Calls" sheetId="2" r:id="calls"/>
+    <sheet name="Totals" sheetId="3" r:id="totals"/></sheets></workbook>"#;
 /// Style 1 is a date and style 2 is a time.
 const STYLES: &str = r#"<styleSheet><cellXfs>
     <xf numFmtId="0"/><xf numFmtId="14"/><xf numFmtId="20"/></cellXfs></styleSheet>"#;
@@ -27,7 +28,7 @@ const CALL_ROWS: &str = r#"
 
 fn build_workbook() -> Vec<u8> {
     let build_sheet = |rows| format!("<worksheet><sheetData>{rows}</sheetData></worksheet>");
-    let relationships = ["lists", "calls"].map(|id| {
+    let relationships = ["lists", "calls", "totals"].map(|id| {
         let kind = "http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet";
         format!(r#"<Relationship Id="{id}" Type="{kind}" Target="worksheets/{id}.xml"/>"#)
     });
@@ -40,6 +41,7 @@ fn build_workbook() -> Vec<u8> {
         ("xl/styles.xml", STYLES),
         ("xl/worksheets/lists.xml", &build_sheet(LIST_ROWS)),
         ("xl/worksheets/calls.xml", &build_sheet(CALL_ROWS)),
+        ("xl/worksheets/totals.xml", &build_sheet(LIST_ROWS)),
     ] {
         archive.start_file(path, SimpleFileOptions::default()).unwrap();
         archive.write_all(content.as_bytes()).unwrap();
@@ -56,4 +58,13 @@ async fn typed_cells_of_the_first_visible_sheet_are_read(pool: MySqlPool) {
     let values = &preview["sampleRecords"][0]["values"];
     assert_eq!([&values["externalNumber"], &values["openedAt"]], ["26001", "2026-03-01T20:30:00Z"]);
     assert_eq!(list_errors(&preview), json!([[6, "Date", "invalid_date"]]));
+}
+
+#[sqlx::test]
+async fn further_visible_sheets_are_counted(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+
+    let preview = admin.preview_file("incident", build_workbook()).await;
+
+    assert_eq!(preview["unreadSheetCount"], 1);
 }

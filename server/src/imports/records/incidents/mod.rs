@@ -81,10 +81,12 @@ fn read_assignments(reader: &mut RowReader, times: UnitTimes) -> Vec<Assignment>
         _ if times.iter().any(Option::is_some) => units.push((UNKNOWN_UNIT, times)),
         _ => {}
     }
-    let units = units.into_iter();
-    units
-        .map(|(name, times)| Assignment { unit: reader.references.units.resolve_name(name), times })
-        .collect()
+    // The exact capacity, because a plan holds one of these vectors for each row.
+    let mut assignments = Vec::with_capacity(units.len());
+    for (name, times) in units {
+        assignments.push(Assignment { unit: reader.references.units.resolve_name(name), times });
+    }
+    assignments
 }
 
 impl Record for IncidentRecord {

@@ -7,10 +7,11 @@ use super::section::NerisLocation;
 use crate::occupancies::address_words::{
     NUMBER_SIGN, STREET_TYPES, abbreviate_word, contains_word,
 };
+use crate::values::RequiredShortText;
 
 const COUNTRY_NAMES: [&str; 3] = ["us", "usa", "united states"];
 
-/// The default city and state are used only if nothing in `address` can name another locality.
+/// The default city and state are used only if no text after a comma can name another locality.
 /// Text that is not recognized stays in `street`.
 pub fn parse_address(address: &str, settings: &NerisSettings) -> NerisLocation {
     let mut segments: Vec<Vec<&str>> = address
@@ -21,7 +22,9 @@ pub fn parse_address(address: &str, settings: &NerisSettings) -> NerisLocation {
     take_suffix(&mut segments, |text| COUNTRY_NAMES.contains(&text).then_some(()));
     let postal_code =
         take_suffix(&mut segments, |text| is_postal_code(text).then(|| text.to_owned()));
-    let state = take_suffix(&mut segments, find_state_code);
+    let is_state_position = can_end_with_state(&segments, postal_code.is_some());
+    let state =
+        take_suffix(&mut segments, |text| find_state_code(text).filter(|_| is_state_position));
     let unit = segments.iter_mut().find_map(take_unit);
     segments.retain(|words| !words.is_empty());
 
@@ -36,7 +39,8 @@ pub fn parse_address(address: &str, settings: &NerisSettings) -> NerisLocation {
     let (number, street) = split_house_number(&line);
     NerisLocation {
         number: number.map(str::to_owned),
-        street: Some(street.to_owned()).filter(|street| !street.is_empty()),
+        // Joining the segments can add spaces and exceed the length limit.
+        street: RequiredShortText::try_from(street.to_owned()).ok().map(String::from),
         unit,
         city,
         state: state.or_else(|| Some(settings.default_state.clone())),
@@ -63,6 +67,15 @@ fn take_suffix<T>(
     Some(value)
 }
 
+/// Distinguishes "…, Gary IN" and "…, Gary, Indiana" from "…, 5 Oak Ct" and "…, Port Washington".
+fn can_end_with_state(segments: &[Vec<&str>], has_postal_code: bool) -> bool {
+    let Some(words) = segments.last() else { return false };
+    let text = words.join(" ");
+    let has_code = CATALOG.lists.states.iter().any(|state| words.ends_with(&[&state.code]));
+    ((has_code || has_postal_code) && !text.contains(char::is_numeric))
+        || (segments.len() > 2 && find_state_code(&normalize_text(&text)).is_some())
+}
+
 fn find_state_code(text: &str) -> Option<String> {
     let mut states = CATALOG.lists.states.iter();
     let state = states.find(|state| {
@@ -76,14 +89,19 @@ fn take_unit(words: &mut Vec<&str>) -> Option<String> {
     let is_designator = |word: &str| abbreviate_word(&normalize_text(word)) == NUMBER_SIGN;
     let (last, others) = words.split_last()?;
     let identifier = last.trim_start_matches(NUMBER_SIGN).to_owned();
-    let designator_count = others.iter().rev().take_while(|word| is_designator(word)).count();
+    let start_index =
+        others.iter().rposition(|word| !is_designator(word)).map_or(0, |index| index + 1);
+    let (street_words, designator) = (&words[..start_index], words[start_index]);
     // In "Highway #7" the number is not a unit.
-    let follows_street = others.last().is_none_or(|word| is_street_type(word));
-    let is_marked = designator_count > 0 || (last.starts_with(NUMBER_SIGN) && follows_street);
-    if !is_marked || !(identifier.len() == 1 || identifier.contains(char::is_numeric)) {
+    let is_unit = if designator.starts_with(NUMBER_SIGN) {
+        street_words.last().is_none_or(|word| is_street_type(word))
+    } else {
+        is_designator(designator)
+    };
+    if !is_unit || !(identifier.len() == 1 || identifier.contains(char::is_numeric)) {
         return None;
     }
-    words.truncate(others.len() - designator_count);
+    words.truncate(start_index);
     Some(identifier)
 }
 
@@ -94,7 +112,7 @@ fn split_house_number(line: &str) -> (Option<&str>, &str) {
         && number.ends_with(char::is_alphanumeric)
         && number.matches(char::is_alphabetic).count() <= 1
         && !is_street_type(street)
-        && !street.starts_with('&');
+        && !street.split(' ').any(|word| abbreviate_word(&normalize_text(word)) == "&");
     match street.strip_prefix("1/2 ") {
         _ if !is_house_number => (None, line),
         Some(name) => (Some(line[..line.len() - name.len()].trim_end()), name),
@@ -104,4 +122,75 @@ fn split_house_number(line: &str) -> (Option<&str>, &str) {
 
 fn is_street_type(word: &str) -> bool {
     contains_word(STREET_TYPES, &normalize_text(word))
+}
+
+#[cfg(test)]
+mod tests {
+    use proptest::prelude::*;
+
+    use super::*;
+
+    fn parse_local_address(address: &str) -> NerisLocation {
+        let settings = NerisSettings {
+            neris_id: "FD00000001".into(),
+            default_city: "Millbrook".into(),
+            default_state: "IL".into(),
+        };
+        parse_address(address, &settings)
+    }
+
+    #[test]
+    fn street_line_splits_into_number_street_and_unit() {
+        for (address, expected) in [
+            ("418  N Alder St", ["418", "N Alder St", ""]),
+            ("12B Oak Rd Apt. #4", ["12B", "Oak Rd", "4"]),
+            ("12 1/2 Oak Rd #C", ["12 1/2", "Oak Rd", "C"]),
+            ("Suite 200, 5 Oak Rd", ["5", "Oak Rd", "200"]),
+            ("100 Highway #7", ["100", "Highway #7", ""]),
+            ("100 Highway # 7", ["100", "Highway # 7", ""]),
+            ("12 Rue Ste Marie", ["12", "Rue Ste Marie", ""]),
+            ("5th Avenue", ["", "5th Avenue", ""]),
+            ("42 Street", ["", "42 Street", ""]),
+            ("9 & Main", ["", "9 & Main", ""]),
+            ("42 St and Main", ["", "42 St and Main", ""]),
+            ("Mile 12, County Road 4", ["", "Mile 12, County Road 4", ""]),
+        ] {
+            let NerisLocation { number, street, unit, .. } = parse_local_address(address);
+
+            assert_eq!([number, street, unit].map(Option::unwrap_or_default), expected);
+        }
+    }
+
+    #[test]
+    fn defaults_apply_only_if_the_address_can_name_no_other_locality() {
+        for (address, expected) in [
+            ("5 Oak Ct", ["Millbrook", "IL", ""]),
+            ("5 Oak Rd NE, Apt 4", ["Millbrook", "IL", ""]),
+            ("5 Oak Rd, Millbrook 60536", ["Millbrook", "IL", "60536"]),
+            ("5 Oak Rd, Gary, IN 46402-1234", ["Gary", "IN", "46402-1234"]),
+            ("5 Oak Rd, Elkins, West Virginia 26241, United States", ["Elkins", "WV", "26241"]),
+            ("5 Oak Rd, Newark", ["", "IL", ""]),
+            ("5 Oak Rd, Port Washington", ["", "IL", ""]),
+            ("Grange Hall, 5 Oak Ct", ["", "IL", ""]),
+            ("Grange Hall, 5 Oak Ct 60536", ["", "IL", "60536"]),
+            ("5 Oak Rd, WI", ["", "WI", ""]),
+        ] {
+            let NerisLocation { city, state, postal_code, .. } = parse_local_address(address);
+
+            let parts = [city, state, postal_code].map(Option::unwrap_or_default);
+            assert_eq!(parts, expected, "{address}");
+        }
+    }
+
+    proptest! {
+        // A revision stores the location, and cannot be read if a part is over its length limit.
+        #[test]
+        fn location_survives_a_json_round_trip(address in r"(a,){100}|[#&é1/2a ,.-]{1,200}|\PC{1,200}") {
+            let location = parse_local_address(&address);
+
+            let json = serde_json::to_value(&location).unwrap();
+
+            prop_assert_eq!(serde_json::from_value::<NerisLocation>(json).unwrap(), location);
+        }
+    }
 }

@@ -181,3 +181,31 @@ impl NerisAidWaiver {
             })
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn codes_and_labels_are_unique_in_each_list() {
+        let lists = serde_json::to_value(&CATALOG.lists).unwrap();
+
+        for (name, options) in lists.as_object().unwrap() {
+            let options = options.as_array().unwrap();
+            for field in ["code", "label"] {
+                let values: BTreeSet<_> =
+                    options.iter().map(|option| option[field].as_str()).collect();
+                assert_eq!(values.len(), options.len(), "{name} repeats a {field}");
+            }
+        }
+    }
+
+    #[test]
+    fn suggested_actions_are_in_the_action_list() {
+        let NerisCodeLists { incident_types, actions, .. } = &CATALOG.lists;
+
+        for code in incident_types.iter().flat_map(|option| &option.suggested_actions) {
+            assert!(find_option(actions, code).is_some(), "{code}");
+        }
+    }
+}

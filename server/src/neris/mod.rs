@@ -3,9 +3,11 @@
 mod address;
 mod catalog;
 mod checklist;
-pub mod formats;
+mod export;
+mod formats;
 pub mod models;
+mod payload;
 pub mod record;
 pub mod routes;
 pub mod section;
-pub mod settings;
+mod settings;

@@ -1,1 +1,8 @@
-
+mod archive;
+mod checklist;
+mod drafts;
+mod parts;
+mod payloads;
+mod sections;
+mod settings;
+mod support;

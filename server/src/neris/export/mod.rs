@@ -1,0 +1,5 @@
+//! Exports one report, or the reports of a date range.
+
+mod archive;
+mod reader;
+pub mod routes;

@@ -45,8 +45,13 @@ pub struct CsvWriter<W: Write>(csv::Writer<W>);
 impl<W: Write> CsvWriter<W> {
     pub fn new(mut output: W) -> io::Result<Self> {
         output.write_all(BYTE_ORDER_MARK.as_bytes())?;
+        Ok(Self::without_byte_order_mark(output))
+    }
+
+    /// Continues a file that another writer started.
+    pub fn without_byte_order_mark(output: W) -> Self {
         let mut builder = csv::WriterBuilder::new();
-        Ok(Self(builder.flexible(true).terminator(csv::Terminator::CRLF).from_writer(output)))
+        Self(builder.flexible(true).terminator(csv::Terminator::CRLF).from_writer(output))
     }
 
     pub fn write_row(&mut self, cells: impl IntoIterator<Item = Cell>) -> io::Result<()> {

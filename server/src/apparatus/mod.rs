@@ -2,7 +2,7 @@
 
 pub mod assignments;
 mod incident_use;
-mod list_queries;
+pub mod list_queries;
 pub mod lock;
 pub mod maintenance;
 pub mod models;

@@ -86,7 +86,7 @@ pub struct UpdateApparatusRequest {
     pub station_id: Option<Option<Uuid>>,
 }
 
-#[derive(Deserialize, IntoParams)]
+#[derive(Default, Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
 pub struct ApparatusFilter {
     /// Text within the unit number, the kind or the VIN.

@@ -12,7 +12,7 @@ use crate::statistics::bounded_integer::BoundedInteger;
 use crate::time_zone::TimeZone;
 use crate::values::ShortText;
 
-#[derive(Deserialize, IntoParams)]
+#[derive(Clone, Default, Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
 pub struct IncidentFilter {
     /// A number (`2027-0054`, `2027-54`, or `0054` alone for any year), or words and word prefixes
@@ -50,7 +50,7 @@ pub enum ResponseTimeFilter {
     Missing,
 }
 
-#[derive(Deserialize)]
+#[derive(Clone, Deserialize)]
 #[serde(try_from = "String")]
 pub struct StatusList(pub Vec<IncidentStatus>);
 

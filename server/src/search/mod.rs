@@ -1,6 +1,6 @@
 //! The word index over incidents, and the filtered list of incidents that reads it.
 
-mod criteria;
+pub mod criteria;
 pub mod indexing;
 mod patterns;
 mod queries;

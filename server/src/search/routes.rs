@@ -1,5 +1,6 @@
 use actix_web::get;
 use actix_web::web::Data;
+use sqlx::MySqlConnection;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
@@ -35,8 +36,19 @@ async fn list_incidents(
     Query(filter): Query<IncidentFilter>,
     Query(page): Query<PageQuery>,
 ) -> ApiResult<ETagJson<Page<Incident>>> {
+    let mut connection = state.pool.acquire().await?;
+    Ok(ETagJson(load_incident_page(&mut connection, &member, &dates, filter, &page).await?))
+}
+
+pub async fn load_incident_page(
+    connection: &mut MySqlConnection,
+    member: &CurrentMember,
+    dates: &DateRangeQuery,
+    filter: IncidentFilter,
+    page: &PageQuery,
+) -> ApiResult<Page<Incident>> {
     if let Some(member_id) = filter.member_id {
-        require_record_access(&member, member_id)?;
+        require_record_access(member, member_id)?;
     }
     let (from, to) = dates.resolve_bounds()?;
     let range = member.time_zone.to_instant_range(from, to);
@@ -46,25 +58,23 @@ async fn list_incidents(
         None => (range.end, 0),
     };
     let Some(patterns) = build_patterns(&filter) else {
-        return Ok(ETagJson(Page { items: Vec::new(), next_cursor: None }));
+        return Ok(Page { items: Vec::new(), next_cursor: None });
     };
 
-    let mut connection = state.pool.acquire().await?;
     let department_id = member.department_id;
     let response_time = match filter.response_time {
         Some(comparison) => {
-            Some((comparison, get_goal(&mut connection, department_id).await?.response_seconds))
+            Some((comparison, get_goal(connection, department_id).await?.response_seconds))
         }
         None => None,
     };
     let time_zone = member.time_zone.clone();
     let criteria = Criteria { department_id, time_zone, range, filter, patterns, response_time };
-    let keys =
-        list_matching_keys(&mut connection, &criteria, before, page.row_limit() as usize).await?;
+    let keys = list_matching_keys(connection, &criteria, before, page.row_limit() as usize).await?;
     let keys = page.build_page(keys, |key| (key.opened_at, key.number_sequence));
     let ids: Vec<Uuid> = keys.items.iter().map(|key| key.id).collect();
-    let items = list_incidents_by_id(&mut connection, &member, &ids).await?;
-    Ok(ETagJson(Page { items, next_cursor: keys.next_cursor }))
+    let items = list_incidents_by_id(connection, member, &ids).await?;
+    Ok(Page { items, next_cursor: keys.next_cursor })
 }
 
 /// Returns `None` when `filter.search` is not blank but has no word, so that nothing can match.

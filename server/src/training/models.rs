@@ -116,7 +116,7 @@ pub struct UpdateTrainingSessionRequest {
     pub attendee_ids: Option<BTreeSet<Uuid>>,
 }
 
-#[derive(Deserialize, IntoParams)]
+#[derive(Clone, Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
 pub struct TrainingSessionFilter {
     /// Text that the topic or the instructor contains, in any letter case.

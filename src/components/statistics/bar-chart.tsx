@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { formatNumber } from '@/lib/statistics';
 import type { Tone } from '@/lib/theme';
 
-const LABEL_WIDTH = 84;
+const LABEL_WIDTH = 92;
 const DIGIT_WIDTH = 11;
 
 interface Bar {

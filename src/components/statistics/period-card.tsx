@@ -5,7 +5,9 @@ import { View } from 'react-native';
 import type { DateRangeCount } from '@/api/schema';
 import { Section } from '@/components/common/section';
 import { Text } from '@/components/ui/text';
+import { useToday } from '@/hooks/departments/use-department';
 import { formatPeriod, formatYears } from '@/lib/charts';
+import { type DateRange, isDateInRange } from '@/lib/dates';
 import { t } from '@/translations';
 
 import type { StatisticsCardProps } from './card-props';
@@ -13,8 +15,15 @@ import { CountButton } from './count-button';
 import { PeriodChart, SERIES_CLASSES } from './period-chart';
 import { Stepper } from './stepper';
 
+/** Marks the current period, because the one that it is compared with is complete. */
+function describeYears(range: DateRange, today: string): string {
+  const years = formatYears(range);
+  return isDateInRange(today, range) ? t('statistics.periods.unfinished', { years }) : years;
+}
+
 export function PeriodCard({ statistics, onOpenIncidents }: StatisticsCardProps) {
   const { periods, interval } = statistics;
+  const today = useToday();
   const [pickedIndex, setPickedIndex] = useState(() =>
     periods.map(({ incidentCount }) => incidentCount > 0).lastIndexOf(true),
   );
@@ -25,7 +34,7 @@ export function PeriodCard({ statistics, onOpenIncidents }: StatisticsCardProps)
 
   const renderCount = ({ from, to, incidentCount }: DateRangeCount) => (
     <CountButton
-      label={formatYears({ from, to })}
+      label={describeYears({ from, to }, today)}
       count={incidentCount}
       onPress={() => onOpenIncidents({ from, to })}
     />

@@ -63,7 +63,7 @@ export function PeriodChart({ periods, interval, selectedIndex, onSelect }: Peri
                 {renderBar(period.incidentCount, SERIES_CLASSES.current)}
               </View>
               {labels[index] ? (
-                <View className="pointer-events-none w-20 items-center pt-1.5">
+                <View className="w-20 items-center pt-1.5" style={{ pointerEvents: 'none' }}>
                   <AxisLabel>{labels[index]}</AxisLabel>
                 </View>
               ) : null}

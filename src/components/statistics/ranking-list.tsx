@@ -11,6 +11,7 @@ import { useDisclosure } from '@/hooks/common/use-disclosure';
 import { formatIncidentCount, formatPercent } from '@/lib/statistics';
 import { t } from '@/translations';
 
+const MAX_INLINE_ROW_COUNT = 7;
 const PREVIEW_ROW_COUNT = 5;
 
 interface RankingRow {
@@ -31,7 +32,7 @@ interface RankingListProps {
   footer?: ReactNode;
 }
 
-/** A card with the first rows. The whole list opens in a sheet, where it is virtualized. */
+/** A card of rows. A long list shows its first rows, and opens virtualized in a sheet. */
 export function RankingList({
   title,
   baseCount,
@@ -41,6 +42,7 @@ export function RankingList({
   footer,
 }: RankingListProps) {
   const sheet = useDisclosure();
+  const isTruncated = rows.length > MAX_INLINE_ROW_COUNT;
   const baseLabel = t('statistics.percentBase', { incidents: formatIncidentCount(baseCount) });
 
   const renderRow = (row: RankingRow) => (
@@ -71,8 +73,8 @@ export function RankingList({
           </Text>
         )}
         <DividedRows>
-          {rows.slice(0, PREVIEW_ROW_COUNT).map(renderRow)}
-          {rows.length > PREVIEW_ROW_COUNT && (
+          {(isTruncated ? rows.slice(0, PREVIEW_ROW_COUNT) : rows).map(renderRow)}
+          {isTruncated && (
             <Button
               variant="link"
               label={t('statistics.showAll', { count: rows.length })}

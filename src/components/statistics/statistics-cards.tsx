@@ -1,4 +1,5 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import { View } from 'react-native';
 
 import { EmptyState } from '@/components/common/empty-state';
 import { Card } from '@/components/ui/card';
@@ -70,9 +71,14 @@ function SummaryTiles({ statistics, onOpenIncidents }: StatisticsCardProps) {
         />
         <MetricTile {...buildDurationMetric(t('statistics.tiles.p90'), responseTime.p90Seconds)} />
       </MetricRow>
-      <Text variant="caption" className="-mt-1 px-1">
-        {baseline ? `${baseline} ${missing}.` : `${missing}.`}
-      </Text>
+      <View className="-mt-1 flex-row flex-wrap justify-between gap-x-4 px-1">
+        {baseline ? (
+          <Text variant="caption" className="shrink">
+            {baseline}
+          </Text>
+        ) : null}
+        <Text variant="caption">{missing}</Text>
+      </View>
     </>
   );
 }

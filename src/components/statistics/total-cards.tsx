@@ -49,10 +49,12 @@ export function TrainingCard({ training }: { training: TrainingStatistics }) {
   const { sessionCount, sessionHours, memberHours, byCategory } = training;
   if (sessionCount === 0) return <EmptyCard name="training" />;
 
-  const bars = byCategory.map((totals) => ({
-    label: t(`training.categories.${totals.category}`),
-    value: totals.memberHours,
-  }));
+  const bars = byCategory
+    .map((totals) => ({
+      label: t(`training.categories.${totals.category}`),
+      value: totals.memberHours,
+    }))
+    .sort((first, second) => second.value - first.value);
   return (
     <Section title={t('statistics.training.title')}>
       <MetricRow>

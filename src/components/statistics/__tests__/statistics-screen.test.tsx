@@ -53,6 +53,12 @@ test('each chart states its values for screen readers', async () => {
   expect(screen.getByLabelText('Friday: 3 calls. 17:00, 3 calls')).toBeVisible();
 });
 
+test("the current period's count is marked as unfinished", async () => {
+  await renderStatistics();
+
+  expect(await screen.findByLabelText('2027 so far: 3 calls')).toBeVisible();
+});
+
 test("a previous year's count opens that year's dates", async () => {
   const { searchQueries } = await renderStatistics();
 

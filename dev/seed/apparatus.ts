@@ -62,13 +62,12 @@ async function seedAssignment({ client }: ApiMember, incident: IncidentDetail, {
   Object.assign(incident, await assignApparatus(client, incident.id, id, times));
 }
 
-export async function seedApparatus(
-  department: DemoDepartment,
-  { closed, inProgress }: DemoIncidents,
-) {
-  const { admin, dispatcher } = department;
+export type DemoFleet = (Apparatus & Pick<DemoApparatus, 'incidentTypes'>)[];
+
+export async function seedFleet(department: DemoDepartment): Promise<DemoFleet> {
+  const { admin } = department;
   const stations = await fetchStations(admin.client);
-  const incidents = [...closed.map(({ incident }) => incident), ...inProgress];
+  const fleet: DemoFleet = [];
 
   for (const { stationIndex, incidentTypes, ...fields } of FLEET) {
     const apparatus = await createApparatus(admin.client, {
@@ -77,7 +76,19 @@ export async function seedApparatus(
     });
     await seedEquipment(department, apparatus);
     await seedMaintenance(admin, apparatus);
-    for (const incident of incidents.filter(({ type }) => incidentTypes.includes(type))) {
+    fleet.push({ ...apparatus, incidentTypes });
+  }
+  return fleet;
+}
+
+export async function seedAssignments(
+  { dispatcher }: DemoDepartment,
+  fleet: DemoFleet,
+  { closed, inProgress }: DemoIncidents,
+) {
+  const incidents = [...closed.map(({ incident }) => incident), ...inProgress];
+  for (const apparatus of fleet) {
+    for (const incident of incidents.filter(({ type }) => apparatus.incidentTypes.includes(type))) {
       await seedAssignment(dispatcher, incident, apparatus);
     }
   }

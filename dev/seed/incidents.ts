@@ -9,6 +9,10 @@ import { INCIDENT_SCENARIOS, type IncidentScenario } from './incident-scenarios'
 const SCENARIO_REPEAT_COUNT = 6;
 const AVERAGE_INTERVAL_HOURS = 17;
 
+/** No incident of `seedIncidents` is older than this. */
+export const RECENT_INCIDENTS_SPAN_MS =
+  SCENARIO_REPEAT_COUNT * INCIDENT_SCENARIOS.length * AVERAGE_INTERVAL_HOURS * HOUR_MS;
+
 export interface DemoIncidents {
   /** Oldest first. */
   closed: { incident: IncidentDetail; scenario: IncidentScenario; author: ApiMember }[];

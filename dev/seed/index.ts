@@ -4,7 +4,7 @@ import { getAdapter } from 'axios';
 
 import { hasErrorCode } from '@/lib/errors';
 
-import { seedApparatus } from './apparatus';
+import { seedAssignments, seedFleet } from './apparatus';
 import { seedCertifications } from './certifications';
 import { seedDepartment } from './department';
 import { seedIncidents } from './incidents';
@@ -12,6 +12,7 @@ import { seedMemberRecords } from './members';
 import { seedOccupancies } from './occupancies';
 import { seedPings } from './pings';
 import { seedReports } from './reports';
+import { seedIncidentHistory } from './statistics';
 import { seedTraining } from './training';
 
 /** Does nothing when the demo admin already has an account. */
@@ -26,8 +27,11 @@ export async function seedDemoDepartment(serverUrl: string): Promise<void> {
   await seedTraining(department);
   await seedCertifications(department);
   await seedOccupancies(department);
+  const fleet = await seedFleet(department);
+  // Incident numbers follow creation order, so the history precedes the recent incidents.
+  await seedIncidentHistory(department, fleet);
   const incidents = await seedIncidents(department);
-  await seedApparatus(department, incidents);
+  await seedAssignments(department, fleet, incidents);
   await seedReports(department, incidents);
   await seedPings(department, incidents);
   await seedMemberRecords(department);

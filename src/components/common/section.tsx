@@ -16,7 +16,7 @@ export function Section({ title, accessory, children }: SectionProps) {
   return (
     <Card className="gap-4 p-4">
       {title ? (
-        <View className="-mb-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="-mb-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
           <Text variant="heading" role="heading">
             {title}
           </Text>

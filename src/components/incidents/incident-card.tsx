@@ -40,7 +40,7 @@ export const IncidentCard = memo(function IncidentCard(props: IncidentCardProps)
         trailing={
           <View className="items-end gap-1">
             <IncidentStatusBadge incident={incident} />
-            <ResponderCount incident={incident} />
+            {!incident.isImported && <ResponderCount incident={incident} />}
           </View>
         }
         onPress={() => router.navigate(`/incidents/${incident.id}`)}

@@ -14,6 +14,7 @@ import type { ApiMember } from '../api-users';
 import { uploadPng } from '../images';
 import type { DemoDepartment } from './department';
 import type { DemoIncidents } from './incidents';
+import { buildNerisSection, enableNeris } from './neris';
 import { drawHousePhoto } from './report-photos';
 
 /** How far the reports of the latest incidents have got, newest first. Older ones are approved. */
@@ -34,14 +35,19 @@ const RECENT_STAGES = [
 
 const PHOTO_ZOOMS = [1, 1.6, 3];
 
-async function writeDraft(author: ApiMember, closed: DemoIncidents['closed'][number]) {
+async function writeDraft(
+  author: ApiMember,
+  closed: DemoIncidents['closed'][number],
+  hasNerisSection: boolean,
+) {
   const { client } = author;
   const incident = await fetchIncident(client, closed.incident.id);
   const { id, version } = await createReport(client, { incidentId: incident.id });
   const zooms = incident.type === 'fire' ? PHOTO_ZOOMS : [];
   const photoKeys = await Promise.all(zooms.map((zoom) => uploadPng(client, drawHousePhoto(zoom))));
   const prefilled = buildDraftContent(buildPrefilledValues(incident, incident.timeline));
-  return saveReport(client, id, { ...prefilled, ...closed.scenario, photoKeys, version });
+  const neris = hasNerisSection ? buildNerisSection(incident) : null;
+  return saveReport(client, id, { ...prefilled, ...closed.scenario, photoKeys, neris, version });
 }
 
 async function amendPropertyLoss({ client }: ApiMember, { id, version }: Report) {
@@ -52,13 +58,14 @@ async function amendPropertyLoss({ client }: ApiMember, { id, version }: Report)
 }
 
 export async function seedReports({ admin, responder }: DemoDepartment, { closed }: DemoIncidents) {
+  await enableNeris(admin);
   for (const [index, closedIncident] of closed.entries()) {
     const stage = RECENT_STAGES[closed.length - 1 - index] ?? 'approved';
     if (stage === 'none') continue;
 
     // The responder's test login has the reports that still need work.
     const author = stage === 'draft' || stage === 'returned' ? responder : closedIncident.author;
-    const draft = await writeDraft(author, closedIncident);
+    const draft = await writeDraft(author, closedIncident, stage !== 'draft');
     if (stage === 'draft') continue;
 
     const { id, version } = await submitReport(author.client, draft.id, draft.version);

@@ -4,6 +4,7 @@ import type { ErrorCode } from '@/api/schema';
 
 import { toEpochMs } from './instants';
 import { parseMoney } from './money';
+import { pickDifferentAnswers, serializeAnswer } from './neris/answers';
 import { pickFields, REPORT_FIELDS, type ReportField, type ReportFormValues } from './report-form';
 
 /** The errors that mean another member, or another phone, changed the report first. */
@@ -36,6 +37,8 @@ function normalizeField(values: ReportFormValues, field: ReportField) {
       return parseMoney(values.propertyLoss) ?? values.propertyLoss.trim();
     case 'injuries':
       return Number(values.injuries);
+    case 'neris':
+      return serializeAnswer(values.neris);
     default:
       return values[field] ? toEpochMs(values[field]) : '';
   }
@@ -61,10 +64,12 @@ export function pickConflictingValues(
   other: ReportFormValues,
 ) {
   const editedFields = listDifferentFields(own, original);
+  const neris = own.neris && pickDifferentAnswers(own.neris, [original.neris, other.neris]);
+  const values = { ...own, neris };
   const fields = listDifferentFields(own, other).filter(
-    (field) => editedFields.includes(field) && normalizeField(own, field) !== '',
+    (field) => editedFields.includes(field) && normalizeField(values, field) !== '',
   );
-  return pickFields(own, fields);
+  return pickFields(values, fields);
 }
 
 function mergeText(current: string, own = ''): string {
@@ -76,7 +81,7 @@ function mergeLists(current: string[], own: string[] = []): string[] {
   return [...new Set([...current, ...own])];
 }
 
-/** Adds the text and list items of `own` to `current`. Its times and numbers replace those. */
+/** Adds the text and list items of `own` to `current`. Its other answers replace those. */
 export function mergeValues(
   current: ReportFormValues,
   own: Partial<ReportFormValues>,
@@ -89,5 +94,6 @@ export function mergeValues(
     apparatusIds: mergeLists(current.apparatusIds, own.apparatusIds),
     personnelIds: mergeLists(current.personnelIds, own.personnelIds),
     photoKeys: mergeLists(current.photoKeys, own.photoKeys),
+    neris: own.neris ? { ...current.neris, ...own.neris } : current.neris,
   };
 }

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import type { Incident, Report, ResponderStatus, SaveReportRequest } from '@/api/schema';
+import type {
+  Incident,
+  NerisSection,
+  Report,
+  ResponderStatus,
+  SaveReportRequest,
+} from '@/api/schema';
 import { t } from '@/translations';
 
 import { MAX_PHOTO_COUNT } from './media';
@@ -38,6 +44,8 @@ const reportFieldsSchema = z.object({
   propertyLoss: moneySchema,
   injuries: injuriesSchema,
   photoKeys: z.array(z.string()).max(MAX_PHOTO_COUNT, t('errors.fields.too_many')),
+  // The section never blocks a save or a submission. The server's checklist holds its rules.
+  neris: z.custom<NerisSection | null>(),
 });
 
 export type ReportFormValues = z.input<typeof reportFieldsSchema>;
@@ -85,6 +93,7 @@ export function buildPrefilledValues(
     propertyLoss: '',
     injuries: '0',
     photoKeys: [],
+    neris: null,
   };
 }
 
@@ -102,6 +111,7 @@ export function buildStoredValues(report: Report): ReportFormValues {
     propertyLoss: formatMoneyInput(report.propertyLoss),
     injuries: String(report.injuries),
     photoKeys: report.photoKeys,
+    neris: report.neris,
   };
 }
 

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import { ScrollToViewContext } from '@/components/forms/field';
 import { PhotoGrid } from '@/components/media/photo-grid';
+import { NerisAnswerList } from '@/components/neris/neris-summary';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
@@ -121,15 +122,20 @@ function CopiedField({ field, values, onReuse }: CopiedFieldProps) {
   const { personnel, apparatus } = useReportReferences(values);
   const label = getFieldLabel(field);
 
-  function formatValue(): string {
+  function formatValue(text: string): string {
     if (field === 'personnelIds') return personnel.map(({ name }) => name).join(', ');
     if (field === 'apparatusIds') return apparatus.map(({ unitNumber }) => unitNumber).join(', ');
-    const text = String(values[field]);
     return isTimeField(field) ? formatDateTime(text, timeZone) : text;
   }
 
-  async function copyText() {
-    await setStringAsync(formatValue());
+  function renderValue() {
+    if (field === 'photoKeys') return <PhotoGrid photoKeys={values.photoKeys ?? []} />;
+    if (field === 'neris') return <NerisAnswerList section={values.neris ?? {}} />;
+    return <Text selectable>{formatValue(String(values[field]))}</Text>;
+  }
+
+  async function copyText(text = '') {
+    await setStringAsync(text);
     showToast(t('reports.copy.copied'));
   }
 
@@ -144,7 +150,7 @@ function CopiedField({ field, values, onReuse }: CopiedFieldProps) {
             icon={Copy}
             color="primary"
             label={t('reports.copy.copyField', { label })}
-            onPress={copyText}
+            onPress={() => copyText(values[field])}
           />
         )}
         {onReuse && (
@@ -156,11 +162,7 @@ function CopiedField({ field, values, onReuse }: CopiedFieldProps) {
           />
         )}
       </View>
-      {field === 'photoKeys' ? (
-        <PhotoGrid photoKeys={values.photoKeys ?? []} />
-      ) : (
-        <Text selectable>{formatValue()}</Text>
-      )}
+      {renderValue()}
     </View>
   );
 }

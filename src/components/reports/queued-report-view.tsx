@@ -3,6 +3,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { Notice } from '@/components/common/notice';
 import { Screen, ScreenFooter } from '@/components/common/screen';
 import { ScrollContent } from '@/components/common/scroll-content';
+import { NerisSummary } from '@/components/neris/neris-summary';
 import { PendingMarker } from '@/components/sync/pending-marker';
 import { Button } from '@/components/ui/button';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
@@ -14,7 +15,8 @@ import { t } from '@/translations';
 import { ReportSections } from './report-sections';
 
 /** A report whose submission is still in the sync queue. */
-export function QueuedReportView({ draft: { incident, values } }: { draft: ReportDraft }) {
+export function QueuedReportView({ draft }: { draft: ReportDraft }) {
+  const { incident, values, base } = draft;
   const department = useDepartmentServices();
   const references = useReportReferences(values);
 
@@ -37,6 +39,12 @@ export function QueuedReportView({ draft: { incident, values } }: { draft: Repor
           />
         </Notice>
         <ReportSections openedAt={incident.openedAt} values={values} {...references} />
+        <NerisSummary
+          answers={values.neris}
+          checklist={null}
+          location={base?.nerisPrefill?.location}
+          callCreatedAt={incident.openedAt}
+        />
       </ScrollContent>
       <ScreenFooter>
         <Button

@@ -1,4 +1,5 @@
 import type { Report } from '@/api/schema';
+import { NerisSummary } from '@/components/neris/neris-summary';
 import { buildStoredValues } from '@/lib/report-form';
 
 import { ReportSections } from './report-sections';
@@ -16,6 +17,12 @@ export function ReportDocument({ report }: { report: Report }) {
         values={buildStoredValues(report)}
         personnel={report.personnel}
         apparatus={report.apparatus}
+      />
+      <NerisSummary
+        answers={report.neris}
+        checklist={report.nerisChecklist}
+        location={report.nerisPrefill?.location}
+        callCreatedAt={report.incident.openedAt}
       />
     </>
   );

@@ -10,6 +10,7 @@ import { TextField } from '@/components/forms/text-field';
 import { MoneyField } from '@/components/forms/typed-text-fields';
 import { PhotoField } from '@/components/media/photo-field';
 import { MembersSectionField } from '@/components/members/members-section-field';
+import { NerisEditor } from '@/components/neris/neris-editor';
 import { Text } from '@/components/ui/text';
 import { useMembership } from '@/hooks/departments/use-department';
 import { useDraftState } from '@/hooks/reports/use-report-drafts';
@@ -125,6 +126,7 @@ export function ReportEditor({ incident, detail, report }: ReportEditorProps) {
           />
         </Section>
         <PhotoField control={control} name="photoKeys" label={t('reports.fields.photoKeys')} />
+        <NerisEditor form={editor.form} incident={incident} report={report} />
       </FormLayout>
     </Screen>
   );

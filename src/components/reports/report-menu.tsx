@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import FilePen from 'lucide-react-native/icons/file-pen';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Printer from 'lucide-react-native/icons/printer';
 import Siren from 'lucide-react-native/icons/siren';
 import Trash from 'lucide-react-native/icons/trash';
@@ -13,6 +14,8 @@ import { navigateBack } from '@/components/common/navigation';
 import { IconButton } from '@/components/ui/icon-button';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
 import { useMembership, usePermission } from '@/hooks/departments/use-department';
+import { useNerisSettings } from '@/hooks/neris/use-neris';
+import { useNerisReportExport } from '@/hooks/neris/use-neris-export';
 import { useReportActions } from '@/hooks/reports/use-report-actions';
 import { useDraftState } from '@/hooks/reports/use-report-drafts';
 import { findConflictCode } from '@/lib/report-conflicts';
@@ -35,6 +38,8 @@ export function ReportMenu({ incidentId, report }: ReportMenuProps) {
   const canReview = usePermission('review_reports');
   const { hasDraft, rejection } = useDraftState(incidentId);
   const { discardDraft } = useReportActions();
+  const nerisSettings = useNerisSettings();
+  const nerisExport = useNerisReportExport();
   const printSheet = useDisclosure();
   const reassignSheet = useDisclosure();
   const discardSheet = useDisclosure();
@@ -68,6 +73,12 @@ export function ReportMenu({ incidentId, report }: ReportMenuProps) {
             icon: Printer,
             isHidden: !report || !canEdit,
             onPress: printSheet.open,
+          },
+          {
+            label: t('neris.export.title'),
+            icon: Landmark,
+            isHidden: !nerisSettings || report?.status !== 'approved',
+            onPress: () => report && nerisExport.mutate(report),
           },
           {
             label: t('reports.revisions.title'),

@@ -57,6 +57,7 @@ function ReviewFooter({ incident, report }: ReportProps) {
   const { approveReport } = useReportActions();
   const approveSheet = useDisclosure();
   const isClosed = incident.status === 'closed';
+  const nerisWarning = report.nerisChecklist?.length ? t('neris.checklist.approvalWarning') : '';
 
   async function confirmApproval() {
     await approveReport(report);
@@ -89,7 +90,7 @@ function ReviewFooter({ incident, report }: ReportProps) {
       </View>
       <ConfirmSheet
         title={t('reports.approve.title')}
-        message={t('reports.approve.message')}
+        message={`${t('reports.approve.message')} ${nerisWarning}`.trim()}
         confirmLabel={t('reports.approve.confirm')}
         onConfirm={confirmApproval}
         {...approveSheet.props}

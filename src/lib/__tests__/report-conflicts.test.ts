@@ -43,3 +43,21 @@ test('merging does not repeat text that the own version extends', () => {
 
   expect(merged.narrative).toBe('Smoke. Fire.');
 });
+
+test("the server's normalization of a NERIS section is not a difference", () => {
+  const typed = { callReceivedAt: '2027-01-09T20:39:00.000Z', aids: [{ nerisId: 'FD1 ' }] };
+  const stored = {
+    aids: [{ direction: null, nerisId: 'FD1' }],
+    callReceivedAt: '2027-01-09T20:39:00Z',
+    fire: { waterSupply: null, appliances: [] },
+  };
+
+  expect(hasSameContent(buildValues({ neris: typed }), buildValues({ neris: stored }))).toBe(true);
+});
+
+test.each([{ hazard: { evacuatedCount: 0 } }, { casualties: [{}] }])(
+  'the NERIS section %j differs from an empty one',
+  (neris) => {
+    expect(hasSameContent(buildValues({ neris }), buildValues({}))).toBe(false);
+  },
+);

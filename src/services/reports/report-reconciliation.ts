@@ -27,6 +27,12 @@ export function deleteSupersededDraft(department: DepartmentServices, report: Re
   if (base && base.version < report.version) department.reportDrafts.deleteDraft(report.incidentId);
 }
 
+/** The NERIS prefill and checklist follow the incident and the settings within one version. */
+function refreshDraftBase({ reportDrafts }: DepartmentServices, report: Report) {
+  if (reportDrafts.findDraftByReportId(report.id)?.base?.version !== report.version) return;
+  reportDrafts.updateDraft(report.id, () => ({ base: report }));
+}
+
 function deleteDraftAndMutations(department: DepartmentServices, incidentId: string) {
   department.syncQueue.removeMutations((mutation) => isReportMutation(mutation, incidentId));
   department.reportDrafts.deleteDraft(incidentId);
@@ -36,6 +42,7 @@ export async function loadReport(department: DepartmentServices, id: string): Pr
   try {
     const report = await fetchReport(department.client, id);
     deleteSupersededDraft(department, report);
+    refreshDraftBase(department, report);
     return report;
   } catch (error) {
     // The report was discarded or reassigned, so the draft is the member's only copy of the text.

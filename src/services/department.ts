@@ -2,6 +2,7 @@ import type { KeyValueStorage } from '@/adapters/storage';
 import type { ApiClient } from '@/api/client';
 import { createEquipmentCheckDrafts } from '@/stores/equipment-check-drafts';
 import { createInspectionDrafts } from '@/stores/inspection-drafts';
+import { createNerisRecentTypes } from '@/stores/neris-recent-types';
 import { createReportDrafts } from '@/stores/report-drafts';
 import { createStationFilterStore } from '@/stores/station-filter';
 
@@ -40,6 +41,7 @@ export function createDepartmentServices(scope: DepartmentScope) {
     prePlanStore,
     inspectionDrafts: createInspectionDrafts(scope.storage),
     reportDrafts: createReportDrafts(scope.storage),
+    nerisRecentTypes: createNerisRecentTypes(scope.storage),
 
     /** Runs when the server may be reachable again. */
     resumeWork() {

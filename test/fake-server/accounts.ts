@@ -34,6 +34,7 @@ export function addAccountRoutes(router: FakeRouter) {
     const department = new FakeDepartment({
       ...body,
       id: randomUUID(),
+      neris: null,
       createdAt: getCurrentTime(),
     });
     database.departments.push(department);

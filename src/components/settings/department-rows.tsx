@@ -4,6 +4,7 @@ import Building from 'lucide-react-native/icons/building-2';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 
 import { ListRow, RowGroup } from '@/components/common/list-row';
+import { NerisSettingsRow } from '@/components/neris/neris-rows';
 import { IconTile } from '@/components/ui/icon-tile';
 import { useMembership, usePermission } from '@/hooks/departments/use-department';
 import { useStations } from '@/hooks/stations/use-stations';
@@ -34,6 +35,7 @@ export function DepartmentRows() {
           onPress={() => router.push('/stations')}
         />
       )}
+      {canManage && <NerisSettingsRow />}
       <ListRow
         hasChevron
         title={t('departments.switch')}

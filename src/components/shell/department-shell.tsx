@@ -9,6 +9,7 @@ import { useIsWideLayout, useTheme } from '@/hooks/common/use-theme';
 import { useFleetPrefetch } from '@/hooks/equipment/use-equipment';
 import { useIncidentsInProgress } from '@/hooks/incidents/use-incidents';
 import { useRoster } from '@/hooks/members/use-roster';
+import { useNerisCatalogPrefetch } from '@/hooks/neris/use-neris';
 import { usePrePlanRefresh } from '@/hooks/pre-plans/use-stored-pre-plans';
 import { t } from '@/translations';
 
@@ -22,6 +23,7 @@ function BackgroundQueries() {
   useRoster();
   usePrePlanRefresh();
   useFleetPrefetch();
+  useNerisCatalogPrefetch();
   return null;
 }
 

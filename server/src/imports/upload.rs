@@ -3,6 +3,7 @@
 use std::path::Path;
 
 use actix_multipart::{Field, Multipart};
+use actix_web::http::header::parse_extended_value;
 use futures_util::TryStreamExt;
 use serde_json::Value;
 use uuid::Uuid;
@@ -31,7 +32,7 @@ pub async fn receive_upload(
             Some("entityType") => entity_type = Some(receive_entity_type(field).await?),
             Some("file") => {
                 let name = field.content_disposition().and_then(|header| header.get_filename());
-                let name = format!("{:.200}", name.unwrap_or_default());
+                let name = format!("{:.200}", decode_file_name(name.unwrap_or_default()));
                 let content = receive_file(field, media_directory, MAX_FILE_BYTES).await?;
                 file = Some(UploadedFile { name, content });
             }
@@ -43,6 +44,13 @@ pub async fn receive_upload(
         entity_type: entity_type.ok_or_else(|| build_error("entityType"))?,
         file: file.ok_or_else(|| build_error("file"))?,
     })
+}
+
+/// React Native percent-encodes the name. One that does not decode to UTF-8 is kept as it is.
+fn decode_file_name(name: &str) -> String {
+    let decoded = parse_extended_value(&format!("UTF-8''{name}")).ok();
+    let decoded = decoded.and_then(|decoded| String::from_utf8(decoded.value).ok());
+    decoded.unwrap_or_else(|| name.to_owned())
 }
 
 async fn receive_entity_type(mut field: Field) -> ApiResult<ImportEntityType> {

@@ -67,6 +67,10 @@ impl ReferenceIndex {
         }
     }
 
+    pub fn contains_name(&self, name: &str) -> bool {
+        self.references_by_key.contains_key(&self.build_key(name))
+    }
+
     pub fn resolve_name(&mut self, name: &str) -> Arc<Reference> {
         let (table, key) = (self.table, self.build_key(name));
         Arc::clone(self.references_by_key.entry(key).or_insert_with(|| {

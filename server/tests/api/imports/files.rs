@@ -64,3 +64,10 @@ async fn unknown_entity_type_is_refused(pool: MySqlPool) {
 
     admin.post_import("hydrant", ROSTER).await.assert_field_error("entityType", "invalid_value");
 }
+
+#[sqlx::test]
+async fn percent_encoded_file_name_is_decoded(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+
+    assert_eq!(admin.preview_file("member", ROSTER).await["fileName"], "Call log.csv");
+}

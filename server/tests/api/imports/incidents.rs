@@ -139,3 +139,14 @@ async fn placeholders_and_zero_coordinates_are_absent_values(pool: MySqlPool) {
     });
     assert_eq!(preview["sampleRecords"], json!([{"values": values, "units": []}]));
 }
+
+#[sqlx::test]
+async fn known_unit_with_a_comma_is_not_a_list(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+    let unit = json!({"unitNumber": "E1, Reserve", "kind": "Engine"});
+    admin.post("/apparatus", unit).await.expect_success();
+
+    let preview = admin.preview_file("incident", "Date,Unit\n2026-03-01,\"E1, Reserve\"").await;
+
+    assert_eq!(preview["sampleRecords"][0]["units"], json!([{"unitNumber": "E1, Reserve"}]));
+}

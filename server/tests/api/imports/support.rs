@@ -5,7 +5,7 @@ use crate::support::*;
 
 impl Client {
     pub async fn post_import(&self, entity_type: &str, content: impl AsRef<[u8]>) -> TestResponse {
-        let file = Part::bytes(content.as_ref().to_vec()).file_name("records.csv");
+        let file = Part::bytes(content.as_ref().to_vec()).file_name("Call%20log.csv");
         let form = Form::new().text("entityType", entity_type.to_owned()).part("file", file);
         TestResponse::receive(self.build_request(Method::POST, "/imports").multipart(form)).await
     }

@@ -74,7 +74,9 @@ impl IncidentRecord {
 /// Reads one unit, or a list such as "E1, L2". The times of a list belong to no single unit.
 fn read_assignments(reader: &mut RowReader, times: UnitTimes) -> Vec<Assignment> {
     let text = reader.read_text(&[Field::UnitNumber]).unwrap_or_default();
-    let names = text.split([',', ';']).map(str::trim).filter(|name| !name.is_empty());
+    let is_known_unit = reader.references.units.contains_name(&text);
+    let separators: &[char] = if is_known_unit { &[] } else { &[',', ';'] };
+    let names = text.split(separators).map(str::trim).filter(|name| !name.is_empty());
     let mut units: Vec<_> = names.map(|name| (name, UnitTimes::default())).collect();
     match &mut units[..] {
         [(_, unit_times)] => *unit_times = times,

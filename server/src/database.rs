@@ -55,6 +55,12 @@ pub fn escape_like_pattern(text: &str) -> String {
     text.replace('\\', r"\\").replace('%', r"\%").replace('_', r"\_")
 }
 
+/// Encodes a `LIKE` pattern for each word of `search` as one parameter. A query reads it with
+/// `JSON_TABLE(?, '$[*]' COLUMNS (pattern TEXT CHARACTER SET utf8mb4 PATH '$')) AS words`.
+pub fn encode_word_patterns(search: &str) -> Json<Vec<String>> {
+    Json(search.split_whitespace().map(|word| format!("%{}%", escape_like_pattern(word))).collect())
+}
+
 /// Implements `sqlx::Type` for an enum that derives `Encode` and `Decode` and is stored as text.
 /// The derived implementation rejects a `NOT NULL ENUM` column at run time.
 macro_rules! impl_text_column {

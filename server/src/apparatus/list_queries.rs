@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use super::assignments::queries::group_current_incidents;
 use super::models::{Apparatus, ApparatusFilter, ApparatusStatus};
-use crate::database::{encode_id_list, escape_like_pattern};
+use crate::database::{encode_id_list, encode_word_patterns};
 use crate::http::{ApiError, ApiResult, Page, PageQuery};
 use crate::members::CurrentMember;
 use crate::time_zone::TimeZone;
@@ -27,20 +27,24 @@ pub async fn list_apparatus(
     now: DateTime<Utc>,
 ) -> ApiResult<Page<Apparatus>> {
     let (after_key, after_id): (String, Uuid) = page.decode_cursor()?.unwrap_or_default();
-    let pattern = format!("%{}%", escape_like_pattern(&filter.search.clone().unwrap_or_default()));
     let rows = sqlx::query!(
         "SELECT id, sort_key FROM apparatus
          WHERE department_id = ? AND removed_at IS NULL
-           AND (unit_number LIKE ? OR kind LIKE ? OR vin LIKE ?)
+           AND (SELECT COUNT(*)
+                FROM JSON_TABLE(?, '$[*]' COLUMNS (pattern TEXT CHARACTER SET utf8mb4 PATH '$'))
+                  AS words
+                WHERE CONCAT_WS(' ', unit_number, kind, vin,
+                        (SELECT listed_name FROM stations
+                         WHERE stations.department_id = apparatus.department_id
+                           AND stations.id = apparatus.station_id))
+                  NOT LIKE words.pattern COLLATE utf8mb4_unicode_520_ci) = 0
            AND (? IS NULL OR status = ?)
            AND (? IS NULL OR station_id = ?)
            AND (? IS NULL OR ? = (status <> 'retired' AND (last_checked_at >= ?) IS NOT TRUE))
            AND (sort_key > ? OR (sort_key = ? AND id > ?))
          ORDER BY sort_key, id LIMIT ?",
         viewer.department_id,
-        pattern,
-        pattern,
-        pattern,
+        encode_word_patterns(&filter.search.clone().unwrap_or_default()),
         filter.status,
         filter.status,
         filter.station_id,

@@ -84,7 +84,7 @@ pub struct RenewCertificationRequest {
     pub photo_key: Option<Uuid>,
 }
 
-#[derive(Deserialize, IntoParams)]
+#[derive(Clone, Default, Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
 pub struct CertificationFilter {
     /// The holder, active or not. Another member's id needs the `manage_training` permission.

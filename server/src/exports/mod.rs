@@ -1,3 +1,8 @@
 //! Lists as CSV, and the whole department as a ZIP archive.
 
+mod archive;
+mod context;
+mod csv_pages;
+mod lists;
 pub mod routes;
+mod streaming;

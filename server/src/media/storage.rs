@@ -95,6 +95,15 @@ pub(super) async fn create_temporary_file(media_directory: &Path) -> io::Result<
     tokio::task::spawn_blocking(|| tempfile::tempfile_in(directory)).await?.map(File::from_std)
 }
 
+/// Returns the full-size image of `key`, or `None` where its file is missing.
+pub async fn read_full_image(
+    media_directory: &Path,
+    department_id: Uuid,
+    key: Uuid,
+) -> ApiResult<Option<Vec<u8>>> {
+    MediaFiles::new(media_directory, department_id, key).read_image(MediaSize::Full).await
+}
+
 /// Returns the image of each of `keys` as a `data:` URL, or `None` where its file is missing.
 pub async fn read_data_urls(
     media_directory: &Path,
@@ -104,8 +113,7 @@ pub async fn read_data_urls(
     let build_url = |bytes| format!("data:image/jpeg;base64,{}", BASE64_STANDARD.encode(bytes));
     let mut urls = Vec::new();
     for &key in keys {
-        let files = MediaFiles::new(media_directory, department_id, key);
-        urls.push(files.read_image(MediaSize::Full).await?.map(build_url));
+        urls.push(read_full_image(media_directory, department_id, key).await?.map(build_url));
     }
     Ok(urls)
 }

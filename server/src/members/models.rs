@@ -97,10 +97,10 @@ pub struct MemberResponse {
     pub incident: Incident,
 }
 
-#[derive(Deserialize, IntoParams)]
+#[derive(Default, Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
 pub struct MemberFilter {
-    /// Part of a name, rank or email address, in any case.
+    /// Words in any order. Each must be part of the name, the rank or the email address.
     #[param(value_type = Option<String>)]
     pub search: Option<ShortText>,
     pub role: Option<Role>,

@@ -4,7 +4,7 @@ use sqlx::{MySqlConnection, QueryBuilder};
 use uuid::Uuid;
 
 use super::models::{Member, MemberFilter, Role};
-use crate::database::{encode_id_list, escape_like_pattern};
+use crate::database::{encode_id_list, encode_word_patterns};
 use crate::http::{ApiError, ApiResult, FieldError, FieldErrorCode, Page, PageQuery};
 
 pub async fn insert_member(connection: &mut MySqlConnection, member: &Member) -> sqlx::Result<()> {
@@ -104,8 +104,6 @@ pub async fn list_members(
     page: &PageQuery,
 ) -> ApiResult<Page<Member>> {
     let (after_name, after_id): (String, Uuid) = page.decode_cursor()?.unwrap_or_default();
-    let search = filter.search.clone().unwrap_or_default();
-    let pattern = format!("%{}%", escape_like_pattern(&search));
     let rows = sqlx::query_as!(
         Member,
         "SELECT members.id, members.department_id, user_id, members.name, rank_title AS `rank`,
@@ -117,8 +115,12 @@ pub async fn list_members(
            AND stations.id = members.station_id AND stations.removed_at IS NULL
          WHERE members.department_id = ?
            AND (members.name > ? OR (members.name = ? AND members.id > ?))
-           AND (members.name LIKE ? OR rank_title LIKE ?
-                OR COALESCE(users.email, members.email) LIKE ?)
+           AND (SELECT COUNT(*)
+                FROM JSON_TABLE(?, '$[*]' COLUMNS (pattern TEXT CHARACTER SET utf8mb4 PATH '$'))
+                  AS words
+                WHERE CONCAT_WS(' ', members.name, rank_title,
+                        COALESCE(users.email, members.email) COLLATE utf8mb4_unicode_520_ci)
+                  NOT LIKE words.pattern COLLATE utf8mb4_unicode_520_ci) = 0
            AND (? IS NULL OR role = ?) AND (? IS NULL OR stations.id = ?)
            AND (? IS NULL OR active = ?)
          ORDER BY members.name, members.id LIMIT ?",
@@ -126,9 +128,7 @@ pub async fn list_members(
         after_name,
         after_name,
         after_id,
-        pattern,
-        pattern,
-        pattern.to_lowercase(),
+        encode_word_patterns(&filter.search.clone().unwrap_or_default()),
         filter.role,
         filter.role,
         filter.station_id,

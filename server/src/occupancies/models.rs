@@ -90,7 +90,7 @@ pub struct UpdateOccupancyRequest {
     pub station_id: Option<Option<Uuid>>,
 }
 
-#[derive(Deserialize, IntoParams)]
+#[derive(Default, Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
 pub struct OccupancyFilter {
     /// Words in any order, each of which must start a word of the name or the address. Case,
@@ -112,7 +112,7 @@ pub struct OccupancyFilter {
     pub removed: bool,
 }
 
-#[derive(Deserialize, IntoParams)]
+#[derive(Default, Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
 pub struct StationFilter {
     /// Only the occupancies of this station.

@@ -1,5 +1,7 @@
 use actix_web::web::{Data, Path};
 use actix_web::{HttpResponse, delete, get, patch, post};
+use chrono::NaiveDate;
+use sqlx::MySqlConnection;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
@@ -83,21 +85,32 @@ async fn list_occupancies(
     Query(station): Query<StationFilter>,
     Query(page): Query<PageQuery>,
 ) -> ApiResult<ETagJson<Page<Occupancy>>> {
-    let department_id = member.department_id;
     let today = member.time_zone.to_local_date(state.clock.now());
     let mut connection = state.pool.acquire().await?;
+    load_occupancy_page(&mut connection, member.department_id, &station, &filter, &page, today)
+        .await
+        .map(ETagJson)
+}
+
+pub async fn load_occupancy_page(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+    station: &StationFilter,
+    filter: &OccupancyFilter,
+    page: &PageQuery,
+    today: NaiveDate,
+) -> ApiResult<Page<Occupancy>> {
     let Page { items: ids, next_cursor } = list_queries::list_occupancy_ids(
-        &mut connection,
+        connection,
         department_id,
         station.station_id,
-        &filter,
-        &page,
+        filter,
+        page,
         today,
     )
     .await?;
-    let items =
-        queries::list_occupancies_by_id(&mut connection, department_id, &ids, today).await?;
-    Ok(ETagJson(Page { items, next_cursor }))
+    let items = queries::list_occupancies_by_id(connection, department_id, &ids, today).await?;
+    Ok(Page { items, next_cursor })
 }
 
 /// Counts the occupancies under each filter of the list. Removed ones are not counted.

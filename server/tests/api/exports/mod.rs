@@ -1,1 +1,6 @@
-
+mod archive;
+mod lists;
+mod round_trip;
+mod schema;
+mod streaming;
+mod support;

@@ -1,0 +1,65 @@
+use std::cell::RefCell;
+use std::io::{self, Write};
+use std::rc::Rc;
+
+use chrono::{Datelike, NaiveDateTime, Timelike};
+use zip::write::{SimpleFileOptions, StreamWriter};
+use zip::{CompressionMethod, ZipWriter};
+
+use crate::exports::streaming::ChunkSender;
+use crate::http::{ApiError, ApiResult};
+
+/// Sends a ZIP file as it is written.
+///
+/// A dropped `ZipWriter` completes its archive. Here that output stays in `buffer`, so the bytes
+/// sent before a failure have no central directory and do not open as an archive.
+pub struct ZipStream {
+    writer: ZipWriter<StreamWriter<SharedBuffer>>,
+    buffer: SharedBuffer,
+    sender: ChunkSender,
+    options: SimpleFileOptions,
+}
+
+#[derive(Clone, Default)]
+struct SharedBuffer(Rc<RefCell<Vec<u8>>>);
+
+impl Write for SharedBuffer {
+    fn write(&mut self, bytes: &[u8]) -> io::Result<usize> {
+        self.0.borrow_mut().write(bytes)
+    }
+
+    fn flush(&mut self) -> io::Result<()> {
+        Ok(())
+    }
+}
+
+impl ZipStream {
+    pub fn new(sender: ChunkSender, modified_at: NaiveDateTime) -> Self {
+        let buffer = SharedBuffer::default();
+        let options = SimpleFileOptions::default().last_modified_time(convert_time(modified_at));
+        Self { writer: ZipWriter::new_stream(buffer.clone()), buffer, sender, options }
+    }
+
+    pub fn start_file(&mut self, path: &str, method: CompressionMethod) -> ApiResult<()> {
+        let options = self.options.compression_method(method);
+        self.writer.start_file(path, options).map_err(ApiError::internal)
+    }
+
+    pub async fn write_bytes(&mut self, bytes: &[u8]) -> ApiResult<()> {
+        self.writer.write_all(bytes).map_err(ApiError::internal)?;
+        self.sender.send_chunk(self.buffer.0.take()).await
+    }
+
+    pub async fn finish_archive(self) -> ApiResult<()> {
+        self.writer.finish().map_err(ApiError::internal)?;
+        self.sender.send_chunk(self.buffer.0.take()).await
+    }
+}
+
+fn convert_time(time: NaiveDateTime) -> zip::DateTime {
+    let [month, day, hour, minute, second] =
+        [time.month(), time.day(), time.hour(), time.minute(), time.second()]
+            .map(|part| part as u8);
+    zip::DateTime::from_date_and_time(time.year() as u16, month, day, hour, minute, second)
+        .unwrap_or_default()
+}

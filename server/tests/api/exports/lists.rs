@@ -1,0 +1,198 @@
+use super::support::*;
+use crate::imports::support::{build_incident_file, select_fields};
+use crate::reports::support::create_apparatus;
+use crate::support::*;
+
+#[sqlx::test]
+async fn each_list_has_the_values_of_its_records(pool: MySqlPool) {
+    let draft = start_with_records(pool).await;
+
+    for (path, expected_row) in [
+        (
+            "incidents",
+            json!({
+                "number": "2027-0001", "externalNumber": "", "type": "fire",
+                "address": "418 Alder Street", "lat": "41.25", "lng": "-87.125",
+                "station": "Station 2", "openedAt": "2027-01-09 12:00:00",
+                "closedAt": "2027-01-09 12:30:00", "notes": "'=Smoke, \"heavy\"\nSide C",
+                "unitNumber": "Engine 1", "dispatchedAt": "2027-01-09 12:01:00", "enRouteAt": "",
+                "onSceneAt": "2027-01-09 12:04:00", "clearedAt": "2027-01-09 12:30:00",
+                "status": "closed", "reportStatus": "approved", "totalResponded": "1",
+            }),
+        ),
+        (
+            "members?search=Ana+P",
+            json!({
+                "name": "Ana Peña", "role": "training_officer", "rank": "Captain",
+                "email": "ana@example.org", "phone": "'+1 555 0100", "station": "Station 2",
+                "active": "true", "joinedAt": "2027-01-09 12:00:00",
+            }),
+        ),
+        (
+            "apparatus",
+            json!({
+                "unitNumber": "Engine 1", "kind": "Engine", "status": "in_service", "vin": "1FD",
+                "station": "Station 2", "lastCheckedAt": "", "isCheckDue": "true",
+                "openDefectCount": "0",
+            }),
+        ),
+        (
+            "training",
+            json!({
+                "date": "2027-01-05", "topic": "Ladders", "category": "company", "hours": "1.5",
+                "instructor": "Dana Whitlock", "attendeeCount": "2",
+                "attendees": "Ana Peña; Test Admin",
+            }),
+        ),
+        (
+            "certifications",
+            json!({
+                "memberName": "Ana Peña", "memberEmail": "ana@example.org", "name": "EMT",
+                "issuer": "State EMS Office", "issuedOn": "2025-02-08", "expiresOn": "2027-01-08",
+                "expiryState": "expired",
+            }),
+        ),
+        (
+            "occupancies",
+            json!({
+                "name": "Alder Hardware", "address": "418 Alder Street", "lat": "41.25",
+                "lng": "-87.125", "station": "Station 2", "hasPrePlan": "false",
+                "lastInspectionDate": "2027-01-04", "lastInspectionResult": "fail",
+                "followUpDate": "",
+            }),
+        ),
+        (
+            "inspections",
+            json!({
+                "date": "2027-01-04", "occupancy": "Alder Hardware", "address": "418 Alder Street",
+                "inspector": "Test Admin", "result": "fail", "violations": "Rear exit blocked",
+                "followUpDate": "", "followUpStatus": "", "photoCount": "1",
+            }),
+        ),
+        (
+            "activity?entityType=station",
+            json!({
+                "at": "2027-01-09 12:00:00", "member": "Test Admin", "action": "station_created",
+                "recordType": "station", "record": "Station 2", "subject": "", "note": "",
+            }),
+        ),
+    ] {
+        assert_eq!(export_rows(&draft.admin, path).await, json!([expected_row]), "{path}");
+    }
+}
+
+#[sqlx::test]
+async fn each_list_applies_its_filters(pool: MySqlPool) {
+    let draft = start_with_records(pool).await;
+    let unrelated_id = &draft.id;
+
+    for path in [
+        "incidents?type=ems",
+        "incidents?search=elm",
+        "members?active=false",
+        "apparatus?status=retired",
+        "training?category=ems",
+        "training?to=2027-01-04",
+        "certifications?expiry=expiring",
+        "certifications?search=hazmat",
+        "occupancies?search=elm",
+        &format!("occupancies?stationId={unrelated_id}"),
+        "inspections?from=2027-01-05",
+        &format!("inspections?occupancyId={unrelated_id}"),
+        "activity?to=2027-01-08",
+        "activity?entityType=note",
+    ] {
+        assert_eq!(export_rows(&draft.admin, path).await, json!([]), "{path}");
+    }
+}
+
+#[sqlx::test]
+async fn member_and_apparatus_searches_match_every_word_in_any_order(pool: MySqlPool) {
+    let draft = start_with_records(pool).await;
+    create_apparatus(&draft.admin, "Engine 3").await;
+
+    for (path, expected_row_count) in [
+        ("members?search=captain+pena", 1),
+        ("members?search=ANA@example+captain", 1),
+        ("members?search=captain+admin", 0),
+        ("members?search=ana+%25", 0),
+        ("apparatus?search=engine", 2),
+        ("apparatus?search=station+engine", 1),
+        ("apparatus?search=engine+ladder", 0),
+    ] {
+        let rows = export_rows(&draft.admin, path).await;
+        assert_eq!(rows.as_array().unwrap().len(), expected_row_count, "{path}");
+    }
+}
+
+#[sqlx::test]
+async fn date_range_covers_whole_days_in_the_department_time_zone(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+    let file = "number,openedAt,address\n1,2026-08-14T23:59:00-05:00,1 Elm St\n\
+                2,2026-08-15T00:01:00-05:00,2 Elm St\n3,2026-08-18T23:59:00-05:00,3 Elm St\n\
+                4,2026-08-19T00:00:00-05:00,4 Elm St\n";
+    assert_eq!(admin.import_file("incident", file).await["createdCount"], 4);
+
+    let rows = export_rows(&admin, "incidents?from=2026-08-15&to=2026-08-18").await;
+
+    assert_eq!(collect_field(&rows, "openedAt"), ["2026-08-18 23:59:00", "2026-08-15 00:01:00"]);
+}
+
+#[sqlx::test]
+async fn list_of_several_pages_has_each_row_once_in_the_list_order(pool: MySqlPool) {
+    let (_app, admin) = TestApp::start_with_admin(pool).await;
+    admin.import_file("incident", build_incident_file(1..=401)).await;
+
+    let rows = export_rows(&admin, "incidents").await;
+
+    let expected_numbers: Vec<_> =
+        (1..=401).rev().map(|sequence| format!("2026-{sequence:04}")).collect();
+    assert_eq!(collect_field(&rows, "number"), expected_numbers);
+}
+
+#[sqlx::test]
+async fn empty_list_is_an_attachment_with_a_header_row(pool: MySqlPool) {
+    let app = TestApp::start(pool).await;
+    let admin = app.create_admin_in_zone("Asia/Tokyo").await;
+
+    let response = admin.get("/exports/training").await;
+
+    assert_eq!(response.headers["content-type"], "text/csv; charset=utf-8");
+    assert_eq!(
+        response.headers["content-disposition"],
+        "attachment; filename=\"training-2027-01-10.csv\""
+    );
+    assert_eq!(
+        response.body,
+        "\u{feff}date,topic,category,hours,instructor,attendeeCount,attendees\r\n"
+    );
+}
+
+#[sqlx::test]
+async fn invalid_filter_returns_422_and_records_no_export(pool: MySqlPool) {
+    let (app, admin) = TestApp::start_with_admin(pool).await;
+
+    for list_name in ["incidents", "training", "inspections", "activity"] {
+        let response =
+            admin.get(&format!("/exports/{list_name}?from=2027-01-02&to=2027-01-01")).await;
+        response.assert_field_error("to", "out_of_order");
+    }
+
+    assert_eq!(app.list_activity_actions(&admin.department_id).await, ["department_created"]);
+}
+
+#[sqlx::test]
+async fn each_export_records_an_activity_entry_with_its_name(pool: MySqlPool) {
+    let (app, admin) = TestApp::start_with_admin(pool).await;
+
+    for name in LIST_NAMES.into_iter().chain(["archive"]) {
+        app.clock.advance_minutes(1);
+        start_export(&admin, name).await.bytes().await.unwrap();
+
+        let page = admin.get("/activity?limit=1").await.expect_success();
+        assert_eq!(
+            select_fields(&page["items"], &["action", "entityLabel", "subjectLabel"]),
+            json!([["records_exported", "Test Fire", name]])
+        );
+    }
+}

@@ -10,6 +10,7 @@ import { RankingList } from './ranking-list';
 export function AttendanceCard({ statistics, onOpenIncidents }: StatisticsCardProps) {
   const canViewAll = usePermission('manage_training');
   const { members, incidentCount, importedCount } = statistics.attendance;
+  const isAllImported = importedCount === statistics.incidentCount;
   const rows = members.map((member) => ({
     ...member,
     id: member.memberId,
@@ -24,8 +25,8 @@ export function AttendanceCard({ statistics, onOpenIncidents }: StatisticsCardPr
     <RankingList
       title={t(canViewAll ? 'statistics.attendance.title' : 'statistics.attendance.ownTitle')}
       baseCount={incidentCount}
-      rows={rows}
-      emptyMessage={t('statistics.attendance.empty')}
+      rows={isAllImported ? [] : rows}
+      emptyMessage={t(`statistics.attendance.${isAllImported ? 'allImported' : 'empty'}`)}
       onOpenRow={(memberId) => onOpenIncidents({ memberId })}
       footer={
         importedCount > 0 && (

@@ -109,6 +109,14 @@ test('property loss is unknown, not zero, when every report leaves it blank', as
   expect(await screen.findByLabelText('Property loss: Unknown')).toBeVisible();
 });
 
+test('attendance is explained as unrecorded when every incident was imported', async () => {
+  const attendance = { incidentCount: 0, importedCount: 3, members: [] };
+
+  await renderStatistics(buildStatistics({ attendance }));
+
+  expect(await screen.findByText(/no record of who attended/)).toBeVisible();
+});
+
 test('a responder cannot edit the goal', async () => {
   await renderStatistics(buildStatistics(), 'responder');
 

@@ -5,5 +5,5 @@ module.exports = {
   slug,
   version,
   platforms: ['web'],
-  web: { output: 'single', favicon: '../assets/splash-icon.png' },
+  web: { output: 'single' },
 };

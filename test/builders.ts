@@ -11,6 +11,7 @@ export function buildIncident(overrides: Partial<IncidentDetail> = {}): Incident
     type: 'fire',
     address: '418 Alder Street',
     buildingKey: '418 alder st',
+    isImported: false,
     lat: null,
     lng: null,
     notes: '',

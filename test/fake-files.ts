@@ -1,4 +1,4 @@
-import type { FilesAdapter, FileStore, StoredFile } from '@/adapters/files';
+import type { DownloadRequest, FilesAdapter, FileStore, StoredFile } from '@/adapters/files';
 import type { ImagesAdapter } from '@/adapters/images';
 
 /** A file system in memory. A URI is `documents/<path>` or `cache/<path>`. */
@@ -7,6 +7,12 @@ export class FakeFiles implements FilesAdapter {
   readonly documents = this.createFileStore('documents');
   readonly cache = this.createFileStore('cache');
   readonly shareFile = jest.fn(async () => {});
+  /** Returns the response body of each `downloadFile` call. */
+  readonly fetchDownload = jest.fn(async (_request: DownloadRequest) => new ArrayBuffer(64));
+
+  readonly pickFile = jest.fn<ReturnType<FilesAdapter['pickFile']>, []>(() =>
+    this.cache.writeFile('picker/Call log.csv', new ArrayBuffer(64)),
+  );
 
   async createFormPart({ uri }: StoredFile, type: string) {
     return new Blob([this.readFile(uri)], { type });
@@ -39,6 +45,7 @@ export class FakeFiles implements FilesAdapter {
     };
     return {
       writeFile,
+      downloadFile: async (request, path) => writeFile(path, await this.fetchDownload(request)),
       findFile: async (path) =>
         this.contentsByUri.has(getUri(path)) ? this.describeFile(getUri(path)) : null,
       listFiles: async (path) => this.listUris(getUri(path)).map((uri) => this.describeFile(uri)),

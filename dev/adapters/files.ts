@@ -1,4 +1,11 @@
-import type { FilesAdapter, FileStore, StoredFile } from '@/adapters/files';
+import { create } from 'axios';
+
+import {
+  DownloadStatusError,
+  type FilesAdapter,
+  type FileStore,
+  type StoredFile,
+} from '@/adapters/files';
 
 export function downloadFile({ name, uri }: Pick<StoredFile, 'name' | 'uri'>): void {
   Object.assign(document.createElement('a'), { href: uri, download: name }).click();
@@ -48,6 +55,17 @@ function createFileStore(cacheName: string): FileStore {
     writeFile: (path, content) => writeBlob(path, new Blob([content])),
     importFile: async (sourceUri, path) => writeBlob(path, await readBlob(sourceUri)),
 
+    async downloadFile({ onProgress, ...request }, path) {
+      const { status, data } = await create().request<Blob>({
+        ...request,
+        responseType: 'blob',
+        validateStatus: null,
+        onDownloadProgress: ({ loaded }) => onProgress(loaded),
+      });
+      if (status !== 200) throw new DownloadStatusError(status);
+      return writeBlob(path, data);
+    },
+
     async listFiles(directoryPath) {
       const files = await Promise.all((await listPaths(directoryPath)).map(findFile));
       return files.filter((file) => file !== null);
@@ -64,4 +82,19 @@ export const browserFiles: FilesAdapter = {
   cache: createFileStore('cache'),
   createFormPart: async ({ uri, name }, type) => new File([await readBlob(uri)], name, { type }),
   shareFile: async (file) => downloadFile(file),
+
+  pickFile(mimeTypes) {
+    return new Promise((resolve) => {
+      const input = Object.assign(document.createElement('input'), {
+        type: 'file',
+        accept: mimeTypes.join(),
+      });
+      input.onchange = () => {
+        const file = input.files?.[0];
+        resolve(file ? { name: file.name, uri: URL.createObjectURL(file) } : null);
+      };
+      input.oncancel = () => resolve(null);
+      input.click();
+    });
+  },
 };

@@ -5,6 +5,20 @@ export interface StoredFile {
   sizeBytes: number;
 }
 
+export interface DownloadRequest {
+  url: string;
+  headers: Record<string, string>;
+  signal: AbortSignal;
+  onProgress: (receivedBytes: number) => void;
+}
+
+/** A download's response had an error status. The system does not expose its body. */
+export class DownloadStatusError extends Error {
+  constructor(readonly status: number) {
+    super(`the download's response has status ${status}`);
+  }
+}
+
 /** A directory tree. Every `path` is relative to its root, and missing parents are created. */
 export interface FileStore {
   findFile: (path: string) => Promise<StoredFile | null>;
@@ -12,6 +26,8 @@ export interface FileStore {
   writeFile: (path: string, content: ArrayBuffer) => Promise<StoredFile>;
   /** Moves the file at `sourceUri` to `path`. */
   importFile: (sourceUri: string, path: string) => Promise<StoredFile>;
+  /** Streams a response body to `path`. A failed or aborted download leaves no file. */
+  downloadFile: (request: DownloadRequest, path: string) => Promise<StoredFile>;
   deleteFile: (path: string) => Promise<void>;
   deleteDirectory: (directoryPath: string) => Promise<void>;
 }
@@ -21,6 +37,8 @@ export interface FilesAdapter {
   documents: FileStore;
   /** Files that the system may delete at any time. */
   cache: FileStore;
+  /** Opens the system file picker. Returns a temporary copy of the file, or null on cancel. */
+  pickFile: (mimeTypes: string[]) => Promise<Pick<StoredFile, 'name' | 'uri'> | null>;
   /** Returns the value that `FormData.append` takes for `file`. */
   createFormPart: (file: StoredFile, mimeType: string) => Promise<Blob>;
   /** Opens the system share sheet. */
@@ -31,6 +49,6 @@ export interface FilesAdapter {
 export const SHARED_DIRECTORY = 'shared';
 
 /** The recipient sees `fileName`, without the characters that a path or a URI reserves. */
-export function getSharedFilePath(fileName: string): string {
-  return `${SHARED_DIRECTORY}/${fileName.replace(/[^\p{L}\p{N}._-]+/gu, '-')}`;
+export function getSharedFilePath(fileName: string, directory = SHARED_DIRECTORY): string {
+  return `${directory}/${fileName.replace(/[^\p{L}\p{N}._-]+/gu, '-')}`;
 }

@@ -1,8 +1,14 @@
 import { randomUUID } from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { FilesAdapter, FileStore, StoredFile } from '@/adapters/files';
+import {
+  DownloadStatusError,
+  type FilesAdapter,
+  type FileStore,
+  type StoredFile,
+} from '@/adapters/files';
 
 function describeFile({ name, uri, size }: File): StoredFile {
   return { name, uri, sizeBytes: size };
@@ -12,10 +18,21 @@ function deleteIfPresent(entry: File | Directory) {
   if (entry.exists) entry.delete();
 }
 
+/** Both platforms report an error status only in the error's message. */
+function parseDownloadError(error: unknown): unknown {
+  const status = /\bHTTP (\d{3})\b/.exec(String(error))?.[1];
+  return status ? new DownloadStatusError(Number(status)) : error;
+}
+
 function createFileStore(root: Directory): FileStore {
-  async function moveFile(source: File, path: string) {
+  function prepareDestination(path: string) {
     const destination = new File(root, path);
     destination.parentDirectory.create({ intermediates: true, idempotent: true });
+    return destination;
+  }
+
+  async function moveFile(source: File, path: string) {
+    const destination = prepareDestination(path);
     await source.move(destination, { overwrite: true });
     return describeFile(destination);
   }
@@ -40,6 +57,24 @@ function createFileStore(root: Directory): FileStore {
       return moveFile(temporaryFile, path);
     },
 
+    async downloadFile({ url, headers, signal, onProgress }, path) {
+      const destination = prepareDestination(path);
+      // Unlike `File.downloadFileAsync`, a task continues while iOS suspends the app.
+      const task = File.createDownloadTask(url, destination, {
+        headers,
+        signal,
+        onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+      });
+      try {
+        await task.downloadAsync();
+        return describeFile(destination);
+      } catch (error) {
+        // Android writes to the destination as the bytes arrive.
+        deleteIfPresent(destination);
+        throw parseDownloadError(error);
+      }
+    },
+
     importFile: async (sourceUri, path) => moveFile(new File(sourceUri), path),
     deleteFile: async (path) => deleteIfPresent(new File(root, path)),
     deleteDirectory: async (directoryPath) => deleteIfPresent(new Directory(root, directoryPath)),
@@ -52,4 +87,9 @@ export const nativeFiles: FilesAdapter = {
   // React Native's FormData takes this descriptor in place of a Blob, and streams the file.
   createFormPart: async ({ uri, name }, type) => ({ uri, name, type }) as unknown as Blob,
   shareFile: ({ uri }, mimeType) => shareAsync(uri, { mimeType }),
+
+  async pickFile(mimeTypes) {
+    const { assets } = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: true });
+    return assets?.[0] ?? null;
+  },
 };

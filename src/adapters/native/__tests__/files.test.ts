@@ -1,13 +1,23 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { DownloadTask, File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import { nativeFiles } from '../files';
 import { nativePrinting } from '../printing';
 
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const { cache, documents } = nativeFiles;
+
+const downloadRequest = {
+  url: 'https://records.example.org/exports/archive',
+  headers: { Authorization: 'Bearer token' },
+  signal: new AbortController().signal,
+  onProgress: jest.fn(),
+};
 
 test('a written file is listed with its size, in a directory that did not exist', async () => {
   await documents.writeFile('plans/first/plan.jpg', new ArrayBuffer(12));
@@ -38,4 +48,45 @@ test("a PDF is shared under the document's name", async () => {
   expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/Report-2027-0042\.pdf$/), {
     mimeType: 'application/pdf',
   });
+});
+
+test('a download passes its headers and its signal to the system', async () => {
+  const { url, headers, signal } = downloadRequest;
+  const createTask = jest.spyOn(File, 'createDownloadTask');
+
+  await cache.downloadFile(downloadRequest, 'shared/archive.zip');
+
+  expect(createTask).toHaveBeenCalledWith(
+    url,
+    expect.objectContaining({ name: 'archive.zip' }),
+    expect.objectContaining({ headers, signal }),
+  );
+});
+
+test('an interrupted download leaves no partial file', async () => {
+  jest.spyOn(DownloadTask.prototype, 'downloadAsync').mockImplementationOnce(async () => {
+    await cache.writeFile('partial.zip', new ArrayBuffer(12));
+    throw new Error('unexpected end of stream');
+  });
+
+  await expect(cache.downloadFile(downloadRequest, 'partial.zip')).rejects.toThrow('end of stream');
+
+  expect(await cache.findFile('partial.zip')).toBeNull();
+});
+
+test.each([
+  ['Android', 'Unable to download a file: HTTP 401'],
+  ['iOS', 'Unable to download a file: server returned HTTP 401'],
+])("a download's status is parsed from the error message of %s", async (_platform, message) => {
+  jest.spyOn(DownloadTask.prototype, 'downloadAsync').mockRejectedValueOnce(new Error(message));
+
+  const download = cache.downloadFile(downloadRequest, 'archive.zip');
+
+  await expect(download).rejects.toMatchObject({ status: 401 });
+});
+
+test('a canceled file picker returns null', async () => {
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await nativeFiles.pickFile(['text/*'])).toBeNull();
 });

@@ -1,0 +1,110 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import Mail from 'lucide-react-native/icons/mail';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { useState } from 'react';
+
+import type { Import, ImportInviteCounts } from '@/api/schema';
+import { ConfirmSheet } from '@/components/common/confirm-sheet';
+import { navigateBack } from '@/components/common/navigation';
+import { Notice } from '@/components/common/notice';
+import { ScreenFooter } from '@/components/common/screen';
+import { Button } from '@/components/ui/button';
+import { useDisclosure } from '@/hooks/common/use-disclosure';
+import { useImportActions } from '@/hooks/imports/use-imports';
+import { countRemainingRecords, describeImportError, formatRecordCount } from '@/lib/imports';
+import { t } from '@/translations';
+
+/** The footer of an import that is not in progress. */
+export function ImportActions({ record }: { record: Import }) {
+  const hasRecords = countRemainingRecords(record) > 0;
+
+  function renderMainAction() {
+    if (record.status === 'failed') return <ResumeAction record={record} />;
+    if (record.status === 'completed' && record.entityType === 'member' && hasRecords) {
+      return <InviteAction id={record.id} />;
+    }
+    return <Button label={t('common.done')} onPress={navigateBack} />;
+  }
+
+  return (
+    <ScreenFooter>
+      {renderMainAction()}
+      {hasRecords && <UndoAction record={record} />}
+    </ScreenFooter>
+  );
+}
+
+function ResumeAction({ record }: { record: Import }) {
+  const { mutate, isPending, error } = useMutation({ mutationFn: useImportActions().commitImport });
+  if (!record.fileExpiresAt) {
+    return <Button label={t('imports.restart')} onPress={() => router.replace('/imports/new')} />;
+  }
+
+  return (
+    <>
+      {error && <Notice tone="danger" title={describeImportError(error)} />}
+      <Button label={t('imports.resume')} isBusy={isPending} onPress={() => mutate(record.id)} />
+    </>
+  );
+}
+
+function InviteAction({ id }: { id: string }) {
+  const { inviteMembers } = useImportActions();
+  const sheet = useDisclosure();
+  const [counts, setCounts] = useState<ImportInviteCounts>();
+
+  return (
+    <>
+      {counts && <InviteResult {...counts} />}
+      {counts ? (
+        <Button label={t('common.done')} onPress={navigateBack} />
+      ) : (
+        <Button icon={Mail} label={t('imports.invites.action')} onPress={sheet.open} />
+      )}
+      <ConfirmSheet
+        title={t('imports.invites.title')}
+        message={t('imports.invites.message')}
+        confirmLabel={t('imports.invites.confirm')}
+        onConfirm={async () => setCounts(await inviteMembers(id))}
+        {...sheet.props}
+      />
+    </>
+  );
+}
+
+function InviteResult({ invitedCount, remainingCount }: ImportInviteCounts) {
+  const title = t('imports.invites.sent', { count: invitedCount });
+  if (remainingCount > 0) {
+    const message = t('imports.invites.remaining', { count: remainingCount });
+    return <Notice title={title} message={message} />;
+  }
+  if (invitedCount > 0) return <Notice icon={Mail} tone="success" title={title} />;
+  return <Notice icon={Mail} tone="neutral" title={t('imports.invites.noneEligible')} />;
+}
+
+function UndoAction({ record }: { record: Import }) {
+  const { undoImport } = useImportActions();
+  const sheet = useDisclosure();
+  const records = formatRecordCount(record.entityType, countRemainingRecords(record));
+
+  return (
+    <>
+      <Button
+        variant="outline"
+        color="danger"
+        icon={Undo}
+        label={t('imports.undo.action')}
+        onPress={sheet.open}
+      />
+      <ConfirmSheet
+        isDestructive
+        title={t('imports.undo.title')}
+        message={t('imports.undo.message', { records })}
+        confirmLabel={t('imports.undo.action')}
+        onConfirm={() => undoImport(record.id)}
+        {...sheet.props}
+      />
+    </>
+  );
+}

@@ -7,6 +7,7 @@ import { hasErrorCode } from '@/lib/errors';
 import { seedAssignments, seedFleet } from './apparatus';
 import { seedCertifications } from './certifications';
 import { seedDepartment } from './department';
+import { seedImports } from './imports';
 import { seedIncidents } from './incidents';
 import { seedMemberRecords } from './members';
 import { seedOccupancies } from './occupancies';
@@ -35,4 +36,5 @@ export async function seedDemoDepartment(serverUrl: string): Promise<void> {
   await seedReports(department, incidents);
   await seedPings(department, incidents);
   await seedMemberRecords(department);
+  await seedImports(department);
 }

@@ -31,7 +31,7 @@ export interface ApiClient {
     parts: RequestOf<Method, Route>,
     overrides?: Pick<
       AxiosRequestConfig,
-      'timeout' | 'responseType' | 'transformResponse' | 'onUploadProgress'
+      'timeout' | 'responseType' | 'transformResponse' | 'onUploadProgress' | 'adapter' | 'signal'
     >,
   ) => Promise<ResponseOf<Method, Route>>;
 }
@@ -83,7 +83,8 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
         onSettled?.();
         return data as ResponseOf<typeof method, typeof route>;
       } catch (error) {
-        onSettled?.(error);
+        // An aborted request says nothing about the connection.
+        if (!overrides?.signal?.aborted) onSettled?.(error);
         throw error;
       }
     },

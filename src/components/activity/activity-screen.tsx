@@ -8,6 +8,7 @@ import { Fab } from '@/components/common/fab';
 import { CardSegment, PagedList } from '@/components/common/paged-list';
 import { ContentColumn, Screen } from '@/components/common/screen';
 import { GroupHeading } from '@/components/common/section';
+import { ExportButton } from '@/components/exports/export-button';
 import { Button } from '@/components/ui/button';
 import { useActivityList } from '@/hooks/activity/use-activity';
 import { useTimeZone, useToday } from '@/hooks/departments/use-department';
@@ -51,7 +52,7 @@ export function ActivityScreen({ initialMemberId }: { initialMemberId?: string }
   }
 
   return (
-    <Screen title={t('activity.title')}>
+    <Screen title={t('activity.title')} actions={<ExportButton list="activity" filters={filter} />}>
       <PagedList
         layout="plain"
         query={{ ...query, data: rows }}

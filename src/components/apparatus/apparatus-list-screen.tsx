@@ -9,6 +9,7 @@ import { FilterBar, FilterChips } from '@/components/common/filter-bar';
 import { PagedList } from '@/components/common/paged-list';
 import { ContentColumn, Screen } from '@/components/common/screen';
 import { SearchField } from '@/components/common/search-field';
+import { ExportButton } from '@/components/exports/export-button';
 import { StationFilter } from '@/components/stations/station-filter';
 import { Button } from '@/components/ui/button';
 import { useFleet } from '@/hooks/apparatus/use-apparatus';
@@ -42,6 +43,11 @@ function buildFilterOptions(fleet: Apparatus[]) {
   }));
 }
 
+function buildFilterQuery(filter: ApparatusFilter) {
+  if (filter === 'all') return {};
+  return filter === 'check_due' ? { isCheckDue: true } : { status: filter };
+}
+
 export function ApparatusListScreen() {
   const { data, error, refetch } = useFleet(usePolling());
   const canManage = usePermission('manage_apparatus');
@@ -62,7 +68,18 @@ export function ApparatusListScreen() {
   const addAction = { label: t('apparatus.add'), onPress: () => router.navigate('/apparatus/new') };
 
   return (
-    <Screen title={t('apparatus.title')} subtitle={hasApparatus ? summary : undefined}>
+    <Screen
+      title={t('apparatus.title')}
+      subtitle={hasApparatus ? summary : undefined}
+      actions={
+        hasApparatus && (
+          <ExportButton
+            list="apparatus"
+            filters={{ search, stationId, ...buildFilterQuery(filter) }}
+          />
+        )
+      }
+    >
       <PagedList
         layout="cards"
         query={{ data: data && filterFleet(matches, filter), error, refetch }}

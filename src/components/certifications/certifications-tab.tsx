@@ -11,6 +11,7 @@ import { FilterBar, FilterChips } from '@/components/common/filter-bar';
 import { PagedList } from '@/components/common/paged-list';
 import { ContentColumn } from '@/components/common/screen';
 import { SearchField } from '@/components/common/search-field';
+import { ExportButton } from '@/components/exports/export-button';
 import { Button } from '@/components/ui/button';
 import {
   useCertificationCounts,
@@ -75,6 +76,7 @@ export function CertificationsTab() {
                   label={t('certifications.search')}
                   value={searchText}
                   onChange={setSearchText}
+                  accessory={<ExportButton list="certifications" filters={{ search, expiry }} />}
                 />
               )}
               <FilterBar>

@@ -3,18 +3,24 @@ import { ApparatusMenuRow } from '@/components/apparatus/apparatus-menu-row';
 import { RowGroup } from '@/components/common/list-row';
 import { Screen } from '@/components/common/screen';
 import { ScrollContent } from '@/components/common/scroll-content';
+import { ImportExportMenuRow } from '@/components/imports/import-export-menu-row';
 import { MembersMenuRow } from '@/components/members/members-menu-row';
 import { OccupanciesMenuRow } from '@/components/occupancies/occupancies-menu-row';
 import { OverviewTiles } from '@/components/statistics/overview-tiles';
 import { StatisticsMenuRow } from '@/components/statistics/statistics-menu-row';
 import { TrainingMenuRow } from '@/components/training/training-menu-row';
-import { useDepartmentServices, useMembership } from '@/hooks/departments/use-department';
+import {
+  useDepartmentServices,
+  useMembership,
+  usePermission,
+} from '@/hooks/departments/use-department';
 import { joinDetails } from '@/lib/text';
 import { t } from '@/translations';
 
 export function DepartmentScreen() {
   const { department } = useMembership();
   const { queryClient } = useDepartmentServices();
+  const canManage = usePermission('manage_department');
 
   return (
     <Screen
@@ -33,6 +39,7 @@ export function DepartmentScreen() {
         <RowGroup>
           <StatisticsMenuRow />
           <ActivityMenuRow />
+          {canManage && <ImportExportMenuRow />}
         </RowGroup>
       </ScrollContent>
     </Screen>

@@ -5,8 +5,14 @@ import { useEffect, useState } from 'react';
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import { t } from '@/translations';
 
+interface UnsavedChangesGuardProps {
+  hasUnsavedChanges: boolean;
+  /** Replaces the question, where leaving loses something other than input. */
+  text?: { title: string; message: string; confirmLabel: string; cancelLabel: string };
+}
+
 /** Intercepts the back button and the back gesture while a form has unsaved input. */
-export function UnsavedChangesGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }) {
+export function UnsavedChangesGuard({ hasUnsavedChanges, text }: UnsavedChangesGuardProps) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
@@ -25,6 +31,7 @@ export function UnsavedChangesGuard({ hasUnsavedChanges }: { hasUnsavedChanges: 
       message={t('forms.discard.message')}
       confirmLabel={t('forms.discard.confirm')}
       cancelLabel={t('forms.discard.cancel')}
+      {...text}
       onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
     />
   );

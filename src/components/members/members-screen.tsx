@@ -10,6 +10,7 @@ import { ListRow } from '@/components/common/list-row';
 import { PagedList } from '@/components/common/paged-list';
 import { ContentColumn, Screen } from '@/components/common/screen';
 import { SearchField } from '@/components/common/search-field';
+import { ExportButton } from '@/components/exports/export-button';
 import { PendingInvitesNotice } from '@/components/invites/invite-notices';
 import { StationFilter } from '@/components/stations/station-filter';
 import { Avatar } from '@/components/ui/avatar';
@@ -34,6 +35,10 @@ const STATUS_OPTIONS = (['active', 'deactivated'] as const).map((value) => ({
   label: t(`members.${value}`),
 }));
 
+function buildFilterQuery({ status, ...filter }: MemberFilter) {
+  return { ...filter, active: status && status === 'active' };
+}
+
 export function MembersScreen() {
   const { data, error, refetch } = useLiveRoster();
   const canManage = usePermission('manage_members');
@@ -47,6 +52,7 @@ export function MembersScreen() {
     <Screen
       title={t('members.title')}
       subtitle={members && t('members.listCount', { count: members.length })}
+      actions={<ExportButton list="members" filters={buildFilterQuery(filter)} />}
     >
       <PagedList
         query={{ data: members, error, refetch }}

@@ -10,6 +10,7 @@ import { FilterBar, FilterChips } from '@/components/common/filter-bar';
 import { PagedList } from '@/components/common/paged-list';
 import { ContentColumn } from '@/components/common/screen';
 import { SearchField } from '@/components/common/search-field';
+import { ExportButton } from '@/components/exports/export-button';
 import { InspectionDraftNotice } from '@/components/inspections/inspection-notices';
 import { StationFilter } from '@/components/stations/station-filter';
 import { Button } from '@/components/ui/button';
@@ -51,11 +52,12 @@ export function OccupancyList({ stationId, onStationChange }: OccupancyListProps
   const [filter, setFilter] = useState<ListFilter>('all');
   const search = useDebouncedValue(searchText.trim());
   const counts = useOccupancyCounts(stationId ?? undefined);
-  const { query, isLocal } = useOccupancySearch({
+  const filters = {
     search: search || undefined,
     stationId: stationId ?? undefined,
     ...(filter !== 'all' && { [filter]: true }),
-  });
+  };
+  const { query, isLocal } = useOccupancySearch(filters);
   const isFiltered = search !== '' || filter !== 'all' || stationId !== null;
   const isEmpty = !isFiltered && query.data?.length === 0;
   const addButtonProps = {
@@ -66,7 +68,12 @@ export function OccupancyList({ stationId, onStationChange }: OccupancyListProps
   return (
     <>
       <ContentColumn className="gap-3 pb-1 pt-3">
-        <SearchField label={t('occupancies.search')} value={searchText} onChange={setSearchText} />
+        <SearchField
+          label={t('occupancies.search')}
+          value={searchText}
+          onChange={setSearchText}
+          accessory={!isEmpty && <ExportButton list="occupancies" filters={filters} />}
+        />
         <FilterBar>
           <FilterChips
             options={buildFilterOptions(counts.data, canManage)}

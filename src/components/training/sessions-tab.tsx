@@ -10,6 +10,7 @@ import { FilterBar, FilterChips } from '@/components/common/filter-bar';
 import { PagedList } from '@/components/common/paged-list';
 import { ContentColumn } from '@/components/common/screen';
 import { SearchField } from '@/components/common/search-field';
+import { ExportButton } from '@/components/exports/export-button';
 import { Button } from '@/components/ui/button';
 import { useDebouncedValue } from '@/hooks/common/use-debounced-value';
 import { usePermission } from '@/hooks/departments/use-department';
@@ -48,6 +49,7 @@ export function SessionsTab() {
                 label={t('training.sessions.search')}
                 value={searchText}
                 onChange={setSearchText}
+                accessory={<ExportButton list="training" filters={{ search, category }} />}
               />
               <FilterBar>
                 <FilterChips options={FILTER_OPTIONS} value={filter} onChange={setFilter} />

@@ -55,9 +55,11 @@ function createFileStore(cacheName: string): FileStore {
     writeFile: (path, content) => writeBlob(path, new Blob([content])),
     importFile: async (sourceUri, path) => writeBlob(path, await readBlob(sourceUri)),
 
-    async downloadFile({ onProgress, ...request }, path) {
+    async downloadFile({ url, headers, signal, onProgress }, path) {
       const { status, data } = await create().request<Blob>({
-        ...request,
+        url,
+        headers,
+        signal,
         responseType: 'blob',
         validateStatus: null,
         onDownloadProgress: ({ loaded }) => onProgress(loaded),

@@ -9,6 +9,8 @@ export interface DownloadRequest {
   url: string;
   headers: Record<string, string>;
   signal: AbortSignal;
+  /** On iOS, continues while the app is suspended, and waits for a network instead of failing. */
+  isBackground: boolean;
   onProgress: (receivedBytes: number) => void;
 }
 

@@ -57,12 +57,12 @@ function createFileStore(root: Directory): FileStore {
       return moveFile(temporaryFile, path);
     },
 
-    async downloadFile({ url, headers, signal, onProgress }, path) {
+    async downloadFile({ url, headers, signal, isBackground, onProgress }, path) {
       const destination = prepareDestination(path);
-      // Unlike `File.downloadFileAsync`, a task continues while iOS suspends the app.
       const task = File.createDownloadTask(url, destination, {
         headers,
         signal,
+        sessionType: isBackground ? 'background' : 'foreground',
         onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
       });
       try {

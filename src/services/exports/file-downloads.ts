@@ -52,6 +52,7 @@ export async function downloadToFile(
   { signal, onProgress }: Pick<DownloadRequest, 'signal' | 'onProgress'>,
 ): Promise<StoredFile> {
   const { cache } = device.adapters.files;
+  const isArchive = extension === 'zip';
   const directory = `${SHARED_DIRECTORY}/${extension}`;
   const truncatedName = [...baseName].slice(0, MAX_BASE_NAME_LENGTH).join('');
   const path = getSharedFilePath(`${truncatedName}.${extension}`, directory);
@@ -59,8 +60,9 @@ export async function downloadToFile(
   const adapter: AxiosAdapter = async (config) => {
     const url = new Axios({}).getUri(config);
     const headers = { ...config.headers.toJSON(true) } as DownloadRequest['headers'];
+    const request = { url, headers, signal, isBackground: isArchive, onProgress };
     try {
-      const file = await cache.downloadFile({ url, headers, signal, onProgress }, path);
+      const file = await cache.downloadFile(request, path);
       return { config, statusText: '', status: 200, headers: {}, data: file };
     } catch (error) {
       if (!(error instanceof DownloadStatusError)) throw error;
@@ -69,6 +71,6 @@ export async function downloadToFile(
   };
 
   // An archive can take gigabytes, so the phone keeps only the latest.
-  if (extension === 'zip') await cache.deleteDirectory(directory);
+  if (isArchive) await cache.deleteDirectory(directory);
   return (await sendRequest(client, { adapter, signal, responseType: 'stream' })) as StoredFile;
 }

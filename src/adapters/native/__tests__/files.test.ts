@@ -16,6 +16,7 @@ const downloadRequest = {
   url: 'https://records.example.org/exports/archive',
   headers: { Authorization: 'Bearer token' },
   signal: new AbortController().signal,
+  isBackground: false,
   onProgress: jest.fn(),
 };
 
@@ -50,7 +51,7 @@ test("a PDF is shared under the document's name", async () => {
   });
 });
 
-test('a download passes its headers and its signal to the system', async () => {
+test('a download passes its headers, signal and session type to the system', async () => {
   const { url, headers, signal } = downloadRequest;
   const createTask = jest.spyOn(File, 'createDownloadTask');
 
@@ -59,7 +60,7 @@ test('a download passes its headers and its signal to the system', async () => {
   expect(createTask).toHaveBeenCalledWith(
     url,
     expect.objectContaining({ name: 'archive.zip' }),
-    expect.objectContaining({ headers, signal }),
+    expect.objectContaining({ headers, signal, sessionType: 'foreground' }),
   );
 });
 

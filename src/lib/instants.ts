@@ -3,6 +3,7 @@
 import { t } from '@/translations';
 
 import { formatDate, formatShortDate } from './dates';
+import { resolveSupportedTimeZone } from './time-zones';
 
 /** An RFC 3339 string, or milliseconds since the epoch. */
 export type Instant = string | number;
@@ -19,7 +20,7 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   const formatter =
     formattersByZone.get(timeZone) ??
     new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: resolveSupportedTimeZone(timeZone),
       hourCycle: 'h23',
       year: 'numeric',
       month: '2-digit',
@@ -52,7 +53,8 @@ export function toZonedDate(instant: Instant, timeZone: string): string {
 /** Returns 24-hour time, such as `14:32`. */
 export function formatTime(instant: Instant, timeZone: string): string {
   const { hour, minute } = getZonedParts(instant, timeZone);
-  return `${hour}:${minute}`;
+  // Hermes on Android formats `h23` with the pattern `kk`, in which the first hour is 24.
+  return `${hour === '24' ? '00' : hour}:${minute}`;
 }
 
 export function formatDateTime(instant: Instant, timeZone: string): string {

@@ -21,3 +21,21 @@ export function findListedTimeZone(name: string): string | undefined {
 export function formatTimeZone(name: string): string {
   return timeZones.find((zone) => zone.name === name)?.alternativeName ?? name;
 }
+
+function isTimeZoneSupported(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/**
+ * Returns `name`, or an equivalent zone if `Intl` rejects it. Hermes accepts only the names that
+ * the system lists, which can be older ones, such as `Asia/Calcutta` for `Asia/Kolkata`.
+ */
+export function resolveSupportedTimeZone(name: string): string {
+  const equivalentNames = timeZones.find(({ group }) => group.includes(name))?.group ?? [];
+  return [name, ...equivalentNames].find(isTimeZoneSupported) ?? name;
+}

@@ -25,3 +25,28 @@ test.each([
 ])('%i ms is shown as %s', (durationMs, expected) => {
   expect(formatDuration(durationMs)).toBe(expected);
 });
+
+describe("with Hermes' Intl", () => {
+  const { DateTimeFormat } = Intl;
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('the hour after midnight is 00 where h23 is formatted as h24', () => {
+    jest
+      .spyOn(Intl, 'DateTimeFormat')
+      .mockImplementation(
+        (locale, options) => new DateTimeFormat(locale, { ...options, hourCycle: 'h24' }),
+      );
+
+    expect(formatTime('2027-01-10T07:20:00Z', 'America/Denver')).toBe('00:20');
+  });
+
+  test('a zone that the system lists under an older name is formatted', () => {
+    jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+      if (options?.timeZone === 'Asia/Kolkata') throw new RangeError('timeZone is not listed');
+      return new DateTimeFormat(locale, options);
+    });
+
+    expect(formatTime('2027-01-10T07:20:00Z', 'Asia/Kolkata')).toBe('12:50');
+  });
+});

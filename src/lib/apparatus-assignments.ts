@@ -1,4 +1,4 @@
-import type { Apparatus, Incident } from '@/api/schema';
+import type { Apparatus, AssignedApparatus, Incident } from '@/api/schema';
 import { t } from '@/translations';
 
 import { HOUR_MS, toEpochMs } from './instants';
@@ -41,4 +41,36 @@ export function formatUnclearedApparatus({ apparatus }: Incident): string {
   const listed = unitNumbers.slice(0, MAX_LISTED_UNIT_NUMBERS).join(', ');
   const count = unitNumbers.length - MAX_LISTED_UNIT_NUMBERS;
   return count > 0 ? t('apparatus.truncatedList', { listed, count }) : listed;
+}
+
+/** A time that a dispatcher recorded with one press. */
+export interface RecordedTime {
+  incidentId: string;
+  apparatusId: string;
+  /** Distinguishes the assignment from a later one of the same apparatus. */
+  assignedAt: string;
+  field: TimeField;
+  time: string;
+}
+
+/** A time that the server has stored since, from this phone or another, takes precedence. */
+export function isTimeApplicable(
+  { apparatusId, assignedAt, field }: RecordedTime,
+  assignment: AssignedApparatus,
+): boolean {
+  return (
+    assignment.id === apparatusId && assignment.assignedAt === assignedAt && !assignment[field]
+  );
+}
+
+/** Shows queued times as the server will store them, before it has answered. */
+export function applyPendingTimes<T extends Incident>(incident: T, pending: RecordedTime[]): T {
+  const entries = pending.filter(({ incidentId }) => incidentId === incident.id);
+  if (entries.length === 0) return incident;
+  const applyTime = (assignment: AssignedApparatus, entry: RecordedTime) =>
+    isTimeApplicable(entry, assignment) ? { ...assignment, [entry.field]: entry.time } : assignment;
+  return {
+    ...incident,
+    apparatus: incident.apparatus.map((assignment) => entries.reduce(applyTime, assignment)),
+  };
 }

@@ -1,5 +1,6 @@
 import type { KeyValueStorage } from '@/adapters/storage';
 import type { EquipmentCheckDetail, ErrorCode, ResponderStatus } from '@/api/schema';
+import type { RecordedTime } from '@/lib/apparatus-assignments';
 
 import type { InspectionMutationPayloads } from './inspection-drafts';
 import { createPersistedStore } from './persisted-store';
@@ -9,6 +10,7 @@ import type { ReportMutationPayloads } from './report-drafts';
 export interface MutationPayloads extends InspectionMutationPayloads, ReportMutationPayloads {
   /** The timeline entry as the phone shows it until the server has stored it. */
   statusChange: ResponderStatus;
+  apparatusTime: RecordedTime;
   equipmentCheck: EquipmentCheckDetail;
 }
 

@@ -6,15 +6,13 @@ import { View } from 'react-native';
 import type { AssignedApparatus, Incident } from '@/api/schema';
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import { ListRow } from '@/components/common/list-row';
-import { Notice } from '@/components/common/notice';
-import { Button } from '@/components/ui/button';
+import { PendingMarker } from '@/components/sync/pending-marker';
 import { IconButton } from '@/components/ui/icon-button';
 import { useApparatusTimes } from '@/hooks/apparatus/use-apparatus-times';
 import { useAssignmentActions } from '@/hooks/apparatus/use-assignment-actions';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
 import { useNow } from '@/hooks/common/use-now';
 import { listRecordableFields } from '@/lib/apparatus-assignments';
-import { describeError } from '@/lib/errors';
 import { joinDetails } from '@/lib/text';
 import { t } from '@/translations';
 
@@ -30,7 +28,7 @@ interface AssignmentRowProps {
 export function AssignmentRow({ incident, assignment, isEditable }: AssignmentRowProps) {
   const { id, unitNumber, kind, removedAt } = assignment;
   const { unassignApparatus } = useAssignmentActions(incident.id);
-  const recorder = useApparatusTimes(incident.id, assignment);
+  const recorder = useApparatusTimes(incident, assignment);
   const unassignSheet = useDisclosure();
   const now = useNow();
   const openTimesForm = () => router.navigate(`/apparatus/${id}/times/${incident.id}`);
@@ -66,29 +64,13 @@ export function AssignmentRow({ incident, assignment, isEditable }: AssignmentRo
       <View className="gap-2 px-4 pb-4">
         <AssignmentTimes
           unitNumber={unitNumber}
-          times={recorder.times}
-          unsavedTimes={recorder.unsavedTimes}
-          recordableFields={isEditable ? listRecordableFields(incident, recorder.times, now) : []}
+          times={assignment}
+          pendingFields={recorder.pendingFields}
+          recordableFields={isEditable ? listRecordableFields(incident, assignment, now) : []}
           onRecord={recorder.recordTime}
           onEdit={isEditable ? openTimesForm : undefined}
         />
-        {recorder.error && (
-          <Notice
-            tone="danger"
-            title={t('apparatus.times.notSaved')}
-            message={describeError(recorder.error)}
-          >
-            <View className="flex-row flex-wrap gap-2 pt-2">
-              <Button variant="outline" label={t('common.retry')} onPress={recorder.retrySave} />
-              <Button
-                variant="link"
-                color="danger"
-                label={t('apparatus.times.discard')}
-                onPress={recorder.discardUnsavedTimes}
-              />
-            </View>
-          </Notice>
-        )}
+        <PendingMarker matches={recorder.isTimeMutation} />
       </View>
       <ConfirmSheet
         isDestructive

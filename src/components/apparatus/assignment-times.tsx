@@ -14,7 +14,7 @@ const FIELD_PAIRS = [TIME_FIELDS.slice(0, 2), TIME_FIELDS.slice(2)];
 interface AssignmentTimesProps {
   unitNumber: string;
   times: ResponseTimes;
-  unsavedTimes: Partial<ResponseTimes>;
+  pendingFields: TimeField[];
   /** A press on one of these calls `onRecord`. A press on any other field calls `onEdit`. */
   recordableFields: TimeField[];
   onRecord: (field: TimeField) => void;
@@ -24,7 +24,7 @@ interface AssignmentTimesProps {
 export function AssignmentTimes({
   unitNumber,
   times,
-  unsavedTimes,
+  pendingFields,
   recordableFields,
   onRecord,
   onEdit,
@@ -52,7 +52,7 @@ export function AssignmentTimes({
           'min-h-14 flex-1 items-center justify-center rounded-lg border border-transparent bg-background py-1',
           isRecordable && 'border-input-border bg-surface',
           isNext && 'border-primary-fill bg-primary-fill',
-          field in unsavedTimes && 'border-dashed border-muted',
+          pendingFields.includes(field) && 'border-dashed border-muted',
         )}
       >
         <Text

@@ -19,6 +19,7 @@ const RECORD_PATH_BUILDERS: {
   [Kind in MutationKind]: (payload: MutationPayloads[Kind]) => string;
 } = {
   statusChange: ({ incidentId }) => `/incidents/${incidentId}`,
+  apparatusTime: ({ incidentId }) => `/incidents/${incidentId}`,
   reportSave: ({ incidentId }) => `/incidents/${incidentId}/report`,
   reportSubmit: ({ incidentId }) => `/incidents/${incidentId}/report`,
   equipmentCheck: ({ apparatusId, id }) => `/apparatus/${apparatusId}/checks/${id}`,

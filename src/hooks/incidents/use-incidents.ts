@@ -13,6 +13,7 @@ import { usePagedQuery } from '@/hooks/common/use-paged-query';
 import { usePolling } from '@/hooks/common/use-polling';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { useUnsentPayloads } from '@/hooks/sync/use-queued-mutations';
+import { applyPendingTimes } from '@/lib/apparatus-assignments';
 import { sortOwnIncidentsFirst } from '@/lib/incidents';
 import { applyPendingToDetail, applyPendingToIncident } from '@/lib/pending-statuses';
 import { findCachedSummary, incidentKeys } from '@/services/incidents/incident-cache';
@@ -20,15 +21,18 @@ import { findCachedSummary, incidentKeys } from '@/services/incidents/incident-c
 export function useIncidentsInProgress({ refetchInterval }: { refetchInterval?: number } = {}) {
   const { client } = useDepartmentServices();
   const pending = useUnsentPayloads('statusChange');
+  const pendingTimes = useUnsentPayloads('apparatusTime');
   return useQuery({
     queryKey: incidentKeys.inProgress,
     queryFn: () => fetchIncidentsInProgress(client),
     select: useCallback(
       (incidents: Incident[]) =>
         sortOwnIncidentsFirst(
-          incidents.map((incident) => applyPendingToIncident(incident, pending)),
+          incidents.map((incident) =>
+            applyPendingToIncident(applyPendingTimes(incident, pendingTimes), pending),
+          ),
         ),
-      [pending],
+      [pending, pendingTimes],
     ),
     refetchInterval,
   });
@@ -59,19 +63,24 @@ export function useIncidentCalendar(filter: CalendarFilter) {
 export function useIncident(id: string) {
   const { client, queryClient } = useDepartmentServices();
   const pending = useUnsentPayloads('statusChange');
+  const pendingTimes = useUnsentPayloads('apparatusTime');
   const query = useQuery({
     queryKey: incidentKeys.detail(id),
     queryFn: () => fetchIncident(client, id),
     select: useCallback(
-      (incident: IncidentDetail) => applyPendingToDetail(incident, pending),
-      [pending],
+      (incident: IncidentDetail) =>
+        applyPendingToDetail(applyPendingTimes(incident, pendingTimes), pending),
+      [pending, pendingTimes],
     ),
     ...usePolling(),
   });
 
   if (query.data) return { query, summary: query.data };
   const cached = findCachedSummary(queryClient, id);
-  return { query, summary: cached && applyPendingToIncident(cached, pending) };
+  return {
+    query,
+    summary: cached && applyPendingToIncident(applyPendingTimes(cached, pendingTimes), pending),
+  };
 }
 
 /** Applies the member's unsent status changes to a row of a list or of the calendar. */

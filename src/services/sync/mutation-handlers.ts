@@ -1,3 +1,4 @@
+import { apparatusTimeHandler } from '@/services/apparatus/apparatus-times';
 import type { DepartmentServices } from '@/services/department';
 import { equipmentCheckHandler } from '@/services/equipment/equipment-checks';
 import { statusChangeHandler } from '@/services/incidents/status-changes';
@@ -16,6 +17,7 @@ const MUTATION_HANDLERS: { [Kind in MutationKind]: MutationHandler<Kind> } = {
   statusChange: statusChangeHandler,
   reportSave: reportSaveHandler,
   reportSubmit: reportSubmitHandler,
+  apparatusTime: apparatusTimeHandler,
   equipmentCheck: equipmentCheckHandler,
   inspectionSave: inspectionSaveHandler,
 };

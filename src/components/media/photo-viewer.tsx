@@ -6,7 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { ActivityIndicator, Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
@@ -29,7 +29,7 @@ interface PhotoViewerProps {
 /** Covers the screen while it is mounted. */
 export function PhotoViewer({ photoKeys, initialIndex = 0, title, onClose }: PhotoViewerProps) {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
+
   const [index, setIndex] = useState(initialIndex);
   const total = photoKeys.length;
   const mediaKey = photoKeys[index];
@@ -45,45 +45,46 @@ export function PhotoViewer({ photoKeys, initialIndex = 0, title, onClose }: Pho
     >
       <StatusBar style="light" />
       {/* On Android a modal is a window of its own, which the app's gesture root does not cover. */}
-      <GestureHandlerRootView
-        style={{
-          flex: 1,
-          backgroundColor: colors.scrim,
-          paddingTop: insets.top,
-          paddingRight: insets.right,
-          paddingBottom: insets.bottom,
-          paddingLeft: insets.left,
-        }}
-      >
-        <View className="flex-row items-center gap-1 p-1">
-          <IconButton icon={X} color="on-fill" label={t('media.viewer.close')} onPress={onClose} />
-          <Text
-            variant="heading"
-            role="heading"
-            numberOfLines={1}
-            className="flex-1"
-            style={{ color: colors['on-fill'] }}
-          >
-            {title ?? t('media.position', { number: index + 1, total })}
-          </Text>
-          {total > 1 && (
-            <>
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.scrim }}>
+        {/* The insets of the screen omit the top one while an incident alert is shown. */}
+        <SafeAreaProvider>
+          <SafeAreaView style={{ flex: 1 }}>
+            <View className="flex-row items-center gap-1 p-1">
               <IconButton
-                icon={ChevronLeft}
+                icon={X}
                 color="on-fill"
-                label={t('media.viewer.previous')}
-                onPress={() => moveIndex(-1)}
+                label={t('media.viewer.close')}
+                onPress={onClose}
               />
-              <IconButton
-                icon={ChevronRight}
-                color="on-fill"
-                label={t('media.viewer.next')}
-                onPress={() => moveIndex(1)}
-              />
-            </>
-          )}
-        </View>
-        {mediaKey ? <FullImage key={mediaKey} mediaKey={mediaKey} onSwipe={moveIndex} /> : null}
+              <Text
+                variant="heading"
+                role="heading"
+                numberOfLines={1}
+                className="flex-1"
+                style={{ color: colors['on-fill'] }}
+              >
+                {title ?? t('media.position', { number: index + 1, total })}
+              </Text>
+              {total > 1 && (
+                <>
+                  <IconButton
+                    icon={ChevronLeft}
+                    color="on-fill"
+                    label={t('media.viewer.previous')}
+                    onPress={() => moveIndex(-1)}
+                  />
+                  <IconButton
+                    icon={ChevronRight}
+                    color="on-fill"
+                    label={t('media.viewer.next')}
+                    onPress={() => moveIndex(1)}
+                  />
+                </>
+              )}
+            </View>
+            {mediaKey ? <FullImage key={mediaKey} mediaKey={mediaKey} onSwipe={moveIndex} /> : null}
+          </SafeAreaView>
+        </SafeAreaProvider>
       </GestureHandlerRootView>
     </Modal>
   );

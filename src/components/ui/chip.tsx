@@ -25,13 +25,13 @@ export function Chip({ label, isSelected, onPress, role = 'radio', trailingIcon 
     >
       <View
         className={cn(
-          'min-h-10 flex-row items-center gap-1.5 rounded-full border px-4',
+          'min-h-10 flex-row items-center gap-1.5 rounded-full border px-4 py-1',
           isSelected ? 'border-foreground bg-foreground' : 'border-input-border bg-surface',
         )}
       >
         <Text
           variant="label"
-          numberOfLines={1}
+          numberOfLines={2}
           className={cn('shrink', isSelected && 'text-surface')}
         >
           {label}

@@ -32,7 +32,3 @@ export function listApparatusChoices(
 
   return [...ids].map((id) => ({ id, label: getLabel(id) }));
 }
-
-export function toggleId(ids: string[], id: string): string[] {
-  return ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id];
-}

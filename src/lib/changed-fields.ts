@@ -12,3 +12,23 @@ export function pickChangedFields<Fields extends Record<string, unknown>>(
   const entries = Object.entries(edited).filter(([name]) => isIncluded(name));
   return Object.fromEntries(entries) as Partial<Fields>;
 }
+
+export function hasChanges(changes: object): boolean {
+  return Object.keys(changes).length > 0;
+}
+
+/**
+ * Patches `stored` where it differs from `edited`, and returns the resulting record. A create
+ * that is repeated after a lost response needs it too, as it returns the first attempt's values.
+ */
+export async function patchChangedFields<
+  Fields extends Record<string, unknown>,
+  Stored extends Fields,
+>(
+  stored: Stored,
+  edited: Fields,
+  updateRecord: (changes: Partial<Fields>) => Promise<Stored>,
+): Promise<Stored> {
+  const changes = pickChangedFields<Fields>(stored, edited);
+  return hasChanges(changes) ? updateRecord(changes) : stored;
+}

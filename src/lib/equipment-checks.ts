@@ -44,7 +44,6 @@ export const checkFormSchema = z.object({
 });
 
 export type CheckFormInput = z.input<typeof checkFormSchema>;
-export type CheckFormOutput = z.output<typeof checkFormSchema>;
 
 /** Returns the results of the marked items that are still in `equipment`, with their counts. */
 export function buildCheckResults(equipment: EquipmentItem[], entries: CheckEntries) {

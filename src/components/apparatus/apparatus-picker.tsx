@@ -12,7 +12,7 @@ import { SelectionMark } from '@/components/ui/selection-mark';
 import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
 import { useFleet } from '@/hooks/apparatus/use-apparatus';
 import { getApparatusSearchText } from '@/lib/apparatus';
-import { toggleId } from '@/lib/apparatus-choices';
+import { toggleId } from '@/lib/selection';
 import { joinDetails } from '@/lib/text';
 import { t } from '@/translations';
 

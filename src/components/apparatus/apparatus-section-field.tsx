@@ -10,7 +10,8 @@ import { Text } from '@/components/ui/text';
 import { useFleet } from '@/hooks/apparatus/use-apparatus';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
 import type { ApparatusReference } from '@/lib/apparatus';
-import { listApparatusChoices, toggleId } from '@/lib/apparatus-choices';
+import { listApparatusChoices } from '@/lib/apparatus-choices';
+import { toggleId } from '@/lib/selection';
 import { t } from '@/translations';
 
 import { ApparatusPicker } from './apparatus-picker';

@@ -7,6 +7,7 @@ import { DateField } from '@/components/forms/date-fields';
 import { FormScreen } from '@/components/forms/form-screen';
 import { SuggestedTextField } from '@/components/forms/suggested-text-field';
 import { PhotoField } from '@/components/media/photo-field';
+import { MemberField } from '@/components/members/member-field';
 import { useCertificationSuggestions } from '@/hooks/certifications/use-certifications';
 import { useFormSubmit } from '@/hooks/common/use-form-submit';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
@@ -14,7 +15,6 @@ import { certificationFormSchema, type CertificationFormValues } from '@/lib/cer
 import { t } from '@/translations';
 
 import { ExpiryField } from './expiry-field';
-import { HolderField } from './holder-field';
 
 interface CertificationFormProps {
   title: string;
@@ -50,7 +50,13 @@ export function CertificationForm({
     <FormScreen subtitle={holderName} control={control} onSubmit={submitForm} {...screenProps}>
       {notice}
       <Section>
-        {holderName === undefined && <HolderField control={control} />}
+        {holderName === undefined && (
+          <MemberField
+            control={control}
+            name="memberId"
+            label={t('certifications.fields.holder')}
+          />
+        )}
         <SuggestedTextField
           control={control}
           name="name"

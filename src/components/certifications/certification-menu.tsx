@@ -1,13 +1,7 @@
-import { router } from 'expo-router';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
-
 import type { Certification } from '@/api/schema';
-import { ActionMenu } from '@/components/common/action-menu';
-import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import { navigateBack } from '@/components/common/navigation';
+import { RecordMenu } from '@/components/common/record-menu';
 import { useCertificationActions } from '@/hooks/certifications/use-certification-actions';
-import { useDisclosure } from '@/hooks/common/use-disclosure';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
@@ -19,7 +13,6 @@ interface CertificationMenuProps {
 export function CertificationMenu({ certification, isRenewal }: CertificationMenuProps) {
   const { id, name, memberName } = certification;
   const { deleteCertification } = useCertificationActions();
-  const deleteSheet = useDisclosure();
 
   async function confirmDeletion() {
     await deleteCertification(id);
@@ -28,34 +21,17 @@ export function CertificationMenu({ certification, isRenewal }: CertificationMen
   }
 
   return (
-    <>
-      <ActionMenu
-        title={name}
-        actions={[
-          {
-            label: t('certifications.edit'),
-            icon: Pencil,
-            onPress: () => router.navigate(`/certifications/${id}/edit`),
-          },
-          {
-            label: t('certifications.delete.action'),
-            icon: Trash,
-            onPress: deleteSheet.open,
-            isDestructive: true,
-          },
-        ]}
-      />
-      <ConfirmSheet
-        isDestructive
-        title={t('certifications.delete.title')}
-        message={t(`certifications.delete.${isRenewal ? 'renewalMessage' : 'message'}`, {
-          name,
-          memberName,
-        })}
-        confirmLabel={t('certifications.delete.action')}
-        onConfirm={confirmDeletion}
-        {...deleteSheet.props}
-      />
-    </>
+    <RecordMenu
+      title={name}
+      editLabel={t('certifications.edit')}
+      editHref={`/certifications/${id}/edit`}
+      deleteLabel={t('certifications.delete.action')}
+      deleteTitle={t('certifications.delete.title')}
+      deleteMessage={t(`certifications.delete.${isRenewal ? 'renewalMessage' : 'message'}`, {
+        name,
+        memberName,
+      })}
+      onDelete={confirmDeletion}
+    />
   );
 }

@@ -3,6 +3,7 @@ import { useRef } from 'react';
 
 import { useClientId } from '@/hooks/common/use-client-id';
 import { useIncidentActions } from '@/hooks/incidents/use-incident-actions';
+import { hasChanges } from '@/lib/changed-fields';
 import {
   buildIncidentChanges,
   buildIncidentFields,
@@ -28,8 +29,7 @@ export function NewIncidentScreen() {
       ...values,
       openedAt: values.openedAt ?? incident.openedAt,
     });
-    if (attemptCountRef.current > 1 && Object.keys(changes).length > 0)
-      await updateIncident(id, changes);
+    if (attemptCountRef.current > 1 && hasChanges(changes)) await updateIncident(id, changes);
 
     if (values.shouldClose && isBackdated(values.openedAt, Date.now())) await closeIncident(id);
     showToast(t('incidents.form.created', { number: incident.number }));

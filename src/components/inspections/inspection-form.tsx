@@ -10,6 +10,7 @@ import { FormLayout } from '@/components/forms/form-layout';
 import { SubmitButton } from '@/components/forms/form-screen';
 import { TextField } from '@/components/forms/text-field';
 import { PhotoField } from '@/components/media/photo-field';
+import { MemberField } from '@/components/members/member-field';
 import { IconButton } from '@/components/ui/icon-button';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
 import { useFormSubmit } from '@/hooks/common/use-form-submit';
@@ -21,7 +22,7 @@ import type { InspectionDraft } from '@/stores/inspection-drafts';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
-import { FollowUpDateField, InspectorField } from './inspection-fields';
+import { FollowUpDateField } from './follow-up-date-field';
 
 const RESULT_OPTIONS = INSPECTION_RESULTS.map((value) => ({
   value,
@@ -77,7 +78,12 @@ export function InspectionForm({ initialDraft }: { initialDraft: InspectionDraft
       >
         <Section>
           <DateField control={control} name="date" label={t('inspections.form.date')} />
-          <InspectorField control={control} getInspectorName={editor.getInspectorName} />
+          <MemberField
+            control={control}
+            name="inspectorId"
+            label={t('inspections.form.inspector')}
+            fallbackName={draft.record.inspectorName}
+          />
         </Section>
         <Section>
           <TileChoiceField

@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { SelectionMark } from '@/components/ui/selection-mark';
 import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
 import { useRoster } from '@/hooks/members/use-roster';
+import { toggleId } from '@/lib/selection';
 import { joinDetails } from '@/lib/text';
 import { t } from '@/translations';
 
@@ -26,12 +27,6 @@ export function MultiMemberPicker({
   toolbar,
   ...sheetProps
 }: MultiMemberPickerProps) {
-  function toggleMember({ id }: Member) {
-    onChange(
-      selectedIds.includes(id) ? selectedIds.filter((other) => other !== id) : [...selectedIds, id],
-    );
-  }
-
   return (
     <Sheet
       isTall
@@ -46,7 +41,7 @@ export function MultiMemberPicker({
       <MemberOptions
         role="checkbox"
         selectedIds={selectedIds}
-        onPress={toggleMember}
+        onPress={({ id }) => onChange(toggleId(selectedIds, id))}
         toolbar={toolbar}
       />
     </Sheet>

@@ -63,7 +63,7 @@ export function MembersSectionField<Values extends FieldValues>({
   );
 }
 
-export function MemberSummary({ memberIds }: { memberIds: string[] }) {
+function MemberSummary({ memberIds }: { memberIds: string[] }) {
   const { data: roster = [] } = useRoster();
   const ids = new Set(memberIds);
   const members = roster.filter(({ id }) => ids.has(id)).slice(0, MAX_PREVIEWED_MEMBERS);

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { OccupancyContent } from '@/api/schema';
 import { useClientId } from '@/hooks/common/use-client-id';
 import { useOccupancyActions } from '@/hooks/occupancies/use-occupancy-actions';
-import { pickChangedFields } from '@/lib/changed-fields';
+import { patchChangedFields } from '@/lib/changed-fields';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
@@ -15,9 +15,7 @@ export function NewOccupancyScreen() {
 
   async function addOccupancy(content: OccupancyContent) {
     const stored = await createOccupancy({ id, ...content });
-    // After a lost response, the server has the first attempt's values and the form may have others.
-    const changes = pickChangedFields<OccupancyContent>(stored, content);
-    if (Object.keys(changes).length > 0) await updateOccupancy(id, changes);
+    await patchChangedFields(stored, content, (changes) => updateOccupancy(id, changes));
     showToast(t('occupancies.form.created'));
     router.replace(`/occupancies/${id}`);
   }

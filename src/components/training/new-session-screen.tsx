@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useClientId } from '@/hooks/common/use-client-id';
 import { useMembership, useToday } from '@/hooks/departments/use-department';
 import { useTrainingActions } from '@/hooks/training/use-training-actions';
+import { hasChanges } from '@/lib/changed-fields';
 import {
   buildNewSessionValues,
   buildSessionChanges,
@@ -22,7 +23,7 @@ export function NewSessionScreen() {
   async function saveSession(values: SessionFormOutput) {
     // After a lost response, the server has the first attempt's values and the form may have others.
     const changes = buildSessionChanges(await createSession({ id, ...values }), values);
-    if (Object.keys(changes).length > 0) await updateSession(id, changes);
+    if (hasChanges(changes)) await updateSession(id, changes);
     showToast(t('training.form.created'));
     router.replace(`/training/${id}`);
   }

@@ -7,7 +7,7 @@ import { usePolling } from '@/hooks/common/use-polling';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import type { ActivityFilter } from '@/lib/activity';
 
-export const activityKeys = {
+const activityKeys = {
   all: ['activity'],
   list: (filter: ActivityFilter) => ['activity', 'list', filter],
   recent: (query: object) => ['activity', 'recent', query],

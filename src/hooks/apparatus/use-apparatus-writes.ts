@@ -1,7 +1,7 @@
 import { notifyManager } from '@tanstack/react-query';
 
 import { useDepartmentServices } from '@/hooks/departments/use-department';
-import { pickChangedFields } from '@/lib/changed-fields';
+import { patchChangedFields } from '@/lib/changed-fields';
 import { isRejection } from '@/lib/errors';
 import { invalidateApparatus } from '@/services/apparatus/apparatus-cache';
 
@@ -10,7 +10,7 @@ interface SaveOptions<Fields> {
   /** The record that the form started with. Without it, the record is created. */
   original: NoInfer<Fields> | undefined;
   createRecord: () => Promise<NoInfer<Fields>>;
-  updateRecord: (changes: Partial<Fields>) => Promise<unknown>;
+  updateRecord: (changes: Partial<Fields>) => Promise<NoInfer<Fields>>;
 }
 
 /** Runs direct writes to an apparatus or its logs. Each resolves once open screens show it. */
@@ -39,13 +39,11 @@ export function useApparatusWrites(apparatusId: string) {
   };
 }
 
-/** After a lost response, a repeated create returns the first attempt's values, so it is patched. */
 async function sendRecord<Fields extends Record<string, unknown>>({
   fields,
   original,
   createRecord,
   updateRecord,
 }: SaveOptions<Fields>) {
-  const changes = pickChangedFields(original ?? (await createRecord()), fields);
-  if (Object.keys(changes).length > 0) await updateRecord(changes);
+  await patchChangedFields(original ?? (await createRecord()), fields, updateRecord);
 }

@@ -8,6 +8,7 @@ import type { Certification } from '@/api/schema';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { useRecordCache } from '@/hooks/training/use-record-cache';
 import { buildCertificationChanges, type CertificationFormValues } from '@/lib/certification-form';
+import { hasChanges } from '@/lib/changed-fields';
 
 import { certificationKeys } from './use-certifications';
 
@@ -21,8 +22,7 @@ export function useCertificationActions() {
 
   async function saveChanges(stored: Certification, values: CertificationFormValues) {
     const changes = buildCertificationChanges(stored, values);
-    if (Object.keys(changes).length > 0)
-      await cacheSave(updateCertification(client, stored.id, changes));
+    if (hasChanges(changes)) await cacheSave(updateCertification(client, stored.id, changes));
   }
 
   return {

@@ -64,7 +64,6 @@ export function useInspectionEditor(initialDraft: InspectionDraft) {
     draft,
     previous: previous.data,
     isUnfinished: useUnfinishedInspections().some((other) => other.record.id === record.id),
-    getInspectorName,
     discardDraft: () => discardInspectionDraft(department, record.id),
 
     saveInspection(content: InspectionContent) {

@@ -15,9 +15,9 @@ import {
   listInspectionHistory,
   listOpenFollowUps,
 } from '@/lib/inspections';
+import { listCachedRows } from '@/services/cached-rows';
 import { evictInspection, inspectionKeys } from '@/services/inspections/inspection-cache';
 import { discardInspectionDraft } from '@/services/inspections/inspection-sync';
-import { listCachedRows } from '@/services/occupancies/occupancy-cache';
 
 export function usePendingInspections(): Inspection[] {
   return useUnsentPayloads('inspectionSave').map(({ inspection }) => inspection);

@@ -4,7 +4,8 @@ import type { Member, UpdateMemberRequest } from '@/api/schema';
 import { useDepartmentServices, useMembership } from '@/hooks/departments/use-department';
 import { useRefreshMemberships } from '@/hooks/departments/use-memberships';
 import { useAccountActions } from '@/hooks/session/use-account-actions';
-import { buildMemberChanges, type MemberFields } from '@/lib/member-form';
+import { patchChangedFields } from '@/lib/changed-fields';
+import { type MemberFields } from '@/lib/member-form';
 
 import { memberKeys } from './use-roster';
 
@@ -26,10 +27,8 @@ export function useMemberActions() {
   return {
     async createMember(id: string, fields: MemberFields) {
       const member = await createMember(client, { id, ...fields });
-      // After a lost response, the server has the values of the first attempt.
-      const changes = buildMemberChanges(member, fields);
       cacheMember(
-        Object.keys(changes).length > 0 ? await updateMember(client, id, changes) : member,
+        await patchChangedFields(member, fields, (changes) => updateMember(client, id, changes)),
       );
     },
 

@@ -18,9 +18,10 @@ import {
   type OccupancySummary,
 } from '@/lib/occupancies';
 import { filterBySearch } from '@/lib/text';
+import { listCachedRows } from '@/services/cached-rows';
 import { incidentKeys } from '@/services/incidents/incident-cache';
 import { inspectionKeys } from '@/services/inspections/inspection-cache';
-import { listCachedRows, occupancyKeys } from '@/services/occupancies/occupancy-cache';
+import { occupancyKeys } from '@/services/occupancies/occupancy-cache';
 
 /** Without a search, one page puts all of a small department's occupancies on the phone. */
 const BROWSING_PAGE_SIZE = 200;

@@ -1,6 +1,7 @@
 import { createStation, deleteStation, updateStation } from '@/api/stations';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { useRefreshMemberships } from '@/hooks/departments/use-memberships';
+import { patchChangedFields } from '@/lib/changed-fields';
 
 export function useStationActions() {
   const { client, queryClient } = useDepartmentServices();
@@ -15,8 +16,7 @@ export function useStationActions() {
   return {
     async createStation(id: string, name: string) {
       const station = await createStation(client, { id, name });
-      // After a lost response, the server has the name of the first attempt.
-      if (station.name !== name) await updateStation(client, id, { name });
+      await patchChangedFields(station, { name }, () => updateStation(client, id, { name }));
       refreshQueries();
     },
     renameStation: (id: string, name: string) =>

@@ -4,7 +4,7 @@ import { fetchStations } from '@/api/stations';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { MINUTE_MS } from '@/lib/instants';
 
-export const STATIONS_QUERY_KEY = ['stations'];
+const STATIONS_QUERY_KEY = ['stations'];
 
 /** Queries every station. An empty list means that the department does not use stations. */
 export function useStations() {

@@ -1,7 +1,7 @@
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 
-import type { Page } from '@/api/pagination';
 import type { Incident, IncidentDetail } from '@/api/schema';
+import { listCachedRows } from '@/services/cached-rows';
 
 export const incidentKeys = {
   all: ['incidents'],
@@ -27,8 +27,6 @@ export function cacheIncident(queryClient: QueryClient, incident: IncidentDetail
 
 export function findCachedSummary(queryClient: QueryClient, id: string): Incident | undefined {
   const inProgress = queryClient.getQueryData<Incident[]>(incidentKeys.inProgress) ?? [];
-  const listed = queryClient
-    .getQueriesData<InfiniteData<Page<Incident>>>({ queryKey: incidentKeys.list({}) })
-    .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? []);
+  const listed = listCachedRows<Incident>(queryClient, incidentKeys.list({}));
   return [...inProgress, ...listed].find((incident) => incident.id === id);
 }

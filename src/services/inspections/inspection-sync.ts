@@ -1,7 +1,7 @@
 import type { ApiClient } from '@/api/client';
 import { createInspection, updateInspection } from '@/api/inspections';
 import type { Inspection, InspectionContent } from '@/api/schema';
-import { pickChangedFields } from '@/lib/changed-fields';
+import { patchChangedFields, pickChangedFields } from '@/lib/changed-fields';
 import { pickInspectionContent } from '@/lib/inspection-form';
 import type { DepartmentServices } from '@/services/department';
 import type { MutationHandler } from '@/services/sync/mutation-handlers';
@@ -82,9 +82,7 @@ async function sendNewInspection(client: ApiClient, inspection: Inspection): Pro
     previousInspectionId,
     ...content,
   });
-  // A repeated create returns the content of the first, which the member may have edited since.
-  const changes = pickChangedFields(pickInspectionContent(stored), content);
-  return Object.keys(changes).length > 0 ? updateInspection(client, id, changes) : stored;
+  return patchChangedFields(stored, content, (changes) => updateInspection(client, id, changes));
 }
 
 export const inspectionSaveHandler: MutationHandler<'inspectionSave'> = {

@@ -1,28 +1,38 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { type Control, useController } from 'react-hook-form';
+import { type FieldValues, useController } from 'react-hook-form';
 
-import { Field } from '@/components/forms/field';
+import { type BoundFieldProps, Field } from '@/components/forms/field';
 import { PickerButton } from '@/components/forms/picker-button';
-import { SingleMemberPicker } from '@/components/members/member-picker';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
 import { useRoster } from '@/hooks/members/use-roster';
-import type { CertificationFormValues } from '@/lib/certification-form';
 import { t } from '@/translations';
 
-export function HolderField({ control }: { control: Control<CertificationFormValues, unknown> }) {
+import { SingleMemberPicker } from './member-picker';
+
+interface MemberFieldProps<Values extends FieldValues> extends BoundFieldProps<Values, string> {
+  /** Shown while the roster lacks the selected member. */
+  fallbackName?: string;
+}
+
+/** Holds the id of one member. */
+export function MemberField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  fallbackName,
+}: MemberFieldProps<Values>) {
   const {
     field: { ref, value, onChange },
     fieldState,
-  } = useController({ control, name: 'memberId' });
+  } = useController({ control, name });
   const { data: roster } = useRoster();
   const picker = useDisclosure();
-  const label = t('certifications.fields.holder');
-
   return (
-    <Field label={label} error={fieldState.error?.message} focusRef={ref}>
+    <Field label={label} hint={hint} error={fieldState.error?.message} focusRef={ref}>
       <PickerButton
         label={label}
-        text={roster?.find(({ id }) => id === value)?.name}
+        text={roster?.find(({ id }) => id === value)?.name ?? fallbackName}
         placeholder={t('forms.choose')}
         icon={ChevronDown}
         isInvalid={fieldState.invalid}

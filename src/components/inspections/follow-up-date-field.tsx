@@ -1,52 +1,21 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import type { InspectionContent } from '@/api/schema';
 import { FilterChips } from '@/components/common/filter-bar';
 import { DateField } from '@/components/forms/date-fields';
-import { Field } from '@/components/forms/field';
-import { PickerButton } from '@/components/forms/picker-button';
-import { SingleMemberPicker } from '@/components/members/member-picker';
-import { useDisclosure } from '@/hooks/common/use-disclosure';
 import { addDaysToDate } from '@/lib/dates';
 import { type InspectionFormValues, requiresFollowUp } from '@/lib/inspection-form';
 import { t } from '@/translations';
 
 const FOLLOW_UP_DAY_COUNTS = [7, 14, 30];
 
-interface InspectionFieldProps {
+interface FollowUpDateFieldProps {
   control: Control<InspectionFormValues, unknown, InspectionContent>;
 }
 
-interface InspectorFieldProps extends InspectionFieldProps {
-  getInspectorName: (inspectorId: string) => string;
-}
-
-export function InspectorField({ control, getInspectorName }: InspectorFieldProps) {
-  const { value, onChange } = useController({ control, name: 'inspectorId' }).field;
-  const picker = useDisclosure();
-  const label = t('inspections.form.inspector');
-  return (
-    <Field label={label}>
-      <PickerButton
-        label={label}
-        text={getInspectorName(value)}
-        icon={ChevronDown}
-        onPress={picker.open}
-      />
-      <SingleMemberPicker
-        title={label}
-        selectedId={value}
-        onSelect={({ id }) => onChange(id)}
-        {...picker.props}
-      />
-    </Field>
-  );
-}
-
 /** Shown for Fail and Re-inspect, with shortcuts for the usual periods. */
-export function FollowUpDateField({ control }: InspectionFieldProps) {
+export function FollowUpDateField({ control }: FollowUpDateFieldProps) {
   const [result, date] = useWatch({ control, name: ['result', 'date'] });
   const { value, onChange } = useController({ control, name: 'followUpDate' }).field;
   if (!requiresFollowUp(result)) return null;

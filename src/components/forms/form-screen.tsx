@@ -51,7 +51,10 @@ export function FormScreen<Values extends FieldValues>({
   return (
     <Screen title={title} subtitle={subtitle} navigation={navigation} actions={actions}>
       <FormLayout footer={<SubmitButton {...submitProps} />}>{children}</FormLayout>
-      <UnsavedChangesGuard hasUnsavedChanges={isDirty && !isSubmitting && !isSubmitSuccessful} />
+      <UnsavedChangesGuard
+        hasUnsavedChanges={isDirty && !isSubmitSuccessful}
+        isSaving={isSubmitting}
+      />
     </Screen>
   );
 }

@@ -19,7 +19,7 @@ CREATE TABLE media_references (
   list_index INT UNSIGNED NOT NULL,
   media_key BINARY(16) NOT NULL,
   PRIMARY KEY (department_id, owner_type, owner_id, list_index),
-  KEY media_references_by_key (department_id, media_key),
+  KEY media_references_by_key (department_id, media_key, owner_type, owner_id, list_index),
   FOREIGN KEY (department_id, media_key) REFERENCES media (department_id, media_key)
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_520_ci;
 

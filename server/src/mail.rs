@@ -1,9 +1,14 @@
 use anyhow::Context;
+use futures_util::{StreamExt, stream};
 use lettre::message::Mailbox;
 use lettre::message::header::ContentType;
 use lettre::{AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
+use tokio::sync::mpsc::unbounded_channel;
 
 use crate::config::Config;
+
+/// Each concurrent mail opens a connection, and mail servers limit those per client.
+const MAX_CONCURRENT_MAILS: usize = 4;
 
 /// A plain-text message to one address.
 pub struct Mail {
@@ -39,13 +44,26 @@ impl Mailer {
         Ok(())
     }
 
-    /// Sends `mail` from its own task and logs a failure, so SMTP never delays or fails a request.
     pub fn send_mail_in_background(&self, mail: Mail) {
+        self.start_queue()(mail);
+    }
+
+    /// Returns a function that enqueues a mail. A task sends the mails and logs each failure, so
+    /// SMTP never delays or fails a request.
+    pub fn start_queue(&self) -> impl Fn(Mail) {
+        let (sender, mut receiver) = unbounded_channel();
         let mailer = self.clone();
         tokio::spawn(async move {
-            if let Err(error) = mailer.send_mail(mail).await {
-                tracing::error!(error = format!("{error:#}"), "mail delivery failed");
+            let mut results = stream::poll_fn(|context| receiver.poll_recv(context))
+                .map(|mail| mailer.send_mail(mail))
+                .buffer_unordered(MAX_CONCURRENT_MAILS);
+            while let Some(result) = results.next().await {
+                if let Err(error) = result {
+                    tracing::error!(error = format!("{error:#}"), "mail delivery failed");
+                }
             }
         });
+        // The receiver is dropped only at shutdown.
+        move |mail| drop(sender.send(mail))
     }
 }

@@ -75,6 +75,8 @@ async fn list_keys_by_time(
            AND (? IS NULL OR entry.actor_id = ?) AND (? IS NULL OR entry.entity_type = ?)
            AND entry.at BETWEEN ? AND ? AND (entry.at < ? OR entry.id < ?)
            AND CASE entry.entity_type
+             WHEN 'department' THEN ?
+               OR entry.action NOT IN ('records_imported', 'import_undone', 'records_exported')
              WHEN 'invite' THEN ?
              WHEN 'report' THEN ?
                OR EXISTS (SELECT 1 FROM reports
@@ -103,6 +105,7 @@ async fn list_keys_by_time(
         range.end_time,
         range.end_time,
         range.end_id,
+        viewer.has_permission(Permission::ManageDepartment),
         can_read_all(viewer, EntityType::Invite),
         can_read_all(viewer, EntityType::Report),
         viewer.id,

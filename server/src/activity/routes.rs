@@ -21,7 +21,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 ///
 /// Invite entries need `manage_members`. Report entries need `review_reports`, or being the author
 /// or listed personnel. Training and certification entries need `manage_training`, or being an
-/// attendee or the holder.
+/// attendee or the holder. Import and export entries need `manage_department`.
 #[utoipa::path(
     tag = "activity",
     params(DateRangeQuery, ActivityFilter, PageQuery),

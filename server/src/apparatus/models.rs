@@ -89,7 +89,7 @@ pub struct UpdateApparatusRequest {
 #[derive(Default, Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
 pub struct ApparatusFilter {
-    /// Text within the unit number, the kind or the VIN.
+    /// Words in any order. Each must be part of the unit number, kind, VIN or station name.
     #[param(value_type = Option<String>)]
     pub search: Option<ShortText>,
     pub status: Option<ApparatusStatus>,

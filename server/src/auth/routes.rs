@@ -10,7 +10,7 @@ use super::sessions::{self, issue_tokens, start_session};
 use super::tokens::TokenKind;
 use super::{link_pages, magic_links, queries};
 use crate::http::{ApiError, ApiResult, Created, ErrorCode, Json};
-use crate::rate_limits::{ClientIp, RateLimit, Subject, limit_failures};
+use crate::rate_limits::{ClientIp, RateLimit, Subject, count_attempt, limit_failures};
 use crate::state::AppState;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
@@ -27,10 +27,14 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 
 /// Creates an account, signs it in, and mails a link that verifies its address. A registered
 /// address answers 409 `email_taken`; its owner can sign in by magic link.
+///
+/// Past 500 verification mails per IP address in 15 minutes, it succeeds and mails nothing.
+/// `POST /account/email/resend` sends the link later.
 #[utoipa::path(tag = "auth", security(), responses((status = CREATED, body = Session)))]
 #[post("/auth/signup")]
 async fn sign_up(
     state: Data<AppState>,
+    client_ip: ClientIp,
     Json(request): Json<SignUpRequest>,
 ) -> ApiResult<Created<Session>> {
     let SignUpRequest { email, password, name } = request;
@@ -41,10 +45,21 @@ async fn sign_up(
     let result = queries::insert_user(&mut transaction, &email, &name, &password_hash, now).await;
     let user_id = queries::require_unique_email(result, &email)?;
     let session = start_session(&mut transaction, &state, user_id, None).await?;
-    let mail = create_link_mail(&mut transaction, &state, LinkPurpose::VerifyEmail, &email).await?;
+    let subject = Subject::Ip(client_ip);
+    let mail = match count_attempt(&mut transaction, RateLimit::VerificationMails, subject, now)
+        .await
+    {
+        Ok(()) => Some(
+            create_link_mail(&mut transaction, &state, LinkPurpose::VerifyEmail, &email).await?,
+        ),
+        Err(error) if error.code == ErrorCode::RateLimited => None,
+        Err(error) => return Err(error),
+    };
     transaction.commit().await?;
 
-    state.mailer.send_mail_in_background(mail);
+    if let Some(mail) = mail {
+        state.mailer.send_mail_in_background(mail);
+    }
     Ok(Created(session))
 }
 

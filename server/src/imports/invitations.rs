@@ -8,7 +8,7 @@ use crate::database::encode_id_list;
 use crate::departments::queries::lock_department;
 use crate::http::{ApiResult, ErrorCode};
 use crate::invites::creation::{Invitee, issue_invite};
-use crate::invites::mail::{build_invite_mail, start_mail_queue};
+use crate::invites::mail::build_invite_mail;
 use crate::members::CurrentMember;
 use crate::members::models::Role;
 use crate::state::AppState;
@@ -30,7 +30,7 @@ pub async fn invite_members(
     .fetch_all(&state.pool)
     .await?;
 
-    let enqueue_mail = start_mail_queue(&state.mailer);
+    let enqueue_mail = state.mailer.start_queue();
     let mut counts = ImportInviteCounts { invited_count: 0, remaining_count: 0 };
     for member_ids in member_ids.chunks(BATCH_SIZE) {
         let mut transaction = state.pool.begin().await?;

@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use super::lock::lock_incident;
 use super::models::{CreateIncidentRequest, IncidentDetail, UpdateIncidentRequest};
-use super::notifications::mail::{build_incident_mails, send_incident_mails};
+use super::notifications::mail::build_incident_mails;
 use super::notifications::preferences;
 use super::numbering::allocate_incident_number;
 use super::opening_time::{clamp_opened_at, validate_edited_opened_at};
@@ -81,7 +81,7 @@ async fn create_incident(
     let mails = build_incident_mails(&mut transaction, &detail.incident, &member.time_zone).await?;
     transaction.commit().await?;
 
-    send_incident_mails(state.mailer.clone(), mails);
+    mails.into_iter().for_each(state.mailer.start_queue());
     Ok(Created(detail))
 }
 

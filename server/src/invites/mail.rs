@@ -1,8 +1,6 @@
-use tokio::sync::mpsc::unbounded_channel;
-
 use super::models::Invite;
 use crate::auth::links::get_server_url;
-use crate::mail::{Mail, Mailer};
+use crate::mail::Mail;
 use crate::members::models::Role;
 use crate::state::AppState;
 use crate::time_zone::TimeZone;
@@ -36,20 +34,4 @@ pub fn build_invite_mail(
         subject: format!("You're invited to join {department_name} on Watchdesk"),
         body,
     }
-}
-
-/// Returns a function that enqueues a mail. A task sends them one at a time, because mail servers
-/// refuse a connection for each member of a roster.
-pub fn start_mail_queue(mailer: &Mailer) -> impl Fn(Mail) {
-    let (sender, mut receiver) = unbounded_channel();
-    let mailer = mailer.clone();
-    tokio::spawn(async move {
-        while let Some(mail) = receiver.recv().await {
-            if let Err(error) = mailer.send_mail(mail).await {
-                tracing::error!(error = format!("{error:#}"), "invite delivery failed");
-            }
-        }
-    });
-    // The receiver is dropped only at shutdown.
-    move |mail| drop(sender.send(mail))
 }

@@ -16,6 +16,7 @@ use crate::http::{
 };
 use crate::state::AppState;
 use crate::stations::queries::validate_station_id;
+use crate::training::access::require_record_access;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
@@ -135,7 +136,8 @@ async fn update_member(
 }
 
 /// Lists the incidents that the member responded to, once each, latest response first. It omits
-/// voided incidents, and those where the member's only state is `cleared`.
+/// voided incidents, and those where the member's only state is `cleared`. Another member's responses
+/// need the `manage_training` permission.
 #[utoipa::path(
     tag = "members",
     params(PageQuery),
@@ -150,5 +152,6 @@ async fn list_member_responses(
 ) -> ApiResult<ETagJson<Page<MemberResponse>>> {
     let mut connection = state.pool.acquire().await?;
     let subject = queries::get_member(&mut connection, member.department_id, *id).await?;
+    require_record_access(&member, subject.id)?;
     Ok(ETagJson(list_responses(&mut connection, &member, subject.id, &page).await?))
 }

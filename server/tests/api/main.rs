@@ -22,6 +22,7 @@ mod members;
 mod neris;
 mod occupancies;
 mod openapi;
+mod permissions;
 mod pings;
 mod pre_plans;
 mod process;

@@ -6,10 +6,12 @@ import { ActivityRow } from '@/components/activity/activity-row';
 import { NoActivity } from '@/components/activity/no-activity';
 import { DividedRows } from '@/components/common/list-row';
 import { QueryContent } from '@/components/common/query-content';
+import { GroupHeading } from '@/components/common/section';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { TabBar } from '@/components/ui/tab-bar';
 import { useRecentActivity } from '@/hooks/activity/use-activity';
+import { useMembership, usePermission } from '@/hooks/departments/use-department';
 import { useMemberResponses } from '@/hooks/members/use-member';
 import { t } from '@/translations';
 
@@ -21,6 +23,19 @@ const TAB_OPTIONS = TABS.map((value) => ({ value, label: t(`members.detail.tabs.
 
 export function MemberHistoryCard({ memberId }: { memberId: string }) {
   const [tab, setTab] = useState<(typeof TABS)[number]>('responses');
+  const isOwnRecord = useMembership().member.id === memberId;
+  const canViewAttendance = usePermission('manage_training');
+
+  if (!isOwnRecord && !canViewAttendance) {
+    return (
+      <>
+        <GroupHeading title={t('members.detail.tabs.activity')} />
+        <Card>
+          <RecentActivity memberId={memberId} />
+        </Card>
+      </>
+    );
+  }
   return (
     <Card>
       <TabBar options={TAB_OPTIONS} value={tab} onChange={setTab} />

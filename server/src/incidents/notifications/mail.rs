@@ -1,16 +1,12 @@
 use chrono::TimeDelta;
-use futures_util::{StreamExt, stream};
 use sqlx::MySqlConnection;
 
 use crate::incidents::models::Incident;
-use crate::mail::{Mail, Mailer};
+use crate::mail::Mail;
 use crate::time_zone::TimeZone;
 
 /// An incident that is entered later than this after its opening raises no alert.
 const MAX_ALERT_DELAY: TimeDelta = TimeDelta::hours(1);
-
-/// Each concurrent mail opens a connection, and mail servers limit those per client.
-const MAX_CONCURRENT_MAILS: usize = 4;
 
 /// Returns a mail for each active member who opted in and has a verified address. It omits the
 /// notes, which can describe a patient.
@@ -49,17 +45,4 @@ pub async fn build_incident_mails(
     })
     .fetch_all(connection)
     .await
-}
-
-/// Sends `mails` from their own task and logs each failure, so SMTP never delays a dispatcher.
-pub fn send_incident_mails(mailer: Mailer, mails: Vec<Mail>) {
-    tokio::spawn(async move {
-        let deliveries = stream::iter(mails).map(|mail| mailer.send_mail(mail));
-        let mut results = deliveries.buffer_unordered(MAX_CONCURRENT_MAILS);
-        while let Some(result) = results.next().await {
-            if let Err(error) = result {
-                tracing::error!(error = format!("{error:#}"), "incident mail delivery failed");
-            }
-        }
-    });
 }

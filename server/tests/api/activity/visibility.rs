@@ -42,6 +42,22 @@ async fn invite_entries_are_visible_to_admins_only(pool: MySqlPool) {
 }
 
 #[sqlx::test]
+async fn import_and_export_entries_are_visible_to_admins_only(pool: MySqlPool) {
+    let (app, admin) = TestApp::start_with_admin(pool).await;
+    let dispatcher = app.create_member(&admin, "dispatcher").await;
+    let import = admin.import_file("member", "Name,Rank\nBea Cole,Captain\n").await;
+    admin.run_import_action(&import, "undo").await;
+    admin.get("/exports/members").await.expect_success();
+
+    let list_actions = async |viewer| {
+        collect_field(&list_entries(viewer, "entityType=department").await, "action")
+    };
+
+    assert_eq!(list_actions(&admin).await.len(), 4);
+    assert_eq!(list_actions(&dispatcher).await, ["department_created"]);
+}
+
+#[sqlx::test]
 async fn report_entries_are_visible_to_admins_the_author_and_listed_personnel(pool: MySqlPool) {
     let (app, admin) = TestApp::start_with_admin(pool).await;
     let member = app.create_member(&admin, "dispatcher").await;

@@ -124,6 +124,18 @@ async fn verification_mails_are_limited(pool: MySqlPool) {
 }
 
 #[sqlx::test]
+async fn sign_up_past_the_ip_limit_succeeds_without_a_verification_link(pool: MySqlPool) {
+    let app = TestApp::start(pool).await;
+    let first_user = app.create_user("First User").await;
+    set_attempt_counts(&app, 500).await;
+
+    app.create_user("Second User").await;
+
+    let query = sqlx::query_scalar::<_, Vec<u8>>("SELECT email FROM link_tokens");
+    assert_eq!(query.fetch_all(&app.state.pool).await.unwrap(), [first_user.email.as_bytes()]);
+}
+
+#[sqlx::test]
 async fn ip_limit_applies_to_each_client_of_a_trusted_proxy(pool: MySqlPool) {
     let app = TestApp::start_with_variables(pool, &[("TRUSTED_PROXIES", "127.0.0.1")]).await;
     send_forwarded_request(&app, "192.0.2.1").await;

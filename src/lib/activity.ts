@@ -42,16 +42,20 @@ const OPTIONAL_SUBJECT_ACTIONS = [
 /** The actions that do not open their entity type's screen. */
 const ROUTES_BY_ACTION: Partial<Record<ActivityAction, string | null>> = {
   training_targets_updated: '/training?tab=hours',
-  response_goal_updated: null,
-  neris_settings_updated: null,
-  records_imported: null,
-  import_undone: null,
-  records_exported: null,
   station_deleted: null,
   invite_revoked: null,
   training_deleted: null,
   certification_deleted: null,
   inspection_deleted: null,
+};
+
+/** The screens of department actions other than a profile edit. Each needs `manage_department`. */
+const DEPARTMENT_ROUTES_BY_ACTION: Partial<Record<ActivityAction, string>> = {
+  response_goal_updated: '/statistics/response-goal',
+  neris_settings_updated: '/neris',
+  records_imported: '/imports',
+  import_undone: '/imports',
+  records_exported: '/exports',
 };
 
 /** Returns the entry's sentence without its first words, which are the actor's name. */
@@ -86,7 +90,9 @@ export function getActivityRoute(
     occupancy: `/occupancies/${entityId}`,
     inspection: `/inspections/${entityId}`,
     station: canManageDepartment ? '/stations' : null,
-    department: canManageDepartment ? '/settings/department' : null,
+    department: canManageDepartment
+      ? (DEPARTMENT_ROUTES_BY_ACTION[action] ?? '/settings/department')
+      : null,
     note: null,
   };
   return routes[entityType];

@@ -3,7 +3,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import { DepartmentMenuRow } from '@/components/departments/department-menu-row';
 import { Badge } from '@/components/ui/badge';
 import { useFleet } from '@/hooks/apparatus/use-apparatus';
-import { filterFleet } from '@/lib/apparatus';
+import { filterFleet, isActiveApparatus } from '@/lib/apparatus';
 import { t } from '@/translations';
 
 export function ApparatusMenuRow() {
@@ -13,7 +13,7 @@ export function ApparatusMenuRow() {
     <DepartmentMenuRow
       icon={Truck}
       title={t('apparatus.title')}
-      subtitle={fleet && t('apparatus.count', { count: fleet.length })}
+      subtitle={fleet && t('apparatus.count', { count: fleet.filter(isActiveApparatus).length })}
       trailing={
         count > 0 && <Badge tone="danger" label={t('apparatus.outOfServiceCount', { count })} />
       }

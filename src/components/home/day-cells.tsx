@@ -147,10 +147,14 @@ function CompactIncidentCard(props: { incident: Incident; hasTime: boolean }) {
       </View>
       <View className="flex-row items-center gap-0.5">
         <Icon as={INCIDENT_TYPE_ICONS[incident.type]} color={tone} size={11} />
-        <Icon as={Users} color={tone} size={11} />
-        <Text allowFontScaling={false} className={textClasses}>
-          {getCardCount(incident)}
-        </Text>
+        {!incident.isImported && (
+          <>
+            <Icon as={Users} color={tone} size={11} />
+            <Text allowFontScaling={false} className={textClasses}>
+              {getCardCount(incident)}
+            </Text>
+          </>
+        )}
       </View>
     </View>
   );

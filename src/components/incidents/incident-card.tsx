@@ -19,7 +19,7 @@ import { ResponderCount } from './responder-count';
 
 interface IncidentCardProps {
   incident: Incident;
-  /** A line under the subtitle. */
+  /** A line under the time, the type and the number. */
   detail?: string;
 }
 
@@ -31,11 +31,7 @@ export const IncidentCard = memo(function IncidentCard(props: IncidentCardProps)
     <Card>
       <ListRow
         title={incident.address}
-        subtitle={joinDetails(
-          formatTime(incident.openedAt, timeZone),
-          t(`incidents.types.${incident.type}`),
-          incident.number,
-        )}
+
         leading={<IconTile icon={INCIDENT_TYPE_ICONS[incident.type]} />}
         trailing={
           <View className="items-end gap-1">
@@ -45,6 +41,17 @@ export const IncidentCard = memo(function IncidentCard(props: IncidentCardProps)
         }
         onPress={() => router.navigate(`/incidents/${incident.id}`)}
       >
+        {/* The number is its own element, so that it does not wrap at its hyphen. */}
+        <View className="flex-row flex-wrap gap-x-1">
+          <Text variant="secondary">
+            {joinDetails(
+              formatTime(incident.openedAt, timeZone),
+              t(`incidents.types.${incident.type}`),
+            )}
+            {' ·'}
+          </Text>
+          <Text variant="secondary">{incident.number}</Text>
+        </View>
         {props.detail ? (
           <Text variant="caption" numberOfLines={2}>
             {props.detail}

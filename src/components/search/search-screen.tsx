@@ -8,6 +8,7 @@ import { PagedList } from '@/components/common/paged-list';
 import { ContentColumn, Screen } from '@/components/common/screen';
 import { SearchField } from '@/components/common/search-field';
 import { GroupHeading } from '@/components/common/section';
+import { ExportButton } from '@/components/exports/export-button';
 import { IncidentCard } from '@/components/incidents/incident-card';
 import { Button } from '@/components/ui/button';
 import { useDebouncedValue } from '@/hooks/common/use-debounced-value';
@@ -82,6 +83,11 @@ export function SearchScreen({ initialFilter }: { initialFilter: SearchFilter })
     <Screen
       title={t('search.title')}
       subtitle={query.data && t(countKey, { count: query.data.length })}
+      actions={
+        !isRangeReversed(filter) && (
+          <ExportButton list="incidents" filters={{ search, ...filter }} />
+        )
+      }
     >
       <PagedList
         layout="cards"

@@ -31,8 +31,15 @@ test.each<[Partial<ActivityEntry>, string | null]>([
   [{ entityType: 'report', action: 'report_discarded' }, null],
   [{ entityType: 'training_session', action: 'training_deleted' }, null],
   [{ entityType: 'station', action: 'station_created' }, null],
+  [{ entityType: 'department', action: 'records_imported' }, null],
 ])('getActivityRoute(%j) returns %s for a responder', (fields, expected) => {
   expect(getActivityRoute(buildActivityEntry(fields), [])).toBe(expected);
+});
+
+test('an import entry opens the imports for an admin', () => {
+  const entry = buildActivityEntry({ entityType: 'department', action: 'records_imported' });
+
+  expect(getActivityRoute(entry, ['manage_department'])).toBe('/imports');
 });
 
 test("entries are grouped by the date in the department's time zone", () => {

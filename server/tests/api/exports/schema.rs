@@ -83,7 +83,9 @@ async fn every_column_is_either_exported_or_excluded(pool: MySqlPool) {
     let (app, admin) = TestApp::start_with_admin(pool).await;
     let query = "SELECT table_name, column_name FROM information_schema.columns
                  WHERE table_schema = DATABASE()";
-    let expected_names = list_schema_columns(&app, query).await;
+    let mut expected_names = list_schema_columns(&app, query).await;
+    // The archive reads this column from `users`, which is otherwise excluded.
+    expected_names.insert("members.account_email".to_owned());
 
     let mut names =
         list_manifest_columns(&Archive::download(&admin).await.parse_manifest(), "columns");

@@ -79,7 +79,8 @@ impl TestApp {
 
     pub fn create_anonymous_client(&self) -> Client {
         Client {
-            http: reqwest::Client::new(),
+            // A request on a pooled connection can race the server's keep-alive timeout.
+            http: reqwest::Client::builder().pool_max_idle_per_host(0).build().unwrap(),
             base_url: format!("http://{}", self.address),
             state: self.state.clone(),
             session_id: None,

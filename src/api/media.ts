@@ -9,7 +9,7 @@ const TRANSFER_TIMEOUT_MS = 120_000;
 export const HTML_RESPONSE = { responseType: 'text', timeout: TRANSFER_TIMEOUT_MS } as const;
 
 /** The request overrides for a route that answers with a file. */
-export const FILE_RESPONSE = { responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS } as const;
+const FILE_RESPONSE = { responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS } as const;
 
 export function uploadMedia(
   client: ApiClient,

@@ -1,7 +1,7 @@
 import type { DateRange } from '@/lib/dates';
 
 import type { ApiClient } from './client';
-import { FILE_RESPONSE } from './media';
+import type { DownloadOverrides } from './exports';
 import type { SaveNerisSettingsRequest } from './schema';
 
 export function fetchNerisCatalog(client: ApiClient) {
@@ -20,12 +20,14 @@ export function fetchNerisExportPreview(client: ApiClient, query: DateRange) {
   return client.request('get', '/neris/export-preview', { query });
 }
 
-export function fetchNerisArchive(client: ApiClient, query: DateRange) {
-  return client.request('get', '/neris/export', { query }, FILE_RESPONSE) as Promise<ArrayBuffer>;
+export function downloadNerisArchive(
+  client: ApiClient,
+  query: DateRange,
+  overrides: DownloadOverrides,
+) {
+  return client.request('get', '/neris/export', { query }, overrides);
 }
 
-export async function fetchNerisReportFile(client: ApiClient, id: string) {
-  const parts = { path: { id } };
-  const content: unknown = await client.request('get', '/reports/{id}/neris', parts, FILE_RESPONSE);
-  return content as ArrayBuffer;
+export function downloadNerisReport(client: ApiClient, id: string, overrides: DownloadOverrides) {
+  return client.request('get', '/reports/{id}/neris', { path: { id } }, overrides);
 }

@@ -1,7 +1,8 @@
 import type { DateRange } from '@/lib/dates';
 
 import type { ApiClient } from './client';
-import { FILE_RESPONSE, HTML_RESPONSE } from './media';
+import type { DownloadOverrides } from './exports';
+import { HTML_RESPONSE } from './media';
 import type { RequestOf } from './operations';
 import type { SaveResponseGoalRequest } from './schema';
 
@@ -25,9 +26,12 @@ export function fetchBoardReportHtml(client: ApiClient, query: StatisticsScope) 
 }
 
 /** Without `query.table`, the file has every table. */
-export async function fetchStatisticsCsv(client: ApiClient, query: CsvQuery) {
-  const content: unknown = await client.request('get', '/statistics/csv', { query }, FILE_RESPONSE);
-  return content as ArrayBuffer;
+export function downloadStatisticsCsv(
+  client: ApiClient,
+  query: CsvQuery,
+  overrides: DownloadOverrides,
+) {
+  return client.request('get', '/statistics/csv', { query }, overrides);
 }
 
 export function fetchResponseGoal(client: ApiClient) {

@@ -26,7 +26,7 @@ export function NerisExportScreen() {
   });
   const [from, to] = useWatch({ control, name: ['from', 'to'] });
   const previewQuery = useNerisExportPreview({ from, to });
-  const archiveExport = useNerisArchiveExport();
+  const archiveExport = useNerisArchiveExport({ from, to });
   const rangeError = describeRangeError(previewQuery.error);
   const preview = getVisibleData(previewQuery);
 
@@ -67,8 +67,8 @@ export function NerisExportScreen() {
           icon={Share}
           label={t('neris.export.action')}
           isDisabled={!preview || preview.exportedCount + preview.omittedCount === 0}
-          isBusy={archiveExport.isPending}
-          onPress={() => archiveExport.mutate({ from, to })}
+          isBusy={archiveExport.isDownloading}
+          onPress={archiveExport.startDownload}
         />
       </ScreenFooter>
     </Screen>

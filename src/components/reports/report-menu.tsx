@@ -39,7 +39,7 @@ export function ReportMenu({ incidentId, report }: ReportMenuProps) {
   const { hasDraft, rejection } = useDraftState(incidentId);
   const { discardDraft } = useReportActions();
   const nerisSettings = useNerisSettings();
-  const nerisExport = useNerisReportExport();
+  const nerisExport = useNerisReportExport(report);
   const printSheet = useDisclosure();
   const reassignSheet = useDisclosure();
   const discardSheet = useDisclosure();
@@ -78,7 +78,7 @@ export function ReportMenu({ incidentId, report }: ReportMenuProps) {
             label: t('neris.export.title'),
             icon: Landmark,
             isHidden: !nerisSettings || report?.status !== 'approved',
-            onPress: () => report && nerisExport.mutate(report),
+            onPress: nerisExport.startDownload,
           },
           {
             label: t('reports.revisions.title'),

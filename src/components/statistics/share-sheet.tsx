@@ -72,8 +72,8 @@ export function ShareSheet({ scope, description, ...sheetProps }: ShareSheetProp
           variant="outline"
           icon={FileSpreadsheet}
           label={t('statistics.share.csv')}
-          isBusy={csvExport.isPending}
-          onPress={() => csvExport.mutate(undefined, { onSuccess: sheetProps.onClose })}
+          isBusy={csvExport.isDownloading}
+          onPress={csvExport.startDownload}
         />
       </View>
     </Sheet>

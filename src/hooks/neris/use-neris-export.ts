@@ -1,14 +1,11 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
-import { fetchNerisArchive, fetchNerisExportPreview, fetchNerisReportFile } from '@/api/neris';
+import { downloadNerisArchive, downloadNerisReport, fetchNerisExportPreview } from '@/api/neris';
 import type { Report } from '@/api/schema';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
+import { showDownloadError, useFileDownload } from '@/hooks/exports/use-file-download';
 import type { DateRange } from '@/lib/dates';
-import { describeError, NetworkError } from '@/lib/errors';
-import { shareDownload } from '@/services/media/media-downloads';
 import { reportKeys } from '@/services/reports/report-cache';
-import { showToast } from '@/stores/toasts';
-import { t } from '@/translations';
 
 export function useNerisExportPreview(range: DateRange) {
   const { client } = useDepartmentServices();
@@ -18,35 +15,29 @@ export function useNerisExportPreview(range: DateRange) {
   });
 }
 
-function showExportError(error: unknown) {
-  const message = error instanceof NetworkError ? t('neris.export.offline') : describeError(error);
-  showToast(message, 'danger');
-}
-
 /** Downloads one approved report and opens the share sheet. */
-export function useNerisReportExport() {
-  const { client, device } = useDepartmentServices();
-  return useMutation({
-    mutationFn: async ({ id, incident }: Report) =>
-      shareDownload(device.adapters.files, {
-        fileName: `neris-${incident.number}.json`,
-        mimeType: 'application/json',
-        content: await fetchNerisReportFile(client, id),
-      }),
-    onError: showExportError,
-  });
+export function useNerisReportExport(report: Report | undefined) {
+  return useFileDownload(
+    {
+      baseName: `neris-${report?.incident.number}`,
+      extension: 'json',
+      sendRequest(client, overrides) {
+        if (!report) throw new Error('report must be loaded before startDownload is called');
+        return downloadNerisReport(client, report.id, overrides);
+      },
+    },
+    showDownloadError,
+  );
 }
 
 /** Downloads the reports of a date range and opens the share sheet. */
-export function useNerisArchiveExport() {
-  const { client, device } = useDepartmentServices();
-  return useMutation({
-    mutationFn: async (range: DateRange) =>
-      shareDownload(device.adapters.files, {
-        fileName: `neris-${range.from}-to-${range.to}.zip`,
-        mimeType: 'application/zip',
-        content: await fetchNerisArchive(client, range),
-      }),
-    onError: showExportError,
-  });
+export function useNerisArchiveExport(range: DateRange) {
+  return useFileDownload(
+    {
+      baseName: `neris-${range.from}-to-${range.to}`,
+      extension: 'zip',
+      sendRequest: (client, overrides) => downloadNerisArchive(client, range, overrides),
+    },
+    showDownloadError,
+  );
 }

@@ -12,7 +12,11 @@ import type { DownloadOverrides } from '@/api/exports';
 import type { ErrorCode } from '@/api/schema';
 import type { DepartmentScope } from '@/services/department';
 
-export const DOWNLOAD_MIME_TYPES = { csv: 'text/csv', zip: 'application/zip' };
+export const DOWNLOAD_MIME_TYPES = {
+  csv: 'text/csv',
+  json: 'application/json',
+  zip: 'application/zip',
+};
 
 /** A file name holds 255 bytes, and a character takes up to 4. */
 const MAX_BASE_NAME_LENGTH = 60;
@@ -22,7 +26,6 @@ const ERROR_CODES_BY_STATUS: Partial<Record<number, ErrorCode>> = {
   401: 'unauthenticated',
   403: 'permission_denied',
   404: 'not_found',
-  409: 'import_expired',
   422: 'validation_failed',
   429: 'rate_limited',
   500: 'internal_error',
@@ -66,6 +69,11 @@ export async function downloadToFile(
       return { config, statusText: '', status: 200, headers: {}, data: file };
     } catch (error) {
       if (!(error instanceof DownloadStatusError)) throw error;
+      if (error.status === 409) {
+        // A 409 has several error codes, so the request is repeated to read its body.
+        const response = await device.adapters.httpAdapter({ ...config, responseType: 'text' });
+        if (response.status === 409) return response;
+      }
       return { config, statusText: '', ...buildProblemResponse(error) };
     }
   };

@@ -1,7 +1,6 @@
 import {
   type FilesAdapter,
   type FileStore,
-  getSharedFilePath,
   SHARED_DIRECTORY,
   type StoredFile,
 } from '@/adapters/files';
@@ -67,18 +66,6 @@ export function createMediaDownloads({ device, departmentId, client }: Departmen
       isStopped = true;
     },
   };
-}
-
-interface Download {
-  fileName: string;
-  mimeType: string;
-  content: ArrayBuffer;
-}
-
-/** Saves a response body as a file, and opens the share sheet for it. */
-export async function shareDownload(files: FilesAdapter, download: Download): Promise<void> {
-  const file = await files.cache.writeFile(getSharedFilePath(download.fileName), download.content);
-  await files.shareFile(file, download.mimeType);
 }
 
 /** Deletes every file that came from a server. Photos that are not uploaded yet stay. */

@@ -127,10 +127,10 @@ test('a responder cannot edit the goal', async () => {
 test('an offline CSV export shows an error and shares no file', async () => {
   const { phone } = await renderStatistics();
   await pressControl('Print or export');
-  phone.setConnected(false);
+  phone.files.fetchDownload.mockRejectedValue(new Error('the phone has no connection'));
 
   await pressControl('Export CSV');
 
-  expect(await screen.findByText(/Exporting needs a connection/)).toBeVisible();
+  expect(await screen.findByText(/The download didn't finish/)).toBeVisible();
   expect(phone.files.shareFile).not.toHaveBeenCalled();
 });

@@ -2,10 +2,9 @@ import { addMediaRoutes } from '@test/fake-server/media';
 import { throwProblem } from '@test/fake-server/responses';
 import { advanceTime, createTestDepartment } from '@test/render-app';
 
+import { getSharedFilePath } from '@/adapters/files';
 import { fetchMedia } from '@/api/media';
 import { NetworkError } from '@/lib/errors';
-
-import { shareDownload } from '../media-downloads';
 
 const SYNC_DURATION_MS = 20_000;
 
@@ -117,20 +116,8 @@ test('sign-out deletes cached and pinned images, and keeps an unsent photo', asy
   expect([...phone.files.contentsByUri.keys()]).toEqual([`documents/uploads/${unsentKey}.jpg`]);
 });
 
-test('a shared download has no path separator in its name', async () => {
-  const { phone } = await createSignedInPhone();
-  const download = {
-    fileName: 'Calls 1/2027.csv',
-    mimeType: 'text/csv',
-    content: new ArrayBuffer(8),
-  };
-
-  await shareDownload(phone.files, download);
-
-  expect(phone.files.shareFile).toHaveBeenCalledWith(
-    expect.objectContaining({ uri: 'cache/shared/Calls-1-2027.csv' }),
-    'text/csv',
-  );
+test('a shared file has no path separator in its name', () => {
+  expect(getSharedFilePath('Calls 1/2027.csv')).toBe('shared/Calls-1-2027.csv');
 });
 
 test("an image request bypasses the system's HTTP cache, which sign-out cannot clear", async () => {

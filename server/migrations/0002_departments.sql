@@ -4,6 +4,9 @@ CREATE TABLE departments (
   type ENUM('volunteer', 'career', 'combination') NOT NULL,
   time_zone VARCHAR(64) NOT NULL,
   created_at DATETIME(6) NOT NULL,
+  neris_id CHAR(10),
+  neris_default_city VARCHAR(200),
+  neris_default_state CHAR(2),
   PRIMARY KEY (id)
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_520_ci;
 
@@ -11,7 +14,11 @@ CREATE TABLE stations (
   department_id BINARY(16) NOT NULL,
   id BINARY(16) NOT NULL,
   name VARCHAR(200) NOT NULL,
+  removed_at DATETIME(6),
+  -- NULL once the station is removed, so that the unique key allows its name to be reused.
+  listed_name VARCHAR(200) AS (IF(removed_at IS NULL, name, NULL)) STORED,
   PRIMARY KEY (department_id, id),
+  UNIQUE KEY stations_by_name (department_id, listed_name),
   FOREIGN KEY (department_id) REFERENCES departments (id)
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_520_ci;
 
@@ -27,6 +34,8 @@ CREATE TABLE members (
   active BOOLEAN NOT NULL DEFAULT TRUE,
   station_id BINARY(16),
   joined_at DATETIME(6) NOT NULL,
+  -- The contact address of a member without an account. Otherwise users.email applies.
+  email VARCHAR(254) COLLATE utf8mb4_bin,
   PRIMARY KEY (department_id, id),
   UNIQUE KEY members_by_user (user_id, department_id),
   KEY members_by_name (department_id, name, id),
@@ -44,25 +53,21 @@ CREATE TABLE invites (
   created_at DATETIME(6) NOT NULL,
   expires_at DATETIME(6) NOT NULL,
   used_at DATETIME(6),
+  -- The record that the invite links to an account; after redemption, the member that it admitted.
+  member_id BINARY(16),
+  revoked_at DATETIME(6),
   PRIMARY KEY (department_id, id),
   UNIQUE KEY invites_by_code (code),
-  FOREIGN KEY (department_id) REFERENCES departments (id)
+  KEY pending_invites_by_time (department_id, used_at, revoked_at, created_at, id),
+  FOREIGN KEY (department_id) REFERENCES departments (id),
+  FOREIGN KEY (department_id, member_id) REFERENCES members (department_id, id)
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_520_ci;
 
-CREATE TABLE activity_entries (
+-- A member without a row has the defaults.
+CREATE TABLE notification_preferences (
   department_id BINARY(16) NOT NULL,
-  at DATETIME(6) NOT NULL,
-  id BINARY(16) NOT NULL,
-  actor_id BINARY(16) NOT NULL,
-  action VARCHAR(48) NOT NULL,
-  entity_type VARCHAR(32) NOT NULL,
-  entity_id BINARY(16) NOT NULL,
-  -- The record's name or number at the time, so the entry outlives a rename or a deletion.
-  entity_label VARCHAR(254) NOT NULL,
-  -- A second record that the action involves, such as the member whose status a dispatcher set.
-  subject_label VARCHAR(254),
-  PRIMARY KEY (department_id, at, id),
-  KEY activity_by_actor (department_id, actor_id, at, id),
-  KEY activity_by_entity_type (department_id, entity_type, at, id),
-  FOREIGN KEY (department_id, actor_id) REFERENCES members (department_id, id)
+  member_id BINARY(16) NOT NULL,
+  email_on_new_incident BOOLEAN NOT NULL,
+  PRIMARY KEY (department_id, member_id),
+  FOREIGN KEY (department_id, member_id) REFERENCES members (department_id, id) ON DELETE CASCADE
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_520_ci;

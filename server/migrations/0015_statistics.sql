@@ -1,5 +1,3 @@
-ALTER TABLE incidents ADD is_imported BOOLEAN NOT NULL DEFAULT FALSE;
-
 -- One row per incident, derived from it and its child rows under the incident's row lock. The rows
 -- are stored in time order, so the statistics of a date range are one sequential read.
 CREATE TABLE incident_summaries (
@@ -38,4 +36,13 @@ CREATE TABLE incident_summaries (
   KEY incident_summaries_by_incident (department_id, incident_id),
   FOREIGN KEY (department_id, incident_id) REFERENCES incidents (department_id, id)
     ON DELETE CASCADE
+) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_520_ci;
+
+-- A department without a row has the default goal.
+CREATE TABLE response_goals (
+  department_id BINARY(16) NOT NULL,
+  response_seconds INT UNSIGNED NOT NULL,
+  target_percent INT UNSIGNED NOT NULL,
+  PRIMARY KEY (department_id),
+  FOREIGN KEY (department_id) REFERENCES departments (id)
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_520_ci;

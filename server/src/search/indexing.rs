@@ -18,8 +18,8 @@ use crate::incidents::numbering::IncidentNumber;
 /// postings. Changing the duration invalidates the stored postings.
 const TIME_BUCKET_DURATION: TimeDelta = TimeDelta::days(14);
 
-/// With notes of the maximum length, a statement stays under MariaDB's 16 MiB packet limit.
-const INCIDENTS_PER_STATEMENT: usize = 25;
+/// With its JSON encoding, a statement stays under MariaDB's 16 MiB packet limit.
+const MAX_TEXT_BYTES_PER_STATEMENT: usize = 2 * 1024 * 1024;
 
 #[derive(Serialize)]
 struct Document {
@@ -58,7 +58,7 @@ pub async fn index_incidents(
 ) -> sqlx::Result<()> {
     unindex_incidents(connection, department_id, incident_ids).await?;
     let documents = build_documents(connection, department_id, incident_ids).await?;
-    for chunk in documents.chunks(INCIDENTS_PER_STATEMENT) {
+    for chunk in split_into_statements(&documents) {
         insert_documents(connection, department_id, chunk).await?;
     }
     Ok(())
@@ -85,10 +85,15 @@ pub async fn unindex_incidents(
     })
     .fetch_all(&mut *connection)
     .await?;
-    for chunk in documents.chunks(INCIDENTS_PER_STATEMENT) {
+    for chunk in split_into_statements(&documents) {
         delete_documents(connection, department_id, chunk).await?;
     }
     Ok(())
+}
+
+fn split_into_statements(documents: &[Document]) -> impl Iterator<Item = &[Document]> {
+    let max_text_bytes = documents.iter().map(|document| document.text.len()).max().unwrap_or(1);
+    documents.chunks(MAX_TEXT_BYTES_PER_STATEMENT.div_ceil(max_text_bytes))
 }
 
 async fn build_documents(

@@ -2,7 +2,7 @@
 
 use std::collections::{BTreeMap, HashMap};
 
-use chrono::{DateTime, Datelike, NaiveDate, Timelike, Utc};
+use chrono::{DateTime, Datelike, NaiveDate, TimeDelta, Timelike};
 use futures_util::TryStreamExt;
 use rust_decimal::Decimal;
 use sqlx::MySqlPool;
@@ -38,7 +38,8 @@ pub struct ApparatusTotals {
 }
 
 struct Summary {
-    opened_at: DateTime<Utc>,
+    /// Seconds since the epoch. SQLx decodes a DATETIME several times slower than an integer.
+    opened_at_seconds: i64,
     r#type: IncidentType,
     turnout_seconds: Option<i64>,
     travel_seconds: Option<i64>,
@@ -53,7 +54,8 @@ pub async fn sum_incidents(pool: &MySqlPool, scope: Scope<'_>) -> sqlx::Result<I
     let range = scope.to_utc_range();
     let mut summaries = sqlx::query_as!(
         Summary,
-        "SELECT opened_at, type AS `type: IncidentType`, turnout_seconds, travel_seconds,
+        "SELECT TIMESTAMPDIFF(SECOND, DATE '1970-01-01', opened_at) AS `opened_at_seconds!`,
+                type AS `type: IncidentType`, turnout_seconds, travel_seconds,
                 response_seconds, property_loss, injuries, attendee_ids, apparatus_records
          FROM incident_summaries FORCE INDEX (PRIMARY)
          WHERE department_id = ? AND opened_at >= ? AND opened_at < ? AND NOT is_voided
@@ -81,7 +83,8 @@ impl IncidentTotals {
     }
 
     fn add_summary(&mut self, summary: &Summary, time_zone: &TimeZone) {
-        let time = time_zone.to_local_time(summary.opened_at).naive_local();
+        let opened_at = DateTime::UNIX_EPOCH + TimeDelta::seconds(summary.opened_at_seconds);
+        let time = time_zone.to_local_time(opened_at).naive_local();
         let weekday_index = time.weekday().num_days_from_sunday() as usize;
         self.incident_count += 1;
         *self.by_date.entry(time.date()).or_default() += 1;

@@ -1,4 +1,5 @@
 use chrono::Datelike;
+use sqlx::types::Json;
 use sqlx::{MySqlConnection, QueryBuilder};
 use uuid::Uuid;
 
@@ -10,7 +11,7 @@ use crate::occupancies::matching::{AddressKey, find_unique_occupancy_ids};
 use crate::search::indexing::index_incidents;
 use crate::statistics::summaries::update_incident_summaries;
 
-/// Keeps a statement under MySQL's limit of 65,535 parameters.
+/// Keeps a statement under the packet limit, however many units an incident has.
 const MAX_ASSIGNMENTS_PER_STATEMENT: usize = 2000;
 
 /// `records` must be in the order of `opened_at`.
@@ -88,23 +89,28 @@ async fn insert_assignments(
     department_id: Uuid,
     assignments: &[(&IncidentRecord, &Assignment)],
 ) -> sqlx::Result<()> {
-    QueryBuilder::new(
+    let rows = assignments.iter().map(|(incident, Assignment { unit, times })| {
+        let times = times.map(|time| time.map(|time| time.naive_utc()));
+        (incident.id.simple(), unit.id.simple(), incident.opened_at.naive_utc(), times)
+    });
+    sqlx::query!(
         "INSERT INTO incident_apparatus (department_id, incident_id, apparatus_id,
                                          incident_opened_at, assigned_at, dispatched_at,
-                                         en_route_at, on_scene_at, cleared_at) ",
+                                         en_route_at, on_scene_at, cleared_at)
+         SELECT ?, UNHEX(incident_id), UNHEX(apparatus_id), opened_at,
+                COALESCE(dispatched_at, opened_at), dispatched_at, en_route_at, on_scene_at,
+                cleared_at
+         FROM JSON_TABLE(?, '$[*]' COLUMNS (
+           incident_id CHAR(32) PATH '$[0]',
+           apparatus_id CHAR(32) PATH '$[1]',
+           opened_at DATETIME(6) PATH '$[2]',
+           dispatched_at DATETIME(6) PATH '$[3][0]',
+           en_route_at DATETIME(6) PATH '$[3][1]',
+           on_scene_at DATETIME(6) PATH '$[3][2]',
+           cleared_at DATETIME(6) PATH '$[3][3]')) AS input",
+        department_id,
+        Json(Vec::from_iter(rows)),
     )
-    .push_values(assignments, |mut values, (incident, Assignment { unit, times })| {
-        let [dispatched_at, ..] = times;
-        values.push_bind(department_id).push_bind(incident.id).push_bind(unit.id);
-        values.push_bind(incident.opened_at.naive_utc());
-        values.push_bind(dispatched_at.unwrap_or(incident.opened_at).naive_utc());
-        for time in times {
-            values.push_bind(time.map(|time| time.naive_utc()));
-        }
-    })
-    .build()
-    // The row count differs in each batch, so caching would evict the statements of live requests.
-    .persistent(false)
     .execute(connection)
     .await?;
     Ok(())

@@ -1,8 +1,8 @@
 import { type ChildProcess, spawn } from 'node:child_process';
-import { setTimeout as sleep } from 'node:timers/promises';
+
+import { waitUntilReady } from './process-readiness';
 
 const DEBUG_BINARY_PATH = 'server/target/debug/watchdesk-server';
-const HEALTH_POLL_INTERVAL_MS = 200;
 
 interface ServerOptions {
   /** Defaults to the debug build. */
@@ -35,10 +35,5 @@ export async function startServerProcess(options: ServerOptions): Promise<ChildP
     },
   });
 
-  while (server.exitCode === null && server.signalCode === null) {
-    await sleep(HEALTH_POLL_INTERVAL_MS);
-    const response = await fetch(`http://127.0.0.1:${port}/health`).catch(() => undefined);
-    if (response?.ok) return server;
-  }
-  throw new Error(`${binaryPath} exited with code ${server.exitCode} before it answered`);
+  return waitUntilReady(server, `http://127.0.0.1:${port}/health`);
 }

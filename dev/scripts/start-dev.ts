@@ -63,7 +63,7 @@ runScript(async () => {
   const lanServerUrl = `http://${lanAddress}:${PORTS.server}`;
   const localServerUrl = `http://127.0.0.1:${PORTS.server}`;
 
-  superviseProcess(startMailCatcher(PORTS.smtp, PORTS.mail));
+  superviseProcess(await startMailCatcher(PORTS.smtp, PORTS.mail));
   superviseProcess(
     await startServerProcess({
       databaseUrl,

@@ -28,7 +28,7 @@ export default async function startTestStack() {
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'watchdesk-media-'));
 
   await createDatabase(databaseUrl);
-  const mailCatcher = startMailCatcher(ports.smtp, ports.mail);
+  const mailCatcher = await startMailCatcher(ports.smtp, ports.mail);
   const preview = createServer(sirv('dev/dist', { single: true, dotfiles: true })).listen(
     ports.preview,
     HOST,

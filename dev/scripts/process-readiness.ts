@@ -1,0 +1,19 @@
+import type { ChildProcess } from 'node:child_process';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const POLL_INTERVAL_MS = 200;
+
+/** Resolves with `child` once `healthUrl` answers, and rejects if `child` exits first. */
+export async function waitUntilReady(
+  child: ChildProcess,
+  healthUrl: string,
+): Promise<ChildProcess> {
+  while (child.exitCode === null && child.signalCode === null) {
+    await sleep(POLL_INTERVAL_MS);
+    const response = await fetch(healthUrl).catch(() => undefined);
+    if (response?.ok && child.exitCode === null) return child;
+  }
+  throw new Error(
+    `${child.spawnargs.join(' ')} exited with code ${child.exitCode} during start-up`,
+  );
+}

@@ -31,7 +31,11 @@ CREATE TABLE incident_summaries (
   attendee_ids MEDIUMBLOB,
   -- Concatenated 20-byte records: an apparatus id, then its committed seconds, big-endian.
   apparatus_records MEDIUMBLOB NOT NULL,
+  -- Every write adds 1. The search index subtracts the writes that it has indexed.
+  unindexed_change_count INT UNSIGNED NOT NULL DEFAULT 1,
+  is_pending BOOLEAN AS (unindexed_change_count > 0) STORED,
   PRIMARY KEY (department_id, opened_at, number_sequence, number_year),
+  KEY incident_summaries_by_pending (is_pending, department_id, opened_at, number_sequence),
   -- Not unique: a uniqueness check locks the adjacent entries, so concurrent edits would deadlock.
   KEY incident_summaries_by_incident (department_id, incident_id),
   FOREIGN KEY (department_id, incident_id) REFERENCES incidents (department_id, id)

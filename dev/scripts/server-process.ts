@@ -13,14 +13,18 @@ interface ServerOptions {
   mediaDirectory: string;
   smtpPort: number;
   allowedOrigins: string[];
+  /** Settings that add to the others, or override them. */
+  variables?: Record<string, string>;
+  /** The file descriptor that receives stdout and stderr. By default they are inherited. */
+  output?: number;
 }
 
 /** Starts the server, and resolves once it has migrated and answers. */
 export async function startServerProcess(options: ServerOptions): Promise<ChildProcess> {
-  const { binaryPath = DEBUG_BINARY_PATH } = options;
+  const { binaryPath = DEBUG_BINARY_PATH, output = 'inherit' } = options;
   const { port } = options.publicUrl;
   const server = spawn(binaryPath, {
-    stdio: ['ignore', 'inherit', 'inherit'],
+    stdio: ['ignore', output, output],
     env: {
       RUST_LOG: 'warn',
       JWT_SECRET: 'development-only-secret-0123456789',
@@ -32,6 +36,7 @@ export async function startServerProcess(options: ServerOptions): Promise<ChildP
       SMTP_URL: `smtp://127.0.0.1:${options.smtpPort}`,
       MAIL_FROM: 'Watchdesk <watchdesk@example.org>',
       CORS_ALLOWED_ORIGINS: options.allowedOrigins.join(','),
+      ...options.variables,
     },
   });
 

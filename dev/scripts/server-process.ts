@@ -4,9 +4,11 @@ import { waitUntilReady } from './process-readiness';
 
 const DEBUG_BINARY_PATH = 'server/target/debug/watchdesk-server';
 
-interface ServerOptions {
+export interface ServerOptions {
   /** Defaults to the debug build. */
   binaryPath?: string;
+  binaryArguments?: string[];
+  workingDirectory?: string;
   databaseUrl: URL;
   bindHost: string;
   publicUrl: URL;
@@ -19,18 +21,17 @@ interface ServerOptions {
   output?: number;
 }
 
-/** Starts the server, and resolves once it has migrated and answers. */
-export async function startServerProcess(options: ServerOptions): Promise<ChildProcess> {
-  const { binaryPath = DEBUG_BINARY_PATH, output = 'inherit' } = options;
-  const { port } = options.publicUrl;
-  const server = spawn(binaryPath, {
+export function spawnServerProcess(options: ServerOptions): ChildProcess {
+  const { binaryPath = DEBUG_BINARY_PATH, binaryArguments = [], output = 'inherit' } = options;
+  return spawn(binaryPath, binaryArguments, {
+    cwd: options.workingDirectory,
     stdio: ['ignore', output, output],
     env: {
       RUST_LOG: 'warn',
       JWT_SECRET: 'development-only-secret-0123456789',
       ...process.env,
       DATABASE_URL: options.databaseUrl.href,
-      BIND_ADDRESS: `${options.bindHost}:${port}`,
+      BIND_ADDRESS: `${options.bindHost}:${options.publicUrl.port}`,
       PUBLIC_URL: options.publicUrl.href,
       MEDIA_DIRECTORY: options.mediaDirectory,
       SMTP_URL: `smtp://127.0.0.1:${options.smtpPort}`,
@@ -39,6 +40,10 @@ export async function startServerProcess(options: ServerOptions): Promise<ChildP
       ...options.variables,
     },
   });
+}
 
-  return waitUntilReady(server, `http://127.0.0.1:${port}/health`);
+/** Starts the server, and resolves once it has migrated and answers. */
+export function startServerProcess(options: ServerOptions): Promise<ChildProcess> {
+  const healthUrl = `http://127.0.0.1:${options.publicUrl.port}/health`;
+  return waitUntilReady(spawnServerProcess(options), healthUrl);
 }

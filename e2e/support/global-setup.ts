@@ -6,21 +6,19 @@ import path from 'node:path';
 
 import { createDatabase, dropDatabase, getDatabaseUrl } from '@dev/scripts/database';
 import { startMailCatcher } from '@dev/scripts/mail-catcher';
+import { findFreePort } from '@dev/scripts/ports';
 import { startServerProcess } from '@dev/scripts/server-process';
-import getPort from 'get-port';
 import sirv from 'sirv';
 
 const HOST = '127.0.0.1';
 
-const reservePort = () => getPort({ host: HOST });
-
 /** Starts the built preview, the server, its own database and a mail catcher, on free ports. */
 export default async function startTestStack() {
   const ports = {
-    server: await reservePort(),
-    preview: await reservePort(),
-    smtp: await reservePort(),
-    mail: await reservePort(),
+    server: await findFreePort(),
+    preview: await findFreePort(),
+    smtp: await findFreePort(),
+    mail: await findFreePort(),
   };
   const serverUrl = `http://${HOST}:${ports.server}`;
   const previewUrl = `http://${HOST}:${ports.preview}`;

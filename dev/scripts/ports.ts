@@ -1,11 +1,11 @@
 import { randomInt } from 'node:crypto';
 
-import getPort, { portNumbers } from 'get-port';
+import getPort from 'get-port';
 
 /**
  * Returns a free port below the ephemeral range, so that no outgoing connection can take it before
  * the caller listens on it. The random start keeps concurrent runs apart.
  */
 export function findFreePort(): Promise<number> {
-  return getPort({ host: '127.0.0.1', port: portNumbers(randomInt(20_000, 30_000), 32_000) });
+  return getPort({ host: '127.0.0.1', port: getPort.makeRange(randomInt(20_000, 30_000), 32_000) });
 }

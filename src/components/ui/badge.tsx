@@ -1,6 +1,6 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { type Tone, TONE_CLASSES } from '@/lib/theme';
 
@@ -18,17 +18,24 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   return (
     <View
       className={cn(
-        'flex-row items-center gap-1 rounded-full px-2.5 py-1',
+        'max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-1',
         TONE_CLASSES[tone].tint,
       )}
     >
       {icon && <Icon as={icon} color={tone} size={14} />}
       <Text
         maxFontSizeMultiplier={1.4}
-        className={cn('font-semibold text-xs', TONE_CLASSES[tone].text)}
+        className={cn('shrink font-semibold text-xs', TONE_CLASSES[tone].text)}
       >
         {label}
       </Text>
     </View>
+  );
+}
+
+/** Badges that wrap, under a row's text. */
+export function BadgeRow({ className, ...props }: ViewProps) {
+  return (
+    <View className={cn('flex-row flex-wrap items-center gap-1.5 pt-1.5', className)} {...props} />
   );
 }

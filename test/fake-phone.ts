@@ -23,6 +23,8 @@ export class FakePhone {
   readonly printing = { sharePdf: jest.fn(async () => {}) };
   readonly location = new FakeLocation();
   readonly map = createFakeMap();
+  /** That of a release build, unless a test changes it. */
+  readonly serverPolicy = { allowsPlainHttp: false };
   adapters: Adapters;
   private isConnected = true;
   private connectionListeners: ((isConnected: boolean) => void)[] = [];
@@ -78,6 +80,7 @@ export class FakePhone {
         if (!this.isConnected) throw new Error('the phone has no connection');
         return this.server.httpAdapter(request).finally(suspendIfKilled);
       },
+      serverPolicy: this.serverPolicy,
       secureStorage: {
         getItem: async (key) => this.secureItems.get(key) ?? null,
         setItem: async (key, value) => void (isRunning() && this.secureItems.set(key, value)),

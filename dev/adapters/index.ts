@@ -1,6 +1,5 @@
-import { getAdapter } from 'axios';
-
 import type { Adapters } from '@/adapters';
+import { nativeHttpAdapter } from '@/adapters/native/http';
 
 import { BrowserDatePicker } from './date-picker';
 import { browserFiles } from './files';
@@ -13,7 +12,8 @@ import { browserSharing } from './sharing';
 import { browserSecureStorage, openBrowserStorage } from './storage';
 
 export const browserAdapters: Adapters = {
-  httpAdapter: getAdapter('xhr'),
+  httpAdapter: nativeHttpAdapter,
+  serverPolicy: { allowsPlainHttp: true },
   secureStorage: browserSecureStorage,
   openStorage: openBrowserStorage,
   network: browserNetwork,

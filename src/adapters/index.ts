@@ -1,6 +1,8 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 
+import type { ServerPolicy } from '@/lib/server-url';
+
 import type { DatePickerProps } from './date-picker';
 import type { FilesAdapter } from './files';
 import type { ImagesAdapter } from './images';
@@ -14,6 +16,7 @@ import type { KeyValueStorage, SecureStorage } from './storage';
 /** Everything that the app needs from the device and that cannot run outside a phone. */
 export interface Adapters {
   httpAdapter: AxiosAdapter;
+  serverPolicy: ServerPolicy;
   secureStorage: SecureStorage;
   openStorage: () => Promise<KeyValueStorage>;
   network: NetworkAdapter;

@@ -1,3 +1,6 @@
+/** The entry of `SecureStorage` that holds the signed-in user's tokens. */
+export const SESSION_KEY = 'session';
+
 /** The keychain or keystore. A call can reject, for example before the phone's first unlock. */
 export interface SecureStorage {
   getItem: (key: string) => Promise<string | null>;

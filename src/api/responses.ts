@@ -12,7 +12,8 @@ const STATUSES_WITHOUT_BODY = [202, 204];
  */
 export async function readResponse(request: Promise<AxiosResponse<unknown>>): Promise<unknown> {
   const { status, headers, data, config } = await request.catch((cause: unknown) => {
-    throw new NetworkError('the request received no response', { cause });
+    // An axios error holds the request's token and body, so only its message is kept.
+    throw new NetworkError(`the request received no response: ${String(cause)}`);
   });
 
   const contentType = String(headers['content-type']);

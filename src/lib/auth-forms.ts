@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { t } from '@/translations';
 
-import { parseServerUrl } from './server-url';
+import { parseServerUrl, type ServerPolicy } from './server-url';
 import { countCharacters } from './text';
 import { emailSchema, shortTextSchema } from './validation';
 
@@ -33,9 +33,11 @@ export const signUpSchema = z.object({
   password: newPasswordSchema,
 });
 
-export const serverAddressSchema = z.object({
-  address: z
-    .string()
-    .transform((text) => parseServerUrl(text))
-    .pipe(z.string(t('auth.server.invalid'))),
-});
+export function buildServerAddressSchema(policy: ServerPolicy) {
+  return z.object({
+    address: z
+      .string()
+      .transform((text) => parseServerUrl(text, policy))
+      .pipe(z.string(t('auth.server.invalid'))),
+  });
+}

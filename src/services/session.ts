@@ -1,14 +1,14 @@
 import { createStore } from 'zustand';
 
+import { SESSION_KEY } from '@/adapters/storage';
 import { type AuthApi, createAuthApi } from '@/api/auth';
 import type { ApiClientOptions } from '@/api/client';
 import type { Session } from '@/api/schema';
+import { parseServerUrl } from '@/lib/server-url';
 
 import { type AccountServices, createAccountServices } from './account';
 import { createSessionCredentials } from './credentials';
 import type { DeviceServices } from './device';
-
-const SESSION_KEY = 'session';
 
 /** Tokens are stored with their server's address, and are sent to no other. */
 interface StoredSession {
@@ -23,7 +23,7 @@ interface SessionState {
 }
 
 export async function loadSessionService(device: DeviceServices) {
-  const { secureStorage, httpAdapter } = device.adapters;
+  const { secureStorage, httpAdapter, serverPolicy } = device.adapters;
   const store = createStore<SessionState>(() => ({ account: null, wasRevoked: false }));
   let lastWrite: Promise<unknown> = Promise.resolve();
 
@@ -62,8 +62,16 @@ export async function loadSessionService(device: DeviceServices) {
     store.setState({ account: null, wasRevoked });
   }
 
-  const stored = await secureStorage.getItem(SESSION_KEY);
-  if (stored) openAccount(JSON.parse(stored) as StoredSession);
+  async function restoreSession() {
+    const json = await secureStorage.getItem(SESSION_KEY);
+    if (json === null) return;
+    const stored = JSON.parse(json) as StoredSession;
+    // A release build keeps the storage of a development build that it replaces.
+    if (parseServerUrl(stored.serverUrl, serverPolicy)) openAccount(stored);
+    else await secureStorage.removeItem(SESSION_KEY);
+  }
+
+  await restoreSession();
 
   return {
     store,

@@ -1,6 +1,5 @@
 import type { KeyValueStorage } from '@/adapters/storage';
 import type { CalendarView } from '@/lib/calendar';
-import { parseServerUrl } from '@/lib/server-url';
 import type { ColorScheme } from '@/lib/theme';
 
 import { createPersistedStore } from './persisted-store';
@@ -15,12 +14,6 @@ export interface Preferences {
   /** Null until the member has chosen one. */
   calendarView: CalendarView | null;
   isLocationSharingEnabled: boolean;
-}
-
-const BUILD_SERVER_URL = parseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
-
-export function selectServerUrl(preferences: Preferences): string | undefined {
-  return preferences.customServerUrl ?? BUILD_SERVER_URL;
 }
 
 export function createPreferencesStore(storage: KeyValueStorage) {

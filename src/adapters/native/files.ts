@@ -24,9 +24,18 @@ function parseDownloadError(error: unknown): unknown {
   return status ? new DownloadStatusError(Number(status)) : error;
 }
 
+/** A path contains ids and media keys that a server chose. */
+function validatePath(path: string): string {
+  if (/(^|\/)\.\.(\/|$)|[%\\]/.test(path)) throw new Error(`path ${path} is not within its root`);
+  return path;
+}
+
 function createFileStore(root: Directory): FileStore {
+  const getFile = (path: string) => new File(root, validatePath(path));
+  const getDirectory = (path: string) => new Directory(root, validatePath(path));
+
   function prepareDestination(path: string) {
-    const destination = new File(root, path);
+    const destination = getFile(path);
     destination.parentDirectory.create({ intermediates: true, idempotent: true });
     return destination;
   }
@@ -39,12 +48,12 @@ function createFileStore(root: Directory): FileStore {
 
   return {
     async findFile(path) {
-      const file = new File(root, path);
+      const file = getFile(path);
       return file.exists ? describeFile(file) : null;
     },
 
     async listFiles(directoryPath) {
-      const directory = new Directory(root, directoryPath);
+      const directory = getDirectory(directoryPath);
       const entries = directory.exists ? directory.list() : [];
       return entries.filter((entry) => entry instanceof File).map(describeFile);
     },
@@ -76,15 +85,15 @@ function createFileStore(root: Directory): FileStore {
     },
 
     importFile: async (sourceUri, path) => moveFile(new File(sourceUri), path),
-    deleteFile: async (path) => deleteIfPresent(new File(root, path)),
-    deleteDirectory: async (directoryPath) => deleteIfPresent(new Directory(root, directoryPath)),
+    deleteFile: async (path) => deleteIfPresent(getFile(path)),
+    deleteDirectory: async (directoryPath) => deleteIfPresent(getDirectory(directoryPath)),
   };
 }
 
 export const nativeFiles: FilesAdapter = {
   documents: createFileStore(Paths.document),
   cache: createFileStore(Paths.cache),
-  // React Native's FormData takes this descriptor in place of a Blob, and streams the file.
+  // React Native's FormData takes this descriptor in place of a Blob, and reads the file natively.
   createFormPart: async ({ uri, name }, type) => ({ uri, name, type }) as unknown as Blob,
   shareFile: ({ uri }, mimeType) => shareAsync(uri, { mimeType }),
 

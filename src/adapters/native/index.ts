@@ -1,9 +1,8 @@
-import { getAdapter } from 'axios';
-
 import type { Adapters } from '@/adapters';
 
 import { NativeDatePicker } from './date-picker';
 import { nativeFiles } from './files';
+import { nativeHttpAdapter } from './http';
 import { nativeImages } from './images';
 import { nativeLocation } from './location';
 import { createNativeMap } from './map';
@@ -13,7 +12,8 @@ import { nativeSharing } from './sharing';
 import { nativeSecureStorage, openEncryptedStorage } from './storage';
 
 export const nativeAdapters: Adapters = {
-  httpAdapter: getAdapter('xhr'),
+  httpAdapter: nativeHttpAdapter,
+  serverPolicy: { allowsPlainHttp: __DEV__ },
   secureStorage: nativeSecureStorage,
   openStorage: openEncryptedStorage,
   network: nativeNetwork,

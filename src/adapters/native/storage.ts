@@ -2,9 +2,10 @@ import { getRandomBytesAsync, randomUUID } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
 import { createMMKV } from 'react-native-mmkv';
 
-import type { KeyValueStorage, SecureStorage } from '@/adapters/storage';
+import { type KeyValueStorage, type SecureStorage, SESSION_KEY } from '@/adapters/storage';
 
 const STORAGE_IDENTITY_KEY = 'storage-identity';
+const HAS_LAUNCHED_KEY = 'has-launched';
 
 /** As base64 these are 32 characters, the longest key that MMKV accepts for AES-256. */
 const ENCRYPTION_KEY_BYTE_COUNT = 24;
@@ -42,6 +43,11 @@ export async function openEncryptedStorage(): Promise<KeyValueStorage> {
     // The default discards the whole file after an interrupted write.
     recoveryStrategy: 'recover-on-error',
   });
+  if (!mmkv.contains(HAS_LAUNCHED_KEY)) {
+    // The iOS keychain outlives the app, and would sign the last user in to a new installation.
+    await nativeSecureStorage.removeItem(SESSION_KEY);
+    mmkv.set(HAS_LAUNCHED_KEY, true);
+  }
   return {
     getItem: (key) => mmkv.getString(key) ?? null,
     setItem: (key, value) => mmkv.set(key, value),

@@ -3,6 +3,7 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import type { ComponentType } from 'react';
 
 import { Button, type ButtonProps } from '@/components/ui/button';
+import { useServices } from '@/hooks/common/use-services';
 import { useSessionState } from '@/hooks/session/use-account';
 import { type MailLink, parseMailLink } from '@/lib/mail-links';
 import { t } from '@/translations';
@@ -11,7 +12,7 @@ import { AuthLayout } from './auth-layout';
 
 /** Renders `screen` for the link that opened the app, and remounts it for the next link. */
 export function MailLinkRoute({ screen: LinkScreen }: { screen: ComponentType<MailLink> }) {
-  const link = parseMailLink(useLocalSearchParams());
+  const link = parseMailLink(useLocalSearchParams(), useServices().adapters.serverPolicy);
   if (!link) return <InvalidLink message={t('auth.link.incomplete')} />;
   return <LinkScreen key={JSON.stringify(link)} {...link} />;
 }

@@ -10,14 +10,14 @@ import { TextField } from '@/components/forms/text-field';
 import { useFormSubmit } from '@/hooks/common/use-form-submit';
 import { useServices } from '@/hooks/common/use-services';
 import { useServerUrl } from '@/hooks/session/use-account';
-import { serverAddressSchema } from '@/lib/auth-forms';
+import { buildServerAddressSchema } from '@/lib/auth-forms';
 import { formatServerUrl } from '@/lib/server-url';
 import { t } from '@/translations';
 
 export function ServerAddressScreen() {
   const { adapters, preferences } = useServices();
   const form = useForm({
-    resolver: zodResolver(serverAddressSchema),
+    resolver: zodResolver(buildServerAddressSchema(adapters.serverPolicy)),
     defaultValues: { address: formatServerUrl(useServerUrl() ?? '') },
   });
 

@@ -2,9 +2,9 @@ import { createContext } from 'react';
 import { useStore } from 'zustand';
 
 import { useRequiredContext } from '@/hooks/common/use-required-context';
-import { useServices } from '@/hooks/common/use-services';
+import { usePreference, useServices } from '@/hooks/common/use-services';
+import { parseServerUrl } from '@/lib/server-url';
 import type { AccountServices } from '@/services/account';
-import { selectServerUrl } from '@/stores/preferences';
 
 export const AccountContext = createContext<AccountServices | null>(null);
 
@@ -14,7 +14,9 @@ export function useSessionState() {
 
 /** Returns the server that the next sign-in goes to. */
 export function useServerUrl(): string | undefined {
-  return useStore(useServices().preferences, selectServerUrl);
+  const { serverPolicy } = useServices().adapters;
+  const [customServerUrl] = usePreference('customServerUrl');
+  return parseServerUrl(customServerUrl ?? process.env.EXPO_PUBLIC_SERVER_URL ?? '', serverPolicy);
 }
 
 export function useAccount(): AccountServices {

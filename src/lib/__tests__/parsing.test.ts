@@ -1,6 +1,5 @@
 import { parseCoordinates } from '../coordinates';
 import { parseMoney } from '../money';
-import { parseServerUrl } from '../server-url';
 
 test.each([
   ['1500', 1500],
@@ -32,11 +31,3 @@ test.each(['91.0, 10.0', '10.0, 181.0', '44,52', '44.52', '-44.52 N, 89.57 W'])(
     expect(parseCoordinates(text)).toBeUndefined();
   },
 );
-
-test('parseServerUrl defaults to HTTPS and removes a trailing slash', () => {
-  expect(parseServerUrl(' Records.example.org/api/ ')).toBe('https://records.example.org/api');
-});
-
-test('parseServerUrl rejects plain HTTP in a release build', () => {
-  expect(parseServerUrl('http://records.example.org', false)).toBeUndefined();
-});

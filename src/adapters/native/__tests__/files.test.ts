@@ -41,6 +41,13 @@ test('deleting a missing directory succeeds', async () => {
   await expect(documents.deleteDirectory('missing')).resolves.toBeUndefined();
 });
 
+test.each(['media/../../Documents/mmkv', 'media/..', 'media/%2e%2e'])(
+  'the path %s is refused',
+  async (path) => {
+    await expect(cache.deleteDirectory(path)).rejects.toThrow('is not within its root');
+  },
+);
+
 test("a PDF is shared under the document's name", async () => {
   printToFileAsync.mockResolvedValue(await cache.writeFile('Print/1.pdf', new ArrayBuffer(12)));
 

@@ -8,11 +8,14 @@ jest.mock('expo-secure-store', () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after-first-unlock',
   getItemAsync: jest.fn(),
   setItemAsync: jest.fn(),
+  deleteItemAsync: jest.fn(),
 }));
 
 beforeEach(() => {
   jest.clearAllMocks();
   SecureStore.getItemAsync.mockResolvedValue(null);
+  const keys = new Set();
+  createMMKV.mockReturnValue({ contains: (key) => keys.has(key), set: (key) => keys.add(key) });
 });
 
 test('the first launch stores a key that is readable while the screen is locked', async () => {
@@ -47,4 +50,11 @@ test('a read error does not generate a new key', async () => {
   await expect(openEncryptedStorage()).rejects.toThrow('locked');
 
   expect(SecureStore.setItemAsync).not.toHaveBeenCalled();
+});
+
+test('only the first launch of an installation deletes the session in the keychain', async () => {
+  await openEncryptedStorage();
+  await openEncryptedStorage();
+
+  expect(SecureStore.deleteItemAsync.mock.calls).toEqual([['session', expect.anything()]]);
 });

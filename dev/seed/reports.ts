@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { fetchIncident } from '@/api/incidents';
 import {
   amendReport,
@@ -35,16 +37,24 @@ const RECENT_STAGES = [
 
 const PHOTO_ZOOMS = [1, 1.6, 3];
 
+async function drawFirePhotos() {
+  const photos = PHOTO_ZOOMS.map(drawHousePhoto);
+  // Drawing blocks the event loop. One turn of it drops the connections that timed out meanwhile.
+  await sleep();
+  return photos;
+}
+
 async function writeDraft(
   author: ApiMember,
   closed: DemoIncidents['closed'][number],
   hasNerisSection: boolean,
+  firePhotos: Awaited<ReturnType<typeof drawFirePhotos>>,
 ) {
   const { client } = author;
   const incident = await fetchIncident(client, closed.incident.id);
   const { id, version } = await createReport(client, { incidentId: incident.id });
-  const zooms = incident.type === 'fire' ? PHOTO_ZOOMS : [];
-  const photoKeys = await Promise.all(zooms.map((zoom) => uploadPng(client, drawHousePhoto(zoom))));
+  const photos = incident.type === 'fire' ? firePhotos : [];
+  const photoKeys = await Promise.all(photos.map((photo) => uploadPng(client, photo)));
   const prefilled = buildDraftContent(buildPrefilledValues(incident, incident.timeline));
   const neris = hasNerisSection ? buildNerisSection(incident) : null;
   return saveReport(client, id, { ...prefilled, ...closed.scenario, photoKeys, neris, version });
@@ -59,13 +69,14 @@ async function amendPropertyLoss({ client }: ApiMember, { id, version }: Report)
 
 export async function seedReports({ admin, responder }: DemoDepartment, { closed }: DemoIncidents) {
   await enableNeris(admin);
+  const firePhotos = await drawFirePhotos();
   for (const [index, closedIncident] of closed.entries()) {
     const stage = RECENT_STAGES[closed.length - 1 - index] ?? 'approved';
     if (stage === 'none') continue;
 
     // The responder's test login has the reports that still need work.
     const author = stage === 'draft' || stage === 'returned' ? responder : closedIncident.author;
-    const draft = await writeDraft(author, closedIncident, stage !== 'draft');
+    const draft = await writeDraft(author, closedIncident, stage !== 'draft', firePhotos);
     if (stage === 'draft') continue;
 
     const { id, version } = await submitReport(author.client, draft.id, draft.version);

@@ -1,0 +1,49 @@
+import { createAdmin, createUser } from '@dev/api-users';
+import { DEMO_LOGINS, DEMO_PASSWORD } from '@dev/seed/logins';
+import { getAdapter } from 'axios';
+
+import { createAuthApi } from '@/api/auth';
+import { createApiClient } from '@/api/client';
+import { fetchMemberships } from '@/api/departments';
+import type { Session } from '@/api/schema';
+import { MINUTE_MS } from '@/lib/instants';
+
+import type { SceneUser } from './scene';
+
+/** Shorter than an access token's life: a refresh in one scene would end the next one's session. */
+const LOGIN_MAX_AGE_MS = 10 * MINUTE_MS;
+
+type SignedInUser = Exclude<SceneUser, 'signed_out'>;
+type Login = Awaited<ReturnType<typeof createLogin>>;
+
+const loginsByUser = new Map<SignedInUser, Login>();
+
+const getServer = () => ({
+  serverUrl: process.env.E2E_SERVER_URL!,
+  httpAdapter: getAdapter('http'),
+});
+
+async function createSession(user: SignedInUser): Promise<Session> {
+  const account = { name: 'Noel Abbott' };
+  if (user === 'new_user') return (await createUser(getServer(), account)).session;
+  if (user === 'new_admin') {
+    return (await createAdmin(getServer(), { name: 'Cedar Gap Fire' }, account)).session;
+  }
+  return createAuthApi(getServer()).signIn({ email: DEMO_LOGINS[user], password: DEMO_PASSWORD });
+}
+
+async function createLogin(user: SignedInUser) {
+  const session = await createSession(user);
+  const credentials = { getAccessToken: () => session.accessToken, refreshTokens: async () => {} };
+  const [membership] = await fetchMemberships(createApiClient({ ...getServer(), credentials }));
+  const departmentId = membership?.department.id;
+  const client = createApiClient({ ...getServer(), credentials, departmentId });
+  return { session, membership, client, expiresAt: Date.now() + LOGIN_MAX_AGE_MS };
+}
+
+export async function getLogin(user: SignedInUser): Promise<Login> {
+  const cached = loginsByUser.get(user);
+  const login = cached && cached.expiresAt > Date.now() ? cached : await createLogin(user);
+  loginsByUser.set(user, login);
+  return login;
+}

@@ -1,0 +1,50 @@
+import type { Page, Route } from '@playwright/test';
+
+import type { ErrorCode } from '@/api/schema';
+
+import type { RequestOutcome, SceneOptions } from './scene';
+
+function sendProblem(route: Route, status: number, code: ErrorCode) {
+  return route.fulfill({
+    status,
+    contentType: 'application/problem+json',
+    json: { status, code, title: code, detail: code, errors: [] },
+  });
+}
+
+export const ROUTE_HANDLERS: Record<RequestOutcome, (route: Route) => Promise<void>> = {
+  served: (route) => route.continue(),
+  pending: async () => {},
+  aborted: (route) => route.abort(),
+  error: (route) => sendProblem(route, 500, 'internal_error'),
+  rejected: (route) => sendProblem(route, 409, 'incident_closed'),
+  conflict: (route) => sendProblem(route, 409, 'version_conflict'),
+};
+
+async function sendRevivedResponse(route: Route, reviver: SceneOptions['reviveResponse']) {
+  const response = await route.fetch();
+  const isJson = response.ok() && response.headers()['content-type'] === 'application/json';
+  const json: unknown = isJson ? JSON.parse(await response.text(), reviver) : undefined;
+  await route.fulfill({ response, json });
+}
+
+/** Gives API requests the scene's outcomes. Returns a function that counts those being served. */
+export async function interceptRequests(page: Page, scene: SceneOptions) {
+  const { reads = 'served', writes = 'pending', reviveResponse } = scene;
+  const activeRequests = new Set<unknown>();
+  page.removeAllListeners('requestfinished');
+  page.removeAllListeners('requestfailed');
+  page.on('requestfinished', (request) => activeRequests.delete(request));
+  page.on('requestfailed', (request) => activeRequests.delete(request));
+
+  await page.route(`${process.env.E2E_SERVER_URL}/**`, (route, request) => {
+    const isRead = request.method() === 'GET';
+    const readOutcome = 'x-department-id' in request.headers() ? reads : 'served';
+    const outcome = isRead ? readOutcome : writes;
+    if (outcome !== 'pending') activeRequests.add(request);
+    return isRead && outcome === 'served' && reviveResponse
+      ? sendRevivedResponse(route, reviveResponse)
+      : ROUTE_HANDLERS[outcome](route);
+  });
+  return () => activeRequests.size;
+}

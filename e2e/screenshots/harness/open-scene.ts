@@ -1,0 +1,70 @@
+import { expect, type Page } from '@playwright/test';
+
+import { getLogin } from './logins';
+import { interceptRequests } from './network';
+import type { Scene } from './scene';
+import { buildStoredValues } from './stored-values';
+
+const STABLE_FRAME_COUNT = 4;
+
+/** Resolves once the DOM has not changed for `frameCount` frames. */
+export function waitForStableDom(page: Page, frameCount = STABLE_FRAME_COUNT) {
+  return page.evaluate(async (requiredCount) => {
+    let stableCount = 0;
+    const observer = new MutationObserver(() => (stableCount = 0));
+    observer.observe(document, { subtree: true, childList: true, attributes: true });
+    while (stableCount++ < requiredCount) await new Promise(requestAnimationFrame);
+    observer.disconnect();
+  }, frameCount);
+}
+
+export async function buildScenePath({ route, getParams }: Scene): Promise<string> {
+  const params = (await getParams?.((await getLogin('admin')).client)) ?? {};
+  const query = new URLSearchParams();
+  let path = route;
+  for (const [name, value] of Object.entries(params)) {
+    if (route.includes(`[${name}]`)) path = path.replace(`[${name}]`, String(value));
+    else query.set(name, String(value));
+  }
+  if (path.includes('[')) throw new Error(`getParams leaves a segment of ${path} unfilled`);
+  return query.size > 0 ? `${path}?${query}` : path;
+}
+
+/** Unloads the previous scene, and replaces its storage with `storedValues`. */
+async function resetPage(page: Page, storedValues: Map<string, string>) {
+  await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await page.goto('/blank');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.context().setOffline(false);
+  await page.evaluate(
+    (entries) => {
+      localStorage.clear();
+      for (const [key, value] of entries) localStorage.setItem(key, value);
+    },
+    [...storedValues],
+  );
+}
+
+/** Starts the app at the scene's route, runs its action, and resolves once the screen is idle. */
+export async function openScene(page: Page, scene: Scene) {
+  await resetPage(page, await buildStoredValues(scene.user ?? 'admin'));
+  const countActiveRequests = await interceptRequests(page, scene);
+
+  async function waitUntilIdle() {
+    do await waitForStableDom(page, 3 * STABLE_FRAME_COUNT);
+    while (countActiveRequests() > 0);
+  }
+
+  await scene.prepare?.(page);
+  const path = await buildScenePath(scene);
+  await page.goto(path);
+  await page.getByRole('heading').first().waitFor();
+  await waitUntilIdle();
+  expect(new URL(page.url()).pathname, 'the route must not redirect').toBe(path.split('?')[0]);
+
+  if (scene.act) {
+    await scene.act(page);
+    await waitUntilIdle();
+  }
+  return { waitUntilIdle };
+}

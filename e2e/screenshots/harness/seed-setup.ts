@@ -1,0 +1,5 @@
+import { seedDemoDepartment } from '@dev/seed';
+
+export default async function seedTestStack() {
+  await seedDemoDepartment(process.env.E2E_SERVER_URL!);
+}

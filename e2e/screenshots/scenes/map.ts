@@ -1,0 +1,34 @@
+import type { Page } from '@playwright/test';
+
+import { getButton } from '../../support/actions';
+import { findIncident } from '../harness/demo-records';
+import { overrideValues } from '../harness/revivers';
+import type { ScreenDeclaration } from '../harness/scene';
+
+const showList = (page: Page) => getButton(page, 'Show list').click();
+
+export const screens: ScreenDeclaration[] = [
+  {
+    route: '/map',
+    maxHeight: 0,
+    states: ['long', 'loading', 'error', 'offline', 'empty'],
+    scenes: { list: { act: showList } },
+  },
+  {
+    route: '/incidents/[id]/map',
+    getParams: findIncident({ status: 'active' }),
+    maxHeight: 0,
+    states: ['long', 'loading', 'error', 'offline', 'not-found'],
+    scenes: {
+      empty: { getParams: findIncident({ status: 'open' }) },
+      'no-pin': {
+        getParams: findIncident({ status: 'open' }),
+        reviveResponse: overrideValues({ lat: null, lng: null }),
+      },
+      list: { act: showList },
+      responder: { user: 'responder' },
+      'member-picker': { act: (page) => getButton(page, "Set a member's status").click() },
+      'member-status': { act: (page) => getButton(page, /Dana Brandt/).click() },
+    },
+  },
+];

@@ -24,7 +24,7 @@ pub struct Application {
 }
 
 impl Application {
-    pub fn bind(state: Data<AppState>) -> anyhow::Result<Self> {
+    pub fn bind(state: Data<AppState>, worker_count: usize) -> anyhow::Result<Self> {
         let bind_address = state.config.bind_address;
         let listener = TcpListener::bind(bind_address)
             .with_context(|| format!("cannot listen on BIND_ADDRESS ({bind_address})"))?;
@@ -46,6 +46,7 @@ impl Application {
                 .wrap(from_fn(log_request))
                 .wrap(from_fn(run_to_completion))
         })
+        .workers(worker_count)
         .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
         .listen(listener)?
         .run();

@@ -54,7 +54,8 @@ async fn run_server() -> anyhow::Result<()> {
     database::apply_migrations(&config.database).await?;
     let mailer = Mailer::new(&config)?;
     let state = Data::new(AppState::new(config, Arc::new(SystemClock), mailer));
-    let application = Application::bind(state.clone())?;
+    let worker_count = std::thread::available_parallelism()?.get();
+    let application = Application::bind(state.clone(), worker_count)?;
     let job_task = actix_web::rt::spawn(jobs::run_jobs_periodically(state.clone()));
     tracing::info!(address = %application.address, "listening");
     let result = application.run_until_stopped().await;

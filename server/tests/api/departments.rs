@@ -14,35 +14,35 @@ async fn patch_department(admin: &Client, department_id: &str, body: Value) -> T
     admin.patch(&format!("/departments/{department_id}"), body).await
 }
 
-#[sqlx::test]
-async fn creator_becomes_admin(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn creator_becomes_admin() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     let memberships = admin.get("/memberships").await.expect_success();
 
     assert_eq!(memberships["items"][0]["member"]["role"], "admin");
 }
 
-#[sqlx::test]
-async fn create_department_records_an_activity_entry(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn create_department_records_an_activity_entry() {
+    let (app, admin) = TestApp::start_with_admin().await;
 
     assert_eq!(app.list_activity_actions(&admin.department_id).await, ["department_created"]);
 }
 
-#[sqlx::test]
-async fn create_department_rejects_an_unknown_time_zone(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn create_department_rejects_an_unknown_time_zone() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     let response = post_department(&admin, json!({"timeZone": "America/Gotham"})).await;
 
     response.assert_field_error("timeZone", "invalid_value");
 }
 
-#[sqlx::test]
-async fn create_department_rejects_a_user_outside_the_creator_list(pool: MySqlPool) {
+#[tokio::test]
+async fn create_department_rejects_a_user_outside_the_creator_list() {
     let variables = [("DEPARTMENT_CREATOR_EMAILS", "chief@example.org")];
-    let app = TestApp::start_with_variables(pool, &variables).await;
+    let app = TestApp::start_with_variables(&variables).await;
     let user = app.create_user("Test User").await;
 
     let response = post_department(&user, json!({})).await;
@@ -50,9 +50,9 @@ async fn create_department_rejects_a_user_outside_the_creator_list(pool: MySqlPo
     response.assert_problem(403, "department_creation_restricted");
 }
 
-#[sqlx::test]
-async fn memberships_list_only_the_departments_of_the_user(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn memberships_list_only_the_departments_of_the_user() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let second = post_department(&admin, json!({})).await.expect_success();
     app.create_admin().await;
 
@@ -62,19 +62,19 @@ async fn memberships_list_only_the_departments_of_the_user(pool: MySqlPool) {
     assert_eq!(ids, [admin.department_id, get_id(&second)]);
 }
 
-#[sqlx::test]
-async fn department_route_rejects_a_user_who_is_not_a_member(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn department_route_rejects_a_user_who_is_not_a_member() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let mut other_admin = app.create_admin().await;
     other_admin.department_id = admin.department_id;
 
     other_admin.get("/incidents").await.assert_problem(403, "not_member");
 }
 
-#[sqlx::test]
-async fn listed_creator_must_verify_the_address_first(pool: MySqlPool) {
+#[tokio::test]
+async fn listed_creator_must_verify_the_address_first() {
     let variables = [("DEPARTMENT_CREATOR_EMAILS", "chief@example.org")];
-    let app = TestApp::start_with_variables(pool, &variables).await;
+    let app = TestApp::start_with_variables(&variables).await;
     let body = json!({"email": "chief@example.org", "password": TEST_PASSWORD, "name": "Chief"});
     let session = app.create_anonymous_client().post("/auth/signup", body).await.expect_success();
     let user = app.create_session_client(&session);
@@ -85,9 +85,9 @@ async fn listed_creator_must_verify_the_address_first(pool: MySqlPool) {
     assert_eq!(post_department(&user, json!({})).await.status, 201);
 }
 
-#[sqlx::test]
-async fn patch_changes_only_the_given_profile_fields(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn patch_changes_only_the_given_profile_fields() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     for changes in [json!({"name": "Alder Fire"}), json!({"type": "career", "timeZone": "UTC"})] {
         let stored = get_department(&admin).await;
@@ -98,9 +98,9 @@ async fn patch_changes_only_the_given_profile_fields(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn repeated_patch_records_one_activity_entry(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn repeated_patch_records_one_activity_entry() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let id = &admin.department_id;
 
     for _ in 0..2 {
@@ -110,9 +110,9 @@ async fn repeated_patch_records_one_activity_entry(pool: MySqlPool) {
     assert_eq!(app.list_activity_actions(id).await, ["department_created", "department_updated"]);
 }
 
-#[sqlx::test]
-async fn patch_of_another_department_is_not_found(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn patch_of_another_department_is_not_found() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let other_id = app.create_admin().await.department_id;
 
     let response = patch_department(&admin, &other_id, json!({"name": "Alder Fire"})).await;

@@ -7,25 +7,25 @@ async fn get_if_changed(client: &Client, path: &str, previous: &TestResponse) ->
     TestResponse::receive(request.header("If-None-Match", &previous.headers["etag"])).await
 }
 
-#[sqlx::test]
-async fn health_returns_200_when_the_database_answers(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn health_returns_200_when_the_database_answers() {
+    let app = TestApp::start().await;
 
     assert_eq!(app.create_anonymous_client().get("/health").await.status, 200);
 }
 
-#[sqlx::test]
-async fn health_returns_503_without_a_database_connection(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn health_returns_503_without_a_database_connection() {
+    let app = TestApp::start().await;
 
     app.state.pool.close().await;
 
     app.create_anonymous_client().get("/health").await.assert_problem(503, "service_unavailable");
 }
 
-#[sqlx::test]
-async fn unknown_route_returns_problem_details(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn unknown_route_returns_problem_details() {
+    let app = TestApp::start().await;
 
     let response = app.create_anonymous_client().delete("/unknown").await;
 
@@ -33,25 +33,25 @@ async fn unknown_route_returns_problem_details(pool: MySqlPool) {
     assert_eq!(response.headers["content-type"], "application/problem+json");
 }
 
-#[sqlx::test]
-async fn malformed_path_id_returns_404(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn malformed_path_id_returns_404() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     admin.get("/incidents/42").await.assert_problem(404, "not_found");
 }
 
-#[sqlx::test]
-async fn malformed_json_returns_400(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn malformed_json_returns_400() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let request =
         admin.build_request(Method::POST, "/incidents").header("Content-Type", "application/json");
 
     TestResponse::receive(request.body("{")).await.assert_problem(400, "malformed_request");
 }
 
-#[sqlx::test]
-async fn missing_field_is_named(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn missing_field_is_named() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     admin
         .post("/incidents", json!({"type": "fire"}))
@@ -59,9 +59,9 @@ async fn missing_field_is_named(pool: MySqlPool) {
         .assert_field_error("address", "required");
 }
 
-#[sqlx::test]
-async fn field_of_the_wrong_type_is_named_in_camel_case(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn field_of_the_wrong_type_is_named_in_camel_case() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     admin
         .post_incident(json!({"openedAt": 5}))
@@ -69,40 +69,40 @@ async fn field_of_the_wrong_type_is_named_in_camel_case(pool: MySqlPool) {
         .assert_field_error("openedAt", "invalid_value");
 }
 
-#[sqlx::test]
-async fn body_over_1_mib_returns_413(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn body_over_1_mib_returns_413() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     let response = admin.post_incident(json!({"notes": "a".repeat(1024 * 1024)})).await;
 
     response.assert_problem(413, "payload_too_large");
 }
 
-#[sqlx::test]
-async fn page_size_over_200_is_rejected(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn page_size_over_200_is_rejected() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     admin.get("/incidents?limit=201").await.assert_field_error("limit", "invalid_value");
 }
 
-#[sqlx::test]
-async fn malformed_cursor_is_rejected(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn malformed_cursor_is_rejected() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     admin.get("/incidents?cursor=abc").await.assert_field_error("cursor", "invalid_value");
 }
 
-#[sqlx::test]
-async fn unchanged_resource_returns_304(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn unchanged_resource_returns_304() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let previous = admin.get("/incidents").await;
 
     assert_eq!(get_if_changed(&admin, "/incidents", &previous).await.status, 304);
 }
 
-#[sqlx::test]
-async fn changed_resource_returns_200(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn changed_resource_returns_200() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let previous = admin.get("/incidents").await;
 
     admin.open_incident().await;

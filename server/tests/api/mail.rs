@@ -2,9 +2,9 @@ use watchdesk_server::mail::Mail;
 
 use crate::support::*;
 
-#[sqlx::test]
-async fn line_break_in_a_subject_cannot_add_a_header(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn line_break_in_a_subject_cannot_add_a_header() {
+    let app = TestApp::start().await;
     let mail = Mail {
         recipient: "chief@example.org".to_owned(),
         subject: "Fire\r\nTo: other@example.org\r\n\r\nInjected".to_owned(),

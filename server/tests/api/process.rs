@@ -8,10 +8,10 @@ use tempfile::TempDir;
 
 use crate::support::*;
 
-fn build_command(pool: &MySqlPool, media_directory: &TempDir) -> Command {
+fn build_command(database: &TestDatabase, media_directory: &TempDir) -> Command {
     let mut command = Command::new(env!("CARGO_BIN_EXE_watchdesk-server"));
     // Port 0 is never connectable, so the mail server is unreachable.
-    command.env_clear().envs(build_variables(pool, media_directory, "smtp://127.0.0.1:0"));
+    command.env_clear().envs(build_variables(database, media_directory, "smtp://127.0.0.1:0"));
     command
 }
 
@@ -23,10 +23,10 @@ struct ServerProcess {
 
 impl ServerProcess {
     /// Starts the binary and returns it with its address.
-    fn spawn(pool: &MySqlPool) -> (Self, String) {
+    fn spawn(database: &TestDatabase) -> (Self, String) {
         let media_directory = TempDir::new().unwrap();
         let mut child =
-            build_command(pool, &media_directory).stdout(Stdio::piped()).spawn().unwrap();
+            build_command(database, &media_directory).stdout(Stdio::piped()).spawn().unwrap();
         let log_lines = BufReader::new(child.stdout.take().unwrap()).lines();
         let mut process = Self { child, log_lines, _media_directory: media_directory };
         let address = process.read_log_event("listening")["fields"]["address"].take();
@@ -49,8 +49,9 @@ impl Drop for ServerProcess {
     }
 }
 
-#[sqlx::test(migrations = false)]
-async fn invalid_setting_stops_the_server_with_one_line_that_names_it(pool: MySqlPool) {
+#[tokio::test]
+async fn invalid_setting_stops_the_server_with_one_line_that_names_it() {
+    let database = TestDatabase::acquire().await;
     let media_directory = TempDir::new().unwrap();
     let cases = [
         ("DATABASE_URL", ""),
@@ -68,7 +69,7 @@ async fn invalid_setting_stops_the_server_with_one_line_that_names_it(pool: MySq
     ];
 
     for (name, value) in cases {
-        let output = build_command(&pool, &media_directory).env(name, value).output().unwrap();
+        let output = build_command(&database, &media_directory).env(name, value).output().unwrap();
 
         let stderr = String::from_utf8(output.stderr).unwrap();
         assert_eq!(output.status.code(), Some(1), "{name}={value}");
@@ -76,9 +77,10 @@ async fn invalid_setting_stops_the_server_with_one_line_that_names_it(pool: MySq
     }
 }
 
-#[sqlx::test(migrations = false)]
-async fn server_migrates_an_empty_database(pool: MySqlPool) {
-    let (_process, address) = ServerProcess::spawn(&pool);
+#[tokio::test]
+async fn server_migrates_an_empty_database() {
+    let database = TestDatabase::acquire_unmigrated().await;
+    let (_process, address) = ServerProcess::spawn(&database);
     let body = json!({"email": "chief@example.org", "password": TEST_PASSWORD, "name": "Chief"});
 
     let request = reqwest::Client::new().post(format!("http://{address}/auth/signup")).json(&body);
@@ -86,9 +88,10 @@ async fn server_migrates_an_empty_database(pool: MySqlPool) {
     assert_eq!(TestResponse::receive(request).await.status, 201);
 }
 
-#[sqlx::test]
-async fn request_log_names_the_route_without_the_query_string(pool: MySqlPool) {
-    let (mut process, address) = ServerProcess::spawn(&pool);
+#[tokio::test]
+async fn request_log_names_the_route_without_the_query_string() {
+    let database = TestDatabase::acquire().await;
+    let (mut process, address) = ServerProcess::spawn(&database);
 
     reqwest::get(format!("http://{address}/health?token=secret")).await.unwrap();
 
@@ -98,9 +101,10 @@ async fn request_log_names_the_route_without_the_query_string(pool: MySqlPool) {
 }
 
 #[cfg(unix)]
-#[sqlx::test]
-async fn sigterm_lets_a_request_in_progress_finish(pool: MySqlPool) {
-    let (mut process, address) = ServerProcess::spawn(&pool);
+#[tokio::test]
+async fn sigterm_lets_a_request_in_progress_finish() {
+    let database = TestDatabase::acquire().await;
+    let (mut process, address) = ServerProcess::spawn(&database);
     let body = json!({"email": "chief@example.org", "password": TEST_PASSWORD, "name": "Chief"})
         .to_string();
     let mut stream = TcpStream::connect(&address).unwrap();

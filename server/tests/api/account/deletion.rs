@@ -7,15 +7,15 @@ async fn delete_account(user: &Client) -> TestResponse {
     user.post("/account/delete", json!({"currentPassword": TEST_PASSWORD})).await
 }
 
-async fn start_with_responder(pool: MySqlPool) -> (TestApp, Client, Client) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+async fn start_with_responder() -> (TestApp, Client, Client) {
+    let (app, admin) = TestApp::start_with_admin().await;
     let responder = app.create_member(&admin, "responder").await;
     (app, admin, responder)
 }
 
-#[sqlx::test]
-async fn deleted_account_has_no_session_and_no_password(pool: MySqlPool) {
-    let (app, _, responder) = start_with_responder(pool).await;
+#[tokio::test]
+async fn deleted_account_has_no_session_and_no_password() {
+    let (app, _, responder) = start_with_responder().await;
 
     delete_account(&responder).await.expect_success();
 
@@ -23,9 +23,9 @@ async fn deleted_account_has_no_session_and_no_password(pool: MySqlPool) {
     sign_in(&app, &responder.email, TEST_PASSWORD).await.assert_problem(401, "invalid_credentials");
 }
 
-#[sqlx::test]
-async fn deletion_leaves_a_named_member_without_contact_details(pool: MySqlPool) {
-    let (_app, admin, responder) = start_with_responder(pool).await;
+#[tokio::test]
+async fn deletion_leaves_a_named_member_without_contact_details() {
+    let (_app, admin, responder) = start_with_responder().await;
     let stored = responder.patch("/account/membership", json!({"phone": "555-0100"})).await;
 
     delete_account(&responder).await.expect_success();
@@ -35,9 +35,9 @@ async fn deletion_leaves_a_named_member_without_contact_details(pool: MySqlPool)
     assert_eq!(get_member(&admin, &responder.member_id).await, expected);
 }
 
-#[sqlx::test]
-async fn deletion_erases_the_address_from_every_table(pool: MySqlPool) {
-    let (app, admin, responder) = start_with_responder(pool).await;
+#[tokio::test]
+async fn deletion_erases_the_address_from_every_table() {
+    let (app, admin, responder) = start_with_responder().await;
     create_invite(&admin, json!({"email": responder.email})).await;
 
     delete_account(&responder).await.expect_success();
@@ -54,9 +54,9 @@ async fn deletion_erases_the_address_from_every_table(pool: MySqlPool) {
     assert!(!addresses.contains(&responder.email));
 }
 
-#[sqlx::test]
-async fn deletion_clears_the_member_from_an_active_incident(pool: MySqlPool) {
-    let (_app, admin, responder) = start_with_responder(pool).await;
+#[tokio::test]
+async fn deletion_clears_the_member_from_an_active_incident() {
+    let (_app, admin, responder) = start_with_responder().await;
     let incident_id = admin.open_incident().await;
     responder.set_status(&incident_id, "responding").await;
 
@@ -67,9 +67,9 @@ async fn deletion_clears_the_member_from_an_active_incident(pool: MySqlPool) {
     assert_eq!(collect_field(timeline, "memberName"), ["Test responder"; 2]);
 }
 
-#[sqlx::test]
-async fn deletion_erases_the_pings_of_that_member_only(pool: MySqlPool) {
-    let (app, admin, responder) = start_with_responder(pool).await;
+#[tokio::test]
+async fn deletion_erases_the_pings_of_that_member_only() {
+    let (app, admin, responder) = start_with_responder().await;
     let incident_id = admin.open_incident().await;
     for (member, lat) in [(&admin, 41.0), (&responder, 42.0)] {
         member.set_status(&incident_id, "responding").await;
@@ -83,18 +83,18 @@ async fn deletion_erases_the_pings_of_that_member_only(pool: MySqlPool) {
     assert_eq!(query.fetch_all(&app.state.pool).await.unwrap(), [41.0]);
 }
 
-#[sqlx::test]
-async fn deletion_requires_the_current_password(pool: MySqlPool) {
-    let (_app, _, responder) = start_with_responder(pool).await;
+#[tokio::test]
+async fn deletion_requires_the_current_password() {
+    let (_app, _, responder) = start_with_responder().await;
 
     let response = responder.post("/account/delete", json!({})).await;
 
     response.assert_field_error("currentPassword", "required");
 }
 
-#[sqlx::test]
-async fn deletion_by_a_last_admin_changes_no_membership(pool: MySqlPool) {
-    let (app, other_admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn deletion_by_a_last_admin_changes_no_membership() {
+    let (app, other_admin) = TestApp::start_with_admin().await;
     let admin = app.create_admin().await;
     let other_membership = join_department(&other_admin, &admin).await;
 
@@ -103,9 +103,9 @@ async fn deletion_by_a_last_admin_changes_no_membership(pool: MySqlPool) {
     assert_eq!(other_membership.get("/members").await.status, 200);
 }
 
-#[sqlx::test]
-async fn concurrent_deletions_by_two_admins_leave_one(pool: MySqlPool) {
-    let (app, first) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn concurrent_deletions_by_two_admins_leave_one() {
+    let (app, first) = TestApp::start_with_admin().await;
     let second = app.create_member(&first, "admin").await;
 
     let responses = tokio::join!(delete_account(&first), delete_account(&second));

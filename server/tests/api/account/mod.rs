@@ -20,8 +20,8 @@ async fn post_verification(user: &Client, token: &str) -> TestResponse {
     user.post("/account/email/verify", json!({"token": token})).await
 }
 
-async fn start_with_user(pool: MySqlPool) -> (TestApp, Client) {
-    let app = TestApp::start(pool).await;
+async fn start_with_user() -> (TestApp, Client) {
+    let app = TestApp::start().await;
     let user = app.create_user("Test User").await;
     (app, user)
 }

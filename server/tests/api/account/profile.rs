@@ -7,9 +7,9 @@ async fn rename_user(user: &Client) -> Value {
     user.patch("/account", json!({"name": "Dana Reyes"})).await.expect_success()
 }
 
-#[sqlx::test]
-async fn setting_a_name_clears_name_required(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn setting_a_name_clears_name_required() {
+    let app = TestApp::start().await;
     let user = sign_in_by_magic_link(&app, "new@example.org").await;
 
     let account = rename_user(&user).await;
@@ -18,9 +18,9 @@ async fn setting_a_name_clears_name_required(pool: MySqlPool) {
     assert_eq!(account["nameRequired"], false);
 }
 
-#[sqlx::test]
-async fn rename_applies_to_active_memberships_only(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn rename_applies_to_active_memberships_only() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let other_admin = app.create_admin().await;
     let deactivated = join_department(&other_admin, &admin).await;
     deactivate_member(&other_admin, &deactivated.member_id).await;
@@ -31,9 +31,9 @@ async fn rename_applies_to_active_memberships_only(pool: MySqlPool) {
     assert_eq!(get_member(&other_admin, &deactivated.member_id).await["name"], "Test Admin");
 }
 
-#[sqlx::test]
-async fn member_can_change_only_the_phone_of_their_own_membership(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn member_can_change_only_the_phone_of_their_own_membership() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let responder = app.create_member(&admin, "responder").await;
     let stored = get_member(&admin, &responder.member_id).await;
 

@@ -32,18 +32,18 @@ async fn add_certification(admin: &Client, holder: &Client) -> String {
     get_id(&admin.post("/certifications", body).await.expect_success())
 }
 
-#[sqlx::test]
-async fn invite_entries_are_visible_to_admins_only(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn invite_entries_are_visible_to_admins_only() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let dispatcher = app.create_member(&admin, "dispatcher").await;
 
     assert_eq!(list_visible_ids(&admin, "invite").await.len(), 1);
     assert_eq!(list_visible_ids(&dispatcher, "invite").await.len(), 0);
 }
 
-#[sqlx::test]
-async fn import_and_export_entries_are_visible_to_admins_only(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn import_and_export_entries_are_visible_to_admins_only() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let dispatcher = app.create_member(&admin, "dispatcher").await;
     let import = admin.import_file("member", "Name,Rank\nBea Cole,Captain\n").await;
     admin.run_import_action(&import, "undo").await;
@@ -57,9 +57,9 @@ async fn import_and_export_entries_are_visible_to_admins_only(pool: MySqlPool) {
     assert_eq!(list_actions(&dispatcher).await, ["department_created"]);
 }
 
-#[sqlx::test]
-async fn report_entries_are_visible_to_admins_the_author_and_listed_personnel(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn report_entries_are_visible_to_admins_the_author_and_listed_personnel() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let member = app.create_member(&admin, "dispatcher").await;
     let unrelated_id = &*get_id(&start_report(&admin, &admin).await);
     let authored_id = &*get_id(&start_report(&admin, &member).await);
@@ -71,9 +71,9 @@ async fn report_entries_are_visible_to_admins_the_author_and_listed_personnel(po
     assert_eq!(list_visible_ids(&member, "report").await, [listing_id, authored_id]);
 }
 
-#[sqlx::test]
-async fn training_entries_are_visible_to_training_officers_and_attendees(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn training_entries_are_visible_to_training_officers_and_attendees() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let officer = app.create_member(&admin, "training_officer").await;
     let responder = app.create_member(&admin, "responder").await;
     let other_id = &*record_training(&admin, &admin).await;
@@ -83,9 +83,9 @@ async fn training_entries_are_visible_to_training_officers_and_attendees(pool: M
     assert_eq!(list_visible_ids(&responder, "training_session").await, [own_id]);
 }
 
-#[sqlx::test]
-async fn certification_entries_are_visible_to_training_officers_and_the_holder(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn certification_entries_are_visible_to_training_officers_and_the_holder() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let officer = app.create_member(&admin, "training_officer").await;
     let responder = app.create_member(&admin, "responder").await;
     let other_id = &*add_certification(&admin, &admin).await;

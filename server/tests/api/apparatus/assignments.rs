@@ -4,9 +4,9 @@ use crate::support::*;
 const EARLIER: &str = "2027-01-09T18:01:00Z";
 const LATER: &str = "2027-01-09T18:05:00Z";
 
-#[sqlx::test]
-async fn list_rows_have_their_own_units_in_order_of_assignment(pool: MySqlPool) {
-    let (app, admin, engine_id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn list_rows_have_their_own_units_in_order_of_assignment() {
+    let (app, admin, engine_id) = start_with_apparatus().await;
     let incident_id = assign_to_new_incident(&admin, &create_apparatus(&admin, "L2").await).await;
     app.clock.advance_minutes(1);
     put_assignment(&admin, &incident_id, &engine_id, json!({})).await.expect_success();
@@ -18,9 +18,9 @@ async fn list_rows_have_their_own_units_in_order_of_assignment(pool: MySqlPool) 
     assert_eq!(collect_field(&incidents[1]["apparatus"], "unitNumber"), ["L2", "E1"]);
 }
 
-#[sqlx::test]
-async fn omitted_time_is_kept_and_null_clears_one(pool: MySqlPool) {
-    let (_app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn omitted_time_is_kept_and_null_clears_one() {
+    let (_app, admin, id) = start_with_apparatus().await;
     let incident_id = admin.open_incident().await;
     let times = json!({"dispatchedAt": EARLIER, "enRouteAt": EARLIER});
     put_assignment(&admin, &incident_id, &id, times).await.expect_success();
@@ -34,9 +34,9 @@ async fn omitted_time_is_kept_and_null_clears_one(pool: MySqlPool) {
     assert_eq!(unit["onSceneAt"], LATER);
 }
 
-#[sqlx::test]
-async fn time_before_a_stored_one_gets_a_field_error(pool: MySqlPool) {
-    let (_app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn time_before_a_stored_one_gets_a_field_error() {
+    let (_app, admin, id) = start_with_apparatus().await;
     let incident_id = admin.open_incident().await;
     let times = json!({"dispatchedAt": LATER});
     put_assignment(&admin, &incident_id, &id, times).await.expect_success();
@@ -48,9 +48,9 @@ async fn time_before_a_stored_one_gets_a_field_error(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn repeated_requests_write_one_activity_entry_each(pool: MySqlPool) {
-    let (app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn repeated_requests_write_one_activity_entry_each() {
+    let (app, admin, id) = start_with_apparatus().await;
     let incident_id = admin.open_incident().await;
 
     for times in [json!({}), json!({}), json!({"onSceneAt": LATER}), json!({"onSceneAt": LATER})] {
@@ -67,9 +67,9 @@ async fn repeated_requests_write_one_activity_entry_each(pool: MySqlPool) {
     );
 }
 
-#[sqlx::test]
-async fn assigning_an_unavailable_unit_leaves_its_other_incident_unchanged(pool: MySqlPool) {
-    let (_app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn assigning_an_unavailable_unit_leaves_its_other_incident_unchanged() {
+    let (_app, admin, id) = start_with_apparatus().await;
     let first_id = assign_to_new_incident(&admin, &id).await;
     let expected = admin.get_incident(&first_id).await;
     let change = json!({"status": "out_of_service"});
@@ -80,9 +80,9 @@ async fn assigning_an_unavailable_unit_leaves_its_other_incident_unchanged(pool:
     assert_eq!(admin.get_incident(&first_id).await, expected);
 }
 
-#[sqlx::test]
-async fn current_incidents_omit_the_closed_and_the_cleared(pool: MySqlPool) {
-    let (_app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn current_incidents_omit_the_closed_and_the_cleared() {
+    let (_app, admin, id) = start_with_apparatus().await;
     admin.force_close_incident(&assign_to_new_incident(&admin, &id).await).await;
     let cleared_id = admin.open_incident().await;
     put_assignment(&admin, &cleared_id, &id, json!({"clearedAt": LATER})).await.expect_success();
@@ -93,9 +93,9 @@ async fn current_incidents_omit_the_closed_and_the_cleared(pool: MySqlPool) {
     assert_eq!(collect_field(&units[0]["currentIncidents"], "number"), ["2027-0003"]);
 }
 
-#[sqlx::test]
-async fn units_of_a_voided_incident_cannot_change(pool: MySqlPool) {
-    let (_app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn units_of_a_voided_incident_cannot_change() {
+    let (_app, admin, id) = start_with_apparatus().await;
     let incident_id = assign_to_new_incident(&admin, &id).await;
     admin.post(&format!("/incidents/{incident_id}/void"), json!({})).await.expect_success();
     let path = format!("/incidents/{incident_id}/apparatus/{id}");

@@ -11,8 +11,8 @@ pub async fn create_apparatus(client: &Client, unit_number: &str) -> String {
 }
 
 /// Returns the application, its admin and the id of the unit E1.
-pub async fn start_with_apparatus(pool: MySqlPool) -> (TestApp, Client, String) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+pub async fn start_with_apparatus() -> (TestApp, Client, String) {
+    let (app, admin) = TestApp::start_with_admin().await;
     let id = create_apparatus(&admin, "E1").await;
     (app, admin, id)
 }

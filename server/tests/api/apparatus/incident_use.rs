@@ -5,9 +5,9 @@ async fn list_incident_ids(client: &Client, id: &str) -> Vec<Value> {
     collect_field(&list_unit_records(client, id, "incidents").await, "id")
 }
 
-#[sqlx::test]
-async fn list_merges_assignments_and_reports_newest_first(pool: MySqlPool) {
-    let (app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn list_merges_assignments_and_reports_newest_first() {
+    let (app, admin, id) = start_with_apparatus().await;
     let mut expected_ids = Vec::new();
     for index in 0..10 {
         app.clock.advance_minutes(1);
@@ -27,9 +27,9 @@ async fn list_merges_assignments_and_reports_newest_first(pool: MySqlPool) {
     assert_eq!(list_incident_ids(&admin, &id).await, expected_ids);
 }
 
-#[sqlx::test]
-async fn order_follows_an_edited_opening_time(pool: MySqlPool) {
-    let (_app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn order_follows_an_edited_opening_time() {
+    let (_app, admin, id) = start_with_apparatus().await;
     let first_id = assign_to_new_incident(&admin, &id).await;
     let second_id = assign_to_new_incident(&admin, &id).await;
 
@@ -39,9 +39,9 @@ async fn order_follows_an_edited_opening_time(pool: MySqlPool) {
     assert_eq!(list_incident_ids(&admin, &id).await, [first_id, second_id]);
 }
 
-#[sqlx::test]
-async fn voided_incident_is_omitted(pool: MySqlPool) {
-    let (_app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn voided_incident_is_omitted() {
+    let (_app, admin, id) = start_with_apparatus().await;
     let incident_id = assign_to_new_incident(&admin, &id).await;
     add_to_report(&admin, &incident_id, &id).await;
 
@@ -50,9 +50,9 @@ async fn voided_incident_is_omitted(pool: MySqlPool) {
     assert!(list_incident_ids(&admin, &id).await.is_empty());
 }
 
-#[sqlx::test]
-async fn pages_continue_through_incidents_before_1970(pool: MySqlPool) {
-    let (_app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn pages_continue_through_incidents_before_1970() {
+    let (_app, admin, id) = start_with_apparatus().await;
     for day in 1..=4 {
         let body = json!({"openedAt": format!("1965-05-0{day}T12:00:00Z")});
         let incident = admin.post_incident(body).await.expect_success();

@@ -14,9 +14,9 @@ async fn create_entry(client: &Client, id: &str) -> String {
     format!("/apparatus/{id}/maintenance/{}", get_id(&entry))
 }
 
-#[sqlx::test]
-async fn log_is_sorted_by_date_newest_first(pool: MySqlPool) {
-    let (_app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn log_is_sorted_by_date_newest_first() {
+    let (_app, admin, id) = start_with_apparatus().await;
     for date in ["2026-05-01", "2027-01-02", "2025-03-04", "2026-05-01"] {
         post_entry(&admin, &id, json!({"date": date})).await.expect_success();
     }
@@ -26,9 +26,9 @@ async fn log_is_sorted_by_date_newest_first(pool: MySqlPool) {
     assert_eq!(dates, ["2027-01-02", "2026-05-01", "2026-05-01", "2025-03-04"]);
 }
 
-#[sqlx::test]
-async fn yearly_totals_are_exact_and_cover_every_page(pool: MySqlPool) {
-    let (_app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn yearly_totals_are_exact_and_cover_every_page() {
+    let (_app, admin, id) = start_with_apparatus().await;
     create_entry(&admin, &create_apparatus(&admin, "E2").await).await;
     for (date, cost) in [("2026-01-01", Some(0.1)), ("2026-12-31", Some(0.2)), ("2027-01-01", None)]
     {
@@ -44,9 +44,9 @@ async fn yearly_totals_are_exact_and_cover_every_page(pool: MySqlPool) {
     assert_eq!(log["yearlyTotals"], expected);
 }
 
-#[sqlx::test]
-async fn invalid_values_get_a_field_error(pool: MySqlPool) {
-    let (_app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn invalid_values_get_a_field_error() {
+    let (_app, admin, id) = start_with_apparatus().await;
     let path = create_entry(&admin, &id).await;
 
     for (field, value, code) in [
@@ -59,9 +59,9 @@ async fn invalid_values_get_a_field_error(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn repeated_id_returns_the_stored_entry(pool: MySqlPool) {
-    let (app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn repeated_id_returns_the_stored_entry() {
+    let (app, admin, id) = start_with_apparatus().await;
     let entry = post_entry(&admin, &id, json!({"id": Uuid::now_v7()})).await.expect_success();
 
     let repeated = post_entry(&admin, &id, json!({"id": entry["id"], "cost": 1})).await;
@@ -70,9 +70,9 @@ async fn repeated_id_returns_the_stored_entry(pool: MySqlPool) {
     assert_eq!(app.list_activity_actions(&id).await[1..], ["maintenance_recorded"]);
 }
 
-#[sqlx::test]
-async fn patch_changes_only_the_given_fields(pool: MySqlPool) {
-    let (_app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn patch_changes_only_the_given_fields() {
+    let (_app, admin, id) = start_with_apparatus().await;
     let path = create_entry(&admin, &id).await;
     let entry = list_unit_records(&admin, &id, "maintenance").await[0].take();
     let changes = json!({"date": "2027-01-02", "cost": null});
@@ -82,18 +82,18 @@ async fn patch_changes_only_the_given_fields(pool: MySqlPool) {
     assert_eq!(list_unit_records(&admin, &id, "maintenance").await[0], merge_json(entry, changes));
 }
 
-#[sqlx::test]
-async fn deleted_entry_leaves_the_log(pool: MySqlPool) {
-    let (_app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn deleted_entry_leaves_the_log() {
+    let (_app, admin, id) = start_with_apparatus().await;
 
     admin.delete(&create_entry(&admin, &id).await).await.expect_success();
 
     assert_eq!(list_unit_records(&admin, &id, "maintenance").await, json!([]));
 }
 
-#[sqlx::test]
-async fn entry_of_another_department_returns_404(pool: MySqlPool) {
-    let (app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn entry_of_another_department_returns_404() {
+    let (app, admin, id) = start_with_apparatus().await;
     let other = app.create_admin().await;
     let path = create_entry(&admin, &id).await;
 

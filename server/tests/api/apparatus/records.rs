@@ -4,9 +4,9 @@ use uuid::Uuid;
 use super::helpers::*;
 use crate::support::*;
 
-#[sqlx::test]
-async fn new_unit_is_in_service_and_due_for_a_check(pool: MySqlPool) {
-    let (_app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn new_unit_is_in_service_and_due_for_a_check() {
+    let (_app, admin, id) = start_with_apparatus().await;
 
     let unit = get_apparatus(&admin, &id).await;
 
@@ -14,9 +14,9 @@ async fn new_unit_is_in_service_and_due_for_a_check(pool: MySqlPool) {
     assert_eq!(unit["isCheckDue"], true);
 }
 
-#[sqlx::test]
-async fn concurrent_creates_with_one_id_store_one_unit(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn concurrent_creates_with_one_id_store_one_unit() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let id = Uuid::now_v7().to_string();
 
     for response in join_all((0..3).map(|_| post_apparatus(&admin, json!({"id": id})))).await {
@@ -26,9 +26,9 @@ async fn concurrent_creates_with_one_id_store_one_unit(pool: MySqlPool) {
     assert_eq!(app.list_activity_actions(&id).await, ["apparatus_created"]);
 }
 
-#[sqlx::test]
-async fn duplicate_unit_number_gets_a_field_error(pool: MySqlPool) {
-    let (_app, admin, _id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn duplicate_unit_number_gets_a_field_error() {
+    let (_app, admin, _id) = start_with_apparatus().await;
     let path = format!("/apparatus/{}", create_apparatus(&admin, "E2").await);
     let body = json!({"unitNumber": " e1 "});
 
@@ -36,9 +36,9 @@ async fn duplicate_unit_number_gets_a_field_error(pool: MySqlPool) {
     admin.patch(&path, body).await.assert_field_error("unitNumber", "duplicate");
 }
 
-#[sqlx::test]
-async fn each_department_has_its_own_unit_numbers(pool: MySqlPool) {
-    let (app, _admin, _id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn each_department_has_its_own_unit_numbers() {
+    let (app, _admin, _id) = start_with_apparatus().await;
     let other = app.create_admin().await;
 
     create_apparatus(&other, "E1").await;
@@ -46,9 +46,9 @@ async fn each_department_has_its_own_unit_numbers(pool: MySqlPool) {
     assert_eq!(list_unit_numbers(&other, "").await, ["E1"]);
 }
 
-#[sqlx::test]
-async fn patch_changes_only_the_given_fields(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn patch_changes_only_the_given_fields() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let fields = json!({"vin": "4P1CA01", "stationId": create_station(&admin, "North").await});
     let unit = post_apparatus(&admin, fields).await.expect_success();
     let changes = json!({"status": "out_of_service", "vin": null});
@@ -59,9 +59,9 @@ async fn patch_changes_only_the_given_fields(pool: MySqlPool) {
     assert_eq!(response.expect_success(), merge_json(unit, changes));
 }
 
-#[sqlx::test]
-async fn list_sorts_unit_numbers_numerically(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn list_sorts_unit_numbers_numerically() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     for unit_number in ["L1", "E10", "Boat", "e2", "101", "E2B", "21"] {
         create_apparatus(&admin, unit_number).await;
     }
@@ -71,9 +71,9 @@ async fn list_sorts_unit_numbers_numerically(pool: MySqlPool) {
     assert_eq!(unit_numbers, ["21", "101", "Boat", "e2", "E2B", "E10", "L1"]);
 }
 
-#[sqlx::test]
-async fn each_filter_selects_its_units(pool: MySqlPool) {
-    let (_app, admin, _id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn each_filter_selects_its_units() {
+    let (_app, admin, _id) = start_with_apparatus().await;
     let station_id = create_station(&admin, "North").await;
     let fields = json!({"unitNumber": "T_7", "kind": "Tanker", "vin": "4P1CA01",
                         "status": "retired", "stationId": station_id});
@@ -91,9 +91,9 @@ async fn each_filter_selects_its_units(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn station_of_another_department_gets_a_field_error(pool: MySqlPool) {
-    let (app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn station_of_another_department_gets_a_field_error() {
+    let (app, admin, id) = start_with_apparatus().await;
     let station_id = create_station(&app.create_admin().await, "North").await;
     let body = json!({"unitNumber": "E2", "stationId": station_id});
 
@@ -104,9 +104,9 @@ async fn station_of_another_department_gets_a_field_error(pool: MySqlPool) {
     updated.assert_field_error("stationId", "unknown_reference");
 }
 
-#[sqlx::test]
-async fn unit_of_another_department_returns_404(pool: MySqlPool) {
-    let (app, _admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn unit_of_another_department_returns_404() {
+    let (app, _admin, id) = start_with_apparatus().await;
     let other = app.create_admin().await;
     let path = format!("/apparatus/{id}");
     let body = json!({"name": "Axe", "items": [], "date": "2027-01-01", "description": "Oil"});
@@ -130,9 +130,9 @@ async fn unit_of_another_department_returns_404(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn unit_of_a_removed_station_has_no_station(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn unit_of_a_removed_station_has_no_station() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let station_id = create_station(&admin, "North").await;
     let unit = post_apparatus(&admin, json!({"stationId": station_id})).await.expect_success();
 

@@ -10,9 +10,9 @@ async fn get_preview(client: &Client, id: &str) -> Value {
     client.get(&format!("/apparatus/{id}/removal-preview")).await.expect_success()
 }
 
-#[sqlx::test]
-async fn used_unit_leaves_the_list_and_stays_on_its_incident(pool: MySqlPool) {
-    let (_app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn used_unit_leaves_the_list_and_stays_on_its_incident() {
+    let (_app, admin, id) = start_with_apparatus().await;
     let incident_id = assign_to_new_incident(&admin, &id).await;
 
     remove_apparatus(&admin, &id).await;
@@ -23,9 +23,9 @@ async fn used_unit_leaves_the_list_and_stays_on_its_incident(pool: MySqlPool) {
     assert_eq!(unit["removedAt"], "2027-01-09T18:00:00Z");
 }
 
-#[sqlx::test]
-async fn number_of_a_removed_unit_can_be_reused(pool: MySqlPool) {
-    let (_app, admin, old_id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn number_of_a_removed_unit_can_be_reused() {
+    let (_app, admin, old_id) = start_with_apparatus().await;
     let incident_id = assign_to_new_incident(&admin, &old_id).await;
     remove_apparatus(&admin, &old_id).await;
 
@@ -35,9 +35,9 @@ async fn number_of_a_removed_unit_can_be_reused(pool: MySqlPool) {
     assert_eq!(collect_field(&admin.get_incident(&incident_id).await["apparatus"], "id"), [old_id]);
 }
 
-#[sqlx::test]
-async fn unit_listed_only_on_a_report_counts_as_used(pool: MySqlPool) {
-    let (_app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn unit_listed_only_on_a_report_counts_as_used() {
+    let (_app, admin, id) = start_with_apparatus().await;
     add_to_report(&admin, &admin.open_incident().await, &id).await;
     assert_eq!(get_preview(&admin, &id).await["isUsed"], true);
 
@@ -46,9 +46,9 @@ async fn unit_listed_only_on_a_report_counts_as_used(pool: MySqlPool) {
     assert_eq!(get_apparatus(&admin, &id).await["removedAt"], "2027-01-09T18:00:00Z");
 }
 
-#[sqlx::test]
-async fn unused_unit_is_deleted_with_the_logs_that_its_preview_counts(pool: MySqlPool) {
-    let (_app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn unused_unit_is_deleted_with_the_logs_that_its_preview_counts() {
+    let (_app, admin, id) = start_with_apparatus().await;
     let item_id = create_item(&admin, &id, "Axe").await;
     for result in ["ok", "missing"] {
         report_item(&admin, &id, json!({"itemId": item_id, "result": result})).await;
@@ -66,9 +66,9 @@ async fn unused_unit_is_deleted_with_the_logs_that_its_preview_counts(pool: MySq
     admin.get(&format!("/apparatus/{id}")).await.assert_problem(404, "not_found");
 }
 
-#[sqlx::test]
-async fn repeated_removal_of_a_used_unit_writes_one_activity_entry(pool: MySqlPool) {
-    let (app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn repeated_removal_of_a_used_unit_writes_one_activity_entry() {
+    let (app, admin, id) = start_with_apparatus().await;
     assign_to_new_incident(&admin, &id).await;
 
     remove_apparatus(&admin, &id).await;
@@ -77,9 +77,9 @@ async fn repeated_removal_of_a_used_unit_writes_one_activity_entry(pool: MySqlPo
     assert_eq!(app.list_activity_actions(&id).await, ["apparatus_created", "apparatus_removed"]);
 }
 
-#[sqlx::test]
-async fn removed_unit_refuses_edits_and_new_assignments(pool: MySqlPool) {
-    let (_app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn removed_unit_refuses_edits_and_new_assignments() {
+    let (_app, admin, id) = start_with_apparatus().await;
     assign_to_new_incident(&admin, &id).await;
     remove_apparatus(&admin, &id).await;
 
@@ -92,9 +92,9 @@ async fn removed_unit_refuses_edits_and_new_assignments(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn times_of_a_removed_unit_can_be_corrected_after_the_close(pool: MySqlPool) {
-    let (_app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn times_of_a_removed_unit_can_be_corrected_after_the_close() {
+    let (_app, admin, id) = start_with_apparatus().await;
     let incident_id = assign_to_new_incident(&admin, &id).await;
     admin.force_close_incident(&incident_id).await;
     remove_apparatus(&admin, &id).await;
@@ -105,9 +105,9 @@ async fn times_of_a_removed_unit_can_be_corrected_after_the_close(pool: MySqlPoo
     assert_eq!(incident["apparatus"][0]["clearedAt"], "2027-01-09T18:00:00Z");
 }
 
-#[sqlx::test]
-async fn removal_that_races_an_assignment_loses_no_history(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn removal_that_races_an_assignment_loses_no_history() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
     let mut assigned_ids = Vec::new();
 

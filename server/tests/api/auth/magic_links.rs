@@ -1,14 +1,14 @@
 use futures_util::future::join_all;
-use watchdesk_server::auth::jobs::delete_expired_link_tokens;
+use watchdesk_server::delete_expired_link_tokens;
 
 use super::*;
 use crate::account::{get_account, verify_email};
 
 const NEW_EMAIL: &str = "new.member@example.org";
 
-#[sqlx::test]
-async fn request_answers_known_and_unknown_addresses_alike(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn request_answers_known_and_unknown_addresses_alike() {
+    let app = TestApp::start().await;
     let user = app.create_user("Test User").await;
 
     for email in [&user.email, NEW_EMAIL] {
@@ -18,9 +18,9 @@ async fn request_answers_known_and_unknown_addresses_alike(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn magic_link_signs_in_to_the_existing_account(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn magic_link_signs_in_to_the_existing_account() {
+    let app = TestApp::start().await;
     let user = app.create_user("Test User").await;
     let expected_id = get_id(&get_account(&user).await);
 
@@ -29,9 +29,9 @@ async fn magic_link_signs_in_to_the_existing_account(pool: MySqlPool) {
     assert_eq!(get_account(&client).await["id"], expected_id);
 }
 
-#[sqlx::test]
-async fn magic_link_creates_a_verified_account_that_requires_a_name(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn magic_link_creates_a_verified_account_that_requires_a_name() {
+    let app = TestApp::start().await;
 
     let account = get_account(&sign_in_by_magic_link(&app, NEW_EMAIL).await).await;
 
@@ -48,9 +48,9 @@ async fn magic_link_creates_a_verified_account_that_requires_a_name(pool: MySqlP
     assert_eq!(account, expected);
 }
 
-#[sqlx::test]
-async fn concurrent_redemptions_of_one_token_start_one_session(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn concurrent_redemptions_of_one_token_start_one_session() {
+    let app = TestApp::start().await;
     let token = create_magic_token(&app, NEW_EMAIL).await;
 
     let mut responses = join_all((0..10).map(|_| redeem_magic_token(&app, &token))).await;
@@ -60,9 +60,9 @@ async fn concurrent_redemptions_of_one_token_start_one_session(pool: MySqlPool) 
     responses[1..].iter().for_each(|response| response.assert_problem(401, "invalid_link"));
 }
 
-#[sqlx::test]
-async fn magic_link_expires_after_15_minutes(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn magic_link_expires_after_15_minutes() {
+    let app = TestApp::start().await;
     let token = create_magic_token(&app, NEW_EMAIL).await;
 
     app.clock.advance_minutes(15);
@@ -70,9 +70,9 @@ async fn magic_link_expires_after_15_minutes(pool: MySqlPool) {
     redeem_magic_token(&app, &token).await.assert_problem(401, "invalid_link");
 }
 
-#[sqlx::test]
-async fn token_is_stored_as_its_hash(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn token_is_stored_as_its_hash() {
+    let app = TestApp::start().await;
     let token = create_magic_token(&app, NEW_EMAIL).await;
 
     let query = sqlx::query_scalar("SELECT token_hash = UNHEX(SHA2(?, 256)) FROM link_tokens");
@@ -81,10 +81,10 @@ async fn token_is_stored_as_its_hash(pool: MySqlPool) {
     assert!(is_hashed);
 }
 
-#[sqlx::test]
-async fn loading_the_mailed_link_leaves_the_token_valid(pool: MySqlPool) {
+#[tokio::test]
+async fn loading_the_mailed_link_leaves_the_token_valid() {
     let variables = [("PUBLIC_URL", "https://example.org/records/")];
-    let app = TestApp::start_with_variables(pool, &variables).await;
+    let app = TestApp::start_with_variables(&variables).await;
     let token = create_magic_token(&app, NEW_EMAIL).await;
     let mails = app.smtp_server.wait_for_mails(NEW_EMAIL, MAGIC_LINK_SUBJECT, 1).await;
     let mut lines = mails[0].body.lines();
@@ -97,9 +97,9 @@ async fn loading_the_mailed_link_leaves_the_token_valid(pool: MySqlPool) {
     assert_eq!(redeem_magic_token(&app, &token).await.status, 200);
 }
 
-#[sqlx::test]
-async fn link_pages_name_their_app_route_and_the_server(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn link_pages_name_their_app_route_and_the_server() {
+    let app = TestApp::start().await;
 
     for route in ["magic-link", "verify-email"] {
         let page = app.create_anonymous_client().get(&format!("/links/{route}")).await;
@@ -109,9 +109,9 @@ async fn link_pages_name_their_app_route_and_the_server(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn magic_link_revokes_the_sessions_of_an_unverified_account(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn magic_link_revokes_the_sessions_of_an_unverified_account() {
+    let app = TestApp::start().await;
     let registrant = app.create_user("Test User").await;
 
     sign_in_by_magic_link(&app, &registrant.email).await;
@@ -119,9 +119,9 @@ async fn magic_link_revokes_the_sessions_of_an_unverified_account(pool: MySqlPoo
     registrant.get("/account").await.assert_problem(401, "unauthenticated");
 }
 
-#[sqlx::test]
-async fn magic_link_removes_the_password_of_an_unverified_account(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn magic_link_removes_the_password_of_an_unverified_account() {
+    let app = TestApp::start().await;
     let email = app.create_user("Test User").await.email;
 
     let owner = sign_in_by_magic_link(&app, &email).await;
@@ -130,9 +130,9 @@ async fn magic_link_removes_the_password_of_an_unverified_account(pool: MySqlPoo
     assert_eq!(get_account(&owner).await["newPasswordRequired"], true);
 }
 
-#[sqlx::test]
-async fn password_requests_in_progress_do_not_outlive_a_magic_link(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn password_requests_in_progress_do_not_outlive_a_magic_link() {
+    let app = TestApp::start().await;
     let registrant = app.create_user("Test User").await;
     let email = &registrant.email;
     let token = create_magic_token(&app, email).await;
@@ -150,9 +150,9 @@ async fn password_requests_in_progress_do_not_outlive_a_magic_link(pool: MySqlPo
     assert_eq!(query.fetch_one(&app.state.pool).await.unwrap(), 1);
 }
 
-#[sqlx::test]
-async fn magic_link_keeps_the_password_and_sessions_of_a_verified_account(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn magic_link_keeps_the_password_and_sessions_of_a_verified_account() {
+    let app = TestApp::start().await;
     let user = app.create_user("Test User").await;
     verify_email(&app, &user).await;
 
@@ -162,9 +162,9 @@ async fn magic_link_keeps_the_password_and_sessions_of_a_verified_account(pool: 
     assert_eq!(sign_in(&app, &user.email, TEST_PASSWORD).await.status, 200);
 }
 
-#[sqlx::test]
-async fn cleanup_job_deletes_only_expired_tokens(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn cleanup_job_deletes_only_expired_tokens() {
+    let app = TestApp::start().await;
     for email in ["expired@example.org", NEW_EMAIL] {
         request_magic_link(&app, email).await.expect_success();
         app.clock.advance_minutes(14);

@@ -1,6 +1,6 @@
 use chrono::TimeDelta;
 use reqwest::Method;
-use watchdesk_server::auth::jobs::delete_expired_sessions;
+use watchdesk_server::delete_expired_sessions;
 
 use super::sign_in;
 use crate::support::*;
@@ -21,67 +21,67 @@ async fn send_with_token(app: &TestApp, token: &Value) -> TestResponse {
     TestResponse::receive(request.bearer_auth(token.as_str().unwrap())).await
 }
 
-async fn start_with_session(pool: MySqlPool) -> (TestApp, Value) {
-    let app = TestApp::start(pool).await;
+async fn start_with_session() -> (TestApp, Value) {
+    let app = TestApp::start().await;
     let session = sign_up(&app, json!({})).await.expect_success();
     (app, session)
 }
 
-#[sqlx::test]
-async fn sign_up_returns_a_valid_access_token(pool: MySqlPool) {
-    let (app, session) = start_with_session(pool).await;
+#[tokio::test]
+async fn sign_up_returns_a_valid_access_token() {
+    let (app, session) = start_with_session().await;
 
     assert_eq!(send_with_token(&app, &session["accessToken"]).await.status, 200);
 }
 
-#[sqlx::test]
-async fn sign_up_rejects_a_registered_email_in_another_case(pool: MySqlPool) {
-    let (app, _) = start_with_session(pool).await;
+#[tokio::test]
+async fn sign_up_rejects_a_registered_email_in_another_case() {
+    let (app, _) = start_with_session().await;
 
     let response = sign_up(&app, json!({"email": " Chief@Example.org"})).await;
 
     response.assert_problem(409, "email_taken");
 }
 
-#[sqlx::test]
-async fn sign_up_treats_an_accented_domain_as_another_email(pool: MySqlPool) {
-    let (app, _) = start_with_session(pool).await;
+#[tokio::test]
+async fn sign_up_treats_an_accented_domain_as_another_email() {
+    let (app, _) = start_with_session().await;
 
     let response = sign_up(&app, json!({"email": "chief@exämple.org"})).await;
 
     assert_eq!(response.status, 201);
 }
 
-#[sqlx::test]
-async fn sign_up_rejects_a_password_of_7_characters(pool: MySqlPool) {
-    let (app, _) = start_with_session(pool).await;
+#[tokio::test]
+async fn sign_up_rejects_a_password_of_7_characters() {
+    let (app, _) = start_with_session().await;
 
     let response = sign_up(&app, json!({"email": "new@example.org", "password": "1234567"})).await;
 
     response.assert_field_error("password", "invalid_value");
 }
 
-#[sqlx::test]
-async fn sign_in_returns_the_registered_user(pool: MySqlPool) {
-    let (app, session) = start_with_session(pool).await;
+#[tokio::test]
+async fn sign_in_returns_the_registered_user() {
+    let (app, session) = start_with_session().await;
 
     let signed_in = sign_in(&app, "CHIEF@example.org", TEST_PASSWORD).await.expect_success();
 
     assert_eq!(signed_in["user"], session["user"]);
 }
 
-#[sqlx::test]
-async fn sign_in_rejects_an_incorrect_password(pool: MySqlPool) {
-    let (app, _) = start_with_session(pool).await;
+#[tokio::test]
+async fn sign_in_rejects_an_incorrect_password() {
+    let (app, _) = start_with_session().await;
 
     let response = sign_in(&app, "chief@example.org", "incorrect password").await;
 
     response.assert_problem(401, "invalid_credentials");
 }
 
-#[sqlx::test]
-async fn sign_in_answers_an_unknown_email_like_an_incorrect_password(pool: MySqlPool) {
-    let (app, _) = start_with_session(pool).await;
+#[tokio::test]
+async fn sign_in_answers_an_unknown_email_like_an_incorrect_password() {
+    let (app, _) = start_with_session().await;
 
     let unknown = sign_in(&app, "unknown@example.org", TEST_PASSWORD).await;
     let incorrect = sign_in(&app, "chief@example.org", "incorrect password").await;
@@ -89,25 +89,25 @@ async fn sign_in_answers_an_unknown_email_like_an_incorrect_password(pool: MySql
     assert_eq!(unknown.body, incorrect.body);
 }
 
-#[sqlx::test]
-async fn access_token_expires_after_15_minutes(pool: MySqlPool) {
-    let (app, session) = start_with_session(pool).await;
+#[tokio::test]
+async fn access_token_expires_after_15_minutes() {
+    let (app, session) = start_with_session().await;
 
     app.clock.advance_minutes(15);
 
     send_with_token(&app, &session["accessToken"]).await.assert_problem(401, "unauthenticated");
 }
 
-#[sqlx::test]
-async fn refresh_token_is_not_an_access_token(pool: MySqlPool) {
-    let (app, session) = start_with_session(pool).await;
+#[tokio::test]
+async fn refresh_token_is_not_an_access_token() {
+    let (app, session) = start_with_session().await;
 
     send_with_token(&app, &session["refreshToken"]).await.assert_problem(401, "unauthenticated");
 }
 
-#[sqlx::test]
-async fn refresh_replaces_an_expired_access_token(pool: MySqlPool) {
-    let (app, session) = start_with_session(pool).await;
+#[tokio::test]
+async fn refresh_replaces_an_expired_access_token() {
+    let (app, session) = start_with_session().await;
     app.clock.advance_by(TimeDelta::days(90));
 
     let refreshed = refresh_session(&app, &session).await.expect_success();
@@ -115,9 +115,9 @@ async fn refresh_replaces_an_expired_access_token(pool: MySqlPool) {
     assert_eq!(send_with_token(&app, &refreshed["accessToken"]).await.status, 200);
 }
 
-#[sqlx::test]
-async fn refresh_can_be_retried_after_a_lost_response(pool: MySqlPool) {
-    let (app, session) = start_with_session(pool).await;
+#[tokio::test]
+async fn refresh_can_be_retried_after_a_lost_response() {
+    let (app, session) = start_with_session().await;
     refresh_session(&app, &session).await.expect_success();
 
     let retried = refresh_session(&app, &session).await.expect_success();
@@ -125,9 +125,9 @@ async fn refresh_can_be_retried_after_a_lost_response(pool: MySqlPool) {
     assert_eq!(refresh_session(&app, &retried).await.status, 200);
 }
 
-#[sqlx::test]
-async fn refresh_with_a_superseded_token_revokes_the_session(pool: MySqlPool) {
-    let (app, session) = start_with_session(pool).await;
+#[tokio::test]
+async fn refresh_with_a_superseded_token_revokes_the_session() {
+    let (app, session) = start_with_session().await;
     let second = refresh_session(&app, &session).await.expect_success();
     let third = refresh_session(&app, &second).await.expect_success();
 
@@ -136,9 +136,9 @@ async fn refresh_with_a_superseded_token_revokes_the_session(pool: MySqlPool) {
     refresh_session(&app, &third).await.assert_problem(401, "unauthenticated");
 }
 
-#[sqlx::test]
-async fn sign_out_revokes_both_tokens(pool: MySqlPool) {
-    let (app, session) = start_with_session(pool).await;
+#[tokio::test]
+async fn sign_out_revokes_both_tokens() {
+    let (app, session) = start_with_session().await;
 
     app.create_session_client(&session).post("/auth/logout", json!({})).await.expect_success();
 
@@ -146,9 +146,9 @@ async fn sign_out_revokes_both_tokens(pool: MySqlPool) {
     assert_eq!(refresh_session(&app, &session).await.status, 401);
 }
 
-#[sqlx::test]
-async fn cleanup_job_deletes_only_expired_sessions(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn cleanup_job_deletes_only_expired_sessions() {
+    let app = TestApp::start().await;
     let expired_user = app.create_user("Expired User").await;
     app.clock.advance_by(TimeDelta::days(2));
     let current_user = app.create_user("Current User").await;

@@ -4,9 +4,9 @@ use super::support::*;
 use crate::members::deactivate_member;
 use crate::support::*;
 
-#[sqlx::test]
-async fn expiry_boundaries_follow_the_department_date(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn expiry_boundaries_follow_the_department_date() {
+    let app = TestApp::start().await;
     // 2027-01-10T10:30Z, when one zone's date is ahead of the UTC date and the other's is behind.
     app.clock.advance_minutes(16 * 60 + 30);
 
@@ -30,9 +30,9 @@ async fn expiry_boundaries_follow_the_department_date(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn pages_continue_across_equal_and_missing_expiry_dates(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn pages_continue_across_equal_and_missing_expiry_dates() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let (early, late) = (Some("2027-06-01"), Some("2028-06-01"));
     for (name, expires_on) in [("A", None), ("B", late), ("C", None), ("D", late), ("E", early)] {
         create_certification(&admin, &admin, json!({"name": name, "expiresOn": expires_on})).await;
@@ -41,9 +41,9 @@ async fn pages_continue_across_equal_and_missing_expiry_dates(pool: MySqlPool) {
     assert_eq!(list_field(&admin, "limit=1", "name").await, ["E", "B", "D", "A", "C"]);
 }
 
-#[sqlx::test]
-async fn filters_limit_the_list_and_the_counts(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn filters_limit_the_list_and_the_counts() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let ana = app.create_named_member(&admin, "responder", "Ana Ruiz").await;
     create_certification(&admin, &admin, json!({})).await;
     create_certification(&admin, &ana, json!({"name": "CPR", "issuer": "100% Heart"})).await;
@@ -55,9 +55,9 @@ async fn filters_limit_the_list_and_the_counts(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn deactivated_holder_is_listed_only_on_request(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn deactivated_holder_is_listed_only_on_request() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let responder = app.create_member(&admin, "responder").await;
     create_certification(&admin, &responder, json!({})).await;
     deactivate_member(&admin, &responder.member_id).await;
@@ -69,9 +69,9 @@ async fn deactivated_holder_is_listed_only_on_request(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn suggestions_are_distinct_matches_with_the_most_used_first(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn suggestions_are_distinct_matches_with_the_most_used_first() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let firefighter = ("Firefighter I", "State Fire Academy");
     for (name, issuer) in [("CPR", "Red Cross"), firefighter, firefighter] {
         create_certification(&admin, &admin, json!({"name": name, "issuer": issuer})).await;

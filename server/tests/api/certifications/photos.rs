@@ -2,9 +2,9 @@ use super::support::*;
 use crate::media::{get_media_status, upload_image};
 use crate::support::*;
 
-#[sqlx::test]
-async fn update_keeps_replaces_or_clears_the_photo(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn update_keeps_replaces_or_clears_the_photo() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let (first_key, second_key) = (upload_image(&admin).await, upload_image(&admin).await);
     let path = create_certification(&admin, &admin, json!({"photoKey": first_key})).await;
     let steps = [
@@ -18,9 +18,9 @@ async fn update_keeps_replaces_or_clears_the_photo(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn renewal_and_previous_certification_each_keep_their_photo(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn renewal_and_previous_certification_each_keep_their_photo() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let keys = [upload_image(&admin).await, upload_image(&admin).await];
     let path = create_certification(&admin, &admin, json!({"photoKey": keys[0]})).await;
 
@@ -29,9 +29,9 @@ async fn renewal_and_previous_certification_each_keep_their_photo(pool: MySqlPoo
     assert_eq!(list_field(&admin, "includeHistory=true", "photoKey").await, keys);
 }
 
-#[sqlx::test]
-async fn photo_from_another_department_is_rejected_and_nothing_is_stored(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn photo_from_another_department_is_rejected_and_nothing_is_stored() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let key = upload_image(&app.create_admin().await).await;
 
     let response = post_certification(&admin, &admin, json!({"photoKey": key})).await;
@@ -40,9 +40,9 @@ async fn photo_from_another_department_is_rejected_and_nothing_is_stored(pool: M
     assert_eq!(get_counts(&admin, "").await, [0, 0, 0]);
 }
 
-#[sqlx::test]
-async fn deleting_a_certification_detaches_its_photo(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn deleting_a_certification_detaches_its_photo() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let officer = app.create_member(&admin, "training_officer").await;
     let key = upload_image(&admin).await;
     let path = create_certification(&admin, &officer, json!({"photoKey": key})).await;

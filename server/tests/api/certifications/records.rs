@@ -4,9 +4,9 @@ use uuid::Uuid;
 use super::support::*;
 use crate::support::*;
 
-#[sqlx::test]
-async fn certification_expiring_in_30_days_warns_and_is_in_the_expiring_filter(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn certification_expiring_in_30_days_warns_and_is_in_the_expiring_filter() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let officer = app.create_member(&admin, "training_officer").await;
 
     let certification = post_certification(&officer, &admin, json!({})).await.expect_success();
@@ -28,9 +28,9 @@ async fn certification_expiring_in_30_days_warns_and_is_in_the_expiring_filter(p
     assert_eq!(officer.list_all_items("/certifications?expiry=expiring").await, json!([expected]));
 }
 
-#[sqlx::test]
-async fn expiry_before_the_issue_date_is_a_field_error_on_every_write(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn expiry_before_the_issue_date_is_a_field_error_on_every_write() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let path = create_certification(&admin, &admin, json!({})).await;
     let early_expiry = json!({"expiresOn": "2025-02-07"});
 
@@ -46,16 +46,16 @@ async fn expiry_before_the_issue_date_is_a_field_error_on_every_write(pool: MySq
     }
 }
 
-#[sqlx::test]
-async fn expiry_on_the_issue_date_is_accepted(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn expiry_on_the_issue_date_is_accepted() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     post_certification(&admin, &admin, json!({"expiresOn": "2025-02-08"})).await.expect_success();
 }
 
-#[sqlx::test]
-async fn holder_from_another_department_is_a_field_error(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn holder_from_another_department_is_a_field_error() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let other_admin = app.create_admin().await;
 
     let response = post_certification(&admin, &other_admin, json!({})).await;
@@ -63,9 +63,9 @@ async fn holder_from_another_department_is_a_field_error(pool: MySqlPool) {
     response.assert_field_error("memberId", "unknown_reference");
 }
 
-#[sqlx::test]
-async fn create_sent_three_times_stores_one_certification(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn create_sent_three_times_stores_one_certification() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let id = Uuid::now_v7().to_string();
 
     join_all((0..3).map(|_| create_certification(&admin, &admin, json!({"id": id})))).await;
@@ -74,9 +74,9 @@ async fn create_sent_three_times_stores_one_certification(pool: MySqlPool) {
     assert_eq!(app.list_activity_actions(&id).await, ["certification_added"]);
 }
 
-#[sqlx::test]
-async fn update_changes_only_the_field_sent(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn update_changes_only_the_field_sent() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let path = create_certification(&admin, &admin, json!({})).await;
     let mut expected = admin.get(&path).await.expect_success();
     let changes =
@@ -88,9 +88,9 @@ async fn update_changes_only_the_field_sent(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn null_clears_the_expiry_date(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn null_clears_the_expiry_date() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let path = create_certification(&admin, &admin, json!({})).await;
 
     let certification = admin.patch(&path, json!({"expiresOn": null})).await.expect_success();
@@ -99,9 +99,9 @@ async fn null_clears_the_expiry_date(pool: MySqlPool) {
     assert_eq!(certification["expiryState"], "valid");
 }
 
-#[sqlx::test]
-async fn each_change_writes_an_activity_entry(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn each_change_writes_an_activity_entry() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let id = Uuid::now_v7().to_string();
 
     let path = create_certification(&admin, &admin, json!({"id": id})).await;
@@ -112,9 +112,9 @@ async fn each_change_writes_an_activity_entry(pool: MySqlPool) {
     assert_eq!(app.list_activity_actions(&id).await, expected);
 }
 
-#[sqlx::test]
-async fn member_without_permission_reads_only_their_own_certifications(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn member_without_permission_reads_only_their_own_certifications() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let other_path = create_certification(&admin, &admin, json!({})).await;
 
     for role in ["responder", "dispatcher"] {
@@ -128,9 +128,9 @@ async fn member_without_permission_reads_only_their_own_certifications(pool: MyS
     }
 }
 
-#[sqlx::test]
-async fn certification_of_another_department_is_not_found(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn certification_of_another_department_is_not_found() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let other_admin = app.create_admin().await;
     let path = create_certification(&other_admin, &other_admin, json!({})).await;
 

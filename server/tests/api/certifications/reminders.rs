@@ -2,7 +2,7 @@ use chrono::{DateTime, TimeDelta, Utc};
 use futures_util::future::join_all;
 use tokio::io::AsyncWriteExt;
 use tokio::net::TcpListener;
-use watchdesk_server::certifications::jobs::send_expiry_reminders;
+use watchdesk_server::send_expiry_reminders;
 
 use super::support::*;
 use crate::account::verify_email;
@@ -37,9 +37,9 @@ async fn start_unavailable_smtp_server() -> String {
     url
 }
 
-#[sqlx::test]
-async fn reminders_are_sent_once_at_60_days_and_once_on_the_expiry_date(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn reminders_are_sent_once_at_60_days_and_once_on_the_expiry_date() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let holder = create_verified_member(&app, &admin, "responder").await;
     create_certification(&admin, &holder, json!({"expiresOn": "2027-03-11"})).await;
     // Chicago's date changes at 06:00Z.
@@ -60,9 +60,9 @@ async fn reminders_are_sent_once_at_60_days_and_once_on_the_expiry_date(pool: My
     }
 }
 
-#[sqlx::test]
-async fn holder_digest_has_their_own_and_training_officer_digest_has_all(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn holder_digest_has_their_own_and_training_officer_digest_has_all() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let holder = create_verified_member(&app, &admin, "responder").await;
     let officer = create_verified_member(&app, &admin, "training_officer").await;
     create_certification(&admin, &holder, json!({})).await;
@@ -83,11 +83,11 @@ async fn holder_digest_has_their_own_and_training_officer_digest_has_all(pool: M
     assert_eq!(list_digests(&app, &officer).await, [officer_digest]);
 }
 
-#[sqlx::test]
-async fn concurrent_runs_on_two_instances_mail_once(pool: MySqlPool) {
-    let (first_app, admin) = TestApp::start_with_admin(pool.clone()).await;
+#[tokio::test]
+async fn concurrent_runs_on_two_instances_mail_once() {
+    let (first_app, admin) = TestApp::start_with_admin().await;
     let variables = [("SMTP_URL", first_app.smtp_server.url.as_str())];
-    let second_app = TestApp::start_with_variables(pool, &variables).await;
+    let second_app = TestApp::start_with_variables(&variables).await;
     let holder = create_verified_member(&first_app, &admin, "responder").await;
     let officer = create_verified_member(&first_app, &admin, "training_officer").await;
     create_certification(&admin, &holder, json!({})).await;
@@ -98,13 +98,13 @@ async fn concurrent_runs_on_two_instances_mail_once(pool: MySqlPool) {
     assert_eq!(list_digests(&first_app, &officer).await.len(), 1);
 }
 
-#[sqlx::test]
-async fn failed_delivery_is_retried_by_a_later_run(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool.clone()).await;
+#[tokio::test]
+async fn failed_delivery_is_retried_by_a_later_run() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let holder = create_verified_member(&app, &admin, "responder").await;
     create_certification(&admin, &holder, json!({"expiresOn": "2027-01-09"})).await;
     let smtp_url = start_unavailable_smtp_server().await;
-    let failing_app = TestApp::start_with_variables(pool, &[("SMTP_URL", &smtp_url)]).await;
+    let failing_app = TestApp::start_with_variables(&[("SMTP_URL", &smtp_url)]).await;
 
     run_job(&failing_app).await;
     app.clock.advance_by(TimeDelta::days(2));
@@ -113,9 +113,9 @@ async fn failed_delivery_is_retried_by_a_later_run(pool: MySqlPool) {
     assert_eq!(list_digests(&app, &holder).await.len(), 1);
 }
 
-#[sqlx::test]
-async fn failure_for_one_recipient_neither_blocks_nor_repeats_another(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn failure_for_one_recipient_neither_blocks_nor_repeats_another() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let holder = create_verified_member(&app, &admin, "responder").await;
     let officer = create_verified_member(&app, &admin, "training_officer").await;
     create_certification(&admin, &holder, json!({})).await;
@@ -131,9 +131,9 @@ async fn failure_for_one_recipient_neither_blocks_nor_repeats_another(pool: MySq
     assert_eq!(list_digests(&app, &officer).await.len(), 1);
 }
 
-#[sqlx::test]
-async fn unverified_deactivated_and_unrelated_members_get_no_digest(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn unverified_deactivated_and_unrelated_members_get_no_digest() {
+    let (app, admin) = TestApp::start_with_admin().await;
     verify_email(&app, &admin).await;
     let unverified_holder = app.create_member(&admin, "responder").await;
     let deactivated_officer = create_verified_member(&app, &admin, "training_officer").await;
@@ -149,9 +149,9 @@ async fn unverified_deactivated_and_unrelated_members_get_no_digest(pool: MySqlP
     }
 }
 
-#[sqlx::test]
-async fn digest_omits_certifications_that_need_no_renewal(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn digest_omits_certifications_that_need_no_renewal() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let officer = create_verified_member(&app, &admin, "training_officer").await;
     let deactivated_holder = create_verified_member(&app, &admin, "responder").await;
     create_certification(&admin, &deactivated_holder, json!({})).await;
@@ -164,9 +164,9 @@ async fn digest_omits_certifications_that_need_no_renewal(pool: MySqlPool) {
     assert_eq!(list_digests(&app, &officer).await, Vec::<String>::new());
 }
 
-#[sqlx::test]
-async fn expiry_reminder_stays_due_for_60_days(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn expiry_reminder_stays_due_for_60_days() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let holder = create_verified_member(&app, &admin, "responder").await;
 
     for (expires_on, expected_count) in [("2026-11-09", 0), ("2026-11-10", 1)] {
@@ -177,9 +177,9 @@ async fn expiry_reminder_stays_due_for_60_days(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn edit_repeats_a_reminder_only_if_the_expiry_date_changes(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn edit_repeats_a_reminder_only_if_the_expiry_date_changes() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let holder = create_verified_member(&app, &admin, "responder").await;
     let path = create_certification(&admin, &holder, json!({})).await;
     run_job(&app).await;
@@ -194,9 +194,9 @@ async fn edit_repeats_a_reminder_only_if_the_expiry_date_changes(pool: MySqlPool
     }
 }
 
-#[sqlx::test]
-async fn certification_with_a_sent_reminder_can_be_deleted(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn certification_with_a_sent_reminder_can_be_deleted() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let holder = create_verified_member(&app, &admin, "responder").await;
     let path = create_certification(&admin, &holder, json!({})).await;
     run_job(&app).await;

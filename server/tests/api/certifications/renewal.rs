@@ -4,9 +4,9 @@ use uuid::Uuid;
 use super::support::*;
 use crate::support::*;
 
-#[sqlx::test]
-async fn renewal_supersedes_the_previous_certification_of_the_holder(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn renewal_supersedes_the_previous_certification_of_the_holder() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let responder = app.create_member(&admin, "responder").await;
     let path = create_certification(&admin, &responder, json!({})).await;
 
@@ -20,9 +20,9 @@ async fn renewal_supersedes_the_previous_certification_of_the_holder(pool: MySql
     assert_eq!(previous["expiresOn"], "2027-02-08");
 }
 
-#[sqlx::test]
-async fn superseded_certification_leaves_the_expiry_filters(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn superseded_certification_leaves_the_expiry_filters() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     for expires_on in ["2027-01-01", "2027-02-01"] {
         let path = create_certification(&admin, &admin, json!({"expiresOn": expires_on})).await;
         renew_certification(&admin, &path).await;
@@ -42,9 +42,9 @@ async fn superseded_certification_leaves_the_expiry_filters(pool: MySqlPool) {
     assert_eq!(get_counts(&admin, "includeHistory=true").await, [4, 0, 0]);
 }
 
-#[sqlx::test]
-async fn renewal_sent_three_times_stores_one_certification(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn renewal_sent_three_times_stores_one_certification() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let path = create_certification(&admin, &admin, json!({})).await;
     let id = Uuid::now_v7().to_string();
 
@@ -56,9 +56,9 @@ async fn renewal_sent_three_times_stores_one_certification(pool: MySqlPool) {
     assert_eq!(app.list_activity_actions(&id).await, ["certification_renewed"]);
 }
 
-#[sqlx::test]
-async fn one_of_two_concurrent_renewals_is_a_conflict(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn one_of_two_concurrent_renewals_is_a_conflict() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let path = create_certification(&admin, &admin, json!({})).await;
 
     let mut responses = join_all((0..2).map(|_| post_renewal(&admin, &path, json!({})))).await;
@@ -68,18 +68,18 @@ async fn one_of_two_concurrent_renewals_is_a_conflict(pool: MySqlPool) {
     assert_eq!(list_field(&admin, "", "id").await, [get_id(&responses[0].body)]);
 }
 
-#[sqlx::test]
-async fn renewal_cannot_reuse_an_existing_id(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn renewal_cannot_reuse_an_existing_id() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let body = json!({"id": Uuid::now_v7()});
     let path = create_certification(&admin, &admin, body.clone()).await;
 
     post_renewal(&admin, &path, body).await.assert_field_error("id", "duplicate");
 }
 
-#[sqlx::test]
-async fn deleting_the_latest_renewal_restores_the_previous_certification(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn deleting_the_latest_renewal_restores_the_previous_certification() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let path = create_certification(&admin, &admin, json!({})).await;
     let renewal_path = renew_certification(&admin, &path).await;
 
@@ -88,9 +88,9 @@ async fn deleting_the_latest_renewal_restores_the_previous_certification(pool: M
     assert_eq!(list_field(&admin, "", "expiryState").await, ["expiring"]);
 }
 
-#[sqlx::test]
-async fn deleting_an_intermediate_renewal_keeps_the_first_superseded(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn deleting_an_intermediate_renewal_keeps_the_first_superseded() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let first_path = create_certification(&admin, &admin, json!({})).await;
     let second_path = renew_certification(&admin, &first_path).await;
     let third = post_renewal(&admin, &second_path, json!({})).await.expect_success();

@@ -4,9 +4,9 @@ use uuid::Uuid;
 
 use super::*;
 
-#[sqlx::test]
-async fn history_has_the_member_the_odometer_and_the_counts(pool: MySqlPool) {
-    let (app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn history_has_the_member_the_odometer_and_the_counts() {
+    let (app, admin, id) = start_with_apparatus().await;
     let responder = app.create_named_member(&admin, "responder", "Ana Ruiz").await;
     let mut items = Vec::new();
     for result in ["ok", "defective", "ok"] {
@@ -22,9 +22,9 @@ async fn history_has_the_member_the_odometer_and_the_counts(pool: MySqlPool) {
     assert_eq!(merge_json(check.clone(), expected), check);
 }
 
-#[sqlx::test]
-async fn queued_check_dates_the_unit_and_only_the_checked_items(pool: MySqlPool) {
-    let (_app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn queued_check_dates_the_unit_and_only_the_checked_items() {
+    let (_app, admin, id) = start_with_apparatus().await;
     let item_id = create_item(&admin, &id, "Axe").await;
     create_item(&admin, &id, "Saw").await;
 
@@ -37,9 +37,9 @@ async fn queued_check_dates_the_unit_and_only_the_checked_items(pool: MySqlPool)
     assert_eq!(collect_field(&items, "lastCheckedAt"), [expected, Value::Null]);
 }
 
-#[sqlx::test]
-async fn older_check_does_not_replace_a_later_check_time(pool: MySqlPool) {
-    let (_app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn older_check_does_not_replace_a_later_check_time() {
+    let (_app, admin, id) = start_with_apparatus().await;
     let items = json!([{"itemId": create_item(&admin, &id, "Axe").await, "result": "ok"}]);
 
     for age_ms in [0, u64::MAX] {
@@ -51,9 +51,9 @@ async fn older_check_does_not_replace_a_later_check_time(pool: MySqlPool) {
     assert_eq!(list_unit_records(&admin, &id, "equipment").await[0]["lastCheckedAt"], expected);
 }
 
-#[sqlx::test]
-async fn history_is_sorted_by_check_time_newest_first(pool: MySqlPool) {
-    let (_app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn history_is_sorted_by_check_time_newest_first() {
+    let (_app, admin, id) = start_with_apparatus().await;
     for (age_ms, odometer) in [(2000, 20), (1000, 30), (3000, 10)] {
         let body = json!({"ageMs": age_ms, "odometer": odometer, "items": []});
         post_check(&admin, &id, body).await.expect_success();
@@ -64,9 +64,9 @@ async fn history_is_sorted_by_check_time_newest_first(pool: MySqlPool) {
     assert_eq!(collect_field(&checks, "odometer"), [30, 20, 10]);
 }
 
-#[sqlx::test]
-async fn concurrent_requests_with_one_id_store_one_check(pool: MySqlPool) {
-    let (app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn concurrent_requests_with_one_id_store_one_check() {
+    let (app, admin, id) = start_with_apparatus().await;
     let item_id = create_item(&admin, &id, "Axe").await;
     let body = json!({"id": Uuid::now_v7(), "items": [{"itemId": item_id, "result": "missing"}]});
 
@@ -77,9 +77,9 @@ async fn concurrent_requests_with_one_id_store_one_check(pool: MySqlPool) {
     assert_eq!(app.list_activity_actions(&id).await[2..], ["equipment_checked"]);
 }
 
-#[sqlx::test]
-async fn queued_check_is_stored_whole_after_its_item_and_unit_were_removed(pool: MySqlPool) {
-    let (_app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn queued_check_is_stored_whole_after_its_item_and_unit_were_removed() {
+    let (_app, admin, id) = start_with_apparatus().await;
     let axe_id = create_item(&admin, &id, "Axe").await;
     let saw_id = create_item(&admin, &id, "Saw").await;
     assign_to_new_incident(&admin, &id).await;
@@ -92,9 +92,9 @@ async fn queued_check_is_stored_whole_after_its_item_and_unit_were_removed(pool:
     assert_eq!(collect_field(&check["items"], "name"), ["Saw", "Axe"]);
 }
 
-#[sqlx::test]
-async fn stored_check_keeps_the_name_of_a_renamed_item(pool: MySqlPool) {
-    let (_app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn stored_check_keeps_the_name_of_a_renamed_item() {
+    let (_app, admin, id) = start_with_apparatus().await;
     let item_id = create_item(&admin, &id, "Axe").await;
     let check = report_item(&admin, &id, json!({"itemId": item_id, "result": "ok"})).await;
 
@@ -105,9 +105,9 @@ async fn stored_check_keeps_the_name_of_a_renamed_item(pool: MySqlPool) {
     assert_eq!(stored.expect_success()["items"][0]["name"], "Axe");
 }
 
-#[sqlx::test]
-async fn repeated_or_unknown_item_rejects_the_whole_check(pool: MySqlPool) {
-    let (app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn repeated_or_unknown_item_rejects_the_whole_check() {
+    let (app, admin, id) = start_with_apparatus().await;
     let other = app.create_admin().await;
     let item_id = create_item(&admin, &id, "Axe").await;
     let other_unit_id = create_apparatus(&admin, "E2").await;
@@ -126,9 +126,9 @@ async fn repeated_or_unknown_item_rejects_the_whole_check(pool: MySqlPool) {
     assert_eq!(list_unit_records(&admin, &id, "checks").await, json!([]));
 }
 
-#[sqlx::test]
-async fn next_check_is_due_at_local_midnight_a_week_later(pool: MySqlPool) {
-    let (app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn next_check_is_due_at_local_midnight_a_week_later() {
+    let (app, admin, id) = start_with_apparatus().await;
     post_check(&admin, &id, json!({"items": []})).await.expect_success();
 
     app.clock.advance_by(TimeDelta::days(6) + TimeDelta::hours(11));

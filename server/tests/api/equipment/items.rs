@@ -1,8 +1,8 @@
 use super::*;
 
-#[sqlx::test]
-async fn items_are_listed_in_order_of_creation(pool: MySqlPool) {
-    let (_app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn items_are_listed_in_order_of_creation() {
+    let (_app, admin, id) = start_with_apparatus().await;
     create_item(&admin, &create_apparatus(&admin, "E2").await, "Ladder").await;
     let names = ["Saw", "Axe", "Nozzle"];
     for name in names {
@@ -12,9 +12,9 @@ async fn items_are_listed_in_order_of_creation(pool: MySqlPool) {
     assert_eq!(collect_field(&list_unit_records(&admin, &id, "equipment").await, "name"), names);
 }
 
-#[sqlx::test]
-async fn repeated_id_returns_the_stored_item(pool: MySqlPool) {
-    let (app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn repeated_id_returns_the_stored_item() {
+    let (app, admin, id) = start_with_apparatus().await;
     let body = json!({"id": create_item(&admin, &id, "Axe").await, "name": "Saw"});
 
     let item = admin.post(&format!("/apparatus/{id}/equipment"), body).await.expect_success();
@@ -23,9 +23,9 @@ async fn repeated_id_returns_the_stored_item(pool: MySqlPool) {
     assert_eq!(app.list_activity_actions(&id).await[1..], ["equipment_added"]);
 }
 
-#[sqlx::test]
-async fn patch_changes_only_the_given_fields(pool: MySqlPool) {
-    let (_app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn patch_changes_only_the_given_fields() {
+    let (_app, admin, id) = start_with_apparatus().await;
     let path = format!("/apparatus/{id}/equipment/{}", create_item(&admin, &id, "Axe").await);
 
     admin.patch(&path, json!({"serial": null})).await.expect_success();
@@ -35,9 +35,9 @@ async fn patch_changes_only_the_given_fields(pool: MySqlPool) {
     assert_eq!(items[0]["serial"], Value::Null);
 }
 
-#[sqlx::test]
-async fn removed_item_leaves_the_list(pool: MySqlPool) {
-    let (_app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn removed_item_leaves_the_list() {
+    let (_app, admin, id) = start_with_apparatus().await;
     let item_id = create_item(&admin, &id, "Axe").await;
 
     admin.delete(&format!("/apparatus/{id}/equipment/{item_id}")).await.expect_success();
@@ -45,9 +45,9 @@ async fn removed_item_leaves_the_list(pool: MySqlPool) {
     assert_eq!(list_unit_records(&admin, &id, "equipment").await, json!([]));
 }
 
-#[sqlx::test]
-async fn item_check_and_defect_of_another_department_return_404(pool: MySqlPool) {
-    let (app, admin, id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn item_check_and_defect_of_another_department_return_404() {
+    let (app, admin, id) = start_with_apparatus().await;
     let item_id = create_item(&admin, &id, "Axe").await;
     let check = report_item(&admin, &id, json!({"itemId": item_id, "result": "missing"})).await;
     let defect_id = get_id(&list_unit_records(&admin, &id, "defects").await[0]);

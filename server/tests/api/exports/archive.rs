@@ -10,9 +10,9 @@ use crate::occupancies::support::*;
 use crate::reports::support::{NARRATIVE, void_incident};
 use crate::support::*;
 
-#[sqlx::test]
-async fn records_keep_their_values_and_types(pool: MySqlPool) {
-    let draft = start_with_records(pool).await;
+#[tokio::test]
+async fn records_keep_their_values_and_types() {
+    let draft = start_with_records().await;
 
     let archive = Archive::download(&draft.admin).await;
 
@@ -36,9 +36,9 @@ async fn records_keep_their_values_and_types(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn json_column_is_an_object(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn json_column_is_an_object() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     admin.import_file("incident", build_incident_file(1..=1)).await;
 
     let imports = Archive::download(&admin).await.parse_records("imports");
@@ -46,9 +46,9 @@ async fn json_column_is_an_object(pool: MySqlPool) {
     assert!(imports[0]["settings"].is_object(), "{imports}");
 }
 
-#[sqlx::test]
-async fn voided_and_removed_records_are_only_in_the_tables(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn voided_and_removed_records_are_only_in_the_tables() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
     void_incident(&admin, &incident_id).await;
     let occupancy_id = create_occupancy(&admin, json!({})).await;
@@ -63,9 +63,9 @@ async fn voided_and_removed_records_are_only_in_the_tables(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn table_of_several_pages_has_each_row_once(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn table_of_several_pages_has_each_row_once() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let media_key: Uuid = upload_image(&admin).await.parse().unwrap();
     let department_id: Uuid = admin.department_id.parse().unwrap();
     // The order of these `ENUM` values is not alphabetical.
@@ -91,9 +91,9 @@ async fn table_of_several_pages_has_each_row_once(pool: MySqlPool) {
     assert!(row_counts.as_array().unwrap().contains(&json!(["media_references", 1500])));
 }
 
-#[sqlx::test]
-async fn each_photo_is_included_or_listed_as_missing(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn each_photo_is_included_or_listed_as_missing() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let (missing_key, key) = (upload_image(&admin).await, upload_image(&admin).await);
     fs::remove_file(build_media_path(&app, &admin, &missing_key)).unwrap();
 
@@ -104,9 +104,9 @@ async fn each_photo_is_included_or_listed_as_missing(pool: MySqlPool) {
     assert_eq!(archive.parse_manifest()["missingMediaKeys"], json!([missing_key]));
 }
 
-#[sqlx::test]
-async fn archive_has_no_password_hash_invite_code_or_ping(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn archive_has_no_password_hash_invite_code_or_ping() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let body = json!({"email": "invited@example.org", "role": "responder"});
     let invite = admin.post("/invites", body).await.expect_success();
     let incident_id = admin.open_incident().await;
@@ -122,9 +122,9 @@ async fn archive_has_no_password_hash_invite_code_or_ping(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn archive_has_no_record_of_another_department(pool: MySqlPool) {
-    let draft = start_with_records(pool).await;
+#[tokio::test]
+async fn archive_has_no_record_of_another_department() {
+    let draft = start_with_records().await;
     let other_admin = draft.app.create_admin().await;
 
     let mut archive = Archive::download(&other_admin).await;

@@ -3,9 +3,9 @@ use crate::imports::support::{build_incident_file, select_fields};
 use crate::reports::support::create_apparatus;
 use crate::support::*;
 
-#[sqlx::test]
-async fn each_list_has_the_values_of_its_records(pool: MySqlPool) {
-    let draft = start_with_records(pool).await;
+#[tokio::test]
+async fn each_list_has_the_values_of_its_records() {
+    let draft = start_with_records().await;
 
     for (path, expected_row) in [
         (
@@ -81,9 +81,9 @@ async fn each_list_has_the_values_of_its_records(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn each_list_applies_its_filters(pool: MySqlPool) {
-    let draft = start_with_records(pool).await;
+#[tokio::test]
+async fn each_list_applies_its_filters() {
+    let draft = start_with_records().await;
     let unrelated_id = &draft.id;
 
     for path in [
@@ -106,9 +106,9 @@ async fn each_list_applies_its_filters(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn member_and_apparatus_searches_match_every_word_in_any_order(pool: MySqlPool) {
-    let draft = start_with_records(pool).await;
+#[tokio::test]
+async fn member_and_apparatus_searches_match_every_word_in_any_order() {
+    let draft = start_with_records().await;
     create_apparatus(&draft.admin, "Engine 3").await;
 
     for (path, expected_row_count) in [
@@ -125,9 +125,9 @@ async fn member_and_apparatus_searches_match_every_word_in_any_order(pool: MySql
     }
 }
 
-#[sqlx::test]
-async fn date_range_covers_whole_days_in_the_department_time_zone(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn date_range_covers_whole_days_in_the_department_time_zone() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let file = "number,openedAt,address\n1,2026-08-14T23:59:00-05:00,1 Elm St\n\
                 2,2026-08-15T00:01:00-05:00,2 Elm St\n3,2026-08-18T23:59:00-05:00,3 Elm St\n\
                 4,2026-08-19T00:00:00-05:00,4 Elm St\n";
@@ -138,9 +138,9 @@ async fn date_range_covers_whole_days_in_the_department_time_zone(pool: MySqlPoo
     assert_eq!(collect_field(&rows, "openedAt"), ["2026-08-18 23:59:00", "2026-08-15 00:01:00"]);
 }
 
-#[sqlx::test]
-async fn list_of_several_pages_has_each_row_once_in_the_list_order(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn list_of_several_pages_has_each_row_once_in_the_list_order() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     admin.import_file("incident", build_incident_file(1..=401)).await;
 
     let rows = export_rows(&admin, "incidents").await;
@@ -150,9 +150,9 @@ async fn list_of_several_pages_has_each_row_once_in_the_list_order(pool: MySqlPo
     assert_eq!(collect_field(&rows, "number"), expected_numbers);
 }
 
-#[sqlx::test]
-async fn empty_list_is_an_attachment_with_a_header_row(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn empty_list_is_an_attachment_with_a_header_row() {
+    let app = TestApp::start().await;
     let admin = app.create_admin_in_zone("Asia/Tokyo").await;
 
     let response = admin.get("/exports/training").await;
@@ -168,9 +168,9 @@ async fn empty_list_is_an_attachment_with_a_header_row(pool: MySqlPool) {
     );
 }
 
-#[sqlx::test]
-async fn invalid_filter_returns_422_and_records_no_export(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn invalid_filter_returns_422_and_records_no_export() {
+    let (app, admin) = TestApp::start_with_admin().await;
 
     for list_name in ["incidents", "training", "inspections", "activity"] {
         let response =
@@ -181,9 +181,9 @@ async fn invalid_filter_returns_422_and_records_no_export(pool: MySqlPool) {
     assert_eq!(app.list_activity_actions(&admin.department_id).await, ["department_created"]);
 }
 
-#[sqlx::test]
-async fn each_export_records_an_activity_entry_with_its_name(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn each_export_records_an_activity_entry_with_its_name() {
+    let (app, admin) = TestApp::start_with_admin().await;
 
     for name in LIST_NAMES.into_iter().chain(["archive"]) {
         app.clock.advance_minutes(1);

@@ -1,4 +1,4 @@
-use watchdesk_server::imports::fields::ImportEntityType;
+use watchdesk_server::ImportEntityType;
 
 use super::support::*;
 use crate::imports::support::{get_counts, select_fields};
@@ -28,9 +28,9 @@ async fn copy_department(app: &TestApp, admin: &Client) -> Client {
     new_admin
 }
 
-#[sqlx::test]
-async fn spreadsheets_have_every_canonical_column(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn spreadsheets_have_every_canonical_column() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     let archive = Archive::download(&admin).await;
 
@@ -43,9 +43,9 @@ async fn spreadsheets_have_every_canonical_column(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn import_of_the_spreadsheets_restores_their_records(pool: MySqlPool) {
-    let draft = start_with_records(pool).await;
+#[tokio::test]
+async fn import_of_the_spreadsheets_restores_their_records() {
+    let draft = start_with_records().await;
     let admin = &draft.admin;
     let certification = &admin.get("/certifications").await.expect_success()["items"][0];
     let renewal = json!({"issuedOn": "2027-01-09", "expiresOn": "2029-01-09"});
@@ -84,9 +84,9 @@ async fn import_of_the_spreadsheets_restores_their_records(pool: MySqlPool) {
     assert_eq!(new_admin.get_newest_incident().await["externalNumber"], "2027-0001");
 }
 
-#[sqlx::test]
-async fn import_restores_the_times_of_an_incident_and_of_each_unit(pool: MySqlPool) {
-    let draft = start_with_records(pool).await;
+#[tokio::test]
+async fn import_restores_the_times_of_an_incident_and_of_each_unit() {
+    let draft = start_with_records().await;
     let admin = &draft.admin;
     let unit_id = create_apparatus(admin, "Ladder 2").await;
     let times =

@@ -78,9 +78,9 @@ async fn list_schema_columns(app: &TestApp, query: &'static str) -> BTreeSet<Str
         .collect()
 }
 
-#[sqlx::test]
-async fn every_column_is_either_exported_or_excluded(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn every_column_is_either_exported_or_excluded() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let query = "SELECT table_name, column_name FROM information_schema.columns
                  WHERE table_schema = DATABASE()";
     let mut expected_names = list_schema_columns(&app, query).await;
@@ -95,9 +95,9 @@ async fn every_column_is_either_exported_or_excluded(pool: MySqlPool) {
     assert_eq!(&names - &expected_names, BTreeSet::new(), "both exported and excluded");
 }
 
-#[sqlx::test]
-async fn every_table_is_paginated_by_its_whole_primary_key(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn every_table_is_paginated_by_its_whole_primary_key() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let query = "SELECT table_name, column_name FROM information_schema.statistics
                  WHERE table_schema = DATABASE() AND index_name = 'PRIMARY'";
     let expected_names = list_schema_columns(&app, query).await;
@@ -108,9 +108,9 @@ async fn every_table_is_paginated_by_its_whole_primary_key(pool: MySqlPool) {
     assert_eq!(&expected_names - &names, BTreeSet::new());
 }
 
-#[sqlx::test]
-async fn readme_describes_every_table(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn readme_describes_every_table() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     let archive = Archive::download(&admin).await;
 

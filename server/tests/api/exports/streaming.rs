@@ -36,9 +36,9 @@ async fn assert_all_connections_available(app: &TestApp) {
     }
 }
 
-#[sqlx::test]
-async fn stalled_download_holds_no_connection_and_can_continue(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn stalled_download_holds_no_connection_and_can_continue() {
+    let (app, admin) = TestApp::start_with_admin().await;
     store_large_photos(&app, &admin).await;
 
     let response = start_stalled_download(&admin).await;
@@ -47,9 +47,9 @@ async fn stalled_download_holds_no_connection_and_can_continue(pool: MySqlPool) 
     response.bytes().await.unwrap();
 }
 
-#[sqlx::test]
-async fn disconnected_download_holds_no_connection(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn disconnected_download_holds_no_connection() {
+    let (app, admin) = TestApp::start_with_admin().await;
     store_large_photos(&app, &admin).await;
 
     drop(start_stalled_download(&admin).await);
@@ -57,9 +57,9 @@ async fn disconnected_download_holds_no_connection(pool: MySqlPool) {
     assert_all_connections_available(&app).await;
 }
 
-#[sqlx::test]
-async fn database_failure_aborts_the_download_and_leaves_an_invalid_zip(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn database_failure_aborts_the_download_and_leaves_an_invalid_zip() {
+    let (app, admin) = TestApp::start_with_admin().await;
     store_large_photos(&app, &admin).await;
     let mut response = start_export(&admin, "archive").await;
 

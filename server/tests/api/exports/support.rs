@@ -75,8 +75,8 @@ pub async fn create_record(client: &Client, path: &str, body: Value) -> String {
 }
 
 /// Starts a department with a record in every list, an approved report and a photo.
-pub async fn start_with_records(pool: MySqlPool) -> Draft {
-    let draft = Draft::start(pool).await;
+pub async fn start_with_records() -> Draft {
+    let draft = Draft::start().await;
     let Draft { app, admin, author, incident_id, .. } = &draft;
     let station_id = create_station(admin).await;
 

@@ -1,9 +1,9 @@
 use super::support::*;
 use crate::support::*;
 
-#[sqlx::test]
-async fn second_import_of_a_file_creates_nothing(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn second_import_of_a_file_creates_nothing() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     for (entity_type, file) in [
         ("incident", "Number,Date\n1,2026-03-01\n2,2026-03-01"),
         ("incident", "Date,Time,Address\n2026-04-01,10:00,9 Elm St\n2026-04-01,10:00,4 Oak Rd"),
@@ -23,9 +23,9 @@ async fn second_import_of_a_file_creates_nothing(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn repeated_row_is_skipped(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn repeated_row_is_skipped() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     for (entity_type, header, row) in [
         ("incident", "Number,Date,Unit", "1,2026-03-01,E1"),
         ("incident", "Date,Time", "2026-04-01,10:00"),
@@ -38,9 +38,9 @@ async fn repeated_row_is_skipped(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn reused_number_is_another_incident(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn reused_number_is_another_incident() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let header = "Number,Date,Address,Unit\n";
     admin.import_file("incident", format!("{header}1,2024-12-31 23:50,9 Elm St,E1")).await;
 
@@ -51,9 +51,9 @@ async fn reused_number_is_another_incident(pool: MySqlPool) {
     assert_eq!(get_counts(&import), [4, 0, 0]);
 }
 
-#[sqlx::test]
-async fn units_dispatched_on_both_sides_of_new_year_share_their_incident(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn units_dispatched_on_both_sides_of_new_year_share_their_incident() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     let file = "Number,Unit,Dispatched\n9,E1,2025-12-31 23:58\n9,L1,2026-01-01 00:06";
     let import = admin.import_file("incident", file).await;
@@ -61,9 +61,9 @@ async fn units_dispatched_on_both_sides_of_new_year_share_their_incident(pool: M
     assert_eq!(get_counts(&import), [1, 0, 0]);
 }
 
-#[sqlx::test]
-async fn records_entered_in_the_app_are_skipped(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn records_entered_in_the_app_are_skipped() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     for (path, record, entity_type, file) in [
         (
             "/incidents",
@@ -99,9 +99,9 @@ async fn records_entered_in_the_app_are_skipped(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn record_edited_since_its_import_is_skipped(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn record_edited_since_its_import_is_skipped() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let file = "Name,Rank\nAl Roy,Lieutenant";
     admin.import_file("member", file).await;
     let id = get_id(&admin.get("/members?search=Roy").await.expect_success()["items"][0]);
@@ -112,9 +112,9 @@ async fn record_edited_since_its_import_is_skipped(pool: MySqlPool) {
     assert_eq!(get_counts(&import), [0, 1, 0]);
 }
 
-#[sqlx::test]
-async fn records_of_another_department_are_not_duplicates(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn records_of_another_department_are_not_duplicates() {
+    let (app, admin) = TestApp::start_with_admin().await;
     app.create_admin().await.import_file("incident", build_incident_file(1..=2)).await;
 
     let import = admin.import_file("incident", build_incident_file(1..=2)).await;

@@ -2,9 +2,9 @@ use crate::support::*;
 
 const ROSTER: &str = "Name,Rank,Phone\nZoë Ruiz,Fire Chief,555 0100\nAl Roy,Captain,\n";
 
-#[sqlx::test]
-async fn layouts_of_one_table_give_the_same_records(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn layouts_of_one_table_give_the_same_records() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let expected = admin.preview_file("member", ROSTER).await["sampleRecords"].clone();
     let utf16 = format!("\u{feff}{ROSTER}").encode_utf16().flat_map(u16::to_le_bytes).collect();
     let texts = [
@@ -27,9 +27,9 @@ async fn layouts_of_one_table_give_the_same_records(pool: MySqlPool) {
     assert_eq!(expected[0]["values"]["name"], "Zoë Ruiz");
 }
 
-#[sqlx::test]
-async fn rows_are_numbered_as_in_a_spreadsheet(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn rows_are_numbered_as_in_a_spreadsheet() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let file = "\nRoster\n\nName,Email\n\"Al\nRoy\",\n\n\nJo Kim,invalid\n";
     for line_break in ["\n", "\r\n"] {
         let preview = admin.preview_file("member", file.replace('\n', line_break)).await;
@@ -38,9 +38,9 @@ async fn rows_are_numbered_as_in_a_spreadsheet(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn unreadable_file_is_refused_and_not_kept(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn unreadable_file_is_refused_and_not_kept() {
+    let (app, admin) = TestApp::start_with_admin().await;
     for (content, code) in [
         (&b""[..], "empty_file"),
         (b" \n,,\n", "empty_file"),
@@ -58,16 +58,16 @@ async fn unreadable_file_is_refused_and_not_kept(pool: MySqlPool) {
     assert_eq!(directory.read_dir().unwrap().count(), 0);
 }
 
-#[sqlx::test]
-async fn unknown_entity_type_is_refused(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn unknown_entity_type_is_refused() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     admin.post_import("hydrant", ROSTER).await.assert_field_error("entityType", "invalid_value");
 }
 
-#[sqlx::test]
-async fn percent_encoded_file_name_is_decoded(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn percent_encoded_file_name_is_decoded() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     assert_eq!(admin.preview_file("member", ROSTER).await["fileName"], "Call log.csv");
 }

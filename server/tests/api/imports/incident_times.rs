@@ -3,9 +3,9 @@ use crate::support::*;
 
 const HEADER: &str = "Date,Dispatch Time,En Route,Arrival,Cleared,Cleared Date\n";
 
-#[sqlx::test]
-async fn times_are_resolved_in_order_in_the_department_zone(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn times_are_resolved_in_order_in_the_department_zone() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     for (row, dispatched_at, cleared_at) in [
         ("2026-03-01,23:58,23:59,00:04,01:00,", "2026-03-02T05:58:00Z", "2026-03-02T07:00:00Z"),
         ("2026-03-01 00:00,0000,,,2400,", "2026-03-01T06:00:00Z", "2026-03-02T06:00:00Z"),
@@ -28,9 +28,9 @@ async fn times_are_resolved_in_order_in_the_department_zone(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn unreadable_time_is_one_error_on_its_column(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn unreadable_time_is_one_error_on_its_column() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     for (row, column, code) in [
         ("2026-03-01,14:30,14:34,14:31,,", "Arrival", "out_of_order"),
         ("2026-03-01,14:30,,2026-03-01 14:00,,", "Arrival", "out_of_order"),
@@ -46,9 +46,9 @@ async fn unreadable_time_is_one_error_on_its_column(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn column_name_can_declare_utc(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn column_name_can_declare_utc() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     let preview =
         admin.preview_file("incident", "Type,Alarm time (UTC)\nFire,2026-03-01 10:00").await;
@@ -56,9 +56,9 @@ async fn column_name_can_declare_utc(pool: MySqlPool) {
     assert_eq!(preview["sampleRecords"][0]["values"]["openedAt"], "2026-03-01T10:00:00Z");
 }
 
-#[sqlx::test]
-async fn incident_from_before_1970_is_stored(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn incident_from_before_1970_is_stored() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     admin.import_file("incident", format!("{HEADER}1962-02-01,10:00,,10:09,,")).await;
 

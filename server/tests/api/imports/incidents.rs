@@ -8,9 +8,9 @@ A-3,Medical,4 Oak Rd,,M2,06/15/2024 08:00,08:01,08:05,08:30
 B-7,Structure Fire,9 Elm St,,L9,12/31/2025 23:50,23:52,23:56,01:10
 ";
 
-#[sqlx::test]
-async fn unit_rows_in_any_order_become_one_closed_incident(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn unit_rows_in_any_order_become_one_closed_incident() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     let import = admin.import_file("incident", UNIT_ROWS).await;
 
@@ -28,9 +28,9 @@ async fn unit_rows_in_any_order_become_one_closed_incident(pool: MySqlPool) {
     );
 }
 
-#[sqlx::test]
-async fn numbers_follow_the_opening_times_and_share_the_live_sequence(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn numbers_follow_the_opening_times_and_share_the_live_sequence() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     admin.open_incident().await;
 
     admin.import_file("incident", "Number,Date\nlater,2027-01-03\nearlier,2027-01-02").await;
@@ -47,9 +47,9 @@ async fn numbers_follow_the_opening_times_and_share_the_live_sequence(pool: MySq
     );
 }
 
-#[sqlx::test]
-async fn known_units_are_assigned_and_unknown_ones_stay_out_of_the_fleet(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn known_units_are_assigned_and_unknown_ones_stay_out_of_the_fleet() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let unit = json!({"unitNumber": "E-01", "kind": "Engine"});
     let unit = admin.post("/apparatus", unit).await.expect_success();
 
@@ -59,9 +59,9 @@ async fn known_units_are_assigned_and_unknown_ones_stay_out_of_the_fleet(pool: M
     assert_eq!(admin.list_fields("/apparatus", &["unitNumber"]).await, json!([["E-01"]]));
 }
 
-#[sqlx::test]
-async fn times_of_a_list_of_units_belong_to_none_of_them(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn times_of_a_list_of_units_belong_to_none_of_them() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     let file = "Units,Dispatched\n\"E1, L2, E1\",2026-03-01T10:00Z";
     let preview = admin.preview_file("incident", file).await;
@@ -72,18 +72,18 @@ async fn times_of_a_list_of_units_belong_to_none_of_them(pool: MySqlPool) {
     );
 }
 
-#[sqlx::test]
-async fn imported_incidents_need_no_report(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn imported_incidents_need_no_report() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     admin.import_file("incident", UNIT_ROWS).await;
 
     assert_eq!(admin.list_fields("/reports/unreported-incidents", &["id"]).await, json!([]));
 }
 
-#[sqlx::test]
-async fn imported_incidents_are_searchable(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn imported_incidents_are_searchable() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     admin.import_file("incident", UNIT_ROWS).await;
 
@@ -91,9 +91,9 @@ async fn imported_incidents_are_searchable(pool: MySqlPool) {
     assert_eq!(numbers, json!([["A-3"]]));
 }
 
-#[sqlx::test]
-async fn times_without_a_unit_count_in_the_statistics(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn times_without_a_unit_count_in_the_statistics() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     admin.import_file("incident", "Date,Alarm Time,Arrival Time\n2026-03-01,1000,1007").await;
 
@@ -101,9 +101,9 @@ async fn times_without_a_unit_count_in_the_statistics(pool: MySqlPool) {
     assert_eq!(statistics["responseTime"]["medianSeconds"], 420);
 }
 
-#[sqlx::test]
-async fn incidents_are_linked_to_the_occupancy_at_their_address(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn incidents_are_linked_to_the_occupancy_at_their_address() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let occupancy = json!({"name": "Mill", "address": "9 Elm Street"});
     let occupancy = admin.post("/occupancies", occupancy).await.expect_success();
 
@@ -113,9 +113,9 @@ async fn incidents_are_linked_to_the_occupancy_at_their_address(pool: MySqlPool)
     assert_eq!(ids, json!([[occupancy["id"]], [null]]));
 }
 
-#[sqlx::test]
-async fn invalid_unit_row_rejects_its_whole_incident(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn invalid_unit_row_rejects_its_whole_incident() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     let preview = admin.preview_file("incident", UNIT_ROWS.replace("23:56", "23:96")).await;
 
@@ -126,9 +126,9 @@ async fn invalid_unit_row_rejects_its_whole_incident(pool: MySqlPool) {
     );
 }
 
-#[sqlx::test]
-async fn placeholders_and_zero_coordinates_are_absent_values(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn placeholders_and_zero_coordinates_are_absent_values() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     let file = "Date,Type,Address,Lat,Lon,Unit,Arrived\n2026-03-01,NA,-,0,0,n/a,NULL";
     let preview = admin.preview_file("incident", file).await;
@@ -140,9 +140,9 @@ async fn placeholders_and_zero_coordinates_are_absent_values(pool: MySqlPool) {
     assert_eq!(preview["sampleRecords"], json!([{"values": values, "units": []}]));
 }
 
-#[sqlx::test]
-async fn known_unit_with_a_comma_is_not_a_list(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn known_unit_with_a_comma_is_not_a_list() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let unit = json!({"unitNumber": "E1, Reserve", "kind": "Engine"});
     admin.post("/apparatus", unit).await.expect_success();
 

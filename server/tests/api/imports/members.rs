@@ -8,9 +8,9 @@ Bo Lund,,Active
 Cy Park,cy@example.org,Retired
 ";
 
-#[sqlx::test]
-async fn roster_with_missing_emails_imported_twice_has_each_member_once(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn roster_with_missing_emails_imported_twice_has_each_member_once() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let rows = (1..=25).map(|index| match index {
         1..=5 => format!("Pat Doe,,555-010{index}\n"),
         _ => format!("Pat Doe,pat{index}@example.org,\n"),
@@ -24,9 +24,9 @@ async fn roster_with_missing_emails_imported_twice_has_each_member_once(pool: My
     assert_eq!(user_ids, json!(vec![[Value::Null]; 25]));
 }
 
-#[sqlx::test]
-async fn member_is_stored_with_every_mapped_field(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn member_is_stored_with_every_mapped_field() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     admin.post("/stations", json!({"name": "Station 2"})).await.expect_success();
     let file = "LAST NAME,FIRST NAME,TITLE,ROLE,EMAIL,CELL,STATION,ACTIVE,HIRE DATE\n\
                 Na,Min,Captain,Training Officer,MIN@example.org,'+1 555 0100,02,no,3 Feb 1968";
@@ -42,18 +42,18 @@ async fn member_is_stored_with_every_mapped_field(pool: MySqlPool) {
     assert_eq!(&merge_json(member.clone(), expected), member);
 }
 
-#[sqlx::test]
-async fn role_column_of_ranks_grants_no_permission(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn role_column_of_ranks_grants_no_permission() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     let preview = admin.preview_file("member", "Name,Role\nAl Roy,Chief").await;
 
     assert_eq!(preview["mapping"], json!({"name": 0, "rank": 1}));
 }
 
-#[sqlx::test]
-async fn email_identifies_an_account_but_not_a_family(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn email_identifies_an_account_but_not_a_family() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     let file = format!(
         "Name,Email\nT. Admin,{}\nAl Roy,roy@example.org\nJo Roy,roy@example.org",
@@ -64,9 +64,9 @@ async fn email_identifies_an_account_but_not_a_family(pool: MySqlPool) {
     assert_eq!(get_counts(&import), [2, 1, 0]);
 }
 
-#[sqlx::test]
-async fn invite_links_an_imported_member_to_an_account(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn invite_links_an_imported_member_to_an_account() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let import = admin.import_file("member", ROSTER).await;
 
     admin.post_import_action(&import, "invites", json!({})).await.expect_success();
@@ -79,9 +79,9 @@ async fn invite_links_an_imported_member_to_an_account(pool: MySqlPool) {
     assert_eq!(member.expect_success()["name"], "Ana Ruiz");
 }
 
-#[sqlx::test]
-async fn only_active_members_with_an_email_are_invited_and_only_once(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn only_active_members_with_an_email_are_invited_and_only_once() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let import = admin.import_file("member", ROSTER).await;
 
     for invited_count in [1, 0] {
@@ -91,9 +91,9 @@ async fn only_active_members_with_an_email_are_invited_and_only_once(pool: MySql
     }
 }
 
-#[sqlx::test]
-async fn members_past_the_daily_invite_limit_are_counted(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn members_past_the_daily_invite_limit_are_counted() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let invite = json!({"email": "first@example.org", "role": "responder"});
     admin.post("/invites", invite).await.expect_success();
     let statement = sqlx::query("UPDATE rate_limit_counters SET attempt_count = 1999");

@@ -1,9 +1,9 @@
 use super::support::*;
 use crate::support::*;
 
-#[sqlx::test]
-async fn units_are_stored_with_their_new_station(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn units_are_stored_with_their_new_station() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     let file = "Unit #,Type,Status,VIN,Station\nE1,Engine,OOS,1FD,North\nT2,,,,north";
     admin.import_file("apparatus", file).await;
@@ -19,9 +19,9 @@ async fn units_are_stored_with_their_new_station(pool: MySqlPool) {
     );
 }
 
-#[sqlx::test]
-async fn occupancies_with_decimal_commas_are_stored_and_searchable(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn occupancies_with_decimal_commas_are_stored_and_searchable() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     let file = "Business Name;Street No;Street;Latitude;Longitude\nMill;9;Elm Street;41,5;-87,25";
     admin.import_file("occupancy", file).await;
@@ -32,9 +32,9 @@ async fn occupancies_with_decimal_commas_are_stored_and_searchable(pool: MySqlPo
     );
 }
 
-#[sqlx::test]
-async fn later_certification_supersedes_an_earlier_one(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn later_certification_supersedes_an_earlier_one() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     let file = "Member,Certification,Issue Date,Expires\n\
                 \"Admin, Test\",EMT,2022-05-01,2024-05-01\nTest Admin,EMT,2024-04-20,Never";
@@ -45,9 +45,9 @@ async fn later_certification_supersedes_an_earlier_one(pool: MySqlPool) {
     assert_eq!(current, json!([[admin.member_id, "2024-04-20", null]]));
 }
 
-#[sqlx::test]
-async fn certification_needs_exactly_one_holder(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn certification_needs_exactly_one_holder() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     admin.import_file("member", "Name,Email\nAl Roy,al@example.org\nAl Roy,").await;
 
     let file = "Name,Email,Course,Issued\nAl Roy,al@example.org,CPR,2026-01-05\n\
@@ -60,9 +60,9 @@ async fn certification_needs_exactly_one_holder(pool: MySqlPool) {
     );
 }
 
-#[sqlx::test]
-async fn invalid_cell_is_an_error_on_its_column(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn invalid_cell_is_an_error_on_its_column() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let long_name = format!("Name,Rank\n{},Chief", "a".repeat(201));
     for (entity_type, file, column, code) in [
         ("member", "Name,Email\nAl Roy,al at home", "Email", "invalid_email"),

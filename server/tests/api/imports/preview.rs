@@ -1,11 +1,11 @@
-use watchdesk_server::imports::fields::ImportEntityType::*;
+use watchdesk_server::ImportEntityType::*;
 
 use super::support::*;
 use crate::support::*;
 
-#[sqlx::test]
-async fn preview_names_an_impossible_date_before_anything_is_written(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn preview_names_an_impossible_date_before_anything_is_written() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let file = build_incident_file(2..=101).replace("\n57,2026-03-01", "\n57,2026-02-30");
 
     let preview = admin.preview_file("incident", file).await;
@@ -16,9 +16,9 @@ async fn preview_names_an_impossible_date_before_anything_is_written(pool: MySql
     assert_eq!(admin.list_fields("/incidents", &["id"]).await, json!([]));
 }
 
-#[sqlx::test]
-async fn file_without_a_header_is_imported_once_it_is_mapped(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn file_without_a_header_is_imported_once_it_is_mapped() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let preview = admin.preview_file("apparatus", "Truck,T1\nEngine,E1").await;
     assert_eq!(preview["columns"][1], json!({"name": "B", "sampleValues": ["T1", "E1"]}));
     assert_eq!(preview["missingFields"], json!(["unitNumber"]));
@@ -33,9 +33,9 @@ async fn file_without_a_header_is_imported_once_it_is_mapped(pool: MySqlPool) {
     assert_eq!(units, json!([["E1", "Engine"], ["T1", "Truck"]]));
 }
 
-#[sqlx::test]
-async fn chosen_header_row_is_not_a_record(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn chosen_header_row_is_not_a_record() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let preview = admin.preview_file("member", "Nom,Grade\nAl Roy,Chef").await;
 
     let settings = json!({"headerRow": 1, "mapping": {"name": 0}});
@@ -45,9 +45,9 @@ async fn chosen_header_row_is_not_a_record(pool: MySqlPool) {
     assert_eq!(preview["plannedCount"], 1);
 }
 
-#[sqlx::test]
-async fn chosen_date_order_and_types_apply_to_the_import(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn chosen_date_order_and_types_apply_to_the_import() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let preview = admin.preview_file("incident", "Date,Type\n03/04/2026,Signal 9").await;
     assert_eq!(preview["isDateOrderAmbiguous"], true);
     assert_eq!(
@@ -65,9 +65,9 @@ async fn chosen_date_order_and_types_apply_to_the_import(pool: MySqlPool) {
     assert_eq!(incidents, json!([["2026-04-03T05:00:00Z", "ems"]]));
 }
 
-#[sqlx::test]
-async fn last_row_can_decide_the_date_order(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn last_row_can_decide_the_date_order() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     let file = format!("Date,Type\n{}13/04/2026,EMS", "03/04/2026,EMS\n".repeat(300));
     let preview = admin.preview_file("incident", file).await;
@@ -76,9 +76,9 @@ async fn last_row_can_decide_the_date_order(pool: MySqlPool) {
     assert_eq!(preview["isDateOrderAmbiguous"], false);
 }
 
-#[sqlx::test]
-async fn invalid_settings_are_refused(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn invalid_settings_are_refused() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let preview = admin.preview_file("member", "Name\nAl Roy").await;
     for (settings, field) in [
         (json!({"mapping": {"name": 1}}), "mapping.name"),
@@ -91,9 +91,9 @@ async fn invalid_settings_are_refused(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn rejected_rows_download_as_text_and_import_once_corrected(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn rejected_rows_download_as_text_and_import_once_corrected() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let import = admin.import_file("member", "Name,Email\nAl Roy,\n=Jo Kim,jo.example.org").await;
 
     let response = admin.get(&format!("/imports/{}/rejected-rows", get_id(&import))).await;
@@ -105,9 +105,9 @@ async fn rejected_rows_download_as_text_and_import_once_corrected(pool: MySqlPoo
     assert_eq!(preview["sampleRecords"][0]["values"]["name"], "=Jo Kim");
 }
 
-#[sqlx::test]
-async fn canonical_columns_map_to_their_own_fields(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn canonical_columns_map_to_their_own_fields() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     for entity_type in [Incident, Member, Apparatus, Certification, Occupancy] {
         let names: Vec<String> =
             entity_type.list_canonical_columns().iter().map(ToString::to_string).collect();

@@ -1,6 +1,6 @@
 use chrono::TimeDelta;
 use uuid::Uuid;
-use watchdesk_server::imports::jobs::delete_expired_import_files;
+use watchdesk_server::delete_expired_import_files;
 
 use super::support::*;
 use crate::support::*;
@@ -17,9 +17,9 @@ async fn simulate_running_task(app: &TestApp, import: &Value) {
     .unwrap();
 }
 
-#[sqlx::test]
-async fn import_of_a_dead_instance_reads_as_failed_and_runs_again(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn import_of_a_dead_instance_reads_as_failed_and_runs_again() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let preview = admin.preview_file("incident", build_incident_file(1..=3)).await;
     simulate_running_task(&app, &preview).await;
 
@@ -29,12 +29,10 @@ async fn import_of_a_dead_instance_reads_as_failed_and_runs_again(pool: MySqlPoo
     assert_eq!(get_counts(&admin.run_import_action(&preview, "commit").await), [3, 0, 0]);
 }
 
-#[sqlx::test]
-async fn import_that_fails_in_its_second_batch_is_finished_by_another_commit(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
-    let execute =
-        async |statement| sqlx::raw_sql(statement).execute(&app.state.pool).await.unwrap();
-    execute(
+#[tokio::test]
+async fn import_that_fails_in_its_second_batch_is_finished_by_another_commit() {
+    let (app, admin) = TestApp::start_with_admin().await;
+    app.execute_ddl(
         "ALTER TABLE incidents ADD CONSTRAINT injected_failure CHECK (external_number <> '502')",
     )
     .await;
@@ -44,7 +42,7 @@ async fn import_that_fails_in_its_second_batch_is_finished_by_another_commit(poo
         import = admin.get(&format!("/imports/{}", get_id(&import))).await.expect_success();
     }
     assert_eq!((&import["status"], get_counts(&import)), (&json!("failed"), [500, 0, 0]));
-    execute("ALTER TABLE incidents DROP CONSTRAINT injected_failure").await;
+    app.execute_ddl("ALTER TABLE incidents DROP CONSTRAINT injected_failure").await;
 
     let import = admin.run_import_action(&import, "commit").await;
 
@@ -52,9 +50,9 @@ async fn import_that_fails_in_its_second_batch_is_finished_by_another_commit(poo
     assert_eq!(admin.get_newest_incident().await["number"], "2026-0503");
 }
 
-#[sqlx::test]
-async fn department_runs_one_import_at_a_time(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn department_runs_one_import_at_a_time() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let running = admin.preview_file("member", "Name\nAl Roy").await;
     let other = admin.preview_file("member", "Name\nAl Roy").await;
     simulate_running_task(&app, &running).await;
@@ -66,9 +64,9 @@ async fn department_runs_one_import_at_a_time(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn concurrent_commits_import_and_log_once(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn concurrent_commits_import_and_log_once() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let preview = admin.preview_file("incident", build_incident_file(1..=3)).await;
 
     let commit = || admin.run_import_action(&preview, "commit");
@@ -79,9 +77,9 @@ async fn concurrent_commits_import_and_log_once(pool: MySqlPool) {
     assert_eq!(actions, ["department_created", "records_imported"]);
 }
 
-#[sqlx::test]
-async fn list_has_the_committed_imports_newest_first(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn list_has_the_committed_imports_newest_first() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     admin.import_file("member", "Name\nAl Roy").await;
     admin.preview_file("occupancy", "Address\n9 Elm St").await;
     admin.import_file("apparatus", "Unit\nE1").await;
@@ -91,9 +89,9 @@ async fn list_has_the_committed_imports_newest_first(pool: MySqlPool) {
     assert_eq!(collect_field(&imports, "entityType"), ["apparatus", "member"]);
 }
 
-#[sqlx::test]
-async fn import_of_another_department_is_not_found(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn import_of_another_department_is_not_found() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let import = app.create_admin().await.import_file("member", "Name\nAl Roy").await;
 
     for action in ["preview", "commit", "undo", "invites"] {
@@ -105,9 +103,9 @@ async fn import_of_another_department_is_not_found(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn job_deletes_files_after_seven_days(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn job_deletes_files_after_seven_days() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let committed = admin.import_file("member", "Name\nAl Roy").await;
     admin.preview_file("member", "Name\nJo Kim").await;
     app.clock.advance_minutes(1);

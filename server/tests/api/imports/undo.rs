@@ -8,9 +8,9 @@ async fn find_id(admin: &Client, path: &str) -> String {
     get_id(&page["items"][0])
 }
 
-#[sqlx::test]
-async fn undo_leaves_no_row_of_any_record_type(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn undo_leaves_no_row_of_any_record_type() {
+    let (app, admin) = TestApp::start_with_admin().await;
     for (entity_type, file) in [
         ("incident", "Date,Unit,Station\n2026-03-01,E1,North\n2026-03-02,E1,North"),
         ("member", "Name,Station\nAl Roy,North\nJo Kim,"),
@@ -38,9 +38,9 @@ async fn undo_leaves_no_row_of_any_record_type(pool: MySqlPool) {
     assert_eq!(json!(ids), json!([admin.member_id]));
 }
 
-#[sqlx::test]
-async fn undo_keeps_edited_and_reported_incidents_with_their_units(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn undo_keeps_edited_and_reported_incidents_with_their_units() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let import = admin.import_file("incident", build_incident_file(71..=73)).await;
     let edited_id = find_id(&admin, "/incidents?search=71").await;
     admin
@@ -58,9 +58,9 @@ async fn undo_keeps_edited_and_reported_incidents_with_their_units(pool: MySqlPo
     assert_eq!(admin.get_incident(&reported_id).await["apparatus"][0]["unitNumber"], "E1");
 }
 
-#[sqlx::test]
-async fn undo_keeps_members_that_another_record_references(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn undo_keeps_members_that_another_record_references() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let roster = "Name,Email\nAl Roy,\nBo Roy,bo@example.org\nCy Roy,";
     let import = admin.import_file("member", roster).await;
     admin.import_file("certification", "Name,Course,Issued\nAl Roy,CPR,2026-01-05").await;
@@ -72,9 +72,9 @@ async fn undo_keeps_members_that_another_record_references(pool: MySqlPool) {
     assert_eq!(names, json!([["Al Roy"], ["Bo Roy"]]));
 }
 
-#[sqlx::test]
-async fn undo_keeps_a_unit_with_a_maintenance_log(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn undo_keeps_a_unit_with_a_maintenance_log() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let import = admin.import_file("apparatus", "Unit\nE1\nE2").await;
     let path = format!("/apparatus/{}/maintenance", find_id(&admin, "/apparatus?search=E1").await);
     admin.post(&path, json!({"date": "2027-01-05", "description": "Oil"})).await.expect_success();
@@ -84,9 +84,9 @@ async fn undo_keeps_a_unit_with_a_maintenance_log(pool: MySqlPool) {
     assert_eq!(admin.list_fields("/apparatus", &["unitNumber"]).await, json!([["E1"]]));
 }
 
-#[sqlx::test]
-async fn undo_keeps_a_renewed_certification(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn undo_keeps_a_renewed_certification() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let file = "Name,Course,Issued\nTest Admin,CPR,2024-01-05";
     let import = admin.import_file("certification", file).await;
     let path = format!("/certifications/{}/renew", find_id(&admin, "/certifications").await);
@@ -97,9 +97,9 @@ async fn undo_keeps_a_renewed_certification(pool: MySqlPool) {
     assert_eq!(import["deletedCount"], 0);
 }
 
-#[sqlx::test]
-async fn import_after_an_undo_reuses_the_numbers(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn import_after_an_undo_reuses_the_numbers() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let import = admin.import_file("incident", build_incident_file(1..=3)).await;
     admin.run_import_action(&import, "undo").await;
 

@@ -49,9 +49,9 @@ fn build_workbook() -> Vec<u8> {
     archive.finish().unwrap().into_inner()
 }
 
-#[sqlx::test]
-async fn typed_cells_of_the_first_visible_sheet_are_read(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn typed_cells_of_the_first_visible_sheet_are_read() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     let preview = admin.preview_file("incident", build_workbook()).await;
 
@@ -60,9 +60,9 @@ async fn typed_cells_of_the_first_visible_sheet_are_read(pool: MySqlPool) {
     assert_eq!(list_errors(&preview), json!([[6, "Date", "invalid_date"]]));
 }
 
-#[sqlx::test]
-async fn further_visible_sheets_are_counted(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn further_visible_sheets_are_counted() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     let preview = admin.preview_file("incident", build_workbook()).await;
 

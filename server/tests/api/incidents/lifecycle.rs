@@ -4,9 +4,9 @@ async fn post_action(client: &Client, incident_id: &str, action: &str) -> TestRe
     client.post(&format!("/incidents/{incident_id}/{action}"), json!({})).await
 }
 
-#[sqlx::test]
-async fn close_incident_succeeds_when_every_responder_is_cleared(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn close_incident_succeeds_when_every_responder_is_cleared() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
     admin.set_status(&incident_id, "responding").await;
     admin.set_status(&incident_id, "cleared").await;
@@ -17,18 +17,18 @@ async fn close_incident_succeeds_when_every_responder_is_cleared(pool: MySqlPool
     assert_eq!(incident["closedAt"], "2027-01-09T18:00:00Z");
 }
 
-#[sqlx::test]
-async fn close_incident_returns_409_when_responders_remain(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn close_incident_returns_409_when_responders_remain() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
     admin.set_status(&incident_id, "on_scene").await;
 
     post_action(&admin, &incident_id, "close").await.assert_problem(409, "responders_not_cleared");
 }
 
-#[sqlx::test]
-async fn force_clear_marks_the_entry_with_the_closing_member(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn force_clear_marks_the_entry_with_the_closing_member() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let responder = app.create_member(&admin, "responder").await;
     let incident_id = admin.open_incident().await;
     responder.set_status(&incident_id, "on_scene").await;
@@ -42,9 +42,9 @@ async fn force_clear_marks_the_entry_with_the_closing_member(pool: MySqlPool) {
     assert_eq!(entry["recordedBy"], admin.member_id);
 }
 
-#[sqlx::test]
-async fn repeated_close_changes_nothing(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn repeated_close_changes_nothing() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
     let closed = admin.force_close_incident(&incident_id).await;
     app.clock.advance_minutes(1);
@@ -52,9 +52,9 @@ async fn repeated_close_changes_nothing(pool: MySqlPool) {
     assert_eq!(admin.force_close_incident(&incident_id).await, closed);
 }
 
-#[sqlx::test]
-async fn reopened_incident_without_responders_is_open(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn reopened_incident_without_responders_is_open() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
     admin.force_close_incident(&incident_id).await;
 
@@ -63,9 +63,9 @@ async fn reopened_incident_without_responders_is_open(pool: MySqlPool) {
     assert_eq!(incident["status"], "open");
 }
 
-#[sqlx::test]
-async fn reopened_incident_with_a_timeline_is_active(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn reopened_incident_with_a_timeline_is_active() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
     admin.set_status(&incident_id, "responding").await;
     admin.force_close_incident(&incident_id).await;
@@ -75,9 +75,9 @@ async fn reopened_incident_with_a_timeline_is_active(pool: MySqlPool) {
     assert_eq!(incident["status"], "active");
 }
 
-#[sqlx::test]
-async fn voided_incident_leaves_the_lists_and_the_calendar(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn voided_incident_leaves_the_lists_and_the_calendar() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
 
     post_action(&admin, &incident_id, "void").await.expect_success();
@@ -88,9 +88,9 @@ async fn voided_incident_leaves_the_lists_and_the_calendar(pool: MySqlPool) {
     assert_eq!(admin.get("/incidents?status=open,active").await.body["items"], json!([]));
 }
 
-#[sqlx::test]
-async fn voided_incident_keeps_its_number(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn voided_incident_keeps_its_number() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
     post_action(&admin, &incident_id, "void").await.expect_success();
 
@@ -100,9 +100,9 @@ async fn voided_incident_keeps_its_number(pool: MySqlPool) {
     assert_eq!(next["number"], "2027-0002");
 }
 
-#[sqlx::test]
-async fn void_clears_the_responders(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn void_clears_the_responders() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
     admin.set_status(&incident_id, "responding").await;
 
@@ -111,18 +111,18 @@ async fn void_clears_the_responders(pool: MySqlPool) {
     assert_eq!(incident["responderCount"], 0);
 }
 
-#[sqlx::test]
-async fn voided_incident_cannot_be_reopened(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn voided_incident_cannot_be_reopened() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
     post_action(&admin, &incident_id, "void").await.expect_success();
 
     post_action(&admin, &incident_id, "reopen").await.assert_problem(409, "incident_voided");
 }
 
-#[sqlx::test]
-async fn incident_with_an_approved_report_cannot_be_reopened_or_voided(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn incident_with_an_approved_report_cannot_be_reopened_or_voided() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
     admin.force_close_incident(&incident_id).await;
     let report = admin.post("/reports", json!({"incidentId": incident_id})).await.expect_success();
@@ -139,18 +139,18 @@ async fn incident_with_an_approved_report_cannot_be_reopened_or_voided(pool: MyS
     }
 }
 
-#[sqlx::test]
-async fn dispatcher_cannot_void_an_incident(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn dispatcher_cannot_void_an_incident() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let dispatcher = app.create_member(&admin, "dispatcher").await;
     let incident_id = admin.open_incident().await;
 
     post_action(&dispatcher, &incident_id, "void").await.assert_problem(403, "permission_denied");
 }
 
-#[sqlx::test]
-async fn each_change_records_one_activity_entry(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn each_change_records_one_activity_entry() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
 
     admin

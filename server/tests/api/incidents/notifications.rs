@@ -12,8 +12,8 @@ async fn set_email_verified(app: &TestApp, client: &Client, is_verified: bool) {
 }
 
 /// Returns the application, its admin and a responder who opted in with a verified address.
-async fn start_with_subscriber(pool: MySqlPool) -> (TestApp, Client, Client) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+async fn start_with_subscriber() -> (TestApp, Client, Client) {
+    let (app, admin) = TestApp::start_with_admin().await;
     let subscriber = app.create_member(&admin, "responder").await;
     set_email_verified(&app, &subscriber, true).await;
     set_preference(&subscriber, true).await;
@@ -28,17 +28,17 @@ async fn count_mails(app: &TestApp, admin: &Client, subscriber: &Client) -> usiz
     app.smtp_server.wait_for_mails(&subscriber.email, "Alder Street", 0).await.len()
 }
 
-#[sqlx::test]
-async fn preference_is_per_member_and_off_by_default(pool: MySqlPool) {
-    let (_app, admin, subscriber) = start_with_subscriber(pool).await;
+#[tokio::test]
+async fn preference_is_per_member_and_off_by_default() {
+    let (_app, admin, subscriber) = start_with_subscriber().await;
 
     assert_eq!(subscriber.get(PREFERENCES_PATH).await.expect_success()["emailOnNewIncident"], true);
     assert_eq!(admin.get(PREFERENCES_PATH).await.expect_success()["emailOnNewIncident"], false);
 }
 
-#[sqlx::test]
-async fn mail_has_the_number_type_local_time_and_address_but_no_notes(pool: MySqlPool) {
-    let (app, admin, subscriber) = start_with_subscriber(pool).await;
+#[tokio::test]
+async fn mail_has_the_number_type_local_time_and_address_but_no_notes() {
+    let (app, admin, subscriber) = start_with_subscriber().await;
     app.clock.advance_minutes(11 * 60 + 30);
 
     admin.post_incident(json!({"type": "ems", "notes": "Chest pain"})).await.expect_success();
@@ -49,9 +49,9 @@ async fn mail_has_the_number_type_local_time_and_address_but_no_notes(pool: MySq
     assert!(!mail.body.contains("Chest pain"), "{}", mail.body);
 }
 
-#[sqlx::test]
-async fn repeated_create_sends_one_mail(pool: MySqlPool) {
-    let (app, admin, subscriber) = start_with_subscriber(pool).await;
+#[tokio::test]
+async fn repeated_create_sends_one_mail() {
+    let (app, admin, subscriber) = start_with_subscriber().await;
     let id = admin.open_incident().await;
     app.smtp_server.wait_for_mails(&subscriber.email, "New call", 1).await;
 
@@ -60,9 +60,9 @@ async fn repeated_create_sends_one_mail(pool: MySqlPool) {
     assert_eq!(count_mails(&app, &admin, &subscriber).await, 1);
 }
 
-#[sqlx::test]
-async fn only_an_incident_opened_within_the_hour_sends_mail(pool: MySqlPool) {
-    let (app, admin, subscriber) = start_with_subscriber(pool).await;
+#[tokio::test]
+async fn only_an_incident_opened_within_the_hour_sends_mail() {
+    let (app, admin, subscriber) = start_with_subscriber().await;
 
     for opened_at in ["2027-01-09T16:59:59Z", "2027-01-09T17:00:00Z"] {
         admin.post_incident(json!({"openedAt": opened_at})).await.expect_success();
@@ -72,9 +72,9 @@ async fn only_an_incident_opened_within_the_hour_sends_mail(pool: MySqlPool) {
     assert_eq!(count_mails(&app, &admin, &subscriber).await, 1);
 }
 
-#[sqlx::test]
-async fn member_who_opted_out_gets_no_mail(pool: MySqlPool) {
-    let (app, admin, subscriber) = start_with_subscriber(pool).await;
+#[tokio::test]
+async fn member_who_opted_out_gets_no_mail() {
+    let (app, admin, subscriber) = start_with_subscriber().await;
     set_preference(&subscriber, false).await;
 
     admin.open_incident().await;
@@ -83,9 +83,9 @@ async fn member_who_opted_out_gets_no_mail(pool: MySqlPool) {
     assert_eq!(count_mails(&app, &admin, &subscriber).await, 0);
 }
 
-#[sqlx::test]
-async fn unverified_address_gets_no_mail(pool: MySqlPool) {
-    let (app, admin, subscriber) = start_with_subscriber(pool).await;
+#[tokio::test]
+async fn unverified_address_gets_no_mail() {
+    let (app, admin, subscriber) = start_with_subscriber().await;
     set_email_verified(&app, &subscriber, false).await;
 
     admin.open_incident().await;
@@ -94,9 +94,9 @@ async fn unverified_address_gets_no_mail(pool: MySqlPool) {
     assert_eq!(count_mails(&app, &admin, &subscriber).await, 0);
 }
 
-#[sqlx::test]
-async fn deactivated_member_gets_no_mail(pool: MySqlPool) {
-    let (app, admin, subscriber) = start_with_subscriber(pool).await;
+#[tokio::test]
+async fn deactivated_member_gets_no_mail() {
+    let (app, admin, subscriber) = start_with_subscriber().await;
     let path = format!("/members/{}", subscriber.member_id);
     admin.patch(&path, json!({"active": false})).await.expect_success();
 
@@ -106,9 +106,9 @@ async fn deactivated_member_gets_no_mail(pool: MySqlPool) {
     assert_eq!(count_mails(&app, &admin, &subscriber).await, 0);
 }
 
-#[sqlx::test]
-async fn incident_of_another_department_sends_no_mail(pool: MySqlPool) {
-    let (app, admin, subscriber) = start_with_subscriber(pool).await;
+#[tokio::test]
+async fn incident_of_another_department_sends_no_mail() {
+    let (app, admin, subscriber) = start_with_subscriber().await;
 
     app.create_admin().await.open_incident().await;
 

@@ -15,9 +15,9 @@ async fn list_numbers(client: &Client, query: &str) -> Vec<Value> {
     collect_field(&client.list_all_items(&format!("/incidents?{query}")).await, "number")
 }
 
-#[sqlx::test]
-async fn new_incident_is_open_with_no_responders(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn new_incident_is_open_with_no_responders() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let dispatcher = app.create_member(&admin, "dispatcher").await;
 
     let incident = create_incident(&dispatcher, json!({})).await;
@@ -26,17 +26,17 @@ async fn new_incident_is_open_with_no_responders(pool: MySqlPool) {
     assert_eq!(incident["responderCount"], 0);
 }
 
-#[sqlx::test]
-async fn responder_cannot_open_an_incident(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn responder_cannot_open_an_incident() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let responder = app.create_member(&admin, "responder").await;
 
     responder.post_incident(json!({})).await.assert_problem(403, "permission_denied");
 }
 
-#[sqlx::test]
-async fn concurrent_creates_get_consecutive_numbers(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn concurrent_creates_get_consecutive_numbers() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     join_all((0..30).map(|_| admin.open_incident())).await;
 
@@ -44,9 +44,9 @@ async fn concurrent_creates_get_consecutive_numbers(pool: MySqlPool) {
     assert_eq!(list_numbers(&admin, "limit=7").await, expected);
 }
 
-#[sqlx::test]
-async fn create_sent_three_times_uses_one_number(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn create_sent_three_times_uses_one_number() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let id = Uuid::now_v7().to_string();
 
     join_all((0..3).map(|_| create_incident(&admin, json!({"id": id})))).await;
@@ -56,17 +56,17 @@ async fn create_sent_three_times_uses_one_number(pool: MySqlPool) {
     assert_eq!(app.list_activity_actions(&id).await, ["incident_opened"]);
 }
 
-#[sqlx::test]
-async fn each_department_has_its_own_sequence(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn each_department_has_its_own_sequence() {
+    let (app, admin) = TestApp::start_with_admin().await;
     app.create_admin().await.open_incident().await;
 
     assert_eq!(create_incident(&admin, json!({})).await["number"], "2027-0001");
 }
 
-#[sqlx::test]
-async fn number_takes_its_year_from_the_department_time_zone(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn number_takes_its_year_from_the_department_time_zone() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     create_incident(&admin, json!({"openedAt": "2026-12-31T23:58:00-06:00"})).await;
     create_incident(&admin, json!({"openedAt": "2027-01-01T00:25:00-06:00"})).await;
@@ -74,9 +74,9 @@ async fn number_takes_its_year_from_the_department_time_zone(pool: MySqlPool) {
     assert_eq!(list_numbers(&admin, "").await, ["2027-0001", "2026-0001"]);
 }
 
-#[sqlx::test]
-async fn number_after_9999_has_five_digits_and_sorts_numerically(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn number_after_9999_has_five_digits_and_sorts_numerically() {
+    let (app, admin) = TestApp::start_with_admin().await;
     admin.open_incident().await;
     sqlx::query("UPDATE incident_number_sequences SET last_sequence = 9998")
         .execute(&app.state.pool)
@@ -89,9 +89,9 @@ async fn number_after_9999_has_five_digits_and_sorts_numerically(pool: MySqlPool
     assert_eq!(list_numbers(&admin, "").await, ["2027-10000", "2027-9999", "2027-0001"]);
 }
 
-#[sqlx::test]
-async fn incident_without_coordinates_has_null_lat_and_lng(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn incident_without_coordinates_has_null_lat_and_lng() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     let incident = create_incident(&admin, json!({"address": "Mile 12, County Road 4"})).await;
 
@@ -99,17 +99,17 @@ async fn incident_without_coordinates_has_null_lat_and_lng(pool: MySqlPool) {
     assert_eq!(incident.get("lng"), Some(&Value::Null));
 }
 
-#[sqlx::test]
-async fn notes_keep_emoji_and_quotes(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn notes_keep_emoji_and_quotes() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let notes = "🔥 O'Brien's \"garage\"; 100% involved";
 
     assert_eq!(create_incident(&admin, json!({"notes": notes})).await["notes"], notes);
 }
 
-#[sqlx::test]
-async fn create_incident_names_the_invalid_field(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn create_incident_names_the_invalid_field() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let cases = [
         (json!({"address": "  "}), "address", "invalid_value"),
         (json!({"type": "flood"}), "type", "invalid_value"),
@@ -124,9 +124,9 @@ async fn create_incident_names_the_invalid_field(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn update_keeps_omitted_fields(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn update_keeps_omitted_fields() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let stored =
         create_incident(&admin, json!({"lat": 44.5, "lng": -89.5, "notes": "Smoke"})).await;
 
@@ -137,9 +137,9 @@ async fn update_keeps_omitted_fields(pool: MySqlPool) {
     assert_eq!(response.body, merge_json(stored, changes));
 }
 
-#[sqlx::test]
-async fn update_clears_coordinates_with_null(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn update_clears_coordinates_with_null() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let stored = create_incident(&admin, json!({"lat": 44.5, "lng": -89.5})).await;
 
     let response =
@@ -148,9 +148,9 @@ async fn update_clears_coordinates_with_null(pool: MySqlPool) {
     assert_eq!(response.expect_success()["lat"], Value::Null);
 }
 
-#[sqlx::test]
-async fn update_rejects_an_opening_time_in_another_year(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn update_rejects_an_opening_time_in_another_year() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
 
     let response =
@@ -159,9 +159,9 @@ async fn update_rejects_an_opening_time_in_another_year(pool: MySqlPool) {
     response.assert_field_error("openedAt", "year_mismatch");
 }
 
-#[sqlx::test]
-async fn update_rejects_an_opening_time_after_the_first_status(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn update_rejects_an_opening_time_after_the_first_status() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
     admin.set_status(&incident_id, "responding").await;
     app.clock.advance_minutes(10);
@@ -172,9 +172,9 @@ async fn update_rejects_an_opening_time_after_the_first_status(pool: MySqlPool) 
     response.assert_field_error("openedAt", "out_of_order");
 }
 
-#[sqlx::test]
-async fn list_filters_by_status(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn list_filters_by_status() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     admin.open_incident().await;
     admin.set_status(&admin.open_incident().await, "responding").await;
     admin.force_close_incident(&admin.open_incident().await).await;
@@ -186,18 +186,18 @@ async fn list_filters_by_status(pool: MySqlPool) {
     assert_eq!(list_numbers(&admin, "status=closed").await, ["2027-0003"]);
 }
 
-#[sqlx::test]
-async fn list_filters_by_type(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn list_filters_by_type() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     create_incident(&admin, json!({"type": "ems"})).await;
     create_incident(&admin, json!({"type": "fire"})).await;
 
     assert_eq!(list_numbers(&admin, "type=ems").await, ["2027-0001"]);
 }
 
-#[sqlx::test]
-async fn list_date_range_is_inclusive_in_the_department_time_zone(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn list_date_range_is_inclusive_in_the_department_time_zone() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     for local_time in ["14T23:59:59", "15T00:00:00", "18T23:59:59", "19T00:00:00"] {
         create_incident(&admin, json!({"openedAt": format!("2026-08-{local_time}-05:00")})).await;
     }
@@ -207,9 +207,9 @@ async fn list_date_range_is_inclusive_in_the_department_time_zone(pool: MySqlPoo
     assert_eq!(numbers, ["2026-0003", "2026-0002"]);
 }
 
-#[sqlx::test]
-async fn incident_of_another_department_returns_404(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn incident_of_another_department_returns_404() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let path = format!("/incidents/{}", app.create_admin().await.open_incident().await);
 
     admin.get(&path).await.assert_problem(404, "not_found");
@@ -221,9 +221,9 @@ async fn incident_of_another_department_returns_404(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn building_key_is_equal_only_within_one_building(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn building_key_is_equal_only_within_one_building() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let first = create_incident(&admin, json!({"address": "418 Alder Street"})).await;
 
     for (address, is_equal) in [("418 alder st.", true), ("420 Alder Street", false)] {

@@ -8,9 +8,9 @@ async fn open_station_incident(admin: &Client) -> (String, String) {
     (station_id, format!("/incidents/{}", get_id(&incident)))
 }
 
-#[sqlx::test]
-async fn station_filter_applies_to_the_lists_and_the_calendar(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn station_filter_applies_to_the_lists_and_the_calendar() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let (station_id, _path) = open_station_incident(&admin).await;
     admin.open_incident().await;
 
@@ -26,9 +26,9 @@ async fn station_filter_applies_to_the_lists_and_the_calendar(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn patch_changes_and_clears_the_station(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn patch_changes_and_clears_the_station() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let (_station_id, path) = open_station_incident(&admin).await;
 
     for station_id in [json!(create_station(&admin, "South").await), Value::Null] {
@@ -38,9 +38,9 @@ async fn patch_changes_and_clears_the_station(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn edited_incident_keeps_its_removed_station(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn edited_incident_keeps_its_removed_station() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let (station_id, path) = open_station_incident(&admin).await;
     admin.delete(&format!("/stations/{station_id}")).await.expect_success();
 
@@ -49,9 +49,9 @@ async fn edited_incident_keeps_its_removed_station(pool: MySqlPool) {
     assert_eq!(response.expect_success()["stationName"], "North");
 }
 
-#[sqlx::test]
-async fn station_of_another_department_gets_a_field_error(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn station_of_another_department_gets_a_field_error() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let (_station_id, path) = open_station_incident(&admin).await;
     let body = json!({"stationId": create_station(&app.create_admin().await, "South").await});
 

@@ -12,17 +12,17 @@ async fn post_delayed_status(
     client.post_status(incident_id, json!({"state": state, "ageMs": age_minutes * 60_000})).await
 }
 
-#[sqlx::test]
-async fn first_status_makes_the_incident_active(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn first_status_makes_the_incident_active() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
 
     assert_eq!(admin.set_status(&incident_id, "responding").await["status"], "active");
 }
 
-#[sqlx::test]
-async fn counts_follow_the_latest_state_of_each_member(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn counts_follow_the_latest_state_of_each_member() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
 
     for (state, responder_count) in
@@ -35,9 +35,9 @@ async fn counts_follow_the_latest_state_of_each_member(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn own_state_is_that_of_the_requesting_member(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn own_state_is_that_of_the_requesting_member() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let responder = app.create_member(&admin, "responder").await;
     let incident_id = admin.open_incident().await;
 
@@ -48,9 +48,9 @@ async fn own_state_is_that_of_the_requesting_member(pool: MySqlPool) {
     assert_eq!(admin.get_incident(&incident_id).await["ownState"], Value::Null);
 }
 
-#[sqlx::test]
-async fn transition_from_on_scene_to_responding_is_rejected(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn transition_from_on_scene_to_responding_is_rejected() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
     admin.set_status(&incident_id, "on_scene").await;
 
@@ -59,9 +59,9 @@ async fn transition_from_on_scene_to_responding_is_rejected(pool: MySqlPool) {
     response.assert_problem(409, "invalid_transition");
 }
 
-#[sqlx::test]
-async fn concurrent_repeats_of_one_state_store_one_entry(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn concurrent_repeats_of_one_state_store_one_entry() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
 
     join_all((0..10).map(|_| admin.set_status(&incident_id, "responding"))).await;
@@ -75,9 +75,9 @@ async fn concurrent_repeats_of_one_state_store_one_entry(pool: MySqlPool) {
     );
 }
 
-#[sqlx::test]
-async fn concurrent_repeats_for_another_member_store_one_entry(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn concurrent_repeats_for_another_member_store_one_entry() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let responder = app.create_member(&admin, "responder").await;
     let incident_id = admin.open_incident().await;
     // This request reads the member before it locks the incident, so it needs READ COMMITTED.
@@ -90,9 +90,9 @@ async fn concurrent_repeats_for_another_member_store_one_entry(pool: MySqlPool) 
     }
 }
 
-#[sqlx::test]
-async fn concurrent_changes_by_different_members_all_count(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn concurrent_changes_by_different_members_all_count() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
     let responders = join_all((0..12).map(|_| app.create_member(&admin, "responder"))).await;
 
@@ -102,9 +102,9 @@ async fn concurrent_changes_by_different_members_all_count(pool: MySqlPool) {
     assert_eq!(admin.get_incident(&incident_id).await["responderCount"], 12);
 }
 
-#[sqlx::test]
-async fn replayed_id_is_ignored_after_later_changes(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn replayed_id_is_ignored_after_later_changes() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
     let body = json!({"id": Uuid::now_v7(), "state": "responding"});
     admin.post_status(&incident_id, body.clone()).await.expect_success();
@@ -115,9 +115,9 @@ async fn replayed_id_is_ignored_after_later_changes(pool: MySqlPool) {
     assert_eq!(collect_field(&incident["timeline"], "state"), ["responding", "cleared"]);
 }
 
-#[sqlx::test]
-async fn queued_changes_apply_to_their_own_incidents(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn queued_changes_apply_to_their_own_incidents() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let (first_id, second_id) = (admin.open_incident().await, admin.open_incident().await);
     admin.set_status(&first_id, "on_scene").await;
     app.clock.advance_minutes(30);
@@ -129,9 +129,9 @@ async fn queued_changes_apply_to_their_own_incidents(pool: MySqlPool) {
     assert_eq!(second["ownState"], "responding");
 }
 
-#[sqlx::test]
-async fn occurred_at_is_derived_from_age_ms(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn occurred_at_is_derived_from_age_ms() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
     app.clock.advance_minutes(90);
 
@@ -141,9 +141,9 @@ async fn occurred_at_is_derived_from_age_ms(pool: MySqlPool) {
     assert_eq!(incident["timeline"][0]["changedAt"], "2027-01-09T19:30:00Z");
 }
 
-#[sqlx::test]
-async fn occurred_at_is_clamped_to_the_opening_time(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn occurred_at_is_clamped_to_the_opening_time() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
     app.clock.advance_minutes(5);
 
@@ -153,9 +153,9 @@ async fn occurred_at_is_clamped_to_the_opening_time(pool: MySqlPool) {
     assert_eq!(incident["timeline"][0]["occurredAt"], incident["openedAt"]);
 }
 
-#[sqlx::test]
-async fn closed_incident_rejects_a_new_change(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn closed_incident_rejects_a_new_change() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
     admin.force_close_incident(&incident_id).await;
 
@@ -164,9 +164,9 @@ async fn closed_incident_rejects_a_new_change(pool: MySqlPool) {
     response.assert_problem(409, "incident_closed");
 }
 
-#[sqlx::test]
-async fn changes_that_precede_the_close_are_stored_as_history(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn changes_that_precede_the_close_are_stored_as_history() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let responder = app.create_member(&admin, "responder").await;
     let incident_id = admin.open_incident().await;
     app.clock.advance_minutes(60);
@@ -186,9 +186,9 @@ async fn changes_that_precede_the_close_are_stored_as_history(pool: MySqlPool) {
     assert_eq!(incident["totalResponded"], 1);
 }
 
-#[sqlx::test]
-async fn arrival_that_precedes_a_force_clear_leaves_the_member_cleared(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn arrival_that_precedes_a_force_clear_leaves_the_member_cleared() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let responder = app.create_member(&admin, "responder").await;
     let incident_id = admin.open_incident().await;
     responder.set_status(&incident_id, "responding").await;
@@ -207,9 +207,9 @@ async fn arrival_that_precedes_a_force_clear_leaves_the_member_cleared(pool: MyS
     assert_eq!(incident["responderCount"], 0);
 }
 
-#[sqlx::test]
-async fn new_arrival_is_rejected_when_only_history_says_responding(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn new_arrival_is_rejected_when_only_history_says_responding() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let responder = app.create_member(&admin, "responder").await;
     let incident_id = admin.open_incident().await;
     app.clock.advance_minutes(60);
@@ -222,9 +222,9 @@ async fn new_arrival_is_rejected_when_only_history_says_responding(pool: MySqlPo
     response.assert_problem(409, "invalid_transition");
 }
 
-#[sqlx::test]
-async fn change_that_precedes_an_entry_by_a_dispatcher_is_stored_as_history(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn change_that_precedes_an_entry_by_a_dispatcher_is_stored_as_history() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let responder = app.create_member(&admin, "responder").await;
     let incident_id = admin.open_incident().await;
     app.clock.advance_minutes(7);
@@ -238,9 +238,9 @@ async fn change_that_precedes_an_entry_by_a_dispatcher_is_stored_as_history(pool
     assert_eq!(incident["ownState"], "on_scene");
 }
 
-#[sqlx::test]
-async fn responder_cannot_set_the_status_of_another_member(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn responder_cannot_set_the_status_of_another_member() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let responder = app.create_member(&admin, "responder").await;
     let incident_id = admin.open_incident().await;
     let body = json!({"state": "responding", "memberId": admin.member_id});
@@ -248,18 +248,18 @@ async fn responder_cannot_set_the_status_of_another_member(pool: MySqlPool) {
     responder.post_status(&incident_id, body).await.assert_problem(403, "permission_denied");
 }
 
-#[sqlx::test]
-async fn member_of_another_department_is_rejected(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn member_of_another_department_is_rejected() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
     let body = json!({"state": "responding", "memberId": app.create_admin().await.member_id});
 
     admin.post_status(&incident_id, body).await.assert_field_error("memberId", "unknown_reference");
 }
 
-#[sqlx::test]
-async fn dispatcher_cannot_set_a_deactivated_member_responding(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn dispatcher_cannot_set_a_deactivated_member_responding() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let member_id = app.create_member(&admin, "responder").await.member_id;
     admin.patch(&format!("/members/{member_id}"), json!({"active": false})).await.expect_success();
 
@@ -269,9 +269,9 @@ async fn dispatcher_cannot_set_a_deactivated_member_responding(pool: MySqlPool) 
     response.assert_field_error("memberId", "invalid_value");
 }
 
-#[sqlx::test]
-async fn response_that_precedes_a_stored_clearing_leaves_the_member_cleared(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn response_that_precedes_a_stored_clearing_leaves_the_member_cleared() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
     app.clock.advance_minutes(60);
     admin.set_status(&incident_id, "cleared").await;

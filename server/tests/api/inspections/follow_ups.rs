@@ -34,9 +34,9 @@ async fn list_open_ids(client: &Client) -> Vec<Value> {
     list_field(client, "/inspections/follow-ups?", "id").await
 }
 
-#[sqlx::test]
-async fn follow_up_inspection_closes_the_follow_up(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn follow_up_inspection_closes_the_follow_up() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let failed = FailedInspection::create(&admin).await;
 
     let follow_up_id = failed.create_follow_up(&admin, json!({})).await;
@@ -47,9 +47,9 @@ async fn follow_up_inspection_closes_the_follow_up(pool: MySqlPool) {
     assert!(list_open_ids(&admin).await.is_empty());
 }
 
-#[sqlx::test]
-async fn failed_follow_up_opens_the_next_one(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn failed_follow_up_opens_the_next_one() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let failed = FailedInspection::create(&admin).await;
 
     let body = json!({"result": "reinspect", "followUpDate": "2027-02-01"});
@@ -58,9 +58,9 @@ async fn failed_follow_up_opens_the_next_one(pool: MySqlPool) {
     assert_eq!(list_open_ids(&admin).await, [follow_up_id]);
 }
 
-#[sqlx::test]
-async fn unrelated_inspection_leaves_the_follow_up_open(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn unrelated_inspection_leaves_the_follow_up_open() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let failed = FailedInspection::create(&admin).await;
 
     create_inspection(&admin, &failed.occupancy_id, json!({"result": "pass"})).await;
@@ -68,9 +68,9 @@ async fn unrelated_inspection_leaves_the_follow_up_open(pool: MySqlPool) {
     assert_eq!(list_open_ids(&admin).await, [failed.id]);
 }
 
-#[sqlx::test]
-async fn follow_up_reopens_when_its_last_follow_up_inspection_is_deleted(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn follow_up_reopens_when_its_last_follow_up_inspection_is_deleted() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let failed = FailedInspection::create(&admin).await;
     let ids = join_all((0..2).map(|_| failed.create_follow_up(&admin, json!({})))).await;
 
@@ -81,18 +81,18 @@ async fn follow_up_reopens_when_its_last_follow_up_inspection_is_deleted(pool: M
     assert_eq!(list_open_ids(&admin).await, [failed.id]);
 }
 
-#[sqlx::test]
-async fn followed_up_inspection_cannot_be_deleted(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn followed_up_inspection_cannot_be_deleted() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let failed = FailedInspection::create(&admin).await;
     failed.create_follow_up(&admin, json!({})).await;
 
     admin.delete(&failed.path).await.assert_problem(409, "record_in_use");
 }
 
-#[sqlx::test]
-async fn correction_to_pass_clears_the_follow_up(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn correction_to_pass_clears_the_follow_up() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let failed = FailedInspection::create(&admin).await;
 
     admin.patch(&failed.path, json!({"result": "pass"})).await.expect_success();
@@ -100,9 +100,9 @@ async fn correction_to_pass_clears_the_follow_up(pool: MySqlPool) {
     assert!(list_open_ids(&admin).await.is_empty());
 }
 
-#[sqlx::test]
-async fn follow_up_is_closed_while_the_occupancy_is_removed(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn follow_up_is_closed_while_the_occupancy_is_removed() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let failed = FailedInspection::create(&admin).await;
 
     remove_occupancy(&admin, &failed.occupancy_id).await;
@@ -112,9 +112,9 @@ async fn follow_up_is_closed_while_the_occupancy_is_removed(pool: MySqlPool) {
     assert_eq!(list_open_ids(&admin).await, [failed.id]);
 }
 
-#[sqlx::test]
-async fn previous_inspection_must_belong_to_the_occupancy(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn previous_inspection_must_belong_to_the_occupancy() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let failed = FailedInspection::create(&admin).await;
     let other_id = create_occupancy(&admin, json!({})).await;
 
@@ -123,9 +123,9 @@ async fn previous_inspection_must_belong_to_the_occupancy(pool: MySqlPool) {
     response.assert_field_error("previousInspectionId", "unknown_reference");
 }
 
-#[sqlx::test]
-async fn chain_of_inspections_stays_in_date_order(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn chain_of_inspections_stays_in_date_order() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let failed = FailedInspection::create(&admin).await;
     let follow_up_path =
         format!("/inspections/{}", failed.create_follow_up(&admin, json!({})).await);
@@ -139,9 +139,9 @@ async fn chain_of_inspections_stays_in_date_order(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn open_follow_ups_are_listed_by_the_department_date(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn open_follow_ups_are_listed_by_the_department_date() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let station_id = create_station(&admin).await;
     let first_id = create_occupancy(&admin, json!({"stationId": station_id})).await;
     let second_id = create_occupancy(&admin, json!({})).await;

@@ -7,9 +7,9 @@ async fn print_notice(client: &Client, inspection_id: &str) -> String {
     body.as_str().unwrap().to_owned()
 }
 
-#[sqlx::test]
-async fn notice_has_the_findings_the_follow_up_date_and_the_photos(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn notice_has_the_findings_the_follow_up_date_and_the_photos() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let occupancy_id = create_occupancy(&admin, json!({})).await;
     let fields = json!({"followUpDate": "2027-02-01", "photoKeys": [upload_image(&admin).await]});
     let id = create_inspection(&admin, &occupancy_id, fields).await;
@@ -27,9 +27,9 @@ async fn notice_has_the_findings_the_follow_up_date_and_the_photos(pool: MySqlPo
     }
 }
 
-#[sqlx::test]
-async fn notice_of_a_follow_up_has_the_earlier_violations(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn notice_of_a_follow_up_has_the_earlier_violations() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let occupancy_id = create_occupancy(&admin, json!({})).await;
     let previous_id = create_inspection(&admin, &occupancy_id, json!({})).await;
     let fields = json!({"previousInspectionId": previous_id, "result": "pass", "violations": ""});
@@ -38,9 +38,9 @@ async fn notice_of_a_follow_up_has_the_earlier_violations(pool: MySqlPool) {
     assert!(print_notice(&admin, &id).await.contains("Rear exit blocked"));
 }
 
-#[sqlx::test]
-async fn notice_escapes_markup(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn notice_escapes_markup() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let text = "Aisle <b>3</b>";
     let occupancy_id = create_occupancy(&admin, json!({"name": text, "address": text})).await;
     let id = create_inspection(&admin, &occupancy_id, json!({"violations": text})).await;

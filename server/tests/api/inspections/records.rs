@@ -5,9 +5,9 @@ use crate::media::{get_media_status, upload_image};
 use crate::occupancies::support::*;
 use crate::support::*;
 
-#[sqlx::test]
-async fn inspector_defaults_to_the_requesting_member(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn inspector_defaults_to_the_requesting_member() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let responder = app.create_named_member(&admin, "responder", "R. Tanaka").await;
     let occupancy_id = create_occupancy(&admin, json!({})).await;
 
@@ -17,9 +17,9 @@ async fn inspector_defaults_to_the_requesting_member(pool: MySqlPool) {
     assert_eq!(inspection["inspectorName"], "R. Tanaka");
 }
 
-#[sqlx::test]
-async fn invalid_fields_are_rejected_on_create_and_update(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn invalid_fields_are_rejected_on_create_and_update() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let other = app.create_admin().await;
     let occupancy_id = create_occupancy(&admin, json!({})).await;
     let path =
@@ -41,18 +41,18 @@ async fn invalid_fields_are_rejected_on_create_and_update(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn future_date_is_judged_in_the_department_time_zone(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn future_date_is_judged_in_the_department_time_zone() {
+    let app = TestApp::start().await;
     let admin = app.create_admin_in_zone("Asia/Tokyo").await;
     let occupancy_id = create_occupancy(&admin, json!({})).await;
 
     post_inspection(&admin, &occupancy_id, json!({"date": "2027-01-10"})).await.expect_success();
 }
 
-#[sqlx::test]
-async fn repeated_writes_are_logged_once(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn repeated_writes_are_logged_once() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let occupancy_id = create_occupancy(&admin, json!({})).await;
     let id = Uuid::now_v7().to_string();
     let path = format!("/inspections/{id}");
@@ -67,9 +67,9 @@ async fn repeated_writes_are_logged_once(pool: MySqlPool) {
     assert_eq!(actions, ["inspection_recorded", "inspection_updated", "inspection_deleted"]);
 }
 
-#[sqlx::test]
-async fn id_of_an_inspection_at_another_occupancy_is_rejected(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn id_of_an_inspection_at_another_occupancy_is_rejected() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let id = create_inspection(&admin, &create_occupancy(&admin, json!({})).await, json!({})).await;
     let other_id = create_occupancy(&admin, json!({})).await;
 
@@ -78,9 +78,9 @@ async fn id_of_an_inspection_at_another_occupancy_is_rejected(pool: MySqlPool) {
         .assert_field_error("id", "duplicate");
 }
 
-#[sqlx::test]
-async fn queued_inspection_of_a_removed_occupancy_is_stored(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn queued_inspection_of_a_removed_occupancy_is_stored() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let occupancy_id = create_occupancy(&admin, json!({})).await;
     remove_occupancy(&admin, &occupancy_id).await;
 
@@ -90,9 +90,9 @@ async fn queued_inspection_of_a_removed_occupancy_is_stored(pool: MySqlPool) {
     assert_eq!(response.expect_success()["followUpStatus"], "closed");
 }
 
-#[sqlx::test]
-async fn only_the_inspector_the_creator_and_an_admin_can_edit(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn only_the_inspector_the_creator_and_an_admin_can_edit() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let inspector = app.create_member(&admin, "responder").await;
     let creator = app.create_member(&admin, "responder").await;
     let other = app.create_member(&admin, "dispatcher").await;
@@ -108,9 +108,9 @@ async fn only_the_inspector_the_creator_and_an_admin_can_edit(pool: MySqlPool) {
     other.delete(&path).await.assert_problem(403, "permission_denied");
 }
 
-#[sqlx::test]
-async fn update_changes_only_the_fields_sent(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn update_changes_only_the_fields_sent() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let occupancy_id = create_occupancy(&admin, json!({})).await;
     let key = upload_image(&admin).await;
     let fields = json!({"photoKeys": [key], "followUpDate": "2027-02-01"});
@@ -122,9 +122,9 @@ async fn update_changes_only_the_fields_sent(pool: MySqlPool) {
     assert_eq!(updated.expect_success(), merge_json(created, changes));
 }
 
-#[sqlx::test]
-async fn photo_is_readable_by_members_while_its_inspection_exists(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn photo_is_readable_by_members_while_its_inspection_exists() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let responder = app.create_member(&admin, "responder").await;
     let key = upload_image(&admin).await;
     let occupancy_id = create_occupancy(&admin, json!({})).await;
@@ -136,9 +136,9 @@ async fn photo_is_readable_by_members_while_its_inspection_exists(pool: MySqlPoo
     assert_eq!(get_media_status(&responder, &key).await, 403);
 }
 
-#[sqlx::test]
-async fn list_is_newest_first_under_each_filter(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn list_is_newest_first_under_each_filter() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let first_id = create_occupancy(&admin, json!({})).await;
     let second_id = create_occupancy(&admin, json!({})).await;
     for (occupancy_id, date, violations) in [

@@ -10,17 +10,17 @@ struct Fixture {
     user: Client,
 }
 
-async fn create_fixture(pool: MySqlPool) -> Fixture {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+async fn create_fixture() -> Fixture {
+    let (app, admin) = TestApp::start_with_admin().await;
     let member_id = add_member(&admin, json!({"rank": "Captain", "email": INVITEE_EMAIL})).await;
     let code = get_code(&create_invite(&admin, json!({"memberId": member_id})).await).to_owned();
     let user = app.create_user("Test User").await;
     Fixture { app, admin, member_id, code, user }
 }
 
-#[sqlx::test]
-async fn redemption_links_the_account_to_the_existing_member(pool: MySqlPool) {
-    let Fixture { admin, member_id, code, user, .. } = &create_fixture(pool).await;
+#[tokio::test]
+async fn redemption_links_the_account_to_the_existing_member() {
+    let Fixture { admin, member_id, code, user, .. } = &create_fixture().await;
     let stored = get_member(admin, member_id).await;
 
     let linked = redeem_code(user, code).await.expect_success();
@@ -30,52 +30,52 @@ async fn redemption_links_the_account_to_the_existing_member(pool: MySqlPool) {
     assert_eq!(linked, merge_json(stored, changes));
 }
 
-#[sqlx::test]
-async fn existing_member_cannot_link_a_second_record(pool: MySqlPool) {
-    let Fixture { admin, code, .. } = &create_fixture(pool).await;
+#[tokio::test]
+async fn existing_member_cannot_link_a_second_record() {
+    let Fixture { admin, code, .. } = &create_fixture().await;
 
     redeem_code(admin, code).await.assert_problem(409, "already_member");
 }
 
-#[sqlx::test]
-async fn new_invite_for_the_member_revokes_the_previous_one(pool: MySqlPool) {
-    let Fixture { admin, member_id, code, user, .. } = &create_fixture(pool).await;
+#[tokio::test]
+async fn new_invite_for_the_member_revokes_the_previous_one() {
+    let Fixture { admin, member_id, code, user, .. } = &create_fixture().await;
 
     create_invite(admin, json!({"memberId": member_id})).await;
 
     redeem_code(user, code).await.assert_problem(404, "invite_not_found");
 }
 
-#[sqlx::test]
-async fn deactivation_revokes_the_invite_for_the_member(pool: MySqlPool) {
-    let Fixture { admin, member_id, code, user, .. } = &create_fixture(pool).await;
+#[tokio::test]
+async fn deactivation_revokes_the_invite_for_the_member() {
+    let Fixture { admin, member_id, code, user, .. } = &create_fixture().await;
 
     deactivate_member(admin, member_id).await;
 
     redeem_code(user, code).await.assert_problem(404, "invite_not_found");
 }
 
-#[sqlx::test]
-async fn redemption_keeps_a_role_that_was_changed_after_the_invite(pool: MySqlPool) {
-    let Fixture { admin, member_id, code, user, .. } = &create_fixture(pool).await;
+#[tokio::test]
+async fn redemption_keeps_a_role_that_was_changed_after_the_invite() {
+    let Fixture { admin, member_id, code, user, .. } = &create_fixture().await;
 
     patch_member(admin, member_id, json!({"role": "training_officer"})).await.expect_success();
 
     assert_eq!(redeem_code(user, code).await.expect_success()["role"], "training_officer");
 }
 
-#[sqlx::test]
-async fn invite_rejects_a_member_who_has_an_account(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn invite_rejects_a_member_who_has_an_account() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     let response = post_invite(&admin, json!({"memberId": admin.member_id})).await;
 
     response.assert_problem(409, "already_member");
 }
 
-#[sqlx::test]
-async fn invite_rejects_a_member_of_another_department(pool: MySqlPool) {
-    let Fixture { app, member_id, .. } = &create_fixture(pool).await;
+#[tokio::test]
+async fn invite_rejects_a_member_of_another_department() {
+    let Fixture { app, member_id, .. } = &create_fixture().await;
 
     let response = post_invite(&app.create_admin().await, json!({"memberId": member_id})).await;
 

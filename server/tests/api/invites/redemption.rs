@@ -5,9 +5,9 @@ use super::{create_invite_code, redeem_code};
 use crate::members::list_member_names;
 use crate::support::*;
 
-#[sqlx::test]
-async fn redeem_invite_grants_the_invited_role(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn redeem_invite_grants_the_invited_role() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let code = create_invite_code(&admin).await;
     let user = app.create_user("New Member").await;
 
@@ -17,9 +17,9 @@ async fn redeem_invite_grants_the_invited_role(pool: MySqlPool) {
     assert_eq!(member["role"], "dispatcher");
 }
 
-#[sqlx::test]
-async fn redeem_invite_accepts_lower_case_and_a_hyphen(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn redeem_invite_accepts_lower_case_and_a_hyphen() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let code = create_invite_code(&admin).await;
     let user = app.create_user("New Member").await;
     let typed_code = format!("{}-{}", &code[..4], &code[4..]).to_lowercase();
@@ -27,9 +27,9 @@ async fn redeem_invite_accepts_lower_case_and_a_hyphen(pool: MySqlPool) {
     assert_eq!(redeem_code(&user, &typed_code).await.status, 200);
 }
 
-#[sqlx::test]
-async fn second_redemption_fails_with_invite_already_used(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn second_redemption_fails_with_invite_already_used() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let code = create_invite_code(&admin).await;
     let user = app.create_user("New Member").await;
     redeem_code(&user, &code).await.expect_success();
@@ -40,9 +40,9 @@ async fn second_redemption_fails_with_invite_already_used(pool: MySqlPool) {
     assert_eq!(response.body["title"], "Invite already used");
 }
 
-#[sqlx::test]
-async fn invite_expires_after_7_days(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn invite_expires_after_7_days() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let code = create_invite_code(&admin).await;
     let user = app.create_user("New Member").await;
 
@@ -51,9 +51,9 @@ async fn invite_expires_after_7_days(pool: MySqlPool) {
     redeem_code(&user, &code).await.assert_problem(409, "invite_expired");
 }
 
-#[sqlx::test]
-async fn redemption_by_an_existing_member_leaves_the_code_valid(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn redemption_by_an_existing_member_leaves_the_code_valid() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let code = create_invite_code(&admin).await;
     let user = app.create_user("New Member").await;
 
@@ -62,16 +62,16 @@ async fn redemption_by_an_existing_member_leaves_the_code_valid(pool: MySqlPool)
     assert_eq!(redeem_code(&user, &code).await.status, 200);
 }
 
-#[sqlx::test]
-async fn redeem_invite_rejects_an_unknown_code(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn redeem_invite_rejects_an_unknown_code() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     redeem_code(&admin, "AAAA2222").await.assert_problem(404, "invite_not_found");
 }
 
-#[sqlx::test]
-async fn twenty_concurrent_redemptions_admit_one_member(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn twenty_concurrent_redemptions_admit_one_member() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let code = create_invite_code(&admin).await;
     let users = join_all((0..20).map(|_| app.create_user("New Member"))).await;
 

@@ -1,9 +1,9 @@
 use super::support::*;
 use crate::support::*;
 
-#[sqlx::test]
-async fn unattached_image_is_served_only_to_its_uploader(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn unattached_image_is_served_only_to_its_uploader() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let uploader = app.create_member(&admin, "responder").await;
 
     let key = upload_image(&uploader).await;
@@ -13,9 +13,9 @@ async fn unattached_image_is_served_only_to_its_uploader(pool: MySqlPool) {
     assert_eq!(get_media_status(&app.create_admin().await, &key).await, 404);
 }
 
-#[sqlx::test]
-async fn image_is_cached_only_for_the_same_credentials(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn image_is_cached_only_for_the_same_credentials() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let key = upload_image(&admin).await;
 
     let headers = admin.get(&format!("/media/{key}")).await.headers;
@@ -24,9 +24,9 @@ async fn image_is_cached_only_for_the_same_credentials(pool: MySqlPool) {
     assert!(headers["vary"].to_str().unwrap().contains("Authorization"));
 }
 
-#[sqlx::test]
-async fn certification_photo_is_served_to_its_holder_and_training_managers(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn certification_photo_is_served_to_its_holder_and_training_managers() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let holder = app.create_member(&admin, "responder").await;
     let officer = app.create_member(&admin, "training_officer").await;
     let dispatcher = app.create_member(&admin, "dispatcher").await;
@@ -45,9 +45,9 @@ async fn certification_photo_is_served_to_its_holder_and_training_managers(pool:
     }
 }
 
-#[sqlx::test]
-async fn inspection_photo_and_floor_plan_are_served_to_every_member(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn inspection_photo_and_floor_plan_are_served_to_every_member() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let responder = app.create_member(&admin, "responder").await;
     let occupancy = json!({"name": "Feed Mill", "address": "12 Depot Road"});
     let occupancy_id = get_id(&admin.post("/occupancies", occupancy).await.expect_success());

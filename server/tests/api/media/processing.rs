@@ -23,9 +23,9 @@ async fn download_image(client: &Client, key: &str, size: &str) -> DynamicImage 
     image::load_from_memory_with_format(&bytes, ImageFormat::Jpeg).unwrap()
 }
 
-#[sqlx::test]
-async fn small_image_of_each_format_is_stored_as_a_jpeg_of_its_size(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn small_image_of_each_format_is_stored_as_a_jpeg_of_its_size() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     for format in FORMATS {
         let key = upload_file(&admin, encode_image(&build_image(40, 30), format)).await;
@@ -33,9 +33,9 @@ async fn small_image_of_each_format_is_stored_as_a_jpeg_of_its_size(pool: MySqlP
     }
 }
 
-#[sqlx::test]
-async fn long_edge_is_limited_to_1600_pixels_and_400_in_the_thumbnail(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn long_edge_is_limited_to_1600_pixels_and_400_in_the_thumbnail() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     let cases = [
         ((2000, 100), (1600, 80), (400, 20)),
@@ -49,18 +49,18 @@ async fn long_edge_is_limited_to_1600_pixels_and_400_in_the_thumbnail(pool: MySq
     }
 }
 
-#[sqlx::test]
-async fn exif_orientation_is_applied(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn exif_orientation_is_applied() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     let key = upload_file(&admin, build_jpeg_with_exif(b"")).await;
 
     assert_eq!(download_image(&admin, &key, "full").await.dimensions(), (32, 64));
 }
 
-#[sqlx::test]
-async fn metadata_and_trailing_data_are_removed(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn metadata_and_trailing_data_are_removed() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let position = "41.8781N 87.6298W";
     let bytes = [build_jpeg_with_exif(position.as_bytes()), position.into()].concat();
 
@@ -70,9 +70,9 @@ async fn metadata_and_trailing_data_are_removed(pool: MySqlPool) {
     assert!(!String::from_utf8_lossy(&stored).contains(position));
 }
 
-#[sqlx::test]
-async fn transparent_pixels_become_white(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn transparent_pixels_become_white() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let bytes = encode_image(&DynamicImage::new_rgba8(8, 8), ImageFormat::Png);
 
     let key = upload_file(&admin, bytes).await;
@@ -80,9 +80,9 @@ async fn transparent_pixels_become_white(pool: MySqlPool) {
     assert_eq!(download_image(&admin, &key, "full").await.get_pixel(0, 0).0, [255; 4]);
 }
 
-#[sqlx::test]
-async fn file_that_is_not_a_supported_image_is_rejected(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn file_that_is_not_a_supported_image_is_rejected() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     for text in ["", "plain text", "<svg onload='alert(1)'/>", "GIF89a\x01\0\x01\0\0\0\0;"] {
         let response = post_media(&admin, build_form(text.into())).await;
@@ -90,9 +90,9 @@ async fn file_that_is_not_a_supported_image_is_rejected(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn truncated_image_of_each_format_is_rejected(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn truncated_image_of_each_format_is_rejected() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     for format in FORMATS {
         let mut bytes = encode_image(&build_image(128, 128), format);
@@ -101,18 +101,18 @@ async fn truncated_image_of_each_format_is_rejected(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn truncated_jpeg_with_a_complete_exif_thumbnail_is_rejected(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn truncated_jpeg_with_a_complete_exif_thumbnail_is_rejected() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let mut bytes = build_jpeg_with_exif(&build_jpeg(8, 8));
     bytes.truncate(bytes.len() - 50);
 
     post_media(&admin, build_form(bytes)).await.assert_field_error("file", "invalid_image");
 }
 
-#[sqlx::test]
-async fn small_file_that_declares_over_25_megapixels_is_rejected(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn small_file_that_declares_over_25_megapixels_is_rejected() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     for edge_pixels in [5001_u16, 65000] {
         let mut bytes = build_jpeg(8, 8);

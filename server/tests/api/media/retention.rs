@@ -1,5 +1,5 @@
 use chrono::TimeDelta;
-use watchdesk_server::media::jobs::delete_unreferenced_media;
+use watchdesk_server::delete_unreferenced_media;
 
 use super::support::*;
 use crate::reports::support::Draft;
@@ -12,9 +12,9 @@ async fn run_job_after_days(app: &TestApp, day_count: i64) {
         .unwrap();
 }
 
-#[sqlx::test]
-async fn unattached_image_is_deleted_after_30_days(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn unattached_image_is_deleted_after_30_days() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let key = upload_image(&admin).await;
 
     run_job_after_days(&app, 29).await;
@@ -25,9 +25,9 @@ async fn unattached_image_is_deleted_after_30_days(pool: MySqlPool) {
     assert_eq!(count_files(&app, &admin, &key), 0);
 }
 
-#[sqlx::test]
-async fn deletion_releases_quota(pool: MySqlPool) {
-    let (app, admin) = start_with_small_quota(pool).await;
+#[tokio::test]
+async fn deletion_releases_quota() {
+    let (app, admin) = start_with_small_quota().await;
     upload_image(&admin).await;
 
     run_job_after_days(&app, 30).await;
@@ -35,9 +35,9 @@ async fn deletion_releases_quota(pool: MySqlPool) {
     assert_eq!(post_media(&admin, build_form(build_jpeg(32, 24))).await.status, 201);
 }
 
-#[sqlx::test]
-async fn retention_period_starts_when_the_last_reference_is_removed(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn retention_period_starts_when_the_last_reference_is_removed() {
+    let draft = Draft::start().await;
     let key = upload_image(&draft.author).await;
     draft.save_content(json!({"photoKeys": [key]})).await.expect_success();
     run_job_after_days(&draft.app, 40).await;
@@ -50,9 +50,9 @@ async fn retention_period_starts_when_the_last_reference_is_removed(pool: MySqlP
     assert_eq!(get_media_status(&draft.author, &key).await, 404);
 }
 
-#[sqlx::test]
-async fn photo_of_a_discarded_draft_is_deleted(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn photo_of_a_discarded_draft_is_deleted() {
+    let draft = Draft::start().await;
     let key = upload_image(&draft.author).await;
     draft.save_content(json!({"photoKeys": [key]})).await.expect_success();
     draft.apply_admin_action("discard").await;
@@ -62,9 +62,9 @@ async fn photo_of_a_discarded_draft_is_deleted(pool: MySqlPool) {
     assert_eq!(count_files(&draft.app, &draft.author, &key), 0);
 }
 
-#[sqlx::test]
-async fn photo_that_only_a_revision_references_is_kept(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn photo_that_only_a_revision_references_is_kept() {
+    let draft = Draft::start().await;
     let key = upload_image(&draft.author).await;
     draft.approve_content(json!({"photoKeys": [key]})).await;
     draft.apply_admin_action("amend").await;

@@ -62,8 +62,8 @@ pub fn count_files(app: &TestApp, client: &Client, key: &str) -> usize {
 }
 
 /// Starts an application whose quota holds one image of `upload_image`, but not two.
-pub async fn start_with_small_quota(pool: MySqlPool) -> (TestApp, Client) {
-    let app = TestApp::start_with_variables(pool, &[("MEDIA_QUOTA_BYTES", "3000")]).await;
+pub async fn start_with_small_quota() -> (TestApp, Client) {
+    let app = TestApp::start_with_variables(&[("MEDIA_QUOTA_BYTES", "3000")]).await;
     let admin = app.create_admin().await;
     (app, admin)
 }

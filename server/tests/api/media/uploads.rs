@@ -9,9 +9,9 @@ async fn post_with_key(client: &Client, key: &str) -> TestResponse {
     post_media(client, build_form(build_jpeg(32, 24)).text("key", key.to_owned())).await
 }
 
-#[sqlx::test]
-async fn concurrent_uploads_with_one_key_store_and_count_one_image(pool: MySqlPool) {
-    let (app, admin) = start_with_small_quota(pool).await;
+#[tokio::test]
+async fn concurrent_uploads_with_one_key_store_and_count_one_image() {
+    let (app, admin) = start_with_small_quota().await;
     let key = Uuid::now_v7().to_string();
 
     let responses = join_all((0..4).map(|_| post_with_key(&admin, &key))).await;
@@ -22,9 +22,9 @@ async fn concurrent_uploads_with_one_key_store_and_count_one_image(pool: MySqlPo
     assert_eq!(count_files(&app, &admin, &key), 2);
 }
 
-#[sqlx::test]
-async fn repeated_key_does_not_replace_the_image(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn repeated_key_does_not_replace_the_image() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let key = upload_file(&admin, build_jpeg(8, 8)).await;
     let expected = download_file(&admin, &key, "full").await;
 
@@ -33,41 +33,41 @@ async fn repeated_key_does_not_replace_the_image(pool: MySqlPool) {
     assert_eq!(download_file(&admin, &key, "full").await, expected);
 }
 
-#[sqlx::test]
-async fn key_of_another_members_upload_is_rejected(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn key_of_another_members_upload_is_rejected() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let responder = app.create_member(&admin, "responder").await;
     let key = upload_image(&admin).await;
 
     post_with_key(&responder, &key).await.assert_field_error("key", "duplicate");
 }
 
-#[sqlx::test]
-async fn key_must_be_a_uuid(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn key_must_be_a_uuid() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     for key in ["../photo", &"a".repeat(100)] {
         post_with_key(&admin, key).await.assert_field_error("key", "invalid_value");
     }
 }
 
-#[sqlx::test]
-async fn file_field_is_required(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn file_field_is_required() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     post_media(&admin, Form::new().text("photo", "")).await.assert_field_error("file", "required");
 }
 
-#[sqlx::test]
-async fn body_that_is_not_multipart_returns_400(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn body_that_is_not_multipart_returns_400() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     admin.post("/media", json!({})).await.assert_problem(400, "malformed_request");
 }
 
-#[sqlx::test]
-async fn file_size_limit_is_15_mib(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn file_size_limit_is_15_mib() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let mut bytes = build_jpeg(8, 8);
     bytes.resize(15 * 1024 * 1024, 0);
 
@@ -80,9 +80,9 @@ async fn file_size_limit_is_15_mib(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn quota_applies_to_each_department_separately(pool: MySqlPool) {
-    let (app, admin) = start_with_small_quota(pool).await;
+#[tokio::test]
+async fn quota_applies_to_each_department_separately() {
+    let (app, admin) = start_with_small_quota().await;
     upload_image(&admin).await;
     let key = Uuid::now_v7().to_string();
 
@@ -104,9 +104,9 @@ mod full_disk {
         key
     }
 
-    #[sqlx::test]
-    async fn upload_returns_507_and_status_changes_still_succeed(pool: MySqlPool) {
-        let (app, admin) = TestApp::start_with_admin(pool).await;
+    #[tokio::test]
+    async fn upload_returns_507_and_status_changes_still_succeed() {
+        let (app, admin) = TestApp::start_with_admin().await;
         let key = create_unwritable_key(&app, &admin);
 
         post_with_key(&admin, &key).await.assert_problem(507, "storage_full");
@@ -114,9 +114,9 @@ mod full_disk {
         admin.set_status(&admin.open_incident().await, "responding").await;
     }
 
-    #[sqlx::test]
-    async fn failed_upload_leaves_no_file_row_or_quota_usage(pool: MySqlPool) {
-        let (app, admin) = start_with_small_quota(pool).await;
+    #[tokio::test]
+    async fn failed_upload_leaves_no_file_row_or_quota_usage() {
+        let (app, admin) = start_with_small_quota().await;
         let key = create_unwritable_key(&app, &admin);
         assert_eq!(post_with_key(&admin, &key).await.status, 507);
         assert_eq!(count_files(&app, &admin, &key), 0);

@@ -3,9 +3,9 @@ use futures_util::future::join_all;
 use super::*;
 use crate::invites::join_department;
 
-#[sqlx::test]
-async fn role_change_applies_to_the_next_request(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn role_change_applies_to_the_next_request() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let member = app.create_member(&admin, "dispatcher").await;
 
     patch_member(&admin, &member.member_id, json!({"role": "responder"})).await.expect_success();
@@ -13,9 +13,9 @@ async fn role_change_applies_to_the_next_request(pool: MySqlPool) {
     member.post_incident(json!({})).await.assert_problem(403, "permission_denied");
 }
 
-#[sqlx::test]
-async fn deactivation_denies_access_to_that_department_only(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn deactivation_denies_access_to_that_department_only() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let other_admin = app.create_admin().await;
     let member = join_department(&admin, &other_admin).await;
 
@@ -25,9 +25,9 @@ async fn deactivation_denies_access_to_that_department_only(pool: MySqlPool) {
     assert_eq!(other_admin.get("/incidents").await.status, 200);
 }
 
-#[sqlx::test]
-async fn reactivation_restores_access(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn reactivation_restores_access() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let member = app.create_member(&admin, "responder").await;
     deactivate_member(&admin, &member.member_id).await;
 
@@ -36,9 +36,9 @@ async fn reactivation_restores_access(pool: MySqlPool) {
     assert_eq!(member.get("/incidents").await.status, 200);
 }
 
-#[sqlx::test]
-async fn deactivation_clears_only_that_member_from_each_incident(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn deactivation_clears_only_that_member_from_each_incident() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let member = app.create_member(&admin, "responder").await;
     let mut cases = Vec::new();
     for (state, expected_forced) in [("responding", true), ("on_scene", true), ("cleared", false)] {
@@ -58,9 +58,9 @@ async fn deactivation_clears_only_that_member_from_each_incident(pool: MySqlPool
     }
 }
 
-#[sqlx::test]
-async fn status_changes_concurrent_with_deactivation_leave_the_member_cleared(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn status_changes_concurrent_with_deactivation_leave_the_member_cleared() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let member = app.create_member(&admin, "responder").await;
     let incident_ids = join_all((0..8).map(|_| admin.open_incident())).await;
 
@@ -78,9 +78,9 @@ async fn status_changes_concurrent_with_deactivation_leave_the_member_cleared(po
     }
 }
 
-#[sqlx::test]
-async fn last_admin_who_can_sign_in_cannot_be_demoted_or_deactivated(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn last_admin_who_can_sign_in_cannot_be_demoted_or_deactivated() {
+    let (app, admin) = TestApp::start_with_admin().await;
     add_member(&admin, json!({"role": "admin"})).await;
     deactivate_member(&admin, &app.create_member(&admin, "admin").await.member_id).await;
 
@@ -89,9 +89,9 @@ async fn last_admin_who_can_sign_in_cannot_be_demoted_or_deactivated(pool: MySql
     }
 }
 
-#[sqlx::test]
-async fn two_admins_who_demote_or_deactivate_each_other_leave_one_admin(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn two_admins_who_demote_or_deactivate_each_other_leave_one_admin() {
+    let app = TestApp::start().await;
 
     for body in [json!({"role": "responder"}), json!({"active": false})].iter().cycle().take(6) {
         let first = app.create_admin().await;

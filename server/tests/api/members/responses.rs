@@ -4,9 +4,9 @@ async fn list_responses(member: &Client) -> Value {
     member.list_all_items(&format!("/members/{}/responses?limit=1", member.member_id)).await
 }
 
-#[sqlx::test]
-async fn responses_are_paged_latest_first_across_equal_times(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn responses_are_paged_latest_first_across_equal_times() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let mut expected_ids = Vec::new();
     for elapsed_minutes in [0, 5, 0] {
         app.clock.advance_minutes(elapsed_minutes);
@@ -19,9 +19,9 @@ async fn responses_are_paged_latest_first_across_equal_times(pool: MySqlPool) {
     assert_eq!(incidents.iter().map(get_id).collect::<Vec<_>>(), expected_ids);
 }
 
-#[sqlx::test]
-async fn incident_is_listed_once_at_the_time_of_the_first_response(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn incident_is_listed_once_at_the_time_of_the_first_response() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
     for state in ["cleared", "responding", "on_scene", "cleared", "responding"] {
         admin.set_status(&incident_id, state).await;
@@ -33,9 +33,9 @@ async fn incident_is_listed_once_at_the_time_of_the_first_response(pool: MySqlPo
     assert_eq!(collect_field(&responses, "respondedAt"), ["2027-01-09T18:01:00Z"]);
 }
 
-#[sqlx::test]
-async fn voided_and_unattended_incidents_are_omitted(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn voided_and_unattended_incidents_are_omitted() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let member = app.create_member(&admin, "responder").await;
     let (voided_id, unattended_id) = (admin.open_incident().await, admin.open_incident().await);
     member.set_status(&voided_id, "responding").await;

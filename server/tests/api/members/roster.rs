@@ -3,9 +3,9 @@ use uuid::Uuid;
 use super::*;
 use crate::stations::create_station;
 
-#[sqlx::test]
-async fn members_are_paged_by_name_across_equal_names(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn members_are_paged_by_name_across_equal_names() {
+    let (app, admin) = TestApp::start_with_admin().await;
     for name in ["Zoe Park", "ana Silva", "ana Silva"] {
         app.create_named_member(&admin, "responder", name).await;
     }
@@ -18,9 +18,9 @@ async fn members_are_paged_by_name_across_equal_names(pool: MySqlPool) {
     );
 }
 
-#[sqlx::test]
-async fn members_of_another_department_are_omitted(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn members_of_another_department_are_omitted() {
+    let (app, admin) = TestApp::start_with_admin().await;
     app.create_admin().await;
 
     let page = admin.get("/members").await.expect_success();
@@ -28,9 +28,9 @@ async fn members_of_another_department_are_omitted(pool: MySqlPool) {
     assert_eq!(collect_field(&page["items"], "id"), [admin.member_id]);
 }
 
-#[sqlx::test]
-async fn search_matches_part_of_a_name_rank_or_email_literally(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn search_matches_part_of_a_name_rank_or_email_literally() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     add_member(&admin, json!({"name": "José Ortiz", "rank": "Captain"})).await;
     add_member(&admin, json!({"name": "Zoe O'Neil", "email": "z_oneil@example.net"})).await;
 
@@ -47,9 +47,9 @@ async fn search_matches_part_of_a_name_rank_or_email_literally(pool: MySqlPool) 
     }
 }
 
-#[sqlx::test]
-async fn members_are_filtered_by_role_station_and_active(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn members_are_filtered_by_role_station_and_active() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let station_id = create_station(&admin, "Station 1").await;
     add_member(&admin, json!({"name": "Ana", "role": "dispatcher", "stationId": station_id})).await;
     let member_id = add_member(&admin, json!({"name": "Ben", "stationId": station_id})).await;
@@ -65,9 +65,9 @@ async fn members_are_filtered_by_role_station_and_active(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn added_member_has_the_given_fields_and_no_account(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn added_member_has_the_given_fields_and_no_account() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let body = json!({
         "id": Uuid::now_v7(),
         "name": "Dana Reyes",
@@ -90,9 +90,9 @@ async fn added_member_has_the_given_fields_and_no_account(pool: MySqlPool) {
     assert_eq!(member, merge_json(body, derived_fields));
 }
 
-#[sqlx::test]
-async fn repeated_id_adds_one_member(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn repeated_id_adds_one_member() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let member_id = add_member(&admin, json!({})).await;
 
     assert_eq!(add_member(&admin, json!({"id": member_id})).await, member_id);
@@ -100,9 +100,9 @@ async fn repeated_id_adds_one_member(pool: MySqlPool) {
     assert_eq!(app.list_activity_actions(&member_id).await, ["member_added"]);
 }
 
-#[sqlx::test]
-async fn patch_changes_only_the_given_fields(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn patch_changes_only_the_given_fields() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let station_id = create_station(&admin, "Station 1").await;
     let member_id = add_member(&admin, json!({"phone": "555-0100"})).await;
 
@@ -120,18 +120,18 @@ async fn patch_changes_only_the_given_fields(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn patch_ignores_the_email_of_a_member_with_an_account(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn patch_ignores_the_email_of_a_member_with_an_account() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     let response = patch_member(&admin, &admin.member_id, json!({"email": "a@example.org"})).await;
 
     assert_eq!(response.expect_success()["email"], admin.email);
 }
 
-#[sqlx::test]
-async fn patch_records_each_kind_of_change_once(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn patch_records_each_kind_of_change_once() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let member_id = add_member(&admin, json!({})).await;
     let changes = json!({"rank": "Captain", "role": "dispatcher", "active": false});
 
@@ -145,9 +145,9 @@ async fn patch_records_each_kind_of_change_once(pool: MySqlPool) {
     );
 }
 
-#[sqlx::test]
-async fn station_of_another_department_is_an_unknown_reference(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn station_of_another_department_is_an_unknown_reference() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let body = json!({"stationId": create_station(&app.create_admin().await, "Station 1").await});
 
     for response in [
@@ -158,9 +158,9 @@ async fn station_of_another_department_is_an_unknown_reference(pool: MySqlPool) 
     }
 }
 
-#[sqlx::test]
-async fn member_of_another_department_is_not_found(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn member_of_another_department_is_not_found() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let path = format!("/members/{}", app.create_admin().await.member_id);
 
     for response in [

@@ -39,9 +39,9 @@ async fn create_mixed_incidents(department: &NerisDepartment) {
     void_incident(admin, &admin.open_incident().await).await;
 }
 
-#[sqlx::test]
-async fn archive_has_the_payload_of_the_single_export(pool: MySqlPool) {
-    let department = NerisDepartment::start(pool).await;
+#[tokio::test]
+async fn archive_has_the_payload_of_the_single_export() {
+    let department = NerisDepartment::start().await;
     let expected = department.export_section(build_false_alarm()).await;
 
     let files = download_archive(&department.admin, JANUARY).await;
@@ -49,9 +49,9 @@ async fn archive_has_the_payload_of_the_single_export(pool: MySqlPool) {
     assert_eq!(serde_json::from_str::<Value>(&files["neris-2027-0001.json"]).unwrap(), expected);
 }
 
-#[sqlx::test]
-async fn archive_lists_each_omission_with_its_reason(pool: MySqlPool) {
-    let department = NerisDepartment::start(pool).await;
+#[tokio::test]
+async fn archive_lists_each_omission_with_its_reason() {
+    let department = NerisDepartment::start().await;
     create_mixed_incidents(&department).await;
 
     let files = download_archive(&department.admin, JANUARY).await;
@@ -68,9 +68,9 @@ async fn archive_lists_each_omission_with_its_reason(pool: MySqlPool) {
     assert_eq!(Vec::from_iter(files["left-out.csv"].lines()), expected);
 }
 
-#[sqlx::test]
-async fn preview_counts_payloads_and_lists_omissions(pool: MySqlPool) {
-    let department = NerisDepartment::start(pool).await;
+#[tokio::test]
+async fn preview_counts_payloads_and_lists_omissions() {
+    let department = NerisDepartment::start().await;
     create_mixed_incidents(&department).await;
 
     let preview = get_preview(&department.admin, JANUARY).await;
@@ -80,9 +80,9 @@ async fn preview_counts_payloads_and_lists_omissions(pool: MySqlPool) {
     assert_eq!(collect_field(&preview["omissions"], "reason"), expected);
 }
 
-#[sqlx::test]
-async fn incidents_with_one_opening_time_are_read_once_across_batches(pool: MySqlPool) {
-    let department = NerisDepartment::start(pool).await;
+#[tokio::test]
+async fn incidents_with_one_opening_time_are_read_once_across_batches() {
+    let department = NerisDepartment::start().await;
     for _ in 0..102 {
         department.admin.open_incident().await;
     }
@@ -93,9 +93,9 @@ async fn incidents_with_one_opening_time_are_read_once_across_batches(pool: MySq
     assert_eq!(preview["omissions"].as_array().unwrap().len(), 100);
 }
 
-#[sqlx::test]
-async fn range_covers_whole_days_in_the_department_time_zone(pool: MySqlPool) {
-    let department = NerisDepartment::start(pool).await;
+#[tokio::test]
+async fn range_covers_whole_days_in_the_department_time_zone() {
+    let department = NerisDepartment::start().await;
     let times = [
         "2027-01-05T05:59:59Z",
         "2027-01-05T06:00:00Z",
@@ -111,18 +111,21 @@ async fn range_covers_whole_days_in_the_department_time_zone(pool: MySqlPool) {
     assert_eq!(collect_field(&preview["omissions"], "incidentOpenedAt"), times[1..3]);
 }
 
-#[sqlx::test]
-async fn imported_incident_without_a_report_is_not_an_omission(pool: MySqlPool) {
-    let department = NerisDepartment::start(pool.clone()).await;
+#[tokio::test]
+async fn imported_incident_without_a_report_is_not_an_omission() {
+    let department = NerisDepartment::start().await;
     department.admin.open_incident().await;
-    sqlx::query("UPDATE incidents SET is_imported = TRUE").execute(&pool).await.unwrap();
+    sqlx::query("UPDATE incidents SET is_imported = TRUE")
+        .execute(&department.app.state.pool)
+        .await
+        .unwrap();
 
     assert_eq!(get_preview(&department.admin, JANUARY).await["omittedCount"], 0);
 }
 
-#[sqlx::test]
-async fn archive_has_no_incident_of_another_department(pool: MySqlPool) {
-    let department = NerisDepartment::start(pool).await;
+#[tokio::test]
+async fn archive_has_no_incident_of_another_department() {
+    let department = NerisDepartment::start().await;
     create_mixed_incidents(&department).await;
     let other_admin = department.app.create_admin().await;
     put_settings(&other_admin, json!({})).await.expect_success();
@@ -133,9 +136,9 @@ async fn archive_has_no_incident_of_another_department(pool: MySqlPool) {
     assert_eq!(files["left-out.csv"].lines().count(), 1);
 }
 
-#[sqlx::test]
-async fn range_must_have_1_to_366_days(pool: MySqlPool) {
-    let department = NerisDepartment::start(pool).await;
+#[tokio::test]
+async fn range_must_have_1_to_366_days() {
+    let department = NerisDepartment::start().await;
     get_preview(&department.admin, "from=2040-01-01&to=2040-12-31").await;
 
     for (query, code) in [
@@ -151,9 +154,9 @@ async fn range_must_have_1_to_366_days(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn archive_records_an_activity_entry(pool: MySqlPool) {
-    let NerisDepartment { app, admin, .. } = NerisDepartment::start(pool).await;
+#[tokio::test]
+async fn archive_records_an_activity_entry() {
+    let NerisDepartment { app, admin, .. } = NerisDepartment::start().await;
 
     download_archive(&admin, JANUARY).await;
 

@@ -11,18 +11,18 @@ async fn assert_item(draft: &Draft, mut section: Value, field: &str, value: Valu
     assert_eq!(check_section(draft, section).await, [format!("{field} {code}")]);
 }
 
-#[sqlx::test]
-async fn new_report_needs_only_what_the_incident_does_not_record(pool: MySqlPool) {
-    let report = start_draft(pool).await.get_report().await;
+#[tokio::test]
+async fn new_report_needs_only_what_the_incident_does_not_record() {
+    let report = start_draft().await.get_report().await;
 
     let fields = ["incidentTypes", "callReceivedAt", "callAnsweredAt", "locationUse", "actions"];
     let expected = fields.map(|field| format!("{field} required"));
     assert_eq!(format_checklist(&report["nerisChecklist"]), expected);
 }
 
-#[sqlx::test]
-async fn missing_answer_is_listed_by_its_path(pool: MySqlPool) {
-    let draft = start_draft(pool).await;
+#[tokio::test]
+async fn missing_answer_is_listed_by_its_path() {
+    let draft = start_draft().await;
 
     for (section, field) in [
         (build_aid_given(), "location.street"),
@@ -48,17 +48,17 @@ async fn missing_answer_is_listed_by_its_path(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn blank_text_is_a_missing_answer(pool: MySqlPool) {
-    let draft = start_draft(pool).await;
+#[tokio::test]
+async fn blank_text_is_a_missing_answer() {
+    let draft = start_draft().await;
 
     assert_item(&draft, build_hazmat_call(), "hazard.chemicals[0].name", json!(" "), "required")
         .await;
 }
 
-#[sqlx::test]
-async fn incident_types_are_one_to_three_unique_codes(pool: MySqlPool) {
-    let draft = start_draft(pool).await;
+#[tokio::test]
+async fn incident_types_are_one_to_three_unique_codes() {
+    let draft = start_draft().await;
 
     for (types, code) in [
         (json!([]), "required"),
@@ -69,9 +69,9 @@ async fn incident_types_are_one_to_three_unique_codes(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn unlisted_and_deprecated_codes_are_unknown(pool: MySqlPool) {
-    let draft = start_draft(pool).await;
+#[tokio::test]
+async fn unlisted_and_deprecated_codes_are_unknown() {
+    let draft = start_draft().await;
 
     for (field, value) in [
         ("incidentTypes", json!(["HAZSIT||HAZARD_NONCHEM||ELEC_POWER_LINE_DOWN_ARCHING_MALFUNC"])),
@@ -84,9 +84,9 @@ async fn unlisted_and_deprecated_codes_are_unknown(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn call_times_must_be_in_order(pool: MySqlPool) {
-    let draft = start_draft(pool).await;
+#[tokio::test]
+async fn call_times_must_be_in_order() {
+    let draft = start_draft().await;
 
     for (times, expected) in [
         (json!({"callAnsweredAt": "2027-01-05T19:59:59Z"}), "callAnsweredAt out_of_order"),
@@ -97,9 +97,9 @@ async fn call_times_must_be_in_order(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn aid_departments_are_unique_and_exclude_the_reporting_department(pool: MySqlPool) {
-    let draft = start_draft(pool).await;
+#[tokio::test]
+async fn aid_departments_are_unique_and_exclude_the_reporting_department() {
+    let draft = start_draft().await;
     let aids = ["FD00000002", "FD00000003"].map(|id| build_aid("RECEIVED", "SUPPORT_AID", id));
     let section = build_section(LIFT_ASSIST, json!({"aids": aids}));
 
@@ -108,18 +108,18 @@ async fn aid_departments_are_unique_and_exclude_the_reporting_department(pool: M
     }
 }
 
-#[sqlx::test]
-async fn malformed_identifiers_have_an_invalid_format(pool: MySqlPool) {
-    let draft = start_draft(pool).await;
+#[tokio::test]
+async fn malformed_identifiers_have_an_invalid_format() {
+    let draft = start_draft().await;
 
     for (field, text) in [("aids[0].nerisId", "FD123"), ("location.postalCode", "46402-")] {
         assert_item(&draft, build_aid_given(), field, json!(text), "invalid_format").await;
     }
 }
 
-#[sqlx::test]
-async fn none_excludes_other_codes_in_a_list(pool: MySqlPool) {
-    let draft = start_draft(pool).await;
+#[tokio::test]
+async fn none_excludes_other_codes_in_a_list() {
+    let draft = start_draft().await;
 
     for (field, other_code) in [
         ("fire.appliances", "FIRE_EXTINGUISHER"),
@@ -132,9 +132,9 @@ async fn none_excludes_other_codes_in_a_list(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn quantities_must_not_be_negative(pool: MySqlPool) {
-    let draft = start_draft(pool).await;
+#[tokio::test]
+async fn quantities_must_not_be_negative() {
+    let draft = start_draft().await;
 
     for (section, field) in [
         (build_outside_fire(), "outsideFire.acresBurned"),
@@ -145,17 +145,17 @@ async fn quantities_must_not_be_negative(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn no_action_reason_conflicts_with_actions(pool: MySqlPool) {
-    let draft = start_draft(pool).await;
+#[tokio::test]
+async fn no_action_reason_conflicts_with_actions() {
+    let draft = start_draft().await;
     let section = build_section(LIFT_ASSIST, json!({"noActionReason": "CANCELLED"}));
 
     assert_eq!(check_section(&draft, section).await, ["noActionReason conflicts_with_actions"]);
 }
 
-#[sqlx::test]
-async fn only_a_fire_needs_a_casualty_for_each_injury(pool: MySqlPool) {
-    let draft = start_draft(pool).await;
+#[tokio::test]
+async fn only_a_fire_needs_a_casualty_for_each_injury() {
+    let draft = start_draft().await;
     draft.save_content(json!({"injuries": 1})).await.expect_success();
 
     for (section, expected) in [

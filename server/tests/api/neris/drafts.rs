@@ -2,9 +2,9 @@ use super::sections::*;
 use super::support::{get_payload, start_draft};
 use crate::support::*;
 
-#[sqlx::test]
-async fn save_keeps_an_omitted_section_and_clears_a_null_one(pool: MySqlPool) {
-    let draft = start_draft(pool).await;
+#[tokio::test]
+async fn save_keeps_an_omitted_section_and_clears_a_null_one() {
+    let draft = start_draft().await;
     draft.save_content(json!({"neris": {"incidentTypes": [ROOM_FIRE]}})).await.expect_success();
 
     let kept = draft.save_content(json!({"version": 2, "injuries": 1})).await.expect_success();
@@ -14,18 +14,18 @@ async fn save_keeps_an_omitted_section_and_clears_a_null_one(pool: MySqlPool) {
     assert_eq!(cleared["neris"], Value::Null);
 }
 
-#[sqlx::test]
-async fn repeated_save_of_a_section_changes_nothing(pool: MySqlPool) {
-    let draft = start_draft(pool).await;
+#[tokio::test]
+async fn repeated_save_of_a_section_changes_nothing() {
+    let draft = start_draft().await;
     let content = json!({"neris": build_structure_fire()});
     let saved = draft.save_content(content.clone()).await.expect_success();
 
     assert_eq!(draft.save_content(content).await.expect_success(), saved);
 }
 
-#[sqlx::test]
-async fn save_rejects_values_past_their_limits(pool: MySqlPool) {
-    let draft = start_draft(pool).await;
+#[tokio::test]
+async fn save_rejects_values_past_their_limits() {
+    let draft = start_draft().await;
 
     for (section, field) in [
         (json!({"patients": vec![json!({}); 201]}), "neris.patients"),
@@ -38,9 +38,9 @@ async fn save_rejects_values_past_their_limits(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn prefill_follows_a_corrected_address(pool: MySqlPool) {
-    let draft = start_draft(pool).await;
+#[tokio::test]
+async fn prefill_follows_a_corrected_address() {
+    let draft = start_draft().await;
 
     draft.update_incident(json!({"address": "9 Oak Rd Apt 2"})).await;
 
@@ -55,9 +55,9 @@ async fn prefill_follows_a_corrected_address(pool: MySqlPool) {
     assert_eq!(draft.get_report().await["nerisPrefill"]["location"], expected);
 }
 
-#[sqlx::test]
-async fn proposed_call_time_is_the_earlier_of_opening_and_dispatch(pool: MySqlPool) {
-    let draft = start_draft(pool).await;
+#[tokio::test]
+async fn proposed_call_time_is_the_earlier_of_opening_and_dispatch() {
+    let draft = start_draft().await;
 
     for (version, dispatched_at, expected) in [
         (1, "2027-01-09T18:01:00Z", "2027-01-09T18:00:00Z"),
@@ -71,9 +71,9 @@ async fn proposed_call_time_is_the_earlier_of_opening_and_dispatch(pool: MySqlPo
     }
 }
 
-#[sqlx::test]
-async fn amendment_changes_the_export_but_not_the_earlier_revision(pool: MySqlPool) {
-    let draft = start_draft(pool).await;
+#[tokio::test]
+async fn amendment_changes_the_export_but_not_the_earlier_revision() {
+    let draft = start_draft().await;
     let first = draft.approve_content(json!({"neris": build_false_alarm()})).await;
     draft.apply_admin_action("amend").await;
     draft.submit_content(json!({"neris": build_service_call()})).await.expect_success();

@@ -12,25 +12,25 @@ const MISSING_SYSTEMS: [&str; 5] = [
     "cookingSuppression.presence required",
 ];
 
-#[sqlx::test]
-async fn structure_fire_needs_alarms_and_suppression(pool: MySqlPool) {
-    let draft = start_draft(pool).await;
+#[tokio::test]
+async fn structure_fire_needs_alarms_and_suppression() {
+    let draft = start_draft().await;
     let section = merge_json(build_structure_fire(), json!({"alarms": {}}));
 
     assert_eq!(check_section(&draft, section).await, MISSING_SYSTEMS[..4]);
 }
 
-#[sqlx::test]
-async fn cooking_fire_also_needs_cooking_suppression(pool: MySqlPool) {
-    let draft = start_draft(pool).await;
+#[tokio::test]
+async fn cooking_fire_also_needs_cooking_suppression() {
+    let draft = start_draft().await;
     let section = merge_json(build_cooking_fire(), json!({"alarms": {}, "cookingSuppression": {}}));
 
     assert_eq!(check_section(&draft, section).await, MISSING_SYSTEMS);
 }
 
-#[sqlx::test]
-async fn systems_are_waived_only_if_every_aid_entry_is_support_given(pool: MySqlPool) {
-    let draft = start_draft(pool).await;
+#[tokio::test]
+async fn systems_are_waived_only_if_every_aid_entry_is_support_given() {
+    let draft = start_draft().await;
     let first_aid = build_aid("GIVEN", "SUPPORT_AID", "FD00000002");
 
     for (direction, aid_type, expected) in [
@@ -47,9 +47,9 @@ async fn systems_are_waived_only_if_every_aid_entry_is_support_given(pool: MySql
     }
 }
 
-#[sqlx::test]
-async fn incident_type_needs_its_details(pool: MySqlPool) {
-    let draft = start_draft(pool).await;
+#[tokio::test]
+async fn incident_type_needs_its_details() {
+    let draft = start_draft().await;
 
     for (incident_type, fields) in [
         (CAR_FIRE, ["fire.waterSupply", "fire.investigationNeed", "outsideFire.cause"].as_slice()),
@@ -63,9 +63,9 @@ async fn incident_type_needs_its_details(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn medical_call_without_action_needs_no_patient(pool: MySqlPool) {
-    let department = NerisDepartment::start(pool).await;
+#[tokio::test]
+async fn medical_call_without_action_needs_no_patient() {
+    let department = NerisDepartment::start().await;
     let answers = json!({"actions": [], "noActionReason": "STAGED_STANDBY"});
 
     let payload = department.export_section(build_section(CHEST_PAIN, answers)).await;
@@ -73,9 +73,9 @@ async fn medical_call_without_action_needs_no_patient(pool: MySqlPool) {
     assert_eq!(payload.get("medical_details"), None);
 }
 
-#[sqlx::test]
-async fn structure_fire_details_replace_outside_fire_details(pool: MySqlPool) {
-    let department = NerisDepartment::start(pool).await;
+#[tokio::test]
+async fn structure_fire_details_replace_outside_fire_details() {
+    let department = NerisDepartment::start().await;
     let types = json!({"incidentTypes": [CAR_FIRE, ROOM_FIRE]});
 
     let payload = department.export_section(merge_json(build_structure_fire(), types)).await;
@@ -83,9 +83,9 @@ async fn structure_fire_details_replace_outside_fire_details(pool: MySqlPool) {
     assert_eq!(payload["fire_detail"]["location_detail"]["type"], "STRUCTURE");
 }
 
-#[sqlx::test]
-async fn details_are_exported_only_with_a_matching_incident_type(pool: MySqlPool) {
-    let department = NerisDepartment::start(pool).await;
+#[tokio::test]
+async fn details_are_exported_only_with_a_matching_incident_type() {
+    let department = NerisDepartment::start().await;
 
     for (section, keys) in [
         (build_medical_call(), ["medical_details"].as_slice()),
@@ -100,9 +100,9 @@ async fn details_are_exported_only_with_a_matching_incident_type(pool: MySqlPool
     }
 }
 
-#[sqlx::test]
-async fn absent_system_is_exported_without_details(pool: MySqlPool) {
-    let department = NerisDepartment::start(pool).await;
+#[tokio::test]
+async fn absent_system_is_exported_without_details() {
+    let department = NerisDepartment::start().await;
     let mut section = build_structure_fire();
     section["alarms"]["smokeAlarm"]["presence"] = json!("NOT_PRESENT");
 
@@ -111,9 +111,9 @@ async fn absent_system_is_exported_without_details(pool: MySqlPool) {
     assert_eq!(payload["smoke_alarm"], json!({"presence": {"type": "NOT_PRESENT"}}));
 }
 
-#[sqlx::test]
-async fn civilian_is_exported_without_firefighter_details(pool: MySqlPool) {
-    let department = NerisDepartment::start(pool).await;
+#[tokio::test]
+async fn civilian_is_exported_without_firefighter_details() {
+    let department = NerisDepartment::start().await;
     let overrides = json!({"personType": "NONFF", "rescue": "SELF_EVACUATION"});
     let answers = json!({"casualties": [merge_json(build_injured_firefighter(), overrides)]});
 
@@ -127,9 +127,9 @@ async fn civilian_is_exported_without_firefighter_details(pool: MySqlPool) {
     assert_eq!(payload["casualty_rescues"][0], expected);
 }
 
-#[sqlx::test]
-async fn uninjured_firefighter_is_exported_without_injury_details(pool: MySqlPool) {
-    let department = NerisDepartment::start(pool).await;
+#[tokio::test]
+async fn uninjured_firefighter_is_exported_without_injury_details() {
+    let department = NerisDepartment::start().await;
     let mut section = build_structure_fire();
     section["casualties"][0]["injury"] = json!("UNINJURED");
 

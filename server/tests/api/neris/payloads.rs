@@ -3,9 +3,9 @@ use super::support::{NerisDepartment, get_payload, put_settings, start_draft};
 use crate::reports::support::create_apparatus;
 use crate::support::*;
 
-#[sqlx::test]
-async fn payloads_equal_their_fixtures(pool: MySqlPool) {
-    let department = NerisDepartment::start(pool).await;
+#[tokio::test]
+async fn payloads_equal_their_fixtures() {
+    let department = NerisDepartment::start().await;
 
     for (name, section) in [
         ("medical-call", build_medical_call()),
@@ -27,9 +27,9 @@ async fn payloads_equal_their_fixtures(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn only_the_first_incident_type_is_primary(pool: MySqlPool) {
-    let department = NerisDepartment::start(pool).await;
+#[tokio::test]
+async fn only_the_first_incident_type_is_primary() {
+    let department = NerisDepartment::start().await;
     let types = json!({"incidentTypes": [LIFT_ASSIST, "LAWENFORCE", "PUBSERV||OTHER||STANDBY"]});
 
     let payload = department.export_section(merge_json(build_service_call(), types)).await;
@@ -37,9 +37,9 @@ async fn only_the_first_incident_type_is_primary(pool: MySqlPool) {
     assert_eq!(collect_field(&payload["incident_types"], "primary"), [true, false, false]);
 }
 
-#[sqlx::test]
-async fn unassigned_unit_has_an_id_and_no_times(pool: MySqlPool) {
-    let draft = start_draft(pool).await;
+#[tokio::test]
+async fn unassigned_unit_has_an_id_and_no_times() {
+    let draft = start_draft().await;
     let content = json!({
         "apparatusIds": [create_apparatus(&draft.admin, "T2").await],
         "onSceneAt": "2027-01-09T18:00:00Z",
@@ -52,9 +52,9 @@ async fn unassigned_unit_has_an_id_and_no_times(pool: MySqlPool) {
     assert_eq!(payload["dispatch"]["unit_responses"], json!([{"reported_unit_id": "T2"}]));
 }
 
-#[sqlx::test]
-async fn dispatch_number_is_the_external_number_if_its_format_is_valid(pool: MySqlPool) {
-    let department = NerisDepartment::start(pool).await;
+#[tokio::test]
+async fn dispatch_number_is_the_external_number_if_its_format_is_valid() {
+    let department = NerisDepartment::start().await;
 
     for (number, expected) in [("CAD-27:114", "CAD-27:114"), ("run #114", "2027-0002")] {
         let incident = json!({"externalNumber": number});
@@ -65,9 +65,9 @@ async fn dispatch_number_is_the_external_number_if_its_format_is_valid(pool: MyS
     }
 }
 
-#[sqlx::test]
-async fn new_settings_change_the_id_but_not_the_location_of_an_approved_report(pool: MySqlPool) {
-    let draft = start_draft(pool).await;
+#[tokio::test]
+async fn new_settings_change_the_id_but_not_the_location_of_an_approved_report() {
+    let draft = start_draft().await;
     draft.approve_content(json!({"neris": build_false_alarm()})).await;
     let settings = json!({"nerisId": "FD00000009", "defaultCity": "Newark"});
     put_settings(&draft.admin, settings).await.expect_success();
@@ -78,18 +78,18 @@ async fn new_settings_change_the_id_but_not_the_location_of_an_approved_report(p
     assert_eq!(payload["base"]["location"]["incorporated_municipality"], "Millbrook");
 }
 
-#[sqlx::test]
-async fn incomplete_section_blocks_only_the_export(pool: MySqlPool) {
-    let draft = start_draft(pool).await;
+#[tokio::test]
+async fn incomplete_section_blocks_only_the_export() {
+    let draft = start_draft().await;
 
     draft.approve_content(json!({"neris": {"incidentTypes": [ROOM_FIRE]}})).await;
 
     get_payload(&draft).await.assert_problem(409, "neris_incomplete");
 }
 
-#[sqlx::test]
-async fn export_returns_409_while_the_report_is_being_amended(pool: MySqlPool) {
-    let draft = start_draft(pool).await;
+#[tokio::test]
+async fn export_returns_409_while_the_report_is_being_amended() {
+    let draft = start_draft().await;
     draft.approve_content(json!({"neris": build_false_alarm()})).await;
 
     draft.apply_admin_action("amend").await;
@@ -97,9 +97,9 @@ async fn export_returns_409_while_the_report_is_being_amended(pool: MySqlPool) {
     get_payload(&draft).await.assert_problem(409, "report_not_approved");
 }
 
-#[sqlx::test]
-async fn export_is_limited_to_the_readers_of_the_report(pool: MySqlPool) {
-    let draft = start_draft(pool).await;
+#[tokio::test]
+async fn export_is_limited_to_the_readers_of_the_report() {
+    let draft = start_draft().await;
     draft.approve_content(json!({"neris": build_false_alarm()})).await;
     let responder = draft.app.create_member(&draft.admin, "responder").await;
     let other_admin = draft.app.create_admin().await;
@@ -109,9 +109,9 @@ async fn export_is_limited_to_the_readers_of_the_report(pool: MySqlPool) {
     other_admin.get(&path).await.assert_problem(404, "not_found");
 }
 
-#[sqlx::test]
-async fn export_records_an_activity_entry(pool: MySqlPool) {
-    let draft = start_draft(pool).await;
+#[tokio::test]
+async fn export_records_an_activity_entry() {
+    let draft = start_draft().await;
     draft.approve_content(json!({"neris": build_false_alarm()})).await;
 
     get_payload(&draft).await.expect_success();

@@ -5,9 +5,9 @@ use super::support::{NERIS_ID, put_settings, start_draft};
 use crate::reports::support::Draft;
 use crate::support::*;
 
-#[sqlx::test]
-async fn membership_has_the_normalized_settings(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn membership_has_the_normalized_settings() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let responder = app.create_member(&admin, "responder").await;
 
     put_settings(&admin, json!({"nerisId": " fd00000001 "})).await.expect_success();
@@ -17,9 +17,9 @@ async fn membership_has_the_normalized_settings(pool: MySqlPool) {
     assert_eq!(memberships["items"][0]["department"]["neris"], expected);
 }
 
-#[sqlx::test]
-async fn invalid_settings_are_rejected(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn invalid_settings_are_rejected() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     for (field, value) in [
         ("nerisId", "FD1234567"),
@@ -34,9 +34,9 @@ async fn invalid_settings_are_rejected(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn repeated_settings_record_one_activity_entry(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn repeated_settings_record_one_activity_entry() {
+    let (app, admin) = TestApp::start_with_admin().await;
 
     put_settings(&admin, json!({})).await.expect_success();
     put_settings(&admin, json!({})).await.expect_success();
@@ -45,9 +45,9 @@ async fn repeated_settings_record_one_activity_entry(pool: MySqlPool) {
     assert_eq!(actions, ["department_created", "neris_settings_updated"]);
 }
 
-#[sqlx::test]
-async fn disabling_removes_the_checklist_and_keeps_the_section(pool: MySqlPool) {
-    let draft = start_draft(pool).await;
+#[tokio::test]
+async fn disabling_removes_the_checklist_and_keeps_the_section() {
+    let draft = start_draft().await;
     let approved = draft.approve_content(json!({"neris": build_false_alarm()})).await;
 
     draft.admin.delete("/neris/settings").await.expect_success();
@@ -56,9 +56,9 @@ async fn disabling_removes_the_checklist_and_keeps_the_section(pool: MySqlPool) 
     assert_eq!(draft.get_report().await, expected);
 }
 
-#[sqlx::test]
-async fn enabling_adds_a_checklist_to_an_approved_report(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn enabling_adds_a_checklist_to_an_approved_report() {
+    let draft = Draft::start().await;
     draft.approve_content(json!({})).await;
 
     put_settings(&draft.admin, json!({})).await.expect_success();
@@ -66,9 +66,9 @@ async fn enabling_adds_a_checklist_to_an_approved_report(pool: MySqlPool) {
     assert_eq!(draft.get_report().await["nerisChecklist"][0]["field"], "incidentTypes");
 }
 
-#[sqlx::test]
-async fn exports_return_409_while_disabled(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn exports_return_409_while_disabled() {
+    let draft = Draft::start().await;
     draft.approve_content(json!({"neris": build_false_alarm()})).await;
 
     for path in [
@@ -80,9 +80,9 @@ async fn exports_return_409_while_disabled(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn catalog_returns_304_for_its_etag(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn catalog_returns_304_for_its_etag() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let response = admin.get("/neris/catalog").await;
 
     let request = admin

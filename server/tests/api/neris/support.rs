@@ -9,8 +9,8 @@ pub async fn put_settings(admin: &Client, overrides: Value) -> TestResponse {
 }
 
 /// Starts a draft in a department that has NERIS enabled.
-pub async fn start_draft(pool: MySqlPool) -> Draft {
-    let draft = Draft::start(pool).await;
+pub async fn start_draft() -> Draft {
+    let draft = Draft::start().await;
     put_settings(&draft.admin, json!({})).await.expect_success();
     draft
 }
@@ -40,8 +40,8 @@ pub struct NerisDepartment {
 }
 
 impl NerisDepartment {
-    pub async fn start(pool: MySqlPool) -> Self {
-        let (app, admin) = TestApp::start_with_admin(pool).await;
+    pub async fn start() -> Self {
+        let (app, admin) = TestApp::start_with_admin().await;
         put_settings(&admin, json!({})).await.expect_success();
         let apparatus_id = create_apparatus(&admin, "E1").await;
         Self { app, admin, apparatus_id }

@@ -9,9 +9,9 @@ fn list_summary_ids(incident: &Value) -> Vec<Value> {
     collect_field(&incident["occupancies"], "occupancyId")
 }
 
-#[sqlx::test]
-async fn incident_at_another_spelling_is_linked_and_shows_the_pre_plan(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn incident_at_another_spelling_is_linked_and_shows_the_pre_plan() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let id = create_occupancy(&admin, json!({})).await;
     let rating = json!({"health": 2, "flammability": 4, "instability": 0, "specialHazards": []});
     create_pre_plan(&admin, &id, json!({"hydrantNote": "On 4th", "nfpaRating": rating})).await;
@@ -31,9 +31,9 @@ async fn incident_at_another_spelling_is_linked_and_shows_the_pre_plan(pool: MyS
     assert_eq!(incident["occupancies"], expected);
 }
 
-#[sqlx::test]
-async fn incident_at_another_building_is_not_linked(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn incident_at_another_building_is_not_linked() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     for address in ["418 Alder Street", "12-14 Oak St", "?"] {
         create_occupancy(&admin, json!({"address": address})).await;
     }
@@ -46,9 +46,9 @@ async fn incident_at_another_building_is_not_linked(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn shared_address_is_not_linked_and_shows_every_occupancy(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn shared_address_is_not_linked_and_shows_every_occupancy() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let unplanned_id = create_occupancy(&admin, json!({})).await;
     let planned_id = create_occupancy(&admin, json!({"name": "Pool Supply"})).await;
     create_pre_plan(&admin, &planned_id, json!({})).await;
@@ -59,9 +59,9 @@ async fn shared_address_is_not_linked_and_shows_every_occupancy(pool: MySqlPool)
     assert_eq!(list_summary_ids(&incident), [planned_id, unplanned_id]);
 }
 
-#[sqlx::test]
-async fn unit_links_only_on_equality_and_shows_the_whole_building(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn unit_links_only_on_equality_and_shows_the_whole_building() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let first = json!(create_occupancy(&admin, json!({"address": "5 Oak Rd Suite 1"})).await);
     let second = json!(create_occupancy(&admin, json!({"address": "5 Oak Rd Suite 2"})).await);
 
@@ -77,9 +77,9 @@ async fn unit_links_only_on_equality_and_shows_the_whole_building(pool: MySqlPoo
     }
 }
 
-#[sqlx::test]
-async fn changed_link_shows_the_chosen_occupancy(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn changed_link_shows_the_chosen_occupancy() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     create_occupancy(&admin, json!({})).await;
     let chosen_id = create_occupancy(&admin, json!({"address": "5 Oak Rd"})).await;
     let path = format!("/incidents/{}", admin.open_incident().await);
@@ -89,9 +89,9 @@ async fn changed_link_shows_the_chosen_occupancy(pool: MySqlPool) {
     assert_eq!(list_summary_ids(&incident), [chosen_id]);
 }
 
-#[sqlx::test]
-async fn removed_occupancy_shows_only_on_incidents_already_linked(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn removed_occupancy_shows_only_on_incidents_already_linked() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let id = create_occupancy(&admin, json!({})).await;
     let earlier_id = admin.open_incident().await;
 
@@ -102,9 +102,9 @@ async fn removed_occupancy_shows_only_on_incidents_already_linked(pool: MySqlPoo
     assert_eq!(list_summary_ids(&admin.get_incident(&earlier_id).await), [id]);
 }
 
-#[sqlx::test]
-async fn history_has_linked_incidents_and_unlinked_ones_in_the_building(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn history_has_linked_incidents_and_unlinked_ones_in_the_building() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let earlier_id = get_id(&open_incident_at(&admin, "418 alder st.").await);
     let id = create_occupancy(&admin, json!({})).await;
     let other_id = create_occupancy(&admin, json!({"address": "5 Oak Rd"})).await;

@@ -29,9 +29,9 @@ async fn create_filter_cases(admin: &Client) -> String {
     station_id
 }
 
-#[sqlx::test]
-async fn pages_are_ordered_by_street_then_house_number(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn pages_are_ordered_by_street_then_house_number() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let occupancies = [
         ("D", "1 Birch Rd"),
         ("B", "418 Alder St"),
@@ -43,9 +43,9 @@ async fn pages_are_ordered_by_street_then_house_number(pool: MySqlPool) {
     assert_eq!(list_names(&admin, "").await, ["A", "B", "C", "D"]);
 }
 
-#[sqlx::test]
-async fn search_matches_word_prefixes_of_name_and_address(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn search_matches_word_prefixes_of_name_and_address() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let occupancies = [("Hardware", "418 N Alder St"), ("Café O'Neil", "12-14 Oak Street")];
     create_occupancies(&admin, &occupancies).await;
 
@@ -64,9 +64,9 @@ async fn search_matches_word_prefixes_of_name_and_address(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn search_and_address_lookup_follow_an_edit(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn search_and_address_lookup_follow_an_edit() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let id = create_occupancy(&admin, json!({})).await;
 
     let body = json!({"name": "Bakery", "address": "5 Oak Road"});
@@ -76,9 +76,9 @@ async fn search_and_address_lookup_follow_an_edit(pool: MySqlPool) {
     assert!(list_names(&admin, "search=alder").await.is_empty());
 }
 
-#[sqlx::test]
-async fn address_filter_finds_only_the_same_address(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn address_filter_finds_only_the_same_address() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let occupancies = [
         ("First", "418 Alder Street"),
         ("Second", "418 ALDER ST"),
@@ -90,9 +90,9 @@ async fn address_filter_finds_only_the_same_address(pool: MySqlPool) {
     assert_eq!(list_names(&admin, "address=418 alder st.").await, ["First", "Second"]);
 }
 
-#[sqlx::test]
-async fn filters_select_and_combine(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn filters_select_and_combine() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let station = format!("stationId={}", create_filter_cases(&admin).await);
 
     for (query, expected) in [
@@ -107,9 +107,9 @@ async fn filters_select_and_combine(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn counts_equal_the_sizes_of_the_filtered_lists(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn counts_equal_the_sizes_of_the_filtered_lists() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let station = format!("stationId={}", create_filter_cases(&admin).await);
 
     for (query, expected) in [

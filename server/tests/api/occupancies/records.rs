@@ -4,9 +4,9 @@ use uuid::Uuid;
 use super::support::*;
 use crate::support::*;
 
-#[sqlx::test]
-async fn update_changes_only_the_fields_sent(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn update_changes_only_the_fields_sent() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let fields = json!({"lat": 47.6, "lng": -122.3, "stationId": create_station(&admin).await});
     let created = post_occupancy(&admin, fields).await.expect_success();
     let path = format!("/occupancies/{}", get_id(&created));
@@ -17,9 +17,9 @@ async fn update_changes_only_the_fields_sent(pool: MySqlPool) {
     assert_eq!(updated, merge_json(created, json!({"name": "Alder Supply"})));
 }
 
-#[sqlx::test]
-async fn null_clears_coordinates_and_station(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn null_clears_coordinates_and_station() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let fields = json!({"lat": 47.6, "lng": -122.3, "stationId": create_station(&admin).await});
     let id = create_occupancy(&admin, fields).await;
 
@@ -29,9 +29,9 @@ async fn null_clears_coordinates_and_station(pool: MySqlPool) {
     assert_eq!([&updated["lat"], &updated["lng"], &updated["stationId"]], [&Value::Null; 3]);
 }
 
-#[sqlx::test]
-async fn removed_station_reads_as_no_station(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn removed_station_reads_as_no_station() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let station_id = create_station(&admin).await;
     let id = create_occupancy(&admin, json!({"stationId": station_id})).await;
     create_pre_plan(&admin, &id, json!({})).await;
@@ -43,9 +43,9 @@ async fn removed_station_reads_as_no_station(pool: MySqlPool) {
     assert_eq!(occupancy["prePlan"]["occupancy"]["stationId"], Value::Null);
 }
 
-#[sqlx::test]
-async fn invalid_fields_are_rejected_on_create_and_update(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn invalid_fields_are_rejected_on_create_and_update() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let foreign_station_id = create_station(&app.create_admin().await).await;
     let path = format!("/occupancies/{}", create_occupancy(&admin, json!({})).await);
 
@@ -61,9 +61,9 @@ async fn invalid_fields_are_rejected_on_create_and_update(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn any_address_within_the_length_limit_is_stored(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn any_address_within_the_length_limit_is_stored() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     for text in ["İ".repeat(200), "&".repeat(200), "🚒".repeat(200), "1,".repeat(100)] {
         let body = json!({"name": text, "address": text});
@@ -72,9 +72,9 @@ async fn any_address_within_the_length_limit_is_stored(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn concurrent_creates_with_one_id_store_one_occupancy(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn concurrent_creates_with_one_id_store_one_occupancy() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let id = Uuid::now_v7().to_string();
 
     let ids = join_all((0..4).map(|_| create_occupancy(&admin, json!({"id": id})))).await;
@@ -83,9 +83,9 @@ async fn concurrent_creates_with_one_id_store_one_occupancy(pool: MySqlPool) {
     assert_eq!(app.list_activity_actions(&id).await, ["occupancy_created"]);
 }
 
-#[sqlx::test]
-async fn repeated_writes_are_logged_once(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn repeated_writes_are_logged_once() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let id = create_occupancy(&admin, json!({})).await;
     let path = format!("/occupancies/{id}");
 
@@ -101,9 +101,9 @@ async fn repeated_writes_are_logged_once(pool: MySqlPool) {
     );
 }
 
-#[sqlx::test]
-async fn detail_has_the_latest_result_and_the_earliest_open_follow_up(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn detail_has_the_latest_result_and_the_earliest_open_follow_up() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let id = create_occupancy(&admin, json!({})).await;
     let latest = json!({"date": "2027-01-06", "result": "reinspect", "followUpDate": "2027-02-01"});
     create_inspection(&admin, &id, latest).await;
@@ -116,9 +116,9 @@ async fn detail_has_the_latest_result_and_the_earliest_open_follow_up(pool: MySq
     assert_eq!(fields.map(|field| occupancy[field].clone()), expected);
 }
 
-#[sqlx::test]
-async fn removed_occupancy_keeps_its_records(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn removed_occupancy_keeps_its_records() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let id = create_occupancy(&admin, json!({})).await;
     let pre_plan_id = create_pre_plan(&admin, &id, json!({})).await;
     let inspection_id = create_inspection(&admin, &id, json!({})).await;
@@ -129,9 +129,9 @@ async fn removed_occupancy_keeps_its_records(pool: MySqlPool) {
     assert_eq!(list_field(&admin, "/inspections?", "id").await, [inspection_id]);
 }
 
-#[sqlx::test]
-async fn removed_occupancy_and_its_pre_plan_are_read_only(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn removed_occupancy_and_its_pre_plan_are_read_only() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let id = create_occupancy(&admin, json!({})).await;
     let pre_plan_path = format!("/pre-plans/{}", create_pre_plan(&admin, &id, json!({})).await);
     remove_occupancy(&admin, &id).await;
@@ -145,9 +145,9 @@ async fn removed_occupancy_and_its_pre_plan_are_read_only(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn another_department_cannot_address_the_records(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn another_department_cannot_address_the_records() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let other = app.create_admin().await;
     let id = create_occupancy(&admin, json!({})).await;
     let occupancy = format!("/occupancies/{id}");
@@ -164,9 +164,9 @@ async fn another_department_cannot_address_the_records(pool: MySqlPool) {
     other.get(&format!("{inspection}/print")).await.assert_problem(404, "not_found");
 }
 
-#[sqlx::test]
-async fn another_department_cannot_reference_the_occupancy(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn another_department_cannot_reference_the_occupancy() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let other = app.create_admin().await;
     let id = create_occupancy(&admin, json!({})).await;
 
@@ -179,9 +179,9 @@ async fn another_department_cannot_reference_the_occupancy(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn another_department_lists_none_of_the_records(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn another_department_lists_none_of_the_records() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let other = app.create_admin().await;
     let id = create_occupancy(&admin, json!({})).await;
     create_pre_plan(&admin, &id, json!({})).await;

@@ -33,9 +33,9 @@ fn table_has_one_row_per_operation() {
     assert!(rows.is_empty(), "operations.txt has repeated or unknown operations: {rows:?}");
 }
 
-#[sqlx::test]
-async fn department_operations_allow_only_the_listed_members(pool: MySqlPool) {
-    let (app, founder) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn department_operations_allow_only_the_listed_members() {
+    let (app, founder) = TestApp::start_with_admin().await;
     enable_neris(&founder).await;
     let callers = create_callers(&app, &founder).await;
     let mut variables = Variables::new(&app, &founder, &callers);
@@ -54,9 +54,9 @@ async fn department_operations_allow_only_the_listed_members(pool: MySqlPool) {
     assert!(failures.is_empty(), "{}", failures.join("\n"));
 }
 
-#[sqlx::test]
-async fn other_operations_do_not_depend_on_membership(pool: MySqlPool) {
-    let (app, founder) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn other_operations_do_not_depend_on_membership() {
+    let (app, founder) = TestApp::start_with_admin().await;
     let mut callers = create_callers(&app, &founder).await;
 
     let mut failures = Vec::new();

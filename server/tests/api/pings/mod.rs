@@ -18,8 +18,8 @@ async fn start_sharing(client: &Client, incident_id: &str) {
 }
 
 /// Returns the application, its admin and an incident on which the admin has sent one ping.
-async fn start_with_ping(pool: MySqlPool) -> (TestApp, Client, String) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+async fn start_with_ping() -> (TestApp, Client, String) {
+    let (app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
     start_sharing(&admin, &incident_id).await;
     (app, admin, incident_id)

@@ -1,5 +1,5 @@
 use chrono::TimeDelta;
-use watchdesk_server::pings::jobs::delete_expired_pings;
+use watchdesk_server::delete_expired_pings;
 
 use super::*;
 
@@ -11,9 +11,9 @@ async fn count_pings_after(app: &TestApp, duration: TimeDelta) -> i64 {
     query.fetch_one(&app.state.pool).await.unwrap()
 }
 
-#[sqlx::test]
-async fn pings_are_deleted_24_hours_after_the_close(pool: MySqlPool) {
-    let (app, admin, incident_id) = start_with_ping(pool).await;
+#[tokio::test]
+async fn pings_are_deleted_24_hours_after_the_close() {
+    let (app, admin, incident_id) = start_with_ping().await;
     app.clock.advance_by(TimeDelta::hours(5));
     let closed = admin.force_close_incident(&incident_id).await;
 
@@ -22,9 +22,9 @@ async fn pings_are_deleted_24_hours_after_the_close(pool: MySqlPool) {
     assert_eq!(admin.get_incident(&incident_id).await, closed);
 }
 
-#[sqlx::test]
-async fn pings_of_an_unclosed_incident_are_deleted_after_7_days(pool: MySqlPool) {
-    let (app, _admin, _incident_id) = start_with_ping(pool).await;
+#[tokio::test]
+async fn pings_of_an_unclosed_incident_are_deleted_after_7_days() {
+    let (app, _admin, _incident_id) = start_with_ping().await;
 
     assert_eq!(count_pings_after(&app, TimeDelta::days(7) - TimeDelta::hours(1)).await, 1);
     assert_eq!(count_pings_after(&app, TimeDelta::hours(1)).await, 0);

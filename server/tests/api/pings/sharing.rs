@@ -3,9 +3,9 @@ use reqwest::Method;
 
 use super::*;
 
-#[sqlx::test]
-async fn list_has_only_the_latest_ping_of_each_member(pool: MySqlPool) {
-    let (app, admin, incident_id) = start_with_ping(pool).await;
+#[tokio::test]
+async fn list_has_only_the_latest_ping_of_each_member() {
+    let (app, admin, incident_id) = start_with_ping().await;
     let responder = app.create_named_member(&admin, "responder", "Ana Ruiz").await;
     start_sharing(&responder, &incident_id).await;
     app.clock.advance_minutes(1);
@@ -18,9 +18,9 @@ async fn list_has_only_the_latest_ping_of_each_member(pool: MySqlPool) {
     assert_eq!(merge_json(pings[0].clone(), position), pings[0]);
 }
 
-#[sqlx::test]
-async fn queued_ping_is_dated_by_its_age(pool: MySqlPool) {
-    let (app, admin, incident_id) = start_with_ping(pool).await;
+#[tokio::test]
+async fn queued_ping_is_dated_by_its_age() {
+    let (app, admin, incident_id) = start_with_ping().await;
     app.clock.advance_minutes(10);
 
     post_ping(&admin, &incident_id, json!({"ageMs": 180_000})).await.expect_success();
@@ -28,9 +28,9 @@ async fn queued_ping_is_dated_by_its_age(pool: MySqlPool) {
     assert_eq!(list_pings(&admin, &incident_id).await[0]["at"], "2027-01-09T18:07:00Z");
 }
 
-#[sqlx::test]
-async fn older_ping_does_not_replace_a_newer_one(pool: MySqlPool) {
-    let (app, admin, incident_id) = start_with_ping(pool).await;
+#[tokio::test]
+async fn older_ping_does_not_replace_a_newer_one() {
+    let (app, admin, incident_id) = start_with_ping().await;
     app.clock.advance_minutes(5);
     post_ping(&admin, &incident_id, json!({})).await.expect_success();
     let expected = list_pings(&admin, &incident_id).await;
@@ -41,9 +41,9 @@ async fn older_ping_does_not_replace_a_newer_one(pool: MySqlPool) {
     assert_eq!(list_pings(&admin, &incident_id).await, expected);
 }
 
-#[sqlx::test]
-async fn unchanged_list_returns_304_with_the_current_time(pool: MySqlPool) {
-    let (app, admin, incident_id) = start_with_ping(pool).await;
+#[tokio::test]
+async fn unchanged_list_returns_304_with_the_current_time() {
+    let (app, admin, incident_id) = start_with_ping().await;
     let path = format!("/incidents/{incident_id}/pings");
     let etag = admin.get(&path).await.headers["etag"].clone();
     app.clock.advance_minutes(3);
@@ -55,17 +55,17 @@ async fn unchanged_list_returns_304_with_the_current_time(pool: MySqlPool) {
     assert_eq!(Vec::from_iter(response.headers.get_all("date")), ["Sat, 09 Jan 2027 18:03:00 GMT"]);
 }
 
-#[sqlx::test]
-async fn ping_before_any_status_returns_409(pool: MySqlPool) {
-    let (app, admin, incident_id) = start_with_ping(pool).await;
+#[tokio::test]
+async fn ping_before_any_status_returns_409() {
+    let (app, admin, incident_id) = start_with_ping().await;
     let responder = app.create_member(&admin, "responder").await;
 
     post_ping(&responder, &incident_id, json!({})).await.assert_problem(409, "not_responding");
 }
 
-#[sqlx::test]
-async fn on_scene_and_cleared_end_sharing(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn on_scene_and_cleared_end_sharing() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     for state in ["on_scene", "cleared"] {
         let incident_id = admin.open_incident().await;
         start_sharing(&admin, &incident_id).await;
@@ -77,9 +77,9 @@ async fn on_scene_and_cleared_end_sharing(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn force_clear_ends_sharing(pool: MySqlPool) {
-    let (_app, admin, incident_id) = start_with_ping(pool).await;
+#[tokio::test]
+async fn force_clear_ends_sharing() {
+    let (_app, admin, incident_id) = start_with_ping().await;
 
     admin.force_close_incident(&incident_id).await;
 
@@ -87,9 +87,9 @@ async fn force_clear_ends_sharing(pool: MySqlPool) {
     assert_eq!(list_pings(&admin, &incident_id).await, json!([]));
 }
 
-#[sqlx::test]
-async fn historical_responding_entry_does_not_start_sharing(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn historical_responding_entry_does_not_start_sharing() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
     app.clock.advance_minutes(5);
     admin.force_close_incident(&incident_id).await;
@@ -100,9 +100,9 @@ async fn historical_responding_entry_does_not_start_sharing(pool: MySqlPool) {
     post_ping(&admin, &incident_id, json!({})).await.assert_problem(409, "not_responding");
 }
 
-#[sqlx::test]
-async fn ping_is_refused_after_60_minutes_of_responding(pool: MySqlPool) {
-    let (app, admin, incident_id) = start_with_ping(pool).await;
+#[tokio::test]
+async fn ping_is_refused_after_60_minutes_of_responding() {
+    let (app, admin, incident_id) = start_with_ping().await;
 
     app.clock.advance_minutes(60);
     post_ping(&admin, &incident_id, json!({})).await.expect_success();
@@ -110,9 +110,9 @@ async fn ping_is_refused_after_60_minutes_of_responding(pool: MySqlPool) {
     post_ping(&admin, &incident_id, json!({})).await.assert_problem(409, "not_responding");
 }
 
-#[sqlx::test]
-async fn second_response_starts_without_the_earlier_ping_or_time_limit(pool: MySqlPool) {
-    let (app, admin, incident_id) = start_with_ping(pool).await;
+#[tokio::test]
+async fn second_response_starts_without_the_earlier_ping_or_time_limit() {
+    let (app, admin, incident_id) = start_with_ping().await;
     admin.set_status(&incident_id, "cleared").await;
     app.clock.advance_minutes(90);
 
@@ -123,9 +123,9 @@ async fn second_response_starts_without_the_earlier_ping_or_time_limit(pool: MyS
     assert_eq!(collect_field(&list_pings(&admin, &incident_id).await, "lat"), [40.5]);
 }
 
-#[sqlx::test]
-async fn deactivated_member_leaves_the_list(pool: MySqlPool) {
-    let (app, admin, incident_id) = start_with_ping(pool).await;
+#[tokio::test]
+async fn deactivated_member_leaves_the_list() {
+    let (app, admin, incident_id) = start_with_ping().await;
     let responder = app.create_member(&admin, "responder").await;
     start_sharing(&responder, &incident_id).await;
 
@@ -136,9 +136,9 @@ async fn deactivated_member_leaves_the_list(pool: MySqlPool) {
     assert_eq!(collect_field(&pings, "memberId"), [admin.member_id]);
 }
 
-#[sqlx::test]
-async fn only_the_department_list_spans_incidents(pool: MySqlPool) {
-    let (_app, admin, first_id) = start_with_ping(pool).await;
+#[tokio::test]
+async fn only_the_department_list_spans_incidents() {
+    let (_app, admin, first_id) = start_with_ping().await;
     let second_id = admin.open_incident().await;
     start_sharing(&admin, &second_id).await;
 
@@ -148,9 +148,9 @@ async fn only_the_department_list_spans_incidents(pool: MySqlPool) {
     assert_eq!(collect_field(&department_pings["items"], "incidentId"), [first_id, second_id]);
 }
 
-#[sqlx::test]
-async fn another_department_cannot_send_or_read_pings(pool: MySqlPool) {
-    let (app, _admin, incident_id) = start_with_ping(pool).await;
+#[tokio::test]
+async fn another_department_cannot_send_or_read_pings() {
+    let (app, _admin, incident_id) = start_with_ping().await;
     let other = app.create_admin().await;
 
     post_ping(&other, &incident_id, json!({})).await.assert_problem(404, "not_found");
@@ -158,9 +158,9 @@ async fn another_department_cannot_send_or_read_pings(pool: MySqlPool) {
     assert_eq!(other.get("/pings").await.expect_success()["items"], json!([]));
 }
 
-#[sqlx::test]
-async fn out_of_range_values_get_a_field_error(pool: MySqlPool) {
-    let (_app, admin, incident_id) = start_with_ping(pool).await;
+#[tokio::test]
+async fn out_of_range_values_get_a_field_error() {
+    let (_app, admin, incident_id) = start_with_ping().await;
 
     for (field, value) in [("lat", 91), ("lng", -181), ("accuracyM", -1), ("heading", 361)] {
         let response = post_ping(&admin, &incident_id, json!({field: value})).await;
@@ -169,9 +169,9 @@ async fn out_of_range_values_get_a_field_error(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn pings_that_race_on_scene_are_not_listed(pool: MySqlPool) {
-    let (_app, admin, incident_id) = start_with_ping(pool).await;
+#[tokio::test]
+async fn pings_that_race_on_scene_are_not_listed() {
+    let (_app, admin, incident_id) = start_with_ping().await;
 
     let pings = join_all((0..20).map(|_| post_ping(&admin, &incident_id, json!({}))));
     let (_, responses) = tokio::join!(admin.set_status(&incident_id, "on_scene"), pings);

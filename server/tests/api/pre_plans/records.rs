@@ -14,9 +14,9 @@ fn expect_one_success(responses: Vec<TestResponse>) -> Value {
     successes.remove(0).body
 }
 
-#[sqlx::test]
-async fn pre_plan_stores_every_field(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn pre_plan_stores_every_field() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let occupancy_id = create_occupancy(&admin, json!({})).await;
     let fields = json!({
         "hazards": "Propane 🔥\nTruss roof",
@@ -37,9 +37,9 @@ async fn pre_plan_stores_every_field(pool: MySqlPool) {
     assert_eq!(stored, merge_json(stored.clone(), fields));
 }
 
-#[sqlx::test]
-async fn update_changes_the_fields_sent_and_records_the_editor(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn update_changes_the_fields_sent_and_records_the_editor() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let editor = app.create_named_member(&admin, "admin", "R. Tanaka").await;
     let occupancy_id = create_occupancy(&admin, json!({})).await;
     let rating = json!({"health": 1, "flammability": 1, "instability": 1});
@@ -60,9 +60,9 @@ async fn update_changes_the_fields_sent_and_records_the_editor(pool: MySqlPool) 
     assert_eq!(updated.expect_success(), merge_json(created, changes));
 }
 
-#[sqlx::test]
-async fn invalid_fields_are_rejected(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn invalid_fields_are_rejected() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let foreign_key = upload_image(&app.create_admin().await).await;
     let used_id =
         create_pre_plan(&admin, &create_occupancy(&admin, json!({})).await, json!({})).await;
@@ -78,9 +78,9 @@ async fn invalid_fields_are_rejected(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn only_one_concurrent_creator_succeeds(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn only_one_concurrent_creator_succeeds() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let occupancy_id = create_occupancy(&admin, json!({})).await;
 
     let requests = ["Propane", "Chlorine", "Ammonia"]
@@ -90,9 +90,9 @@ async fn only_one_concurrent_creator_succeeds(pool: MySqlPool) {
     assert_eq!(get_occupancy(&admin, &occupancy_id).await["prePlan"], saved);
 }
 
-#[sqlx::test]
-async fn only_one_concurrent_editor_succeeds(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn only_one_concurrent_editor_succeeds() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let occupancy_id = create_occupancy(&admin, json!({})).await;
     let path = format!("/pre-plans/{}", create_pre_plan(&admin, &occupancy_id, json!({})).await);
 
@@ -103,9 +103,9 @@ async fn only_one_concurrent_editor_succeeds(pool: MySqlPool) {
     assert_eq!(admin.get(&path).await.expect_success(), saved);
 }
 
-#[sqlx::test]
-async fn repeated_saves_succeed_and_are_logged_once(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn repeated_saves_succeed_and_are_logged_once() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let occupancy_id = create_occupancy(&admin, json!({})).await;
 
     create_pre_plan(&admin, &occupancy_id, json!({})).await;
@@ -118,9 +118,9 @@ async fn repeated_saves_succeed_and_are_logged_once(pool: MySqlPool) {
     assert_eq!(actions, ["occupancy_created", "pre_plan_saved", "pre_plan_saved"]);
 }
 
-#[sqlx::test]
-async fn deletion_requires_the_current_version(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn deletion_requires_the_current_version() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let occupancy_id = create_occupancy(&admin, json!({})).await;
     let path = format!("/pre-plans/{}", create_pre_plan(&admin, &occupancy_id, json!({})).await);
     admin.patch(&path, json!({"version": 1, "hazards": "Chlorine"})).await.expect_success();
@@ -131,9 +131,9 @@ async fn deletion_requires_the_current_version(pool: MySqlPool) {
     assert_eq!(get_occupancy(&admin, &occupancy_id).await["hasPrePlan"], false);
 }
 
-#[sqlx::test]
-async fn floor_plan_is_readable_by_members_while_its_pre_plan_exists(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn floor_plan_is_readable_by_members_while_its_pre_plan_exists() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let responder = app.create_member(&admin, "responder").await;
     let key = upload_image(&admin).await;
     let occupancy_id = create_occupancy(&admin, json!({})).await;
@@ -145,9 +145,9 @@ async fn floor_plan_is_readable_by_members_while_its_pre_plan_exists(pool: MySql
     assert_eq!(get_media_status(&responder, &key).await, 403);
 }
 
-#[sqlx::test]
-async fn list_selects_by_occupancy_and_omits_removed_ones(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn list_selects_by_occupancy_and_omits_removed_ones() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let mut ids = Vec::new();
     for _ in 0..3 {
         let id = create_occupancy(&admin, json!({})).await;

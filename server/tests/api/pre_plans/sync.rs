@@ -1,6 +1,6 @@
 use futures_util::future::join_all;
-use watchdesk_server::occupancies::lock::lock_occupancy;
-use watchdesk_server::pre_plans::sync::record_pre_plan_change;
+use watchdesk_server::lock_occupancy;
+use watchdesk_server::record_pre_plan_change;
 
 use crate::media::upload_image;
 use crate::occupancies::support::*;
@@ -38,9 +38,9 @@ async fn create_planned_occupancy(admin: &Client) -> (String, String) {
     (occupancy_id, format!("/pre-plans/{pre_plan_id}"))
 }
 
-#[sqlx::test]
-async fn feed_has_only_changes_after_the_cursor(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn feed_has_only_changes_after_the_cursor() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let (_, path) = create_planned_occupancy(&admin).await;
     create_planned_occupancy(&admin).await;
     let mut reader = FeedReader::new(&admin);
@@ -53,9 +53,9 @@ async fn feed_has_only_changes_after_the_cursor(pool: MySqlPool) {
     assert_eq!(reader.read_changed_ids().await, json!({"stored": [], "removed": []}));
 }
 
-#[sqlx::test]
-async fn occupancy_edit_is_a_change_only_with_a_pre_plan(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn occupancy_edit_is_a_change_only_with_a_pre_plan() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let (planned_id, _) = create_planned_occupancy(&admin).await;
     let station_id = create_station(&admin).await;
     let mut reader = FeedReader::new(&admin);
@@ -71,9 +71,9 @@ async fn occupancy_edit_is_a_change_only_with_a_pre_plan(pool: MySqlPool) {
     assert_eq!(changes["removedOccupancyIds"], json!([]));
 }
 
-#[sqlx::test]
-async fn removal_restoration_and_deletion_are_changes(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn removal_restoration_and_deletion_are_changes() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let (id, path) = create_planned_occupancy(&admin).await;
     let mut reader = FeedReader::new(&admin);
     reader.read_changes().await;
@@ -88,9 +88,9 @@ async fn removal_restoration_and_deletion_are_changes(pool: MySqlPool) {
     assert_eq!(reader.read_changed_ids().await, json!({"stored": [], "removed": [id]}));
 }
 
-#[sqlx::test]
-async fn concurrent_changes_each_arrive_once_across_pages(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn concurrent_changes_each_arrive_once_across_pages() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     for _ in 0..41 {
         join_all((0..5).map(|_| create_planned_occupancy(&admin))).await;
     }
@@ -104,9 +104,9 @@ async fn concurrent_changes_each_arrive_once_across_pages(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn change_that_commits_after_a_read_is_not_skipped(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn change_that_commits_after_a_read_is_not_skipped() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let (first_id, _) = create_planned_occupancy(&admin).await;
     let (second_id, second_path) = create_planned_occupancy(&admin).await;
     let mut transaction = app.state.pool.begin().await.unwrap();
@@ -126,9 +126,9 @@ async fn change_that_commits_after_a_read_is_not_skipped(pool: MySqlPool) {
     assert_eq!(reader.read_changed_ids().await["stored"], json!([first_id, second_id]));
 }
 
-#[sqlx::test]
-async fn cursor_beyond_the_last_change_is_rejected(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn cursor_beyond_the_last_change_is_rejected() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     create_planned_occupancy(&admin).await;
 
     admin.get("/pre-plans/changes?cursor=2").await.assert_field_error("cursor", "invalid_value");

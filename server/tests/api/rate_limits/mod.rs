@@ -1,7 +1,7 @@
 use chrono::TimeDelta;
 use futures_util::future::join_all;
 use reqwest::Method;
-use watchdesk_server::rate_limits::jobs::delete_expired_counters;
+use watchdesk_server::delete_expired_counters;
 
 use crate::auth::{request_magic_link, sign_in};
 use crate::invites::{create_invite, create_invite_code, post_invite, redeem_code};
@@ -33,9 +33,9 @@ async fn send_forwarded_request(app: &TestApp, forwarded_for: &str) -> u16 {
     TestResponse::receive(request.header("X-Forwarded-For", forwarded_for).json(&body)).await.status
 }
 
-#[sqlx::test]
-async fn ten_failed_sign_ins_block_the_correct_password_for_15_minutes(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn ten_failed_sign_ins_block_the_correct_password_for_15_minutes() {
+    let app = TestApp::start().await;
     let email = app.create_user("Test User").await.email;
     let response = exceed_account_limit(401, async || sign_in(&app, &email, "incorrect").await);
     response.await.assert_problem(429, "rate_limited");
@@ -47,9 +47,9 @@ async fn ten_failed_sign_ins_block_the_correct_password_for_15_minutes(pool: MyS
     }
 }
 
-#[sqlx::test]
-async fn concurrent_sign_ins_on_two_instances_share_one_limit(pool: MySqlPool) {
-    let apps = [TestApp::start(pool.clone()).await, TestApp::start(pool).await];
+#[tokio::test]
+async fn concurrent_sign_ins_on_two_instances_share_one_limit() {
+    let apps = [TestApp::start().await, TestApp::start().await];
 
     let attempts = apps.iter().cycle().take(24).map(|app| sign_in(app, EMAIL, "incorrect"));
     let responses = join_all(attempts).await;
@@ -58,9 +58,9 @@ async fn concurrent_sign_ins_on_two_instances_share_one_limit(pool: MySqlPool) {
     assert_eq!((count_status(401), count_status(429)), (10, 14));
 }
 
-#[sqlx::test]
-async fn successful_sign_ins_are_not_counted(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn successful_sign_ins_are_not_counted() {
+    let app = TestApp::start().await;
     let email = app.create_user("Test User").await.email;
 
     let responses = join_all((0..12).map(|_| sign_in(&app, &email, TEST_PASSWORD))).await;
@@ -68,9 +68,9 @@ async fn successful_sign_ins_are_not_counted(pool: MySqlPool) {
     assert!(responses.iter().all(|response| response.status == 200));
 }
 
-#[sqlx::test]
-async fn rejection_names_the_limit_and_the_remaining_time(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn rejection_names_the_limit_and_the_remaining_time() {
+    let app = TestApp::start().await;
 
     let response = exceed_account_limit(202, async || {
         app.clock.advance_minutes(1);
@@ -85,9 +85,9 @@ async fn rejection_names_the_limit_and_the_remaining_time(pool: MySqlPool) {
     assert_eq!(response.headers["Retry-After"], "300");
 }
 
-#[sqlx::test]
-async fn full_counter_leaves_other_accounts_and_limits_available(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn full_counter_leaves_other_accounts_and_limits_available() {
+    let app = TestApp::start().await;
     let response = exceed_account_limit(202, async || request_magic_link(&app, EMAIL).await).await;
     response.assert_problem(429, "rate_limited");
 
@@ -95,9 +95,9 @@ async fn full_counter_leaves_other_accounts_and_limits_available(pool: MySqlPool
     assert_eq!(sign_in(&app, EMAIL, "incorrect").await.status, 401);
 }
 
-#[sqlx::test]
-async fn ten_unknown_invite_codes_block_a_valid_one(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn ten_unknown_invite_codes_block_a_valid_one() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let user = app.create_user("Test User").await;
     let response = exceed_account_limit(404, async || redeem_code(&user, "AAAA2222").await).await;
     response.assert_problem(429, "rate_limited");
@@ -105,27 +105,27 @@ async fn ten_unknown_invite_codes_block_a_valid_one(pool: MySqlPool) {
     redeem_code(&user, &create_invite_code(&admin).await).await.assert_problem(429, "rate_limited");
 }
 
-#[sqlx::test]
-async fn incorrect_current_passwords_are_limited(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn incorrect_current_passwords_are_limited() {
+    let app = TestApp::start().await;
     let user = app.create_user("Test User").await;
     let send_request = async || user.post("/account/delete", json!({"currentPassword": "x"})).await;
 
     exceed_account_limit(422, send_request).await.assert_problem(429, "rate_limited");
 }
 
-#[sqlx::test]
-async fn verification_mails_are_limited(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn verification_mails_are_limited() {
+    let app = TestApp::start().await;
     let user = app.create_user("Test User").await;
     let send_request = async || user.post("/account/email/resend", json!({})).await;
 
     exceed_account_limit(202, send_request).await.assert_problem(429, "rate_limited");
 }
 
-#[sqlx::test]
-async fn sign_up_past_the_ip_limit_succeeds_without_a_verification_link(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn sign_up_past_the_ip_limit_succeeds_without_a_verification_link() {
+    let app = TestApp::start().await;
     let first_user = app.create_user("First User").await;
     set_attempt_counts(&app, 500).await;
 
@@ -135,9 +135,9 @@ async fn sign_up_past_the_ip_limit_succeeds_without_a_verification_link(pool: My
     assert_eq!(query.fetch_all(&app.state.pool).await.unwrap(), [first_user.email.as_bytes()]);
 }
 
-#[sqlx::test]
-async fn ip_limit_applies_to_each_client_of_a_trusted_proxy(pool: MySqlPool) {
-    let app = TestApp::start_with_variables(pool, &[("TRUSTED_PROXIES", "127.0.0.1")]).await;
+#[tokio::test]
+async fn ip_limit_applies_to_each_client_of_a_trusted_proxy() {
+    let app = TestApp::start_with_variables(&[("TRUSTED_PROXIES", "127.0.0.1")]).await;
     send_forwarded_request(&app, "192.0.2.1").await;
     set_attempt_counts(&app, 499).await;
 
@@ -146,18 +146,18 @@ async fn ip_limit_applies_to_each_client_of_a_trusted_proxy(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn ip_limit_ignores_the_forwarded_header_without_trusted_proxies(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn ip_limit_ignores_the_forwarded_header_without_trusted_proxies() {
+    let app = TestApp::start().await;
     send_forwarded_request(&app, "192.0.2.1").await;
     set_attempt_counts(&app, 500).await;
 
     assert_eq!(send_forwarded_request(&app, "192.0.2.2").await, 429);
 }
 
-#[sqlx::test]
-async fn department_can_send_2000_invites_a_day(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn department_can_send_2000_invites_a_day() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let resend_path =
         format!("/invites/{}/resend", get_id(&create_invite(&admin, json!({})).await));
     set_attempt_counts(&app, 1999).await;
@@ -170,9 +170,9 @@ async fn department_can_send_2000_invites_a_day(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn cleanup_job_deletes_only_expired_counters(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn cleanup_job_deletes_only_expired_counters() {
+    let (app, admin) = TestApp::start_with_admin().await;
     request_magic_link(&app, EMAIL).await.expect_success();
     for _ in 0..2 {
         create_invite_code(&admin).await;

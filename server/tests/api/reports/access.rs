@@ -3,18 +3,18 @@ use crate::support::*;
 
 const READ_PATH_SUFFIXES: [&str; 4] = ["", "/revisions", "/revisions/1", "/print"];
 
-#[sqlx::test]
-async fn admin_can_edit_the_draft_of_another_member(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn admin_can_edit_the_draft_of_another_member() {
+    let draft = Draft::start().await;
 
     let response = draft.admin.put(&draft.path(), json!({"version": 1, "injuries": 1})).await;
 
     assert_eq!(response.body["injuries"], 1);
 }
 
-#[sqlx::test]
-async fn listed_personnel_have_read_only_access(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn listed_personnel_have_read_only_access() {
+    let draft = Draft::start().await;
     let listed = draft.app.create_member(&draft.admin, "responder").await;
     draft.save_content(json!({"personnelIds": [listed.member_id]})).await.expect_success();
 
@@ -25,9 +25,9 @@ async fn listed_personnel_have_read_only_access(pool: MySqlPool) {
     write.assert_problem(403, "permission_denied");
 }
 
-#[sqlx::test]
-async fn listed_personnel_cannot_submit_reassign_or_discard(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn listed_personnel_cannot_submit_reassign_or_discard() {
+    let draft = Draft::start().await;
     let listed = draft.app.create_member(&draft.admin, "responder").await;
     draft.save_content(json!({"personnelIds": [listed.member_id]})).await.expect_success();
 
@@ -37,9 +37,9 @@ async fn listed_personnel_cannot_submit_reassign_or_discard(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn author_cannot_review_their_own_report(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn author_cannot_review_their_own_report() {
+    let draft = Draft::start().await;
     draft.submit_content(json!({})).await.expect_success();
 
     for action in ["approve", "return", "amend"] {
@@ -48,9 +48,9 @@ async fn author_cannot_review_their_own_report(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn unlisted_member_cannot_read_the_report(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn unlisted_member_cannot_read_the_report() {
+    let draft = Draft::start().await;
     let dispatcher = draft.app.create_member(&draft.admin, "dispatcher").await;
     draft.approve_content(json!({})).await;
 
@@ -60,9 +60,9 @@ async fn unlisted_member_cannot_read_the_report(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn report_of_another_department_returns_404(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn report_of_another_department_returns_404() {
+    let draft = Draft::start().await;
     let other_admin = draft.app.create_admin().await;
     draft.approve_content(json!({})).await;
     let body = json!({"version": 1, "incidentId": draft.incident_id});

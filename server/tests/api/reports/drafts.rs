@@ -4,9 +4,9 @@ use uuid::Uuid;
 use super::support::{Draft, create_apparatus};
 use crate::support::*;
 
-#[sqlx::test]
-async fn incident_shows_the_draft_and_its_author(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn incident_shows_the_draft_and_its_author() {
+    let draft = Draft::start().await;
 
     let incident = draft.admin.get_incident(&draft.incident_id).await;
 
@@ -14,43 +14,43 @@ async fn incident_shows_the_draft_and_its_author(pool: MySqlPool) {
     assert_eq!(incident["report"]["authorId"], draft.author.member_id);
 }
 
-#[sqlx::test]
-async fn repeated_create_returns_the_stored_report(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn repeated_create_returns_the_stored_report() {
+    let draft = Draft::start().await;
     let saved = draft.save_content(json!({})).await.expect_success();
     let body = json!({"id": draft.id, "incidentId": draft.incident_id});
 
     assert_eq!(draft.author.post("/reports", body).await.body, saved);
 }
 
-#[sqlx::test]
-async fn second_report_for_an_incident_is_rejected(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn second_report_for_an_incident_is_rejected() {
+    let draft = Draft::start().await;
     let body = json!({"id": Uuid::now_v7(), "incidentId": draft.incident_id});
 
     draft.admin.post("/reports", body).await.assert_problem(409, "report_already_exists");
 }
 
-#[sqlx::test]
-async fn repeated_create_does_not_reveal_the_report_to_another_member(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn repeated_create_does_not_reveal_the_report_to_another_member() {
+    let draft = Draft::start().await;
     let other = draft.app.create_member(&draft.admin, "responder").await;
     let body = json!({"id": draft.id, "incidentId": draft.incident_id});
 
     other.post("/reports", body).await.assert_problem(409, "report_already_exists");
 }
 
-#[sqlx::test]
-async fn draft_saves_content_that_submit_would_reject(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn draft_saves_content_that_submit_would_reject() {
+    let draft = Draft::start().await;
     let content = json!({"narrative": "Fire", "enRouteAt": "2027-01-09T14:34:00Z", "onSceneAt": "2027-01-09T14:30:00Z"});
 
     assert_eq!(draft.save_content(content).await.expect_success()["version"], 2);
 }
 
-#[sqlx::test]
-async fn save_keeps_omitted_fields(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn save_keeps_omitted_fields() {
+    let draft = Draft::start().await;
     draft.save_content(json!({"actionsTaken": "One line"})).await.expect_success();
 
     let saved = draft.save_content(json!({"version": 2, "injuries": 1})).await.expect_success();
@@ -58,18 +58,18 @@ async fn save_keeps_omitted_fields(pool: MySqlPool) {
     assert_eq!(saved["actionsTaken"], "One line");
 }
 
-#[sqlx::test]
-async fn property_loss_is_stored_exactly(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn property_loss_is_stored_exactly() {
+    let draft = Draft::start().await;
 
     let saved = draft.save_content(json!({"propertyLoss": 999_999_999_999.99})).await;
 
     assert_eq!(saved.body["propertyLoss"], 999_999_999_999.99);
 }
 
-#[sqlx::test]
-async fn save_rejects_a_negative_or_sub_cent_property_loss(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn save_rejects_a_negative_or_sub_cent_property_loss() {
+    let draft = Draft::start().await;
 
     for amount in [-1.0, 10.005] {
         let response = draft.save_content(json!({"propertyLoss": amount})).await;
@@ -77,9 +77,9 @@ async fn save_rejects_a_negative_or_sub_cent_property_loss(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn save_at_a_stale_version_returns_409(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn save_at_a_stale_version_returns_409() {
+    let draft = Draft::start().await;
     draft.save_content(json!({})).await.expect_success();
 
     let response = draft.save_content(json!({"narrative": "Other text"})).await;
@@ -88,18 +88,18 @@ async fn save_at_a_stale_version_returns_409(pool: MySqlPool) {
     assert_eq!(response.body["title"], "Updated elsewhere — reload");
 }
 
-#[sqlx::test]
-async fn repeated_save_succeeds_without_a_new_version(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn repeated_save_succeeds_without_a_new_version() {
+    let draft = Draft::start().await;
     let content = json!({"propertyLoss": 1500.1, "onSceneAt": "2027-01-09T14:30:00.123456789Z"});
     let first = draft.save_content(content.clone()).await.expect_success();
 
     assert_eq!(draft.save_content(content).await.body, first);
 }
 
-#[sqlx::test]
-async fn saves_record_one_activity_entry_per_10_minutes(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn saves_record_one_activity_entry_per_10_minutes() {
+    let draft = Draft::start().await;
 
     for version in 1..=4 {
         draft.save_content(json!({"version": version, "injuries": version})).await.expect_success();
@@ -112,9 +112,9 @@ async fn saves_record_one_activity_entry_per_10_minutes(pool: MySqlPool) {
     );
 }
 
-#[sqlx::test]
-async fn save_rejects_personnel_of_another_department(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn save_rejects_personnel_of_another_department() {
+    let draft = Draft::start().await;
     let other_admin = draft.app.create_admin().await;
 
     let response = draft.save_content(json!({"personnelIds": [other_admin.member_id]})).await;
@@ -122,9 +122,9 @@ async fn save_rejects_personnel_of_another_department(pool: MySqlPool) {
     response.assert_field_error("personnelIds", "unknown_reference");
 }
 
-#[sqlx::test]
-async fn save_rejects_apparatus_of_another_department(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn save_rejects_apparatus_of_another_department() {
+    let draft = Draft::start().await;
     let apparatus_id = create_apparatus(&draft.app.create_admin().await, "E1").await;
 
     let response = draft.save_content(json!({"apparatusIds": [apparatus_id]})).await;
@@ -132,9 +132,9 @@ async fn save_rejects_apparatus_of_another_department(pool: MySqlPool) {
     response.assert_field_error("apparatusIds", "unknown_reference");
 }
 
-#[sqlx::test]
-async fn report_names_its_incident_author_personnel_and_apparatus(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn report_names_its_incident_author_personnel_and_apparatus() {
+    let draft = Draft::start().await;
     let apparatus_ids =
         [create_apparatus(&draft.admin, "L2").await, create_apparatus(&draft.admin, "E1").await];
     let personnel_ids = [&draft.author.member_id, &draft.admin.member_id];
@@ -148,9 +148,9 @@ async fn report_names_its_incident_author_personnel_and_apparatus(pool: MySqlPoo
     assert_eq!(collect_field(&report["apparatus"], "unitNumber"), ["E1", "L2"]);
 }
 
-#[sqlx::test]
-async fn exactly_one_of_20_concurrent_saves_at_one_version_succeeds(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn exactly_one_of_20_concurrent_saves_at_one_version_succeeds() {
+    let draft = Draft::start().await;
 
     let saves = (0..20).map(|injuries| draft.save_content(json!({"injuries": injuries})));
     let mut responses = join_all(saves).await;
@@ -162,9 +162,9 @@ async fn exactly_one_of_20_concurrent_saves_at_one_version_succeeds(pool: MySqlP
     }
 }
 
-#[sqlx::test]
-async fn discard_lets_another_report_be_started(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn discard_lets_another_report_be_started() {
+    let draft = Draft::start().await;
     draft.save_content(json!({"personnelIds": [draft.admin.member_id]})).await.expect_success();
 
     draft.post_action(&draft.author, "discard", json!({})).await.expect_success();
@@ -173,9 +173,9 @@ async fn discard_lets_another_report_be_started(pool: MySqlPool) {
     draft.admin.post("/reports", json!({"incidentId": draft.incident_id})).await.expect_success();
 }
 
-#[sqlx::test]
-async fn reassign_moves_access_to_the_new_author(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn reassign_moves_access_to_the_new_author() {
+    let draft = Draft::start().await;
     let other = draft.app.create_member(&draft.admin, "responder").await;
 
     let body = json!({"authorId": other.member_id});
@@ -185,9 +185,9 @@ async fn reassign_moves_access_to_the_new_author(pool: MySqlPool) {
     draft.author.get(&draft.path()).await.assert_problem(403, "permission_denied");
 }
 
-#[sqlx::test]
-async fn reassign_rejects_a_member_of_another_department(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn reassign_rejects_a_member_of_another_department() {
+    let draft = Draft::start().await;
     let body = json!({"authorId": draft.app.create_admin().await.member_id});
 
     let response = draft.post_action(&draft.admin, "reassign", body).await;
@@ -195,9 +195,9 @@ async fn reassign_rejects_a_member_of_another_department(pool: MySqlPool) {
     response.assert_field_error("authorId", "unknown_reference");
 }
 
-#[sqlx::test]
-async fn reassign_rejects_a_deactivated_member(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn reassign_rejects_a_deactivated_member() {
+    let draft = Draft::start().await;
     let member_id = draft.app.create_member(&draft.admin, "responder").await.member_id;
     let path = format!("/members/{member_id}");
     draft.admin.patch(&path, json!({"active": false})).await.expect_success();

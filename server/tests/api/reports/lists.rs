@@ -28,9 +28,9 @@ async fn get_counts(client: &Client) -> [Value; 3] {
         .map(|name| counts[name].clone())
 }
 
-#[sqlx::test]
-async fn drafts_are_the_members_own_most_recently_changed_first(pool: MySqlPool) {
-    let Draft { app, admin, .. } = Draft::start(pool).await;
+#[tokio::test]
+async fn drafts_are_the_members_own_most_recently_changed_first() {
+    let Draft { app, admin, .. } = Draft::start().await;
     let first = get_id(&create_report(&admin).await);
     let second = get_id(&create_report(&admin).await);
     let third = get_id(&create_report(&admin).await);
@@ -41,9 +41,9 @@ async fn drafts_are_the_members_own_most_recently_changed_first(pool: MySqlPool)
     assert_eq!(list_ids(&admin, "drafts").await, [first, third, second]);
 }
 
-#[sqlx::test]
-async fn returned_report_is_listed_with_its_incident_and_comment(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn returned_report_is_listed_with_its_incident_and_comment() {
+    let draft = Draft::start().await;
     draft.submit_content(json!({})).await.expect_success();
     draft.apply_admin_action("return").await;
 
@@ -54,9 +54,9 @@ async fn returned_report_is_listed_with_its_incident_and_comment(pool: MySqlPool
     assert_eq!(item["reviewComment"], COMMENT);
 }
 
-#[sqlx::test]
-async fn review_queue_is_ordered_by_submission_time(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn review_queue_is_ordered_by_submission_time() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let first = create_report(&admin).await;
     let second = create_report(&admin).await;
     let third = create_report(&admin).await;
@@ -68,9 +68,9 @@ async fn review_queue_is_ordered_by_submission_time(pool: MySqlPool) {
     assert_eq!(list_ids(&admin, "awaiting-review").await, [&second, &third, &first].map(get_id));
 }
 
-#[sqlx::test]
-async fn unreported_incidents_are_closed_and_have_no_report(pool: MySqlPool) {
-    let Draft { app, admin, author, incident_id, .. } = Draft::start(pool).await;
+#[tokio::test]
+async fn unreported_incidents_are_closed_and_have_no_report() {
+    let Draft { app, admin, author, incident_id, .. } = Draft::start().await;
     admin.force_close_incident(&incident_id).await;
     admin.open_incident().await;
     let first = create_closed_incident(&admin).await;
@@ -81,9 +81,9 @@ async fn unreported_incidents_are_closed_and_have_no_report(pool: MySqlPool) {
     assert_eq!(list_ids(&author, "unreported-incidents").await, [third, second, first]);
 }
 
-#[sqlx::test]
-async fn counts_follow_the_status_of_a_report(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn counts_follow_the_status_of_a_report() {
+    let draft = Draft::start().await;
     draft.admin.force_close_incident(&draft.incident_id).await;
     draft.save_content(json!({})).await.expect_success();
 
@@ -102,9 +102,9 @@ async fn counts_follow_the_status_of_a_report(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn counts_cover_only_the_lists_of_the_requesting_member(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn counts_cover_only_the_lists_of_the_requesting_member() {
+    let draft = Draft::start().await;
     draft.submit_content(json!({})).await.expect_success();
     create_closed_incident(&draft.admin).await;
 
@@ -113,9 +113,9 @@ async fn counts_cover_only_the_lists_of_the_requesting_member(pool: MySqlPool) {
     assert_eq!(get_counts(&draft.app.create_admin().await).await, [0, 0, 0]);
 }
 
-#[sqlx::test]
-async fn voided_incidents_are_omitted(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn voided_incidents_are_omitted() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let reports = [create_report(&admin).await, create_report(&admin).await];
     submit_report(&admin, &reports[0]).await;
 

@@ -4,9 +4,9 @@ use super::support::Draft;
 use crate::media::{get_media_status, upload_image};
 use crate::support::*;
 
-#[sqlx::test]
-async fn photo_keys_keep_their_order(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn photo_keys_keep_their_order() {
+    let draft = Draft::start().await;
     let (first, second) = (upload_image(&draft.author).await, upload_image(&draft.author).await);
 
     let report = draft.save_content(json!({"photoKeys": [second, first]})).await.expect_success();
@@ -14,9 +14,9 @@ async fn photo_keys_keep_their_order(pool: MySqlPool) {
     assert_eq!(report["photoKeys"], json!([second, first]));
 }
 
-#[sqlx::test]
-async fn save_rejects_a_21st_photo_and_keeps_the_draft(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn save_rejects_a_21st_photo_and_keeps_the_draft() {
+    let draft = Draft::start().await;
     let keys = join_all((0..21).map(|_| upload_image(&draft.author))).await;
     let saved = draft.save_content(json!({"photoKeys": keys[..20]})).await.expect_success();
 
@@ -26,9 +26,9 @@ async fn save_rejects_a_21st_photo_and_keeps_the_draft(pool: MySqlPool) {
     assert_eq!(draft.get_report().await, saved);
 }
 
-#[sqlx::test]
-async fn save_rejects_the_upload_of_another_member_or_department(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn save_rejects_the_upload_of_another_member_or_department() {
+    let draft = Draft::start().await;
 
     for uploader in [&draft.admin, &draft.app.create_admin().await] {
         let content = json!({"photoKeys": [upload_image(uploader).await]});
@@ -36,9 +36,9 @@ async fn save_rejects_the_upload_of_another_member_or_department(pool: MySqlPool
     }
 }
 
-#[sqlx::test]
-async fn admin_can_add_a_photo_to_those_of_the_author(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn admin_can_add_a_photo_to_those_of_the_author() {
+    let draft = Draft::start().await;
     let keys = [upload_image(&draft.author).await, upload_image(&draft.admin).await];
     draft.save_content(json!({"photoKeys": keys[..1]})).await.expect_success();
 
@@ -47,9 +47,9 @@ async fn admin_can_add_a_photo_to_those_of_the_author(pool: MySqlPool) {
     assert_eq!(response.body["photoKeys"], json!(keys));
 }
 
-#[sqlx::test]
-async fn photo_is_served_only_to_readers_of_the_report(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn photo_is_served_only_to_readers_of_the_report() {
+    let draft = Draft::start().await;
     let listed = draft.app.create_member(&draft.admin, "responder").await;
     let unlisted = draft.app.create_member(&draft.admin, "dispatcher").await;
     let key = upload_image(&draft.author).await;
@@ -63,9 +63,9 @@ async fn photo_is_served_only_to_readers_of_the_report(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn uploader_loses_the_photo_with_access_to_the_report(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn uploader_loses_the_photo_with_access_to_the_report() {
+    let draft = Draft::start().await;
     let key = upload_image(&draft.author).await;
     draft.save_content(json!({"photoKeys": [key]})).await.expect_success();
 
@@ -74,9 +74,9 @@ async fn uploader_loses_the_photo_with_access_to_the_report(pool: MySqlPool) {
     assert_eq!(get_media_status(&draft.author, &key).await, 403);
 }
 
-#[sqlx::test]
-async fn photo_of_a_revision_is_served_only_to_readers_of_the_report(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn photo_of_a_revision_is_served_only_to_readers_of_the_report() {
+    let draft = Draft::start().await;
     let unlisted = draft.app.create_member(&draft.admin, "dispatcher").await;
     let key = upload_image(&draft.author).await;
     draft.approve_content(json!({"photoKeys": [key]})).await;

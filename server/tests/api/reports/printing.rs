@@ -10,9 +10,9 @@ async fn print_report(draft: &Draft, query: &str) -> String {
     response.body.as_str().unwrap().to_owned()
 }
 
-#[sqlx::test]
-async fn page_shows_every_part_of_the_report(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn page_shows_every_part_of_the_report() {
+    let draft = Draft::start().await;
     let listed = draft.app.create_named_member(&draft.admin, "responder", "Dana Okafor").await;
     let content = json!({
         "actionsTaken": "Ventilated",
@@ -42,9 +42,9 @@ async fn page_shows_every_part_of_the_report(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn times_are_in_the_department_time_zone(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn times_are_in_the_department_time_zone() {
+    let draft = Draft::start().await;
     let times = json!({
         "dispatchedAt": "2026-11-01T04:30:00Z",
         "enRouteAt": "2026-11-01T06:55:00Z",
@@ -59,9 +59,9 @@ async fn times_are_in_the_department_time_zone(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn unit_time_has_a_date_only_after_the_opening_day(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn unit_time_has_a_date_only_after_the_opening_day() {
+    let draft = Draft::start().await;
     let unit_id = create_apparatus(&draft.admin, "E1").await;
     draft.app.clock.advance_minutes(24 * 60);
     let path = format!("/incidents/{}/apparatus/{unit_id}", draft.incident_id);
@@ -76,10 +76,10 @@ async fn unit_time_has_a_date_only_after_the_opening_day(pool: MySqlPool) {
     assert!(html.contains("<td>00:20 (Jan 10)</td>"));
 }
 
-#[sqlx::test]
-async fn user_text_is_escaped(pool: MySqlPool) {
+#[tokio::test]
+async fn user_text_is_escaped() {
     let markup = "</style><script>alert(1)</script>";
-    let draft = Draft::start(pool).await;
+    let draft = Draft::start().await;
     let listed = draft.app.create_named_member(&draft.admin, "responder", markup).await;
     draft.update_incident(json!({"address": markup, "externalNumber": markup})).await;
     let content = json!({
@@ -96,9 +96,9 @@ async fn user_text_is_escaped(pool: MySqlPool) {
     assert!(!html.contains("<script"));
 }
 
-#[sqlx::test]
-async fn every_status_but_approved_is_marked_as_a_draft(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn every_status_but_approved_is_marked_as_a_draft() {
+    let draft = Draft::start().await;
     draft.admin.force_close_incident(&draft.incident_id).await;
     draft.save_content(json!({})).await.expect_success();
 
@@ -109,9 +109,9 @@ async fn every_status_but_approved_is_marked_as_a_draft(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn only_an_earlier_revision_is_marked_as_superseded(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn only_an_earlier_revision_is_marked_as_superseded() {
+    let draft = Draft::start().await;
     draft.approve_content(json!({})).await;
     draft.apply_admin_action("amend").await;
     draft.approve_content(json!({"injuries": 1})).await;
@@ -120,17 +120,17 @@ async fn only_an_earlier_revision_is_marked_as_superseded(pool: MySqlPool) {
     assert!(!print_report(&draft, "revision=2").await.contains("SUPERSEDED"));
 }
 
-#[sqlx::test]
-async fn report_of_a_voided_incident_is_marked_as_void(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn report_of_a_voided_incident_is_marked_as_void() {
+    let draft = Draft::start().await;
     void_incident(&draft.admin, &draft.incident_id).await;
 
     assert!(print_report(&draft, "").await.contains("VOID"));
 }
 
-#[sqlx::test]
-async fn options_override_the_defaults_of_the_incident_type(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn options_override_the_defaults_of_the_incident_type() {
+    let draft = Draft::start().await;
     let key = upload_image(&draft.author).await;
     draft.approve_content(json!({"actionsTaken": "Gave oxygen", "photoKeys": [key]})).await;
     draft.apply_admin_action("amend").await;
@@ -154,9 +154,9 @@ async fn options_override_the_defaults_of_the_incident_type(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn missing_photo_file_is_shown_as_unavailable(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn missing_photo_file_is_shown_as_unavailable() {
+    let draft = Draft::start().await;
     let key = upload_image(&draft.author).await;
     draft.save_content(json!({"photoKeys": [key]})).await.expect_success();
     std::fs::remove_file(build_media_path(&draft.app, &draft.author, &key)).unwrap();
@@ -164,9 +164,9 @@ async fn missing_photo_file_is_shown_as_unavailable(pool: MySqlPool) {
     assert!(print_report(&draft, "").await.contains("This photo is unavailable."));
 }
 
-#[sqlx::test]
-async fn every_print_records_an_activity_entry(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn every_print_records_an_activity_entry() {
+    let draft = Draft::start().await;
 
     print_report(&draft, "").await;
     print_report(&draft, "").await;

@@ -1,16 +1,16 @@
 use super::support::{COMMENT, Draft, void_incident};
 use crate::support::*;
 
-async fn start_submitted_report(pool: MySqlPool) -> Draft {
-    let draft = Draft::start(pool).await;
+async fn start_submitted_report() -> Draft {
+    let draft = Draft::start().await;
     draft.admin.force_close_incident(&draft.incident_id).await;
     draft.submit_content(json!({})).await.expect_success();
     draft
 }
 
-#[sqlx::test]
-async fn approve_records_the_approver_and_marks_the_incident(pool: MySqlPool) {
-    let draft = start_submitted_report(pool).await;
+#[tokio::test]
+async fn approve_records_the_approver_and_marks_the_incident() {
+    let draft = start_submitted_report().await;
 
     let report = draft.apply_admin_action("approve").await;
 
@@ -19,9 +19,9 @@ async fn approve_records_the_approver_and_marks_the_incident(pool: MySqlPool) {
     assert_eq!(draft.admin.get_incident(&draft.incident_id).await["reportStatus"], "approved");
 }
 
-#[sqlx::test]
-async fn approve_requires_a_closed_incident(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn approve_requires_a_closed_incident() {
+    let draft = Draft::start().await;
     draft.submit_content(json!({})).await.expect_success();
 
     let response = draft.post_action(&draft.admin, "approve", json!({})).await;
@@ -29,9 +29,9 @@ async fn approve_requires_a_closed_incident(pool: MySqlPool) {
     response.assert_problem(409, "incident_not_closed");
 }
 
-#[sqlx::test]
-async fn approve_rejects_a_voided_incident(pool: MySqlPool) {
-    let draft = start_submitted_report(pool).await;
+#[tokio::test]
+async fn approve_rejects_a_voided_incident() {
+    let draft = start_submitted_report().await;
     void_incident(&draft.admin, &draft.incident_id).await;
 
     let response = draft.post_action(&draft.admin, "approve", json!({})).await;
@@ -39,9 +39,9 @@ async fn approve_rejects_a_voided_incident(pool: MySqlPool) {
     response.assert_problem(409, "incident_voided");
 }
 
-#[sqlx::test]
-async fn author_sees_the_comment_of_a_returned_report(pool: MySqlPool) {
-    let draft = start_submitted_report(pool).await;
+#[tokio::test]
+async fn author_sees_the_comment_of_a_returned_report() {
+    let draft = start_submitted_report().await;
     draft.apply_admin_action("return").await;
 
     let report = draft.author.get(&draft.path()).await.expect_success();
@@ -51,9 +51,9 @@ async fn author_sees_the_comment_of_a_returned_report(pool: MySqlPool) {
     assert_eq!(report["reviewer"]["name"], "Test Admin");
 }
 
-#[sqlx::test]
-async fn approval_of_a_corrected_report_clears_the_return(pool: MySqlPool) {
-    let draft = start_submitted_report(pool).await;
+#[tokio::test]
+async fn approval_of_a_corrected_report_clears_the_return() {
+    let draft = start_submitted_report().await;
     draft.apply_admin_action("return").await;
 
     let report = draft.approve_content(json!({"propertyLoss": 1500})).await;
@@ -61,9 +61,9 @@ async fn approval_of_a_corrected_report_clears_the_return(pool: MySqlPool) {
     assert_eq!([&report["reviewComment"], &report["returnedBy"]], [&Value::Null; 2]);
 }
 
-#[sqlx::test]
-async fn return_and_amend_reject_a_blank_comment(pool: MySqlPool) {
-    let draft = start_submitted_report(pool).await;
+#[tokio::test]
+async fn return_and_amend_reject_a_blank_comment() {
+    let draft = start_submitted_report().await;
 
     for action in ["return", "amend"] {
         let response = draft.post_action(&draft.admin, action, json!({"comment": " "})).await;
@@ -71,9 +71,9 @@ async fn return_and_amend_reject_a_blank_comment(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn each_status_rejects_the_actions_that_do_not_apply_to_it(pool: MySqlPool) {
-    let draft = start_submitted_report(pool).await;
+#[tokio::test]
+async fn each_status_rejects_the_actions_that_do_not_apply_to_it() {
+    let draft = start_submitted_report().await;
     let assert_rejected = async |action, code| {
         draft.post_action(&draft.admin, action, json!({})).await.assert_problem(409, code);
     };
@@ -93,9 +93,9 @@ async fn each_status_rejects_the_actions_that_do_not_apply_to_it(pool: MySqlPool
     assert_rejected("discard", "report_approved").await;
 }
 
-#[sqlx::test]
-async fn approve_rejects_a_version_that_was_since_returned_and_changed(pool: MySqlPool) {
-    let draft = start_submitted_report(pool).await;
+#[tokio::test]
+async fn approve_rejects_a_version_that_was_since_returned_and_changed() {
+    let draft = start_submitted_report().await;
     let body = json!({"version": draft.get_report().await["version"]});
     draft.apply_admin_action("return").await;
     draft.submit_content(json!({"injuries": 2})).await.expect_success();
@@ -103,9 +103,9 @@ async fn approve_rejects_a_version_that_was_since_returned_and_changed(pool: MyS
     draft.post_action(&draft.admin, "approve", body).await.assert_problem(409, "version_conflict");
 }
 
-#[sqlx::test]
-async fn action_at_a_stale_version_returns_409(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn action_at_a_stale_version_returns_409() {
+    let draft = Draft::start().await;
     draft.save_content(json!({})).await.expect_success();
 
     for action in ["return", "amend", "reassign", "discard"] {
@@ -114,18 +114,18 @@ async fn action_at_a_stale_version_returns_409(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn second_return_with_a_different_comment_returns_409(pool: MySqlPool) {
-    let draft = start_submitted_report(pool).await;
+#[tokio::test]
+async fn second_return_with_a_different_comment_returns_409() {
+    let draft = start_submitted_report().await;
     let body = json!({"version": draft.get_report().await["version"], "comment": "Other text"});
     draft.apply_admin_action("return").await;
 
     draft.post_action(&draft.admin, "return", body).await.assert_problem(409, "version_conflict");
 }
 
-#[sqlx::test]
-async fn repeated_action_changes_nothing(pool: MySqlPool) {
-    let draft = start_submitted_report(pool).await;
+#[tokio::test]
+async fn repeated_action_changes_nothing() {
+    let draft = start_submitted_report().await;
 
     for action in ["return", "submit", "approve", "amend", "reassign"] {
         let body = json!({"version": draft.get_report().await["version"]});
@@ -134,9 +134,9 @@ async fn repeated_action_changes_nothing(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn each_action_records_an_activity_entry(pool: MySqlPool) {
-    let draft = start_submitted_report(pool).await;
+#[tokio::test]
+async fn each_action_records_an_activity_entry() {
+    let draft = start_submitted_report().await;
 
     for action in ["return", "submit", "approve", "amend", "reassign"] {
         draft.apply_admin_action(action).await;

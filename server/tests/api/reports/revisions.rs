@@ -1,9 +1,9 @@
 use super::support::{COMMENT, Draft, create_apparatus};
 use crate::support::*;
 
-#[sqlx::test]
-async fn approved_report_rejects_a_save(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn approved_report_rejects_a_save() {
+    let draft = Draft::start().await;
     let approved = draft.approve_content(json!({})).await;
 
     let response = draft.save_content(json!({"version": approved["version"], "injuries": 1})).await;
@@ -11,9 +11,9 @@ async fn approved_report_rejects_a_save(pool: MySqlPool) {
     response.assert_problem(409, "report_read_only");
 }
 
-#[sqlx::test]
-async fn approved_report_keeps_names_ranks_and_unit_numbers(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn approved_report_keeps_names_ranks_and_unit_numbers() {
+    let draft = Draft::start().await;
     let (admin, member_id) = (&draft.admin, &draft.author.member_id);
     let unit_id = create_apparatus(admin, "E1").await;
     let content = json!({"apparatusIds": [unit_id], "personnelIds": [member_id]});
@@ -27,9 +27,9 @@ async fn approved_report_keeps_names_ranks_and_unit_numbers(pool: MySqlPool) {
     assert_eq!(draft.get_report().await, approved);
 }
 
-#[sqlx::test]
-async fn amend_withdraws_the_approval_and_records_the_reason(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn amend_withdraws_the_approval_and_records_the_reason() {
+    let draft = Draft::start().await;
     draft.approve_content(json!({})).await;
 
     let report = draft.apply_admin_action("amend").await;
@@ -39,9 +39,9 @@ async fn amend_withdraws_the_approval_and_records_the_reason(pool: MySqlPool) {
     assert_eq!(report["amendmentReason"], COMMENT);
 }
 
-#[sqlx::test]
-async fn each_revision_is_the_report_as_it_was_approved(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn each_revision_is_the_report_as_it_was_approved() {
+    let draft = Draft::start().await;
     let content = json!({"propertyLoss": 999_999_999_999.99, "actionsTaken": "2½\" line 🚒"});
     let first = draft.approve_content(content).await;
     draft.apply_admin_action("amend").await;
@@ -53,9 +53,9 @@ async fn each_revision_is_the_report_as_it_was_approved(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn revisions_are_listed_newest_first_with_their_reasons(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn revisions_are_listed_newest_first_with_their_reasons() {
+    let draft = Draft::start().await;
     draft.approve_content(json!({})).await;
     draft.apply_admin_action("amend").await;
     draft.approve_content(json!({"injuries": 1})).await;
@@ -66,9 +66,9 @@ async fn revisions_are_listed_newest_first_with_their_reasons(pool: MySqlPool) {
     assert_eq!(collect_field(&items, "amendmentReason"), [json!(COMMENT), Value::Null]);
 }
 
-#[sqlx::test]
-async fn incident_cannot_be_reopened_or_voided_during_an_amendment(pool: MySqlPool) {
-    let draft = Draft::start(pool).await;
+#[tokio::test]
+async fn incident_cannot_be_reopened_or_voided_during_an_amendment() {
+    let draft = Draft::start().await;
     draft.approve_content(json!({})).await;
     draft.apply_admin_action("amend").await;
 

@@ -13,8 +13,8 @@ pub struct Draft {
 }
 
 impl Draft {
-    pub async fn start(pool: MySqlPool) -> Self {
-        let (app, admin) = TestApp::start_with_admin(pool).await;
+    pub async fn start() -> Self {
+        let (app, admin) = TestApp::start_with_admin().await;
         let author = app.create_member(&admin, "responder").await;
         let incident_id = admin.open_incident().await;
         let report =

@@ -2,9 +2,9 @@ use super::{create_incident, list_addresses};
 use crate::apparatus::helpers::create_station;
 use crate::support::*;
 
-#[sqlx::test]
-async fn filters_narrow_a_search(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn filters_narrow_a_search() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let station_id = create_station(&admin, "North").await;
     // 23:30 on Thursday 31 December in Chicago.
     let id = create_incident(&admin, "1 Oak", json!({"openedAt": "2027-01-01T05:30:00Z"})).await;
@@ -29,9 +29,9 @@ async fn filters_narrow_a_search(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn value_past_its_limit_gets_a_field_error(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn value_past_its_limit_gets_a_field_error() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     for (field, value) in [("weekday", "7"), ("hour", "24"), ("search", &"a".repeat(201))] {
         let response = admin.get(&format!("/incidents?{field}={value}")).await;
@@ -40,9 +40,9 @@ async fn value_past_its_limit_gets_a_field_error(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn dispatcher_lists_only_their_own_attendance(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn dispatcher_lists_only_their_own_attendance() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let dispatcher = app.create_member(&admin, "dispatcher").await;
 
     for (member_id, expected_status) in [(&dispatcher.member_id, 200), (&admin.member_id, 403)] {

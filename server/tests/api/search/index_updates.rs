@@ -1,12 +1,12 @@
 use futures_util::future::join_all;
-use watchdesk_server::search::indexing::unindex_incidents;
+use watchdesk_server::unindex_incidents;
 
 use super::{create_incident, list_addresses, search_addresses};
 use crate::support::*;
 
-#[sqlx::test]
-async fn edit_replaces_the_indexed_words_date_and_type(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn edit_replaces_the_indexed_words_date_and_type() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let id = create_incident(&admin, "1 Oak", json!({"openedAt": "2026-09-01T12:00:00Z"})).await;
     let changes = json!({"address": "1 Elm", "type": "ems", "openedAt": "2026-02-01T12:00:00Z"});
 
@@ -19,9 +19,9 @@ async fn edit_replaces_the_indexed_words_date_and_type(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn voided_incident_does_not_match(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn voided_incident_does_not_match() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let id = create_incident(&admin, "1 Oak", json!({})).await;
 
     admin.post(&format!("/incidents/{id}/void"), json!({})).await.expect_success();
@@ -29,9 +29,9 @@ async fn voided_incident_does_not_match(pool: MySqlPool) {
     assert!(search_addresses(&admin, "oak").await.is_empty());
 }
 
-#[sqlx::test]
-async fn unindexing_deletes_only_the_postings_of_that_incident(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn unindexing_deletes_only_the_postings_of_that_incident() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let id = create_incident(&admin, "1 Oak, Москва 𠮷", json!({})).await;
     create_incident(&admin, "1 Oak", json!({})).await;
     let mut connection = app.state.pool.acquire().await.unwrap();
@@ -44,9 +44,9 @@ async fn unindexing_deletes_only_the_postings_of_that_incident(pool: MySqlPool) 
     assert_eq!(sequences, [2]);
 }
 
-#[sqlx::test]
-async fn concurrent_writes_to_different_incidents_all_succeed(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn concurrent_writes_to_different_incidents_all_succeed() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     join_all((0..12).map(|_| async {
         let id = create_incident(&admin, "1 Oak", json!({})).await;

@@ -7,9 +7,9 @@ async fn assert_searches(client: &Client, cases: &[(&str, &[&str])]) {
     }
 }
 
-#[sqlx::test]
-async fn every_word_must_begin_a_word_of_the_address_or_notes(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn every_word_must_begin_a_word_of_the_address_or_notes() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     create_incident(&admin, "12 Oak Street", json!({"notes": "Smoke in the café 𠮷田"})).await;
     create_incident(&admin, "312 Oak St.", json!({})).await;
     create_incident(&admin, "12 Peña Way", json!({})).await;
@@ -28,9 +28,9 @@ async fn every_word_must_begin_a_word_of_the_address_or_notes(pool: MySqlPool) {
     assert_searches(&admin, cases).await;
 }
 
-#[sqlx::test]
-async fn number_finds_only_its_incident(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn number_finds_only_its_incident() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     create_incident(&admin, "2027 Elm", json!({"openedAt": "2026-06-01T12:00:00Z"})).await;
     create_incident(&admin, "2026 Ash", json!({})).await;
     create_incident(&admin, "5 Fir", json!({"externalNumber": "CAD-27-001234"})).await;
@@ -47,9 +47,9 @@ async fn number_finds_only_its_incident(pool: MySqlPool) {
     assert_searches(&admin, cases).await;
 }
 
-#[sqlx::test]
-async fn quotes_wildcards_and_operators_are_plain_text(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn quotes_wildcards_and_operators_are_plain_text() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     create_incident(&admin, "7 O'Neil Road", json!({"notes": "Tank \"B\" 50% full"})).await;
     create_incident(&admin, "9 Elm Road", json!({})).await;
 
@@ -67,9 +67,9 @@ async fn quotes_wildcards_and_operators_are_plain_text(pool: MySqlPool) {
     assert_searches(&admin, cases).await;
 }
 
-#[sqlx::test]
-async fn pages_list_each_match_once_newest_first(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn pages_list_each_match_once_newest_first() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let notes = String::from_iter((0..12).map(|index| format!("oak{index} ")));
     let dates =
         ["2026-12-20", "1965-03-01", "2027-01-08", "2027-01-08", "2027-01-08", "2019-07-04"];
@@ -81,9 +81,9 @@ async fn pages_list_each_match_once_newest_first(pool: MySqlPool) {
     assert_eq!(search_addresses(&admin, "oak").await, ["4", "3", "2", "0", "5", "1"]);
 }
 
-#[sqlx::test]
-async fn notes_of_the_maximum_length_are_searchable(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn notes_of_the_maximum_length_are_searchable() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let long_word = "𠮷".repeat(200);
     let words = String::from_iter((0..8300).map(|index| format!("w{index:04} ")));
     create_incident(&admin, "1 Elm", json!({"notes": words + &long_word})).await;
@@ -91,9 +91,9 @@ async fn notes_of_the_maximum_length_are_searchable(pool: MySqlPool) {
     assert_searches(&admin, &[("w0000 w8299", &["1 Elm"]), (&long_word, &["1 Elm"])]).await;
 }
 
-#[sqlx::test]
-async fn incidents_of_another_department_do_not_match(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn incidents_of_another_department_do_not_match() {
+    let (app, admin) = TestApp::start_with_admin().await;
     create_incident(&admin, "1 Elm", json!({})).await;
     create_incident(&app.create_admin().await, "1 Oak", json!({})).await;
 

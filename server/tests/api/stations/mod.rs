@@ -18,15 +18,15 @@ async fn list_station_field(client: &Client, field: &str) -> Vec<Value> {
     collect_field(&client.list_all_items("/stations?limit=1").await, field)
 }
 
-async fn start_with_station(pool: MySqlPool) -> (TestApp, Client, String) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+async fn start_with_station() -> (TestApp, Client, String) {
+    let (app, admin) = TestApp::start_with_admin().await;
     let station_id = create_station(&admin, "Station 1").await;
     (app, admin, station_id)
 }
 
-#[sqlx::test]
-async fn stations_of_the_department_are_paged_by_name_and_number(pool: MySqlPool) {
-    let (app, admin, _) = start_with_station(pool).await;
+#[tokio::test]
+async fn stations_of_the_department_are_paged_by_name_and_number() {
+    let (app, admin, _) = start_with_station().await;
     for name in ["Station 10", "harbor", "Station 2 North"] {
         create_station(&admin, name).await;
     }
@@ -37,18 +37,18 @@ async fn stations_of_the_department_are_paged_by_name_and_number(pool: MySqlPool
     assert_eq!(names, ["harbor", "Station 1", "Station 2 North", "Station 10"]);
 }
 
-#[sqlx::test]
-async fn member_count_omits_deactivated_members(pool: MySqlPool) {
-    let (_app, admin, station_id) = start_with_station(pool).await;
+#[tokio::test]
+async fn member_count_omits_deactivated_members() {
+    let (_app, admin, station_id) = start_with_station().await;
     add_member(&admin, json!({"stationId": station_id})).await;
     deactivate_member(&admin, &add_member(&admin, json!({"stationId": station_id})).await).await;
 
     assert_eq!(list_station_field(&admin, "memberCount").await, [1]);
 }
 
-#[sqlx::test]
-async fn station_names_are_unique_in_any_case(pool: MySqlPool) {
-    let (_app, admin, _) = start_with_station(pool).await;
+#[tokio::test]
+async fn station_names_are_unique_in_any_case() {
+    let (_app, admin, _) = start_with_station().await;
     let second_id = create_station(&admin, "Station 2").await;
 
     for response in [
@@ -59,18 +59,18 @@ async fn station_names_are_unique_in_any_case(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn repeated_id_returns_the_stored_station(pool: MySqlPool) {
-    let (_app, admin, station_id) = start_with_station(pool).await;
+#[tokio::test]
+async fn repeated_id_returns_the_stored_station() {
+    let (_app, admin, station_id) = start_with_station().await;
 
     let response = admin.post("/stations", json!({"id": station_id, "name": "Station 1"})).await;
 
     assert_eq!(response.expect_success()["id"], station_id);
 }
 
-#[sqlx::test]
-async fn rename_shows_on_the_members_of_the_station(pool: MySqlPool) {
-    let (_app, admin, station_id) = start_with_station(pool).await;
+#[tokio::test]
+async fn rename_shows_on_the_members_of_the_station() {
+    let (_app, admin, station_id) = start_with_station().await;
     let member_id = add_member(&admin, json!({"stationId": station_id})).await;
 
     rename_station(&admin, &station_id, "Headquarters").await.expect_success();
@@ -78,9 +78,9 @@ async fn rename_shows_on_the_members_of_the_station(pool: MySqlPool) {
     assert_eq!(get_member(&admin, &member_id).await["stationName"], "Headquarters");
 }
 
-#[sqlx::test]
-async fn members_of_a_removed_station_have_no_station(pool: MySqlPool) {
-    let (_app, admin, station_id) = start_with_station(pool).await;
+#[tokio::test]
+async fn members_of_a_removed_station_have_no_station() {
+    let (_app, admin, station_id) = start_with_station().await;
     let member_id = add_member(&admin, json!({"stationId": station_id})).await;
 
     delete_station(&admin, &station_id).await.expect_success();
@@ -88,9 +88,9 @@ async fn members_of_a_removed_station_have_no_station(pool: MySqlPool) {
     assert_eq!(get_member(&admin, &member_id).await["stationId"], Value::Null);
 }
 
-#[sqlx::test]
-async fn incident_keeps_a_removed_station(pool: MySqlPool) {
-    let (_app, admin, station_id) = start_with_station(pool).await;
+#[tokio::test]
+async fn incident_keeps_a_removed_station() {
+    let (_app, admin, station_id) = start_with_station().await;
     let incident = admin.post_incident(json!({"stationId": station_id})).await.expect_success();
 
     delete_station(&admin, &station_id).await.expect_success();
@@ -98,9 +98,9 @@ async fn incident_keeps_a_removed_station(pool: MySqlPool) {
     assert_eq!(admin.get_incident(&get_id(&incident)).await["stationId"], station_id);
 }
 
-#[sqlx::test]
-async fn removed_station_cannot_be_assigned(pool: MySqlPool) {
-    let (_app, admin, station_id) = start_with_station(pool).await;
+#[tokio::test]
+async fn removed_station_cannot_be_assigned() {
+    let (_app, admin, station_id) = start_with_station().await;
     delete_station(&admin, &station_id).await.expect_success();
 
     let response = patch_member(&admin, &admin.member_id, json!({"stationId": station_id})).await;
@@ -108,9 +108,9 @@ async fn removed_station_cannot_be_assigned(pool: MySqlPool) {
     response.assert_field_error("stationId", "unknown_reference");
 }
 
-#[sqlx::test]
-async fn name_of_a_removed_station_can_be_reused(pool: MySqlPool) {
-    let (_app, admin, station_id) = start_with_station(pool).await;
+#[tokio::test]
+async fn name_of_a_removed_station_can_be_reused() {
+    let (_app, admin, station_id) = start_with_station().await;
     delete_station(&admin, &station_id).await.expect_success();
 
     let new_id = create_station(&admin, "Station 1").await;
@@ -118,9 +118,9 @@ async fn name_of_a_removed_station_can_be_reused(pool: MySqlPool) {
     assert_eq!(list_station_field(&admin, "id").await, [new_id]);
 }
 
-#[sqlx::test]
-async fn each_station_change_records_one_activity_entry(pool: MySqlPool) {
-    let (app, admin, station_id) = start_with_station(pool).await;
+#[tokio::test]
+async fn each_station_change_records_one_activity_entry() {
+    let (app, admin, station_id) = start_with_station().await;
 
     for _ in 0..2 {
         rename_station(&admin, &station_id, "Headquarters").await.expect_success();
@@ -131,9 +131,9 @@ async fn each_station_change_records_one_activity_entry(pool: MySqlPool) {
     assert_eq!(actions, ["station_created", "station_updated", "station_deleted"]);
 }
 
-#[sqlx::test]
-async fn station_of_another_department_is_not_found(pool: MySqlPool) {
-    let (app, _, station_id) = start_with_station(pool).await;
+#[tokio::test]
+async fn station_of_another_department_is_not_found() {
+    let (app, _, station_id) = start_with_station().await;
     let other_admin = app.create_admin().await;
 
     rename_station(&other_admin, &station_id, "Other").await.assert_problem(404, "not_found");

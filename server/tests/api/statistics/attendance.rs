@@ -2,9 +2,9 @@ use super::{JANUARY, get_statistics, select_fields, submit_report};
 use crate::members::{add_member, deactivate_member};
 use crate::support::*;
 
-#[sqlx::test]
-async fn other_members_appear_only_with_the_training_permission(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn other_members_appear_only_with_the_training_permission() {
+    let (app, admin) = TestApp::start_with_admin().await;
     admin.set_status(&admin.open_incident().await, "responding").await;
 
     for (role, is_visible) in
@@ -20,9 +20,9 @@ async fn other_members_appear_only_with_the_training_permission(pool: MySqlPool)
     }
 }
 
-#[sqlx::test]
-async fn deactivated_member_is_listed_only_with_a_record_in_the_range(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn deactivated_member_is_listed_only_with_a_record_in_the_range() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let attendee_id = add_member(&admin, json!({"name": "Ana"})).await;
     submit_report(&admin, &admin.open_incident().await, json!({"personnelIds": [attendee_id]}))
         .await;
@@ -35,9 +35,9 @@ async fn deactivated_member_is_listed_only_with_a_record_in_the_range(pool: MySq
     assert_eq!(members, json!([["Ana", false], ["Test Admin", true]]));
 }
 
-#[sqlx::test]
-async fn all_of_70_attendees_are_counted(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn all_of_70_attendees_are_counted() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let mut member_ids = vec![admin.member_id.clone()];
     for index in 1..70 {
         member_ids.push(add_member(&admin, json!({"name": format!("Member {index}")})).await);

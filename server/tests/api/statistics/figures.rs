@@ -5,13 +5,13 @@ use super::{get_statistics, select_fields};
 use crate::apparatus::helpers::post_apparatus;
 use crate::support::*;
 
-async fn get_quarter_statistics(pool: MySqlPool) -> Value {
-    get_statistics(&Fixture::create(pool).await.admin, QUARTER).await
+async fn get_quarter_statistics() -> Value {
+    get_statistics(&Fixture::create().await.admin, QUARTER).await
 }
 
-#[sqlx::test]
-async fn incidents_are_counted_by_local_date_hour_and_type(pool: MySqlPool) {
-    let statistics = get_quarter_statistics(pool).await;
+#[tokio::test]
+async fn incidents_are_counted_by_local_date_hour_and_type() {
+    let statistics = get_quarter_statistics().await;
 
     assert_eq!(statistics["incidentCount"], 7);
     // Weeks begin on 1 October, and the last is only 31 December.
@@ -37,9 +37,9 @@ async fn incidents_are_counted_by_local_date_hour_and_type(pool: MySqlPool) {
     );
 }
 
-#[sqlx::test]
-async fn previous_year_covers_the_same_local_dates(pool: MySqlPool) {
-    let statistics = get_quarter_statistics(pool).await;
+#[tokio::test]
+async fn previous_year_covers_the_same_local_dates() {
+    let statistics = get_quarter_statistics().await;
 
     let expected = json!({"from": "2025-10-01", "to": "2025-12-31", "incidentCount": 4});
     assert_eq!(statistics["previousYear"], expected);
@@ -51,9 +51,9 @@ async fn previous_year_covers_the_same_local_dates(pool: MySqlPool) {
     );
 }
 
-#[sqlx::test]
-async fn durations_have_nearest_rank_percentiles_and_missing_counts(pool: MySqlPool) {
-    let statistics = get_quarter_statistics(pool).await;
+#[tokio::test]
+async fn durations_have_nearest_rank_percentiles_and_missing_counts() {
+    let statistics = get_quarter_statistics().await;
 
     let times = ["turnoutTime", "travelTime", "responseTime"].map(|name| &statistics[name]);
     assert_eq!(
@@ -63,9 +63,9 @@ async fn durations_have_nearest_rank_percentiles_and_missing_counts(pool: MySqlP
     );
 }
 
-#[sqlx::test]
-async fn attendance_follows_reports_then_statuses_and_omits_imports(pool: MySqlPool) {
-    let attendance = &get_quarter_statistics(pool).await["attendance"];
+#[tokio::test]
+async fn attendance_follows_reports_then_statuses_and_omits_imports() {
+    let attendance = &get_quarter_statistics().await["attendance"];
 
     assert_eq!([&attendance["incidentCount"], &attendance["importedCount"]], [6, 1]);
     assert_eq!(
@@ -74,9 +74,9 @@ async fn attendance_follows_reports_then_statuses_and_omits_imports(pool: MySqlP
     );
 }
 
-#[sqlx::test]
-async fn unit_use_counts_each_incident_once_and_keeps_removed_units(pool: MySqlPool) {
-    let Fixture { admin, tanker_id, .. } = &Fixture::create(pool).await;
+#[tokio::test]
+async fn unit_use_counts_each_incident_once_and_keeps_removed_units() {
+    let Fixture { admin, tanker_id, .. } = &Fixture::create().await;
     admin.delete(&format!("/apparatus/{tanker_id}")).await.expect_success();
     for (unit_number, status) in [("B3", "out_of_service"), ("R4", "retired")] {
         let fields = json!({"unitNumber": unit_number, "status": status});
@@ -91,9 +91,9 @@ async fn unit_use_counts_each_incident_once_and_keeps_removed_units(pool: MySqlP
     );
 }
 
-#[sqlx::test]
-async fn losses_training_and_inspections_are_totalled(pool: MySqlPool) {
-    let statistics = get_quarter_statistics(pool).await;
+#[tokio::test]
+async fn losses_training_and_inspections_are_totalled() {
+    let statistics = get_quarter_statistics().await;
 
     assert_eq!(
         statistics["losses"],
@@ -114,9 +114,9 @@ async fn losses_training_and_inspections_are_totalled(pool: MySqlPool) {
     );
 }
 
-#[sqlx::test]
-async fn station_filter_applies_to_every_figure(pool: MySqlPool) {
-    let Fixture { admin, station_id, .. } = &Fixture::create(pool).await;
+#[tokio::test]
+async fn station_filter_applies_to_every_figure() {
+    let Fixture { admin, station_id, .. } = &Fixture::create().await;
 
     let statistics = get_statistics(admin, &format!("{QUARTER}&stationId={station_id}")).await;
 
@@ -138,9 +138,9 @@ async fn station_filter_applies_to_every_figure(pool: MySqlPool) {
     );
 }
 
-#[sqlx::test]
-async fn every_count_has_a_list_filter_with_as_many_incidents(pool: MySqlPool) {
-    let Fixture { admin, .. } = &Fixture::create(pool).await;
+#[tokio::test]
+async fn every_count_has_a_list_filter_with_as_many_incidents() {
+    let Fixture { admin, .. } = &Fixture::create().await;
     let statistics = get_statistics(admin, QUARTER).await;
     let fixed_cases = [
         ("weekday=0&hour=1", 2),

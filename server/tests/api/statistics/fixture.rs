@@ -35,8 +35,8 @@ pub struct Fixture {
 }
 
 impl Fixture {
-    pub async fn create(pool: MySqlPool) -> Self {
-        let app = TestApp::start(pool).await;
+    pub async fn create() -> Self {
+        let app = TestApp::start().await;
         let admin = app.create_admin_in_zone("America/New_York").await;
         let station_id = create_station(&admin, "North").await;
         let fixture = Self {

@@ -8,9 +8,9 @@ async fn get_text(client: &Client, path: &str) -> String {
     client.get(path).await.expect_success().as_str().unwrap().to_owned()
 }
 
-#[sqlx::test]
-async fn board_report_has_the_figures_and_charts(pool: MySqlPool) {
-    let fixture = Fixture::create(pool).await;
+#[tokio::test]
+async fn board_report_has_the_figures_and_charts() {
+    let fixture = Fixture::create().await;
 
     let html = get_text(&fixture.admin, &format!("/statistics/print?{QUARTER}")).await;
 
@@ -29,9 +29,9 @@ async fn board_report_has_the_figures_and_charts(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn board_report_of_an_empty_range_says_so(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn board_report_of_an_empty_range_says_so() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     let html = get_text(&admin, &format!("/statistics/print?{JANUARY}")).await;
 
@@ -39,9 +39,9 @@ async fn board_report_of_an_empty_range_says_so(pool: MySqlPool) {
     assert!(!html.contains("NaN"));
 }
 
-#[sqlx::test]
-async fn board_report_escapes_names(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn board_report_escapes_names() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let station_id = create_station(&admin, "<b>North").await;
     add_member(&admin, json!({"name": "<b>Ana", "stationId": station_id})).await;
     let fields = json!({"unitNumber": "<b>E1", "stationId": station_id});
@@ -55,9 +55,9 @@ async fn board_report_escapes_names(pool: MySqlPool) {
     assert_eq!(html.matches("&#60;b&#62;").count(), 3);
 }
 
-#[sqlx::test]
-async fn csv_has_every_table(pool: MySqlPool) {
-    let fixture = Fixture::create(pool).await;
+#[tokio::test]
+async fn csv_has_every_table() {
+    let fixture = Fixture::create().await;
 
     let csv = get_text(&fixture.admin, &format!("/statistics/csv?{QUARTER}")).await;
 
@@ -78,9 +78,9 @@ async fn csv_has_every_table(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn csv_of_one_table_is_an_attachment_without_formulas(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn csv_of_one_table_is_an_attachment_without_formulas() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     add_member(&admin, json!({"name": "=1+1"})).await;
 
     let response = admin.get(&format!("/statistics/csv?{JANUARY}&table=attendance")).await;

@@ -8,9 +8,9 @@ async fn open_incidents(admin: &Client, times: &[&str]) {
     }
 }
 
-#[sqlx::test]
-async fn reversed_range_gets_a_field_error(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn reversed_range_gets_a_field_error() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     for path in ["/statistics", "/statistics/print", "/statistics/csv", "/incidents"] {
         let response = admin.get(&format!("{path}?from=2027-01-02&to=2027-01-01")).await;
@@ -19,9 +19,9 @@ async fn reversed_range_gets_a_field_error(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn station_of_another_department_gets_a_field_error(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn station_of_another_department_gets_a_field_error() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let station_id = create_station(&app.create_admin().await, "South").await;
 
     let response = admin.get(&format!("/statistics?{JANUARY}&stationId={station_id}")).await;
@@ -29,9 +29,9 @@ async fn station_of_another_department_gets_a_field_error(pool: MySqlPool) {
     response.assert_field_error("stationId", "unknown_reference");
 }
 
-#[sqlx::test]
-async fn range_without_own_incidents_has_null_ratios(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn range_without_own_incidents_has_null_ratios() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let other_admin = app.create_admin().await;
     open_incidents(&other_admin, &["2026-01-05T12:00:00Z", "2027-01-05T12:00:00Z"]).await;
 
@@ -50,9 +50,9 @@ async fn range_without_own_incidents_has_null_ratios(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn unfinished_year_is_compared_up_to_the_current_date(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn unfinished_year_is_compared_up_to_the_current_date() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let times = ["2026-01-02T12:00:00Z", "2026-01-09T23:59:00-06:00", "2026-01-10T00:00:00-06:00"];
     open_incidents(&admin, &times).await;
     admin.open_incident().await;
@@ -65,9 +65,9 @@ async fn unfinished_year_is_compared_up_to_the_current_date(pool: MySqlPool) {
     assert_eq!(statistics["periods"][0]["previousYear"]["incidentCount"], 3);
 }
 
-#[sqlx::test]
-async fn unbounded_range_lists_the_years_from_first_to_last_incident(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn unbounded_range_lists_the_years_from_first_to_last_incident() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     open_incidents(&admin, &["2024-12-31T23:30:00-06:00", "2026-06-01T12:00:00Z"]).await;
 
     let statistics = get_statistics(&admin, "").await;
@@ -78,9 +78,9 @@ async fn unbounded_range_lists_the_years_from_first_to_last_incident(pool: MySql
     );
 }
 
-#[sqlx::test]
-async fn overview_covers_the_current_year_and_the_current_units(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn overview_covers_the_current_year_and_the_current_units() {
+    let (app, admin) = TestApp::start_with_admin().await;
     open_incidents(&admin, &["2026-12-31T23:59:00-06:00", "2027-01-01T00:00:00-06:00"]).await;
     let (id, voided_id) = (admin.open_incident().await, admin.open_incident().await);
     admin.post(&format!("/incidents/{voided_id}/void"), json!({})).await.expect_success();

@@ -8,9 +8,9 @@ fn build_goal(response_seconds: i32, target_percent: i32) -> Value {
     json!({"responseSeconds": response_seconds, "targetPercent": target_percent})
 }
 
-#[sqlx::test]
-async fn saved_goal_replaces_the_default_in_one_department(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn saved_goal_replaces_the_default_in_one_department() {
+    let (app, admin) = TestApp::start_with_admin().await;
 
     admin.put(PATH, build_goal(540, 90)).await.expect_success();
 
@@ -20,9 +20,9 @@ async fn saved_goal_replaces_the_default_in_one_department(pool: MySqlPool) {
     assert_eq!(actions, ["department_created", "response_goal_updated"]);
 }
 
-#[sqlx::test]
-async fn goal_is_met_at_exactly_its_time_and_share(pool: MySqlPool) {
-    let Fixture { admin, .. } = &Fixture::create(pool).await;
+#[tokio::test]
+async fn goal_is_met_at_exactly_its_time_and_share() {
+    let Fixture { admin, .. } = &Fixture::create().await;
 
     for (goal, count, percent, is_met) in [
         (build_goal(600, 80), 4, 80.0, true),
@@ -36,9 +36,9 @@ async fn goal_is_met_at_exactly_its_time_and_share(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn value_out_of_range_gets_a_field_error(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn value_out_of_range_gets_a_field_error() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     for (goal, field) in [
         (build_goal(0, 80), "responseSeconds"),

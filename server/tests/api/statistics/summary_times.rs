@@ -16,9 +16,9 @@ async fn open_attended_incident(app: &TestApp, admin: &Client) -> String {
     id
 }
 
-#[sqlx::test]
-async fn report_counts_only_while_submitted_or_approved(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn report_counts_only_while_submitted_or_approved() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let id = open_attended_incident(&app, &admin).await;
     admin.force_close_incident(&id).await;
     let mut report = save_report(&admin, &id, json!({"onSceneAt": "2027-01-09T18:02:00Z"})).await;
@@ -32,9 +32,9 @@ async fn report_counts_only_while_submitted_or_approved(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn unit_times_count_until_the_unit_is_unassigned(pool: MySqlPool) {
-    let (app, admin, apparatus_id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn unit_times_count_until_the_unit_is_unassigned() {
+    let (app, admin, apparatus_id) = start_with_apparatus().await;
     let id = open_attended_incident(&app, &admin).await;
 
     let times = json!({"onSceneAt": "2027-01-09T18:03:00Z"});
@@ -45,9 +45,9 @@ async fn unit_times_count_until_the_unit_is_unassigned(pool: MySqlPool) {
     assert_eq!(get_response_seconds(&admin).await, 300);
 }
 
-#[sqlx::test]
-async fn edited_opening_time_changes_the_response_time(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn edited_opening_time_changes_the_response_time() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let path = format!("/incidents/{}", open_attended_incident(&app, &admin).await);
 
     admin.patch(&path, json!({"openedAt": "2027-01-09T17:58:00Z"})).await.expect_success();
@@ -55,9 +55,9 @@ async fn edited_opening_time_changes_the_response_time(pool: MySqlPool) {
     assert_eq!(get_response_seconds(&admin).await, 420);
 }
 
-#[sqlx::test]
-async fn arrival_before_dispatch_counts_as_missing(pool: MySqlPool) {
-    let (app, admin, apparatus_id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn arrival_before_dispatch_counts_as_missing() {
+    let (app, admin, apparatus_id) = start_with_apparatus().await;
     let id = open_attended_incident(&app, &admin).await;
 
     let times = json!({"dispatchedAt": "2027-01-09T18:06:00Z"});
@@ -69,9 +69,9 @@ async fn arrival_before_dispatch_counts_as_missing(pool: MySqlPool) {
     );
 }
 
-#[sqlx::test]
-async fn cleared_time_is_the_latest_among_units_and_responders(pool: MySqlPool) {
-    let (app, admin, apparatus_id) = start_with_apparatus(pool).await;
+#[tokio::test]
+async fn cleared_time_is_the_latest_among_units_and_responders() {
+    let (app, admin, apparatus_id) = start_with_apparatus().await;
     let id = open_attended_incident(&app, &admin).await;
     admin.set_status(&id, "cleared").await;
 

@@ -4,18 +4,19 @@ use std::sync::Arc;
 
 use actix_web::web::Data;
 use serde_json::{Value, json};
-use sqlx::{ConnectOptions, MySqlPool};
+use sqlx::{Executor, MySqlPool};
 use tempfile::TempDir;
 use uuid::Uuid;
+use watchdesk_server::TokenKind;
 use watchdesk_server::application::Application;
-use watchdesk_server::auth::tokens::TokenKind;
 use watchdesk_server::config::Config;
 use watchdesk_server::mail::Mailer;
 use watchdesk_server::state::AppState;
 
+use super::SmtpServer;
 use super::client::{Client, get_id};
 use super::clock::FakeClock;
-use super::smtp_server::SmtpServer;
+use super::database::TestDatabase;
 
 pub const TEST_PASSWORD: &str = "correct horse battery";
 
@@ -27,15 +28,28 @@ pub struct TestApp {
     _media_directory: TempDir,
 }
 
-/// Returns valid settings for a server on the database of `pool`.
+/// Closes the application's pool before it releases the database, so that a background task
+/// cannot write to the database of a later test.
+struct DatabaseGuard {
+    pool: MySqlPool,
+    _database: TestDatabase,
+}
+
+impl Drop for DatabaseGuard {
+    fn drop(&mut self) {
+        // The pool refuses new work at once. The future only waits for its connections.
+        drop(self.pool.close());
+    }
+}
+
+/// Returns valid settings for a server on `database`.
 pub fn build_variables(
-    pool: &MySqlPool,
+    database: &TestDatabase,
     media_directory: &TempDir,
     smtp_url: &str,
 ) -> HashMap<String, String> {
-    let database_url = pool.connect_options().to_url_lossy();
     let variables = [
-        ("DATABASE_URL", database_url.as_str()),
+        ("DATABASE_URL", database.url.as_str()),
         ("JWT_SECRET", "0123456789abcdef0123456789abcdef"),
         ("MEDIA_DIRECTORY", media_directory.path().to_str().unwrap()),
         ("SMTP_URL", smtp_url),
@@ -47,33 +61,40 @@ pub fn build_variables(
 }
 
 impl TestApp {
-    pub async fn start(pool: MySqlPool) -> Self {
-        Self::start_with_variables(pool, &[]).await
+    pub async fn start() -> Self {
+        Self::start_with_variables(&[]).await
     }
 
     /// Starts the application and creates a department in `America/Chicago` with its admin.
-    pub async fn start_with_admin(pool: MySqlPool) -> (Self, Client) {
-        let app = Self::start(pool).await;
+    pub async fn start_with_admin() -> (Self, Client) {
+        let app = Self::start().await;
         let admin = app.create_admin().await;
         (app, admin)
     }
 
-    pub async fn start_with_variables(pool: MySqlPool, overrides: &[(&str, &str)]) -> Self {
+    pub async fn start_with_variables(overrides: &[(&str, &str)]) -> Self {
         // Shows the cause of a 500 in a failed test's output. Only the first call has an effect.
         let _ = tracing_subscriber::fmt().with_env_filter("warn").with_test_writer().try_init();
 
+        let database = TestDatabase::acquire().await;
         let smtp_server = SmtpServer::start().await;
         let media_directory = TempDir::new().unwrap();
-        let mut variables = build_variables(&pool, &media_directory, &smtp_server.url);
+        let mut variables = build_variables(&database, &media_directory, &smtp_server.url);
         variables.extend(overrides.iter().map(|&(name, value)| (name.into(), value.into())));
 
         let config = Config::from_variables(&variables).unwrap();
         let clock = Arc::new(FakeClock::default());
         let mailer = Mailer::new(&config).unwrap();
         let state = Data::new(AppState::new(config, clock.clone(), mailer));
-        let application = Application::bind(state.clone()).unwrap();
+        // Each worker builds every route, which takes longer than most tests do.
+        let application = Application::bind(state.clone(), 1).unwrap();
         let address = application.address;
-        tokio::spawn(application.run_until_stopped());
+        let guard = DatabaseGuard { pool: state.pool.clone(), _database: database };
+        // The test's runtime drops this task, and so the guard, when the test ends.
+        tokio::spawn(async move {
+            let _guard = guard;
+            application.run_until_stopped().await
+        });
         Self { address, state, clock, smtp_server, _media_directory: media_directory }
     }
 
@@ -136,6 +157,12 @@ impl TestApp {
         let member =
             user.post("/invites/redeem", json!({"code": invite["code"]})).await.expect_success();
         Client { department_id: admin.department_id.clone(), member_id: get_id(&member), ..user }
+    }
+
+    /// Runs a statement that changes the schema, and makes the next test recreate the database.
+    pub async fn execute_ddl(&self, statement: &'static str) {
+        self.state.pool.execute("DELETE FROM _sqlx_migrations").await.unwrap();
+        self.state.pool.execute(statement).await.unwrap();
     }
 
     /// Returns the actions of the activity entries for `entity_id`, oldest first.

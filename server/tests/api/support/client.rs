@@ -3,7 +3,7 @@ use reqwest::header::HeaderMap;
 use reqwest::{Method, RequestBuilder};
 use serde_json::{Value, json};
 use uuid::Uuid;
-use watchdesk_server::auth::tokens::TokenKind;
+use watchdesk_server::TokenKind;
 use watchdesk_server::state::AppState;
 
 use super::merge_json;

@@ -1,12 +1,14 @@
 mod app;
 mod client;
 mod clock;
+mod database;
 mod smtp_server;
 
 pub use app::{TEST_PASSWORD, TestApp, build_variables};
 pub use client::{Client, TestResponse, collect_field, get_id};
+pub use database::TestDatabase;
 pub use serde_json::{Value, json};
-pub use sqlx::MySqlPool;
+pub use smtp_server::SmtpServer;
 
 /// Returns `defaults` with the fields of `overrides` added or replaced.
 pub fn merge_json(mut defaults: Value, overrides: Value) -> Value {

@@ -1,8 +1,8 @@
 use crate::support::*;
 
-#[sqlx::test]
-async fn responder_reads_their_own_record_and_no_other(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn responder_reads_their_own_record_and_no_other() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let responder = app.create_member(&admin, "responder").await;
     let patterns = [
         "/training?memberId={id}",
@@ -19,9 +19,9 @@ async fn responder_reads_their_own_record_and_no_other(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn member_of_another_department_is_not_found(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn member_of_another_department_is_not_found() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let member_path = format!("/members/{}", app.create_admin().await.member_id);
 
     let responses = [

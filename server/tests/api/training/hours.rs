@@ -13,9 +13,9 @@ async fn list_hours(client: &Client, query: &str) -> Value {
     client.list_all_items(&format!("/training/hours?{query}")).await
 }
 
-#[sqlx::test]
-async fn hours_are_summed_exactly_by_category_against_default_targets(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn hours_are_summed_exactly_by_category_against_default_targets() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     for (category, hours) in [("company", 0.1), ("company", 0.2), ("hazmat", 8.0), ("ems", 1.5)] {
         create_attended_session(&admin, &admin, json!({"category": category, "hours": hours}))
             .await;
@@ -44,9 +44,9 @@ async fn hours_are_summed_exactly_by_category_against_default_targets(pool: MySq
     assert_eq!(get_own_hours(&admin, "").await, expected);
 }
 
-#[sqlx::test]
-async fn year_includes_its_first_and_last_date_only(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn year_includes_its_first_and_last_date_only() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let sessions = [("2025-12-31", 1), ("2026-01-01", 2), ("2026-12-31", 4), ("2027-01-01", 8)];
     for (date, hours) in sessions {
         create_attended_session(&admin, &admin, json!({"date": date, "hours": hours})).await;
@@ -55,9 +55,9 @@ async fn year_includes_its_first_and_last_date_only(pool: MySqlPool) {
     assert_eq!(get_own_hours(&admin, "year=2026").await["totalHours"], 6.0);
 }
 
-#[sqlx::test]
-async fn default_year_follows_the_department_time_zone(pool: MySqlPool) {
-    let app = TestApp::start(pool).await;
+#[tokio::test]
+async fn default_year_follows_the_department_time_zone() {
+    let app = TestApp::start().await;
     // 2028-01-01T03:00Z, which is 21:00 on 31 December in Chicago.
     app.clock.advance_by(TimeDelta::days(356) + TimeDelta::hours(9));
     let chicago_admin = app.create_admin().await;
@@ -67,9 +67,9 @@ async fn default_year_follows_the_department_time_zone(pool: MySqlPool) {
     assert_eq!(get_own_hours(&london_admin, "").await["year"], 2028);
 }
 
-#[sqlx::test]
-async fn unsupported_year_is_a_field_error(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn unsupported_year_is_a_field_error() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     for year in ["1899", "3000", "2147483647", "last"] {
         let response = admin.get(&format!("/training/hours?year={year}")).await;
@@ -77,9 +77,9 @@ async fn unsupported_year_is_a_field_error(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn future_session_counts_from_its_date(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn future_session_counts_from_its_date() {
+    let (app, admin) = TestApp::start_with_admin().await;
     create_attended_session(&admin, &admin, json!({"date": "2027-01-10"})).await;
     assert_eq!(get_own_hours(&admin, "").await["totalHours"], 0.0);
 
@@ -88,9 +88,9 @@ async fn future_session_counts_from_its_date(pool: MySqlPool) {
     assert_eq!(get_own_hours(&admin, "").await["totalHours"], 2.0);
 }
 
-#[sqlx::test]
-async fn edited_date_moves_the_hours_to_that_year(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn edited_date_moves_the_hours_to_that_year() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let path = create_attended_session(&admin, &admin, json!({})).await;
 
     admin.patch(&path, json!({"date": "2026-12-29"})).await.expect_success();
@@ -99,9 +99,9 @@ async fn edited_date_moves_the_hours_to_that_year(pool: MySqlPool) {
     assert_eq!(get_own_hours(&admin, "year=2027").await["totalHours"], 0.0);
 }
 
-#[sqlx::test]
-async fn list_has_each_active_member_by_name(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn list_has_each_active_member_by_name() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let zoe = app.create_named_member(&admin, "responder", "Zoe Park").await;
     let ana = app.create_named_member(&admin, "responder", "Ana Ruiz").await;
     deactivate_member(&admin, &app.create_member(&admin, "responder").await.member_id).await;
@@ -114,9 +114,9 @@ async fn list_has_each_active_member_by_name(pool: MySqlPool) {
     assert_eq!(collect_field(&items, "totalHours"), [2.0, 0.0, 3.5]);
 }
 
-#[sqlx::test]
-async fn list_is_limited_by_search_station_or_role(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn list_is_limited_by_search_station_or_role() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let ana = app.create_named_member(&admin, "responder", "Ana Ruiz").await;
     let station = admin.post("/stations", json!({"name": "Station 2"})).await.expect_success();
     let member_path = format!("/members/{}", ana.member_id);
@@ -129,9 +129,9 @@ async fn list_is_limited_by_search_station_or_role(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn each_designation_changes_independently_and_adds_its_target(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn each_designation_changes_independently_and_adds_its_target() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let path = format!("/members/{}/training-designations", admin.member_id);
     let steps = [
         (json!({"isOfficer": true}), true, false, 228.0),
@@ -150,9 +150,9 @@ async fn each_designation_changes_independently_and_adds_its_target(pool: MySqlP
     }
 }
 
-#[sqlx::test]
-async fn edited_targets_replace_only_those_defaults_in_that_department(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn edited_targets_replace_only_those_defaults_in_that_department() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let other_admin = app.create_admin().await;
 
     for change in [json!({"company": 100, "ems": 24.5}), json!({"company": 96, "facility": 0})] {
@@ -168,9 +168,9 @@ async fn edited_targets_replace_only_those_defaults_in_that_department(pool: MyS
     assert_eq!(get_own_hours(&other_admin, "").await["targetHours"], 216.0);
 }
 
-#[sqlx::test]
-async fn target_outside_a_year_of_hours_is_a_field_error(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn target_outside_a_year_of_hours_is_a_field_error() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     for hours in [-1, 8761] {
         let response = admin.patch("/training/targets", json!({"hazmat": hours})).await;
@@ -178,9 +178,9 @@ async fn target_outside_a_year_of_hours_is_a_field_error(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn target_and_designation_changes_write_activity_entries(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn target_and_designation_changes_write_activity_entries() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let path = format!("/members/{}/training-designations", admin.member_id);
 
     admin.patch("/training/targets", json!({"ems": 24})).await.expect_success();

@@ -12,9 +12,9 @@ async fn assert_topics(admin: &Client, query: &str, expected: &[&str]) {
     assert_eq!(list_topics(admin, &member_query).await, expected, "{member_query}");
 }
 
-#[sqlx::test]
-async fn pages_are_newest_first_across_equal_dates(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn pages_are_newest_first_across_equal_dates() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     for (topic, day) in [("A", 5), ("B", 7), ("C", 5), ("D", 5), ("E", 2)] {
         let overrides = json!({"topic": topic, "date": format!("2027-01-0{day}")});
         create_attended_session(&admin, &admin, overrides).await;
@@ -23,9 +23,9 @@ async fn pages_are_newest_first_across_equal_dates(pool: MySqlPool) {
     assert_topics(&admin, "limit=2", &["B", "D", "C", "A", "E"]).await;
 }
 
-#[sqlx::test]
-async fn filters_select_the_matching_sessions(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn filters_select_the_matching_sessions() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let sessions = [
         json!({"topic": "Ground ladders", "date": "2027-01-02"}),
         json!({"topic": "3% foam", "date": "2027-01-03", "category": "hazmat"}),
@@ -43,9 +43,9 @@ async fn filters_select_the_matching_sessions(pool: MySqlPool) {
     assert_topics(&admin, "from=2027-01-03&to=2027-01-03", &["3% foam"]).await;
 }
 
-#[sqlx::test]
-async fn list_is_limited_to_a_member_by_filter_or_by_role(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn list_is_limited_to_a_member_by_filter_or_by_role() {
+    let (app, admin) = TestApp::start_with_admin().await;
     create_attended_session(&admin, &admin, json!({})).await;
 
     for role in ["responder", "dispatcher"] {

@@ -4,9 +4,9 @@ use uuid::Uuid;
 use super::support::*;
 use crate::support::*;
 
-#[sqlx::test]
-async fn session_is_stored_with_distinct_attendees_sorted_by_name(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn session_is_stored_with_distinct_attendees_sorted_by_name() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let zoe = app.create_named_member(&admin, "training_officer", "Zoe Park").await;
     let ana = app.create_named_member(&admin, "responder", "Ana Ruiz").await;
     let attendee_ids = [&zoe.member_id, &ana.member_id, &zoe.member_id];
@@ -31,18 +31,18 @@ async fn session_is_stored_with_distinct_attendees_sorted_by_name(pool: MySqlPoo
     assert_eq!(session, expected);
 }
 
-#[sqlx::test]
-async fn category_defaults_to_other(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn category_defaults_to_other() {
+    let (_app, admin) = TestApp::start_with_admin().await;
 
     let session = post_session(&admin, json!({"category": null})).await.expect_success();
 
     assert_eq!(session["category"], "other");
 }
 
-#[sqlx::test]
-async fn invalid_value_is_a_field_error_on_create_and_update(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn invalid_value_is_a_field_error_on_create_and_update() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let path = create_session(&admin, json!({"hours": 24})).await;
     let cases = [
         ("hours", json!(0)),
@@ -63,9 +63,9 @@ async fn invalid_value_is_a_field_error_on_create_and_update(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn attendee_from_another_department_is_rejected_and_nothing_is_stored(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn attendee_from_another_department_is_rejected_and_nothing_is_stored() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let other_admin = app.create_admin().await;
     let path = create_session(&admin, json!({})).await;
     let expected = admin.get("/training").await.expect_success();
@@ -78,9 +78,9 @@ async fn attendee_from_another_department_is_rejected_and_nothing_is_stored(pool
     assert_eq!(admin.get("/training").await.expect_success(), expected);
 }
 
-#[sqlx::test]
-async fn create_sent_three_times_stores_one_session(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn create_sent_three_times_stores_one_session() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let id = Uuid::now_v7().to_string();
     let body = json!({"id": id, "attendeeIds": [admin.member_id]});
 
@@ -92,9 +92,9 @@ async fn create_sent_three_times_stores_one_session(pool: MySqlPool) {
     assert_eq!(app.list_activity_actions(&id).await, ["training_recorded"]);
 }
 
-#[sqlx::test]
-async fn update_changes_only_the_field_sent(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn update_changes_only_the_field_sent() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let responder = app.create_member(&admin, "responder").await;
     let path = create_attended_session(&admin, &responder, json!({})).await;
     let mut expected = admin.get(&path).await.expect_success();
@@ -112,9 +112,9 @@ async fn update_changes_only_the_field_sent(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn concurrent_attendee_updates_each_replace_the_list(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn concurrent_attendee_updates_each_replace_the_list() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let responder = app.create_member(&admin, "responder").await;
     let path = create_attended_session(&admin, &admin, json!({})).await;
     let lists = [json!([responder.member_id]), json!([]), json!([admin.member_id])];
@@ -126,9 +126,9 @@ async fn concurrent_attendee_updates_each_replace_the_list(pool: MySqlPool) {
     }
 }
 
-#[sqlx::test]
-async fn deleted_session_is_not_found(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn deleted_session_is_not_found() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let path = create_attended_session(&admin, &admin, json!({})).await;
 
     admin.delete(&path).await.expect_success();
@@ -136,9 +136,9 @@ async fn deleted_session_is_not_found(pool: MySqlPool) {
     admin.get(&path).await.assert_problem(404, "not_found");
 }
 
-#[sqlx::test]
-async fn each_change_writes_an_activity_entry(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn each_change_writes_an_activity_entry() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let id = Uuid::now_v7().to_string();
 
     let path = create_session(&admin, json!({"id": id})).await;
@@ -149,9 +149,9 @@ async fn each_change_writes_an_activity_entry(pool: MySqlPool) {
     assert_eq!(app.list_activity_actions(&id).await, expected);
 }
 
-#[sqlx::test]
-async fn attendee_without_permission_sees_no_other_attendee(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn attendee_without_permission_sees_no_other_attendee() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let responder = app.create_member(&admin, "responder").await;
     let attendee_ids = [&admin.member_id, &responder.member_id];
     let path = create_session(&admin, json!({"attendeeIds": attendee_ids})).await;
@@ -164,18 +164,18 @@ async fn attendee_without_permission_sees_no_other_attendee(pool: MySqlPool) {
     assert_eq!(page["items"][0]["attendeeIds"], json!([responder.member_id]));
 }
 
-#[sqlx::test]
-async fn responder_cannot_read_a_session_that_they_did_not_attend(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn responder_cannot_read_a_session_that_they_did_not_attend() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let responder = app.create_member(&admin, "responder").await;
     let path = create_attended_session(&admin, &admin, json!({})).await;
 
     responder.get(&path).await.assert_problem(403, "permission_denied");
 }
 
-#[sqlx::test]
-async fn session_of_another_department_is_not_found(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn session_of_another_department_is_not_found() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let other_admin = app.create_admin().await;
     let path = create_attended_session(&other_admin, &other_admin, json!({})).await;
 

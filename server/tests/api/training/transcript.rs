@@ -18,9 +18,9 @@ fn assert_contains(text: &str, expected: &str) {
     assert!(text.contains(expected), "expected {expected:?} in {text:?}");
 }
 
-#[sqlx::test]
-async fn transcript_has_sessions_and_hours_by_year(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn transcript_has_sessions_and_hours_by_year() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let sessions = [
         json!({"hours": 1.25}),
         json!({"hours": 2, "category": "ems"}),
@@ -37,9 +37,9 @@ async fn transcript_has_sessions_and_hours_by_year(pool: MySqlPool) {
     assert_contains(&text, "Jan 5, 2027 Ground ladders Company Dana Whitlock 1.25");
 }
 
-#[sqlx::test]
-async fn transcript_has_current_and_renewed_certifications(pool: MySqlPool) {
-    let (_app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn transcript_has_current_and_renewed_certifications() {
+    let (_app, admin) = TestApp::start_with_admin().await;
     let path = create_certification(&admin, &admin, json!({})).await;
     renew_certification(&admin, &path).await;
 
@@ -49,9 +49,9 @@ async fn transcript_has_current_and_renewed_certifications(pool: MySqlPool) {
     assert_contains(&text, "EMT-Basic State EMS Office Feb 8, 2025 Feb 8, 2027 Renewed");
 }
 
-#[sqlx::test]
-async fn transcript_omits_other_members_other_years_and_future_sessions(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn transcript_omits_other_members_other_years_and_future_sessions() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let responder = app.create_member(&admin, "responder").await;
     create_certification(&admin, &admin, json!({})).await;
     create_attended_session(&admin, &admin, json!({})).await;
@@ -65,9 +65,9 @@ async fn transcript_omits_other_members_other_years_and_future_sessions(pool: My
     assert_contains(&text, "No certifications on record.");
 }
 
-#[sqlx::test]
-async fn transcript_escapes_user_text(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn transcript_escapes_user_text() {
+    let (app, admin) = TestApp::start_with_admin().await;
     let markup = "<b>Pump</b>";
     let responder = app.create_named_member(&admin, "responder", markup).await;
     create_certification(&admin, &responder, json!({"name": markup, "issuer": markup})).await;

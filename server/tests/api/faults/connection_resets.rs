@@ -36,9 +36,9 @@ async fn send_aborted_requests(app: &TestApp, admin: &Client) {
     }
 }
 
-#[sqlx::test]
-async fn connection_resets_leave_every_pooled_connection_outside_a_transaction(pool: MySqlPool) {
-    let (app, admin) = TestApp::start_with_admin(pool).await;
+#[tokio::test]
+async fn connection_resets_leave_every_pooled_connection_outside_a_transaction() {
+    let (app, admin) = TestApp::start_with_admin().await;
 
     join_all((0..CLIENT_COUNT).map(|_| send_aborted_requests(&app, &admin))).await;
 

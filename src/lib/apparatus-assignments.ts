@@ -23,13 +23,19 @@ export function listAssignmentWarnings({
   ];
 }
 
-/** Returns the fields that can take the current time: the blank ones after the last given time. */
+/**
+ * Returns the fields that can take the current time: the blank ones after the last given time.
+ * After the close that is only `clearedAt`, because a later arrival would distort response times.
+ */
 export function listRecordableFields(
   { closedAt }: Pick<Incident, 'closedAt'>,
   times: ResponseTimes,
   now: number,
 ): TimeField[] {
-  if (closedAt && now - toEpochMs(closedAt) > RECORDING_PERIOD_AFTER_CLOSE_MS) return [];
+  if (closedAt) {
+    const isRecent = now - toEpochMs(closedAt) <= RECORDING_PERIOD_AFTER_CLOSE_MS;
+    return isRecent && times.clearedAt === null ? ['clearedAt'] : [];
+  }
   return TIME_FIELDS.slice(TIME_FIELDS.findLastIndex((field) => times[field] !== null) + 1);
 }
 

@@ -1,8 +1,7 @@
-import type { Import, ImportEntityType, ImportStatus } from '@/api/schema';
+import type { Import, ImportEntityType } from '@/api/schema';
 import { t } from '@/translations';
 
 import { ApiError, describeError, hasErrorCode } from './errors';
-import type { Tone } from './theme';
 
 export const MAX_IMPORT_FILE_BYTES = 250 * 1024 * 1024;
 
@@ -13,6 +12,14 @@ export const SPREADSHEET_MIME_TYPES = [
   'application/vnd.ms-excel',
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
   'application/octet-stream',
+];
+
+export const IMPORT_ENTITY_TYPES: ImportEntityType[] = [
+  'incident',
+  'member',
+  'apparatus',
+  'certification',
+  'occupancy',
 ];
 
 export const IMPORT_STATUS_TONES: Record<ImportStatus, Tone> = {

@@ -55,6 +55,7 @@ function MemberChip({ filter, onChange }: FilterProps) {
         onClear={() => onChange({ ...filter, memberId: null })}
       />
       <SingleMemberPicker
+        includesDeactivated
         title={t('members.member')}
         onSelect={({ id }) => onChange({ ...filter, memberId: id })}
         {...picker.props}

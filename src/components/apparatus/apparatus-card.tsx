@@ -5,7 +5,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { View } from 'react-native';
 
 import type { Apparatus } from '@/api/schema';
-import { Badge } from '@/components/ui/badge';
+import { Badge, BadgeRow } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
@@ -13,7 +13,8 @@ import { formatLastCheck } from '@/lib/apparatus';
 import { joinDetails } from '@/lib/text';
 import { t } from '@/translations';
 
-import { ApparatusIcon, ApparatusStatusBadge } from './apparatus-badges';
+import { ApparatusIcon } from './apparatus-icon';
+import { ApparatusStatusBadge } from './apparatus-status-badge';
 
 export function ApparatusCard({ apparatus, now }: { apparatus: Apparatus; now: number }) {
   return (
@@ -45,7 +46,7 @@ function ConditionBadges({ apparatus }: { apparatus: Apparatus }) {
   const { currentIncidents, isCheckDue, openDefectCount: count } = apparatus;
   if (currentIncidents.length === 0 && !isCheckDue && count === 0) return null;
   return (
-    <View className="flex-row flex-wrap gap-1.5 pt-2">
+    <BadgeRow>
       {currentIncidents.map(({ id, number }) => (
         <Badge key={id} tone="primary" icon={Siren} label={t('apparatus.onIncident', { number })} />
       ))}
@@ -53,6 +54,6 @@ function ConditionBadges({ apparatus }: { apparatus: Apparatus }) {
         <Badge tone="danger" icon={Wrench} label={t('apparatus.defects.count', { count })} />
       )}
       {isCheckDue && <Badge tone="warning" icon={ClockAlert} label={t('apparatus.checkDue')} />}
-    </View>
+    </BadgeRow>
   );
 }

@@ -1,11 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import type { Apparatus } from '@/api/schema';
+import { EditRecordScreen } from '@/components/common/edit-record-screen';
 import { navigateBack } from '@/components/common/navigation';
-import { QueryScreen } from '@/components/common/query-content';
 import { Section } from '@/components/common/section';
 import { TileChoiceField } from '@/components/forms/choice-fields';
 import { FormScreen } from '@/components/forms/form-screen';
@@ -33,16 +32,14 @@ export function NewApparatusScreen() {
 
 export function EditApparatusScreen({ id }: { id: string }) {
   return (
-    <QueryScreen title={t('apparatus.edit')} query={useApparatus(id)}>
-      {(apparatus) => <ApparatusForm id={id} apparatus={apparatus} />}
-    </QueryScreen>
+    <EditRecordScreen title={t('apparatus.edit')} query={useApparatus(id)}>
+      {(apparatus) => <ApparatusForm id={id} original={apparatus} />}
+    </EditRecordScreen>
   );
 }
 
-function ApparatusForm({ id, apparatus }: { id: string; apparatus?: Apparatus }) {
+function ApparatusForm({ id, original }: { id: string; original?: Apparatus }) {
   const { saveApparatus } = useApparatusActions(id);
-  // A refetch can change `apparatus`, but the edits are relative to what the form started with.
-  const [original] = useState(apparatus);
   const form = useForm({
     resolver: zodResolver(apparatusFormSchema),
     defaultValues: {

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import Truck from 'lucide-react-native/icons/truck';
 import { useState } from 'react';
 
@@ -10,6 +11,7 @@ import { PagedList } from '@/components/common/paged-list';
 import { ContentColumn, Screen } from '@/components/common/screen';
 import { SearchField } from '@/components/common/search-field';
 import { ExportButton } from '@/components/exports/export-button';
+import { ImportLink } from '@/components/imports/import-link';
 import { StationFilter } from '@/components/stations/station-filter';
 import { Button } from '@/components/ui/button';
 import { useFleet } from '@/hooks/apparatus/use-apparatus';
@@ -108,7 +110,8 @@ export function ApparatusListScreen() {
               title={t('apparatus.emptyTitle')}
               message={t('apparatus.emptyMessage')}
             >
-              {canManage && <Button {...addAction} />}
+              {canManage && <Button icon={Plus} {...addAction} />}
+              <ImportLink entityType="apparatus" />
             </EmptyState>
           )
         }

@@ -1,14 +1,12 @@
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { Apparatus } from '@/api/schema';
 import { EmptyState } from '@/components/common/empty-state';
-import { ListRow } from '@/components/common/list-row';
 import { QueryContent } from '@/components/common/query-content';
 import { SearchableList } from '@/components/common/searchable-list';
-import { Badge } from '@/components/ui/badge';
-import { SelectionMark } from '@/components/ui/selection-mark';
+import { SelectableRow } from '@/components/common/selectable-row';
+import { Badge, BadgeRow } from '@/components/ui/badge';
 import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
 import { useFleet } from '@/hooks/apparatus/use-apparatus';
 import { getApparatusSearchText } from '@/lib/apparatus';
@@ -16,7 +14,8 @@ import { toggleId } from '@/lib/selection';
 import { joinDetails } from '@/lib/text';
 import { t } from '@/translations';
 
-import { ApparatusIcon, ApparatusStatusBadge } from './apparatus-badges';
+import { ApparatusIcon } from './apparatus-icon';
+import { ApparatusStatusBadge } from './apparatus-status-badge';
 
 interface ApparatusOptionsProps {
   selectedIds: string[];
@@ -52,19 +51,17 @@ function ApparatusOptions({
   toolbar,
 }: ApparatusOptionsProps) {
   function renderOption(apparatus: Apparatus) {
-    const isSelected = selectedIds.includes(apparatus.id);
     return (
-      <ListRow
+      <SelectableRow
         role="checkbox"
-        aria-checked={isSelected}
+        isSelected={selectedIds.includes(apparatus.id)}
         title={apparatus.unitNumber}
         subtitle={joinDetails(apparatus.kind, apparatus.stationName)}
         leading={<ApparatusIcon kind={apparatus.kind} />}
-        trailing={<SelectionMark shape="checkbox" isSelected={isSelected} />}
         onPress={() => onChange(toggleId(selectedIds, apparatus.id))}
       >
         <AvailabilityBadges apparatus={apparatus} />
-      </ListRow>
+      </SelectableRow>
     );
   }
 
@@ -95,11 +92,11 @@ function AvailabilityBadges({ apparatus }: { apparatus: Apparatus }) {
   const { status, currentIncidents } = apparatus;
   if (status === 'in_service' && currentIncidents.length === 0) return null;
   return (
-    <View className="flex-row flex-wrap gap-1.5 pt-1.5">
+    <BadgeRow>
       {status !== 'in_service' && <ApparatusStatusBadge apparatus={apparatus} />}
       {currentIncidents.map(({ id, number }) => (
         <Badge key={id} tone="warning" label={t('apparatus.onIncident', { number })} />
       ))}
-    </View>
+    </BadgeRow>
   );
 }

@@ -20,7 +20,8 @@ import { formatDateTime } from '@/lib/instants';
 import { isMutationOfKind } from '@/stores/sync-queue';
 import { t } from '@/translations';
 
-import { ApparatusIcon, ApparatusStatusBadge } from './apparatus-badges';
+import { ApparatusIcon } from './apparatus-icon';
+import { ApparatusStatusBadge } from './apparatus-status-badge';
 
 export function ApparatusSummary({ apparatus }: { apparatus: Apparatus }) {
   const timeZone = useTimeZone();

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import type { AssignedApparatus, Incident } from '@/api/schema';
+import { EditListedRecordScreen } from '@/components/common/edit-record-screen';
 import { navigateBack } from '@/components/common/navigation';
 import { Section } from '@/components/common/section';
 import { FormScreen } from '@/components/forms/form-screen';
@@ -16,8 +17,6 @@ import { joinDetails } from '@/lib/text';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
-import { ListedRecordScreen } from './listed-record-screen';
-
 export function ApparatusTimesScreen({
   apparatusId,
   incidentId,
@@ -27,13 +26,13 @@ export function ApparatusTimesScreen({
 }) {
   const { query, summary: incident } = useIncident(incidentId);
   return (
-    <ListedRecordScreen
+    <EditListedRecordScreen
       title={t('apparatus.times.title')}
       query={{ data: incident?.apparatus, error: query.error, refetch: query.refetch }}
       recordId={apparatusId}
     >
       {(assignment) => incident && <TimesForm incident={incident} assignment={assignment} />}
-    </ListedRecordScreen>
+    </EditListedRecordScreen>
   );
 }
 

@@ -16,7 +16,7 @@ import { listRecordableFields } from '@/lib/apparatus-assignments';
 import { joinDetails } from '@/lib/text';
 import { t } from '@/translations';
 
-import { ApparatusIcon } from './apparatus-badges';
+import { ApparatusIcon } from './apparatus-icon';
 import { AssignmentTimes } from './assignment-times';
 
 interface AssignmentRowProps {

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -8,6 +9,7 @@ import { FormScreen } from '@/components/forms/form-screen';
 import { SuggestedTextField } from '@/components/forms/suggested-text-field';
 import { PhotoField } from '@/components/media/photo-field';
 import { MemberField } from '@/components/members/member-field';
+import { Button } from '@/components/ui/button';
 import { useCertificationSuggestions } from '@/hooks/certifications/use-certifications';
 import { useFormSubmit } from '@/hooks/common/use-form-submit';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
@@ -25,6 +27,8 @@ interface CertificationFormProps {
   defaultValues: CertificationFormValues;
   /** Called once the server has the photo. */
   onSubmit: (values: CertificationFormValues) => Promise<void>;
+  /** Adds a second button, which calls this in place of `onSubmit`. */
+  onSubmitAndRepeat?: (values: CertificationFormValues) => Promise<void>;
 }
 
 export function CertificationForm({
@@ -32,6 +36,7 @@ export function CertificationForm({
   notice,
   defaultValues,
   onSubmit,
+  onSubmitAndRepeat,
   ...screenProps
 }: CertificationFormProps) {
   const { mediaUploads } = useDepartmentServices();
@@ -41,10 +46,12 @@ export function CertificationForm({
     defaultValues,
   });
   const { control } = form;
-  const submitForm = useFormSubmit(form, async (values) => {
-    await mediaUploads.waitForUploads([values.photoKey]);
-    await onSubmit(values);
-  });
+  const waitForPhoto = (values: CertificationFormValues) =>
+    mediaUploads.waitForUploads([values.photoKey]).then(() => values);
+  const submitForm = useFormSubmit(form, (values) => waitForPhoto(values).then(onSubmit));
+  const submitAndRepeat = useFormSubmit(form, (values) =>
+    waitForPhoto(values).then(onSubmitAndRepeat),
+  );
 
   return (
     <FormScreen subtitle={holderName} control={control} onSubmit={submitForm} {...screenProps}>
@@ -81,6 +88,15 @@ export function CertificationForm({
         <ExpiryField form={form} />
       </Section>
       <PhotoField control={control} name="photoKey" label={t('certifications.fields.photo')} />
+      {onSubmitAndRepeat && (
+        <Button
+          variant="outline"
+          icon={Plus}
+          label={t('certifications.form.repeat')}
+          isDisabled={form.formState.isSubmitting}
+          onPress={submitAndRepeat}
+        />
+      )}
     </FormScreen>
   );
 }

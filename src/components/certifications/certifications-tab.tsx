@@ -12,13 +12,14 @@ import { PagedList } from '@/components/common/paged-list';
 import { ContentColumn } from '@/components/common/screen';
 import { SearchField } from '@/components/common/search-field';
 import { ExportButton } from '@/components/exports/export-button';
+import { ImportLink } from '@/components/imports/import-link';
 import { Button } from '@/components/ui/button';
 import {
   useCertificationCounts,
   useCertifications,
 } from '@/hooks/certifications/use-certifications';
-import { useDebouncedValue } from '@/hooks/common/use-debounced-value';
 import { usePermission } from '@/hooks/departments/use-department';
+import { useSearchText } from '@/hooks/search/use-search-text';
 import { EXPIRY_WARNING_DAYS } from '@/lib/certifications';
 import { t } from '@/translations';
 
@@ -52,9 +53,8 @@ function buildFilterOptions(counts: CertificationCounts | undefined) {
 
 export function CertificationsTab() {
   const canManage = usePermission('manage_training');
-  const [searchText, setSearchText] = useState('');
+  const { search, searchFieldProps } = useSearchText();
   const [filter, setFilter] = useState<Filter>('all');
-  const search = useDebouncedValue(searchText.trim()) || undefined;
   const expiry = filter === 'all' ? undefined : filter;
   const query = useCertifications({ search, expiry });
   const counts = useCertificationCounts(search);
@@ -74,8 +74,7 @@ export function CertificationsTab() {
               {canManage && (
                 <SearchField
                   label={t('certifications.search')}
-                  value={searchText}
-                  onChange={setSearchText}
+                  {...searchFieldProps}
                   accessory={<ExportButton list="certifications" filters={{ search, expiry }} />}
                 />
               )}
@@ -101,7 +100,12 @@ export function CertificationsTab() {
                 dayCount: EXPIRY_WARNING_DAYS,
               })}
             >
-              {emptyReason === 'all' && <Button {...CREATE_ACTION} />}
+              {emptyReason === 'all' && (
+                <>
+                  <Button {...CREATE_ACTION} />
+                  <ImportLink entityType="certification" />
+                </>
+              )}
             </EmptyState>
           )
         }

@@ -1,8 +1,9 @@
+import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 
 import { navigateBack } from '@/components/common/navigation';
 import { useCertificationActions } from '@/hooks/certifications/use-certification-actions';
-import { useClientId } from '@/hooks/common/use-client-id';
 import { useToday } from '@/hooks/departments/use-department';
 import {
   buildNewCertificationValues,
@@ -15,22 +16,32 @@ import { CertificationForm } from './certification-form';
 
 export function NewCertificationScreen() {
   const { memberId } = useLocalSearchParams<{ memberId?: string }>();
-  const id = useClientId();
   const today = useToday();
+  const [{ id, defaultValues }, setDraft] = useState(() => ({
+    id: randomUUID(),
+    defaultValues: buildNewCertificationValues(today, memberId),
+  }));
   const { addCertification } = useCertificationActions();
 
   async function saveCertification(values: CertificationFormValues) {
     await addCertification(id, values);
     showToast(t('certifications.form.created'));
-    navigateBack();
+  }
+
+  // The members of one class get the same card, so only the holder and the photo are cleared.
+  async function saveAndRepeat(values: CertificationFormValues) {
+    await saveCertification(values);
+    setDraft({ id: randomUUID(), defaultValues: { ...values, memberId: '', photoKey: null } });
   }
 
   return (
     <CertificationForm
+      key={id}
       title={t('certifications.add')}
       submitLabel={t('certifications.form.submit')}
-      defaultValues={buildNewCertificationValues(today, memberId)}
-      onSubmit={saveCertification}
+      defaultValues={defaultValues}
+      onSubmit={(values) => saveCertification(values).then(navigateBack)}
+      onSubmitAndRepeat={memberId ? undefined : saveAndRepeat}
     />
   );
 }

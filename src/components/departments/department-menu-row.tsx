@@ -3,16 +3,25 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useWindowDimensions, View } from 'react-native';
 
 import { ListRow, type ListRowProps } from '@/components/common/list-row';
+import { Badge, BadgeRow } from '@/components/ui/badge';
 import { IconTile } from '@/components/ui/icon-tile';
 import type { Tone } from '@/lib/theme';
 
-/** Below this width, `trailing` moves under the subtitle so that the title does not wrap. */
-const INLINE_TRAILING_MIN_WIDTH = 375;
+/** Below this width, the badges move under the subtitle so that the title does not wrap. */
+const INLINE_BADGES_MIN_WIDTH = 375;
 
-interface DepartmentMenuRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'trailing'> {
+interface CountBadge {
+  count: number;
+  label: string;
+  tone: Tone;
+}
+
+interface DepartmentMenuRowProps extends Pick<ListRowProps, 'title' | 'subtitle'> {
   icon: LucideIcon;
   tone?: Tone;
   href: Href;
+  /** A badge whose `count` is 0 is omitted. */
+  badges?: CountBadge[];
 }
 
 /** A row of the Department tab, which opens one kind of record. */
@@ -20,21 +29,25 @@ export function DepartmentMenuRow({
   icon,
   tone = 'primary',
   href,
-  trailing,
+  badges = [],
   ...props
 }: DepartmentMenuRowProps) {
   const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < INLINE_TRAILING_MIN_WIDTH;
+  const isNarrow = width / fontScale < INLINE_BADGES_MIN_WIDTH;
+  const badgeElements = badges
+    .filter(({ count }) => count > 0)
+    .map((badge) => <Badge key={badge.label} label={badge.label} tone={badge.tone} />);
+  const hasBadges = badgeElements.length > 0;
 
   return (
     <ListRow
       hasChevron
       leading={<IconTile icon={icon} tone={tone} />}
       onPress={() => router.push(href)}
-      trailing={!isNarrow && trailing}
+      trailing={hasBadges && !isNarrow && <View className="items-end gap-1">{badgeElements}</View>}
       {...props}
     >
-      {isNarrow && trailing ? <View className="items-start pt-1.5">{trailing}</View> : null}
+      {hasBadges && isNarrow && <BadgeRow>{badgeElements}</BadgeRow>}
     </ListRow>
   );
 }

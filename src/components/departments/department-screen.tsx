@@ -1,3 +1,6 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+
 import { ActivityMenuRow } from '@/components/activity/activity-menu-row';
 import { ApparatusMenuRow } from '@/components/apparatus/apparatus-menu-row';
 import { RowGroup } from '@/components/common/list-row';
@@ -21,6 +24,13 @@ export function DepartmentScreen() {
   const { department } = useMembership();
   const { queryClient } = useDepartmentServices();
   const canManage = usePermission('manage_department');
+
+  // A tab stays mounted, so its rows would keep the counts of the first visit.
+  useFocusEffect(
+    useCallback(() => {
+      void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+    }, [queryClient]),
+  );
 
   return (
     <Screen

@@ -1,8 +1,6 @@
-import { View } from 'react-native';
-
 import type { EquipmentCheck, EquipmentCheckResult } from '@/api/schema';
 import { PendingMarker } from '@/components/sync/pending-marker';
-import { Badge } from '@/components/ui/badge';
+import { Badge, BadgeRow } from '@/components/ui/badge';
 import { CHECK_RESULT_TONES, CHECK_RESULTS } from '@/lib/equipment-checks';
 import { isMutationOfKind } from '@/stores/sync-queue';
 import { t } from '@/translations';
@@ -14,7 +12,7 @@ export function CheckResultBadge({ result }: { result: EquipmentCheckResult }) {
 /** The count of each result that the check has, and a marker while it is queued. */
 export function CheckResultCounts({ check }: { check: EquipmentCheck }) {
   return (
-    <View className="flex-row flex-wrap items-center gap-1.5 pt-1.5">
+    <BadgeRow>
       {CHECK_RESULTS.filter((result) => check[`${result}Count`] > 0).map((result) => (
         <Badge
           key={result}
@@ -27,6 +25,6 @@ export function CheckResultCounts({ check }: { check: EquipmentCheck }) {
           isMutationOfKind(mutation, 'equipmentCheck') && mutation.payload.id === check.id
         }
       />
-    </View>
+    </BadgeRow>
   );
 }

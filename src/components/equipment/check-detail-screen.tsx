@@ -10,7 +10,7 @@ import { useEquipmentCheck } from '@/hooks/equipment/use-equipment-checks';
 import { t } from '@/translations';
 
 import { CheckResultBadge } from './check-badges';
-import { CheckSummaryRow } from './checks-tab';
+import { CheckSummaryRow } from './check-summary-row';
 
 /** Returns the missing and defective items first. */
 function listRows({ items }: EquipmentCheckDetail) {

@@ -4,15 +4,10 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import type { EquipmentCheck } from '@/api/schema';
 import type { ApparatusTab } from '@/components/apparatus/apparatus-tab';
 import { EmptyState } from '@/components/common/empty-state';
-import { ListRow } from '@/components/common/list-row';
-import { Avatar } from '@/components/ui/avatar';
-import { useTimeZone } from '@/hooks/departments/use-department';
 import { useEquipmentChecks } from '@/hooks/equipment/use-equipment-checks';
-import { formatDateTime } from '@/lib/instants';
-import { joinDetails } from '@/lib/text';
 import { t } from '@/translations';
 
-import { CheckResultCounts } from './check-badges';
+import { CheckSummaryRow } from './check-summary-row';
 
 export function useChecksTab(apparatusId: string): ApparatusTab<EquipmentCheck> {
   return {
@@ -32,28 +27,4 @@ export function useChecksTab(apparatusId: string): ApparatusTab<EquipmentCheck> 
       />
     ),
   };
-}
-
-export function CheckSummaryRow({
-  check,
-  onPress,
-}: {
-  check: EquipmentCheck;
-  onPress?: () => void;
-}) {
-  const { checkedAt, checkedByName, odometer } = check;
-  return (
-    <ListRow
-      title={formatDateTime(checkedAt, useTimeZone())}
-      subtitle={joinDetails(
-        checkedByName,
-        odometer !== null && t('apparatus.check.odometerDetail', { odometer }),
-      )}
-      leading={<Avatar name={checkedByName} />}
-      hasChevron={onPress !== undefined}
-      onPress={onPress}
-    >
-      <CheckResultCounts check={check} />
-    </ListRow>
-  );
 }

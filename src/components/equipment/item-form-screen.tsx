@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 
 import type { EquipmentItem } from '@/api/schema';
 import { DeleteRecordButton } from '@/components/apparatus/delete-record-button';
-import { ListedRecordScreen } from '@/components/apparatus/listed-record-screen';
+import { EditListedRecordScreen } from '@/components/common/edit-record-screen';
 import { navigateBack } from '@/components/common/navigation';
 import { Section } from '@/components/common/section';
 import { FormScreen } from '@/components/forms/form-screen';
@@ -33,13 +33,13 @@ export function NewItemScreen({ apparatusId }: { apparatusId: string }) {
 
 export function EditItemScreen({ apparatusId, itemId }: { apparatusId: string; itemId: string }) {
   return (
-    <ListedRecordScreen
+    <EditListedRecordScreen
       title={t('apparatus.equipment.edit')}
       query={useEquipmentItems(apparatusId)}
       recordId={itemId}
     >
       {(item) => <ItemForm apparatusId={apparatusId} itemId={itemId} original={item} />}
-    </ListedRecordScreen>
+    </EditListedRecordScreen>
   );
 }
 

@@ -2,10 +2,10 @@ import type { DateOrder } from '@/api/schema';
 import { RowGroup } from '@/components/common/list-row';
 import { ScrollContent } from '@/components/common/scroll-content';
 import { LabeledValue, Section } from '@/components/common/section';
+import { SelectableRow } from '@/components/common/selectable-row';
 import { findDateColumn } from '@/lib/import-preview';
 import { t } from '@/translations';
 
-import { RadioRow } from './radio-row';
 import { type PreviewStepProps, StepHeading } from './step-layout';
 
 const DATE_ORDERS: DateOrder[] = ['month_first', 'day_first', 'year_first'];
@@ -27,8 +27,9 @@ export function DatesStep({ wizard, preview }: PreviewStepProps) {
       )}
       <RowGroup>
         {DATE_ORDERS.map((dateOrder) => (
-          <RadioRow
+          <SelectableRow
             key={dateOrder}
+            role="radio"
             title={t(`imports.dates.orders.${dateOrder}.label`)}
             subtitle={t(`imports.dates.orders.${dateOrder}.example`)}
             isSelected={dateOrder === selectedOrder}

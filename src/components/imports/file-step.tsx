@@ -1,39 +1,31 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 
-import type { ImportEntityType } from '@/api/schema';
 import { ENTITY_TYPE_ICONS } from '@/components/activity/entity-types';
 import { ListRow, RowGroup } from '@/components/common/list-row';
 import { Notice } from '@/components/common/notice';
 import { ScrollContent } from '@/components/common/scroll-content';
+import { SelectableRow } from '@/components/common/selectable-row';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import type { ImportWizard } from '@/hooks/imports/use-import-wizard';
-import { MAX_IMPORT_FILE_BYTES } from '@/lib/imports';
+import { IMPORT_ENTITY_TYPES, MAX_IMPORT_FILE_BYTES } from '@/lib/imports';
 import { formatStorageSize } from '@/lib/pre-plans';
 import { t } from '@/translations';
 
 import { ProgressMeter } from './progress-meter';
-import { RadioRow } from './radio-row';
 import { StepHeading } from './step-layout';
-
-const ENTITY_TYPES: ImportEntityType[] = [
-  'incident',
-  'member',
-  'apparatus',
-  'certification',
-  'occupancy',
-];
 
 export function FileStep({ wizard }: { wizard: ImportWizard }) {
   return (
     <ScrollContent>
       <StepHeading step="file" />
       <RowGroup>
-        {ENTITY_TYPES.map((entityType) => (
-          <RadioRow
+        {IMPORT_ENTITY_TYPES.map((entityType) => (
+          <SelectableRow
             key={entityType}
+            role="radio"
             title={t(`imports.entityTypes.${entityType}.label`)}
             subtitle={t(`imports.entityTypes.${entityType}.description`)}
             leading={<IconTile icon={ENTITY_TYPE_ICONS[entityType]} tone="primary" />}

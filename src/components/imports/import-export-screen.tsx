@@ -3,7 +3,6 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileUp from 'lucide-react-native/icons/file-up';
 import FolderArchive from 'lucide-react-native/icons/folder-archive';
 import Table from 'lucide-react-native/icons/table';
-import { View } from 'react-native';
 
 import type { Import } from '@/api/schema';
 import { ENTITY_TYPE_ICONS } from '@/components/activity/entity-types';
@@ -14,7 +13,7 @@ import { ContentColumn, Screen } from '@/components/common/screen';
 import { GroupHeading } from '@/components/common/section';
 import { DepartmentMenuRow } from '@/components/departments/department-menu-row';
 import { NerisExportRow } from '@/components/neris/neris-rows';
-import { Badge } from '@/components/ui/badge';
+import { Badge, BadgeRow } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { useMembership, useTimeZone, useToday } from '@/hooks/departments/use-department';
@@ -92,12 +91,12 @@ function ImportRow({ record, today }: { record: Import; today: string }) {
       leading={<IconTile icon={ENTITY_TYPE_ICONS[record.entityType]} />}
       onPress={() => router.navigate(`/imports/${record.id}`)}
     >
-      <View className="flex-row flex-wrap gap-1.5 pt-1.5">
+      <BadgeRow>
         <Badge tone={IMPORT_STATUS_TONES[status]} label={t(`imports.statuses.${status}.label`)} />
         {status === 'completed' && errorCount > 0 && (
           <Badge tone="danger" label={t('imports.counts.rejected', { count: errorCount })} />
         )}
-      </View>
+      </BadgeRow>
     </ListRow>
   );
 }

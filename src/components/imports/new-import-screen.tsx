@@ -1,5 +1,5 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
-import { useIsFocused } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 
 import { Notice } from '@/components/common/notice';
@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/button';
 import { useBackHandler } from '@/hooks/common/use-back-handler';
 import { useImportWizard } from '@/hooks/imports/use-import-wizard';
 import { getFieldLabel } from '@/lib/import-preview';
-import { describeImportError, formatRecordCount } from '@/lib/imports';
+import { describeImportError, formatRecordCount, IMPORT_ENTITY_TYPES } from '@/lib/imports';
 import { t } from '@/translations';
 
 import { ColumnsStep } from './columns-step';
@@ -27,7 +27,10 @@ const PREVIEW_STEPS = {
 };
 
 export function NewImportScreen() {
-  const wizard = useImportWizard();
+  const { entityType } = useLocalSearchParams<{ entityType?: string }>();
+  const wizard = useImportWizard(
+    IMPORT_ENTITY_TYPES.find((value) => value === entityType) ?? 'incident',
+  );
   const { step, preview, isBusy, error } = wizard;
   const PreviewStep = step !== 'file' && PREVIEW_STEPS[step];
   useBackHandler(useIsFocused() && step !== 'file' && !isBusy, wizard.openPreviousStep);

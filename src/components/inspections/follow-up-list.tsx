@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { View } from 'react-native';
 
 import { EmptyState, NoResults } from '@/components/common/empty-state';
 import { FilterBar } from '@/components/common/filter-bar';
@@ -8,6 +7,7 @@ import { ListRow } from '@/components/common/list-row';
 import { PagedList } from '@/components/common/paged-list';
 import { ContentColumn } from '@/components/common/screen';
 import { StationFilter } from '@/components/stations/station-filter';
+import { BadgeRow } from '@/components/ui/badge';
 import { useToday } from '@/hooks/departments/use-department';
 import type { useFollowUps } from '@/hooks/inspections/use-inspections';
 import { useStationOptions } from '@/hooks/stations/use-stations';
@@ -45,10 +45,10 @@ export function FollowUpList({ query, stationId, onStationChange }: FollowUpList
           subtitle={joinDetails(inspection.occupancyName, describeViolationCount(inspection))}
           onPress={() => router.navigate(`/inspections/${inspection.id}`)}
         >
-          <View className="flex-row flex-wrap gap-1.5 pt-1.5">
+          <BadgeRow>
             <FollowUpBadge date={inspection.followUpDate} today={today} />
             <InspectionResultBadge result={inspection.result} />
-          </View>
+          </BadgeRow>
           <InspectionPendingMarker id={inspection.id} />
         </ListRow>
       )}

@@ -21,8 +21,9 @@ import { hasOpenFollowUp, splitViolations } from '@/lib/inspections';
 import { joinDetails } from '@/lib/text';
 import { t } from '@/translations';
 
-import { InspectionFooter, InspectionMenu } from './inspection-actions';
 import { FollowUpBadge, InspectionPendingMarker, InspectionResultBadge } from './inspection-badges';
+import { InspectionFooter } from './inspection-footer';
+import { InspectionMenu } from './inspection-menu';
 import { InspectionDraftNotice } from './inspection-notices';
 
 export function InspectionDetailScreen({ id }: { id: string }) {

@@ -26,9 +26,10 @@ export function InviteCodeCard({ invite }: { invite: Invite }) {
   const { department } = useMembership();
   const isExpired = isInviteExpired(invite, useNow());
   const code = formatInviteCode(invite.code);
+  const server = formatServerUrl(serverUrl);
   const message = t('members.invite.shareMessage', {
     department: department.name,
-    server: formatServerUrl(serverUrl),
+    server,
     code,
   });
 
@@ -47,13 +48,16 @@ export function InviteCodeCard({ invite }: { invite: Invite }) {
           {joinDetails(invite.memberName, t(`members.roles.${invite.role}`))}
         </Text>
       </View>
-      <View className="rounded-xl bg-primary-tint py-6">
+      <View className="gap-1 rounded-xl bg-primary-tint px-1 py-5">
         <Text
           selectable
           maxFontSizeMultiplier={1}
           className="text-center font-bold text-3xl tracking-[3px] text-primary"
         >
           {code}
+        </Text>
+        <Text selectable variant="secondary" className="text-center text-primary">
+          {t('members.invite.server', { server })}
         </Text>
       </View>
       <Text variant="secondary" className={cn('text-center', isExpired && 'text-danger')}>

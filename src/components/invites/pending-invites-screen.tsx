@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { EmptyState, NoResults } from '@/components/common/empty-state';
 import { Fab } from '@/components/common/fab';
@@ -9,7 +8,7 @@ import { ListRow } from '@/components/common/list-row';
 import { PagedList } from '@/components/common/paged-list';
 import { ContentColumn, Screen } from '@/components/common/screen';
 import { SearchField } from '@/components/common/search-field';
-import { Badge } from '@/components/ui/badge';
+import { Badge, BadgeRow } from '@/components/ui/badge';
 import { useNow } from '@/hooks/common/use-now';
 import { usePendingInvites } from '@/hooks/invites/use-invites';
 import { isInviteExpired } from '@/lib/invites';
@@ -40,9 +39,9 @@ export function PendingInvitesScreen() {
             onPress={() => router.navigate(`/invites/${invite.id}`)}
           >
             {isInviteExpired(invite, now) && (
-              <View className="items-start pt-1.5">
+              <BadgeRow>
                 <Badge tone="danger" label={t('members.invite.expired')} />
-              </View>
+              </BadgeRow>
             )}
           </ListRow>
         )}

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import { ListedRecordScreen } from '@/components/apparatus/listed-record-screen';
+import { EditListedRecordScreen } from '@/components/common/edit-record-screen';
 import { useClientId } from '@/hooks/common/use-client-id';
 import { useEquipmentActions, useOpenDefects } from '@/hooks/equipment/use-equipment';
 import { useMaintenanceActions, useMaintenanceEntries } from '@/hooks/maintenance/use-maintenance';
@@ -33,7 +33,11 @@ export function EditMaintenanceScreen({
   const { saveEntry, deleteEntry } = useMaintenanceActions(apparatusId);
   const title = t('apparatus.maintenance.edit');
   return (
-    <ListedRecordScreen title={title} query={useMaintenanceEntries(apparatusId)} recordId={entryId}>
+    <EditListedRecordScreen
+      title={title}
+      query={useMaintenanceEntries(apparatusId)}
+      recordId={entryId}
+    >
       {(entry) => (
         <MaintenanceForm
           apparatusId={apparatusId}
@@ -45,7 +49,7 @@ export function EditMaintenanceScreen({
           onDelete={() => deleteEntry(entryId)}
         />
       )}
-    </ListedRecordScreen>
+    </EditListedRecordScreen>
   );
 }
 
@@ -71,7 +75,7 @@ export function ResolveDefectScreen({
   }
 
   return (
-    <ListedRecordScreen title={title} query={useOpenDefects(apparatusId)} recordId={defectId}>
+    <EditListedRecordScreen title={title} query={useOpenDefects(apparatusId)} recordId={defectId}>
       {({ itemName, result, note }) => (
         <MaintenanceForm
           apparatusId={apparatusId}
@@ -88,6 +92,6 @@ export function ResolveDefectScreen({
           onSubmit={resolveWithEntry}
         />
       )}
-    </ListedRecordScreen>
+    </EditListedRecordScreen>
   );
 }

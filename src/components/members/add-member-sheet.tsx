@@ -1,4 +1,5 @@
 import { type Href, router } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
 import MailPlus from 'lucide-react-native/icons/mail-plus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 
@@ -28,6 +29,13 @@ export function AddMemberSheet(props: SheetControlProps) {
         subtitle={t('members.add.withoutAccountHint')}
         leading={<IconTile icon={UserPlus} />}
         onPress={() => openForm('/members/new')}
+      />
+      <ListRow
+        hasChevron
+        title={t('imports.new')}
+        subtitle={t('members.add.importHint')}
+        leading={<IconTile icon={FileUp} />}
+        onPress={() => openForm('/imports/new?entityType=member')}
       />
     </Sheet>
   );

@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 
 import type { Member } from '@/api/schema';
+import { EditRecordScreen } from '@/components/common/edit-record-screen';
 import { navigateBack } from '@/components/common/navigation';
-import { QueryScreen } from '@/components/common/query-content';
 import { useClientId } from '@/hooks/common/use-client-id';
 import { useMember } from '@/hooks/members/use-member';
 import { useMemberActions } from '@/hooks/members/use-member-actions';
@@ -27,23 +26,19 @@ export function NewMemberScreen() {
 }
 
 export function EditMemberScreen({ id }: { id: string }) {
-  return (
-    <QueryScreen title={t('members.edit')} query={useMember(id)}>
-      {(member) => <EditMemberForm member={member} />}
-    </QueryScreen>
-  );
-}
-
-function EditMemberForm({ member }: { member: Member }) {
-  // Compared with a reloaded record, untouched fields would overwrite another admin's edits.
-  const [original] = useState(member);
   const { updateMember } = useMemberActions();
 
-  async function saveMember(fields: MemberFields) {
-    await updateMember(original.id, buildMemberChanges(original, fields));
+  async function saveChanges(original: Member, fields: MemberFields) {
+    await updateMember(id, buildMemberChanges(original, fields));
     showToast(t('common.saved'));
     navigateBack();
   }
 
-  return <MemberForm member={original} onSubmit={saveMember} />;
+  return (
+    <EditRecordScreen title={t('members.edit')} query={useMember(id)}>
+      {(member) => (
+        <MemberForm member={member} onSubmit={(fields) => saveChanges(member, fields)} />
+      )}
+    </EditRecordScreen>
+  );
 }

@@ -1,12 +1,11 @@
 import { type ReactNode, useState } from 'react';
 
 import type { Member } from '@/api/schema';
-import { ListRow } from '@/components/common/list-row';
 import { QueryContent } from '@/components/common/query-content';
 import { SearchableList } from '@/components/common/searchable-list';
+import { SelectableRow } from '@/components/common/selectable-row';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
-import { SelectionMark } from '@/components/ui/selection-mark';
 import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
 import { useRoster } from '@/hooks/members/use-roster';
 import { toggleId } from '@/lib/selection';
@@ -53,12 +52,14 @@ interface SingleMemberPickerProps extends SheetControlProps {
   selectedId?: string | null;
   /** Leaves out the members for whom it returns false. */
   isEligible?: (member: Member) => boolean;
+  includesDeactivated?: boolean;
   onSelect: (member: Member) => void;
 }
 
 export function SingleMemberPicker({
   selectedId,
   isEligible,
+  includesDeactivated,
   onSelect,
   ...sheetProps
 }: SingleMemberPickerProps) {
@@ -73,6 +74,7 @@ export function SingleMemberPicker({
         role="radio"
         selectedIds={selectedId ? [selectedId] : []}
         isEligible={isEligible}
+        includesDeactivated={includesDeactivated}
         onPress={selectMember}
       />
     </Sheet>
@@ -83,6 +85,7 @@ interface MemberOptionsProps {
   role: 'checkbox' | 'radio';
   selectedIds: string[];
   isEligible?: (member: Member) => boolean;
+  includesDeactivated?: boolean;
   onPress: (member: Member) => void;
   toolbar?: ReactNode;
 }
@@ -91,6 +94,7 @@ function MemberOptions({
   role,
   selectedIds,
   isEligible = () => true,
+  includesDeactivated = false,
   onPress,
   toolbar,
 }: MemberOptionsProps) {
@@ -99,7 +103,7 @@ function MemberOptions({
   const [initialIds] = useState(() => new Set(selectedIds));
   const orderMembers = (members: Member[]) => [
     ...members.filter(({ id }) => initialIds.has(id)),
-    ...members.filter(({ id, active }) => active && !initialIds.has(id)),
+    ...members.filter(({ id, active }) => (active || includesDeactivated) && !initialIds.has(id)),
   ];
 
   return (
@@ -111,16 +115,15 @@ function MemberOptions({
           getKey={(member) => member.id}
           getSearchText={(member) => `${member.name} ${member.rank}`}
           renderItem={(member) => (
-            <ListRow
+            <SelectableRow
               role={role}
-              aria-checked={selectedIds.includes(member.id)}
+              isSelected={selectedIds.includes(member.id)}
               title={member.name}
               subtitle={joinDetails(
                 member.rank || t(`members.roles.${member.role}`),
                 !member.active && t('members.deactivated'),
               )}
               leading={<Avatar name={member.name} />}
-              trailing={<SelectionMark shape={role} isSelected={selectedIds.includes(member.id)} />}
               onPress={() => onPress(member)}
             />
           )}

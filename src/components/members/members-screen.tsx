@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
-import { View } from 'react-native';
 
 import type { Member } from '@/api/schema';
 import { NoResults } from '@/components/common/empty-state';
@@ -14,6 +13,7 @@ import { ExportButton } from '@/components/exports/export-button';
 import { PendingInvitesNotice } from '@/components/invites/invite-notices';
 import { StationFilter } from '@/components/stations/station-filter';
 import { Avatar } from '@/components/ui/avatar';
+import { BadgeRow } from '@/components/ui/badge';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
 import { usePermission } from '@/hooks/departments/use-department';
 import { useLiveRoster } from '@/hooks/members/use-roster';
@@ -102,9 +102,9 @@ function MemberRow({ member }: { member: Member }) {
       onPress={() => router.navigate(`/members/${member.id}`)}
     >
       {!canSignIn(member) && (
-        <View className="items-start pt-1.5">
+        <BadgeRow>
           <MemberStatusBadge member={member} />
-        </View>
+        </BadgeRow>
       )}
     </ListRow>
   );

@@ -1,12 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 
-import { ListRow } from '@/components/common/list-row';
 import { OptionSheet } from '@/components/common/option-sheet';
 import { SearchableList } from '@/components/common/searchable-list';
+import { SelectableRow } from '@/components/common/selectable-row';
 import { PickerButton } from '@/components/forms/picker-button';
 import { Button } from '@/components/ui/button';
-import { SelectionMark } from '@/components/ui/selection-mark';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
@@ -100,12 +99,11 @@ export function CodesInput({ field, onChange, closesOnSelect }: CodesInputProps)
           getKey={({ code }) => code}
           getSearchText={({ label, group = '' }) => `${label} ${group}`}
           renderItem={({ code, label, group }) => (
-            <ListRow
+            <SelectableRow
               role="checkbox"
-              aria-checked={codes.includes(code)}
+              isSelected={codes.includes(code)}
               title={label}
               subtitle={group}
-              trailing={<SelectionMark shape="checkbox" isSelected={codes.includes(code)} />}
               onPress={() => toggleOption(code)}
             />
           )}

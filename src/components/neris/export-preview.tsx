@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import FileArchive from 'lucide-react-native/icons/file-archive';
-import { View } from 'react-native';
 
 import type { NerisExportPreview, NerisOmission } from '@/api/schema';
 import { EmptyState } from '@/components/common/empty-state';
 import { ListRow, RowGroup } from '@/components/common/list-row';
 import { Notice } from '@/components/common/notice';
 import { GroupHeading } from '@/components/common/section';
-import { Badge } from '@/components/ui/badge';
+import { Badge, BadgeRow } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
 import { useTimeZone } from '@/hooks/departments/use-department';
 import { formatDateTime } from '@/lib/instants';
@@ -70,7 +69,7 @@ function OmissionRow({ omission }: { omission: NerisOmission }) {
         router.push(isVoided ? `/incidents/${incidentId}` : `/incidents/${incidentId}/report`)
       }
     >
-      <View className="flex-row pt-1.5">
+      <BadgeRow>
         <Badge
           tone={reason === 'incomplete' ? 'warning' : 'neutral'}
           label={
@@ -79,7 +78,7 @@ function OmissionRow({ omission }: { omission: NerisOmission }) {
               : t(`neris.export.reasons.${reason}`)
           }
         />
-      </View>
+      </BadgeRow>
     </ListRow>
   );
 }

@@ -5,20 +5,20 @@ import { Fragment, useState } from 'react';
 import type { IncidentDetail } from '@/api/schema';
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import { EmptyState, NoResults } from '@/components/common/empty-state';
-import { ListRow, RowGroup } from '@/components/common/list-row';
+import { RowGroup } from '@/components/common/list-row';
 import { navigateBack } from '@/components/common/navigation';
 import { PagedList } from '@/components/common/paged-list';
 import { QueryScreen } from '@/components/common/query-content';
 import { ContentColumn, Screen } from '@/components/common/screen';
 import { SearchField } from '@/components/common/search-field';
 import { GroupHeading } from '@/components/common/section';
+import { SelectableRow } from '@/components/common/selectable-row';
 import { Button } from '@/components/ui/button';
-import { SelectionMark } from '@/components/ui/selection-mark';
-import { useDebouncedValue } from '@/hooks/common/use-debounced-value';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
 import { useIncidentActions } from '@/hooks/incidents/use-incident-actions';
 import { useIncident } from '@/hooks/incidents/use-incidents';
 import { useOccupancyList } from '@/hooks/occupancies/use-occupancies';
+import { useSearchText } from '@/hooks/search/use-search-text';
 import type { OccupancySummary } from '@/lib/occupancies';
 import { joinDetails } from '@/lib/text';
 import { showToast } from '@/stores/toasts';
@@ -36,11 +36,10 @@ export function LinkOccupancyScreen({ incidentId }: { incidentId: string }) {
 
 function OccupancyPicker({ incident }: { incident: IncidentDetail }) {
   const { updateIncident } = useIncidentActions();
-  const [searchText, setSearchText] = useState('');
+  const { search, searchFieldProps } = useSearchText();
   const [candidate, setCandidate] = useState<OccupancySummary | null>(null);
   const unlinkSheet = useDisclosure();
-  const search = useDebouncedValue(searchText.trim());
-  const query = useOccupancyList({ search: search || undefined });
+  const query = useOccupancyList({ search });
 
   async function saveLink(occupancy: OccupancySummary | null) {
     await updateIncident(incident.id, { occupancyId: occupancy?.id ?? null });
@@ -53,12 +52,11 @@ function OccupancyPicker({ incident }: { incident: IncidentDetail }) {
   }
 
   const renderOption = (occupancy: OccupancySummary) => (
-    <ListRow
+    <SelectableRow
       role="radio"
-      aria-checked={occupancy.id === incident.occupancyId}
+      isSelected={occupancy.id === incident.occupancyId}
       title={occupancy.address}
       subtitle={occupancy.name}
-      trailing={<SelectionMark shape="radio" isSelected={occupancy.id === incident.occupancyId} />}
       onPress={() => setCandidate(occupancy)}
     />
   );
@@ -69,14 +67,14 @@ function OccupancyPicker({ incident }: { incident: IncidentDetail }) {
       subtitle={joinDetails(incident.number, incident.address)}
     >
       <ContentColumn className="pb-1 pt-3">
-        <SearchField label={t('occupancies.search')} value={searchText} onChange={setSearchText} />
+        <SearchField label={t('occupancies.search')} {...searchFieldProps} />
       </ContentColumn>
       <PagedList
         key={search}
         query={query}
         renderItem={renderOption}
         header={
-          search === '' &&
+          !search &&
           incident.occupancies.length > 0 && (
             <ContentColumn className="gap-3 pt-2">
               <GroupHeading title={t('occupancies.link.current')} />
@@ -98,7 +96,7 @@ function OccupancyPicker({ incident }: { incident: IncidentDetail }) {
           )
         }
         emptyState={
-          search === '' ? (
+          !search ? (
             <EmptyState
               icon={Building}
               title={t('occupancies.empty.title')}

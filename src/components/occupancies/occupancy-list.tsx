@@ -11,14 +11,19 @@ import { PagedList } from '@/components/common/paged-list';
 import { ContentColumn } from '@/components/common/screen';
 import { SearchField } from '@/components/common/search-field';
 import { ExportButton } from '@/components/exports/export-button';
+import { ImportLink } from '@/components/imports/import-link';
 import { InspectionDraftNotice } from '@/components/inspections/inspection-notices';
 import { StationFilter } from '@/components/stations/station-filter';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { useDebouncedValue } from '@/hooks/common/use-debounced-value';
 import { usePermission, useToday } from '@/hooks/departments/use-department';
 import { useUnfinishedInspections } from '@/hooks/inspections/use-inspection-drafts';
-import { useOccupancyCounts, useOccupancySearch } from '@/hooks/occupancies/use-occupancies';
+import {
+  useOccupancyCounts,
+  useOccupancyList,
+  useOccupancySearch,
+} from '@/hooks/occupancies/use-occupancies';
+import { useSearchText } from '@/hooks/search/use-search-text';
 import type { OccupancySummary } from '@/lib/occupancies';
 import { t } from '@/translations';
 
@@ -48,18 +53,19 @@ export function OccupancyList({ stationId, onStationChange }: OccupancyListProps
   const canManage = usePermission('manage_occupancies');
   const today = useToday();
   const drafts = useUnfinishedInspections();
-  const [searchText, setSearchText] = useState('');
+  const { search, searchFieldProps } = useSearchText();
   const [filter, setFilter] = useState<ListFilter>('all');
-  const search = useDebouncedValue(searchText.trim());
   const counts = useOccupancyCounts(stationId ?? undefined);
   const filters = {
-    search: search || undefined,
+    search,
     stationId: stationId ?? undefined,
     ...(filter !== 'all' && { [filter]: true }),
   };
   const { query, isLocal } = useOccupancySearch(filters);
-  const isFiltered = search !== '' || filter !== 'all' || stationId !== null;
+  const isFiltered = search !== undefined || filter !== 'all' || stationId !== null;
   const isEmpty = !isFiltered && query.data?.length === 0;
+  const removedQuery = useOccupancyList({ removed: true }, { enabled: isEmpty && canManage });
+  const hasControls = !isEmpty || Boolean(removedQuery.data?.length);
   const addButtonProps = {
     label: t('occupancies.add'),
     onPress: () => router.navigate('/occupancies/new'),
@@ -67,23 +73,24 @@ export function OccupancyList({ stationId, onStationChange }: OccupancyListProps
 
   return (
     <>
-      <ContentColumn className="gap-3 pb-1 pt-3">
-        <SearchField
-          label={t('occupancies.search')}
-          value={searchText}
-          onChange={setSearchText}
-          accessory={!isEmpty && <ExportButton list="occupancies" filters={filters} />}
-        />
-        <FilterBar>
-          <FilterChips
-            options={buildFilterOptions(counts.data, canManage)}
-            value={filter}
-            onChange={setFilter}
+      {hasControls && (
+        <ContentColumn className="gap-3 pb-1 pt-3">
+          <SearchField
+            label={t('occupancies.search')}
+            {...searchFieldProps}
+            accessory={!isEmpty && <ExportButton list="occupancies" filters={filters} />}
           />
-          <StationFilter value={stationId} onChange={onStationChange} />
-        </FilterBar>
-        {isLocal && <Text variant="secondary">{t('occupancies.localResults')}</Text>}
-      </ContentColumn>
+          <FilterBar>
+            <FilterChips
+              options={buildFilterOptions(counts.data, canManage)}
+              value={filter}
+              onChange={setFilter}
+            />
+            <StationFilter value={stationId} onChange={onStationChange} />
+          </FilterBar>
+          {isLocal && <Text variant="secondary">{t('occupancies.localResults')}</Text>}
+        </ContentColumn>
+      )}
       <PagedList<OccupancySummary>
         // A new key starts other results at their first row.
         key={`${filter}/${stationId}/${search}`}
@@ -96,7 +103,13 @@ export function OccupancyList({ stationId, onStationChange }: OccupancyListProps
             </ContentColumn>
           ))
         }
-        renderItem={(occupancy) => <OccupancyRow occupancy={occupancy} today={today} />}
+        renderItem={(occupancy) => (
+          <OccupancyRow
+            occupancy={occupancy}
+            today={today}
+            tab={filter === 'followUpDue' ? 'inspections' : 'prePlan'}
+          />
+        )}
         emptyState={
           isFiltered ? (
             <NoResults />
@@ -107,6 +120,7 @@ export function OccupancyList({ stationId, onStationChange }: OccupancyListProps
               message={t('occupancies.empty.message')}
             >
               {canManage && <Button icon={Plus} {...addButtonProps} />}
+              <ImportLink entityType="occupancy" />
             </EmptyState>
           )
         }

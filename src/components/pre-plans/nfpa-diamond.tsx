@@ -4,16 +4,25 @@ import { View } from 'react-native';
 
 import type { NfpaRating } from '@/api/schema';
 import { Text } from '@/components/ui/text';
-import { NFPA_CATEGORIES } from '@/lib/pre-plan-form';
-import { describeNfpaDegree, describeNfpaRating } from '@/lib/pre-plans';
+import { describeNfpaRating } from '@/lib/pre-plans';
 import { t } from '@/translations';
 
 /** The NFPA 704 placard, `size` points from corner to corner: a 2 by 2 grid, rotated 45 degrees. */
 export function NfpaDiamond({ rating, size }: { rating: NfpaRating; size: number }) {
   const sideLength = size / Math.SQRT2;
   const { specialHazards } = rating;
-  const degreeStyle = { fontSize: size * 0.24, lineHeight: size * 0.3 };
   const symbolSize = size * (specialHazards.length > 1 ? 0.1 : 0.18);
+
+  const renderDegree = (degree: number, className: string) => (
+    <Text
+      variant="title"
+      allowFontScaling={false}
+      className={className}
+      style={{ fontSize: size * 0.24, lineHeight: size * 0.3 }}
+    >
+      {degree}
+    </Text>
+  );
 
   return (
     <View
@@ -29,36 +38,15 @@ export function NfpaDiamond({ rating, size }: { rating: NfpaRating; size: number
       >
         <View className="flex-1 flex-row gap-px">
           <Quadrant className="bg-nfpa-flammability">
-            <Text
-              variant="title"
-              allowFontScaling={false}
-              className="text-on-fill"
-              style={degreeStyle}
-            >
-              {rating.flammability}
-            </Text>
+            {renderDegree(rating.flammability, 'text-on-fill')}
           </Quadrant>
           <Quadrant className="bg-nfpa-instability">
-            <Text
-              variant="title"
-              allowFontScaling={false}
-              className="text-nfpa-ink"
-              style={degreeStyle}
-            >
-              {rating.instability}
-            </Text>
+            {renderDegree(rating.instability, 'text-nfpa-ink')}
           </Quadrant>
         </View>
         <View className="flex-1 flex-row gap-px">
           <Quadrant className="bg-nfpa-health">
-            <Text
-              variant="title"
-              allowFontScaling={false}
-              className="text-on-fill"
-              style={degreeStyle}
-            >
-              {rating.health}
-            </Text>
+            {renderDegree(rating.health, 'text-on-fill')}
           </Quadrant>
           <Quadrant className="bg-nfpa-special">
             {specialHazards.map((hazard) => (
@@ -84,29 +72,6 @@ function Quadrant({ className, children }: { className: string; children: ReactN
     <View className={cn('flex-1 items-center justify-center', className)}>
       <View className="items-center" style={{ transform: [{ rotate: '-45deg' }] }}>
         {children}
-      </View>
-    </View>
-  );
-}
-
-/** The diamond beside its meaning in words. */
-export function NfpaSummary({ rating }: { rating: NfpaRating }) {
-  return (
-    <View className="flex-row flex-wrap items-center justify-center gap-x-4 gap-y-2">
-      <NfpaDiamond rating={rating} size={104} />
-      <View className="min-w-48 grow gap-0.5">
-        {NFPA_CATEGORIES.map((category) => (
-          <Text key={category} variant="secondary">
-            <Text variant="label">{t(`prePlans.nfpa.categories.${category}`)}</Text>
-            {' · '}
-            {describeNfpaDegree(rating[category])}
-          </Text>
-        ))}
-        {rating.specialHazards.map((hazard) => (
-          <Text key={hazard} variant="label" className="text-danger">
-            {t(`prePlans.nfpa.specialHazards.${hazard}`)}
-          </Text>
-        ))}
       </View>
     </View>
   );

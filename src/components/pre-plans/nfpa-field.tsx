@@ -15,7 +15,7 @@ import {
 } from '@/lib/pre-plan-form';
 import { t } from '@/translations';
 
-import { NfpaSummary } from './nfpa-diamond';
+import { NfpaSummary } from './nfpa-summary';
 
 const MINIMAL_RATING: NfpaRating = {
   health: 0,

@@ -17,6 +17,7 @@ import { RowGroup } from '@/components/common/list-row';
 import { Section } from '@/components/common/section';
 import { PhotoGrid } from '@/components/media/photo-grid';
 import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -29,7 +30,7 @@ import type { Tone } from '@/lib/theme';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
-import { NfpaSummary } from './nfpa-diamond';
+import { NfpaSummary } from './nfpa-summary';
 
 /** Returns the handler that opens the pre-plan form, or undefined if the member cannot edit it. */
 function useOpenPrePlanForm({ id, removedAt }: OccupancySummary) {
@@ -40,13 +41,16 @@ function useOpenPrePlanForm({ id, removedAt }: OccupancySummary) {
 export function NoPrePlan({ occupancy }: { occupancy: OccupancySummary }) {
   const openForm = useOpenPrePlanForm(occupancy);
   return (
-    <EmptyState
-      icon={FilePen}
-      title={t('prePlans.empty.title')}
-      message={t('prePlans.empty.message')}
-    >
-      {openForm && <Button icon={Plus} label={t('prePlans.create')} onPress={openForm} />}
-    </EmptyState>
+    <Card>
+      <EmptyState
+        isCompact
+        icon={FilePen}
+        title={t('prePlans.empty.title')}
+        message={t('prePlans.empty.message')}
+      >
+        {openForm && <Button icon={Plus} label={t('prePlans.create')} onPress={openForm} />}
+      </EmptyState>
+    </Card>
   );
 }
 

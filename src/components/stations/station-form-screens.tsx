@@ -2,10 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import type { Station } from '@/api/schema';
-import { UnavailableState } from '@/components/common/error-state';
+import { EditListedRecordScreen } from '@/components/common/edit-record-screen';
 import { navigateBack } from '@/components/common/navigation';
-import { QueryScreen } from '@/components/common/query-content';
-import { Screen } from '@/components/common/screen';
 import { Section } from '@/components/common/section';
 import { FormScreen } from '@/components/forms/form-screen';
 import { TextField } from '@/components/forms/text-field';
@@ -18,18 +16,10 @@ import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
 export function RenameStationScreen({ id }: { id: string }) {
-  const query = useStations();
-  const station = query.data?.find((other) => other.id === id);
-  if (station) return <StationFormScreen station={station} />;
-
   return (
-    <QueryScreen title={t('stations.rename')} query={query}>
-      {() => (
-        <Screen title={t('stations.rename')}>
-          <UnavailableState reason="notFound" />
-        </Screen>
-      )}
-    </QueryScreen>
+    <EditListedRecordScreen title={t('stations.rename')} query={useStations()} recordId={id}>
+      {(station) => <StationFormScreen station={station} />}
+    </EditListedRecordScreen>
   );
 }
 

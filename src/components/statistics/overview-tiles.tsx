@@ -32,7 +32,7 @@ export function OverviewTiles() {
       <MetricTile
         label={t('statistics.tiles.inService')}
         value={
-          data
+          data?.apparatusCount
             ? t('statistics.tiles.fraction', {
                 part: data.inServiceApparatusCount,
                 total: data.apparatusCount,

@@ -1,8 +1,6 @@
-import { useState } from 'react';
-
 import type { TrainingSessionDetail } from '@/api/schema';
+import { EditRecordScreen } from '@/components/common/edit-record-screen';
 import { navigateBack } from '@/components/common/navigation';
-import { QueryScreen } from '@/components/common/query-content';
 import { useTrainingSession } from '@/hooks/training/use-training';
 import { useTrainingActions } from '@/hooks/training/use-training-actions';
 import {
@@ -16,30 +14,24 @@ import { t } from '@/translations';
 import { SessionForm } from './session-form';
 
 export function EditSessionScreen({ id }: { id: string }) {
-  return (
-    <QueryScreen title={t('training.sessions.edit')} query={useTrainingSession(id)}>
-      {(session) => <EditSessionForm session={session} />}
-    </QueryScreen>
-  );
-}
-
-function EditSessionForm({ session }: { session: TrainingSessionDetail }) {
   const { updateSession } = useTrainingActions();
-  // A refetch can change `session`, but the edits are relative to what the form started with.
-  const [original] = useState(session);
 
-  async function saveChanges(values: SessionFormOutput) {
-    await updateSession(original.id, buildSessionChanges(original, values));
+  async function saveChanges(original: TrainingSessionDetail, values: SessionFormOutput) {
+    await updateSession(id, buildSessionChanges(original, values));
     showToast(t('common.saved'));
     navigateBack();
   }
 
   return (
-    <SessionForm
-      title={t('training.sessions.edit')}
-      submitLabel={t('common.saveChanges')}
-      defaultValues={buildSessionValues(original)}
-      onSubmit={saveChanges}
-    />
+    <EditRecordScreen title={t('training.sessions.edit')} query={useTrainingSession(id)}>
+      {(session) => (
+        <SessionForm
+          title={t('training.sessions.edit')}
+          submitLabel={t('common.saveChanges')}
+          defaultValues={buildSessionValues(session)}
+          onSubmit={(values) => saveChanges(session, values)}
+        />
+      )}
+    </EditRecordScreen>
   );
 }

@@ -15,8 +15,8 @@ import { StationFilter } from '@/components/stations/station-filter';
 import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import { Pressable } from '@/components/ui/pressable';
-import { useDebouncedValue } from '@/hooks/common/use-debounced-value';
 import { usePermission } from '@/hooks/departments/use-department';
+import { useSearchText } from '@/hooks/search/use-search-text';
 import { useCurrentYear, useTrainingHours } from '@/hooks/training/use-training';
 import { joinDetails } from '@/lib/text';
 import { t } from '@/translations';
@@ -27,9 +27,8 @@ import { YearMenu } from './year-menu';
 export function HoursTab() {
   const canManage = usePermission('manage_training');
   const [year, setYear] = useState(useCurrentYear());
-  const [searchText, setSearchText] = useState('');
+  const { search, searchFieldProps } = useSearchText();
   const [stationId, setStationId] = useState<string | null>(null);
-  const search = useDebouncedValue(searchText.trim()) || undefined;
   const query = useTrainingHours({ year, search, stationId });
 
   return (
@@ -41,13 +40,7 @@ export function HoursTab() {
         emptyState={<NoResults />}
         header={
           <ContentColumn className="gap-3 pt-3">
-            {canManage && (
-              <SearchField
-                label={t('training.hours.search')}
-                value={searchText}
-                onChange={setSearchText}
-              />
-            )}
+            {canManage && <SearchField label={t('training.hours.search')} {...searchFieldProps} />}
             <FilterBar>
               <YearMenu year={year} onChange={setYear} />
               {canManage && <StationFilter value={stationId} onChange={setStationId} />}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { TrainingSessionSummary } from '@/api/schema';
 import { ListRow } from '@/components/common/list-row';
-import { Badge } from '@/components/ui/badge';
+import { Badge, BadgeRow } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
@@ -38,9 +38,9 @@ export function SessionRow({ session }: { session: TrainingSessionSummary }) {
       onPress={() => router.navigate(`/training/${session.id}`)}
     >
       {isPlanned && (
-        <View className="flex-row pt-1">
+        <BadgeRow>
           <Badge label={t('training.sessions.planned')} />
-        </View>
+        </BadgeRow>
       )}
     </ListRow>
   );

@@ -12,8 +12,8 @@ import { ContentColumn } from '@/components/common/screen';
 import { SearchField } from '@/components/common/search-field';
 import { ExportButton } from '@/components/exports/export-button';
 import { Button } from '@/components/ui/button';
-import { useDebouncedValue } from '@/hooks/common/use-debounced-value';
 import { usePermission } from '@/hooks/departments/use-department';
+import { useSearchText } from '@/hooks/search/use-search-text';
 import { useTrainingSessions } from '@/hooks/training/use-training';
 import { t } from '@/translations';
 
@@ -30,9 +30,8 @@ const CREATE_ACTION = {
 
 export function SessionsTab() {
   const canManage = usePermission('manage_training');
-  const [searchText, setSearchText] = useState('');
+  const { search, searchFieldProps } = useSearchText();
   const [filter, setFilter] = useState<TrainingCategory | 'all'>('all');
-  const search = useDebouncedValue(searchText.trim()) || undefined;
   const category = filter === 'all' ? undefined : filter;
   const query = useTrainingSessions({ search, category });
   const hasNoSessions = !search && !category && query.data?.length === 0;
@@ -47,8 +46,7 @@ export function SessionsTab() {
             <ContentColumn className="gap-3 pt-3">
               <SearchField
                 label={t('training.sessions.search')}
-                value={searchText}
-                onChange={setSearchText}
+                {...searchFieldProps}
                 accessory={<ExportButton list="training" filters={{ search, category }} />}
               />
               <FilterBar>

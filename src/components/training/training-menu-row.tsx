@@ -1,8 +1,6 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import { View } from 'react-native';
 
 import { DepartmentMenuRow } from '@/components/departments/department-menu-row';
-import { Badge } from '@/components/ui/badge';
 import { useCertificationCounts } from '@/hooks/certifications/use-certifications';
 import { useToday } from '@/hooks/departments/use-department';
 import { useRecentTrainingSessions } from '@/hooks/training/use-training';
@@ -24,22 +22,18 @@ export function TrainingMenuRow() {
           ? t('training.menu.lastSession', { date: formatShortDate(lastSession.date, today) })
           : t('training.menu.description')
       }
-      trailing={
-        <View className="items-end gap-1">
-          {expiredCount > 0 && (
-            <Badge
-              tone="danger"
-              label={t('certifications.expiredCount', { count: expiredCount })}
-            />
-          )}
-          {expiringCount > 0 && (
-            <Badge
-              tone="warning"
-              label={t('certifications.expiringCount', { count: expiringCount })}
-            />
-          )}
-        </View>
-      }
+      badges={[
+        {
+          count: expiredCount,
+          tone: 'danger',
+          label: t('certifications.expiredCount', { count: expiredCount }),
+        },
+        {
+          count: expiringCount,
+          tone: 'warning',
+          label: t('certifications.expiringCount', { count: expiringCount }),
+        },
+      ]}
     />
   );
 }

@@ -25,11 +25,11 @@ const INITIAL_STATE: WizardState = { step: 'file' };
 export type ImportWizard = ReturnType<typeof useImportWizard>;
 
 /** Takes an import from the choice of a file to its commit, one request at a time. */
-export function useImportWizard() {
+export function useImportWizard(initialEntityType: ImportEntityType) {
   const { client } = useDepartmentServices();
   const { commitImport } = useImportActions();
   const { file, uploadFraction, pickFile, uploadFile } = useSpreadsheetFile();
-  const [entityType, setEntityType] = useState<ImportEntityType>('incident');
+  const [entityType, setEntityType] = useState(initialEntityType);
   const [state, setState] = useState(INITIAL_STATE);
   const task = useMutation({ mutationFn: (runTask: () => Promise<unknown>) => runTask() });
 

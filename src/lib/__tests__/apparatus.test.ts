@@ -61,12 +61,10 @@ describe('listRecordableFields', () => {
   });
 
   test.each([
-    { closedAt: '2027-01-09T19:33:00Z', expectedCount: 4 },
-    { closedAt: '2027-01-09T19:31:00Z', expectedCount: 0 },
-  ])('returns $expectedCount fields for a close at $closedAt', ({ closedAt, expectedCount }) => {
-    expect(listRecordableFields({ closedAt }, EMPTY_TIMES, toEpochMs(NOW))).toHaveLength(
-      expectedCount,
-    );
+    { closedAt: '2027-01-09T19:33:00Z', expected: ['clearedAt'] },
+    { closedAt: '2027-01-09T19:31:00Z', expected: [] },
+  ])('returns $expected for a close at $closedAt', ({ closedAt, expected }) => {
+    expect(listRecordableFields({ closedAt }, EMPTY_TIMES, toEpochMs(NOW))).toEqual(expected);
   });
 });
 

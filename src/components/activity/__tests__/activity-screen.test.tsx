@@ -3,6 +3,7 @@ import { createTestDepartment, fillField, pressControl, renderApp } from '@test/
 import { screen } from '@testing-library/react-native';
 
 import { createNote } from '@/api/activity';
+import { updateMember } from '@/api/members';
 
 async function renderActivityLog() {
   const context = await createTestDepartment();
@@ -36,6 +37,18 @@ test("the member filter lists that member's entries until it is cleared", async 
   expect(screen.queryByText('Bridge closed')).toBeNull();
   await pressControl('Jo Lindqvist', 'checkbox');
   expect(screen.getByText('Bridge closed')).toBeVisible();
+});
+
+test('the member filter offers a deactivated member', async () => {
+  const { admin, phone } = await createTestDepartment();
+  const { member } = await createMember(admin, 'responder', { name: 'Gus Pellerin' });
+  await updateMember(admin.client, member.id, { active: false });
+  await phone.signIn(admin);
+  await renderApp(phone, '/activity');
+
+  await pressControl('Member');
+
+  expect(await screen.findByRole('radio', { name: /Gus Pellerin/ })).toBeVisible();
 });
 
 test('a date range without entries shows No results', async () => {

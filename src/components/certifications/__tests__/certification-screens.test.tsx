@@ -126,6 +126,24 @@ test('changing the holder after a lost response gives one certification', async 
   ]);
 });
 
+test('a card that is repeated for another member needs only the new holder', async () => {
+  const { admin, phone } = await createAdminContext();
+  const { member } = await createMember(admin, 'responder');
+  await renderApp(phone, '/certifications/new');
+  await fillRequiredFields();
+  await pressControl('2 years', 'radio');
+
+  await pressControl('Save and add for another member');
+  await chooseHolder(/Test responder/);
+  await pressControl('Save certification');
+
+  for (const memberId of [admin.member.id, member.id]) {
+    expect((await fetchCertifications(admin.client, { memberId })).items).toMatchObject([
+      { name: 'EMT Basic', expiresOn: '2029-01-09' },
+    ]);
+  }
+});
+
 test('a holder without the permission cannot renew, edit or delete', async () => {
   const { admin, phone } = await createTestDepartment();
   const dispatcher = await createMember(admin, 'dispatcher');

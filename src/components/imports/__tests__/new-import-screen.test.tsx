@@ -109,3 +109,13 @@ test("confirming the exit after an edit deletes the phone's copy of the file", a
 
   expect(phone.files.listUris('cache')).toEqual([]);
 });
+
+test('an empty list starts an import of its own record type', async () => {
+  const { admin, phone } = await createTestDepartment();
+  await phone.signIn(admin);
+  await renderApp(phone, '/apparatus');
+
+  await pressControl('Import a spreadsheet');
+
+  expect(screen.getByRole('radio', { name: /^Apparatus/ })).toBeChecked();
+});

@@ -1,5 +1,5 @@
 import { createMember } from '@dev/api-users';
-import { addOccupancy, addPrePlan, HAZARDS } from '@test/occupancy-records';
+import { addInspection, addOccupancy, addPrePlan, HAZARDS } from '@test/occupancy-records';
 import {
   advanceTime,
   createTestDepartment,
@@ -72,12 +72,23 @@ test('an offline search finds a stored pre-plan and opens it', async () => {
   await renderApp(phone, '/occupancies');
   phone.setConnected(false);
 
-  await fillField('Search by address or name', 'alder');
+  await fillField('Address or name', 'alder');
   await advanceTime(DEBOUNCE_MS);
   expect(screen.queryByText('15 Mill Road')).toBeNull();
   await pressControl(/418 Alder Street/);
 
   expect(screen.getByText(HAZARDS)).toBeVisible();
+});
+
+test('an occupancy under Follow-up due opens at its follow-up', async () => {
+  const { admin, phone, id } = await createDepartmentWithOccupancy();
+  await addInspection(admin, id);
+  await renderApp(phone, '/occupancies');
+
+  await pressControl(/^Follow-up due/, 'radio');
+  await pressControl(/418 Alder Street/);
+
+  expect(await screen.findByText('Start follow-up')).toBeVisible();
 });
 
 describe('address suggestions', () => {

@@ -97,7 +97,7 @@ test('a search without a match shows No results', async () => {
   await recordSession(admin);
   await renderApp(phone, '/training');
 
-  await fillField('Search topic or instructor', 'pump');
+  await fillField('Topic or instructor', 'pump');
   await advanceTime(500);
 
   expect(await screen.findByText('No results')).toBeVisible();

@@ -3,11 +3,7 @@ import Car from 'lucide-react-native/icons/car';
 import Ship from 'lucide-react-native/icons/ship';
 import Truck from 'lucide-react-native/icons/truck';
 
-import type { Apparatus } from '@/api/schema';
-import { Badge } from '@/components/ui/badge';
 import { IconTile } from '@/components/ui/icon-tile';
-import { APPARATUS_STATUS_TONES } from '@/lib/apparatus';
-import { t } from '@/translations';
 
 // `kind` is free text, so the icon follows the words that departments commonly use.
 const KIND_ICONS = [
@@ -18,10 +14,4 @@ const KIND_ICONS = [
 
 export function ApparatusIcon({ kind }: { kind: string }) {
   return <IconTile icon={KIND_ICONS.find(({ pattern }) => pattern.test(kind))?.icon ?? Truck} />;
-}
-
-export function ApparatusStatusBadge({ apparatus }: { apparatus: Apparatus }) {
-  const { status, removedAt } = apparatus;
-  if (removedAt) return <Badge label={t('apparatus.removed')} />;
-  return <Badge tone={APPARATUS_STATUS_TONES[status]} label={t(`apparatus.statuses.${status}`)} />;
 }

@@ -5,8 +5,20 @@ use std::ops::Range;
 
 use chrono::{DateTime, Datelike, Days, FixedOffset, NaiveDate, NaiveDateTime, TimeDelta, Utc};
 use jiff::Timestamp;
-use serde::Deserialize;
+use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
+
+/// The years 2015 to 2044, in seconds since the epoch. No supported phone has older zone rules.
+const OFFSET_PERIOD_SECONDS: Range<i64> = 1_420_070_400..2_366_841_600;
+
+/// A half-open range of instants in which a time zone has one offset from UTC.
+#[derive(Debug, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct UtcOffsetPeriod {
+    pub starts_at: DateTime<Utc>,
+    pub ends_at: DateTime<Utc>,
+    pub offset_seconds: i32,
+}
 
 /// An IANA time zone name, such as `America/Chicago`.
 #[derive(Clone, Debug, Deserialize, ToSchema)]
@@ -50,8 +62,7 @@ impl TimeZone {
         let start = jiff::civil::date(date.year() as i16, date.month() as i8, date.day() as i8)
             .to_zoned_datetime(self.0.clone())
             .expect("date is within SUPPORTED_YEARS");
-        DateTime::from_timestamp(start.timestamp().as_second(), 0)
-            .expect("chrono's range contains jiff's")
+        convert_seconds(start.timestamp().as_second())
     }
 
     /// Returns the instants at which clocks show `local_time`, in order: none in the hour that a
@@ -65,10 +76,34 @@ impl TimeZone {
         instants
     }
 
+    /// Returns the zone's rules within `OFFSET_PERIOD_SECONDS`, as consecutive periods.
+    pub fn list_offset_periods(&self) -> Vec<UtcOffsetPeriod> {
+        let Range { start, end } = OFFSET_PERIOD_SECONDS;
+        let transitions = self
+            .0
+            .following(convert_instant(convert_seconds(start)))
+            .map(|transition| transition.timestamp().as_second())
+            .take_while(|&seconds| seconds < end);
+        let bounds: Vec<_> =
+            [start].into_iter().chain(transitions).chain([end]).map(convert_seconds).collect();
+        bounds
+            .windows(2)
+            .map(|pair| UtcOffsetPeriod {
+                starts_at: pair[0],
+                ends_at: pair[1],
+                offset_seconds: self.0.to_offset(convert_instant(pair[0])).seconds(),
+            })
+            .collect()
+    }
+
     /// Returns the half-open range of instants that covers the dates `from` to `to`, inclusive.
     pub fn to_instant_range(&self, from: NaiveDate, to: NaiveDate) -> Range<DateTime<Utc>> {
         self.get_start_of_day(from)..self.get_start_of_day(to + Days::new(1))
     }
+}
+
+fn convert_seconds(epoch_seconds: i64) -> DateTime<Utc> {
+    DateTime::from_timestamp(epoch_seconds, 0).expect("chrono's range contains jiff's")
 }
 
 fn convert_instant(instant: DateTime<Utc>) -> Timestamp {
@@ -108,6 +143,24 @@ mod tests {
         let start = zone.get_start_of_day("2025-09-07".parse().unwrap());
 
         assert_eq!(zone.to_local_time(start).to_rfc3339(), "2025-09-07T01:00:00-03:00");
+    }
+
+    #[test]
+    fn offset_period_runs_from_one_clock_change_to_the_next() {
+        let periods = parse_zone("America/Chicago").list_offset_periods();
+
+        let summer = periods.iter().find(|period| period.starts_at.year() == 2027).unwrap();
+
+        assert_eq!(summer.starts_at.to_rfc3339(), "2027-03-14T08:00:00+00:00");
+        assert_eq!(summer.ends_at.to_rfc3339(), "2027-11-07T07:00:00+00:00");
+        assert_eq!(summer.offset_seconds, -5 * 3600);
+    }
+
+    #[test]
+    fn last_offset_period_of_vancouver_starts_in_2026() {
+        let last = parse_zone("America/Vancouver").list_offset_periods().pop().unwrap();
+
+        assert_eq!((last.starts_at.year(), last.offset_seconds), (2026, -7 * 3600));
     }
 
     #[test]

@@ -51,6 +51,7 @@ export function addAccountRoutes(router: FakeRouter) {
           department: department.record,
           member,
           permissions: ROLE_PERMISSIONS[member.role],
+          utcOffsets: [],
         })),
     );
     return buildPage(memberships, query);

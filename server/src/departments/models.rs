@@ -8,7 +8,7 @@ use crate::database::impl_text_column;
 use crate::members::Permission;
 use crate::members::models::Member;
 use crate::neris::models::NerisSettings;
-use crate::time_zone::TimeZone;
+use crate::time_zone::{TimeZone, UtcOffsetPeriod};
 use crate::values::RequiredShortText;
 
 #[derive(Clone, Copy, Debug, PartialEq, Serialize, Deserialize, ToSchema, Encode, Decode)]
@@ -36,10 +36,13 @@ pub struct Department {
 
 /// A user's member record in one department, with the permissions of its role.
 #[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
 pub struct Membership {
     pub department: Department,
     pub member: Member,
     pub permissions: Vec<Permission>,
+    /// The rules of the department's time zone from 2015 to 2044. A phone's own can be outdated.
+    pub utc_offsets: Vec<UtcOffsetPeriod>,
 }
 
 #[derive(Deserialize, ToSchema)]

@@ -3,9 +3,10 @@ use sqlx::MySqlConnection;
 use uuid::Uuid;
 
 use super::models::{Department, DepartmentType, Membership};
-use crate::http::{ApiResult, Page, PageQuery};
+use crate::http::{ApiError, ApiResult, Page, PageQuery};
 use crate::members::queries::get_member;
 use crate::neris::models::NerisSettings;
+use crate::time_zone::TimeZone;
 
 struct DepartmentRow {
     id: Uuid,
@@ -127,7 +128,10 @@ pub async fn list_memberships(
         let department = get_department(connection, key.department_id).await?;
         let member = get_member(connection, key.department_id, key.id).await?;
         let permissions = member.role.permissions().to_vec();
-        items.push(Membership { department, member, permissions });
+        let utc_offsets = TimeZone::try_from(department.time_zone.clone())
+            .map_err(ApiError::internal)?
+            .list_offset_periods();
+        items.push(Membership { department, member, permissions, utc_offsets });
     }
     Ok(Page { items, next_cursor: keys.next_cursor })
 }

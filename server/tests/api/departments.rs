@@ -24,6 +24,22 @@ async fn creator_becomes_admin() {
 }
 
 #[tokio::test]
+async fn membership_lists_the_utc_offsets_of_the_time_zone() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+    let body = json!({ "timeZone": "Asia/Kolkata" });
+    patch_department(&admin, &admin.department_id, body).await.expect_success();
+
+    let memberships = admin.get("/memberships").await.expect_success();
+
+    let expected = json!([{
+        "startsAt": "2015-01-01T00:00:00Z",
+        "endsAt": "2045-01-01T00:00:00Z",
+        "offsetSeconds": 19_800,
+    }]);
+    assert_eq!(memberships["items"][0]["utcOffsets"], expected);
+}
+
+#[tokio::test]
 async fn create_department_records_an_activity_entry() {
     let (app, admin) = TestApp::start_with_admin().await;
 

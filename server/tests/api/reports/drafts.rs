@@ -41,6 +41,21 @@ async fn repeated_create_does_not_reveal_the_report_to_another_member() {
 }
 
 #[tokio::test]
+async fn draft_keeps_times_outside_1970_to_2038() {
+    let draft = Draft::start().await;
+    let times = json!({
+        "dispatchedAt": "1965-06-01T14:30:00Z",
+        "enRouteAt": "1965-06-01T14:34:00Z",
+        "onSceneAt": "2040-06-01T14:40:00Z",
+        "clearedAt": "2040-06-01T16:00:00Z",
+    });
+
+    let saved = draft.save_content(times.clone()).await.expect_success();
+
+    assert_eq!(merge_json(saved.clone(), times), saved);
+}
+
+#[tokio::test]
 async fn draft_saves_content_that_submit_would_reject() {
     let draft = Draft::start().await;
     let content = json!({"narrative": "Fire", "enRouteAt": "2027-01-09T14:34:00Z", "onSceneAt": "2027-01-09T14:30:00Z"});

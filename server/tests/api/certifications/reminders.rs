@@ -9,9 +9,14 @@ use crate::account::verify_email;
 use crate::members::deactivate_member;
 use crate::support::*;
 
+async fn request_and_verify_email(app: &TestApp, member: &Client) {
+    member.post("/account/email/resend", json!({})).await.expect_success();
+    verify_email(app, member).await;
+}
+
 async fn create_verified_member(app: &TestApp, admin: &Client, role: &str) -> Client {
     let member = app.create_member(admin, role).await;
-    verify_email(app, &member).await;
+    request_and_verify_email(app, &member).await;
     member
 }
 
@@ -134,7 +139,7 @@ async fn failure_for_one_recipient_neither_blocks_nor_repeats_another() {
 #[tokio::test]
 async fn unverified_deactivated_and_unrelated_members_get_no_digest() {
     let (app, admin) = TestApp::start_with_admin().await;
-    verify_email(&app, &admin).await;
+    request_and_verify_email(&app, &admin).await;
     let unverified_holder = app.create_member(&admin, "responder").await;
     let deactivated_officer = create_verified_member(&app, &admin, "training_officer").await;
     deactivate_member(&admin, &deactivated_officer.member_id).await;

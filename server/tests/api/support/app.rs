@@ -1,8 +1,9 @@
 use std::collections::HashMap;
 use std::net::SocketAddr;
-use std::sync::Arc;
+use std::sync::{Arc, LazyLock};
 
 use actix_web::web::Data;
+use argon2::{Argon2, PasswordHasher};
 use serde_json::{Value, json};
 use sqlx::{Executor, MySqlPool};
 use tempfile::TempDir;
@@ -19,6 +20,10 @@ use super::clock::FakeClock;
 use super::database::TestDatabase;
 
 pub const TEST_PASSWORD: &str = "correct horse battery";
+
+static TEST_PASSWORD_HASH: LazyLock<String> = LazyLock::new(|| {
+    Argon2::default().hash_password(TEST_PASSWORD.as_bytes()).unwrap().to_string()
+});
 
 pub struct TestApp {
     pub address: SocketAddr,
@@ -123,11 +128,32 @@ impl TestApp {
         }
     }
 
+    /// Signs up, which also sends a verification mail.
     pub async fn create_user(&self, name: &str) -> Client {
         let email = format!("{}@example.org", Uuid::now_v7());
         let body = json!({"email": email, "password": TEST_PASSWORD, "name": name});
         let response = self.create_anonymous_client().post("/auth/signup", body).await;
         self.create_session_client(&response.expect_success())
+    }
+
+    /// Stores a user and a session directly, because a sign-up spends most of its time hashing.
+    async fn insert_user(&self, name: &str) -> Client {
+        let (user_id, session_id, now) = (Uuid::now_v7(), Uuid::now_v7(), self.state.clock.now());
+        let email = format!("{user_id}@example.org");
+        let insert_user = sqlx::query(
+            "INSERT INTO users (id, email, name, password_hash, created_at) VALUES (?, ?, ?, ?, ?)",
+        );
+        let insert_session = sqlx::query(
+            "INSERT INTO sessions (id, user_id, refresh_generation, created_at, refreshed_at)
+             VALUES (?, ?, 0, ?, ?)",
+        );
+        for query in [
+            insert_user.bind(user_id).bind(&email).bind(name).bind(&*TEST_PASSWORD_HASH).bind(now),
+            insert_session.bind(session_id).bind(user_id).bind(now).bind(now),
+        ] {
+            query.execute(&self.state.pool).await.unwrap();
+        }
+        Client { session_id: Some(session_id), email, ..self.create_anonymous_client() }
     }
 
     pub async fn create_admin(&self) -> Client {
@@ -136,7 +162,7 @@ impl TestApp {
 
     /// Creates a department and returns its admin.
     pub async fn create_admin_in_zone(&self, time_zone: &str) -> Client {
-        let user = self.create_user("Test Admin").await;
+        let user = self.insert_user("Test Admin").await;
         let body = json!({"name": "Test Fire", "type": "volunteer", "timeZone": time_zone});
         let department = user.post("/departments", body).await.expect_success();
         let memberships = user.get("/memberships").await.expect_success();
@@ -149,7 +175,7 @@ impl TestApp {
     }
 
     pub async fn create_named_member(&self, admin: &Client, role: &str, name: &str) -> Client {
-        let user = self.create_user(name).await;
+        let user = self.insert_user(name).await;
         let invite = admin
             .post("/invites", json!({"email": user.email, "role": role}))
             .await

@@ -40,6 +40,10 @@ impl TestDatabase {
             std::env::var("DATABASE_URL").expect("DATABASE_URL must be set").parse().unwrap();
         let prefix = format!("{}_test", url.path().trim_start_matches('/'));
         url.set_path("");
+        // Unoptimized TLS is slow. The end-to-end tests use it where the database offers it.
+        if url.query().is_none() {
+            url.set_query(Some("ssl-mode=disabled"));
+        }
         let mut connection = MySqlConnection::connect(url.as_str()).await.unwrap();
 
         for name in (0..).map(|index: u32| format!("{prefix}_{index}")) {

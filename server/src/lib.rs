@@ -1,5 +1,11 @@
 //! The Watchdesk HTTP API. Each domain module holds its routes, queries, models and rules.
 
+#![cfg_attr(not(test), warn(unused_crate_dependencies))]
+
+// Only `main.rs` uses these crates.
+use clap as _;
+use tracing_subscriber as _;
+
 pub mod application;
 pub mod clock;
 pub mod config;
@@ -15,6 +21,7 @@ mod activity;
 mod apparatus;
 mod auth;
 mod certifications;
+mod conflicts;
 mod csv_output;
 mod departments;
 mod equipment;

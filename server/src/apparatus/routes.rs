@@ -7,10 +7,10 @@ use super::lock::lock_apparatus;
 use super::models::{Apparatus, ApparatusFilter, CreateApparatusRequest, UpdateApparatusRequest};
 use super::{assignments, incident_use, list_queries, maintenance, queries, removal};
 use crate::activity::{ActivityAction, NewActivity, record_activity};
+use crate::conflicts::require_unique;
 use crate::database::is_duplicate_key;
 use crate::http::{
-    ApiError, ApiResult, Created, ETagJson, FieldError, FieldErrorCode, Json, Page, PageQuery,
-    Query, apply_change, apply_nullable_change,
+    ApiResult, Created, ETagJson, Json, Page, PageQuery, Query, apply_change, apply_nullable_change,
 };
 use crate::members::{CurrentMember, Permission};
 use crate::state::AppState;
@@ -46,11 +46,13 @@ async fn create_apparatus(
     validate_station_id(&mut transaction, member.department_id, request.station_id).await?;
     let result =
         queries::insert_apparatus(&mut transaction, member.department_id, id, &request).await;
-    if is_duplicate_key(&result) {
-        let stored = list_queries::find_apparatus(&mut transaction, &member, id, now).await?;
-        return stored.map(Created).ok_or_else(|| build_duplicate_error(&request.unit_number));
+    if is_duplicate_key(&result)
+        && let Some(stored) =
+            list_queries::find_apparatus(&mut transaction, &member, id, now).await?
+    {
+        return Ok(Created(stored));
     }
-    result?;
+    require_unique(result, "unitNumber", &*request.unit_number, "apparatus")?;
     let apparatus = list_queries::get_apparatus(&mut transaction, &member, id, now).await?;
     let activity = NewActivity::new(ActivityAction::ApparatusCreated, id, &apparatus.unit_number);
     record_activity(&mut transaction, member.as_actor(), activity, now).await?;
@@ -114,19 +116,11 @@ async fn update_apparatus(
     apply_nullable_change(&mut apparatus.station_id, request.station_id);
 
     let result = queries::update_apparatus(&mut transaction, &apparatus).await;
-    if is_duplicate_key(&result) {
-        return Err(build_duplicate_error(&apparatus.unit_number));
-    }
-    result?;
+    require_unique(result, "unitNumber", &apparatus.unit_number, "apparatus")?;
     let activity = NewActivity::new(ActivityAction::ApparatusUpdated, *id, &apparatus.unit_number);
     record_activity(&mut transaction, member.as_actor(), activity, now).await?;
     let apparatus = list_queries::get_apparatus(&mut transaction, &member, *id, now).await?;
     transaction.commit().await?;
 
     Ok(Json(apparatus))
-}
-
-fn build_duplicate_error(unit_number: &str) -> ApiError {
-    let message = format!("({unit_number:?}) belongs to another apparatus of this department");
-    FieldError::new("unitNumber", FieldErrorCode::Duplicate, message).into()
 }

@@ -6,8 +6,8 @@ use super::expiry::validate_expiry_date;
 use super::models::{Certification, RenewCertificationRequest};
 use super::queries::{self, NewCertification};
 use crate::activity::{ActivityAction, record_activity};
-use crate::database::is_duplicate_key;
-use crate::http::{ApiError, ApiResult, Created, ErrorCode, FieldError, FieldErrorCode, Json};
+use crate::conflicts::require_unique;
+use crate::http::{ApiError, ApiResult, Created, ErrorCode, Json};
 use crate::members::{CurrentMember, Permission};
 use crate::state::AppState;
 
@@ -43,11 +43,7 @@ pub async fn renew_certification(
 
     let result =
         queries::insert_certifications(&mut transaction, member.department_id, [&renewal]).await;
-    if is_duplicate_key(&result) {
-        let message = format!("({}) is the id of an existing certification", renewal.id);
-        return Err(FieldError::new("id", FieldErrorCode::Duplicate, message).into());
-    }
-    result?;
+    require_unique(result, "id", renewal.id, "certification")?;
     queries::replace_photo(&mut transaction, &member, renewal.id, photo_key, now).await?;
     previous.superseded_by_id = Some(renewal.id);
     queries::update_certification(&mut transaction, member.department_id, &previous).await?;

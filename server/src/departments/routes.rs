@@ -71,7 +71,7 @@ async fn update_department(
 ) -> ApiResult<Json<Department>> {
     member.require_permission(Permission::ManageDepartment)?;
     if *id != member.department_id {
-        return Err(ApiError::not_found("profile", id));
+        return Err(ApiError::not_found("department profile", id));
     }
 
     let mut transaction = state.pool.begin().await?;

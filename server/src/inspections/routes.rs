@@ -14,10 +14,9 @@ use super::notice::print_inspection;
 use super::queries;
 use super::validation::validate_inspection;
 use crate::activity::{ActivityAction, NewActivity, record_activity};
-use crate::database::is_duplicate_key;
+use crate::conflicts::require_unique;
 use crate::http::{
-    ApiError, ApiResult, Created, ETagJson, ErrorCode, FieldError, FieldErrorCode, Json, Page,
-    PageQuery, Query,
+    ApiError, ApiResult, Created, ETagJson, ErrorCode, Json, Page, PageQuery, Query,
 };
 use crate::media::references::{MediaOwner, MediaOwnerType, replace_media_references};
 use crate::members::CurrentMember;
@@ -62,11 +61,7 @@ async fn create_inspection(
         validate_inspection(&mut transaction, &occupancy, &links, &content).await?;
         let result =
             queries::insert_inspection(&mut transaction, &member, id, &links, &content, now).await;
-        if is_duplicate_key(&result) {
-            let message = format!("({id}) belongs to another occupancy's inspection");
-            return Err(FieldError::new("id", FieldErrorCode::Duplicate, message).into());
-        }
-        result?;
+        require_unique(result, "id", id, "inspection")?;
         replace_photos(&mut transaction, &member, id, &content.photo_keys, now).await?;
         update_open_follow_ups(&mut transaction, &occupancy).await?;
         let activity = NewActivity::new(ActivityAction::InspectionRecorded, id, &occupancy.name);

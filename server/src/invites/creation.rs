@@ -7,8 +7,8 @@ use super::member_invites::revoke_member_invites;
 use super::models::Invite;
 use super::queries::insert_invite;
 use crate::activity::{ActivityAction, Actor, record_activity};
-use crate::database::is_duplicate_key;
-use crate::http::{ApiResult, FieldError, FieldErrorCode};
+use crate::conflicts::require_unique;
+use crate::http::ApiResult;
 use crate::members::models::Role;
 use crate::rate_limits::{RateLimit, Subject, count_attempt};
 
@@ -49,11 +49,7 @@ pub async fn issue_invite(
         used_at: None,
     };
     let result = insert_invite(connection, &invite).await;
-    if is_duplicate_key(&result) {
-        let message = format!("({id}) belongs to a revoked invite");
-        return Err(FieldError::new("id", FieldErrorCode::Duplicate, message).into());
-    }
-    result?;
+    require_unique(result, "id", id, "invite")?;
     let activity = invite.build_activity(ActivityAction::InviteCreated);
     record_activity(connection, inviter, activity, now).await?;
     Ok(invite)

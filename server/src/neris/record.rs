@@ -4,12 +4,15 @@ use std::collections::BTreeSet;
 use std::sync::LazyLock;
 
 use chrono::{DateTime, Utc};
+use sqlx::MySqlConnection;
+use uuid::Uuid;
 
 use super::address::parse_address;
 use super::catalog::{NerisPart, list_needed_parts};
 use super::checklist::build_checklist;
 use super::models::{NerisPrefill, NerisSettings};
 use super::section::{NerisLocation, NerisSection};
+use crate::departments::queries::get_department;
 use crate::reports::models::Report;
 
 static EMPTY_SECTION: LazyLock<NerisSection> = LazyLock::new(NerisSection::default);
@@ -39,12 +42,18 @@ impl<'a> NerisRecord<'a> {
     }
 }
 
-/// Sets the prefill and the checklist of `report`, or clears them if there are no `settings`.
-pub fn apply_neris_settings(mut report: Report, settings: Option<&NerisSettings>) -> Report {
+/// Sets the prefill and the checklist of `report`, or clears them while NERIS is disabled.
+pub async fn apply_neris_settings(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+    mut report: Report,
+) -> sqlx::Result<Report> {
+    let department = get_department(connection, department_id).await?;
+    let settings = department.neris.as_ref();
     report.neris_prefill = settings.map(|settings| resolve_prefill(&report, settings));
     report.neris_checklist =
         settings.map(|settings| build_checklist(&NerisRecord::new(&report, settings)));
-    report
+    Ok(report)
 }
 
 /// A revision keeps the prefill that it was approved with, so a new default city cannot move it.

@@ -5,7 +5,7 @@ use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
 use super::nfpa::NfpaRating;
-use crate::http::{ApiError, ApiResult, ErrorCode, apply_change, apply_nullable_change};
+use crate::http::{apply_change, apply_nullable_change};
 use crate::occupancies::models::OccupancyContent;
 use crate::values::{LongText, RequiredShortText, ShortText};
 
@@ -91,17 +91,6 @@ pub struct PrePlanFilter {
 pub struct DeletePrePlanQuery {
     /// The version that the member saw.
     pub version: u32,
-}
-
-impl PrePlan {
-    pub fn require_version(&self, version: u32) -> ApiResult<()> {
-        if version != self.version {
-            let detail =
-                format!("version ({version}) must equal the stored version ({})", self.version);
-            return Err(ApiError::new(ErrorCode::VersionConflict, detail));
-        }
-        Ok(())
-    }
 }
 
 impl CreatePrePlanRequest {

@@ -12,10 +12,9 @@ use super::models::{
 use super::queries;
 use super::sync::{list_pre_plan_changes, record_pre_plan_change};
 use crate::activity::{ActivityAction, record_activity};
-use crate::database::is_duplicate_key;
+use crate::conflicts::{require_unique, require_version};
 use crate::http::{
-    ApiError, ApiResult, Created, ETagJson, ErrorCode, FieldError, FieldErrorCode, Json, Page,
-    PageQuery, Query,
+    ApiError, ApiResult, Created, ETagJson, ErrorCode, Json, Page, PageQuery, Query,
 };
 use crate::media::references::{
     MediaOwner, MediaOwnerType, delete_media_references, replace_media_references,
@@ -66,11 +65,7 @@ async fn create_pre_plan(
     let now = state.clock.now();
     let result =
         queries::insert_pre_plan(&mut transaction, &member, id, occupancy.id, &content, now).await;
-    if is_duplicate_key(&result) {
-        let message = format!("({id}) belongs to another occupancy's pre-plan");
-        return Err(FieldError::new("id", FieldErrorCode::Duplicate, message).into());
-    }
-    result?;
+    require_unique(result, "id", id, "pre-plan")?;
     set_has_pre_plan(&mut transaction, &occupancy, true).await?;
     let saved = complete_save(&mut transaction, &member, &occupancy, id, &content, now).await?;
     transaction.commit().await?;
@@ -129,7 +124,7 @@ async fn update_pre_plan(
     if content == stored.content {
         return Ok(Json(stored));
     }
-    stored.require_version(version)?;
+    require_version(version, stored.version)?;
 
     let now = state.clock.now();
     queries::update_pre_plan(&mut transaction, &member, *id, &content, now).await?;
@@ -151,7 +146,7 @@ async fn delete_pre_plan(
     let mut transaction = state.pool.begin().await?;
     let (occupancy, stored) =
         queries::lock_pre_plan(&mut transaction, member.department_id, *id).await?;
-    stored.require_version(query.version)?;
+    require_version(query.version, stored.version)?;
 
     let now = state.clock.now();
     let owner = MediaOwner::new(MediaOwnerType::PrePlan, *id);

@@ -69,13 +69,4 @@ impl Report {
     pub fn is_repeated_transition(&self, status: ReportStatus, version: u32) -> bool {
         self.status == status && (self.version - 1..=self.version).contains(&version)
     }
-
-    pub fn require_version(&self, version: u32) -> ApiResult<()> {
-        if version == self.version {
-            return Ok(());
-        }
-        let detail =
-            format!("version ({version}) must equal the stored version ({})", self.version);
-        Err(ApiError::new(ErrorCode::VersionConflict, detail))
-    }
 }

@@ -10,7 +10,6 @@ use super::models::{
     ReportStatus, ReportSummary,
 };
 use super::revisions::get_revision;
-use crate::departments::queries::get_department;
 use crate::http::{ApiError, ApiResult};
 use crate::incidents::models::IncidentType;
 use crate::incidents::numbering::IncidentNumber;
@@ -117,10 +116,7 @@ pub(super) async fn get_current_report(
         neris_prefill: None,
         updated_at: row.updated_at,
     };
-    Ok(apply_neris_settings(
-        report,
-        get_department(connection, department_id).await?.neris.as_ref(),
-    ))
+    Ok(apply_neris_settings(connection, department_id, report).await?)
 }
 
 async fn get_report_member(

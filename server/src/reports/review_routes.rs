@@ -11,6 +11,7 @@ use super::requests::{
 };
 use super::validation::validate_for_submission;
 use crate::activity::{ActivityAction, NewActivity};
+use crate::conflicts::require_version;
 use crate::http::{ApiError, ApiResult, ErrorCode, Json};
 use crate::members::{CurrentMember, Permission};
 use crate::state::AppState;
@@ -33,7 +34,7 @@ pub async fn submit_report(
     {
         return Ok(Json(report));
     }
-    report.require_version(request.version)?;
+    require_version(request.version, report.version)?;
     report.require_editable()?;
     incident.require_not_voided()?;
     validate_for_submission(&report.content)?;
@@ -61,7 +62,7 @@ pub async fn approve_report(
     if report.is_repeated_transition(ReportStatus::Approved, request.version) {
         return Ok(Json(report));
     }
-    report.require_version(request.version)?;
+    require_version(request.version, report.version)?;
     report.require_status(ReportStatus::Submitted, ErrorCode::ReportNotSubmitted)?;
     incident.require_not_voided()?;
     if incident.closed_at.is_none() {
@@ -100,7 +101,7 @@ pub async fn return_report(
     {
         return Ok(Json(report));
     }
-    report.require_version(request.version)?;
+    require_version(request.version, report.version)?;
     report.require_status(ReportStatus::Submitted, ErrorCode::ReportNotSubmitted)?;
 
     let now = state.clock.now();
@@ -135,7 +136,7 @@ pub async fn amend_report(
     {
         return Ok(Json(report));
     }
-    report.require_version(request.version)?;
+    require_version(request.version, report.version)?;
     report.require_status(ReportStatus::Approved, ErrorCode::ReportNotApproved)?;
 
     let now = state.clock.now();

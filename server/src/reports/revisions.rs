@@ -6,7 +6,6 @@ use sqlx::types::Json;
 use uuid::Uuid;
 
 use super::models::{Report, ReportRevision};
-use crate::departments::queries::get_department;
 use crate::http::{ApiError, ApiResult, ErrorCode, Page, PageQuery};
 use crate::incidents::lock::LockedIncident;
 use crate::media::references::{MediaOwner, MediaOwnerType, copy_media_references};
@@ -52,10 +51,7 @@ pub(super) async fn get_revision(
     .fetch_optional(&mut *connection)
     .await?
     .ok_or_else(|| ApiError::not_found("revision", format!("{number} of report {report_id}")))?;
-    Ok(apply_neris_settings(
-        report,
-        get_department(connection, department_id).await?.neris.as_ref(),
-    ))
+    Ok(apply_neris_settings(connection, department_id, report).await?)
 }
 
 pub(super) async fn list_revisions(

@@ -15,7 +15,7 @@ use super::write_queries::{
 use super::{list_routes, print, queries, review_routes, revision_routes};
 use crate::activity::{ActivityAction, NewActivity, record_activity, record_throttled_activity};
 use crate::apparatus::queries::validate_apparatus_ids;
-use crate::database::is_duplicate_key;
+use crate::conflicts::{require_unique, require_version};
 use crate::http::{
     ApiError, ApiResult, Created, ETagJson, ErrorCode, FieldError, FieldErrorCode, Json,
 };
@@ -72,11 +72,7 @@ async fn create_report(
         None => {
             incident.require_not_voided()?;
             let result = insert_report(&mut transaction, &incident, id, member.id, now).await;
-            if is_duplicate_key(&result) {
-                let message = format!("({id}) belongs to another incident's report");
-                return Err(FieldError::new("id", FieldErrorCode::Duplicate, message).into());
-            }
-            result?;
+            require_unique(result, "id", id, "report")?;
             let activity = NewActivity::new(ActivityAction::ReportStarted, id, incident.number);
             record_activity(&mut transaction, member.as_actor(), activity, now).await?;
         }
@@ -121,7 +117,7 @@ async fn save_report(
         return Ok(Json(report));
     }
     report.require_editable()?;
-    report.require_version(version)?;
+    require_version(version, report.version)?;
 
     let now = state.clock.now();
     let ReportContent { personnel_ids, apparatus_ids, photo_keys, .. } = &content;
@@ -159,7 +155,7 @@ async fn reassign_report(
         return Ok(Json(report));
     }
     report.require_editable()?;
-    report.require_version(request.version)?;
+    require_version(request.version, report.version)?;
 
     validate_member_ids(&mut transaction, department_id, "authorId", &[author_id].into()).await?;
     let author = get_member(&mut transaction, department_id, author_id).await?;
@@ -190,7 +186,7 @@ async fn discard_report(
     report.require_editor(&member)?;
     require_no_revisions(&mut transaction, &incident).await?;
     report.require_editable()?;
-    report.require_version(request.version)?;
+    require_version(request.version, report.version)?;
 
     let now = state.clock.now();
     let owner = MediaOwner::new(MediaOwnerType::Report, *id);

@@ -6,10 +6,9 @@ use uuid::Uuid;
 use super::models::{CreateStationRequest, Station, UpdateStationRequest};
 use super::queries;
 use crate::activity::{ActivityAction, record_activity};
+use crate::conflicts::require_unique;
 use crate::database::is_duplicate_key;
-use crate::http::{
-    ApiResult, Created, ETagJson, FieldError, FieldErrorCode, Json, Page, PageQuery, Query,
-};
+use crate::http::{ApiResult, Created, ETagJson, Json, Page, PageQuery, Query};
 use crate::members::{CurrentMember, Permission};
 use crate::state::AppState;
 
@@ -41,7 +40,7 @@ async fn create_station(
     {
         return Ok(Created(stored));
     }
-    require_unique_name(result, &station)?;
+    require_unique(result, "name", &station.name, "station")?;
     let activity = station.build_activity(ActivityAction::StationCreated);
     record_activity(&mut transaction, member.as_actor(), activity, state.clock.now()).await?;
     transaction.commit().await?;
@@ -78,7 +77,8 @@ async fn update_station(
         && *name != station.name
     {
         let previous_name = std::mem::replace(&mut station.name, name.into());
-        require_unique_name(queries::update_station(&mut transaction, &station).await, &station)?;
+        let result = queries::update_station(&mut transaction, &station).await;
+        require_unique(result, "name", &station.name, "station")?;
         let activity =
             station.build_activity(ActivityAction::StationUpdated).with_subject(previous_name);
         record_activity(&mut transaction, member.as_actor(), activity, state.clock.now()).await?;
@@ -108,12 +108,4 @@ async fn delete_station(
     transaction.commit().await?;
 
     Ok(HttpResponse::NoContent().finish())
-}
-
-fn require_unique_name(result: sqlx::Result<()>, station: &Station) -> ApiResult<()> {
-    if is_duplicate_key(&result) {
-        let message = format!("({}) belongs to another station", station.name);
-        return Err(FieldError::new("name", FieldErrorCode::Duplicate, message).into());
-    }
-    Ok(result?)
 }

@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use super::models::{CreateEquipmentCheckRequest, EquipmentCheckResult};
 use crate::apparatus::models::ApparatusKey;
-use crate::database::is_duplicate_key;
+use crate::conflicts::require_unique;
 use crate::http::{ApiResult, FieldError, FieldErrorCode};
 
 pub struct NewCheck {
@@ -61,11 +61,9 @@ pub async fn insert_check_items(
         .await;
 
         let field = format!("items[{index}].itemId");
-        if is_duplicate_key(&result) {
-            let message = format!("({}) already has a result in this check", item.item_id);
-            return Err(FieldError::new(&field, FieldErrorCode::Duplicate, message).into());
-        }
-        if result?.rows_affected() == 0 {
+        if require_unique(result, &field, item.item_id, "result in this check")?.rows_affected()
+            == 0
+        {
             let message = format!("({}) is not an item of this apparatus", item.item_id);
             return Err(FieldError::new(&field, FieldErrorCode::UnknownReference, message).into());
         }

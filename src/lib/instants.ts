@@ -3,7 +3,7 @@
 import { t } from '@/translations';
 
 import { formatDate, formatShortDate } from './dates';
-import { resolveSupportedTimeZone } from './time-zones';
+import { getUtcOffsetMs } from './utc-offsets';
 
 /** An RFC 3339 string, or milliseconds since the epoch. */
 export type Instant = string | number;
@@ -13,28 +13,10 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-// Constructing a formatter is far slower than using one.
-const formattersByZone = new Map<string, Intl.DateTimeFormat>();
-
-function getFormatter(timeZone: string): Intl.DateTimeFormat {
-  const formatter =
-    formattersByZone.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone: resolveSupportedTimeZone(timeZone),
-      hourCycle: 'h23',
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-    });
-  formattersByZone.set(timeZone, formatter);
-  return formatter;
-}
-
-function getZonedParts(instant: Instant, timeZone: string) {
-  const parts = getFormatter(timeZone).formatToParts(toEpochMs(instant));
-  return Object.fromEntries(parts.map(({ type, value }) => [type, value]));
+/** Returns `YYYY-MM-DDTHH:mm`. */
+function toWallClockTime(instant: Instant, timeZone: string): string {
+  const epochMs = toEpochMs(instant);
+  return new Date(epochMs + getUtcOffsetMs(epochMs, timeZone)).toISOString().slice(0, 16);
 }
 
 export function toEpochMs(instant: Instant): number {
@@ -46,15 +28,12 @@ export function truncateToMinute(instant: Instant): string {
 }
 
 export function toZonedDate(instant: Instant, timeZone: string): string {
-  const { year, month, day } = getZonedParts(instant, timeZone);
-  return `${year}-${month}-${day}`;
+  return toWallClockTime(instant, timeZone).slice(0, 10);
 }
 
 /** Returns 24-hour time, such as `14:32`. */
 export function formatTime(instant: Instant, timeZone: string): string {
-  const { hour, minute } = getZonedParts(instant, timeZone);
-  // Hermes on Android formats `h23` with the pattern `kk`, in which the first hour is 24.
-  return `${hour === '24' ? '00' : hour}:${minute}`;
+  return toWallClockTime(instant, timeZone).slice(11);
 }
 
 export function formatDateTime(instant: Instant, timeZone: string): string {

@@ -3,6 +3,7 @@ import { type ApiClientOptions, createApiClient } from '@/api/client';
 import type { Membership } from '@/api/schema';
 import { ApiError } from '@/lib/errors';
 import { createDepartmentSelectionStore } from '@/stores/department-selection';
+import { deleteStoredQueries } from '@/stores/stored-queries';
 import { createSyncQueueStore } from '@/stores/sync-queue';
 
 import type { SessionCredentials } from './credentials';
@@ -10,8 +11,8 @@ import { createDepartmentServices, type DepartmentServices } from './department'
 import type { DeviceServices } from './device';
 import { createLocationSharing } from './location/location-sharing';
 import { deleteDownloads } from './media/media-downloads';
-import { watchDeactivations } from './membership-changes';
-import { createQueryCache, deleteStoredQueries } from './query-cache';
+import { watchMemberships } from './membership-changes';
+import { createQueryCache } from './query-cache';
 import { isMutationReady, sendMutation } from './sync/mutation-handlers';
 import { createSyncQueue } from './sync/sync-queue';
 
@@ -48,7 +49,7 @@ export function createAccountServices(
     departmentsById.forEach((department) => department.resumeWork());
   });
 
-  const stopWatchingDeactivations = watchDeactivations(
+  const stopWatchingMemberships = watchMemberships(
     queryCache.queryClient,
     MEMBERSHIPS_QUERY_KEY,
     closeDepartment,
@@ -86,7 +87,7 @@ export function createAccountServices(
   /** Deletes cached records. Drafts and queued mutations stay for the user's next sign-in. */
   function closeAccount() {
     removeRetryListener();
-    stopWatchingDeactivations();
+    stopWatchingMemberships();
     syncQueue.stopSending();
     locationSharing.stopSharing();
     credentials.revokeSession();

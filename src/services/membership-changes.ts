@@ -1,32 +1,38 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { Department, Membership } from '@/api/schema';
+import { registerUtcOffsets } from '@/lib/utc-offsets';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
+import { addQueryDataListener } from './query-listeners';
+
+function listActiveDepartments(memberships: Membership[] = []): Department[] {
+  return memberships.filter(({ member }) => member.active).map(({ department }) => department);
+}
+
+function registerTimeZones(memberships: Membership[] = []) {
+  for (const { department, utcOffsets } of memberships) {
+    registerUtcOffsets(department.timeZone, utcOffsets);
+  }
+}
+
 /**
- * Tells the member, and calls `onDeactivated`, when the memberships under `queryKey` stop listing
- * a department as active. Returns a function that unsubscribes.
+ * Keeps the time zone rules of the memberships under `queryKey` registered. When one stops being
+ * active, it tells the member and calls `onDeactivated`. Returns a function that unsubscribes.
  */
-export function watchDeactivations(
+export function watchMemberships(
   queryClient: QueryClient,
   queryKey: QueryKey,
   onDeactivated: (departmentId: string) => void,
 ) {
-  function listActiveDepartments(): Department[] {
-    const memberships = queryClient.getQueryData<Membership[]>(queryKey) ?? [];
-    return memberships.filter(({ member }) => member.active).map(({ department }) => department);
-  }
+  registerTimeZones(queryClient.getQueryData(queryKey));
 
-  let departments = listActiveDepartments();
-
-  return queryClient.getQueryCache().subscribe((event) => {
-    if (event.type !== 'updated' || event.action.type !== 'success') return;
-    const previousDepartments = departments;
-    departments = listActiveDepartments();
-
-    for (const { id, name } of previousDepartments) {
-      if (departments.some((department) => department.id === id)) continue;
+  return addQueryDataListener<Membership[]>(queryClient, queryKey, (memberships, previous) => {
+    registerTimeZones(memberships);
+    const activeIds = listActiveDepartments(memberships).map(({ id }) => id);
+    for (const { id, name } of listActiveDepartments(previous)) {
+      if (activeIds.includes(id)) continue;
       onDeactivated(id);
       showToast(t('departments.deactivated', { name }), 'danger');
     }

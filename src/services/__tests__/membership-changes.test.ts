@@ -9,6 +9,8 @@ import {
 } from '@test/render-app';
 import { act, screen } from '@testing-library/react-native';
 
+import { fetchMemberships } from '@/api/departments';
+import { formatTime } from '@/lib/instants';
 import { updateMember } from '@/api/members';
 import { POLL_INTERVAL_MS } from '@/hooks/common/use-polling';
 import { MINUTE_MS } from '@/lib/instants';
@@ -64,4 +66,23 @@ test("deactivation deletes that department's cached images only", async () => {
   await advanceTime(POLL_INTERVAL_MS);
 
   expect(phone.files.listUris('cache')).toEqual([`cache/${otherPath}`]);
+});
+
+test('times follow the UTC offsets of the membership', async () => {
+  const { server, phone, admin } = await createTestDepartment();
+  const [membership] = await fetchMemberships(admin.client);
+  const department = { ...membership.department, timeZone: 'America/Phoenix' };
+  const utcOffsets = [
+    { startsAt: '2015-01-01T00:00:00Z', endsAt: '2045-01-01T00:00:00Z', offsetSeconds: 3600 },
+  ];
+  server.interceptor = async ({ url }, forwardRequest) => ({
+    ...(await forwardRequest()),
+    ...(url === '/memberships' && {
+      data: { items: [{ ...membership, department, utcOffsets }], nextCursor: null },
+    }),
+  });
+
+  await phone.signIn(admin);
+
+  expect(formatTime('2027-01-09T20:32:00Z', department.timeZone)).toBe('21:32');
 });

@@ -32,6 +32,35 @@ test('a full cache evicts its oldest result and keeps a prefetch in flight', () 
   expect(queryClient.getQueryState([0])).toBeUndefined();
 });
 
+// 1.2 MB in UTF-8, so that two fit within the limit of 3 MB and three do not.
+const LARGE_TEXT = 'é'.repeat(600_000);
+
+const listStoredKeys = (storage) => storage.listKeys().map((key) => key.match(/"(.*)"/)[1]);
+
+test('a cache over its size limit evicts the oldest result, also one of an earlier launch', () => {
+  const storage = createStorage();
+  createQueryCache(storage).queryClient.setQueryData(['first'], LARGE_TEXT);
+  const { queryClient } = createQueryCache(storage);
+
+  queryClient.setQueryData(['second'], LARGE_TEXT);
+  queryClient.setQueryData(['third'], LARGE_TEXT);
+
+  expect(listStoredKeys(storage)).toEqual(['second', 'third']);
+});
+
+test('a result that does not fit beside the observed ones is shown but not stored', () => {
+  const storage = createStorage();
+  const { queryClient } = createQueryCache(storage);
+
+  for (const name of ['first', 'second', 'third']) {
+    new QueryObserver(queryClient, { queryKey: [name], enabled: false }).subscribe(() => {});
+    queryClient.setQueryData([name], LARGE_TEXT);
+  }
+
+  expect(listStoredKeys(storage)).toEqual(['first', 'second']);
+  expect(queryClient.getQueryData(['third'])).toBe(LARGE_TEXT);
+});
+
 function buildPagedData(pageCount: number) {
   const indexes = Array.from({ length: pageCount }, (_, index) => index);
   return { pages: indexes, pageParams: indexes };

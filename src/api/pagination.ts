@@ -8,7 +8,7 @@ export interface PageRequest {
   cursor?: string | null;
 }
 
-const MAX_PAGE_SIZE = 200;
+export const MAX_PAGE_SIZE = 200;
 
 /** Follows `nextCursor` to the end. Use it only for lists that do not grow with history. */
 export async function fetchAllPages<Item>(

@@ -15,3 +15,12 @@ export function listCachedRows<Row extends { id: string }>(
     .flatMap((page) => page.items);
   return [...new Map(rows.map((row) => [row.id, row])).values()];
 }
+
+/** Returns the `setQueryData` updater that applies `updateRows` to each page of a paged list. */
+export function mapPages<Row>(updateRows: (rows: Row[], pageIndex: number) => Row[]) {
+  return (data: InfiniteData<Page<Row>> | undefined) =>
+    data && {
+      ...data,
+      pages: data.pages.map((page, index) => ({ ...page, items: updateRows(page.items, index) })),
+    };
+}

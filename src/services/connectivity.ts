@@ -21,6 +21,8 @@ export function createConnectivity(network: NetworkAdapter) {
     if (isConnected) notifyRetryListeners();
     else store.setState({ isOffline: true });
   });
+  // The location task can launch the app in the background, where no screen may poll.
+  focusManager.setFocused(AppState.currentState !== 'background');
   AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
     if (state === 'active') notifyRetryListeners();

@@ -7,6 +7,7 @@ import { createReportDrafts } from '@/stores/report-drafts';
 import { createStationFilterStore } from '@/stores/station-filter';
 
 import type { DeviceServices } from './device';
+import { watchIncidentsInProgress } from './incidents/calendar-updates';
 import { createMediaDownloads } from './media/media-downloads';
 import { CACHED_MEDIA_DIRECTORY } from './media/media-paths';
 import { createMediaUploads } from './media/media-uploads';
@@ -30,6 +31,7 @@ export function createDepartmentServices(scope: DepartmentScope) {
   const mediaUploads = createMediaUploads(scope);
   const mediaDownloads = createMediaDownloads(scope);
   const prePlanStore = createPrePlanStore(scope, mediaDownloads);
+  watchIncidentsInProgress(queryCache.queryClient);
 
   return {
     ...scope,

@@ -1,4 +1,4 @@
-import { type InfiniteData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { createNote, fetchActivity } from '@/api/activity';
 import { useClientIdByContent } from '@/hooks/common/use-client-id';
@@ -14,15 +14,11 @@ const activityKeys = {
 };
 
 export function useActivityList(filter: ActivityFilter) {
-  const { client, queryClient } = useDepartmentServices();
-  const { refetchInterval } = usePolling();
-  const queryKey = activityKeys.list(filter);
-  const pageCount = queryClient.getQueryData<InfiniteData<unknown>>(queryKey)?.pages.length ?? 0;
+  const { client } = useDepartmentServices();
   return usePagedQuery({
-    queryKey,
+    queryKey: activityKeys.list(filter),
     fetchPage: (page) => fetchActivity(client, { ...filter, ...page }),
-    // A poll reloads every page, so this keeps the request rate constant as the member scrolls.
-    refetchInterval: refetchInterval && refetchInterval * Math.max(1, pageCount),
+    ...usePolling(),
   });
 }
 

@@ -1,19 +1,26 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
+const DEFAULT_INTERVAL_MS = 30_000;
+
+/** Calls `listener` every `intervalMs`, and on return to the front. */
+function addClockListener(listener: () => void, intervalMs = DEFAULT_INTERVAL_MS) {
+  const timer = setInterval(listener, intervalMs);
+  const subscription = AppState.addEventListener('change', listener);
+  return () => {
+    clearInterval(timer);
+    subscription.remove();
+  };
+}
+
 /** Returns the current time, and renders again every `intervalMs` and on return to the front. */
-export function useNow(intervalMs = 30_000): number {
+export function useNow(intervalMs?: number): number {
   const [now, setNow] = useState(Date.now);
-
-  useEffect(() => {
-    const updateNow = () => setNow(Date.now());
-    const timer = setInterval(updateNow, intervalMs);
-    const subscription = AppState.addEventListener('change', updateNow);
-    return () => {
-      clearInterval(timer);
-      subscription.remove();
-    };
-  }, [intervalMs]);
-
+  useEffect(() => addClockListener(() => setNow(Date.now()), intervalMs), [intervalMs]);
   return now;
+}
+
+/** Returns `select` of the current time, and renders again only when that has changed. */
+export function useClockValue(select: (now: number) => string): string {
+  return useSyncExternalStore(addClockListener, () => select(Date.now()));
 }

@@ -6,6 +6,7 @@ interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
   fetchPage: (request: PageRequest) => Promise<Page<Item>>;
   enabled?: boolean;
+  /** Per loaded page: a poll reloads every page, and the request rate must not grow with them. */
   refetchInterval?: number | false;
 }
 
@@ -14,12 +15,22 @@ function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
 }
 
 /** Queries a paged route. `data` is the items of every page that has loaded. */
-export function usePagedQuery<Item>({ fetchPage, ...options }: PagedQueryOptions<Item>) {
-  return useInfiniteQuery({
-    ...options,
-    queryFn: ({ pageParam }) => fetchPage({ cursor: pageParam }),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages<Item>,
-  });
+export function usePagedQuery<Item>({
+  fetchPage,
+  refetchInterval,
+  ...options
+}: PagedQueryOptions<Item>) {
+  const { data, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = useInfiniteQuery(
+    {
+      ...options,
+      queryFn: ({ pageParam }) => fetchPage({ cursor: pageParam }),
+      initialPageParam: null as string | null,
+      getNextPageParam: (page) => page.nextCursor,
+      select: flattenPages<Item>,
+      refetchInterval: ({ state }) =>
+        refetchInterval && refetchInterval * (state.data?.pages.length ?? 1),
+    },
+  );
+  // Spreading the whole result would read `isFetching`, and so render the list on every poll.
+  return { data, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage };
 }

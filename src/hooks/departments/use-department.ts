@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 
 import type { Membership, Permission } from '@/api/schema';
-import { useNow } from '@/hooks/common/use-now';
+import { useClockValue } from '@/hooks/common/use-now';
 import { useRequiredContext } from '@/hooks/common/use-required-context';
 import { toZonedDate } from '@/lib/instants';
 import type { DepartmentServices } from '@/services/department';
@@ -28,5 +28,6 @@ export function useTimeZone(): string {
 
 /** Returns the current date in the department's time zone. */
 export function useToday(): string {
-  return toZonedDate(useNow(), useTimeZone());
+  const timeZone = useTimeZone();
+  return useClockValue((now) => toZonedDate(now, timeZone));
 }

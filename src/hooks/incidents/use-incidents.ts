@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useCallback } from 'react';
 
 import {
@@ -10,7 +11,7 @@ import {
 } from '@/api/incidents';
 import type { Incident, IncidentDetail } from '@/api/schema';
 import { usePagedQuery } from '@/hooks/common/use-paged-query';
-import { usePolling } from '@/hooks/common/use-polling';
+import { SLOW_POLL_INTERVAL_MS, useIsStartingUp, usePolling } from '@/hooks/common/use-polling';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { useUnsentPayloads } from '@/hooks/sync/use-queued-mutations';
 import { applyPendingTimes } from '@/lib/apparatus-assignments';
@@ -18,7 +19,10 @@ import { sortOwnIncidentsFirst } from '@/lib/incidents';
 import { applyPendingToDetail, applyPendingToIncident } from '@/lib/pending-statuses';
 import { findCachedSummary, incidentKeys } from '@/services/incidents/incident-cache';
 
-export function useIncidentsInProgress({ refetchInterval }: { refetchInterval?: number } = {}) {
+export function useIncidentsInProgress(options?: {
+  refetchInterval: number;
+  refetchOnMount: 'always';
+}) {
   const { client } = useDepartmentServices();
   const pending = useUnsentPayloads('statusChange');
   const pendingTimes = useUnsentPayloads('apparatusTime');
@@ -34,16 +38,24 @@ export function useIncidentsInProgress({ refetchInterval }: { refetchInterval?: 
         ),
       [pending, pendingTimes],
     ),
-    refetchInterval,
+    ...options,
   });
+}
+
+/** `watchIncidentsInProgress` keeps Home's calendar and agenda live between their own requests. */
+function useCalendarQueryOptions() {
+  const isFocused = useIsFocused();
+  const isStartingUp = useIsStartingUp();
+  // A stale query refetches when it becomes enabled.
+  return { enabled: isFocused && !isStartingUp, refetchInterval: SLOW_POLL_INTERVAL_MS };
 }
 
 export function useIncidentList(filter: CalendarFilter) {
   const { client } = useDepartmentServices();
   return usePagedQuery({
-    queryKey: incidentKeys.list(filter),
+    queryKey: incidentKeys.agenda(filter),
     fetchPage: (page) => fetchIncidents(client, { ...filter, ...page }),
-    ...usePolling(),
+    ...useCalendarQueryOptions(),
   });
 }
 
@@ -52,7 +64,7 @@ export function useIncidentCalendar(filter: CalendarFilter) {
   return useQuery({
     queryKey: incidentKeys.calendar(filter),
     queryFn: () => fetchCalendar(client, filter),
-    ...usePolling(),
+    ...useCalendarQueryOptions(),
   });
 }
 

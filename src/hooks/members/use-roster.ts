@@ -1,6 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import { fetchRoster } from '@/api/members';
+import { MAX_PAGE_SIZE } from '@/api/pagination';
 import { usePolling } from '@/hooks/common/use-polling';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { MINUTE_MS } from '@/lib/instants';
@@ -12,22 +13,22 @@ export const memberKeys = {
   responses: (id: string) => ['members', 'responses', id],
 };
 
-/** Queries every member, so that pickers search on the phone and work with no signal. */
-export function useRoster() {
+function useRosterQuery() {
   const { client } = useDepartmentServices();
-  return useQuery({
-    queryKey: memberKeys.roster,
-    queryFn: () => fetchRoster(client),
-    staleTime: MINUTE_MS,
-  });
+  return queryOptions({ queryKey: memberKeys.roster, queryFn: () => fetchRoster(client) });
 }
 
-/** Queries the same roster, and reloads it on mount and while the screen is focused. */
+/** Queries every member, so that pickers search on the phone and work with no signal. */
+export function useRoster() {
+  return useQuery({ ...useRosterQuery(), staleTime: MINUTE_MS });
+}
+
+/** Reloads the roster on mount and, at one page per poll interval, while the screen is focused. */
 export function useLiveRoster() {
-  const { client } = useDepartmentServices();
+  const { refetchInterval } = usePolling();
   return useQuery({
-    queryKey: memberKeys.roster,
-    queryFn: () => fetchRoster(client),
-    ...usePolling(),
+    ...useRosterQuery(),
+    refetchInterval: ({ state }) =>
+      refetchInterval && refetchInterval * Math.ceil((state.data?.length ?? 1) / MAX_PAGE_SIZE),
   });
 }

@@ -9,7 +9,7 @@ import {
   fetchUnreportedIncidents,
 } from '@/api/reports';
 import { usePagedQuery } from '@/hooks/common/use-paged-query';
-import { usePolling } from '@/hooks/common/use-polling';
+import { SLOW_POLL_INTERVAL_MS, useIsStartingUp, usePolling } from '@/hooks/common/use-polling';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { type ReportRow, toIncidentReference, toReportRow } from '@/lib/reports';
 import { reportKeys } from '@/services/reports/report-cache';
@@ -50,12 +50,13 @@ export function useReportList(name: ReportListName) {
   return localRows.length === 0 ? query : { ...query, data: [...localRows, ...(query.data ?? [])] };
 }
 
-export function useReportCounts(): Record<ReportListName, number> {
+export function useReportCounts(pollIntervalMs?: number): Record<ReportListName, number> {
   const { client } = useDepartmentServices();
   const { data } = useQuery({
     queryKey: reportKeys.counts,
     queryFn: () => fetchReportCounts(client),
-    ...usePolling(),
+    enabled: !useIsStartingUp(),
+    ...usePolling(pollIntervalMs),
   });
   return {
     review: data?.awaitingReviewCount ?? 0,
@@ -66,6 +67,6 @@ export function useReportCounts(): Record<ReportListName, number> {
 
 /** Returns the number of reports that wait for this member to write or to review them. */
 export function useReportBadgeCount(): number {
-  const { drafts, review } = useReportCounts();
+  const { drafts, review } = useReportCounts(SLOW_POLL_INTERVAL_MS);
   return drafts + review;
 }

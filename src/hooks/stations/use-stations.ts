@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { fetchStations } from '@/api/stations';
+import { useIsStartingUp } from '@/hooks/common/use-polling';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { MINUTE_MS } from '@/lib/instants';
 
@@ -13,6 +14,7 @@ export function useStations() {
     queryKey: STATIONS_QUERY_KEY,
     queryFn: () => fetchStations(client),
     staleTime: MINUTE_MS,
+    enabled: !useIsStartingUp(),
   });
 }
 

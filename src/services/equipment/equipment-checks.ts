@@ -1,10 +1,10 @@
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 
 import { createEquipmentCheck } from '@/api/equipment';
-import type { Page } from '@/api/pagination';
 import type { Apparatus, EquipmentCheck, EquipmentCheckDetail, EquipmentItem } from '@/api/schema';
 import { applyChecksToFleet, applyChecksToItems, prependChecks } from '@/lib/equipment-checks';
 import { apparatusKeys, invalidateApparatus } from '@/services/apparatus/apparatus-cache';
+import { mapPages } from '@/services/cached-rows';
 import type { DepartmentServices } from '@/services/department';
 import type { MutationHandler } from '@/services/sync/mutation-handlers';
 import { getMutationAgeMs } from '@/services/sync/sync-queue';
@@ -36,15 +36,11 @@ function cacheEquipmentCheck(queryClient: QueryClient, check: EquipmentCheckDeta
     apparatusKeys.equipment(apparatusId),
     (items) => items && applyChecksToItems(items, [check]),
   );
-  queryClient.setQueryData<InfiniteData<Page<EquipmentCheck>>>(
+  queryClient.setQueryData(
     apparatusKeys.checks(apparatusId),
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page, index) =>
-          index === 0 ? { ...page, items: prependChecks(page.items, [check]) } : page,
-        ),
-      },
+    mapPages<EquipmentCheck>((rows, pageIndex) =>
+      pageIndex === 0 ? prependChecks(rows, [check]) : rows,
+    ),
   );
   void invalidateApparatus(queryClient, apparatusId);
 }

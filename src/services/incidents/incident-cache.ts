@@ -7,6 +7,7 @@ export const incidentKeys = {
   all: ['incidents'],
   inProgress: ['incidents', 'in-progress'],
   list: (filter: object) => ['incidents', 'list', filter],
+  agenda: (filter: object) => ['incidents', 'list', { ...filter, isAgenda: true }],
   calendar: (filter: object) => ['incidents', 'calendar', filter],
   detail: (id: string) => ['incidents', 'detail', id],
 };

@@ -1,8 +1,8 @@
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 
-import type { Page } from '@/api/pagination';
 import type { Inspection } from '@/api/schema';
 import { applyPendingInspections } from '@/lib/inspections';
+import { mapPages } from '@/services/cached-rows';
 import { occupancyKeys } from '@/services/occupancies/occupancy-cache';
 
 export const inspectionKeys = {
@@ -20,14 +20,7 @@ function updateCachedLists(
   updateItems: (items: Inspection[]) => Inspection[],
 ) {
   for (const queryKey of [inspectionKeys.history(occupancyId), inspectionKeys.followUps()]) {
-    queryClient.setQueryData<InfiniteData<Page<Inspection>>>(
-      queryKey,
-      (data) =>
-        data && {
-          ...data,
-          pages: data.pages.map((page) => ({ ...page, items: updateItems(page.items) })),
-        },
-    );
+    queryClient.setQueryData(queryKey, mapPages(updateItems));
   }
   void queryClient.invalidateQueries({ queryKey: inspectionKeys.all });
   void queryClient.invalidateQueries({ queryKey: occupancyKeys.all });

@@ -4,6 +4,7 @@ import type { ApiClient } from './client';
 import type { DownloadOverrides } from './exports';
 import type { Page, PageRequest } from './pagination';
 import type { Import, ImportEntityType, ImportSettingsRequest } from './schema';
+import { buildFormData, buildUploadOverrides } from './transfers';
 
 /** A file of 250 MiB takes this long at about 1 Mbit/s. */
 const UPLOAD_TIMEOUT_MS = 35 * MINUTE_MS;
@@ -24,19 +25,9 @@ export function uploadSpreadsheet(
   { entityType, file }: { entityType: ImportEntityType; file: Blob },
   { signal, onProgress }: { signal?: AbortSignal; onProgress?: (fraction: number) => void } = {},
 ) {
-  const body = new FormData();
-  body.append('entityType', entityType);
-  body.append('file', file);
-  return client.request(
-    'post',
-    '/imports',
-    { body },
-    {
-      signal,
-      timeout: UPLOAD_TIMEOUT_MS,
-      onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
-    },
-  );
+  const body = buildFormData({ entityType, file });
+  const overrides = { ...buildUploadOverrides(onProgress), signal, timeout: UPLOAD_TIMEOUT_MS };
+  return client.request('post', '/imports', { body }, overrides);
 }
 
 export function previewImport(client: ApiClient, id: string, body: ImportSettingsRequest) {

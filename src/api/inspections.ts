@@ -1,8 +1,8 @@
 import type { ApiClient } from './client';
-import { HTML_RESPONSE } from './media';
 import type { RequestOf } from './operations';
 import type { Page } from './pagination';
 import type { CreateInspectionRequest, Inspection, UpdateInspectionRequest } from './schema';
+import { HTML_RESPONSE } from './transfers';
 
 type InspectionQuery = RequestOf<'get', '/inspections'>['query'];
 type FollowUpQuery = RequestOf<'get', '/inspections/follow-ups'>['query'];

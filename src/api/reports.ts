@@ -1,5 +1,4 @@
 import type { ApiClient } from './client';
-import { HTML_RESPONSE } from './media';
 import type { PageRequest } from './pagination';
 import type {
   AmendReportRequest,
@@ -8,6 +7,7 @@ import type {
   ReturnReportRequest,
   SaveReportRequest,
 } from './schema';
+import { HTML_RESPONSE } from './transfers';
 
 interface ReportPrintOptions {
   includeNarrative: boolean;

@@ -2,9 +2,9 @@ import type { DateRange } from '@/lib/dates';
 
 import type { ApiClient } from './client';
 import type { DownloadOverrides } from './exports';
-import { HTML_RESPONSE } from './media';
 import type { RequestOf } from './operations';
 import type { SaveResponseGoalRequest } from './schema';
+import { HTML_RESPONSE } from './transfers';
 
 export interface StatisticsScope extends DateRange {
   stationId?: string;

@@ -1,5 +1,4 @@
 import type { ApiClient } from './client';
-import { HTML_RESPONSE } from './media';
 import type { RequestOf } from './operations';
 import type { Page } from './pagination';
 import type {
@@ -10,6 +9,7 @@ import type {
   UpdateTrainingSessionRequest,
   UpdateTrainingTargetsRequest,
 } from './schema';
+import { HTML_RESPONSE } from './transfers';
 
 export type TrainingSessionQuery = RequestOf<'get', '/training'>['query'];
 export type TrainingHoursQuery = RequestOf<'get', '/training/hours'>['query'];

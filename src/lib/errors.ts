@@ -27,6 +27,25 @@ export function isRejection(error: unknown): error is ApiError {
   return error instanceof ApiError && error.status < 500 && ![401, 408, 429].includes(error.status);
 }
 
+/** Awaits a write. A rejection usually means that the cached record is stale, so it calls `reload`. */
+export async function reloadOnRejection<Result>(request: Promise<Result>, reload: () => unknown) {
+  try {
+    return await request;
+  } catch (error) {
+    if (isRejection(error)) void reload();
+    throw error;
+  }
+}
+
+/** Awaits a deletion. A retry after a lost response finds the record already deleted. */
+export async function ignoreNotFound(request: Promise<unknown>): Promise<void> {
+  try {
+    await request;
+  } catch (error) {
+    if (!hasErrorCode(error, 'not_found')) throw error;
+  }
+}
+
 /** Returns the text that tells a member what went wrong. */
 export function describeError(error: unknown): string {
   if (error instanceof ApiError) return t(`errors.codes.${error.code}`);

@@ -3,6 +3,7 @@ import { createStore } from 'zustand';
 
 import type { AuthApi } from '@/api/auth';
 import type { Session, User } from '@/api/schema';
+import { deduplicateCalls } from '@/lib/deduplicate-calls';
 import { hasErrorCode } from '@/lib/errors';
 
 interface SessionCredentialsOptions {
@@ -20,7 +21,6 @@ export type SessionCredentials = ReturnType<typeof createSessionCredentials>;
 export function createSessionCredentials(options: SessionCredentialsOptions) {
   const { authApi, serializeWrite, storeSession, onRevoked } = options;
   const store = createStore(() => options.session);
-  let refreshInProgress: Promise<void> | undefined;
   // A response can arrive after sign-out, when the stored session belongs to the next user.
   let isActive = true;
 
@@ -53,11 +53,7 @@ export function createSessionCredentials(options: SessionCredentialsOptions) {
     store,
     storeUser: (user: User) => updateSession({ user }),
     getAccessToken: () => store.getState().accessToken,
-
-    refreshTokens() {
-      refreshInProgress ??= rotateTokens().finally(() => (refreshInProgress = undefined));
-      return refreshInProgress;
-    },
+    refreshTokens: deduplicateCalls(rotateTokens),
 
     revokeSession() {
       isActive = false;

@@ -2,7 +2,7 @@ import { notifyManager } from '@tanstack/react-query';
 
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { patchChangedFields } from '@/lib/changed-fields';
-import { isRejection } from '@/lib/errors';
+import { reloadOnRejection } from '@/lib/errors';
 import { invalidateApparatus } from '@/services/apparatus/apparatus-cache';
 
 interface SaveOptions<Fields> {
@@ -19,13 +19,7 @@ export function useApparatusWrites(apparatusId: string) {
   const refreshQueries = () => invalidateApparatus(queryClient, apparatusId);
 
   async function runWrite(request: Promise<unknown>) {
-    try {
-      await request;
-    } catch (error) {
-      // A rejection usually means that the cached record is stale.
-      if (isRejection(error)) void refreshQueries();
-      throw error;
-    }
+    await reloadOnRejection(request, refreshQueries);
     await refreshQueries();
     // Observers are notified in a later task. Navigating before it would reveal a stale list.
     await new Promise<void>((resolve) => notifyManager.schedule(resolve));

@@ -6,7 +6,7 @@ import {
 } from '@/api/certifications';
 import type { Certification } from '@/api/schema';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
-import { useRecordCache } from '@/hooks/training/use-record-cache';
+import { useRecordCache } from '@/hooks/common/use-record-cache';
 import { buildCertificationChanges, type CertificationFormValues } from '@/lib/certification-form';
 import { hasChanges } from '@/lib/changed-fields';
 

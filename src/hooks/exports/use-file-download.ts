@@ -13,7 +13,7 @@ import {
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
-import { useAbortSignal } from './use-abort-signal';
+import { useAbortSignal } from '@/hooks/common/use-abort-signal';
 
 export function describeDownloadError(error: unknown): string {
   return error instanceof NetworkError ? t('exports.interrupted') : describeError(error);

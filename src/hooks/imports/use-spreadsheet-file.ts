@@ -4,7 +4,7 @@ import { SHARED_DIRECTORY, type StoredFile } from '@/adapters/files';
 import { uploadSpreadsheet } from '@/api/imports';
 import type { ImportEntityType } from '@/api/schema';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
-import { useAbortSignal } from '@/hooks/exports/use-abort-signal';
+import { useAbortSignal } from '@/hooks/common/use-abort-signal';
 import { SPREADSHEET_MIME_TYPES } from '@/lib/imports';
 
 /** Signing out deletes this directory, and with it a copy that a killed app left behind. */

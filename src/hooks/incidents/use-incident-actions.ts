@@ -7,7 +7,7 @@ import {
 } from '@/api/incidents';
 import type { CreateIncidentRequest, IncidentDetail, UpdateIncidentRequest } from '@/api/schema';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
-import { isRejection } from '@/lib/errors';
+import { reloadOnRejection } from '@/lib/errors';
 import { cacheIncident, incidentKeys } from '@/services/incidents/incident-cache';
 
 /** Returns the writes that need the server's answer at once. Each rejects when offline. */
@@ -15,15 +15,11 @@ export function useIncidentActions() {
   const { client, queryClient } = useDepartmentServices();
 
   async function cacheResponse(request: Promise<IncidentDetail>) {
-    try {
-      const incident = await request;
-      cacheIncident(queryClient, incident);
-      return incident;
-    } catch (error) {
-      // A refusal usually means that the screen is behind, as when a member has just responded.
-      if (isRejection(error)) void queryClient.invalidateQueries({ queryKey: incidentKeys.all });
-      throw error;
-    }
+    const incident = await reloadOnRejection(request, () =>
+      queryClient.invalidateQueries({ queryKey: incidentKeys.all }),
+    );
+    cacheIncident(queryClient, incident);
+    return incident;
   }
 
   return {

@@ -30,9 +30,7 @@ export function useMediaFile(key: string, size: MediaSize) {
   }, [mediaDownloads, key, size, isResizing, isUploading, attemptCount]);
 
   useEffect(() => {
-    if (!hasFailed) return;
-    const removeListener = device.connectivity.addRetryListener(retryLoading);
-    return () => void removeListener();
+    if (hasFailed) return device.connectivity.addRetryListener(retryLoading);
   }, [device, hasFailed]);
 
   return { uri: current?.uri, hasFailed, retryLoading };

@@ -1,7 +1,7 @@
 import { amendReport, approveReport, reassignReport, returnReport } from '@/api/reports';
 import type { Report } from '@/api/schema';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
-import { isRejection } from '@/lib/errors';
+import { reloadOnRejection } from '@/lib/errors';
 import { cacheReport, reportKeys } from '@/services/reports/report-cache';
 import { deleteSupersededDraft, discardDraft } from '@/services/reports/report-reconciliation';
 
@@ -10,20 +10,14 @@ export function useReportActions() {
   const department = useDepartmentServices();
   const { client, queryClient } = department;
 
-  /** A rejection means that the report on screen is out of date, so it is loaded again. */
-  async function reloadOnRejection<Result>(id: string | undefined, request: Promise<Result>) {
-    try {
-      return await request;
-    } catch (error) {
-      if (isRejection(error)) {
-        void queryClient.invalidateQueries({ queryKey: reportKeys.detail(id) });
-      }
-      throw error;
-    }
+  function awaitWrite<Result>(id: string | undefined, request: Promise<Result>) {
+    return reloadOnRejection(request, () =>
+      queryClient.invalidateQueries({ queryKey: reportKeys.detail(id) }),
+    );
   }
 
   async function applyChange(id: string, request: Promise<Report>) {
-    const report = await reloadOnRejection(id, request);
+    const report = await awaitWrite(id, request);
     cacheReport(queryClient, report);
     deleteSupersededDraft(department, report);
   }
@@ -37,6 +31,6 @@ export function useReportActions() {
     reassignReport: ({ id, version }: Report, authorId: string) =>
       applyChange(id, reassignReport(client, id, { version, authorId })),
     discardDraft: (incidentId: string, report: Report | undefined) =>
-      reloadOnRejection(report?.id, discardDraft(department, incidentId, report)),
+      awaitWrite(report?.id, discardDraft(department, incidentId, report)),
   };
 }

@@ -17,7 +17,7 @@ import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { describeError } from '@/lib/errors';
 import { showToast } from '@/stores/toasts';
 
-import { useRecordCache } from './use-record-cache';
+import { useRecordCache } from '@/hooks/common/use-record-cache';
 import { trainingKeys } from './use-training';
 
 /** Each action rejects when offline. */

@@ -8,7 +8,7 @@ import { fetchMedia } from '@/api/media';
 import type { MediaSize } from '@/lib/media';
 import type { DepartmentScope } from '@/services/department';
 
-import { deduplicateCalls } from './deduplicate-calls';
+import { deduplicateCalls } from '@/lib/deduplicate-calls';
 import {
   CACHED_MEDIA_DIRECTORY,
   getCachedMediaPath,

@@ -14,7 +14,7 @@ import { createMediaUploadStore, type MediaUpload } from '@/stores/media-uploads
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
-import { deduplicateCalls } from './deduplicate-calls';
+import { deduplicateCalls } from '@/lib/deduplicate-calls';
 import { getCachedMediaPath, getUploadPath } from './media-paths';
 
 const INITIAL_RETRY_DELAY_MS = 1000;

@@ -3,7 +3,7 @@ import type { PrePlan, PrePlanChanges } from '@/api/schema';
 import { hasErrorCode, NetworkError } from '@/lib/errors';
 import { sortByStoragePriority, takeWithinLimit } from '@/lib/pre-plans';
 import type { DepartmentScope } from '@/services/department';
-import { deduplicateCalls } from '@/services/media/deduplicate-calls';
+import { deduplicateCalls } from '@/lib/deduplicate-calls';
 import type { createMediaDownloads } from '@/services/media/media-downloads';
 import {
   createPrePlanRecords,

@@ -5,7 +5,7 @@ import { randomUUID } from 'expo-crypto';
 import { fetchIncident } from '@/api/incidents';
 import { discardReport, fetchReport } from '@/api/reports';
 import type { Report } from '@/api/schema';
-import { hasErrorCode, isRejection } from '@/lib/errors';
+import { ignoreNotFound, isRejection } from '@/lib/errors';
 import { pickConflictingValues } from '@/lib/report-conflicts';
 import { buildPrefilledValues, buildStoredValues } from '@/lib/report-form';
 import type { DepartmentServices } from '@/services/department';
@@ -83,10 +83,7 @@ export async function discardDraft(
   report: Report | undefined,
 ) {
   if (report) {
-    await discardReport(department.client, report.id, report.version).catch((error: unknown) => {
-      // A request whose response was lost has already deleted it.
-      if (!hasErrorCode(error, 'not_found')) throw error;
-    });
+    await ignoreNotFound(discardReport(department.client, report.id, report.version));
     cacheReportState(department.queryClient, incidentId, { report: null, reportStatus: 'none' });
   }
   const photoKeys = department.reportDrafts.getDraft(incidentId)?.values.photoKeys ?? [];

@@ -1,7 +1,7 @@
 import type { QueryKey } from '@tanstack/react-query';
 
 import { useDepartmentServices } from '@/hooks/departments/use-department';
-import { hasErrorCode } from '@/lib/errors';
+import { ignoreNotFound } from '@/lib/errors';
 
 interface RecordKeys {
   all: QueryKey;
@@ -29,10 +29,7 @@ export function useRecordCache(keys: RecordKeys) {
     },
 
     async cacheDeletion(id: string, request: Promise<void>) {
-      await request.catch((error: unknown) => {
-        // A retry after a lost response finds the record already deleted.
-        if (!hasErrorCode(error, 'not_found')) throw error;
-      });
+      await ignoreNotFound(request);
       invalidateOtherQueries(id);
     },
   };

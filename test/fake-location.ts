@@ -1,7 +1,7 @@
 import type { LocationAccess, LocationAdapter, LocationTask } from '@/adapters/location';
 import type { Position } from '@/lib/location';
 
-export function buildPosition(overrides: Partial<Position> = {}): Position {
+function buildPosition(overrides: Partial<Position> = {}): Position {
   return {
     lat: 44.53,
     lng: -89.58,

@@ -9,7 +9,7 @@ import { readResponse } from './responses';
 /** A server slower than this counts as offline. */
 const REQUEST_TIMEOUT_MS = 10_000;
 
-export interface Credentials {
+interface Credentials {
   getAccessToken: () => string;
   refreshTokens: () => Promise<void>;
 }

@@ -1,14 +1,28 @@
+use std::sync::Arc;
+use std::time::Duration;
+
 use anyhow::Context;
-use futures_util::{StreamExt, stream};
 use lettre::message::Mailbox;
 use lettre::message::header::ContentType;
+use lettre::transport::smtp;
 use lettre::{AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
-use tokio::sync::mpsc::unbounded_channel;
+use tokio::sync::Semaphore;
+use tokio::time::error::Elapsed;
+use tokio::time::{sleep, timeout};
 
 use crate::config::Config;
 
 /// Each concurrent mail opens a connection, and mail servers limit those per client.
-const MAX_CONCURRENT_MAILS: usize = 4;
+const MAX_CONCURRENT_MAILS: usize = 10;
+const MAX_CONCURRENT_MAILS_PER_QUEUE: usize = 4;
+
+/// Lettre's own timeout covers only the TCP handshake, not a mail server that stops answering.
+const SEND_TIMEOUT: Duration = Duration::from_secs(45);
+
+/// How long a queued mail is kept while the mail server is unavailable.
+const DELIVERY_TIMEOUT: Duration = Duration::from_hours(1);
+const MIN_RETRY_DELAY: Duration = Duration::from_millis(250);
+const MAX_RETRY_DELAY: Duration = Duration::from_mins(2);
 
 /// A plain-text message to one address.
 pub struct Mail {
@@ -21,6 +35,7 @@ pub struct Mail {
 pub struct Mailer {
     transport: AsyncSmtpTransport<Tokio1Executor>,
     sender: Mailbox,
+    permits: Arc<Semaphore>,
 }
 
 impl Mailer {
@@ -28,42 +43,76 @@ impl Mailer {
     pub fn new(config: &Config) -> anyhow::Result<Self> {
         let builder = AsyncSmtpTransport::<Tokio1Executor>::from_url(config.smtp_url.as_str())
             .context("SMTP_URL is invalid")?;
-        Ok(Self { transport: builder.build(), sender: config.mail_from.clone() })
+        Ok(Self {
+            transport: builder.build(),
+            sender: config.mail_from.clone(),
+            permits: Arc::new(Semaphore::new(MAX_CONCURRENT_MAILS)),
+        })
     }
 
-    /// Resolves once the mail server has accepted `mail`.
+    /// Makes one attempt, and resolves once the mail server has accepted `mail`.
     pub async fn send_mail(&self, mail: Mail) -> anyhow::Result<()> {
-        let message = Message::builder()
-            .from(self.sender.clone())
-            .to(Mailbox::new(None, mail.recipient.parse()?))
-            .subject(mail.subject)
-            .message_id(None)
-            .header(ContentType::TEXT_PLAIN)
-            .body(mail.body)?;
-        self.transport.send(message).await?;
-        Ok(())
+        self.send_message(self.build_message(mail)?).await
     }
 
     pub fn send_mail_in_background(&self, mail: Mail) {
         self.start_queue()(mail);
     }
 
-    /// Returns a function that enqueues a mail. A task sends the mails and logs each failure, so
-    /// SMTP never delays or fails a request.
+    /// Returns a function that enqueues a mail. A task sends it and logs a failure, so SMTP never
+    /// delays or fails a request. A long queue leaves connections free for the other queues.
     pub fn start_queue(&self) -> impl Fn(Mail) {
-        let (sender, mut receiver) = unbounded_channel();
-        let mailer = self.clone();
-        tokio::spawn(async move {
-            let mut results = stream::poll_fn(|context| receiver.poll_recv(context))
-                .map(|mail| mailer.send_mail(mail))
-                .buffer_unordered(MAX_CONCURRENT_MAILS);
-            while let Some(result) = results.next().await {
-                if let Err(error) = result {
+        let queue_permits = Arc::new(Semaphore::new(MAX_CONCURRENT_MAILS_PER_QUEUE));
+        move |mail| {
+            let (mailer, queue_permits) = (self.clone(), Arc::clone(&queue_permits));
+            tokio::spawn(async move {
+                let delivery = mailer.send_with_retries(mail, &queue_permits);
+                let result = timeout(DELIVERY_TIMEOUT, delivery).await.map_err(anyhow::Error::from);
+                if let Err(error) = result.flatten() {
                     tracing::error!(error = format!("{error:#}"), "mail delivery failed");
                 }
+            });
+        }
+    }
+
+    async fn send_with_retries(&self, mail: Mail, queue_permits: &Semaphore) -> anyhow::Result<()> {
+        let message = self.build_message(mail)?;
+        let mut delay = MIN_RETRY_DELAY;
+        loop {
+            let permits = (queue_permits.acquire().await?, self.permits.acquire().await?);
+            // Boxed, so that a waiting mail does not hold the memory of an SMTP session.
+            match Box::pin(self.send_message(message.clone())).await {
+                Err(error) if is_transient(&error) => {
+                    tracing::warn!(error = format!("{error:#}"), "mail delivery will be retried");
+                }
+                result => return result,
             }
-        });
-        // The receiver is dropped only at shutdown.
-        move |mail| drop(sender.send(mail))
+            drop(permits);
+            sleep(delay).await;
+            delay = MAX_RETRY_DELAY.min(delay * 2);
+        }
+    }
+
+    fn build_message(&self, mail: Mail) -> anyhow::Result<Message> {
+        Ok(Message::builder()
+            .from(self.sender.clone())
+            .to(Mailbox::new(None, mail.recipient.parse()?))
+            .subject(mail.subject)
+            .message_id(None)
+            .header(ContentType::TEXT_PLAIN)
+            .body(mail.body)?)
+    }
+
+    async fn send_message(&self, message: Message) -> anyhow::Result<()> {
+        timeout(SEND_TIMEOUT, self.transport.send(message)).await??;
+        Ok(())
+    }
+}
+
+/// Only a 5xx reply, or a message that the server cannot carry, fails the same way each time.
+fn is_transient(error: &anyhow::Error) -> bool {
+    match error.downcast_ref::<smtp::Error>() {
+        Some(error) => !error.is_permanent() && !error.is_client(),
+        None => error.is::<Elapsed>(),
     }
 }

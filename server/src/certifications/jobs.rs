@@ -1,23 +1,17 @@
-use std::time::Duration;
-
 use chrono::Days;
-use sqlx::MySqlConnection;
+use sqlx::{Connection, MySqlConnection};
 use uuid::Uuid;
 
 use super::digest::Digest;
 use super::expiry::WARNING_PERIOD;
 use super::reminder_queries as queries;
 use crate::http::{ApiError, ApiResult};
-use crate::mail::Mail;
 use crate::state::AppState;
 use crate::time_zone::TimeZone;
 
 /// How long after the expiry date an unsent reminder stays due. The limit keeps old records from
 /// being mailed when they are entered, or to each new training officer.
 const RETRY_PERIOD: Days = Days::new(60);
-
-/// Keeps an unresponsive mail server from holding the department's lock indefinitely.
-const DELIVERY_TIMEOUT: Duration = Duration::from_mins(5);
 
 struct Department {
     id: Uuid,
@@ -66,18 +60,15 @@ async fn send_department_digests(
         let Some(digest) = Digest::build(&recipient, &certifications, &sent_keys, today) else {
             continue;
         };
-        if let Err(error) = send_mail_with_timeout(state, digest.build_mail(&department.name)).await
-        {
+        if let Err(error) = state.mailer.send_mail(digest.build_mail(&department.name)).await {
             let error = format!("{error:#}");
             tracing::error!(member_id = %recipient.member_id, error, "reminder delivery failed");
+            // Consecutive SMTP timeouts would otherwise exceed the connection's `wait_timeout`.
+            connection.ping().await?;
             continue;
         }
         let keys = digest.list_reminder_keys();
         queries::insert_sent_reminders(connection, department.id, &keys, state.clock.now()).await?;
     }
     Ok(())
-}
-
-async fn send_mail_with_timeout(state: &AppState, mail: Mail) -> anyhow::Result<()> {
-    tokio::time::timeout(DELIVERY_TIMEOUT, state.mailer.send_mail(mail)).await?
 }

@@ -1,5 +1,5 @@
-//! Image files under `MEDIA_DIRECTORY`. They are written and deleted only under the lock on their
-//! `media` row, and read only once that row is committed, so no reader sees a partial file.
+//! Image files under `MEDIA_DIRECTORY`. They are written under the lock on their `media` row and
+//! read only once that row is committed, so no reader sees a partial file.
 
 use std::io::{self, ErrorKind};
 use std::path::{Path, PathBuf};
@@ -11,6 +11,9 @@ use uuid::Uuid;
 
 use super::models::{EncodedImage, MediaSize};
 use crate::http::{ApiError, ApiResult, ErrorCode};
+
+/// More than a file system stores inside an inode.
+const PROBE_BYTES: usize = 4096;
 
 /// The files of one key: `<department id>/<last byte of the key>/<key>[-thumbnail].jpg`.
 pub(super) struct MediaFiles<'a> {
@@ -95,6 +98,13 @@ pub(super) async fn create_temporary_file(media_directory: &Path) -> io::Result<
     tokio::task::spawn_blocking(|| tempfile::tempfile_in(directory)).await?.map(File::from_std)
 }
 
+/// Fails with 507 if the disk is full. Call it before background work, whose errors reach no client.
+pub async fn require_free_space(media_directory: &Path) -> ApiResult<()> {
+    let mut file = create_temporary_file(media_directory).await.map_err(convert_storage_error)?;
+    file.write_all(&[0; PROBE_BYTES]).await.map_err(convert_storage_error)?;
+    file.flush().await.map_err(convert_storage_error)
+}
+
 /// Returns the full-size image of `key`, or `None` where its file is missing.
 pub async fn read_full_image(
     media_directory: &Path,
@@ -120,8 +130,8 @@ pub async fn read_data_urls(
 
 pub fn convert_storage_error(error: io::Error) -> ApiError {
     if matches!(error.kind(), ErrorKind::StorageFull | ErrorKind::QuotaExceeded) {
-        tracing::error!(%error, "MEDIA_DIRECTORY has no free space");
-        return ApiError::new(ErrorCode::StorageFull, "MEDIA_DIRECTORY has no free space");
+        tracing::error!(%error, "MEDIA_DIRECTORY or TMPDIR has no free space");
+        return ApiError::new(ErrorCode::StorageFull, "the server's disk has no free space");
     }
-    ApiError::internal(format!("cannot access MEDIA_DIRECTORY: {error}"))
+    ApiError::internal(format!("cannot access MEDIA_DIRECTORY or TMPDIR: {error}"))
 }

@@ -1,10 +1,9 @@
 //! Writes the ZIP file of a date range to disk, so that the response needs no database connection.
 
-use std::fs::{self, File};
+use std::fs::File;
 use std::io::{self, BufWriter, Seek, Write};
-use std::path::Path;
 
-use tempfile::tempfile_in;
+use tempfile::tempfile;
 use zip::ZipWriter;
 use zip::write::SimpleFileOptions;
 
@@ -23,14 +22,13 @@ struct ArchiveWriter {
     time_zone: TimeZone,
 }
 
-/// Returns an unnamed file in `media_directory`, positioned at its start.
+/// Returns an unnamed file, positioned at its start. It is in the system's temporary directory, so
+/// that the export works while the media disk is full.
 pub async fn write_archive(
     mut reader: ExportReader<'_>,
-    media_directory: &Path,
     time_zone: TimeZone,
 ) -> ApiResult<tokio::fs::File> {
-    let directory = media_directory.to_owned();
-    let mut writer = run_blocking_io(move || ArchiveWriter::create(&directory, time_zone)).await?;
+    let mut writer = run_blocking_io(move || ArchiveWriter::create(time_zone)).await?;
     while let Some(entries) = reader.read_batch().await? {
         writer = run_blocking_io(|| writer.write_entries(entries)).await?;
     }
@@ -45,10 +43,9 @@ async fn run_blocking_io<T: Send + 'static>(
 }
 
 impl ArchiveWriter {
-    fn create(directory: &Path, time_zone: TimeZone) -> io::Result<Self> {
-        fs::create_dir_all(directory)?;
-        let zip_file = tempfile_in(directory)?;
-        let mut omissions = CsvWriter::new(tempfile_in(directory)?)?;
+    fn create(time_zone: TimeZone) -> io::Result<Self> {
+        let zip_file = tempfile()?;
+        let mut omissions = CsvWriter::new(tempfile()?)?;
         omissions
             .write_row(["Incident", "Date", "Address", "Why it was left out"].map(Cell::text))?;
         Ok(Self { zip: ZipWriter::new(BufWriter::new(zip_file)), omissions, time_zone })

@@ -66,8 +66,7 @@ pub async fn export_neris_archive(
     member.require_permission(Permission::ManageDepartment)?;
     let (from, to) = dates.resolve_bounds()?;
     let reader = ExportReader::open(&state.pool, &member, (from, to)).await?;
-    let file =
-        write_archive(reader, &state.config.media_directory, member.time_zone.clone()).await?;
+    let file = write_archive(reader, member.time_zone.clone()).await?;
     let byte_count = file.metadata().await.map_err(convert_storage_error)?.len();
 
     let mut connection = state.pool.acquire().await?;

@@ -1,4 +1,6 @@
 use std::net::{SocketAddr, TcpListener};
+use std::sync::Arc;
+use std::sync::atomic::{AtomicUsize, Ordering};
 
 use actix_cors::Cors;
 use actix_web::dev::Server;
@@ -9,7 +11,9 @@ use actix_web::{App, HttpRequest, HttpResponse, HttpServer};
 use anyhow::Context;
 use utoipa_actix_web::AppExt;
 
-use crate::http::middleware::{log_request, run_to_completion};
+use crate::http::middleware::{
+    log_request, reject_during_outage, replay_on_deadlock, run_to_completion,
+};
 use crate::http::{ApiError, ApiResult, ErrorCode};
 use crate::routes::configure_routes;
 use crate::state::AppState;
@@ -24,15 +28,21 @@ pub struct Application {
 }
 
 impl Application {
+    /// The first worker uses the pool of `state`, and each other worker creates its own.
     pub fn bind(state: Data<AppState>, worker_count: usize) -> anyhow::Result<Self> {
         let bind_address = state.config.bind_address;
         let listener = TcpListener::bind(bind_address)
             .with_context(|| format!("cannot listen on BIND_ADDRESS ({bind_address})"))?;
         let address = listener.local_addr()?;
 
+        let next_worker_index = Arc::new(AtomicUsize::new(0));
         let server = HttpServer::new(move || {
+            let worker_state = match next_worker_index.fetch_add(1, Ordering::Relaxed) {
+                0 => state.clone(),
+                _ => Data::new(state.clone_with_new_pool()),
+            };
             App::new()
-                .app_data(state.clone())
+                .app_data(worker_state)
                 .app_data(
                     PathConfig::default()
                         .error_handler(|_, request| build_route_error(request).into()),
@@ -41,6 +51,8 @@ impl Application {
                 .configure(configure_routes)
                 .into_app()
                 .default_service(web::to(reject_unknown_route))
+                .wrap(from_fn(replay_on_deadlock))
+                .wrap(from_fn(reject_during_outage))
                 .wrap(build_default_headers())
                 .wrap(build_cors(&state.config.cors_allowed_origins))
                 .wrap(from_fn(log_request))

@@ -1,6 +1,8 @@
 use std::collections::HashMap;
 use std::net::{IpAddr, Ipv4Addr, SocketAddr};
+use std::num::NonZero;
 use std::path::PathBuf;
+use std::thread::available_parallelism;
 
 use anyhow::{Context, Result, anyhow, ensure};
 use ipnet::IpNet;
@@ -14,6 +16,9 @@ const MIN_JWT_SECRET_BYTES: usize = 32;
 const DEFAULT_MEDIA_QUOTA_BYTES: u64 = 100 * 1024 * 1024 * 1024;
 const DEFAULT_BIND_ADDRESS: SocketAddr = SocketAddr::new(IpAddr::V4(Ipv4Addr::LOCALHOST), 8080);
 
+/// Each worker has a connection pool, so more could exceed MySQL's `max_connections`.
+const MAX_DEFAULT_WORKER_COUNT: usize = 4;
+
 /// Validated settings. It does not implement `Debug`, because it holds secrets.
 pub struct Config {
     pub database: MySqlConnectOptions,
@@ -25,6 +30,8 @@ pub struct Config {
     pub mail_from: Mailbox,
     pub public_url: Url,
     pub bind_address: SocketAddr,
+    /// The number of threads that serve requests.
+    pub worker_count: usize,
     /// When empty, every user may create a department.
     pub department_creator_emails: Vec<EmailAddress>,
     pub cors_allowed_origins: Vec<String>,
@@ -49,6 +56,9 @@ impl Config {
             bind_address: reader
                 .read_optional("BIND_ADDRESS", |text| Ok(text.parse()?))?
                 .unwrap_or(DEFAULT_BIND_ADDRESS),
+            worker_count: reader
+                .read_optional("WORKER_COUNT", |text| Ok(text.parse()?))?
+                .map_or_else(get_default_worker_count, NonZero::get),
             department_creator_emails: reader
                 .read_list("DEPARTMENT_CREATOR_EMAILS", parse_email)?,
             cors_allowed_origins: reader.read_list("CORS_ALLOWED_ORIGINS", parse_origin)?,
@@ -85,6 +95,10 @@ impl VariableReader<'_> {
             })
             .collect()
     }
+}
+
+fn get_default_worker_count() -> usize {
+    available_parallelism().map_or(1, NonZero::get).min(MAX_DEFAULT_WORKER_COUNT)
 }
 
 fn parse_url(text: &str, schemes: &[&str]) -> Result<Url> {

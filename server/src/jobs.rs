@@ -36,7 +36,7 @@ async fn run_deletion_jobs(state: &AppState) {
 
 /// Logs a failure, which the next run retries.
 async fn run_job<Job: AsyncFn(&AppState) -> ApiResult<()>>(state: &AppState, job: Job) {
-    if let Err(error) = job(state).await {
+    if let Err(error) = state.database_monitor.cancel_on_outage(job(state)).await {
         tracing::error!(job = std::any::type_name::<Job>(), %error, "job failed");
     }
 }

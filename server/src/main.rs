@@ -1,6 +1,7 @@
 use std::process::ExitCode;
 use std::sync::Arc;
 
+use actix_web::rt::spawn;
 use actix_web::web::Data;
 use clap::{Parser, Subcommand};
 use tracing_subscriber::EnvFilter;
@@ -54,9 +55,9 @@ async fn run_server() -> anyhow::Result<()> {
     database::apply_migrations(&config.database).await?;
     let mailer = Mailer::new(&config)?;
     let state = Data::new(AppState::new(config, Arc::new(SystemClock), mailer));
-    let worker_count = std::thread::available_parallelism()?.get();
-    let application = Application::bind(state.clone(), worker_count)?;
-    let job_task = actix_web::rt::spawn(jobs::run_jobs_periodically(state.clone()));
+    let application = Application::bind(state.clone(), state.config.worker_count)?;
+    spawn(state.database_monitor.clone().run_probes(state.config.database.clone()));
+    let job_task = spawn(jobs::run_jobs_periodically(Data::new(state.clone_with_new_pool())));
     tracing::info!(address = %application.address, "listening");
     let result = application.run_until_stopped().await;
 

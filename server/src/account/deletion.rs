@@ -9,6 +9,7 @@ use super::queries;
 use crate::activity::{ActivityAction, Actor, record_activity};
 use crate::auth::CurrentUser;
 use crate::auth::links::delete_link_tokens;
+use crate::database::retry_on_deadlock;
 use crate::http::{ApiResult, Json};
 use crate::invites::member_invites::redact_member_invites;
 use crate::members::changes::{lock_member, require_remaining_admin};
@@ -42,9 +43,13 @@ pub async fn delete_account(
     queries::delete_user(&mut transaction, user.id).await?;
     transaction.commit().await?;
 
+    // The session no longer exists, so the request cannot be replayed after a deadlock.
     for actor in actors {
-        clear_from_active_incidents(&state, actor, actor.member_id).await?;
-        queries::delete_member_pings(&state.pool, actor).await?;
+        retry_on_deadlock(async || {
+            clear_from_active_incidents(&state, actor, actor.member_id).await?;
+            Ok(queries::delete_member_pings(&state.pool, actor).await?)
+        })
+        .await?;
     }
     Ok(HttpResponse::NoContent().finish())
 }

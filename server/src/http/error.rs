@@ -3,15 +3,31 @@ use std::fmt::{self, Display};
 use actix_web::http::{StatusCode, header};
 use actix_web::{HttpResponse, ResponseError};
 use serde::Serialize;
-use sqlx::mysql::MySqlDatabaseError;
 use utoipa::ToSchema;
 
 use super::{ErrorCode, FieldErrorCode};
+use crate::database::get_error_number;
 
 pub const PROBLEM_CONTENT_TYPE: &str = "application/problem+json";
 
-const MYSQL_LOCK_WAIT_TIMEOUT: u16 = 1205;
 const MYSQL_DEADLOCK: u16 = 1213;
+
+/// Errors that depend on the state of the database server, not on the request.
+const MYSQL_TRANSIENT_ERRORS: &[u16] = &[
+    1021, // ER_DISK_FULL
+    1040, // ER_CON_COUNT_ERROR
+    1053, // ER_SERVER_SHUTDOWN
+    1114, // ER_RECORD_FILE_FULL
+    1203, // ER_TOO_MANY_USER_CONNECTIONS
+    1205, // ER_LOCK_WAIT_TIMEOUT
+    1226, // ER_USER_LIMIT_REACHED
+    1290, // ER_OPTION_PREVENTS_STATEMENT, as on a read-only server during a failover
+    1317, // ER_QUERY_INTERRUPTED
+    1836, // ER_READ_ONLY_MODE
+    1927, // ER_CONNECTION_KILLED, on MariaDB
+    4031, // ER_CLIENT_INTERACTION_TIMEOUT
+    MYSQL_DEADLOCK,
+];
 
 pub type ApiResult<T> = Result<T, ApiError>;
 
@@ -22,6 +38,8 @@ pub struct ApiError {
     detail: String,
     field_errors: Vec<FieldError>,
     retry_after_seconds: Option<i64>,
+    /// MySQL rolled the transaction back to resolve a deadlock, so it can run again.
+    pub is_deadlock: bool,
 }
 
 #[derive(Clone, Debug, Serialize, ToSchema)]
@@ -52,7 +70,13 @@ impl FieldError {
 
 impl ApiError {
     pub fn new(code: ErrorCode, detail: impl Into<String>) -> Self {
-        Self { code, detail: detail.into(), field_errors: Vec::new(), retry_after_seconds: None }
+        Self {
+            code,
+            detail: detail.into(),
+            field_errors: Vec::new(),
+            retry_after_seconds: None,
+            is_deadlock: false,
+        }
     }
 
     pub fn with_retry_after(self, seconds: i64) -> Self {
@@ -64,6 +88,10 @@ impl ApiError {
             ErrorCode::NotFound,
             format!("{record_type} {id} does not exist in this department"),
         )
+    }
+
+    pub fn database_unavailable() -> Self {
+        Self::new(ErrorCode::ServiceUnavailable, "the database is unavailable; retry the request")
     }
 
     /// Logs `cause` and hides it from the client.
@@ -93,19 +121,15 @@ impl From<sqlx::Error> for ApiError {
             return Self::internal(error);
         }
         tracing::warn!(%error, "transient database error");
-        Self::new(ErrorCode::ServiceUnavailable, "the database is unavailable; retry the request")
+        let is_deadlock = get_error_number(&error) == Some(MYSQL_DEADLOCK);
+        Self { is_deadlock, ..Self::database_unavailable() }
     }
 }
 
 fn is_transient(error: &sqlx::Error) -> bool {
     match error {
         sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed => true,
-        sqlx::Error::Database(error) => {
-            error.try_downcast_ref::<MySqlDatabaseError>().is_some_and(|error| {
-                matches!(error.number(), MYSQL_DEADLOCK | MYSQL_LOCK_WAIT_TIMEOUT)
-            })
-        }
-        _ => false,
+        _ => get_error_number(error).is_some_and(|number| MYSQL_TRANSIENT_ERRORS.contains(&number)),
     }
 }
 

@@ -1,42 +1,22 @@
-use std::time::Duration;
+//! Connections, migrations, recovery from faults, and helpers for queries.
 
-use anyhow::Context;
-use sqlx::mysql::{MySqlConnectOptions, MySqlPoolOptions};
+mod deadlocks;
+mod migrations;
+mod monitor;
+mod pool;
+
+pub use deadlocks::{DeadlockBackoff, retry_on_deadlock};
+pub use migrations::apply_migrations;
+pub use monitor::DatabaseMonitor;
+pub use pool::{MAX_CONNECTIONS, create_pool};
+use sqlx::mysql::MySqlDatabaseError;
 use sqlx::types::Json;
-use sqlx::{ConnectOptions, Connection, Executor, MySqlPool};
 use uuid::Uuid;
 use uuid::fmt::Simple;
 
-pub const MAX_CONNECTIONS: u32 = 20;
-
-/// Short, so that an outage yields 503 before the app's own request timeout.
-const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
-
-pub fn create_pool(options: MySqlConnectOptions) -> MySqlPool {
-    MySqlPoolOptions::new()
-        .max_connections(MAX_CONNECTIONS)
-        .acquire_timeout(ACQUIRE_TIMEOUT)
-        // The pool already pings each connection on release.
-        .test_before_acquire(false)
-        .after_connect(|connection, _| {
-            Box::pin(async move {
-                // Under REPEATABLE READ, a read before `FOR UPDATE` would fix a snapshot that
-                // hides the rows committed while the transaction waited for that lock.
-                connection
-                    .execute("SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED")
-                    .await?;
-                // MySQL's default of 1,024 bytes holds only 64 concatenated ids.
-                connection.execute("SET SESSION group_concat_max_len = 1048576").await?;
-                Ok(())
-            })
-        })
-        .connect_lazy_with(options)
-}
-
-pub async fn apply_migrations(options: &MySqlConnectOptions) -> anyhow::Result<()> {
-    let mut connection = options.connect().await.context("cannot connect to DATABASE_URL")?;
-    sqlx::migrate!().run(&mut connection).await.context("cannot migrate DATABASE_URL")?;
-    Ok(connection.close().await?)
+/// Returns MySQL's number for `error`, or `None` if the database server did not send it.
+pub fn get_error_number(error: &sqlx::Error) -> Option<u16> {
+    Some(error.as_database_error()?.try_downcast_ref::<MySqlDatabaseError>()?.number())
 }
 
 /// Returns whether `result` failed on a primary or unique key.

@@ -1,13 +1,17 @@
+mod replay;
+
 use std::time::Instant;
 
 use actix_web::Error;
-use actix_web::body::MessageBody;
+use actix_web::body::{BoxBody, MessageBody};
 use actix_web::dev::{ServiceRequest, ServiceResponse};
 use actix_web::middleware::Next;
 use tracing::Instrument;
 use uuid::Uuid;
 
+pub use self::replay::replay_on_deadlock;
 use super::ApiError;
+use crate::state::AppState;
 
 /// Runs the request in its own task, so that a client disconnect cannot cancel it.
 ///
@@ -20,6 +24,18 @@ pub async fn run_to_completion(
     actix_web::rt::spawn(next.call(request)).await.map_err(ApiError::internal)?
 }
 
+/// Answers 503 during a database outage, also to the requests that were waiting when it began.
+pub async fn reject_during_outage(
+    request: ServiceRequest,
+    next: Next<BoxBody>,
+) -> Result<ServiceResponse, Error> {
+    let monitor = AppState::from_request(request.request()).database_monitor.clone();
+    if !monitor.is_available() {
+        return Ok(request.error_response(ApiError::database_unavailable()));
+    }
+    monitor.cancel_on_outage(next.call(request)).await
+}
+
 /// Logs one event per request. It names the route pattern, because paths and query strings can
 /// hold tokens and search text.
 pub async fn log_request(
@@ -28,14 +44,20 @@ pub async fn log_request(
 ) -> Result<ServiceResponse<impl MessageBody>, Error> {
     let start_time = Instant::now();
     let span = tracing::info_span!("request", id = %Uuid::now_v7());
-    let response = next.call(request).instrument(span.clone()).await?;
+    let method = request.method().clone();
+    let result = next.call(request).instrument(span.clone()).await;
+    let (route, status) = match &result {
+        Ok(response) => (response.request().match_pattern(), response.status()),
+        // The request was cancelled, and its route was dropped with it.
+        Err(error) => (None, error.as_response_error().status_code()),
+    };
     tracing::info!(
         parent: &span,
-        method = %response.request().method(),
-        route = response.request().match_pattern(),
-        status = response.status().as_u16(),
+        %method,
+        route,
+        status = status.as_u16(),
         duration_ms = start_time.elapsed().as_secs_f64() * 1000.0,
         "request completed"
     );
-    Ok(response)
+    result
 }

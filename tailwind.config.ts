@@ -17,6 +17,7 @@ export default {
     },
     fontFamily: FONT_FAMILIES,
     fontSize: {
+      '3xs': ['9px', '13px'],
       '2xs': ['10px', '13px'],
       xs: ['12px', '16px'],
       sm: ['14px', '20px'],
@@ -26,7 +27,15 @@ export default {
       '2xl': ['24px', '30px'],
       '3xl': ['32px', '38px'],
     },
-    borderRadius: { none: '0', md: '6px', lg: '10px', xl: '12px', '2xl': '16px', full: '9999px' },
+    borderRadius: {
+      none: '0',
+      md: '6px',
+      lg: '10px',
+      xl: '12px',
+      '2xl': '16px',
+      '3xl': '24px',
+      full: '9999px',
+    },
     extend: { maxWidth: { content: `${CONTENT_MAX_WIDTH}px` } },
   },
 } satisfies Config;

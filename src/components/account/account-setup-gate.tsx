@@ -7,7 +7,7 @@ import { useForm } from 'react-hook-form';
 import { AuthLayout, AuthLink } from '@/components/auth/auth-layout';
 import { SignOutSheet } from '@/components/auth/sign-out-sheet';
 import { SubmitButton } from '@/components/forms/form-screen';
-import { TextField } from '@/components/forms/text-field';
+import { OwnNameField } from '@/components/forms/typed-text-fields';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
 import { useFormSubmit } from '@/hooks/common/use-form-submit';
 import { useUser } from '@/hooks/session/use-account';
@@ -38,12 +38,9 @@ function NameStep() {
       title={t('account.setup.nameTitle')}
       subtitle={t('account.setup.nameMessage')}
     >
-      <TextField
+      <OwnNameField
         control={form.control}
         name="name"
-        label={t('auth.name')}
-        autoComplete="name"
-        autoCapitalize="words"
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />

@@ -39,6 +39,7 @@ export function AuthLayout({
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_OFFSET}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
         contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}
       >
         <View className="w-full max-w-md grow justify-center gap-4 self-center p-6">

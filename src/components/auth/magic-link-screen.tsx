@@ -3,7 +3,7 @@ import Server from 'lucide-react-native/icons/server';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useEffect, useState } from 'react';
 
-import { Notice } from '@/components/common/notice';
+import { ErrorNotice, Notice } from '@/components/common/notice';
 import { Button } from '@/components/ui/button';
 import { useServices } from '@/hooks/common/use-services';
 import { useServerUrl, useSessionState } from '@/hooks/session/use-account';
@@ -63,7 +63,7 @@ export function MagicLinkScreen({ token, serverUrl }: MailLink) {
           message={t('auth.magicLink.signedInMessage')}
         />
       )}
-      {status === 'error' && <Notice tone="danger" title={describeError(error)} />}
+      {status === 'error' && <ErrorNotice message={describeError(error)} />}
       <Button
         label={t(isBusy ? 'auth.magicLink.signingIn' : 'auth.magicLink.confirm')}
         isBusy={isBusy}

@@ -1,7 +1,7 @@
 import Mail from 'lucide-react-native/icons/mail';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 
-import { Notice } from '@/components/common/notice';
+import { ErrorNotice, Notice } from '@/components/common/notice';
 import { Button } from '@/components/ui/button';
 import { useAuthRequest } from '@/hooks/session/use-auth-request';
 import { describeError } from '@/lib/errors';
@@ -27,7 +27,7 @@ export function SendMailButton({ label, onSend }: SendMailButtonProps) {
       {status === 'success' && (
         <Notice tone="success" icon={MailCheck} title={t('auth.link.sent')} />
       )}
-      {status === 'error' && <Notice tone="danger" title={describeError(error)} />}
+      {status === 'error' && <ErrorNotice message={describeError(error)} />}
     </>
   );
 }

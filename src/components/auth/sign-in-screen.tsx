@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import { useForm } from 'react-hook-form';
 
-import { Notice } from '@/components/common/notice';
+import { ErrorNotice, Notice } from '@/components/common/notice';
 import { SubmitButton } from '@/components/forms/form-screen';
 import { EmailField, PasswordField } from '@/components/forms/typed-text-fields';
 import { Button } from '@/components/ui/button';
@@ -74,9 +74,7 @@ export function SignInScreen() {
         isBusy={linkRequest.status === 'pending'}
         onPress={linkRequest.startRequest}
       />
-      {linkRequest.status === 'error' && (
-        <Notice tone="danger" title={describeError(linkRequest.error)} />
-      )}
+      {linkRequest.status === 'error' && <ErrorNotice message={describeError(linkRequest.error)} />}
       <AuthLink
         prompt={t('auth.newHere')}
         label={t('auth.createAnAccount')}

@@ -3,8 +3,7 @@ import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 
 import { SubmitButton } from '@/components/forms/form-screen';
-import { TextField } from '@/components/forms/text-field';
-import { EmailField, PasswordField } from '@/components/forms/typed-text-fields';
+import { EmailField, OwnNameField, PasswordField } from '@/components/forms/typed-text-fields';
 import { useFormSubmit } from '@/hooks/common/use-form-submit';
 import { useSignIn } from '@/hooks/session/use-sign-in';
 import { MIN_PASSWORD_LENGTH, signUpSchema } from '@/lib/auth-forms';
@@ -29,12 +28,9 @@ export function SignUpScreen() {
       subtitle={t('auth.signUpSubtitle')}
       footer={<ServerFooter />}
     >
-      <TextField
+      <OwnNameField
         control={form.control}
         name="name"
-        label={t('auth.name')}
-        autoComplete="name"
-        autoCapitalize="words"
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('email')}

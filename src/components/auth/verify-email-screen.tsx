@@ -3,7 +3,7 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import Mail from 'lucide-react-native/icons/mail';
 
 import { verifyEmail } from '@/api/account';
-import { Notice } from '@/components/common/notice';
+import { ErrorNotice } from '@/components/common/notice';
 import { Button } from '@/components/ui/button';
 import { AccountContext, useAccount, useSessionState, useUser } from '@/hooks/session/use-account';
 import { useAuthRequest } from '@/hooks/session/use-auth-request';
@@ -62,7 +62,7 @@ function EmailVerification({ token }: { token: string }) {
   }
   return (
     <AuthLayout icon={Mail} title={t('account.email.verify')} subtitle={email}>
-      {status === 'error' && <Notice tone="danger" title={describeError(error)} />}
+      {status === 'error' && <ErrorNotice message={describeError(error)} />}
       <Button
         label={t(status === 'error' ? 'common.retry' : 'auth.verifyEmail.verifying')}
         isBusy={status !== 'error'}

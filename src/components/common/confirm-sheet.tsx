@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { describeError } from '@/lib/errors';
 import { t } from '@/translations';
 
-import { Notice } from './notice';
+import { ErrorNotice } from './notice';
 
 interface ConfirmSheetProps extends SheetControlProps {
   title: string;
@@ -56,7 +56,7 @@ function Confirmation({
   return (
     <View className="gap-3 px-4">
       <Text className="pb-1 text-muted">{message}</Text>
-      {errorMessage ? <Notice tone="danger" title={errorMessage} /> : null}
+      {errorMessage ? <ErrorNotice message={errorMessage} /> : null}
       <Button
         variant={isDestructive ? 'danger' : 'primary'}
         label={confirmLabel}

@@ -4,6 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { type Tone, TONE_CLASSES } from '@/lib/theme';
@@ -51,13 +52,16 @@ export function EmptyState({
   );
 }
 
-export function NoResults() {
+/** Pass `onClear` while filters other than the search text are in use. */
+export function NoResults({ onClear }: { onClear?: () => void }) {
   return (
     <EmptyState
       icon={SearchX}
       tone="neutral"
       title={t('common.noResults.title')}
       message={t('common.noResults.message')}
-    />
+    >
+      {onClear && <Button variant="outline" label={t('common.clearFilters')} onPress={onClear} />}
+    </EmptyState>
   );
 }

@@ -16,8 +16,12 @@ export function Fab({ icon = Plus, ...props }: Pick<ButtonProps, 'label' | 'onPr
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   return (
     <View
-      className="absolute right-4 rounded-full"
-      style={{ ...FLOATING_SHADOW, bottom: 16 + (isAboveTabBar ? 0 : insets.bottom) }}
+      className="absolute rounded-full"
+      style={{
+        ...FLOATING_SHADOW,
+        right: 16 + insets.right,
+        bottom: 16 + (isAboveTabBar ? 0 : insets.bottom),
+      }}
     >
       <Button icon={icon} className="min-h-14 rounded-full px-5" {...props} />
     </View>

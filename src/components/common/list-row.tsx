@@ -3,16 +3,21 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { type PressableProps, View } from 'react-native';
 
+import { BadgeRow } from '@/components/ui/badge';
 import { Card, Divider } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+
+import { useIsNarrowLayout } from './use-narrow-layout';
 
 export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked'> {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Badges or short text after the title. On a narrow screen they move under it. */
+  status?: ReactNode;
   hasChevron?: boolean;
   isDestructive?: boolean;
   onPress?: () => void;
@@ -25,12 +30,14 @@ export function ListRow({
   subtitle,
   leading,
   trailing,
+  status,
   hasChevron,
   isDestructive,
   onPress,
   children,
   ...accessibilityProps
 }: ListRowProps) {
+  const isNarrow = useIsNarrowLayout();
   const Container = onPress ? Pressable : View;
   return (
     <Container
@@ -49,7 +56,9 @@ export function ListRow({
           </Text>
         ) : null}
         {children}
+        {status && isNarrow ? <BadgeRow className="gap-x-2">{status}</BadgeRow> : null}
       </View>
+      {status && !isNarrow ? <View className="items-end gap-1">{status}</View> : null}
       {trailing}
       {hasChevron && <Icon as={ChevronRight} color="muted" />}
     </Container>

@@ -10,6 +10,8 @@ import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { type Tone, TONE_CLASSES } from '@/lib/theme';
 
+import { useAnnouncement } from './use-announcement';
+
 interface NoticeProps {
   title: string;
   message?: string;
@@ -52,4 +54,10 @@ export function Notice({
       {onPress && <Icon as={ChevronRight} color={tone} />}
     </Container>
   );
+}
+
+/** The failure of an action that the member has just taken. */
+export function ErrorNotice({ message }: { message: string }) {
+  useAnnouncement(message);
+  return <Notice tone="danger" title={message} />;
 }

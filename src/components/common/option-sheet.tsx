@@ -1,9 +1,8 @@
 import type { Option } from '@/components/ui/option';
-import { SelectionMark } from '@/components/ui/selection-mark';
 import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
 
-import { ListRow } from './list-row';
 import { SearchableList } from './searchable-list';
+import { SelectableRow } from './selectable-row';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 9;
 
@@ -30,13 +29,12 @@ export function OptionSheet<Value extends string>({
   const isSearchable = rows.length > MAX_OPTIONS_WITHOUT_SEARCH;
 
   const renderRow = (row: (typeof rows)[number]) => (
-    <ListRow
+    <SelectableRow
       key={row.value}
       role="radio"
-      aria-checked={row.value === value}
+      isSelected={row.value === value}
       title={row.label}
       subtitle={row.description}
-      trailing={<SelectionMark shape="radio" isSelected={row.value === value} />}
       onPress={() => {
         onChange(row.value);
         sheetProps.onClose();

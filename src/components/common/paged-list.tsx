@@ -1,7 +1,8 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, useFlashListContext } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Divider } from '@/components/ui/card';
@@ -41,6 +42,7 @@ export function PagedList<Item extends { id: string }>({
   getItemType,
 }: PagedListProps<Item>) {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => state.height);
   const items = getVisibleData(query);
 
   function loadNextPage() {
@@ -58,6 +60,7 @@ export function PagedList<Item extends { id: string }>({
       data={items ?? []}
       keyExtractor={(item) => item.id}
       getItemType={getItemType}
+      CellRendererComponent={ListCell}
       renderItem={({ item, index }) => (
         <ContentColumn className={cn(layout === 'cards' && 'pb-3')}>
           {layout !== 'rows' ? (
@@ -80,8 +83,18 @@ export function PagedList<Item extends { id: string }>({
       keyboardDismissMode="on-drag"
       // The default keeps the scroll offset on the old first row, which hides a new one above it.
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingBottom: insets.bottom + FAB_CLEARANCE }}
+      contentContainerStyle={{
+        paddingBottom: Math.max(insets.bottom, keyboardHeight) + FAB_CLEARANCE,
+      }}
     />
+  );
+}
+
+/** Drops a layout event that arrives after the list has shrunk, on which FlashList throws. */
+function ListCell({ index, onLayout, ...props }: ViewProps & { index: number }) {
+  const list = useFlashListContext();
+  return (
+    <View {...props} onLayout={(event) => list?.getRef()?.getLayout(index) && onLayout?.(event)} />
   );
 }
 

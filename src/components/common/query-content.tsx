@@ -6,7 +6,7 @@ import { isRejection, NetworkError } from '@/lib/errors';
 import { ErrorState } from './error-state';
 import { Screen } from './screen';
 import { ScrollContent } from './scroll-content';
-import { SkeletonCard, SkeletonRows } from './skeleton';
+import { SkeletonCard, SkeletonRows, SkeletonSummary } from './skeleton';
 
 export interface QueryState<Data> {
   data: Data | undefined;
@@ -23,15 +23,17 @@ interface QueryFallbackProps {
   query: QueryState<unknown>;
   /** For use inside a card. */
   isCompact?: boolean;
+  /** Replaces the skeleton of a list. */
+  skeleton?: ReactNode;
 }
 
 /** The loading or error state of a query that has no data to show. */
-export function QueryFallback({ query, isCompact = false }: QueryFallbackProps) {
+export function QueryFallback({ query, isCompact = false, skeleton }: QueryFallbackProps) {
   // Each new attempt clears `query.error`, which would flash the skeleton on every poll.
   const offlineError = useIsOffline() ? new NetworkError('the server is unreachable') : null;
   const error = query.error ?? offlineError;
   if (error) return <ErrorState error={error} onRetry={query.refetch} isCompact={isCompact} />;
-  return isCompact ? <SkeletonRows rowCount={2} /> : <SkeletonCard />;
+  return skeleton ?? (isCompact ? <SkeletonRows rowCount={2} /> : <SkeletonCard />);
 }
 
 interface QueryContentProps<Data> extends QueryFallbackProps {
@@ -59,7 +61,15 @@ export function QueryScreen<Data>({ query, title, children }: QueryScreenProps<D
   return (
     <Screen title={title}>
       <ScrollContent>
-        <QueryFallback query={query} />
+        <QueryFallback
+          query={query}
+          skeleton={
+            <>
+              <SkeletonSummary />
+              <SkeletonCard />
+            </>
+          }
+        />
       </ScrollContent>
     </Screen>
   );

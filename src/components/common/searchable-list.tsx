@@ -42,7 +42,7 @@ export function SearchableList<Item>({
         data={matches}
         keyExtractor={getKey}
         renderItem={({ item }: { item: Item }) => renderItem(item)}
-        ListEmptyComponent={NoResults}
+        ListEmptyComponent={<NoResults />}
         initialNumToRender={14}
         windowSize={5}
         keyboardShouldPersistTaps="handled"

@@ -26,3 +26,14 @@ export function SkeletonCard({ rowCount }: { rowCount?: number }) {
     </Card>
   );
 }
+
+/** The summary card at the top of a record's screen. */
+export function SkeletonSummary() {
+  return (
+    <Card aria-hidden className="gap-3 p-4">
+      <View className="h-6 w-20 rounded-full bg-neutral-tint" />
+      <View className="h-7 w-3/4 rounded-md bg-neutral-tint" />
+      <View className="h-4 w-1/2 rounded-md bg-neutral-tint" />
+    </Card>
+  );
+}

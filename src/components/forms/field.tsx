@@ -13,6 +13,7 @@ import {
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/components/common/use-announcement';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 
@@ -57,6 +58,7 @@ export function Field({ label, hint, error, focusRef, className, children }: Fie
 }
 
 export function FieldError({ message }: { message: string }) {
+  useAnnouncement(message);
   return (
     <View role="alert" aria-live="polite" className="flex-row gap-2">
       <View className="pt-0.5">

@@ -30,6 +30,7 @@ export function FormLayout({ footer, children }: { footer: ReactNode; children: 
         ref={scrollRef}
         bottomOffset={footerHeight - insets.bottom + FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
       >
         <View ref={contentRef} collapsable={false}>
           <ContentColumn className="gap-3 py-3">{children}</ContentColumn>

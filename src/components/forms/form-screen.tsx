@@ -1,6 +1,6 @@
 import { type Control, type FieldValues, useFormState } from 'react-hook-form';
 
-import { Notice } from '@/components/common/notice';
+import { ErrorNotice } from '@/components/common/notice';
 import { Screen, type ScreenProps } from '@/components/common/screen';
 import { Button } from '@/components/ui/button';
 
@@ -25,7 +25,7 @@ export function SubmitButton<Values extends FieldValues>({
   const { errors, isSubmitting } = useFormState({ control });
   return (
     <>
-      {errors.root?.message ? <Notice tone="danger" title={errors.root.message} /> : null}
+      {errors.root?.message ? <ErrorNotice message={errors.root.message} /> : null}
       <Button
         variant={isDestructive ? 'danger' : 'primary'}
         label={submitLabel}

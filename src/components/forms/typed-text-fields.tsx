@@ -11,6 +11,13 @@ import { t } from '@/translations';
 
 import { TextField, type TextFieldProps } from './text-field';
 
+/** The user's own name, which the phone can fill in. */
+export function OwnNameField<Values extends FieldValues>(
+  props: Omit<TextFieldProps<Values>, 'label'>,
+) {
+  return <TextField label={t('auth.name')} autoComplete="name" autoCapitalize="words" {...props} />;
+}
+
 export function EmailField<Values extends FieldValues>(props: TextFieldProps<Values>) {
   return (
     <TextField

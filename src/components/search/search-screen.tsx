@@ -1,16 +1,14 @@
 import Search from 'lucide-react-native/icons/search';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 
 import type { Incident } from '@/api/schema';
-import { EmptyState } from '@/components/common/empty-state';
+import { EmptyState, NoResults } from '@/components/common/empty-state';
 import { PagedList } from '@/components/common/paged-list';
 import { ContentColumn, Screen } from '@/components/common/screen';
 import { SearchField } from '@/components/common/search-field';
 import { GroupHeading } from '@/components/common/section';
 import { ExportButton } from '@/components/exports/export-button';
 import { IncidentCard } from '@/components/incidents/incident-card';
-import { Button } from '@/components/ui/button';
 import { useDebouncedValue } from '@/hooks/common/use-debounced-value';
 import { useTimeZone, useToday } from '@/hooks/departments/use-department';
 import { useIncidentSearch } from '@/hooks/search/use-incident-search';
@@ -61,22 +59,7 @@ export function SearchScreen({ initialFilter }: { initialFilter: SearchFilter })
         />
       );
     }
-    return (
-      <EmptyState
-        icon={SearchX}
-        tone="neutral"
-        title={t('common.noResults.title')}
-        message={t('common.noResults.message')}
-      >
-        {!isFilterEmpty(filter) && (
-          <Button
-            variant="outline"
-            label={t('search.clearFilters')}
-            onPress={() => setFilter({})}
-          />
-        )}
-      </EmptyState>
-    );
+    return <NoResults onClear={isFilterEmpty(filter) ? undefined : () => setFilter({})} />;
   }
 
   return (

@@ -9,6 +9,7 @@ import { navigateBack } from '@/components/common/navigation';
 import { Section } from '@/components/common/section';
 import { FormScreen } from '@/components/forms/form-screen';
 import { TextField } from '@/components/forms/text-field';
+import { OwnNameField } from '@/components/forms/typed-text-fields';
 import { IconTile } from '@/components/ui/icon-tile';
 import { useFormSubmit } from '@/hooks/common/use-form-submit';
 import { useMembership } from '@/hooks/departments/use-department';
@@ -41,13 +42,7 @@ export function ProfileScreen() {
       onSubmit={submitForm}
     >
       <Section>
-        <TextField
-          control={form.control}
-          name="name"
-          label={t('auth.name')}
-          autoComplete="name"
-          autoCapitalize="words"
-        />
+        <OwnNameField control={form.control} name="name" />
         <TextField
           control={form.control}
           name="phone"

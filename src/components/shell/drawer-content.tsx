@@ -1,10 +1,12 @@
 import { type Href, router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Siren from 'lucide-react-native/icons/siren';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ListRow } from '@/components/common/list-row';
 import { ResponderStateBadge } from '@/components/incidents/badges';
+import { INCIDENT_TYPE_ICONS } from '@/components/incidents/icons';
 import { SyncStatusRow } from '@/components/sync/sync-status-row';
 import { Avatar } from '@/components/ui/avatar';
 import { Divider } from '@/components/ui/card';
@@ -24,8 +26,8 @@ interface DrawerContentProps {
 export function DrawerContent({ isVisible, onNavigate }: DrawerContentProps) {
   const insets = useSafeAreaInsets();
   const { department, member } = useMembership();
-  const { data: incidents = [] } = useIncidentsInProgress();
-  const ownIncidents = incidents.filter(({ ownState }) => isActiveState(ownState));
+  const { data: incidents } = useIncidentsInProgress();
+  const ownIncidents = incidents?.filter(({ ownState }) => isActiveState(ownState)) ?? [];
 
   function openRoute(href: Href) {
     onNavigate();
@@ -59,12 +61,16 @@ export function DrawerContent({ isVisible, onNavigate }: DrawerContentProps) {
           {t('common.drawer.myStatus')}
         </Text>
         {ownIncidents.length === 0 && (
-          <Text className="px-4 py-2">{t('common.drawer.notOnCall')}</Text>
+          <ListRow
+            title={t('common.drawer.notOnCall')}
+            subtitle={incidents && t('home.callsInProgress', { count: incidents.length })}
+            leading={<IconTile icon={Siren} />}
+          />
         )}
         {ownIncidents.map(({ id, address, type, number, ownState }) => (
           <ListRow
             key={id}
-            hasChevron
+            leading={<IconTile icon={INCIDENT_TYPE_ICONS[type]} tone="danger" />}
             title={address}
             subtitle={joinDetails(t(`incidents.types.${type}`), number)}
             onPress={() => openRoute(`/incidents/${id}`)}

@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -12,12 +13,14 @@ import { FLOATING_SHADOW, TONE_CLASSES } from '@/lib/theme';
 import { hideToast, toastStore } from '@/stores/toasts';
 
 const DURATIONS_MS = { success: 2500, danger: 7000 };
-const HEADER_HEIGHT = 64;
+/** Clears a screen's footer, and the floating button above the tab bar. */
+const BOTTOM_OFFSET = 144;
 
-/** Shows the current toast under the header, clear of the keyboard. It never takes a touch. */
+/** Shows the current toast near the thumb, above the keyboard. It never takes a touch. */
 export function ToastHost() {
   const { toast } = useStore(toastStore);
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => state.height);
 
   useEffect(() => {
     if (!toast) return;
@@ -30,7 +33,10 @@ export function ToastHost() {
   return (
     <View
       className="absolute inset-x-4 items-center"
-      style={{ top: insets.top + HEADER_HEIGHT, pointerEvents: 'none' }}
+      style={{
+        bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET,
+        pointerEvents: 'none',
+      }}
     >
       <View
         role="status"

@@ -45,7 +45,7 @@ export function Button({
       disabled={isBusy || isDisabled}
       aria-busy={isBusy}
       className={cn(
-        'min-h-12 flex-row items-center justify-center gap-2 rounded-lg px-4 py-2',
+        'min-h-12 min-w-12 flex-row items-center justify-center gap-2 rounded-lg px-4 py-2',
         VARIANTS[variant].classes,
         isDisabled && 'opacity-50',
         className,

@@ -11,7 +11,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SingleChoiceProps<Value>) {
   return (
-    <View role="radiogroup" className="flex-row rounded-xl bg-neutral-tint p-1">
+    <View role="radiogroup" className="flex-row rounded-xl bg-neutral-tint px-1">
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -19,20 +19,23 @@ export function SegmentedControl<Value extends string>({
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            hitSlop={{ top: 4, bottom: 4 }}
             onPress={() => onChange(option.value)}
-            className={cn(
-              'min-h-10 grow items-center justify-center rounded-lg px-2.5',
-              isSelected && 'bg-surface',
-            )}
+            className="grow py-1"
           >
-            <Text
-              variant="label"
-              maxFontSizeMultiplier={1.4}
-              className={cn(!isSelected && 'text-neutral')}
+            <View
+              className={cn(
+                'min-h-10 items-center justify-center rounded-lg border px-2',
+                isSelected ? 'border-input-border bg-surface' : 'border-transparent',
+              )}
             >
-              {option.label}
-            </Text>
+              <Text
+                variant="label"
+                maxFontSizeMultiplier={1.4}
+                className={cn(!isSelected && 'text-neutral')}
+              >
+                {option.label}
+              </Text>
+            </View>
           </Pressable>
         );
       })}

@@ -1,18 +1,12 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  BottomSheetModal,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { type ReactNode, useLayoutEffect, useRef } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '@/hooks/common/use-back-handler';
 import { useContextBridge } from '@/hooks/common/use-context-bridge';
-import { useTheme } from '@/hooks/common/use-theme';
-import { t } from '@/translations';
 
+import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './sheet-parts';
 import { Text } from './text';
 
 const SHEET_MAX_WIDTH = 560;
@@ -36,29 +30,20 @@ export function Sheet(props: SheetProps) {
   return props.isOpen ? <OpenSheet {...props} /> : null;
 }
 
-function Backdrop(props: BottomSheetBackdropProps) {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.55}
-      accessibilityLabel={t('common.dismiss')}
-    />
-  );
-}
-
 function OpenSheet({ title, headerAction, isTall = false, onClose, children }: SheetProps) {
   const modalRef = useRef<BottomSheetModal>(null);
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const provideContexts = useContextBridge();
 
   useBackHandler(true, onClose);
-  useEffect(() => {
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
+    // A modal that unmounts before its opening animation has started stays in its portal,
+    // unless it was dismissed before the portal's own cleanup.
+    return () => modal?.dismiss();
   }, []);
 
   const content = provideContexts(
@@ -88,15 +73,18 @@ function OpenSheet({ title, headerAction, isTall = false, onClose, children }: S
       stackBehavior="push"
       // The default makes the sheet one element, which hides its children from VoiceOver.
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       // Dragging the content would take vertical swipes from the wheels of the iOS date picker.
       enableContentPanningGesture={false}
       enableDynamicSizing={!isTall}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       topInset={insets.top}
-      backdropComponent={Backdrop}
+      containerComponent={SheetContainer}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       style={{ marginHorizontal: Math.max(0, (width - SHEET_MAX_WIDTH) / 2) }}
-      backgroundStyle={{ backgroundColor: colors.surface, borderRadius: 24 }}
-      handleIndicatorStyle={{ backgroundColor: colors['input-border'], width: 44 }}
     >
       {isTall ? content : <BottomSheetScrollView>{content}</BottomSheetScrollView>}
     </BottomSheetModal>

@@ -1,4 +1,4 @@
-import { tva, type VariantProps } from '@gluestack-ui/utils/nativewind-utils';
+import { cn, tva, type VariantProps } from '@gluestack-ui/utils/nativewind-utils';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 const getTextClasses = tva({
@@ -16,13 +16,25 @@ const getTextClasses = tva({
   },
 });
 
+// `adjustsFontSizeToFit` shrinks the font but not a line height, so these sizes set none.
+const FITTED_SIZE_CLASSES = {
+  title: 'text-[24px]',
+  heading: 'text-[18px]',
+  strong: 'text-[16px]',
+  body: 'text-[16px]',
+  label: 'text-[14px]',
+  secondary: 'text-[14px]',
+  caption: 'text-[12px]',
+};
+
 type Props = TextProps & VariantProps<typeof getTextClasses>;
 
 export function Text({ variant = 'body', className, ...props }: Props) {
+  const sizeClass = props.adjustsFontSizeToFit && FITTED_SIZE_CLASSES[variant];
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      className={getTextClasses({ variant, class: className })}
+      className={getTextClasses({ variant, class: cn(sizeClass, className) })}
       {...props}
     />
   );

@@ -109,7 +109,7 @@ function MembershipList({
                 : t('errors.codes.member_deactivated')
             }
             leading={<IconTile icon={Building} tone={member.active ? 'primary' : 'neutral'} />}
-            trailing={
+            status={
               department.id === selectedId && (
                 <Badge tone="primary" label={t('departments.picker.current')} />
               )

@@ -1,7 +1,7 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 
 import type { CalendarDay, Incident } from '@/api/schema';
@@ -10,7 +10,7 @@ import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useRequiredContext } from '@/hooks/common/use-required-context';
-import { useIsWideLayout } from '@/hooks/common/use-theme';
+import { useIsWideLayout, useTheme } from '@/hooks/common/use-theme';
 import { useTimeZone } from '@/hooks/departments/use-department';
 import { useIncidentWithPendingChanges } from '@/hooks/incidents/use-incidents';
 import { formatDate, isDateInRange } from '@/lib/dates';
@@ -22,6 +22,8 @@ import { t } from '@/translations';
 import { CalendarStateContext } from './calendar-context';
 
 const WIDE_CELL_CARD_COUNT = 2;
+/** Below this window width, "Reported" needs a smaller font to fit a cell. */
+const REGULAR_FONT_MIN_WIDTH = 360;
 
 interface DayCellProps {
   date: DateData;
@@ -111,18 +113,20 @@ export function WeekDayCell({ date }: { date?: DateData }) {
       renderIncidents={({ incidents }) => (
         <View className="flex-row gap-0.5">
           {incidents.map((incident) => (
-            <View
-              key={incident.id}
-              className={cn(
-                'h-1.5 w-1.5 rounded-full',
-                TONE_CLASSES[DISPLAY_STATUS_TONES[getDisplayStatus(incident)]].fill,
-              )}
-            />
+            <StatusDot key={incident.id} incident={incident} />
           ))}
         </View>
       )}
     />
   );
+}
+
+function StatusDot({ incident }: { incident: Incident }) {
+  const { colorScheme, colors } = useTheme();
+  const tone = DISPLAY_STATUS_TONES[getDisplayStatus(incident)];
+  // The fill colors are too dim for so small a mark on a dark surface.
+  const backgroundColor = colorScheme === 'dark' ? colors[tone] : colors[`${tone}-fill`];
+  return <View className="h-1.5 w-1.5 rounded-full" style={{ backgroundColor }} />;
 }
 
 /** Its text does not scale, as a cell is a seventh of the screen. The full card below it does. */
@@ -131,7 +135,12 @@ function CompactIncidentCard(props: { incident: Incident; hasTime: boolean }) {
   const timeZone = useTimeZone();
   const status = getDisplayStatus(incident);
   const tone = DISPLAY_STATUS_TONES[status];
-  const textClasses = cn('font-semibold text-2xs tracking-[-0.3px]', TONE_CLASSES[tone].text);
+  const hasRegularFont = useWindowDimensions().width >= REGULAR_FONT_MIN_WIDTH;
+  const textClasses = cn(
+    'font-semibold tracking-[-0.3px]',
+    hasRegularFont ? 'text-2xs' : 'text-3xs',
+    TONE_CLASSES[tone].text,
+  );
 
   return (
     <View className={cn('w-full items-center rounded-md py-0.5', TONE_CLASSES[tone].tint)}>
@@ -145,15 +154,15 @@ function CompactIncidentCard(props: { incident: Incident; hasTime: boolean }) {
           {t(`incidents.statuses.${status}`)}
         </Text>
       </View>
-      <View className="flex-row items-center gap-0.5">
+      <View className="w-full flex-row items-center justify-evenly">
         <Icon as={INCIDENT_TYPE_ICONS[incident.type]} color={tone} size={11} />
         {!incident.isImported && (
-          <>
+          <View className="flex-row items-center gap-px">
             <Icon as={Users} color={tone} size={11} />
             <Text allowFontScaling={false} className={textClasses}>
               {getCardCount(incident)}
             </Text>
-          </>
+          </View>
         )}
       </View>
     </View>

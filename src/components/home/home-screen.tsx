@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { Fab } from '@/components/common/fab';
 import { PagedList } from '@/components/common/paged-list';
@@ -10,6 +11,7 @@ import { SearchButton } from '@/components/search/search-button';
 import { HomeStationFilter } from '@/components/stations/home-station-filter';
 import { Button } from '@/components/ui/button';
 import { usePreference } from '@/hooks/common/use-services';
+import { useIsWideLayout } from '@/hooks/common/use-theme';
 import { useMembership, usePermission, useToday } from '@/hooks/departments/use-department';
 import {
   useIncidentCalendar,
@@ -29,6 +31,7 @@ import { NoIncidents } from './no-incidents';
 export function HomeScreen() {
   const { department } = useMembership();
   const canDispatch = usePermission('dispatch_incidents');
+  const isWide = useIsWideLayout();
   const today = useToday();
   const [preferredView, setPreferredView] = usePreference('calendarView');
   // Null follows today, so a screen that stays open moves on at midnight.
@@ -52,6 +55,10 @@ export function HomeScreen() {
   // An empty month grid would push the empty state off the screen.
   const view = preferredView ?? (isNewDepartment ? 'week' : 'month');
   const rows = agenda.data && buildAgendaRows(agenda.data, selectedDate, department.timeZone);
+  // Until the incidents in progress have loaded, a calendar alone would suggest that there are none.
+  const listQuery = inProgress.data
+    ? { ...agenda, data: isNewDepartment ? [] : rows }
+    : { data: undefined, error: inProgress.error };
   const refetchAll = () =>
     Promise.all([inProgress.refetch(), calendar.refetch(), agenda.refetch()]);
 
@@ -87,23 +94,29 @@ export function HomeScreen() {
     >
       <PagedList
         layout="cards"
-        query={{ ...agenda, data: isNewDepartment ? [] : rows, refetch: refetchAll }}
+        query={{ ...listQuery, refetch: refetchAll }}
         renderItem={renderRow}
         getItemType={(row) => row.kind}
         emptyState={<NoIncidents />}
         header={
-          <>
-            <HomeStationFilter hiddenCount={liveIncidents.length - visibleIncidents.length} />
-            {visibleIncidents.length > 0 && <LiveIncidents incidents={visibleIncidents} />}
-            <IncidentCalendar
-              view={view}
-              onChangeView={setPreferredView}
-              today={today}
-              selectedDate={selectedDate}
-              days={days}
-              onSelectDate={(date) => setPickedDate(date === today ? null : date)}
-            />
-          </>
+          inProgress.data && (
+            <>
+              <HomeStationFilter hiddenCount={liveIncidents.length - visibleIncidents.length} />
+              {visibleIncidents.length > 0 ? (
+                <LiveIncidents incidents={visibleIncidents} />
+              ) : (
+                isWide && <View className="h-3" />
+              )}
+              <IncidentCalendar
+                view={view}
+                onChangeView={setPreferredView}
+                today={today}
+                selectedDate={selectedDate}
+                days={days}
+                onSelectDate={(date) => setPickedDate(date === today ? null : date)}
+              />
+            </>
+          )
         }
       />
       {canDispatch && !isNewDepartment && (

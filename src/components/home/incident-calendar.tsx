@@ -51,10 +51,10 @@ export function IncidentCalendar({ view, onChangeView, ...state }: IncidentCalen
   }
 
   return (
-    <ContentColumn className={cn(isWide ? 'pt-3' : 'px-0')}>
+    <ContentColumn className={cn(!isWide && 'px-0')}>
       <Card className={cn(!isWide && '-mt-px rounded-none border-x-0')}>
         <View
-          className="flex-row items-center justify-between py-2 pr-2"
+          className={cn('flex-row items-center justify-between py-2', isNarrow ? 'pr-2' : 'pr-4')}
           onLayout={(event) => setWidth(event.nativeEvent.layout.width || width)}
         >
           <View className="shrink flex-row items-center">

@@ -1,4 +1,5 @@
-import { Fragment, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 
 import type { Incident, ResponderState } from '@/api/schema';
 import { ContentColumn } from '@/components/common/screen';
@@ -32,16 +33,19 @@ export function LiveIncidents({ incidents }: { incidents: Incident[] }) {
 
   return (
     <ContentColumn className="gap-3 py-3">
-      {(isExpanded ? incidents : incidents.slice(0, COLLAPSED_CARD_COUNT)).map((incident) => (
-        <Fragment key={incident.id}>
-          <LiveIncidentCard
-            incident={incident}
-            isButtonDisabled={isCoolingDown}
-            onChangeStatus={(state) => changeStatus(incident, state)}
-          />
-          <LocationSharingStatus incident={incident} />
-        </Fragment>
-      ))}
+      <View className="flex-row flex-wrap gap-3">
+        {' '}
+        {(isExpanded ? incidents : incidents.slice(0, COLLAPSED_CARD_COUNT)).map((incident) => (
+          <View key={incident.id} className="shrink grow basis-80 gap-3">
+            <LiveIncidentCard
+              incident={incident}
+              isButtonDisabled={isCoolingDown}
+              onChangeStatus={(state) => changeStatus(incident, state)}
+            />
+            <LocationSharingStatus incident={incident} />
+          </View>
+        ))}
+      </View>{' '}
       {incidents.length > COLLAPSED_CARD_COUNT && (
         <Button
           variant="outline"

@@ -1,8 +1,6 @@
-import { useState } from 'react';
-
 import type { Incident } from '@/api/schema';
+import { EditRecordScreen } from '@/components/common/edit-record-screen';
 import { navigateBack } from '@/components/common/navigation';
-import { QueryScreen } from '@/components/common/query-content';
 import { useIncidentActions } from '@/hooks/incidents/use-incident-actions';
 import { useIncident } from '@/hooks/incidents/use-incidents';
 import { buildIncidentChanges, type IncidentFormOutput } from '@/lib/incident-form';
@@ -13,23 +11,19 @@ import { IncidentForm } from './incident-form';
 
 export function EditIncidentScreen({ id }: { id: string }) {
   const { query } = useIncident(id);
-  return (
-    <QueryScreen title={t('incidents.edit')} query={query}>
-      {(incident) => <EditIncidentForm incident={incident} />}
-    </QueryScreen>
-  );
-}
-
-function EditIncidentForm({ incident }: { incident: Incident }) {
   const { updateIncident } = useIncidentActions();
-  // A poll can change `incident`, but the edits are relative to what the form started with.
-  const [original] = useState(incident);
 
-  async function saveChanges(values: IncidentFormOutput) {
-    await updateIncident(original.id, buildIncidentChanges(original, values));
+  async function saveChanges(original: Incident, values: IncidentFormOutput) {
+    await updateIncident(id, buildIncidentChanges(original, values));
     showToast(t('common.saved'));
     navigateBack();
   }
 
-  return <IncidentForm incident={original} onSubmit={saveChanges} />;
+  return (
+    <EditRecordScreen title={t('incidents.edit')} query={query}>
+      {(original) => (
+        <IncidentForm incident={original} onSubmit={(values) => saveChanges(original, values)} />
+      )}
+    </EditRecordScreen>
+  );
 }

@@ -31,13 +31,12 @@ export const IncidentCard = memo(function IncidentCard(props: IncidentCardProps)
     <Card>
       <ListRow
         title={incident.address}
-
         leading={<IconTile icon={INCIDENT_TYPE_ICONS[incident.type]} />}
-        trailing={
-          <View className="items-end gap-1">
+        status={
+          <>
             <IncidentStatusBadge incident={incident} />
             {!incident.isImported && <ResponderCount incident={incident} />}
-          </View>
+          </>
         }
         onPress={() => router.navigate(`/incidents/${incident.id}`)}
       >

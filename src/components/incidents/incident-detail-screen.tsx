@@ -5,7 +5,6 @@ import { QueryScreen } from '@/components/common/query-content';
 import { Screen, ScreenFooter } from '@/components/common/screen';
 import { ScrollContent } from '@/components/common/scroll-content';
 import { LocationSharingStatus } from '@/components/location/location-sharing-status';
-import { MemberStatusButton } from '@/components/map/member-status-entry';
 import { HazardBanners } from '@/components/pre-plans/hazard-banners';
 import { ReportStateCard } from '@/components/reports/report-state-card';
 import { useNow } from '@/hooks/common/use-now';
@@ -16,6 +15,7 @@ import { formatTimeAgo, formatTimeRelativeTo } from '@/lib/instants';
 import { joinDetails } from '@/lib/text';
 import { t } from '@/translations';
 
+import { DispatcherActions } from './dispatcher-actions';
 import { IncidentMenu } from './incident-menu';
 import { IncidentSummaryCard } from './incident-summary-card';
 import { IncidentTabsCard } from './incident-tabs-card';
@@ -63,10 +63,10 @@ export function IncidentDetailScreen({ id }: { id: string }) {
             {incident.status === 'closed' && (
               <ReportStateCard incident={incident} report={query.data?.report} />
             )}
-            <IncidentTabsCard query={query} />
             {canDispatch && query.data && incident.status !== 'closed' && (
-              <MemberStatusButton incident={query.data} />
+              <DispatcherActions incident={query.data} />
             )}
+            <IncidentTabsCard query={query} />
             {incident.status !== 'closed' && (
               <ReportStateCard incident={incident} report={query.data?.report} />
             )}

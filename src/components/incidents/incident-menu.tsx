@@ -11,14 +11,15 @@ import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
 import { usePermission } from '@/hooks/departments/use-department';
 import { useIncidentActions } from '@/hooks/incidents/use-incident-actions';
-import { isActiveState, listCurrentStatuses } from '@/lib/transitions';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
+
+import { CloseIncidentSheet } from './close-incident-sheet';
 
 /** The dispatcher's actions on an incident, each with its confirmation. */
 export function IncidentMenu({ incident }: { incident: IncidentDetail }) {
   const canVoid = usePermission('void_incidents');
-  const { closeIncident, reopenIncident, voidIncident } = useIncidentActions();
+  const { reopenIncident, voidIncident } = useIncidentActions();
   const closeSheet = useDisclosure();
   const reopenSheet = useDisclosure();
   const voidSheet = useDisclosure();
@@ -26,10 +27,6 @@ export function IncidentMenu({ incident }: { incident: IncidentDetail }) {
   const { id, number } = incident;
   const isClosed = incident.status === 'closed';
   const isReported = incident.reportStatus === 'approved';
-  const unclearedNames = listCurrentStatuses(incident.timeline)
-    .filter(({ state }) => isActiveState(state))
-    .map(({ memberName }) => memberName);
-  const forceClear = unclearedNames.length > 0;
 
   return (
     <>
@@ -67,23 +64,7 @@ export function IncidentMenu({ incident }: { incident: IncidentDetail }) {
           },
         ]}
       />
-      <ConfirmSheet
-        isDestructive={forceClear}
-        title={t('incidents.close.title', { number })}
-        message={
-          forceClear
-            ? t('incidents.close.forceMessage', {
-                count: unclearedNames.length,
-                names: unclearedNames.join(', '),
-              })
-            : t('incidents.close.message')
-        }
-        confirmLabel={t(forceClear ? 'incidents.close.forceAction' : 'incidents.close.action')}
-        onConfirm={() =>
-          closeIncident(id, { forceClear }).then(() => showToast(t('incidents.close.done')))
-        }
-        {...closeSheet.props}
-      />
+      <CloseIncidentSheet incident={incident} {...closeSheet.props} />
       <ConfirmSheet
         title={t('incidents.reopen.title', { number })}
         message={t('incidents.reopen.message')}

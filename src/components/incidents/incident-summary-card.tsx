@@ -29,16 +29,22 @@ export function IncidentSummaryCard({ incident }: { incident: Incident }) {
     <Card>
       <View className="gap-1.5 p-4">
         <View className="flex-row flex-wrap items-center gap-2">
-          <IncidentStatusBadge incident={incident} />
-          <Badge
-            icon={INCIDENT_TYPE_ICONS[incident.type]}
-            label={t(`incidents.types.${incident.type}`)}
-          />
-          <Text variant="secondary" className="ml-auto">
-            <Text variant="label">
-              {t('incidents.detail.currentCount', { count: incident.responderCount })}
-            </Text>
-            {' · '}
+          <View className="grow flex-row gap-2">
+            <IncidentStatusBadge incident={incident} />
+            <Badge
+              icon={INCIDENT_TYPE_ICONS[incident.type]}
+              label={t(`incidents.types.${incident.type}`)}
+            />
+          </View>
+          <Text variant="secondary">
+            {incident.status !== 'closed' && (
+              <>
+                <Text variant="label">
+                  {t('incidents.detail.currentCount', { count: incident.responderCount })}
+                </Text>
+                {' · '}
+              </>
+            )}
             {t('incidents.totalResponded', { count: incident.totalResponded })}
           </Text>
         </View>

@@ -57,14 +57,14 @@ export function LiveIncidentCard({
   );
 
   return (
-    <View className={cn('rounded-xl', palette.fill)}>
+    <View className={cn('grow rounded-xl', palette.fill)}>
       <Pressable
         onPress={() => router.navigate(`/incidents/${incident.id}`)}
-        className="gap-1 px-4 py-3"
+        className="grow gap-1 px-4 py-3"
       >
         <View className="flex-row items-center gap-2">
           <Icon as={INCIDENT_TYPE_ICONS[incident.type]} color={palette.text} size={18} />
-          <Text variant="label" className="flex-1" style={textStyle}>
+          <Text variant="label" maxFontSizeMultiplier={1.4} className="flex-1" style={textStyle}>
             {joinDetails(t(`incidents.types.${incident.type}`), incident.number)}
           </Text>
           <Text variant="secondary" maxFontSizeMultiplier={1.4} style={textStyle}>
@@ -81,7 +81,7 @@ export function LiveIncidentCard({
           </View>
         </View>
         <View className="flex-row items-center gap-3">
-          <Text numberOfLines={2} className="flex-1 font-bold text-xl" style={textStyle}>
+          <Text numberOfLines={4} className="flex-1 font-bold text-xl" style={textStyle}>
             {incident.address}
           </Text>
           <ResponderCount incident={incident} color={palette.text} />

@@ -64,9 +64,9 @@ function StatusRow({ entry, openedAt }: { entry: ResponderStatus; openedAt: stri
   return (
     <ListRow
       title={entry.memberId === member.id ? t('common.you') : entry.memberName}
-      subtitle={joinDetails(entry.memberRank, formatEntryTime(entry.occurredAt))}
+      subtitle={joinDetails(formatEntryTime(entry.occurredAt), entry.memberRank)}
       leading={<Avatar name={entry.memberName} />}
-      trailing={<ResponderStateBadge state={entry.state} />}
+      status={<ResponderStateBadge state={entry.state} />}
     >
       {note !== '' && <Text variant="caption">{note}</Text>}
       <PendingMarker

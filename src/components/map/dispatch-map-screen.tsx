@@ -20,7 +20,7 @@ import { t } from '@/translations';
 
 import { MapListScreen } from './map-list-screen';
 import { buildIncidentMarkers, buildResponderMarker } from './markers';
-import { MemberStatusSheets } from './member-status-entry';
+import { MemberStatusSheets } from './member-status-sheets';
 import { ResponderRow } from './responder-row';
 
 /** One incident, and who is coming to it from where. */

@@ -89,7 +89,7 @@ function IncidentRow({ incident }: { incident: Incident }) {
         !getCoordinates(incident) && t('map.noPin.short'),
       )}
       leading={<IconTile icon={INCIDENT_TYPE_ICONS[incident.type]} tone="danger" />}
-      trailing={<IncidentStatusBadge incident={incident} />}
+      status={<IncidentStatusBadge incident={incident} />}
       onPress={() => openDispatchMap(incident)}
     />
   );

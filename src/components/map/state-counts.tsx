@@ -31,9 +31,10 @@ export function StateCounts({ incidents }: { incidents: Incident[] }) {
                 {counts[state]}
               </Text>
               <Text
+                variant="caption"
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                className={cn('font-semibold text-xs', classes.text)}
+                className={cn('font-semibold', classes.text)}
               >
                 {label}
               </Text>

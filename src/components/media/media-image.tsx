@@ -20,6 +20,8 @@ export function MediaImage({ mediaKey, size, contentFit }: MediaImageProps) {
     <View className="flex-1 items-center justify-center bg-neutral-tint">
       {uri ? (
         <Image
+          // The button around the image names it.
+          accessibilityLabel=""
           source={{ uri }}
           contentFit={contentFit}
           // The file is the cache. A second copy would outlive the sign-out that deletes it.

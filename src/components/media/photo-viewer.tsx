@@ -29,14 +29,15 @@ interface PhotoViewerProps {
 /** Covers the screen while it is mounted. */
 export function PhotoViewer({ photoKeys, initialIndex = 0, title, onClose }: PhotoViewerProps) {
   const { colors } = useTheme();
-
   const [index, setIndex] = useState(initialIndex);
   const total = photoKeys.length;
   const mediaKey = photoKeys[index];
+  const heading = title ?? t('media.position', { number: index + 1, total });
   const moveIndex = (offset: number) => setIndex((index + offset + total) % total);
 
   return (
     <Modal
+      aria-label={heading}
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
@@ -63,7 +64,7 @@ export function PhotoViewer({ photoKeys, initialIndex = 0, title, onClose }: Pho
                 className="flex-1"
                 style={{ color: colors['on-fill'] }}
               >
-                {title ?? t('media.position', { number: index + 1, total })}
+                {heading}
               </Text>
               {total > 1 && (
                 <>

@@ -34,6 +34,7 @@ export function ZoomableImage({ uri, onSwipe }: ZoomableImageProps) {
             style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }, animatedStyle]}
           >
             <Image
+              accessibilityLabel=""
               source={{ uri }}
               contentFit="contain"
               cachePolicy="none"

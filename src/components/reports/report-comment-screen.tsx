@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 
 import type { Report } from '@/api/schema';
@@ -37,7 +38,9 @@ function CommentForm({ report, action }: { report: Report; action: CommentAction
   const submitForm = useFormSubmit(form, async ({ comment }) => {
     await (action === 'return' ? returnReport : amendReport)(report, comment);
     showToast(t(`reports.${action}.done`, { name }));
-    navigateBack();
+    // The report's screen would show a returned report in its author's editor.
+    if (action === 'return') router.dismiss(2);
+    else navigateBack();
   });
 
   return (

@@ -26,7 +26,7 @@ export function ReportStateCard({ incident, report }: ReportStateCardProps) {
         title={t('reports.title')}
         subtitle={joinDetails(t(`reports.statuses.${status}`), report?.authorName)}
         leading={<IconTile icon={FileText} tone={REPORT_STATUS_TONES[status]} />}
-        trailing={
+        status={
           action && (
             <Text variant="label" className="text-primary">
               {t(`reports.actions.${action}`)}

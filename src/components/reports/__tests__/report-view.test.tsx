@@ -14,11 +14,11 @@ async function renderSubmittedReport(reader: 'admin' | 'author') {
   const incidentId = (await openIncident(admin)).id;
   const { id, version } = await createReport(author.client, { incidentId });
   const saved = await saveReport(author.client, id, { version, narrative: NARRATIVE });
-  await submitReport(author.client, id, saved.version);
+  const report = await submitReport(author.client, id, saved.version);
   await phone.signIn({ admin, author }[reader]);
   await renderApp(phone, `/incidents/${incidentId}/report`);
   await screen.findByText(NARRATIVE);
-  return { server, phone };
+  return { server, phone, report };
 }
 
 test('the author can neither edit nor review a submitted report', async () => {
@@ -32,6 +32,18 @@ test('Approve is disabled while the incident is open', async () => {
   await renderSubmittedReport('admin');
 
   expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
+});
+
+test('a return does not leave the reviewer in the editor of the report', async () => {
+  const { server, report } = await renderSubmittedReport('admin');
+  server.router.addRoute('post', '/reports/{id}/return', () => ({ ...report, status: 'returned' }));
+  await pressControl('Return');
+  await fillField('What needs to change?', 'Add the times.');
+
+  await pressControl('Return to author');
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeVisible();
+  expect(screen.queryByLabelText('Narrative')).toBeNull();
 });
 
 test('a return that the server refuses keeps the comment', async () => {

@@ -1,13 +1,11 @@
-import RadioTower from 'lucide-react-native/icons/radio-tower';
 import { View } from 'react-native';
 
 import type { IncidentDetail } from '@/api/schema';
 import { StatusButtons } from '@/components/incidents/status-buttons';
 import { SingleMemberPicker } from '@/components/members/member-picker';
-import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { type MemberStatusEntry, useMemberStatusEntry } from '@/hooks/map/use-member-status-entry';
+import type { MemberStatusEntry } from '@/hooks/map/use-member-status-entry';
 import { listCurrentStatuses } from '@/lib/transitions';
 import { t } from '@/translations';
 
@@ -16,6 +14,7 @@ interface MemberStatusSheetsProps {
   entry: MemberStatusEntry;
 }
 
+/** Lets a dispatcher enter the status of a member who reports by radio. */
 export function MemberStatusSheets({ incident, entry }: MemberStatusSheetsProps) {
   const { picker, member, selectMember, setMemberStatus } = entry;
   const current = listCurrentStatuses(incident.timeline).find(
@@ -42,22 +41,6 @@ export function MemberStatusSheets({ incident, entry }: MemberStatusSheetsProps)
           </View>
         </Sheet>
       )}
-    </>
-  );
-}
-
-/** Lets a dispatcher enter the status of a member who reports by radio. */
-export function MemberStatusButton({ incident }: { incident: IncidentDetail }) {
-  const entry = useMemberStatusEntry();
-  return (
-    <>
-      <Button
-        variant="outline"
-        icon={RadioTower}
-        label={t('map.memberStatus.action')}
-        onPress={entry.picker.open}
-      />
-      <MemberStatusSheets incident={incident} entry={entry} />
     </>
   );
 }

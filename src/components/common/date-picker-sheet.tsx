@@ -8,6 +8,7 @@ import { useServices } from '@/hooks/common/use-services';
 import { useTheme } from '@/hooks/common/use-theme';
 import { useTimeZone } from '@/hooks/departments/use-department';
 import { toZonedDate, truncateToMinute } from '@/lib/instants';
+import { fromPickerValue, toPickerValue } from '@/lib/utc-offsets';
 import { t } from '@/translations';
 
 interface DatePickerSheetProps extends SheetControlProps {
@@ -34,18 +35,18 @@ function OpenDatePicker({ title, mode, value, onChange, onClose }: DatePickerShe
   const initialInstant = isDateOnly
     ? `${value ?? toZonedDate(now, timeZone)}T12:00:00Z`
     : (value ?? now);
+  const pickerZone = isDateOnly ? 'UTC' : timeZone;
 
   return (
     <DatePicker
       mode={mode}
-      initialValue={new Date(initialInstant)}
-      timeZone={isDateOnly ? 'UTC' : timeZone}
+      initialValue={toPickerValue(new Date(initialInstant), pickerZone)}
+      timeZone={pickerZone}
       colorScheme={colorScheme}
       onCancel={onClose}
       onConfirm={(picked) => {
-        onChange(
-          isDateOnly ? toZonedDate(picked.getTime(), 'UTC') : truncateToMinute(picked.getTime()),
-        );
+        const instant = fromPickerValue(picked, pickerZone).getTime();
+        onChange(isDateOnly ? toZonedDate(instant, pickerZone) : truncateToMinute(instant));
         onClose();
       }}
       renderSheet={(picker, onDone) => (

@@ -3,29 +3,14 @@ import { Drawer } from 'react-native-drawer-layout';
 
 import { IncidentAlertHost } from '@/components/alerts/incident-alert-host';
 import { OpenDrawerContext } from '@/components/common/navigation';
+import { BackgroundQueries } from '@/components/sync/background-queries';
 import { useBackHandler } from '@/hooks/common/use-back-handler';
-import { POLL_INTERVAL_MS } from '@/hooks/common/use-polling';
 import { useIsWideLayout, useTheme } from '@/hooks/common/use-theme';
-import { useFleetPrefetch } from '@/hooks/equipment/use-equipment';
-import { useIncidentsInProgress } from '@/hooks/incidents/use-incidents';
-import { useRoster } from '@/hooks/members/use-roster';
-import { useNerisCatalogPrefetch } from '@/hooks/neris/use-neris';
-import { usePrePlanRefresh } from '@/hooks/pre-plans/use-stored-pre-plans';
 import { t } from '@/translations';
 
 import { DrawerContent } from './drawer-content';
 
 const DRAWER_WIDTH = 288;
-
-/** Keeps loaded, on every screen, the data that must be on the phone before the signal is lost. */
-function BackgroundQueries() {
-  useIncidentsInProgress({ refetchInterval: POLL_INTERVAL_MS });
-  useRoster();
-  usePrePlanRefresh();
-  useFleetPrefetch();
-  useNerisCatalogPrefetch();
-  return null;
-}
 
 /** Surrounds a department's screens with the drawer, which is a fixed sidebar on a wide screen. */
 export function DepartmentShell({ children }: { children: ReactNode }) {
@@ -37,8 +22,7 @@ export function DepartmentShell({ children }: { children: ReactNode }) {
   useBackHandler(isOpen && !isWide, closeDrawer);
 
   return (
-    <>
-      <BackgroundQueries />
+    <BackgroundQueries>
       <Drawer
         open={isOpen}
         onOpen={openDrawer}
@@ -56,6 +40,6 @@ export function DepartmentShell({ children }: { children: ReactNode }) {
           <IncidentAlertHost>{children}</IncidentAlertHost>
         </OpenDrawerContext>
       </Drawer>
-    </>
+    </BackgroundQueries>
   );
 }

@@ -30,3 +30,12 @@ CREATE TABLE media_usage (
   PRIMARY KEY (department_id),
   FOREIGN KEY (department_id) REFERENCES departments (id)
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_520_ci;
+
+-- A key whose files are deleted at due_at, unless it has a row in media by then.
+CREATE TABLE media_cleanups (
+  department_id BINARY(16) NOT NULL,
+  media_key BINARY(16) NOT NULL,
+  due_at DATETIME(6) NOT NULL,
+  PRIMARY KEY (department_id, media_key),
+  FOREIGN KEY (department_id) REFERENCES departments (id)
+) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_520_ci;

@@ -1,16 +1,21 @@
 use chrono::{DateTime, TimeDelta, Utc};
 use uuid::Uuid;
 
+use super::cleanups::{run_cleanup_if_due, schedule_cleanup};
 use super::queries::release_quota;
-use super::storage::MediaFiles;
 use crate::http::ApiResult;
 use crate::state::AppState;
 
 const RETENTION_PERIOD: TimeDelta = TimeDelta::days(30);
 const BATCH_SIZE: u32 = 500;
 
-/// Deletes the images that no record has referenced for `RETENTION_PERIOD`.
 pub async fn delete_unreferenced_media(state: &AppState) -> ApiResult<()> {
+    delete_unreferenced_rows(state).await?;
+    delete_orphaned_files(state).await
+}
+
+/// Deletes the images that no record has referenced for `RETENTION_PERIOD`.
+async fn delete_unreferenced_rows(state: &AppState) -> ApiResult<()> {
     let cutoff = state.clock.now() - RETENTION_PERIOD;
     loop {
         let rows = sqlx::query!(
@@ -53,6 +58,25 @@ async fn delete_if_unreferenced(
         .execute(&mut *transaction)
         .await?;
     release_quota(&mut transaction, department_id, byte_count).await?;
-    MediaFiles::new(&state.config.media_directory, department_id, key).delete_image().await?;
+    schedule_cleanup(&mut transaction, department_id, key, state.clock.now()).await?;
     Ok(transaction.commit().await?)
+}
+
+/// Deletes the files of deleted images, and of uploads that were never committed.
+async fn delete_orphaned_files(state: &AppState) -> ApiResult<()> {
+    loop {
+        let rows = sqlx::query!(
+            "SELECT department_id, media_key FROM media_cleanups WHERE due_at <= ? LIMIT ?",
+            state.clock.now(),
+            BATCH_SIZE,
+        )
+        .fetch_all(&state.pool)
+        .await?;
+        if rows.is_empty() {
+            return Ok(());
+        }
+        for row in rows {
+            run_cleanup_if_due(state, row.department_id, row.media_key).await?;
+        }
+    }
 }

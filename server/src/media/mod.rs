@@ -1,6 +1,7 @@
 //! Uploaded images, and the records that reference them.
 
 mod access;
+mod cleanups;
 pub mod jobs;
 mod models;
 mod processing;

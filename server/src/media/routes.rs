@@ -2,18 +2,20 @@ use actix_multipart::Multipart;
 use actix_web::http::header::{self, ContentType};
 use actix_web::web::{Data, Path};
 use actix_web::{HttpResponse, get, post};
+use sqlx::Connection;
 use tokio::sync::Semaphore;
 use tokio::task::spawn_blocking;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::access::require_media_reader;
+use super::cleanups::{delete_cleanup, schedule_cleanup};
 use super::models::{EncodedImage, MediaQuery, MediaUpload, StoredMedia};
 use super::processing::process_image;
 use super::queries;
 use super::storage::MediaFiles;
 use super::upload::receive_upload;
-use crate::database::is_duplicate_key;
+use crate::database::{is_duplicate_key, retry_on_deadlock};
 use crate::http::{ApiError, ApiResult, Created, FieldError, FieldErrorCode, Query};
 use crate::members::CurrentMember;
 use crate::members::current_member::DEPARTMENT_HEADER;
@@ -50,7 +52,7 @@ async fn upload_media(
     let _permit = PROCESSING_PERMITS.acquire().await.map_err(ApiError::internal)?;
     let image =
         spawn_blocking(|| process_image(upload.file)).await.map_err(ApiError::internal)??;
-    store_image(&state, &member, key, &image).await?;
+    retry_on_deadlock(async || store_image(&state, &member, key, &image).await).await?;
     Ok(Created(StoredMedia { key }))
 }
 
@@ -61,9 +63,13 @@ async fn store_image(
     image: &EncodedImage,
 ) -> ApiResult<()> {
     let (department_id, byte_count) = (member.department_id, image.byte_count());
-    let mut transaction = state.pool.begin().await?;
-    let result =
-        queries::insert_media(&mut transaction, member, key, byte_count, state.clock.now()).await;
+    let now = state.clock.now();
+    let mut connection = state.pool.acquire().await?;
+    schedule_cleanup(&mut connection, department_id, key, now).await?;
+
+    let mut transaction = connection.begin().await?;
+    delete_cleanup(&mut transaction, department_id, key).await?;
+    let result = queries::insert_media(&mut transaction, member, key, byte_count, now).await;
     if is_duplicate_key(&result) {
         if queries::get_uploader_id(&mut transaction, department_id, key).await? == member.id {
             return Ok(());

@@ -1,5 +1,6 @@
 use sqlx::{AssertSqlSafe, Executor};
 
+use crate::media::{get_media_status, upload_image};
 use crate::support::*;
 
 /// Runs `request`, which must lock a row of `table` and then its member's row, against a
@@ -30,4 +31,13 @@ async fn deadlocked_request_succeeds_and_is_stored_once() {
     run_with_deadlock(&app, "incidents", admin.set_status(&id, "responding")).await;
 
     assert_eq!(app.list_activity_actions(&id).await, ["incident_opened", "responder_responding"]);
+}
+
+#[tokio::test]
+async fn deadlocked_upload_succeeds() {
+    let (app, admin) = TestApp::start_with_admin().await;
+
+    let key = run_with_deadlock(&app, "media_cleanups", upload_image(&admin)).await;
+
+    assert_eq!(get_media_status(&admin, &key).await, 200);
 }

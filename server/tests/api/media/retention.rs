@@ -1,4 +1,7 @@
+use std::fs;
+
 use chrono::TimeDelta;
+use uuid::Uuid;
 use watchdesk_server::delete_unreferenced_media;
 
 use super::support::*;
@@ -22,7 +25,48 @@ async fn unattached_image_is_deleted_after_30_days() {
 
     run_job_after_days(&app, 1).await;
     assert_eq!(get_media_status(&admin, &key).await, 404);
+}
+
+#[tokio::test]
+async fn files_are_deleted_a_day_after_their_image() {
+    let (app, admin) = TestApp::start_with_admin().await;
+    let key = upload_image(&admin).await;
+
+    run_job_after_days(&app, 30).await;
+    assert_eq!(count_files(&app, &admin, &key), 2);
+
+    run_job_after_days(&app, 1).await;
     assert_eq!(count_files(&app, &admin, &key), 0);
+}
+
+#[tokio::test]
+async fn file_of_an_uncommitted_upload_is_deleted() {
+    let (app, admin) = start_with_small_quota().await;
+    upload_image(&admin).await;
+    let key = Uuid::now_v7().to_string();
+    // As after a crash, the upload is rolled back and its file exists.
+    let form = build_form(build_jpeg(32, 24)).text("key", key.clone());
+    assert_eq!(post_media(&admin, form).await.status, 413);
+    let path = build_media_path(&app, &admin, &key);
+    fs::create_dir_all(path.parent().unwrap()).unwrap();
+    fs::write(&path, "partial").unwrap();
+
+    run_job_after_days(&app, 1).await;
+
+    assert!(!path.exists());
+}
+
+#[tokio::test]
+async fn files_of_a_repeated_upload_are_kept() {
+    let (app, admin) = TestApp::start_with_admin().await;
+    let key = upload_image(&admin).await;
+    post_media(&admin, build_form(build_jpeg(32, 24)).text("key", key.clone()))
+        .await
+        .expect_success();
+
+    run_job_after_days(&app, 1).await;
+
+    assert_eq!(count_files(&app, &admin, &key), 2);
 }
 
 #[tokio::test]
@@ -58,6 +102,7 @@ async fn photo_of_a_discarded_draft_is_deleted() {
     draft.apply_admin_action("discard").await;
 
     run_job_after_days(&draft.app, 30).await;
+    run_job_after_days(&draft.app, 1).await;
 
     assert_eq!(count_files(&draft.app, &draft.author, &key), 0);
 }

@@ -1,0 +1,41 @@
+import { randomInt } from 'node:crypto';
+import { once } from 'node:events';
+import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
+
+import { getAdapter } from 'axios';
+
+import type { Instance } from '../support/deployment';
+import { LOOPBACK_HOST } from '../support/processes';
+
+const RESET_PROBABILITY = 0.03;
+const MAX_RESET_DELAY_MS = 50;
+
+/** Starts a TCP proxy that alternates between `instances` and resets connections at random. */
+export async function startLoadBalancer(instances: [Instance, Instance]) {
+  const resetCounts = { truncatedRequest: 0, lostResponse: 0 };
+  let connectionCount = 0;
+
+  function forwardConnection(client: Socket) {
+    const { publicUrl } = instances[connectionCount++ % 2 === 0 ? 0 : 1].options;
+    const upstream = connect({ host: LOOPBACK_HOST, port: Number(publicUrl.port), noDelay: true });
+    client.on('error', () => upstream.resetAndDestroy()).on('end', () => upstream.destroy());
+    upstream.on('error', () => client.destroy()).pipe(client);
+
+    client.on('data', (chunk) => {
+      if (Math.random() >= RESET_PROBABILITY) {
+        upstream.write(chunk);
+        return;
+      }
+      const isTruncated = Math.random() < 0.5;
+      resetCounts[isTruncated ? 'truncatedRequest' : 'lostResponse']++;
+      client.resetAndDestroy();
+      upstream.write(isTruncated ? chunk.subarray(0, randomInt(chunk.length)) : chunk);
+      setTimeout(() => upstream.resetAndDestroy(), randomInt(MAX_RESET_DELAY_MS));
+    });
+  }
+
+  const listener = createServer({ noDelay: true }, forwardConnection).listen(0, LOOPBACK_HOST);
+  await once(listener, 'listening');
+  const serverUrl = `http://${LOOPBACK_HOST}:${(listener.address() as AddressInfo).port}`;
+  return { serverUrl, httpAdapter: getAdapter('http'), listener, resetCounts };
+}

@@ -1,0 +1,85 @@
+/** Causes real deadlocks under clients that do not retry, an import and its undo. */
+
+import assert from 'node:assert/strict';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import type { Connection } from 'mysql2/promise';
+
+import type { ApiClient } from '@/api/client';
+import { commitImport, undoImport } from '@/api/imports';
+
+import { createDeployment, startInstance } from '../../support/deployment';
+import type { Environment } from '../../support/environment';
+import { killProcess } from '../../support/processes';
+import { queryNumber, withConnection } from '../../support/sql';
+import { uploadIncidentFile, waitForImport } from '../imports';
+import { verifyInvariants } from '../invariants';
+import { verifyPools } from '../pools';
+import { createWorkload } from '../workload';
+
+const MIN_WRITE_COUNT = 1000;
+const IMPORT_ROW_COUNT = 1500;
+const MIN_DEADLOCK_COUNT = 20;
+const LOCK_DURATION_MS = 100;
+
+/** The tables that requests lock before the acting member's row. */
+const PARENT_TABLES = [
+  'incident_number_sequences',
+  'incidents',
+  'apparatus',
+  'occupancies',
+  'media_cleanups',
+  'imports',
+];
+
+export async function checkDeadlocks(environment: Environment) {
+  const instance = await startInstance(await createDeployment(environment, 'deadlocks'));
+  const { databaseUrl } = instance.options;
+  const workload = await createWorkload(instance, { groupCount: 3 });
+  const { admin, ledger } = workload;
+  const sql = "SELECT count FROM information_schema.innodb_metrics WHERE name = 'lock_deadlocks'";
+  const initialDeadlockCount = await queryNumber(databaseUrl, sql);
+
+  let isImporting = true;
+  const hasEnoughWrites = () => ledger.writeCount >= MIN_WRITE_COUNT;
+  await Promise.all([
+    importAndUndo(admin.client).finally(() => (isImporting = false)),
+    workload.runUntil(hasEnoughWrites),
+    withConnection(databaseUrl, async (connection) => {
+      // InnoDB rolls back a transaction that has changed a non-transactional table last.
+      await connection.query('CREATE TABLE deadlock_priority (value INT) ENGINE = MyISAM');
+      await connection.query('SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED');
+      while (isImporting || !hasEnoughWrites()) await lockInReverseOrder(connection);
+    }),
+  ]);
+
+  const deadlockCount = (await queryNumber(databaseUrl, sql)) - initialDeadlockCount;
+  assert.ok(deadlockCount >= MIN_DEADLOCK_COUNT, `only ${deadlockCount} deadlocks occurred`);
+  await verifyInvariants(instance, workload);
+  await verifyPools(instance, admin);
+  await killProcess(instance.process);
+  return { writeCount: ledger.writeCount, importRowCount: IMPORT_ROW_COUNT, deadlockCount };
+}
+
+async function lockInReverseOrder(connection: Connection) {
+  await connection.beginTransaction();
+  await connection.query('INSERT INTO deadlock_priority VALUES (1)');
+  await connection.query('SELECT * FROM members FOR UPDATE');
+  await sleep(LOCK_DURATION_MS);
+  for (const table of PARENT_TABLES) {
+    await connection.query(`SELECT 1 FROM ${table} FORCE INDEX (PRIMARY) FOR UPDATE`);
+  }
+  await connection.commit();
+  await sleep(3 * LOCK_DURATION_MS);
+}
+
+async function importAndUndo(client: ApiClient) {
+  const { id } = await uploadIncidentFile(client, IMPORT_ROW_COUNT);
+  await commitImport(client, id);
+  const imported = await waitForImport(client, id);
+  assert.deepEqual([imported.status, imported.createdCount], ['completed', IMPORT_ROW_COUNT]);
+
+  await undoImport(client, id);
+  const undone = await waitForImport(client, id);
+  assert.deepEqual([undone.status, undone.deletedCount], ['undone', IMPORT_ROW_COUNT]);
+}

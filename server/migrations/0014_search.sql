@@ -1,26 +1,32 @@
--- The terms of one incident, each with a space before and after it.
-CREATE TABLE search_documents (
+-- A transaction locks this row before it changes the department's segments.
+CREATE TABLE search_indexes (
   department_id BINARY(16) NOT NULL,
-  opened_at DATETIME(6) NOT NULL,
-  number_sequence INT UNSIGNED NOT NULL,
-  number_year SMALLINT NOT NULL,
-  incident_id BINARY(16) NOT NULL,
-  terms MEDIUMBLOB NOT NULL,
-  PRIMARY KEY (department_id, opened_at, number_sequence, number_year),
-  KEY search_documents_by_incident (department_id, incident_id),
-  -- No cascade: the document is the only record of which postings to delete with it.
-  FOREIGN KEY (department_id, incident_id) REFERENCES incidents (department_id, id)
+  PRIMARY KEY (department_id),
+  FOREIGN KEY (department_id) REFERENCES departments (id)
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_520_ci;
 
--- The inverted index of search_documents. time_bucket precedes term in the key, so the newest
--- matches of a prefix are one short range, however many terms begin with it.
-CREATE TABLE search_postings (
+-- An immutable inverted index of the incidents from its start key up to the next segment's.
+CREATE TABLE search_segments (
   department_id BINARY(16) NOT NULL,
-  time_bucket SMALLINT NOT NULL,
-  -- Ends with a space, so a prefix that ends with a space matches exactly one term.
-  term VARBINARY(100) NOT NULL,
-  opened_at DATETIME(6) NOT NULL,
-  number_sequence INT UNSIGNED NOT NULL,
-  number_year SMALLINT NOT NULL,
-  PRIMARY KEY (department_id, time_bucket, term, opened_at, number_sequence, number_year)
+  id BINARY(16) NOT NULL,
+  start_opened_at DATETIME(6) NOT NULL,
+  start_sequence INT UNSIGNED NOT NULL,
+  document_count SMALLINT UNSIGNED NOT NULL,
+  -- The last term of each block, concatenated in order.
+  last_terms MEDIUMBLOB NOT NULL,
+  -- The 12-byte sort key of each incident, in order. A posting is an index into this array.
+  sort_keys MEDIUMBLOB NOT NULL,
+  PRIMARY KEY (department_id, id),
+  FOREIGN KEY (department_id) REFERENCES search_indexes (department_id)
+) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_520_ci;
+
+-- A run of a segment's sorted terms, each with its postings.
+CREATE TABLE search_blocks (
+  department_id BINARY(16) NOT NULL,
+  segment_id BINARY(16) NOT NULL,
+  block_index INT UNSIGNED NOT NULL,
+  content MEDIUMBLOB NOT NULL,
+  PRIMARY KEY (department_id, segment_id, block_index),
+  FOREIGN KEY (department_id, segment_id) REFERENCES search_segments (department_id, id)
+    ON DELETE CASCADE
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_520_ci;

@@ -43,7 +43,7 @@ impl Config {
     pub fn from_variables(variables: &HashMap<String, String>) -> Result<Self> {
         let reader = VariableReader(variables);
         Ok(Self {
-            database: reader.read_required("DATABASE_URL", parse_database_url)?,
+            database: read_database_options(variables)?,
             jwt_secret: reader.read_required("JWT_SECRET", parse_jwt_secret)?,
             media_directory: reader.read_required("MEDIA_DIRECTORY", |text| Ok(text.into()))?,
             media_quota_bytes: reader
@@ -113,6 +113,10 @@ fn parse_http_url(text: &str) -> Result<Url> {
 
 fn parse_origin(text: &str) -> Result<String> {
     Ok(parse_http_url(text)?.origin().ascii_serialization())
+}
+
+pub fn read_database_options(variables: &HashMap<String, String>) -> Result<MySqlConnectOptions> {
+    VariableReader(variables).read_required("DATABASE_URL", parse_database_url)
 }
 
 fn parse_database_url(text: &str) -> Result<MySqlConnectOptions> {

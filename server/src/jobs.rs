@@ -12,12 +12,19 @@ const JOB_INTERVAL: Duration = Duration::from_mins(15);
 /// Runs every job at once and then after each `JOB_INTERVAL`, until its task is aborted.
 pub async fn run_jobs_periodically(state: Data<AppState>) {
     // A slow mail server must not delay the deletions.
-    tokio::join!(run_deletion_jobs(&state), run_mail_jobs(&state));
+    tokio::join!(run_deletion_jobs(&state), run_mail_jobs(&state), run_search_jobs(&state));
 }
 
 async fn run_mail_jobs(state: &AppState) {
     loop {
         run_job(state, crate::certifications::jobs::send_expiry_reminders).await;
+        tokio::time::sleep(JOB_INTERVAL).await;
+    }
+}
+
+async fn run_search_jobs(state: &AppState) {
+    loop {
+        run_job(state, crate::search::jobs::update_search_indexes).await;
         tokio::time::sleep(JOB_INTERVAL).await;
     }
 }

@@ -61,4 +61,5 @@ pub use occupancies::lock::lock_occupancy;
 pub use pings::jobs::delete_expired_pings;
 pub use pre_plans::sync::record_pre_plan_change;
 pub use rate_limits::jobs::delete_expired_counters;
-pub use search::indexing::unindex_incidents;
+pub use search::jobs::update_search_indexes;
+pub use search::reindex::reindex_departments;

@@ -8,10 +8,11 @@ use tracing_subscriber::EnvFilter;
 use tracing_subscriber::filter::LevelFilter;
 use watchdesk_server::application::Application;
 use watchdesk_server::clock::SystemClock;
-use watchdesk_server::config::Config;
+use watchdesk_server::config::{Config, read_database_options};
+use watchdesk_server::database::DatabaseMonitor;
 use watchdesk_server::mail::Mailer;
 use watchdesk_server::state::AppState;
-use watchdesk_server::{database, jobs, openapi};
+use watchdesk_server::{database, jobs, openapi, reindex_departments};
 
 /// Applies pending migrations and serves the Watchdesk API. Settings come from the environment.
 #[derive(Parser)]
@@ -25,12 +26,15 @@ struct Arguments {
 enum Command {
     /// Prints the OpenAPI document.
     Openapi,
+    /// Derives every incident's summary and search terms again. Needs only DATABASE_URL.
+    Reindex,
 }
 
 #[actix_web::main]
 async fn main() -> ExitCode {
     let result = match Arguments::parse().command {
         Some(Command::Openapi) => print_openapi_document(),
+        Some(Command::Reindex) => run_reindex().await,
         None => run_server().await,
     };
     match result {
@@ -45,6 +49,13 @@ async fn main() -> ExitCode {
 fn print_openapi_document() -> anyhow::Result<()> {
     println!("{}", openapi::build_document().to_pretty_json()?);
     Ok(())
+}
+
+async fn run_reindex() -> anyhow::Result<()> {
+    let options = read_database_options(&std::env::vars().collect())?;
+    database::apply_migrations(&options).await?;
+    let pool = database::create_pool(options, &DatabaseMonitor::default());
+    Ok(reindex_departments(&pool).await?)
 }
 
 async fn run_server() -> anyhow::Result<()> {

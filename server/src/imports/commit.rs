@@ -6,6 +6,7 @@ use std::sync::Arc;
 use actix_web::web::Data;
 use uuid::Uuid;
 
+use super::fields::ImportEntityType;
 use super::models::{Import, ImportSettingsRequest, ImportStatus};
 use super::planning::build_plan;
 use super::provenance::insert_provenance;
@@ -17,7 +18,11 @@ use super::settings::{Source, load_source};
 use crate::activity::ActivityAction;
 use crate::http::{ApiResult, FieldError, FieldErrorCode};
 use crate::members::CurrentMember;
+use crate::search::indexing::index_pending_incidents;
 use crate::state::AppState;
+
+/// Searches slow down as pending incidents accumulate.
+const BATCHES_PER_INDEXING: usize = 40;
 
 pub async fn start_import(
     state: &Data<AppState>,
@@ -71,6 +76,18 @@ async fn import_records<R: Record>(
         // Last, because incidents hold the lock on their number sequence until the commit.
         R::insert_records(&mut transaction, run, records).await?;
         transaction.commit().await?;
+
+        if (batch_index + 1) % BATCHES_PER_INDEXING == 0 {
+            update_search_index(run, import).await?;
+        }
+    }
+    update_search_index(run, import).await
+}
+
+async fn update_search_index(run: &Run, import: &Import) -> ApiResult<()> {
+    if import.entity_type == ImportEntityType::Incident {
+        let mut connection = run.state.pool.acquire().await?;
+        index_pending_incidents(&mut connection, run.actor.department_id).await?;
     }
     Ok(())
 }

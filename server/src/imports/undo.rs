@@ -10,6 +10,7 @@ use super::{queries, undo_queries};
 use crate::activity::ActivityAction;
 use crate::http::ApiResult;
 use crate::members::CurrentMember;
+use crate::search::indexing::reindex_time_range;
 use crate::state::AppState;
 
 pub async fn start_undo(state: &Data<AppState>, member: &CurrentMember, id: Uuid) -> ApiResult<()> {
@@ -30,6 +31,7 @@ async fn undo_import(run: Run, import: Import) -> ApiResult<()> {
     let mut tables = vec![main_table, RecordTable::Apparatus, RecordTable::Stations];
     tables.dedup();
 
+    let incident_time_range = undo_queries::find_incident_time_range(&run).await?;
     let mut has_activity = false;
     for table in tables {
         let mut after_id = Uuid::nil();
@@ -60,6 +62,10 @@ async fn undo_import(run: Run, import: Import) -> ApiResult<()> {
         let mut transaction = run.begin_transaction().await?;
         undo_queries::release_incident_numbers(&mut transaction, run.actor.department_id).await?;
         transaction.commit().await?;
+    }
+    if let Some(range) = incident_time_range {
+        let mut connection = run.state.pool.acquire().await?;
+        reindex_time_range(&mut connection, run.actor.department_id, range).await?;
     }
     Ok(())
 }

@@ -1,3 +1,6 @@
+use std::ops::RangeInclusive;
+
+use chrono::{DateTime, Utc};
 use sqlx::{MySql, MySqlConnection, QueryBuilder};
 use uuid::Uuid;
 
@@ -5,7 +8,6 @@ use super::provenance::RecordTable;
 use super::run::{BATCH_SIZE, Run};
 use crate::certifications::history::unlink_certifications;
 use crate::database::encode_id_list;
-use crate::search::indexing::unindex_incidents;
 
 pub async fn list_record_ids(
     connection: &mut MySqlConnection,
@@ -27,6 +29,24 @@ pub async fn list_record_ids(
     .await
 }
 
+/// Returns the range of `opened_at` among the import's incidents, if it has any.
+pub async fn find_incident_time_range(
+    run: &Run,
+) -> sqlx::Result<Option<RangeInclusive<DateTime<Utc>>>> {
+    let row = sqlx::query!(
+        "SELECT MIN(opened_at) AS earliest, MAX(opened_at) AS latest
+         FROM imported_records AS record FORCE INDEX (imported_records_by_import)
+         STRAIGHT_JOIN incidents FORCE INDEX (PRIMARY)
+           ON incidents.department_id = record.department_id AND id = record_id
+         WHERE record.department_id = ? AND import_id = ? AND record_table = 'incidents'",
+        run.actor.department_id,
+        run.import_id,
+    )
+    .fetch_one(&run.state.pool)
+    .await?;
+    Ok(row.earliest.zip(row.latest).map(|(earliest, latest)| earliest..=latest))
+}
+
 /// Deletes those of `ids` that are unchanged and unreferenced. Returns how many of `ids` no longer
 /// exist, which includes any that a member had already deleted.
 pub async fn delete_unused_records(
@@ -41,7 +61,6 @@ pub async fn delete_unused_records(
 
     let unchanged_ids = list_unchanged_ids(connection, department_id, ids).await?;
     if table == RecordTable::Incidents {
-        unindex_incidents(connection, department_id, &unchanged_ids).await?;
         let delete_units = "DELETE FROM incident_apparatus WHERE incident_id";
         execute_statement(connection, delete_units, department_id, &unchanged_ids).await?;
     } else if table == RecordTable::Certifications {

@@ -18,7 +18,6 @@ use crate::database::is_duplicate_key;
 use crate::http::{ApiResult, Created, ETagJson, Json, apply_change, apply_nullable_change};
 use crate::members::{CurrentMember, Permission};
 use crate::occupancies::matching::{find_unique_occupancy_id, validate_occupancy_id};
-use crate::search::indexing::index_incidents;
 use crate::state::AppState;
 use crate::stations::queries::validate_station_id;
 use crate::statistics::summaries::{update_incident_summaries, update_summary_key};
@@ -74,7 +73,6 @@ async fn create_incident(
     }
     result?;
     update_incident_summaries(&mut transaction, member.department_id, &[id]).await?;
-    index_incidents(&mut transaction, member.department_id, &[id]).await?;
     let activity = NewActivity::new(ActivityAction::IncidentOpened, id, number);
     record_activity(&mut transaction, member.as_actor(), activity, now).await?;
     let detail = queries::get_incident_detail(&mut transaction, &member, id).await?;
@@ -150,7 +148,6 @@ async fn update_incident(
 
     queries::update_incident(&mut transaction, &incident).await?;
     update_incident_summaries(&mut transaction, member.department_id, &[*id]).await?;
-    index_incidents(&mut transaction, member.department_id, &[*id]).await?;
     let activity = locked.build_activity(ActivityAction::IncidentUpdated);
     record_activity(&mut transaction, member.as_actor(), activity, now).await?;
     let detail = queries::get_incident_detail(&mut transaction, &member, *id).await?;

@@ -6,7 +6,9 @@ use serde::de::IntoDeserializer;
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
+use super::documents::Document;
 use super::patterns::Pattern;
+use super::sort_key::SortKey;
 use crate::incidents::models::{IncidentStatus, IncidentType};
 use crate::statistics::bounded_integer::BoundedInteger;
 use crate::time_zone::TimeZone;
@@ -19,7 +21,7 @@ pub struct IncidentFilter {
     /// of the external number, address and notes, in any order. Every word must match. Case,
     /// accents and punctuation are ignored, and "street" matches "St".
     #[param(value_type = Option<String>, max_length = 200)]
-    pub search: Option<ShortText>,
+    search: Option<ShortText>,
     /// Comma-separated statuses, such as `open,active`.
     #[param(value_type = Option<String>)]
     pub status: Option<StatusList>,
@@ -40,6 +42,31 @@ pub struct IncidentFilter {
     /// The incidents that this unit is assigned to, or whose submitted or approved report lists it.
     pub apparatus_id: Option<Uuid>,
     pub is_imported: Option<bool>,
+}
+
+impl IncidentFilter {
+    pub fn search_text(&self) -> Option<&str> {
+        self.search.as_ref().map(|text| text.as_str()).filter(|text| !text.is_empty())
+    }
+
+    pub fn has_only_status_and_station(&self) -> bool {
+        self.search_text().is_none()
+            && matches!(
+                self,
+                Self {
+                    search: _,
+                    status: _,
+                    station_id: _,
+                    r#type: None,
+                    weekday: None,
+                    hour: None,
+                    response_time: None,
+                    member_id: None,
+                    apparatus_id: None,
+                    is_imported: None,
+                }
+            )
+    }
 }
 
 #[derive(Clone, Copy, Deserialize, ToSchema)]
@@ -66,19 +93,23 @@ impl TryFrom<String> for StatusList {
 }
 
 /// Everything that a listed incident must match.
-pub struct Criteria {
+pub(super) struct Criteria {
     pub department_id: Uuid,
     pub time_zone: TimeZone,
-    pub range: Range<DateTime<Utc>>,
+    pub range: Range<SortKey>,
     pub filter: IncidentFilter,
-    /// Parsed from `filter.search`.
+    /// Every filter except `weekday` and `hour`.
     pub patterns: Vec<Pattern>,
-    /// `filter.response_time`, with the goal's seconds.
-    pub response_time: Option<(ResponseTimeFilter, u32)>,
 }
 
 impl Criteria {
-    /// Applies `weekday` and `hour`. SQL cannot, because the database may have no zone rules.
+    pub fn matches_document(&self, document: &Document) -> bool {
+        let terms = document.list_terms();
+        self.matches_local_time(document.opened_at)
+            && self.patterns.iter().all(|pattern| pattern.matches_any_term(&terms))
+    }
+
+    /// Applies `weekday` and `hour`. They have no terms, because the time zone can change.
     pub fn matches_local_time(&self, opened_at: DateTime<Utc>) -> bool {
         let time = self.time_zone.to_local_time(opened_at);
         self.filter.weekday.is_none_or(|weekday| *weekday == time.weekday().num_days_from_sunday())

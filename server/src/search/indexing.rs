@@ -1,196 +1,139 @@
-//! Maintains `search_documents` and `search_postings`, under the incidents' row locks.
+//! Rebuilds segments from the current documents. Each new segment is one transaction, so the
+//! connection must not be in one. It is safe to run on several instances at once.
 
-use chrono::{DateTime, NaiveDateTime, TimeDelta, Utc};
-use serde::Serialize;
-use sqlx::MySqlConnection;
-use sqlx::types::Json;
+use std::ops::{Range, RangeInclusive};
+
+use chrono::{DateTime, Utc};
+use futures_util::TryStreamExt;
+use sqlx::{Connection, MySqlConnection};
+use tokio::task::coop::consume_budget;
 use uuid::Uuid;
-use uuid::fmt::Simple;
 
-use super::terms::{
-    extract_text_terms, format_number_terms, format_station_term, format_type_term,
-};
-use crate::database::encode_id_list;
-use crate::incidents::models::IncidentType;
-use crate::incidents::numbering::IncidentNumber;
+use super::blocks::{Posting, PostingLists};
+use super::documents::{count_documents, stream_documents};
+use super::pending::{IndexedChanges, find_next_pending_key};
+use super::segments;
+use super::sort_key::SortKey;
 
-/// A rare term costs one index lookup per bucket, and a common term a sort of one bucket's
-/// postings. Changing the duration invalidates the stored postings.
-const TIME_BUCKET_DURATION: TimeDelta = TimeDelta::days(14);
+/// A search reads about one block per word and segment, and one change rebuilds a whole segment.
+const SEGMENT_DOCUMENT_COUNT: usize = 8192;
+/// A segment is split only past this size, so that a split leaves no tiny remainder.
+const MAX_SEGMENT_DOCUMENT_COUNT: usize = SEGMENT_DOCUMENT_COUNT * 3 / 2;
+/// Bounds the memory and the statement size for incidents with long notes.
+const MAX_SEGMENT_BYTES: usize = 4 * 1024 * 1024;
 
-/// With its JSON encoding, a statement stays under MariaDB's 16 MiB packet limit.
-const MAX_TEXT_BYTES_PER_STATEMENT: usize = 2 * 1024 * 1024;
-
-#[derive(Serialize)]
-struct Document {
-    incident_id: Simple,
-    time_bucket: i64,
-    opened_at: NaiveDateTime,
-    number_sequence: u32,
-    number_year: i32,
-    text: String,
-    terms: Vec<String>,
+#[derive(Default)]
+struct NewSegment {
+    sort_keys: Vec<SortKey>,
+    posting_lists: PostingLists,
+    changes: IndexedChanges,
+    /// The key of the first document that did not fit.
+    split_key: Option<SortKey>,
 }
 
-impl Document {
-    fn new(id: Uuid, opened_at: DateTime<Utc>, number: IncidentNumber, text: String) -> Self {
-        Self {
-            incident_id: id.simple(),
-            time_bucket: get_time_bucket(opened_at),
-            opened_at: opened_at.naive_utc(),
-            number_sequence: number.sequence,
-            number_year: number.year,
-            terms: text.trim_start().split_inclusive(' ').map(str::to_owned).collect(),
-            text,
+/// Rebuilds each segment that has a pending incident.
+pub async fn index_pending_incidents(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+) -> sqlx::Result<()> {
+    let mut start = SortKey::MIN;
+    while let Some(key) = find_next_pending_key(connection, department_id, start).await? {
+        start = rebuild_segment(connection, department_id, key).await?;
+    }
+    Ok(())
+}
+
+/// Rebuilds each segment that overlaps `range`. The postings of deleted incidents never match, but
+/// slow a search until this removes them.
+pub async fn reindex_time_range(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+    range: RangeInclusive<DateTime<Utc>>,
+) -> sqlx::Result<()> {
+    let mut key = SortKey::from_instant(*range.start());
+    while range.contains(&key.opened_at) {
+        key = rebuild_segment(connection, department_id, key).await?;
+    }
+    Ok(())
+}
+
+/// Replaces the segment that covers `key` with one or more new ones, and returns the end of their
+/// range. The oldest segment is extended to cover a `key` that precedes it.
+async fn rebuild_segment(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+    mut key: SortKey,
+) -> sqlx::Result<SortKey> {
+    loop {
+        let mut transaction = connection.begin().await?;
+        segments::lock_index(&mut transaction, department_id).await?;
+        let stored = segments::list_segments(&mut transaction, department_id).await?;
+        let old = stored.iter().find(|segment| segment.range.contains(&key)).or(stored.last());
+        let range = old.map_or(key..SortKey::MAX, |old| key.min(old.range.start)..old.range.end);
+
+        let NewSegment { sort_keys, posting_lists, changes, split_key } =
+            build_segment(&mut transaction, department_id, &range).await?;
+        if !sort_keys.is_empty() {
+            let blocks = posting_lists.into_blocks();
+            segments::insert_segment(
+                &mut transaction,
+                department_id,
+                range.start,
+                &sort_keys,
+                &blocks,
+            )
+            .await?;
+        }
+        match (old, split_key) {
+            (Some(old), Some(start)) => {
+                segments::update_segment_start(&mut transaction, department_id, old.id, start)
+                    .await?
+            }
+            (Some(old), None) => {
+                segments::delete_segment(&mut transaction, department_id, old.id).await?
+            }
+            (None, _) => {}
+        }
+        changes.clear_pending_marks(&mut transaction, department_id).await?;
+        transaction.commit().await?;
+
+        match split_key {
+            Some(split_key) => key = split_key,
+            None => return Ok(range.end),
         }
     }
 }
 
-pub fn get_time_bucket(opened_at: DateTime<Utc>) -> i64 {
-    opened_at.timestamp().div_euclid(TIME_BUCKET_DURATION.num_seconds())
-}
-
-/// Indexes the current state of `incident_ids`, replacing what the index had for them.
-pub async fn index_incidents(
+/// Indexes the oldest documents in `range`, as many as fit one segment.
+async fn build_segment(
     connection: &mut MySqlConnection,
     department_id: Uuid,
-    incident_ids: &[Uuid],
-) -> sqlx::Result<()> {
-    unindex_incidents(connection, department_id, incident_ids).await?;
-    let documents = build_documents(connection, department_id, incident_ids).await?;
-    for chunk in split_into_statements(&documents) {
-        insert_documents(connection, department_id, chunk).await?;
+    range: &Range<SortKey>,
+) -> sqlx::Result<NewSegment> {
+    let count =
+        count_documents(connection, department_id, range, MAX_SEGMENT_DOCUMENT_COUNT + 1).await?;
+    let capacity = match count {
+        ..=MAX_SEGMENT_DOCUMENT_COUNT => MAX_SEGMENT_DOCUMENT_COUNT,
+        _ => SEGMENT_DOCUMENT_COUNT,
+    };
+
+    let mut segment = NewSegment::default();
+    let mut documents = stream_documents(connection, department_id, range, capacity + 1);
+    let mut read_count = 0;
+    while let Some(document) = documents.try_next().await? {
+        if read_count == capacity || segment.posting_lists.encoded_length() > MAX_SEGMENT_BYTES {
+            segment.split_key = Some(document.sort_key());
+            break;
+        }
+        read_count += 1;
+        segment.changes.add_document(&document);
+        if !document.is_voided {
+            let posting = segment.sort_keys.len() as Posting;
+            segment.posting_lists.add_document(posting, document.list_terms());
+            segment.sort_keys.push(document.sort_key());
+        }
+        // While rows keep arriving, the stream never yields to the worker's other requests.
+        consume_budget().await;
     }
-    Ok(())
-}
-
-/// Removes `incident_ids` from the index. It must precede the deletion of their rows.
-pub async fn unindex_incidents(
-    connection: &mut MySqlConnection,
-    department_id: Uuid,
-    incident_ids: &[Uuid],
-) -> sqlx::Result<()> {
-    let documents = sqlx::query!(
-        "SELECT incident_id, opened_at, number_year, number_sequence, terms
-         FROM JSON_TABLE(?, '$[*]' COLUMNS (id CHAR(32) PATH '$')) AS ids
-         STRAIGHT_JOIN search_documents FORCE INDEX (search_documents_by_incident)
-           ON department_id = ? AND incident_id = UNHEX(ids.id)",
-        encode_id_list(incident_ids),
-        department_id,
-    )
-    .map(|row| {
-        let number = IncidentNumber::new(row.number_year, row.number_sequence);
-        let text = String::from_utf8_lossy(&row.terms).into_owned();
-        Document::new(row.incident_id, row.opened_at, number, text)
-    })
-    .fetch_all(&mut *connection)
-    .await?;
-    for chunk in split_into_statements(&documents) {
-        delete_documents(connection, department_id, chunk).await?;
-    }
-    Ok(())
-}
-
-fn split_into_statements(documents: &[Document]) -> impl Iterator<Item = &[Document]> {
-    let max_text_bytes = documents.iter().map(|document| document.text.len()).max().unwrap_or(1);
-    documents.chunks(MAX_TEXT_BYTES_PER_STATEMENT.div_ceil(max_text_bytes))
-}
-
-async fn build_documents(
-    connection: &mut MySqlConnection,
-    department_id: Uuid,
-    incident_ids: &[Uuid],
-) -> sqlx::Result<Vec<Document>> {
-    sqlx::query!(
-        "SELECT incidents.id, opened_at, number_year, number_sequence, external_number, address,
-                notes, type AS `type: IncidentType`, station_id
-         FROM JSON_TABLE(?, '$[*]' COLUMNS (id CHAR(32) PATH '$')) AS ids
-         STRAIGHT_JOIN incidents FORCE INDEX (PRIMARY)
-           ON department_id = ? AND incidents.id = UNHEX(ids.id)",
-        encode_id_list(incident_ids),
-        department_id,
-    )
-    .map(|row| {
-        let number = IncidentNumber::new(row.number_year, row.number_sequence);
-        let fields = [row.external_number.unwrap_or_default(), row.address, row.notes];
-        let mut terms = extract_text_terms(&fields.join(" "));
-        terms.extend(format_number_terms(number));
-        terms.insert(format_type_term(row.r#type));
-        terms.extend(row.station_id.map(format_station_term));
-        Document::new(
-            row.id,
-            row.opened_at,
-            number,
-            format!(" {} ", Vec::from_iter(terms).join(" ")),
-        )
-    })
-    .fetch_all(connection)
-    .await
-}
-
-async fn insert_documents(
-    connection: &mut MySqlConnection,
-    department_id: Uuid,
-    documents: &[Document],
-) -> sqlx::Result<()> {
-    sqlx::query!(
-        "INSERT INTO search_documents
-           (department_id, opened_at, number_sequence, number_year, incident_id, terms)
-         SELECT ?, opened_at, number_sequence, number_year, UNHEX(incident_id), terms
-         FROM JSON_TABLE(?, '$[*]' COLUMNS (
-           opened_at DATETIME(6) PATH '$.opened_at',
-           number_sequence INT UNSIGNED PATH '$.number_sequence',
-           number_year SMALLINT PATH '$.number_year',
-           incident_id CHAR(32) PATH '$.incident_id',
-           terms MEDIUMTEXT CHARACTER SET utf8mb4 PATH '$.text')) AS input",
-        department_id,
-        Json(documents),
-    )
-    .execute(&mut *connection)
-    .await?;
-    sqlx::query!(
-        "INSERT INTO search_postings
-           (department_id, time_bucket, term, opened_at, number_sequence, number_year)
-         SELECT ?, time_bucket, term, opened_at, number_sequence, number_year
-         FROM JSON_TABLE(?, '$[*]' COLUMNS (
-           time_bucket SMALLINT PATH '$.time_bucket',
-           opened_at DATETIME(6) PATH '$.opened_at',
-           number_sequence INT UNSIGNED PATH '$.number_sequence',
-           number_year SMALLINT PATH '$.number_year',
-           NESTED PATH '$.terms[*]' COLUMNS (term VARCHAR(100) CHARACTER SET utf8mb4 PATH '$')
-         )) AS input",
-        department_id,
-        Json(documents),
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
-}
-
-async fn delete_documents(
-    connection: &mut MySqlConnection,
-    department_id: Uuid,
-    documents: &[Document],
-) -> sqlx::Result<()> {
-    sqlx::query!(
-        "DELETE document, posting
-         FROM JSON_TABLE(?, '$[*]' COLUMNS (
-           incident_id CHAR(32) PATH '$.incident_id',
-           time_bucket SMALLINT PATH '$.time_bucket',
-           NESTED PATH '$.terms[*]' COLUMNS (term VARCHAR(100) CHARACTER SET utf8mb4 PATH '$')
-         )) AS input
-         STRAIGHT_JOIN search_documents AS document FORCE INDEX (search_documents_by_incident)
-           ON document.department_id = ? AND document.incident_id = UNHEX(input.incident_id)
-         STRAIGHT_JOIN search_postings AS posting FORCE INDEX (PRIMARY)
-           ON posting.department_id = document.department_id
-          AND posting.time_bucket = input.time_bucket AND posting.term = CAST(input.term AS BINARY)
-          AND posting.opened_at = document.opened_at
-          AND posting.number_sequence = document.number_sequence
-          AND posting.number_year = document.number_year",
-        Json(documents),
-        department_id,
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
+    Ok(segment)
 }

@@ -1,9 +1,20 @@
-//! The word index over incidents, and the filtered list of incidents that reads it.
+//! The filtered list of incidents, and the inverted index that answers it.
+//!
+//! Each write to an incident's summary makes the incident *pending*. A search reads the pending
+//! incidents directly, and all others from the index: a sequence of *segments*, each covering a
+//! range of time. Indexing rebuilds the segments that have a pending incident.
 
+mod blocks;
 pub mod criteria;
+mod direct_list;
+mod documents;
 pub mod indexing;
+pub mod jobs;
+mod matching;
 mod patterns;
-mod queries;
+mod pending;
+pub mod reindex;
 pub mod routes;
-mod scan;
+mod segments;
+mod sort_key;
 mod terms;

@@ -1,37 +1,95 @@
-//! Converts search text to the patterns that an incident's terms must match.
+//! Converts search text and filters to the patterns that an incident's terms must match.
 
-use super::terms::{format_pair_term, is_number, list_number_pairs, split_compounds};
+use std::cmp::Ordering;
+use std::fmt::Display;
+
+use super::criteria::{IncidentFilter, ResponseTimeFilter, StatusList};
+use super::terms::{
+    FilterTerm, RESPONSE_DIGIT_COUNT, format_pair_term, is_number, list_number_pairs,
+    split_compounds,
+};
 use crate::occupancies::address_words::list_spellings;
 
 /// Matches an incident that has a term with any of `prefixes`. Stored terms end with a space, so
-/// a prefix that ends with one matches a whole term. No prefix has a `LIKE` wildcard.
+/// a prefix that ends with one matches a whole term.
+#[derive(Default)]
 pub struct Pattern {
     pub prefixes: Vec<String>,
 }
 
 impl Pattern {
-    pub fn from_term(term: &str) -> Self {
-        Self { prefixes: Vec::new() }.with_term(term)
+    fn from_term(term: impl Display) -> Self {
+        Self::default().with_term(term)
     }
 
     fn from_prefix(prefix: &str) -> Self {
         Self { prefixes: vec![prefix.to_owned()] }
     }
 
-    fn with_term(mut self, term: &str) -> Self {
+    fn with_term(mut self, term: impl Display) -> Self {
         self.prefixes.push(format!("{term} "));
         self
     }
+
+    pub fn matches_term(&self, term: &[u8]) -> bool {
+        self.prefixes.iter().any(|prefix| term.starts_with(prefix.as_bytes()))
+    }
+
+    pub fn matches_any_term(&self, terms: &[String]) -> bool {
+        terms.iter().any(|term| self.matches_term(term.as_bytes()))
+    }
+}
+
+/// Returns the patterns of every filter except `weekday`, `hour` and `response_time`.
+pub fn build_filter_patterns(filter: &IncidentFilter) -> Vec<Pattern> {
+    let mut patterns = filter.search_text().map(parse_search_text).unwrap_or_default();
+    let terms = [
+        filter.member_id.map(FilterTerm::Member),
+        filter.apparatus_id.map(FilterTerm::Apparatus),
+        filter.station_id.map(FilterTerm::Station),
+        filter.r#type.map(FilterTerm::Type),
+        filter.is_imported.map(FilterTerm::Imported),
+    ];
+    patterns.extend(terms.into_iter().flatten().map(Pattern::from_term));
+    if let Some(StatusList(statuses)) = &filter.status {
+        let terms = statuses.iter().copied().map(FilterTerm::Status);
+        patterns.push(terms.fold(Pattern::default(), Pattern::with_term));
+    }
+    patterns
+}
+
+pub fn build_response_time_pattern(filter: ResponseTimeFilter, goal_seconds: u32) -> Pattern {
+    let goal_term = FilterTerm::ResponseSeconds(Some(goal_seconds.into())).to_string();
+    match filter {
+        ResponseTimeFilter::WithinGoal => {
+            build_comparison_pattern(&goal_term, Ordering::Less).with_term(goal_term)
+        }
+        ResponseTimeFilter::OverGoal => build_comparison_pattern(&goal_term, Ordering::Greater),
+        ResponseTimeFilter::Missing => Pattern::from_term(FilterTerm::ResponseSeconds(None)),
+    }
+}
+
+/// The first digit that differs decides: the times less than 0210 begin with 00, 01 or 020.
+fn build_comparison_pattern(goal_term: &str, ordering: Ordering) -> Pattern {
+    let goal_digits = goal_term.char_indices().rev().take(RESPONSE_DIGIT_COUNT);
+    let prefixes = goal_digits.flat_map(|(index, goal_digit)| {
+        let digits = ('0'..='9').filter(move |digit| digit.cmp(&goal_digit) == ordering);
+        digits.map(move |digit| format!("{}{digit}", &goal_term[..index]))
+    });
+    Pattern { prefixes: prefixes.collect() }
 }
 
 /// Returns one pattern per word or hyphenated number in `text`.
-pub fn parse_search_text(text: &str) -> Vec<Pattern> {
+fn parse_search_text(text: &str) -> Vec<Pattern> {
     let compounds = split_compounds(text);
-    if let [word] = compounds.concat().as_slice()
-        && is_number(word)
-    {
+    match compounds.concat().as_slice() {
+        // Text that has only punctuation matches nothing.
+        [] => return vec![Pattern::default()],
         // Alone, a number can also be the sequence of an incident number.
-        return vec![Pattern::from_prefix(word).with_term(&format!("#{word}"))];
+        [word] if is_number(word) => {
+            return vec![Pattern::from_prefix(word).with_term(format!("#{word}"))];
+        }
+        _ => {}
     }
 
     let mut patterns = Vec::new();
@@ -50,9 +108,9 @@ fn build_pair_pattern(left: &str, right: &str) -> Pattern {
     let term = format_pair_term(left, right);
     match (left.len(), right.len()) {
         // A complete incident number: 2027-1000 must not match 2027-10000.
-        (4, 4..) => Pattern::from_term(&term),
+        (4, 4..) => Pattern::from_term(term),
         (4, _) => {
-            Pattern::from_prefix(&term).with_term(&format_pair_term(left, &format!("{right:0>4}")))
+            Pattern::from_prefix(&term).with_term(format_pair_term(left, &format!("{right:0>4}")))
         }
         _ => Pattern::from_prefix(&term),
     }
@@ -66,9 +124,8 @@ mod tests {
     use crate::search::terms::extract_text_terms;
 
     fn is_match(search: &str, text: &str) -> bool {
-        let terms = extract_text_terms(text);
-        let has_prefix = |prefix| terms.iter().any(|term| format!("{term} ").starts_with(prefix));
-        parse_search_text(search).iter().all(|pattern| pattern.prefixes.iter().any(has_prefix))
+        let terms = Vec::from_iter(extract_text_terms(text).into_iter().map(|term| term + " "));
+        parse_search_text(search).iter().all(|pattern| pattern.matches_any_term(&terms))
     }
 
     #[test]
@@ -99,15 +156,23 @@ mod tests {
 
     proptest! {
         #[test]
-        fn text_matches_itself(text in "(\\PC|[0-9 -]){0,60}") {
+        fn text_matches_itself(text in "(\\PC|[0-9 -]){0,60}[a-z0-9]") {
             prop_assert!(is_match(&text, &text));
         }
 
         #[test]
-        fn prefixes_have_no_wildcard_and_fit_the_term_column(text in "(\\PC|[%_\\\\]){0,60}") {
-            for prefix in parse_search_text(&text).into_iter().flat_map(|pattern| pattern.prefixes) {
-                prop_assert!(!prefix.contains(['%', '_', '\\']) && prefix.len() <= 100);
-            }
+        fn response_time_is_either_within_or_over_the_goal(
+            goal_seconds in 1..=7200u32,
+            difference in prop_oneof![-2..=2i64, -7200..20_000i64],
+        ) {
+            let seconds = (i64::from(goal_seconds) + difference).max(0);
+            let term = format!("{} ", FilterTerm::ResponseSeconds(Some(seconds)));
+
+            let matches = [ResponseTimeFilter::WithinGoal, ResponseTimeFilter::OverGoal]
+                .map(|filter| build_response_time_pattern(filter, goal_seconds))
+                .map(|pattern| pattern.matches_term(term.as_bytes()));
+
+            prop_assert_eq!(matches, [difference <= 0, difference > 0]);
         }
     }
 }

@@ -5,9 +5,10 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::criteria::{Criteria, IncidentFilter};
-use super::patterns::{Pattern, parse_search_text};
-use super::scan::list_matching_keys;
-use super::terms::{format_station_term, format_type_term};
+use super::direct_list::list_keys_directly;
+use super::matching::list_matching_keys;
+use super::patterns::{build_filter_patterns, build_response_time_pattern};
+use super::sort_key::SortKey;
 use crate::http::{ApiResult, ETagJson, Page, PageQuery, Query};
 use crate::incidents::models::Incident;
 use crate::incidents::queries::list_incidents_by_id;
@@ -51,43 +52,28 @@ pub async fn load_incident_page(
         require_record_access(member, member_id)?;
     }
     let (from, to) = dates.resolve_bounds()?;
-    let range = member.time_zone.to_instant_range(from, to);
-    // Sequences start at 1, so the key (range.end, 0) excludes `range.end` itself.
-    let before = match page.decode_cursor::<(Timestamp, u32)>()? {
-        Some((opened_at, sequence)) => (*opened_at, sequence).min((range.end, 0)),
-        None => (range.end, 0),
-    };
-    let Some(patterns) = build_patterns(&filter) else {
-        return Ok(Page { items: Vec::new(), next_cursor: None });
-    };
+    let instants = member.time_zone.to_instant_range(from, to);
+    let mut range = SortKey::from_instant(instants.start)..SortKey::from_instant(instants.end);
+    if let Some((opened_at, sequence)) = page.decode_cursor::<(Timestamp, u32)>()? {
+        range.end = range.end.min(SortKey::new(*opened_at, sequence));
+    }
 
-    let department_id = member.department_id;
-    let response_time = match filter.response_time {
-        Some(comparison) => {
-            Some((comparison, get_goal(connection, department_id).await?.response_seconds))
-        }
-        None => None,
+    let (department_id, time_zone) = (member.department_id, member.time_zone.clone());
+    let mut patterns = build_filter_patterns(&filter);
+    if let Some(response_time) = filter.response_time {
+        let goal = get_goal(connection, department_id).await?;
+        patterns.push(build_response_time_pattern(response_time, goal.response_seconds));
+    }
+    let criteria = Criteria { department_id, time_zone, range, filter, patterns };
+
+    let row_count = page.row_limit() as usize;
+    let keys = if criteria.filter.has_only_status_and_station() {
+        list_keys_directly(connection, &criteria, row_count).await?
+    } else {
+        list_matching_keys(connection, &criteria, row_count).await?
     };
-    let time_zone = member.time_zone.clone();
-    let criteria = Criteria { department_id, time_zone, range, filter, patterns, response_time };
-    let keys = list_matching_keys(connection, &criteria, before, page.row_limit() as usize).await?;
     let keys = page.build_page(keys, |key| (key.opened_at, key.number_sequence));
     let ids: Vec<Uuid> = keys.items.iter().map(|key| key.id).collect();
     let items = list_incidents_by_id(connection, member, &ids).await?;
     Ok(Page { items, next_cursor: keys.next_cursor })
-}
-
-/// Returns `None` when `filter.search` is not blank but has no word, so that nothing can match.
-fn build_patterns(filter: &IncidentFilter) -> Option<Vec<Pattern>> {
-    let Some(text) = filter.search.as_ref().filter(|text| !text.is_empty()) else {
-        return Some(Vec::new());
-    };
-    let mut patterns = parse_search_text(text);
-    if patterns.is_empty() {
-        return None;
-    }
-    // As patterns, a type or a station that is rarer than the words can supply the candidates.
-    let terms = [filter.r#type.map(format_type_term), filter.station_id.map(format_station_term)];
-    patterns.extend(terms.iter().flatten().map(|term| Pattern::from_term(term)));
-    Some(patterns)
 }

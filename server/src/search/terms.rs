@@ -3,16 +3,51 @@
 //! A term is a word, or begins with a sign that no word has: `#` for a number, `@` for a filter.
 
 use std::collections::BTreeSet;
+use std::fmt;
 
 use unicode_normalization::UnicodeNormalization;
 use unicode_normalization::char::is_combining_mark;
 use uuid::Uuid;
 
-use crate::incidents::models::IncidentType;
+use crate::incidents::models::{IncidentStatus, IncidentType};
 use crate::incidents::numbering::IncidentNumber;
 
-/// At four bytes per character, a word and its trailing space fit `search_postings.term`.
+/// Longer words are truncated, in documents and in search text alike.
 const MAX_WORD_LENGTH: usize = 24;
+
+/// Response times are zero-padded, so that a range of them is a few prefixes.
+pub const RESPONSE_DIGIT_COUNT: usize = 4;
+/// Exceeds every response goal.
+const MAX_RESPONSE_SECONDS: i64 = 9999;
+
+/// A value of one of the list's filters.
+pub enum FilterTerm {
+    Type(IncidentType),
+    Status(IncidentStatus),
+    Station(Uuid),
+    Member(Uuid),
+    Apparatus(Uuid),
+    Imported(bool),
+    ResponseSeconds(Option<i64>),
+}
+
+impl fmt::Display for FilterTerm {
+    fn fmt(&self, formatter: &mut fmt::Formatter<'_>) -> fmt::Result {
+        match *self {
+            Self::Type(r#type) => write!(formatter, "@type:{type:?}"),
+            Self::Status(status) => write!(formatter, "@status:{status:?}"),
+            Self::Station(id) => write!(formatter, "@station:{}", id.simple()),
+            Self::Member(id) => write!(formatter, "@member:{}", id.simple()),
+            Self::Apparatus(id) => write!(formatter, "@apparatus:{}", id.simple()),
+            Self::Imported(is_imported) => write!(formatter, "@imported:{is_imported}"),
+            Self::ResponseSeconds(None) => write!(formatter, "@response:missing"),
+            Self::ResponseSeconds(Some(seconds)) => {
+                let seconds = seconds.min(MAX_RESPONSE_SECONDS);
+                write!(formatter, "@response:{seconds:0RESPONSE_DIGIT_COUNT$}")
+            }
+        }
+    }
+}
 
 /// Returns the terms of an address, notes or an external number.
 pub fn extract_text_terms(text: &str) -> BTreeSet<String> {
@@ -31,14 +66,6 @@ pub fn format_number_terms(number: IncidentNumber) -> [String; 2] {
 
 pub fn format_pair_term(left: &str, right: &str) -> String {
     format!("#{left}-{right}")
-}
-
-pub fn format_type_term(r#type: IncidentType) -> String {
-    format!("@{type:?}")
-}
-
-pub fn format_station_term(station_id: Uuid) -> String {
-    format!("@{}", station_id.simple())
 }
 
 /// Splits `text` into groups of hyphenated words. A word without a hyphen is a group of one.

@@ -14,6 +14,7 @@ pub mod response_goal;
 pub mod routes;
 mod scope;
 pub mod summaries;
+pub mod summary_columns;
 mod table_value;
 mod tables;
 mod totals;

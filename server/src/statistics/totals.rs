@@ -13,6 +13,7 @@ use super::distribution::DurationHistogram;
 use super::models::LossStatistics;
 use super::periods::DateRange;
 use super::scope::Scope;
+use super::summary_columns::{decode_apparatus_records, decode_attendee_ids};
 use crate::incidents::models::IncidentType;
 use crate::time_zone::TimeZone;
 
@@ -112,19 +113,16 @@ impl IncidentTotals {
     }
 
     fn add_attendees(&mut self, ids: &[u8]) {
-        for &id in ids.as_chunks().0 {
-            *self.by_member.entry(Uuid::from_bytes(id)).or_default() += 1;
+        for id in decode_attendee_ids(ids) {
+            *self.by_member.entry(id).or_default() += 1;
         }
     }
 
-    fn add_apparatus(&mut self, mut records: &[u8]) {
-        while let Some((&id, rest)) = records.split_first_chunk()
-            && let Some((&seconds, rest)) = rest.split_first_chunk()
-        {
-            let totals = self.by_apparatus.entry(Uuid::from_bytes(id)).or_default();
+    fn add_apparatus(&mut self, records: &[u8]) {
+        for (id, committed_seconds) in decode_apparatus_records(records) {
+            let totals = self.by_apparatus.entry(id).or_default();
             totals.incident_count += 1;
-            totals.committed_seconds += u64::from(u32::from_be_bytes(seconds));
-            records = rest;
+            totals.committed_seconds += u64::from(committed_seconds);
         }
     }
 }

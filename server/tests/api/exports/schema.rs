@@ -29,10 +29,12 @@ const EXCLUDED_NAMES: &[&str] = &[
     "imports.lease_expires_at",
     "imports.file_expires_at",
     "media.unreferenced_since",
+    "media_cleanups",
     // Derived from exported columns.
     "incident_summaries",
-    "search_documents",
-    "search_postings",
+    "search_blocks",
+    "search_indexes",
+    "search_segments",
     "media_usage",
     "apparatus.reserved_unit_number",
     "apparatus.sort_key",
@@ -48,6 +50,8 @@ const EXCLUDED_NAMES: &[&str] = &[
     "occupancies.search_text",
     "occupancies.sort_key",
     "occupancies.unit_key",
+    "report_apparatus.incident_id",
+    "report_apparatus.incident_opened_at",
     "stations.listed_name",
     "training_attendees.session_date",
 ];

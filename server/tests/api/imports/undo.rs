@@ -30,7 +30,8 @@ async fn undo_leaves_no_row_of_any_record_type() {
     let ids: Vec<uuid::Uuid> = sqlx::query_scalar(
         "SELECT id FROM incidents UNION SELECT id FROM members UNION SELECT id FROM apparatus
          UNION SELECT id FROM certifications UNION SELECT id FROM occupancies
-         UNION SELECT id FROM stations UNION SELECT record_id FROM imported_records",
+         UNION SELECT id FROM stations UNION SELECT record_id FROM imported_records
+         UNION SELECT id FROM search_segments",
     )
     .fetch_all(&app.state.pool)
     .await

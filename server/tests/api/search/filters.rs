@@ -1,10 +1,10 @@
-use super::{create_incident, list_addresses};
+use super::{assert_lists, create_incident};
 use crate::apparatus::helpers::create_station;
 use crate::support::*;
 
 #[tokio::test]
 async fn filters_narrow_a_search() {
-    let (_app, admin) = TestApp::start_with_admin().await;
+    let (app, admin) = TestApp::start_with_admin().await;
     let station_id = create_station(&admin, "North").await;
     // 23:30 on Thursday 31 December in Chicago.
     let id = create_incident(&admin, "1 Oak", json!({"openedAt": "2027-01-01T05:30:00Z"})).await;
@@ -22,11 +22,12 @@ async fn filters_narrow_a_search() {
         ("type=ems", &["2 Oak"]),
         (&format!("stationId={station_id}"), &["3 Oak"]),
     ];
-    for (filter, expected) in cases {
-        let addresses = list_addresses(&admin, &format!("search=oak&{filter}")).await;
-
-        assert_eq!(addresses, expected, "{filter}");
-    }
+    assert_lists(
+        &app,
+        &admin,
+        &cases.map(|(filter, expected)| (format!("search=oak&{filter}"), expected)),
+    )
+    .await;
 }
 
 #[tokio::test]

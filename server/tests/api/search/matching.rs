@@ -1,15 +1,9 @@
-use super::{create_incident, search_addresses};
+use super::{assert_searches, create_incident};
 use crate::support::*;
-
-async fn assert_searches(client: &Client, cases: &[(&str, &[&str])]) {
-    for (text, expected) in cases {
-        assert_eq!(search_addresses(client, text).await, *expected, "{text}");
-    }
-}
 
 #[tokio::test]
 async fn every_word_must_begin_a_word_of_the_address_or_notes() {
-    let (_app, admin) = TestApp::start_with_admin().await;
+    let (app, admin) = TestApp::start_with_admin().await;
     create_incident(&admin, "12 Oak Street", json!({"notes": "Smoke in the café 𠮷田"})).await;
     create_incident(&admin, "312 Oak St.", json!({})).await;
     create_incident(&admin, "12 Peña Way", json!({})).await;
@@ -25,12 +19,12 @@ async fn every_word_must_begin_a_word_of_the_address_or_notes() {
         ("ak", &[]),
         ("20 oak", &[]),
     ];
-    assert_searches(&admin, cases).await;
+    assert_searches(&app, &admin, cases).await;
 }
 
 #[tokio::test]
 async fn number_finds_only_its_incident() {
-    let (_app, admin) = TestApp::start_with_admin().await;
+    let (app, admin) = TestApp::start_with_admin().await;
     create_incident(&admin, "2027 Elm", json!({"openedAt": "2026-06-01T12:00:00Z"})).await;
     create_incident(&admin, "2026 Ash", json!({})).await;
     create_incident(&admin, "5 Fir", json!({"externalNumber": "CAD-27-001234"})).await;
@@ -44,12 +38,12 @@ async fn number_finds_only_its_incident() {
         ("cad-27-001234", &["5 Fir"]),
         ("001234", &["5 Fir"]),
     ];
-    assert_searches(&admin, cases).await;
+    assert_searches(&app, &admin, cases).await;
 }
 
 #[tokio::test]
 async fn quotes_wildcards_and_operators_are_plain_text() {
-    let (_app, admin) = TestApp::start_with_admin().await;
+    let (app, admin) = TestApp::start_with_admin().await;
     create_incident(&admin, "7 O'Neil Road", json!({"notes": "Tank \"B\" 50% full"})).await;
     create_incident(&admin, "9 Elm Road", json!({})).await;
 
@@ -64,12 +58,12 @@ async fn quotes_wildcards_and_operators_are_plain_text() {
         ("@Fire", &[]),
         (" ", &["9 Elm Road", "7 O'Neil Road"]),
     ];
-    assert_searches(&admin, cases).await;
+    assert_searches(&app, &admin, cases).await;
 }
 
 #[tokio::test]
 async fn pages_list_each_match_once_newest_first() {
-    let (_app, admin) = TestApp::start_with_admin().await;
+    let (app, admin) = TestApp::start_with_admin().await;
     let notes = String::from_iter((0..12).map(|index| format!("oak{index} ")));
     let dates =
         ["2026-12-20", "1965-03-01", "2027-01-08", "2027-01-08", "2027-01-08", "2019-07-04"];
@@ -78,17 +72,17 @@ async fn pages_list_each_match_once_newest_first() {
         create_incident(&admin, &index.to_string(), fields).await;
     }
 
-    assert_eq!(search_addresses(&admin, "oak").await, ["4", "3", "2", "0", "5", "1"]);
+    assert_searches(&app, &admin, &[("oak", &["4", "3", "2", "0", "5", "1"])]).await;
 }
 
 #[tokio::test]
 async fn notes_of_the_maximum_length_are_searchable() {
-    let (_app, admin) = TestApp::start_with_admin().await;
+    let (app, admin) = TestApp::start_with_admin().await;
     let long_word = "𠮷".repeat(200);
     let words = String::from_iter((0..8300).map(|index| format!("w{index:04} ")));
     create_incident(&admin, "1 Elm", json!({"notes": words + &long_word})).await;
 
-    assert_searches(&admin, &[("w0000 w8299", &["1 Elm"]), (&long_word, &["1 Elm"])]).await;
+    assert_searches(&app, &admin, &[("w0000 w8299", &["1 Elm"]), (&long_word, &["1 Elm"])]).await;
 }
 
 #[tokio::test]
@@ -97,5 +91,5 @@ async fn incidents_of_another_department_do_not_match() {
     create_incident(&admin, "1 Elm", json!({})).await;
     create_incident(&app.create_admin().await, "1 Oak", json!({})).await;
 
-    assert_searches(&admin, &[("1", &["1 Elm"]), ("oak", &[])]).await;
+    assert_searches(&app, &admin, &[("1", &["1 Elm"]), ("oak", &[])]).await;
 }

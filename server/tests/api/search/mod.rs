@@ -1,6 +1,9 @@
 mod filters;
 mod index_updates;
 mod matching;
+mod segments;
+
+use watchdesk_server::update_search_indexes;
 
 use crate::support::*;
 
@@ -9,12 +12,23 @@ async fn create_incident(admin: &Client, address: &str, overrides: Value) -> Str
     get_id(&admin.post_incident(body).await.expect_success())
 }
 
-/// Returns the addresses of every match of `query`, from pages of two.
-async fn list_addresses(client: &Client, query: &str) -> Vec<Value> {
-    collect_field(&client.list_all_items(&format!("/incidents?limit=2&{query}")).await, "address")
+/// Compares the addresses that each query lists, in pages of two, before and after indexing.
+async fn assert_lists(app: &TestApp, client: &Client, cases: &[(impl AsRef<str>, &[&str])]) {
+    for stage in ["before indexing", "after indexing"] {
+        for (query, expected) in cases {
+            let path = format!("/incidents?limit=2&{}", query.as_ref());
+            let items = client.list_all_items(&path).await;
+
+            assert_eq!(collect_field(&items, "address"), *expected, "{stage}: {path}");
+        }
+        update_search_indexes(&app.state).await.unwrap();
+    }
 }
 
-async fn search_addresses(client: &Client, text: &str) -> Vec<Value> {
-    let encoded_text: String = url::form_urlencoded::byte_serialize(text.as_bytes()).collect();
-    list_addresses(client, &format!("search={encoded_text}")).await
+async fn assert_searches(app: &TestApp, client: &Client, cases: &[(&str, &[&str])]) {
+    let cases = cases.iter().map(|&(text, expected)| {
+        let encoded_text: String = url::form_urlencoded::byte_serialize(text.as_bytes()).collect();
+        (format!("search={encoded_text}"), expected)
+    });
+    assert_lists(app, client, &Vec::from_iter(cases)).await;
 }

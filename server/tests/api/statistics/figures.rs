@@ -1,5 +1,7 @@
 //! The expected values follow from the table in `fixture.rs`.
 
+use watchdesk_server::update_search_indexes;
+
 use super::fixture::{Fixture, QUARTER};
 use super::{get_statistics, select_fields};
 use crate::apparatus::helpers::post_apparatus;
@@ -140,7 +142,7 @@ async fn station_filter_applies_to_every_figure() {
 
 #[tokio::test]
 async fn every_count_has_a_list_filter_with_as_many_incidents() {
-    let Fixture { admin, .. } = &Fixture::create().await;
+    let Fixture { app, admin, .. } = &Fixture::create().await;
     let statistics = get_statistics(admin, QUARTER).await;
     let fixed_cases = [
         ("weekday=0&hour=1", 2),
@@ -162,9 +164,13 @@ async fn every_count_has_a_list_filter_with_as_many_incidents() {
         }
     }
 
-    for (filter, expected_count) in cases {
-        let items = admin.list_all_items(&format!("/incidents?limit=1&{QUARTER}&{filter}")).await;
+    for stage in ["pending", "indexed"] {
+        for (filter, expected_count) in &cases {
+            let path = format!("/incidents?limit=1&{QUARTER}&{filter}");
+            let items = admin.list_all_items(&path).await;
 
-        assert_eq!(items.as_array().unwrap().len(), expected_count, "{filter}");
+            assert_eq!(items.as_array().unwrap().len(), *expected_count, "{stage}: {filter}");
+        }
+        update_search_indexes(&app.state).await.unwrap();
     }
 }

@@ -24,7 +24,7 @@ use crate::support::*;
 pub const QUARTER: &str = "from=2026-10-01&to=2026-12-31";
 
 pub struct Fixture {
-    app: TestApp,
+    pub app: TestApp,
     pub admin: Client,
     ana: Client,
     ben: Client,

@@ -8,7 +8,6 @@ use crate::imports::run::Run;
 use crate::incidents::models::IncidentStatus;
 use crate::incidents::numbering::allocate_incident_numbers;
 use crate::occupancies::matching::{AddressKey, find_unique_occupancy_ids};
-use crate::search::indexing::index_incidents;
 use crate::statistics::summaries::update_incident_summaries;
 
 /// Keeps a statement under the packet limit, however many units an incident has.
@@ -32,8 +31,7 @@ pub async fn insert_batch(
         insert_assignments(connection, department_id, assignments).await?;
     }
     let ids: Vec<Uuid> = records.iter().map(|record| record.id).collect();
-    update_incident_summaries(connection, department_id, &ids).await?;
-    index_incidents(connection, department_id, &ids).await
+    update_incident_summaries(connection, department_id, &ids).await
 }
 
 /// `records` must be of one year.

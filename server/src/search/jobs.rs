@@ -1,0 +1,13 @@
+use super::indexing::index_pending_incidents;
+use super::pending::list_pending_department_ids;
+use crate::http::ApiResult;
+use crate::state::AppState;
+
+/// Indexes the pending incidents of every department.
+pub async fn update_search_indexes(state: &AppState) -> ApiResult<()> {
+    let mut connection = state.pool.acquire().await?;
+    for department_id in list_pending_department_ids(&mut connection).await? {
+        index_pending_incidents(&mut connection, department_id).await?;
+    }
+    Ok(())
+}

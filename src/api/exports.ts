@@ -2,6 +2,7 @@ import type { AxiosRequestConfig } from 'axios';
 
 import type { ApiClient } from './client';
 import type { RequestOf } from './operations';
+import type { paths } from './schema';
 
 export const EXPORT_LISTS = [
   'incidents',
@@ -16,10 +17,13 @@ export const EXPORT_LISTS = [
 
 export type ExportList = (typeof EXPORT_LISTS)[number];
 
+type ExportName<Path> = Path extends `/exports/${infer Name}` ? Name : never;
+type ListName = Exclude<ExportName<keyof paths>, 'archive'>;
+
 /** A list, and the filters that its route takes. */
 export type ListExport = {
-  [List in ExportList]: { list: List; filters?: RequestOf<'get', `/exports/${List}`>['query'] };
-}[ExportList];
+  [List in ListName]: { list: List; filters?: RequestOf<'get', `/exports/${List}`>['query'] };
+}[ListName];
 
 /** The request overrides that send a response body to a file. */
 export type DownloadOverrides = Pick<AxiosRequestConfig, 'adapter' | 'responseType' | 'signal'>;

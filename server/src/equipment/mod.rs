@@ -1,6 +1,6 @@
 //! The equipment on a unit, its checks and the defects that they report.
 
-mod checks;
-mod defects;
-mod items;
+pub mod checks;
+pub mod defects;
+pub mod items;
 pub mod routes;

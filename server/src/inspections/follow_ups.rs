@@ -5,7 +5,7 @@ use std::collections::HashSet;
 
 use actix_web::get;
 use actix_web::web::Data;
-use chrono::NaiveDate;
+use chrono::{DateTime, NaiveDate, Utc};
 use serde::{Deserialize, Serialize};
 use sqlx::MySqlConnection;
 use utoipa::{IntoParams, ToSchema};
@@ -63,8 +63,21 @@ pub async fn list_follow_ups(
     Query(page): Query<PageQuery>,
 ) -> ApiResult<ETagJson<Page<Inspection>>> {
     let now = state.clock.now();
-    let (after_date, after_id) = page.decode_cursor::<(CalendarDate, Uuid)>()?.unzip();
     let mut connection = state.pool.acquire().await?;
+    Ok(ETagJson(
+        load_follow_up_page(&mut connection, &member, &filter, &station, &page, now).await?,
+    ))
+}
+
+pub async fn load_follow_up_page(
+    connection: &mut MySqlConnection,
+    member: &CurrentMember,
+    filter: &FollowUpFilter,
+    station: &StationFilter,
+    page: &PageQuery,
+    now: DateTime<Utc>,
+) -> ApiResult<Page<Inspection>> {
+    let (after_date, after_id) = page.decode_cursor::<(CalendarDate, Uuid)>()?.unzip();
     let rows = sqlx::query!(
         "SELECT inspections.id, open_follow_up_date
          FROM inspections FORCE INDEX (inspections_by_open_follow_up)
@@ -91,8 +104,8 @@ pub async fn list_follow_ups(
 
     let keys = page.build_page(rows, |row| (row.open_follow_up_date, row.id));
     let ids: Vec<Uuid> = keys.items.iter().map(|key| key.id).collect();
-    let items = list_inspections_by_id(&mut connection, &member, &ids, now).await?;
-    Ok(ETagJson(Page { items, next_cursor: keys.next_cursor }))
+    let items = list_inspections_by_id(connection, member, &ids, now).await?;
+    Ok(Page { items, next_cursor: keys.next_cursor })
 }
 
 /// Recomputes `open_follow_up_date` for the occupancy's inspections.

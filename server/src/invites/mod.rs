@@ -5,6 +5,6 @@ pub mod creation;
 pub mod mail;
 pub mod member_invites;
 pub mod models;
-mod queries;
+pub mod queries;
 mod redemption;
 pub mod routes;

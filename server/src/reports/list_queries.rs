@@ -47,6 +47,36 @@ pub async fn list_draft_keys(
     .await
 }
 
+/// Returns the keys of the drafts and returned reports whose author is not `reviewer`.
+pub async fn list_other_draft_keys(
+    connection: &mut MySqlConnection,
+    reviewer: &CurrentMember,
+    cursor: Option<(Timestamp, Uuid)>,
+    row_limit: u32,
+) -> sqlx::Result<Vec<ReportKey>> {
+    let (after_time, after_id) = cursor.unzip();
+    sqlx::query_as!(
+        ReportKey,
+        "SELECT reports.id, reports.updated_at AS sort_time
+         FROM reports FORCE INDEX (reports_by_approval)
+         STRAIGHT_JOIN incidents FORCE INDEX (PRIMARY)
+           ON incidents.department_id = reports.department_id AND incidents.id = incident_id
+         WHERE reports.department_id = ? AND approved_at IS NULL AND submitted_at IS NULL
+           AND author_id <> ? AND voided_at IS NULL
+           AND (? IS NULL OR reports.updated_at > ? OR (reports.updated_at = ? AND reports.id > ?))
+         ORDER BY reports.updated_at, reports.id LIMIT ?",
+        reviewer.department_id,
+        reviewer.id,
+        after_time,
+        after_time,
+        after_time,
+        after_id,
+        row_limit,
+    )
+    .fetch_all(connection)
+    .await
+}
+
 pub async fn list_submitted_keys(
     connection: &mut MySqlConnection,
     department_id: Uuid,

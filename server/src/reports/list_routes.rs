@@ -6,7 +6,8 @@ use sqlx::MySqlConnection;
 use uuid::Uuid;
 
 use super::list_queries::{
-    ReportKey, list_draft_keys, list_reports_by_key, list_submitted_keys, list_unreported_keys,
+    ReportKey, list_draft_keys, list_other_draft_keys, list_reports_by_key, list_submitted_keys,
+    list_unreported_keys,
 };
 use super::models::{ReportCounts, ReportListItem};
 use crate::http::{ApiResult, ETagJson, Page, PageQuery, Query};
@@ -30,10 +31,44 @@ pub async fn list_draft_reports(
     member: CurrentMember,
     Query(page): Query<PageQuery>,
 ) -> ApiResult<ETagJson<Page<ReportListItem>>> {
-    let cursor = page.decode_cursor()?;
     let mut connection = state.pool.acquire().await?;
-    let keys = list_draft_keys(&mut connection, &member, cursor, page.row_limit()).await?;
-    Ok(ETagJson(load_report_page(&mut connection, member.department_id, &page, keys).await?))
+    Ok(ETagJson(load_draft_page(&mut connection, &member, &page).await?))
+}
+
+pub async fn load_draft_page(
+    connection: &mut MySqlConnection,
+    member: &CurrentMember,
+    page: &PageQuery,
+) -> ApiResult<Page<ReportListItem>> {
+    let keys = list_draft_keys(connection, member, page.decode_cursor()?, page.row_limit()).await?;
+    Ok(load_report_page(connection, member.department_id, page, keys).await?)
+}
+
+/// Lists the other members' drafts and returned reports for an admin, least recently changed first.
+#[utoipa::path(
+    tag = "reports",
+    params(PageQuery),
+    responses((status = OK, body = Page<ReportListItem>))
+)]
+#[get("/reports/other-drafts")]
+pub async fn list_other_draft_reports(
+    state: Data<AppState>,
+    member: CurrentMember,
+    Query(page): Query<PageQuery>,
+) -> ApiResult<ETagJson<Page<ReportListItem>>> {
+    member.require_permission(Permission::ReviewReports)?;
+    let mut connection = state.pool.acquire().await?;
+    Ok(ETagJson(load_other_draft_page(&mut connection, &member, &page).await?))
+}
+
+pub async fn load_other_draft_page(
+    connection: &mut MySqlConnection,
+    member: &CurrentMember,
+    page: &PageQuery,
+) -> ApiResult<Page<ReportListItem>> {
+    let cursor = page.decode_cursor()?;
+    let keys = list_other_draft_keys(connection, member, cursor, page.row_limit()).await?;
+    Ok(load_report_page(connection, member.department_id, page, keys).await?)
 }
 
 /// Lists the submitted reports for an admin, earliest submission first.
@@ -49,11 +84,18 @@ pub async fn list_reports_awaiting_review(
     Query(page): Query<PageQuery>,
 ) -> ApiResult<ETagJson<Page<ReportListItem>>> {
     member.require_permission(Permission::ReviewReports)?;
-    let (department_id, cursor) = (member.department_id, page.decode_cursor()?);
     let mut connection = state.pool.acquire().await?;
-    let keys =
-        list_submitted_keys(&mut connection, department_id, cursor, page.row_limit()).await?;
-    Ok(ETagJson(load_report_page(&mut connection, department_id, &page, keys).await?))
+    Ok(ETagJson(load_submitted_page(&mut connection, &member, &page).await?))
+}
+
+pub async fn load_submitted_page(
+    connection: &mut MySqlConnection,
+    member: &CurrentMember,
+    page: &PageQuery,
+) -> ApiResult<Page<ReportListItem>> {
+    let (department_id, cursor) = (member.department_id, page.decode_cursor()?);
+    let keys = list_submitted_keys(connection, department_id, cursor, page.row_limit()).await?;
+    Ok(load_report_page(connection, department_id, page, keys).await?)
 }
 
 /// Lists the closed incidents that have no report, newest first.
@@ -64,14 +106,21 @@ pub async fn list_unreported_incidents(
     member: CurrentMember,
     Query(page): Query<PageQuery>,
 ) -> ApiResult<ETagJson<Page<Incident>>> {
-    let (department_id, cursor) = (member.department_id, page.decode_cursor()?);
     let mut connection = state.pool.acquire().await?;
-    let keys =
-        list_unreported_keys(&mut connection, department_id, cursor, page.row_limit()).await?;
+    Ok(ETagJson(load_unreported_page(&mut connection, &member, &page).await?))
+}
+
+pub async fn load_unreported_page(
+    connection: &mut MySqlConnection,
+    member: &CurrentMember,
+    page: &PageQuery,
+) -> ApiResult<Page<Incident>> {
+    let (department_id, cursor) = (member.department_id, page.decode_cursor()?);
+    let keys = list_unreported_keys(connection, department_id, cursor, page.row_limit()).await?;
     let keys = page.build_page(keys, |key| (key.opened_at, key.number_sequence));
     let ids: Vec<Uuid> = keys.items.iter().map(|key| key.id).collect();
-    let items = list_incidents_by_id(&mut connection, &member, &ids).await?;
-    Ok(ETagJson(Page { items, next_cursor: keys.next_cursor }))
+    let items = list_incidents_by_id(connection, member, &ids).await?;
+    Ok(Page { items, next_cursor: keys.next_cursor })
 }
 
 /// Returns the length of each report list. It is cheap enough to poll.
@@ -85,13 +134,17 @@ pub async fn get_report_counts(
     let mut connection = state.pool.acquire().await?;
     let drafts = list_draft_keys(&mut connection, &member, None, MAX_COUNT).await?;
     let unreported = list_unreported_keys(&mut connection, department_id, None, MAX_COUNT).await?;
-    let submitted = if member.has_permission(Permission::ReviewReports) {
-        list_submitted_keys(&mut connection, department_id, None, MAX_COUNT).await?
+    let (submitted, other_drafts) = if member.has_permission(Permission::ReviewReports) {
+        (
+            list_submitted_keys(&mut connection, department_id, None, MAX_COUNT).await?,
+            list_other_draft_keys(&mut connection, &member, None, MAX_COUNT).await?,
+        )
     } else {
-        Vec::new()
+        (Vec::new(), Vec::new())
     };
     Ok(ETagJson(ReportCounts {
         draft_count: drafts.len(),
+        other_draft_count: other_drafts.len(),
         awaiting_review_count: submitted.len(),
         unreported_incident_count: unreported.len(),
     }))

@@ -2,7 +2,7 @@
 
 pub mod access;
 mod list_queries;
-mod list_routes;
+pub mod list_routes;
 mod lock;
 pub mod models;
 mod print;

@@ -190,6 +190,8 @@ pub struct ReportListItem {
 pub struct ReportCounts {
     /// The member's own drafts and returned reports.
     pub draft_count: usize,
+    /// Those of all other members. Always 0 for a member who may not review reports.
+    pub other_draft_count: usize,
     /// Always 0 for a member who may not review reports.
     pub awaiting_review_count: usize,
     pub unreported_incident_count: usize,

@@ -31,6 +31,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
     // The lists come first, because `/reports/{id}` also matches their paths.
     config
         .service(list_routes::list_draft_reports)
+        .service(list_routes::list_other_draft_reports)
         .service(list_routes::list_reports_awaiting_review)
         .service(list_routes::list_unreported_incidents)
         .service(list_routes::get_report_counts)

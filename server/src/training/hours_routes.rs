@@ -19,15 +19,15 @@ use crate::state::AppState;
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-struct MemberTrainingHours {
+pub struct MemberTrainingHours {
     member_id: Uuid,
-    member_name: String,
-    rank: String,
-    year: i32,
+    pub member_name: String,
+    pub rank: String,
+    pub year: i32,
     #[serde(flatten)]
     designations: TrainingDesignations,
     #[serde(flatten)]
-    progress: TrainingProgress,
+    pub progress: TrainingProgress,
 }
 
 /// Lists active members by name, with their training hours in a year and the targets that apply.
@@ -50,11 +50,21 @@ pub async fn list_training_hours(
     let today = member.time_zone.to_local_date(state.clock.now());
 
     let mut connection = state.pool.acquire().await?;
+    Ok(ETagJson(load_hours_page(&mut connection, &member, query.year, filter, &page, today).await?))
+}
+
+pub async fn load_hours_page(
+    connection: &mut MySqlConnection,
+    viewer: &CurrentMember,
+    year: Option<CalendarYear>,
+    filter: TraineeFilter,
+    page: &PageQuery,
+    today: NaiveDate,
+) -> ApiResult<Page<MemberTrainingHours>> {
     let Page { items: trainees, next_cursor } =
-        hours_queries::list_trainees(&mut connection, &member, filter, &page).await?;
-    let items =
-        summarize_hours(&mut connection, member.department_id, trainees, query.year, today).await?;
-    Ok(ETagJson(Page { items, next_cursor }))
+        hours_queries::list_trainees(connection, viewer, filter, page).await?;
+    let items = summarize_hours(connection, viewer.department_id, trainees, year, today).await?;
+    Ok(Page { items, next_cursor })
 }
 
 /// Returns one member's training hours in a year and the targets that apply, active or not.

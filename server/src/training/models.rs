@@ -127,7 +127,7 @@ pub struct TrainingSessionFilter {
     pub category: Option<TrainingCategory>,
 }
 
-#[derive(Deserialize, IntoParams)]
+#[derive(Clone, Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
 pub struct TraineeFilter {
     /// Text that the member's name contains, in any letter case.

@@ -1,6 +1,6 @@
 //! Checks of the items on a unit. A stored check never changes.
 
 pub mod models;
-mod queries;
+pub mod queries;
 mod recording;
 pub mod routes;

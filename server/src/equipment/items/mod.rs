@@ -1,5 +1,5 @@
 //! The items that a unit carries.
 
-mod models;
-mod queries;
+pub mod models;
+pub mod queries;
 pub mod routes;

@@ -14,9 +14,11 @@ use self::tables::{TABLES, Table};
 use self::zip_stream::ZipStream;
 use super::context::ExportContext;
 use super::csv_pages::{CsvPages, ExportList, RFC_3339_TIME_PATTERN};
-use super::lists::{
-    ApparatusList, CertificationList, IncidentLayout, IncidentList, MemberList, OccupancyList,
-};
+use super::lists::apparatus::ApparatusList;
+use super::lists::certifications::CertificationList;
+use super::lists::incidents::{IncidentLayout, IncidentList};
+use super::lists::members::MemberList;
+use super::lists::occupancies::OccupancyList;
 use super::streaming::ChunkSender;
 use crate::certifications::models::CertificationFilter;
 use crate::http::{ApiError, ApiResult};

@@ -1,3 +1,5 @@
+use actix_web::web::Data;
+use actix_web::{HttpResponse, get};
 use sqlx::MySqlConnection;
 
 use crate::activity::models::{ActivityEntry, ActivityFilter};
@@ -5,12 +7,15 @@ use crate::activity::routes::load_activity_page;
 use crate::csv_output::Cell;
 use crate::exports::context::ExportContext;
 use crate::exports::csv_pages::{Column, ExportList, format_variant};
-use crate::http::{ApiResult, Page, PageQuery};
+use crate::exports::routes::export_list;
+use crate::http::{ApiResult, Page, PageQuery, Query};
+use crate::members::CurrentMember;
+use crate::state::AppState;
 use crate::values::DateRangeQuery;
 
-pub struct ActivityList {
-    pub dates: DateRangeQuery,
-    pub filter: ActivityFilter,
+struct ActivityList {
+    dates: DateRangeQuery,
+    filter: ActivityFilter,
 }
 
 impl ExportList for ActivityList {
@@ -34,4 +39,20 @@ impl ExportList for ActivityList {
     ) -> ApiResult<Page<Self::Row>> {
         load_activity_page(connection, &context.member, &self.dates, &self.filter, page).await
     }
+}
+
+/// Streams every item of `GET /activity` as CSV. Times are in the department's time zone.
+#[utoipa::path(
+    tag = "exports",
+    params(DateRangeQuery, ActivityFilter),
+    responses((status = OK, body = String, content_type = "text/csv"))
+)]
+#[get("/exports/activity")]
+pub async fn export_activity(
+    state: Data<AppState>,
+    member: CurrentMember,
+    Query(dates): Query<DateRangeQuery>,
+    Query(filter): Query<ActivityFilter>,
+) -> ApiResult<HttpResponse> {
+    export_list(state, member, ActivityList { dates, filter }).await
 }

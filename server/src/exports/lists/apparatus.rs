@@ -1,3 +1,5 @@
+use actix_web::web::Data;
+use actix_web::{HttpResponse, get};
 use sqlx::MySqlConnection;
 
 use crate::apparatus::list_queries::list_apparatus;
@@ -5,8 +7,11 @@ use crate::apparatus::models::{Apparatus, ApparatusFilter};
 use crate::csv_output::Cell;
 use crate::exports::context::ExportContext;
 use crate::exports::csv_pages::{Column, ExportList, format_variant};
-use crate::http::{ApiResult, Page, PageQuery};
+use crate::exports::routes::export_list;
+use crate::http::{ApiResult, Page, PageQuery, Query};
 use crate::imports::fields::ImportField as Field;
+use crate::members::CurrentMember;
+use crate::state::AppState;
 
 pub struct ApparatusList {
     pub filter: ApparatusFilter,
@@ -34,4 +39,19 @@ impl ExportList for ApparatusList {
     ) -> ApiResult<Page<Self::Row>> {
         list_apparatus(connection, &context.member, &self.filter, page, context.now).await
     }
+}
+
+/// Streams every item of `GET /apparatus` as CSV. Times are in the department's time zone.
+#[utoipa::path(
+    tag = "exports",
+    params(ApparatusFilter),
+    responses((status = OK, body = String, content_type = "text/csv"))
+)]
+#[get("/exports/apparatus")]
+pub async fn export_apparatus(
+    state: Data<AppState>,
+    member: CurrentMember,
+    Query(filter): Query<ApparatusFilter>,
+) -> ApiResult<HttpResponse> {
+    export_list(state, member, ApparatusList { filter }).await
 }

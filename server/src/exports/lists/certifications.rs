@@ -1,17 +1,22 @@
 use std::collections::HashMap;
 
+use actix_web::web::Data;
+use actix_web::{HttpResponse, get};
 use sqlx::MySqlConnection;
 use uuid::Uuid;
 
 use crate::certifications::expiry::ExpiryFilter;
 use crate::certifications::list_queries::list_certifications;
-use crate::certifications::models::{Certification, CertificationFilter};
+use crate::certifications::models::{Certification, CertificationFilter, ExpiryQuery};
 use crate::csv_output::Cell;
 use crate::database::encode_id_list;
 use crate::exports::context::ExportContext;
 use crate::exports::csv_pages::{Column, ExportList, format_variant};
-use crate::http::{ApiResult, Page, PageQuery};
+use crate::exports::routes::export_list;
+use crate::http::{ApiResult, Page, PageQuery, Query};
 use crate::imports::fields::ImportField as Field;
+use crate::members::CurrentMember;
+use crate::state::AppState;
 
 pub struct CertificationList {
     pub filter: CertificationFilter,
@@ -73,4 +78,20 @@ async fn load_member_emails(
     .fetch_all(connection)
     .await
     .map(HashMap::from_iter)
+}
+
+/// Streams every item of `GET /certifications` as CSV.
+#[utoipa::path(
+    tag = "exports",
+    params(ExpiryQuery, CertificationFilter),
+    responses((status = OK, body = String, content_type = "text/csv"))
+)]
+#[get("/exports/certifications")]
+pub async fn export_certifications(
+    state: Data<AppState>,
+    member: CurrentMember,
+    Query(query): Query<ExpiryQuery>,
+    Query(filter): Query<CertificationFilter>,
+) -> ApiResult<HttpResponse> {
+    export_list(state, member, CertificationList { filter, expiry: query.expiry }).await
 }

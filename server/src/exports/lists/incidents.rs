@@ -1,5 +1,7 @@
 use std::rc::Rc;
 
+use actix_web::web::Data;
+use actix_web::{HttpResponse, get};
 use sqlx::MySqlConnection;
 
 use super::incident_times::{
@@ -10,11 +12,14 @@ use crate::apparatus::assignments::models::AssignedApparatus;
 use crate::csv_output::Cell;
 use crate::exports::context::ExportContext;
 use crate::exports::csv_pages::{Column, ExportList, format_variant};
-use crate::http::{ApiResult, Page, PageQuery};
+use crate::exports::routes::export_list;
+use crate::http::{ApiResult, Page, PageQuery, Query};
 use crate::imports::fields::ImportField as Field;
 use crate::incidents::models::Incident;
+use crate::members::CurrentMember;
 use crate::search::criteria::IncidentFilter;
 use crate::search::routes::load_incident_page;
+use crate::state::AppState;
 use crate::values::DateRangeQuery;
 
 pub struct IncidentList {
@@ -110,4 +115,27 @@ fn build_rows(
 
 fn get_unit_times(AssignedApparatus { times, .. }: &AssignedApparatus) -> ResponseTimes {
     [times.dispatched_at, times.en_route_at, times.on_scene_at, times.cleared_at]
+}
+
+/// Streams every item of `GET /incidents` as CSV, one row each. `unitNumber` lists the units, and
+/// the four times after it are those that the statistics use. Times are in the department's time
+/// zone.
+#[utoipa::path(
+    tag = "exports",
+    params(DateRangeQuery, IncidentFilter),
+    responses((status = OK, body = String, content_type = "text/csv"))
+)]
+#[get("/exports/incidents")]
+pub async fn export_incidents(
+    state: Data<AppState>,
+    member: CurrentMember,
+    Query(dates): Query<DateRangeQuery>,
+    Query(filter): Query<IncidentFilter>,
+) -> ApiResult<HttpResponse> {
+    export_list(
+        state,
+        member,
+        IncidentList { dates, filter, layout: IncidentLayout::RowPerIncident },
+    )
+    .await
 }

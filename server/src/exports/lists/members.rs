@@ -1,12 +1,17 @@
+use actix_web::web::Data;
+use actix_web::{HttpResponse, get};
 use sqlx::MySqlConnection;
 
 use crate::csv_output::Cell;
 use crate::exports::context::ExportContext;
 use crate::exports::csv_pages::{Column, ExportList};
-use crate::http::{ApiResult, Page, PageQuery};
+use crate::exports::routes::export_list;
+use crate::http::{ApiResult, Page, PageQuery, Query};
 use crate::imports::fields::ImportField as Field;
+use crate::members::CurrentMember;
 use crate::members::models::{Member, MemberFilter};
 use crate::members::queries::list_members;
+use crate::state::AppState;
 
 pub struct MemberList {
     pub filter: MemberFilter,
@@ -34,4 +39,19 @@ impl ExportList for MemberList {
     ) -> ApiResult<Page<Self::Row>> {
         list_members(connection, context.member.department_id, &self.filter, page).await
     }
+}
+
+/// Streams every item of `GET /members` as CSV. Times are in the department's time zone.
+#[utoipa::path(
+    tag = "exports",
+    params(MemberFilter),
+    responses((status = OK, body = String, content_type = "text/csv"))
+)]
+#[get("/exports/members")]
+pub async fn export_members(
+    state: Data<AppState>,
+    member: CurrentMember,
+    Query(filter): Query<MemberFilter>,
+) -> ApiResult<HttpResponse> {
+    export_list(state, member, MemberList { filter }).await
 }

@@ -1,20 +1,16 @@
-//! The columns of each list. Its rows come from the query of the list's own route.
+//! The route and the columns of each list. Its rows come from the query of the list's own route.
 
-mod activity;
-mod apparatus;
-mod certifications;
+pub mod activity;
+pub mod apparatus;
+pub mod apparatus_records;
+pub mod certifications;
 mod incident_times;
-mod incidents;
-mod inspections;
-mod members;
-mod occupancies;
-mod training;
-
-pub use activity::ActivityList;
-pub use apparatus::ApparatusList;
-pub use certifications::CertificationList;
-pub use incidents::{IncidentLayout, IncidentList};
-pub use inspections::InspectionList;
-pub use members::MemberList;
-pub use occupancies::OccupancyList;
-pub use training::TrainingList;
+pub mod incidents;
+pub mod inspections;
+pub mod invites;
+pub mod members;
+pub mod occupancies;
+pub mod reports;
+pub mod stations;
+pub mod training;
+pub mod training_hours;

@@ -1,12 +1,17 @@
+use actix_web::web::Data;
+use actix_web::{HttpResponse, get};
 use sqlx::MySqlConnection;
 
 use crate::csv_output::Cell;
 use crate::exports::context::ExportContext;
 use crate::exports::csv_pages::{Column, ExportList, format_variant};
-use crate::http::{ApiResult, Page, PageQuery};
+use crate::exports::routes::export_list;
+use crate::http::{ApiResult, Page, PageQuery, Query};
 use crate::imports::fields::ImportField as Field;
+use crate::members::CurrentMember;
 use crate::occupancies::models::{Occupancy, OccupancyFilter, StationFilter};
 use crate::occupancies::routes::load_occupancy_page;
+use crate::state::AppState;
 
 pub struct OccupancyList {
     pub filter: OccupancyFilter,
@@ -40,4 +45,20 @@ impl ExportList for OccupancyList {
         load_occupancy_page(connection, department_id, &self.station, &self.filter, page, today)
             .await
     }
+}
+
+/// Streams every item of `GET /occupancies` as CSV.
+#[utoipa::path(
+    tag = "exports",
+    params(OccupancyFilter, StationFilter),
+    responses((status = OK, body = String, content_type = "text/csv"))
+)]
+#[get("/exports/occupancies")]
+pub async fn export_occupancies(
+    state: Data<AppState>,
+    member: CurrentMember,
+    Query(filter): Query<OccupancyFilter>,
+    Query(station): Query<StationFilter>,
+) -> ApiResult<HttpResponse> {
+    export_list(state, member, OccupancyList { filter, station }).await
 }

@@ -1,20 +1,25 @@
+use actix_web::web::Data;
+use actix_web::{HttpResponse, get};
 use sqlx::MySqlConnection;
 
 use crate::csv_output::Cell;
 use crate::exports::context::ExportContext;
 use crate::exports::csv_pages::{Column, ExportList, format_variant};
-use crate::http::{ApiResult, Page, PageQuery};
+use crate::exports::routes::export_list;
+use crate::http::{ApiResult, Page, PageQuery, Query};
+use crate::members::CurrentMember;
+use crate::state::AppState;
 use crate::training::list_queries::list_sessions;
 use crate::training::models::{TrainingSession, TrainingSessionFilter};
 use crate::training::queries::list_visible_attendees;
 use crate::values::DateRangeQuery;
 
-pub struct TrainingList {
-    pub dates: DateRangeQuery,
-    pub filter: TrainingSessionFilter,
+struct TrainingList {
+    dates: DateRangeQuery,
+    filter: TrainingSessionFilter,
 }
 
-pub struct TrainingRow {
+struct TrainingRow {
     session: TrainingSession,
     attendee_names: Vec<String>,
 }
@@ -51,4 +56,20 @@ impl ExportList for TrainingList {
         });
         Ok(Page { items: rows.collect(), next_cursor })
     }
+}
+
+/// Streams every item of `GET /training` as CSV, with the names of the attendees.
+#[utoipa::path(
+    tag = "exports",
+    params(DateRangeQuery, TrainingSessionFilter),
+    responses((status = OK, body = String, content_type = "text/csv"))
+)]
+#[get("/exports/training")]
+pub async fn export_training(
+    state: Data<AppState>,
+    member: CurrentMember,
+    Query(dates): Query<DateRangeQuery>,
+    Query(filter): Query<TrainingSessionFilter>,
+) -> ApiResult<HttpResponse> {
+    export_list(state, member, TrainingList { dates, filter }).await
 }

@@ -1,5 +1,7 @@
 use super::support::*;
 use crate::imports::support::{build_incident_file, select_fields};
+use crate::invites::create_invite;
+use crate::occupancies::support::{create_inspection, create_occupancy};
 use crate::reports::support::create_apparatus;
 use crate::support::*;
 
@@ -44,6 +46,16 @@ async fn each_list_has_the_values_of_its_records() {
                 "attendees": "Ana Peña; Test Admin",
             }),
         ),
+        (
+            "training-hours?search=Ana",
+            json!({
+                "memberName": "Ana Peña", "rank": "Captain", "year": "2027", "totalHours": "1.5",
+                "creditedHours": "1.5", "targetHours": "216", "companyHours": "1.5",
+                "facilityHours": "0", "officerHours": "0", "driverHours": "0", "hazmatHours": "0",
+                "emsHours": "0", "otherHours": "0",
+            }),
+        ),
+        ("stations", json!({"name": "Station 2", "memberCount": "1"})),
         (
             "certifications",
             json!({
@@ -93,6 +105,7 @@ async fn each_list_applies_its_filters() {
         "apparatus?status=retired",
         "training?category=ems",
         "training?to=2027-01-04",
+        &format!("training-hours?stationId={unrelated_id}"),
         "certifications?expiry=expiring",
         "certifications?search=hazmat",
         "occupancies?search=elm",
@@ -104,6 +117,33 @@ async fn each_list_applies_its_filters() {
     ] {
         assert_eq!(export_rows(&draft.admin, path).await, json!([]), "{path}");
     }
+}
+
+#[tokio::test]
+async fn invite_list_has_no_code() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+    create_invite(&admin, json!({"email": "jo@example.org", "role": "dispatcher"})).await;
+
+    let expected_row = json!({
+        "email": "jo@example.org", "role": "dispatcher", "memberName": "",
+        "createdAt": "2027-01-09 12:00:00", "expiresAt": "2027-01-16 12:00:00",
+    });
+    assert_eq!(export_rows(&admin, "invites").await, json!([expected_row]));
+}
+
+#[tokio::test]
+async fn follow_up_list_has_the_open_follow_ups_that_match_its_filter() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+    let occupancy_id = create_occupancy(&admin, json!({})).await;
+    for date in [Some("2027-02-01"), Some("2027-01-08"), None] {
+        create_inspection(&admin, &occupancy_id, json!({"followUpDate": date})).await;
+    }
+
+    let open_rows = export_rows(&admin, "follow-ups").await;
+    let due_rows = export_rows(&admin, "follow-ups?due=true").await;
+
+    assert_eq!(collect_field(&open_rows, "followUpDate"), ["2027-01-08", "2027-02-01"]);
+    assert_eq!(collect_field(&due_rows, "followUpDate"), ["2027-01-08"]);
 }
 
 #[tokio::test]

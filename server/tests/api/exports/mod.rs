@@ -1,5 +1,7 @@
+mod apparatus_records;
 mod archive;
 mod lists;
+mod report_lists;
 mod round_trip;
 mod schema;
 mod streaming;

@@ -55,6 +55,28 @@ async fn returned_report_is_listed_with_its_incident_and_comment() {
 }
 
 #[tokio::test]
+async fn other_drafts_include_a_deactivated_author_and_omit_the_reviewer() {
+    let Draft { app: _app, admin, author, id, .. } = Draft::start().await;
+    create_report(&admin).await;
+    let member_path = format!("/members/{}", author.member_id);
+    admin.patch(&member_path, json!({"active": false})).await.expect_success();
+
+    assert_eq!(list_ids(&admin, "other-drafts").await, [id]);
+    assert_eq!(admin.get("/reports/counts").await.expect_success()["otherDraftCount"], 1);
+}
+
+#[tokio::test]
+async fn other_drafts_omit_a_submitted_report_until_it_is_returned() {
+    let draft = Draft::start().await;
+    draft.submit_content(json!({})).await.expect_success();
+    assert!(list_ids(&draft.admin, "other-drafts").await.is_empty());
+
+    draft.apply_admin_action("return").await;
+
+    assert_eq!(list_ids(&draft.admin, "other-drafts").await, [draft.id.as_str()]);
+}
+
+#[tokio::test]
 async fn review_queue_is_ordered_by_submission_time() {
     let (app, admin) = TestApp::start_with_admin().await;
     let first = create_report(&admin).await;

@@ -54,7 +54,7 @@ async fn export_archive(state: Data<AppState>, member: CurrentMember) -> ApiResu
     context.record_export(ARCHIVE_NAME).await?;
     let file_name = context.build_file_name(ARCHIVE_NAME, "zip");
     Ok(stream_attachment(file_name, "application/zip", async move |sender| {
-        write_archive(&context, sender).await
+        context.state.database_monitor.cancel_on_outage(write_archive(&context, sender)).await
     }))
 }
 
@@ -70,9 +70,10 @@ pub(super) async fn export_list<List: ExportList>(
     context.record_export(List::NAME).await?;
     let file_name = context.build_file_name(List::NAME, "csv");
     Ok(stream_attachment(file_name, "text/csv; charset=utf-8", async move |sender| {
+        let monitor = &context.state.database_monitor;
         while let Some(chunk) = next_chunk {
             sender.send_chunk(chunk).await?;
-            next_chunk = pages.read_chunk(&context).await?;
+            next_chunk = monitor.cancel_on_outage(pages.read_chunk(&context)).await?;
         }
         Ok(())
     }))

@@ -16,7 +16,9 @@ use super::records::{Record, call_for_entity_type};
 use super::run::{BATCH_SIZE, Run};
 use super::settings::{Source, load_source};
 use crate::activity::ActivityAction;
+use crate::database::retry_on_deadlock;
 use crate::http::{ApiResult, FieldError, FieldErrorCode};
+use crate::media::storage::require_free_space;
 use crate::members::CurrentMember;
 use crate::search::indexing::index_pending_incidents;
 use crate::state::AppState;
@@ -37,6 +39,7 @@ pub async fn start_import(
         return Err(FieldError::new("mapping", FieldErrorCode::Required, message).into());
     }
 
+    require_free_space(&state.config.media_directory).await?;
     let actor = member.as_actor();
     if let Some(run) = Run::acquire_lease(state, actor, id, ImportStatus::Running).await? {
         run.clone().spawn_work(ImportStatus::Completed, async move {
@@ -52,11 +55,11 @@ async fn import_records<R: Record>(
     source: &Arc<Source>,
 ) -> ApiResult<()> {
     let plan = build_plan::<R>(&run.state, source).await?;
-    let mut transaction = run.begin_transaction().await?;
-    let department_id = source.department_id;
-    queries::update_plan(&mut transaction, department_id, import.id, &source.settings, plan.counts)
-        .await?;
-    transaction.commit().await?;
+    let Source { department_id, settings, .. } = &**source;
+    run.run_transaction(async |connection| {
+        queries::update_plan(connection, *department_id, import.id, settings, plan.counts).await
+    })
+    .await?;
 
     let mut inserted_reference_ids = HashSet::new();
     for (batch_index, records) in plan.records.chunks(BATCH_SIZE).enumerate() {
@@ -64,18 +67,19 @@ async fn import_records<R: Record>(
         let new_references: Vec<_> = references
             .filter(|reference| reference.is_new && inserted_reference_ids.insert(reference.id))
             .collect();
-        let keys = records.iter().map(|record| (record.id(), Some(record.build_key()))).collect();
 
-        let mut transaction = run.begin_transaction().await?;
-        if batch_index == 0 {
-            run.record_activity(&mut transaction, ActivityAction::RecordsImported, import).await?;
-        }
-        run.add_counts(&mut transaction, records.len(), 0).await?;
-        insert_provenance(&mut transaction, run, import.entity_type.into(), keys).await?;
-        insert_new_references(&mut transaction, run, &new_references).await?;
-        // Last, because incidents hold the lock on their number sequence until the commit.
-        R::insert_records(&mut transaction, run, records).await?;
-        transaction.commit().await?;
+        run.run_transaction(async |connection| {
+            if batch_index == 0 {
+                run.record_activity(connection, ActivityAction::RecordsImported, import).await?;
+            }
+            run.add_counts(connection, records.len(), 0).await?;
+            let keys = records.iter().map(|record| (record.id(), Some(record.build_key())));
+            insert_provenance(connection, run, import.entity_type.into(), keys.collect()).await?;
+            insert_new_references(connection, run, &new_references).await?;
+            // Last, because incidents hold the lock on their number sequence until the commit.
+            R::insert_records(connection, run, records).await
+        })
+        .await?;
 
         if (batch_index + 1) % BATCHES_PER_INDEXING == 0 {
             update_search_index(run, import).await?;
@@ -85,9 +89,12 @@ async fn import_records<R: Record>(
 }
 
 async fn update_search_index(run: &Run, import: &Import) -> ApiResult<()> {
-    if import.entity_type == ImportEntityType::Incident {
-        let mut connection = run.state.pool.acquire().await?;
-        index_pending_incidents(&mut connection, run.actor.department_id).await?;
+    if import.entity_type != ImportEntityType::Incident {
+        return Ok(());
     }
-    Ok(())
+    retry_on_deadlock(async || {
+        let mut connection = run.state.pool.acquire().await?;
+        Ok(index_pending_incidents(&mut connection, run.actor.department_id).await?)
+    })
+    .await
 }

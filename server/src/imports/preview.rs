@@ -15,6 +15,7 @@ use super::queries;
 use super::records::{Record, call_for_entity_type};
 use super::run::build_running_error;
 use super::settings::{Source, load_source};
+use crate::database::retry_on_deadlock;
 use crate::http::ApiResult;
 use crate::members::CurrentMember;
 use crate::state::AppState;
@@ -39,9 +40,11 @@ pub async fn build_preview(
     if get_idle_import(state, department_id, id).await?.status != import.status {
         return Err(build_running_error(id));
     }
-    let mut connection = state.pool.acquire().await?;
-    queries::update_plan(&mut connection, department_id, id, &source.settings, counts).await?;
-    drop(connection);
+    retry_on_deadlock(async || {
+        let connection = &mut state.pool.acquire().await?;
+        Ok(queries::update_plan(connection, department_id, id, &source.settings, counts).await?)
+    })
+    .await?;
     Ok(ImportPreview { import: queries::get_import(state, department_id, id).await?, analysis })
 }
 

@@ -7,7 +7,7 @@ use super::fields::ImportEntityType;
 use super::models::{Import, ImportStatus, ImportUpload};
 use super::planning::PlanCounts;
 use super::settings::Settings;
-use crate::database::encode_id_list;
+use crate::database::{encode_id_list, retry_on_deadlock};
 use crate::http::{ApiError, ApiResult, Page, PageQuery};
 use crate::members::CurrentMember;
 use crate::state::AppState;
@@ -19,23 +19,26 @@ pub async fn insert_import(
     creator: &CurrentMember,
     id: Uuid,
     upload: &ImportUpload,
-) -> sqlx::Result<()> {
+) -> ApiResult<()> {
     let now = state.clock.now();
-    sqlx::query!(
-        "INSERT INTO imports (department_id, id, entity_type, file_name, created_at, created_by,
-                              file_expires_at)
-         VALUES (?, ?, ?, ?, ?, ?, ?)",
-        creator.department_id,
-        id,
-        upload.entity_type,
-        upload.file.name,
-        now,
-        creator.id,
-        now + FILE_LIFETIME,
-    )
-    .execute(&state.pool)
-    .await?;
-    Ok(())
+    retry_on_deadlock(async || {
+        sqlx::query!(
+            "INSERT INTO imports (department_id, id, entity_type, file_name, created_at, created_by,
+                                  file_expires_at)
+             VALUES (?, ?, ?, ?, ?, ?, ?)",
+            creator.department_id,
+            id,
+            upload.entity_type,
+            upload.file.name,
+            now,
+            creator.id,
+            now + FILE_LIFETIME,
+        )
+        .execute(&state.pool)
+        .await?;
+        Ok(())
+    })
+    .await
 }
 
 pub async fn set_unread_sheet_count(
@@ -43,16 +46,19 @@ pub async fn set_unread_sheet_count(
     department_id: Uuid,
     id: Uuid,
     count: u32,
-) -> sqlx::Result<()> {
-    sqlx::query!(
-        "UPDATE imports SET unread_sheet_count = ? WHERE department_id = ? AND id = ?",
-        count,
-        department_id,
-        id,
-    )
-    .execute(&state.pool)
-    .await?;
-    Ok(())
+) -> ApiResult<()> {
+    retry_on_deadlock(async || {
+        sqlx::query!(
+            "UPDATE imports SET unread_sheet_count = ? WHERE department_id = ? AND id = ?",
+            count,
+            department_id,
+            id,
+        )
+        .execute(&state.pool)
+        .await?;
+        Ok(())
+    })
+    .await
 }
 
 pub async fn get_import(state: &AppState, department_id: Uuid, id: Uuid) -> ApiResult<Import> {

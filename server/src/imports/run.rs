@@ -8,12 +8,13 @@ use std::time::Duration;
 use actix_web::rt::spawn;
 use actix_web::web::Data;
 use chrono::TimeDelta;
-use sqlx::{MySqlConnection, MySqlTransaction};
+use sqlx::MySqlConnection;
 use tokio::time::timeout;
 use uuid::Uuid;
 
 use super::models::{Import, ImportStatus};
 use crate::activity::{ActivityAction, Actor, NewActivity, record_activity};
+use crate::database::retry_on_deadlock;
 use crate::departments::queries::lock_department;
 use crate::http::{ApiError, ApiResult, ErrorCode};
 use crate::state::AppState;
@@ -92,17 +93,21 @@ impl Run {
         final_status: ImportStatus,
         work: impl Future<Output = ApiResult<()>> + 'static,
     ) {
-        let mut task = spawn(work);
+        let monitor = self.state.database_monitor.clone();
+        let mut task = spawn(async move { monitor.cancel_on_outage(work).await });
         spawn(async move {
+            let monitor = &self.state.database_monitor;
             let result = loop {
                 if let Ok(result) = timeout(LEASE_RENEWAL_INTERVAL, &mut task).await {
                     break result.map_err(ApiError::internal).flatten();
                 }
-                self.log_failure(self.renew_lease().await);
+                let renewal = self.run_transaction(async |_| Ok(()));
+                self.log_failure(monitor.cancel_on_outage(renewal).await);
             };
             let status = if result.is_ok() { final_status } else { ImportStatus::Failed };
             self.log_failure(result);
-            self.log_failure(self.release_lease(status).await);
+            let release = retry_on_deadlock(async || self.release_lease(status).await);
+            self.log_failure(monitor.cancel_on_outage(release).await);
         });
     }
 
@@ -112,10 +117,23 @@ impl Run {
         }
     }
 
-    /// Begins a transaction that renews the lease. It fails once the lease has expired, because
-    /// another run may have started.
-    pub async fn begin_transaction(&self) -> ApiResult<MySqlTransaction<'static>> {
-        let mut transaction = self.state.pool.begin().await?;
+    /// Runs `work` in a transaction that renews the lease, and again after a deadlock.
+    pub async fn run_transaction<T>(
+        &self,
+        work: impl AsyncFn(&mut MySqlConnection) -> sqlx::Result<T>,
+    ) -> ApiResult<T> {
+        retry_on_deadlock(async || {
+            let mut transaction = self.state.pool.begin().await?;
+            self.renew_lease(&mut transaction).await?;
+            let output = work(&mut transaction).await?;
+            transaction.commit().await?;
+            Ok(output)
+        })
+        .await
+    }
+
+    /// Fails once the lease has expired, because another run may have started.
+    async fn renew_lease(&self, connection: &mut MySqlConnection) -> ApiResult<()> {
         let now = self.state.clock.now();
         let result = sqlx::query!(
             "UPDATE imports SET lease_expires_at = ?
@@ -126,17 +144,13 @@ impl Run {
             self.id,
             now,
         )
-        .execute(&mut *transaction)
+        .execute(connection)
         .await?;
         if result.rows_affected() == 0 {
             let detail = format!("the lease of run {} has expired", self.id);
             return Err(ApiError::new(ErrorCode::ServiceUnavailable, detail));
         }
-        Ok(transaction)
-    }
-
-    async fn renew_lease(&self) -> ApiResult<()> {
-        Ok(self.begin_transaction().await?.commit().await?)
+        Ok(())
     }
 
     async fn release_lease(&self, status: ImportStatus) -> ApiResult<()> {

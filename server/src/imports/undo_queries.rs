@@ -10,7 +10,6 @@ use crate::certifications::history::unlink_certifications;
 use crate::database::encode_id_list;
 
 pub async fn list_record_ids(
-    connection: &mut MySqlConnection,
     run: &Run,
     table: RecordTable,
     after_id: Uuid,
@@ -25,7 +24,7 @@ pub async fn list_record_ids(
         after_id,
         BATCH_SIZE as u32,
     )
-    .fetch_all(connection)
+    .fetch_all(&run.state.pool)
     .await
 }
 

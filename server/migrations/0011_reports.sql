@@ -48,8 +48,11 @@ CREATE TABLE report_apparatus (
   department_id BINARY(16) NOT NULL,
   report_id BINARY(16) NOT NULL,
   apparatus_id BINARY(16) NOT NULL,
+  -- Copies from the report's incident, so that an index orders a unit's incidents.
+  incident_id BINARY(16) NOT NULL,
+  incident_opened_at DATETIME(6) NOT NULL,
   PRIMARY KEY (department_id, report_id, apparatus_id),
-  KEY report_apparatus_by_unit (department_id, apparatus_id),
+  KEY report_apparatus_by_unit (department_id, apparatus_id, incident_opened_at, incident_id),
   FOREIGN KEY (department_id, report_id) REFERENCES reports (department_id, id) ON DELETE CASCADE,
   FOREIGN KEY (department_id, apparatus_id) REFERENCES apparatus (department_id, id)
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_520_ci;

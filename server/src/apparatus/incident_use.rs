@@ -38,9 +38,7 @@ pub async fn list_apparatus_incidents(
     let apparatus = get_apparatus_key(&mut connection, member.department_id, *id).await?;
 
     let assigned = list_assigned_keys(&mut connection, apparatus, &page).await?;
-    // When assignments fill the page, no older incident can be on it.
-    let earliest = assigned.get(page.row_limit() as usize - 1).map(|&(opened_at, _)| opened_at);
-    let reported = list_reported_keys(&mut connection, apparatus, earliest, &page).await?;
+    let reported = list_reported_keys(&mut connection, apparatus, &page).await?;
 
     let keys: BTreeSet<SortKey> = assigned.into_iter().chain(reported).collect();
     let keys = page.build_page(keys.into_iter().rev().collect(), |&key| key);
@@ -81,35 +79,27 @@ async fn list_assigned_keys(
 async fn list_reported_keys(
     connection: &mut MySqlConnection,
     apparatus: ApparatusKey,
-    earliest: Option<DateTime<Utc>>,
     page: &PageQuery,
 ) -> ApiResult<Vec<SortKey>> {
     let (before_time, before_id) = page.decode_cursor::<(Timestamp, Uuid)>()?.unzip();
     let before_time = before_time.map(|time| time.naive_utc());
-    let earliest = earliest.map(|time| time.naive_utc());
-    // The optimizer starts from the time range or from the unit, whichever has fewer rows.
     let keys = sqlx::query!(
-        "SELECT incidents.opened_at, incidents.id
-         FROM report_apparatus AS listed
-         JOIN reports ON reports.department_id = listed.department_id AND reports.id = report_id
-         JOIN incidents
-           ON incidents.department_id = reports.department_id AND incidents.id = reports.incident_id
-         WHERE listed.department_id = ? AND listed.apparatus_id = ? AND voided_at IS NULL
-           AND (? IS NULL OR incidents.opened_at >= ?)
-           AND (? IS NULL OR incidents.opened_at < ?
-                OR (incidents.opened_at = ? AND incidents.id < ?))
-         ORDER BY incidents.opened_at DESC, incidents.id DESC LIMIT ?",
+        "SELECT incident_opened_at, incident_id
+         FROM report_apparatus AS listed FORCE INDEX (report_apparatus_by_unit)
+         STRAIGHT_JOIN incidents
+           ON incidents.department_id = listed.department_id AND incidents.id = incident_id
+         WHERE listed.department_id = ? AND apparatus_id = ? AND voided_at IS NULL
+           AND (? IS NULL OR incident_opened_at < ? OR (incident_opened_at = ? AND incident_id < ?))
+         ORDER BY incident_opened_at DESC, incident_id DESC LIMIT ?",
         apparatus.department_id,
         apparatus.id,
-        earliest,
-        earliest,
         before_id,
         before_time,
         before_time,
         before_id,
         page.row_limit(),
     )
-    .map(|row| (row.opened_at, row.id))
+    .map(|row| (row.incident_opened_at, row.incident_id))
     .fetch_all(connection)
     .await?;
     Ok(keys)

@@ -7,7 +7,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
-use super::list_queries::{has_incidents, list_calendar_keys};
+use super::list_queries::{CalendarKey, has_incidents, list_calendar_keys};
 use super::models::Incident;
 use super::queries::list_incidents_by_id;
 use crate::http::{ApiResult, ETagJson, FieldError, FieldErrorCode, Query};
@@ -27,7 +27,7 @@ pub struct Calendar {
     has_incidents: bool,
 }
 
-#[derive(Default, Serialize, ToSchema)]
+#[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct CalendarDay {
     date: NaiveDate,
@@ -62,19 +62,22 @@ pub async fn get_calendar(
     }
 
     let mut connection = state.pool.acquire().await?;
-    let range = member.time_zone.to_instant_range(from, to);
-    let keys =
-        list_calendar_keys(&mut connection, member.department_id, range, filter.station_id).await?;
+    let dates = from.iter_days().take_while(|date| *date <= to);
+    let ranges = dates.map(|date| member.time_zone.to_instant_range(date, date));
+    let keys = list_calendar_keys(
+        &mut connection,
+        member.department_id,
+        filter.station_id,
+        ranges,
+        INCIDENTS_PER_DAY,
+    )
+    .await?;
     let mut days = BTreeMap::new();
-    let mut newest_ids = Vec::new();
-    for key in keys {
-        let date = member.time_zone.to_local_date(key.opened_at);
-        let day = days.entry(date).or_insert_with(|| CalendarDay { date, ..Default::default() });
-        day.incident_count += 1;
-        if day.incident_count <= INCIDENTS_PER_DAY {
-            newest_ids.push(key.id);
-        }
+    for &CalendarKey { opened_at, incident_count, .. } in &keys {
+        let date = member.time_zone.to_local_date(opened_at);
+        days.insert(date, CalendarDay { date, incident_count, incidents: Vec::new() });
     }
+    let newest_ids: Vec<Uuid> = keys.iter().map(|key| key.id).collect();
     for incident in list_incidents_by_id(&mut connection, &member, &newest_ids).await? {
         let date = member.time_zone.to_local_date(incident.opened_at);
         days.entry(date).and_modify(|day| day.incidents.push(incident));

@@ -8,13 +8,13 @@ use uuid::Uuid;
 
 use super::lock::lock_incident;
 use super::models::IncidentDetail;
-use super::queries::{get_incident_detail, update_incident_state};
+use super::state::save_state_and_get_detail;
 use crate::activity::{ActivityAction, record_activity};
 use crate::http::{ApiError, ApiResult, ErrorCode, Json};
 use crate::members::{CurrentMember, Permission};
 use crate::reports::revisions::require_no_revisions;
 use crate::responders::queries::list_timeline;
-use crate::responders::recording::force_clear_members;
+use crate::responders::recording::Recorder;
 use crate::state::AppState;
 
 #[derive(Deserialize, ToSchema)]
@@ -39,22 +39,21 @@ pub async fn close_incident(
     let mut incident = lock_incident(&mut transaction, member.department_id, *id).await?;
     let now = state.clock.now();
 
+    let mut timeline = list_timeline(&mut transaction, member.department_id, *id).await?;
     if incident.closed_at.is_none() {
-        let timeline = list_timeline(&mut transaction, member.department_id, *id).await?;
         let member_ids = timeline.list_uncleared_member_ids();
         if !member_ids.is_empty() && !request.force_clear {
             let detail = format!("responderCount is {} and forceClear is false", member_ids.len());
             return Err(ApiError::new(ErrorCode::RespondersNotCleared, detail));
         }
         incident.closed_at = Some(now);
-        force_clear_members(&mut transaction, member.as_actor(), &incident, &member_ids, now)
-            .await?;
-        update_incident_state(&mut transaction, &incident).await?;
+        let recorder = Recorder { actor: member.as_actor(), incident: &incident, now };
+        recorder.force_clear_members(&mut transaction, &mut timeline, &member_ids).await?;
         let activity = incident.build_activity(ActivityAction::IncidentClosed);
         record_activity(&mut transaction, member.as_actor(), activity, now).await?;
     }
 
-    let detail = get_incident_detail(&mut transaction, &member, *id).await?;
+    let detail = save_state_and_get_detail(&mut transaction, &member, &incident, timeline).await?;
     transaction.commit().await?;
     Ok(Json(detail))
 }
@@ -73,14 +72,14 @@ pub async fn reopen_incident(
     incident.require_not_voided()?;
     require_no_revisions(&mut transaction, &incident).await?;
 
+    let timeline = list_timeline(&mut transaction, member.department_id, *id).await?;
     if incident.closed_at.is_some() {
         incident.closed_at = None;
-        update_incident_state(&mut transaction, &incident).await?;
         let activity = incident.build_activity(ActivityAction::IncidentReopened);
         record_activity(&mut transaction, member.as_actor(), activity, state.clock.now()).await?;
     }
 
-    let detail = get_incident_detail(&mut transaction, &member, *id).await?;
+    let detail = save_state_and_get_detail(&mut transaction, &member, &incident, timeline).await?;
     transaction.commit().await?;
     Ok(Json(detail))
 }
@@ -99,19 +98,18 @@ pub async fn void_incident(
     require_no_revisions(&mut transaction, &incident).await?;
     let now = state.clock.now();
 
+    let mut timeline = list_timeline(&mut transaction, member.department_id, *id).await?;
     if incident.voided_at.is_none() {
-        let timeline = list_timeline(&mut transaction, member.department_id, *id).await?;
         let member_ids = timeline.list_uncleared_member_ids();
         incident.voided_at = Some(now);
         incident.closed_at.get_or_insert(now);
-        force_clear_members(&mut transaction, member.as_actor(), &incident, &member_ids, now)
-            .await?;
-        update_incident_state(&mut transaction, &incident).await?;
+        let recorder = Recorder { actor: member.as_actor(), incident: &incident, now };
+        recorder.force_clear_members(&mut transaction, &mut timeline, &member_ids).await?;
         let activity = incident.build_activity(ActivityAction::IncidentVoided);
         record_activity(&mut transaction, member.as_actor(), activity, now).await?;
     }
 
-    let detail = get_incident_detail(&mut transaction, &member, *id).await?;
+    let detail = save_state_and_get_detail(&mut transaction, &member, &incident, timeline).await?;
     transaction.commit().await?;
     Ok(Json(detail))
 }

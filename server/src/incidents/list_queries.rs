@@ -3,10 +3,11 @@
 //! Bounds are naive times. SQLx binds a `DateTime<Utc>` as `TIMESTAMP`, and MariaDB matches no row
 //! for a `BETWEEN` whose bound is outside that type's years, 1970 to 2038.
 
+use std::cmp::Reverse;
 use std::ops::Range;
 
 use chrono::{DateTime, Utc};
-use sqlx::MySqlConnection;
+use sqlx::{MySql, MySqlConnection, QueryBuilder};
 use uuid::Uuid;
 
 #[derive(sqlx::FromRow)]
@@ -35,28 +36,54 @@ pub async fn find_opening_time_bounds(
     Ok(row.earliest.zip(row.latest))
 }
 
-/// Returns the keys in `range`, newest first. Voided incidents are omitted.
+/// One of the newest incidents of a day, with the number of incidents on that day.
+#[derive(sqlx::FromRow)]
+pub struct CalendarKey {
+    pub id: Uuid,
+    pub opened_at: DateTime<Utc>,
+    pub number_sequence: u32,
+    #[sqlx(try_from = "i64")]
+    pub incident_count: u32,
+}
+
+/// Returns the newest `keys_per_day` keys of each of `days`, newest first. Voided incidents are
+/// omitted. Each day has a `SELECT` of its own, so that MySQL counts an index range in place.
 pub async fn list_calendar_keys(
     connection: &mut MySqlConnection,
     department_id: Uuid,
-    range: Range<DateTime<Utc>>,
     station_id: Option<Uuid>,
-) -> sqlx::Result<Vec<IncidentKey>> {
-    sqlx::query_as!(
-        IncidentKey,
-        "SELECT id, opened_at, number_sequence
-         FROM incidents FORCE INDEX (incidents_by_time, incidents_by_station)
-         WHERE department_id = ? AND opened_at >= ? AND opened_at < ? AND voided_at IS NULL
-           AND (? IS NULL OR station_id = ?)
-         ORDER BY opened_at DESC, number_sequence DESC",
-        department_id,
-        range.start.naive_utc(),
-        range.end.naive_utc(),
-        station_id,
-        station_id,
-    )
-    .fetch_all(connection)
-    .await
+    days: impl Iterator<Item = Range<DateTime<Utc>>>,
+    keys_per_day: u32,
+) -> sqlx::Result<Vec<CalendarKey>> {
+    let push_day_source = |query: &mut QueryBuilder<MySql>, day: &Range<DateTime<Utc>>| {
+        match station_id {
+            Some(id) => query
+                .push(" FROM incidents FORCE INDEX (incidents_by_station) WHERE station_id = ")
+                .push_bind(id)
+                .push(" AND"),
+            None => query.push(" FROM incidents FORCE INDEX (incidents_by_time) WHERE"),
+        };
+        query.push(" voided_at IS NULL AND department_id = ").push_bind(department_id);
+        query.push(" AND opened_at >= ").push_bind(day.start.naive_utc());
+        query.push(" AND opened_at < ").push_bind(day.end.naive_utc());
+    };
+
+    let mut query = QueryBuilder::default();
+    for (index, day) in days.enumerate() {
+        if index > 0 {
+            query.push(" UNION ALL ");
+        }
+        query.push("(SELECT id, opened_at, number_sequence, (SELECT COUNT(*)");
+        push_day_source(&mut query, &day);
+        query.push(") AS incident_count");
+        push_day_source(&mut query, &day);
+        query.push(format_args!(
+            " ORDER BY opened_at DESC, number_sequence DESC LIMIT {keys_per_day})"
+        ));
+    }
+    let mut keys: Vec<CalendarKey> = query.build_query_as().fetch_all(connection).await?;
+    keys.sort_by_key(|key| Reverse((key.opened_at, key.number_sequence)));
+    Ok(keys)
 }
 
 pub async fn has_incidents(

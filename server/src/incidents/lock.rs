@@ -5,14 +5,12 @@ use uuid::Uuid;
 use super::numbering::IncidentNumber;
 use crate::activity::{ActivityAction, NewActivity};
 use crate::http::{ApiError, ApiResult, ErrorCode};
-use crate::reports::models::ReportStatus;
 
 /// An incident whose row the current transaction has locked.
 pub struct LockedIncident {
     pub department_id: Uuid,
     pub id: Uuid,
     pub number: IncidentNumber,
-    pub report_status: ReportStatus,
     pub opened_at: DateTime<Utc>,
     pub closed_at: Option<DateTime<Utc>>,
     pub voided_at: Option<DateTime<Utc>>,
@@ -26,8 +24,7 @@ pub async fn lock_incident(
     id: Uuid,
 ) -> ApiResult<LockedIncident> {
     sqlx::query!(
-        "SELECT number_year, number_sequence, report_status AS `report_status: ReportStatus`,
-                opened_at, closed_at, voided_at
+        "SELECT number_year, number_sequence, opened_at, closed_at, voided_at
          FROM incidents WHERE department_id = ? AND id = ? FOR UPDATE",
         department_id,
         id,
@@ -36,7 +33,6 @@ pub async fn lock_incident(
         department_id,
         id,
         number: IncidentNumber::new(row.number_year, row.number_sequence),
-        report_status: row.report_status,
         opened_at: row.opened_at,
         closed_at: row.closed_at,
         voided_at: row.voided_at,

@@ -10,3 +10,6 @@ pub mod numbering;
 mod opening_time;
 pub mod queries;
 pub mod routes;
+mod row;
+pub mod state;
+mod write_queries;

@@ -38,24 +38,18 @@ pub async fn allocate_incident_numbers(
     year: i32,
     count: u32,
 ) -> sqlx::Result<IncidentNumber> {
-    sqlx::query!(
+    // `LAST_INSERT_ID(value)` returns `value` to the client, which saves reading the row.
+    let result = sqlx::query!(
         "INSERT INTO incident_number_sequences (department_id, number_year, last_sequence)
-         VALUES (?, ?, ?) ON DUPLICATE KEY UPDATE last_sequence = last_sequence + ?",
+         VALUES (?, ?, LAST_INSERT_ID(?))
+         ON DUPLICATE KEY UPDATE last_sequence = LAST_INSERT_ID(last_sequence + ?)",
         department_id,
         year,
         count,
         count,
     )
-    .execute(&mut *connection)
+    .execute(connection)
     .await?;
-
-    let last_sequence = sqlx::query_scalar!(
-        "SELECT last_sequence FROM incident_number_sequences
-         WHERE department_id = ? AND number_year = ?",
-        department_id,
-        year,
-    )
-    .fetch_one(connection)
-    .await?;
+    let last_sequence = result.last_insert_id() as u32;
     Ok(IncidentNumber { year, sequence: last_sequence + 1 - count })
 }

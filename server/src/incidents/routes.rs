@@ -10,17 +10,18 @@ use super::notifications::mail::build_incident_mails;
 use super::notifications::preferences;
 use super::numbering::allocate_incident_number;
 use super::opening_time::{clamp_opened_at, validate_edited_opened_at};
-use super::queries::{self, NewIncident};
-use super::{calendar, lifecycle};
+use super::write_queries::{self, NewIncident};
+use super::{calendar, lifecycle, queries};
 use crate::activity::{ActivityAction, NewActivity, record_activity};
 use crate::apparatus::assignments::queries::copy_opened_at;
 use crate::database::is_duplicate_key;
 use crate::http::{ApiResult, Created, ETagJson, Json, apply_change, apply_nullable_change};
 use crate::members::{CurrentMember, Permission};
 use crate::occupancies::matching::{find_unique_occupancy_id, validate_occupancy_id};
+use crate::responders::timeline::Timeline;
 use crate::state::AppState;
 use crate::stations::queries::validate_station_id;
-use crate::statistics::summaries::{update_incident_summaries, update_summary_key};
+use crate::statistics::summaries::{update_summary_from_detail, update_summary_key};
 use crate::values::validate_coordinate_pair;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
@@ -65,17 +66,19 @@ async fn create_incident(
     };
     let number = allocate_incident_number(&mut transaction, member.department_id, year).await?;
     let incident = NewIncident { id, number, opened_at, occupancy_id, request: &request };
-    let result = queries::insert_incident(&mut transaction, &member, incident, now).await;
+    let result = write_queries::insert_incident(&mut transaction, &member, incident, now).await;
     if is_duplicate_key(&result) {
         let stored = queries::get_incident_detail(&mut transaction, &member, id).await?;
         transaction.rollback().await?;
         return Ok(Created(stored));
     }
     result?;
-    update_incident_summaries(&mut transaction, member.department_id, &[id]).await?;
     let activity = NewActivity::new(ActivityAction::IncidentOpened, id, number);
     record_activity(&mut transaction, member.as_actor(), activity, now).await?;
-    let detail = queries::get_incident_detail(&mut transaction, &member, id).await?;
+    let detail =
+        queries::get_detail_with_timeline(&mut transaction, &member, id, Timeline::default())
+            .await?;
+    update_summary_from_detail(&mut transaction, number, &detail).await?;
     let mails = build_incident_mails(&mut transaction, &detail.incident, &member.time_zone).await?;
     transaction.commit().await?;
 
@@ -146,11 +149,11 @@ async fn update_incident(
         update_summary_key(&mut transaction, &locked, incident.opened_at).await?;
     }
 
-    queries::update_incident(&mut transaction, &incident).await?;
-    update_incident_summaries(&mut transaction, member.department_id, &[*id]).await?;
+    write_queries::update_incident(&mut transaction, &incident).await?;
     let activity = locked.build_activity(ActivityAction::IncidentUpdated);
     record_activity(&mut transaction, member.as_actor(), activity, now).await?;
     let detail = queries::get_incident_detail(&mut transaction, &member, *id).await?;
+    update_summary_from_detail(&mut transaction, locked.number, &detail).await?;
     transaction.commit().await?;
 
     Ok(Json(detail))

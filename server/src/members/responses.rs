@@ -8,9 +8,10 @@ use super::models::MemberResponse;
 use crate::activity::Actor;
 use crate::http::{ApiResult, Page, PageQuery};
 use crate::incidents::lock::lock_incident;
-use crate::incidents::queries::{list_incidents_by_id, update_incident_state};
+use crate::incidents::queries::list_incidents_by_id;
+use crate::incidents::state::save_incident_state;
 use crate::responders::queries::list_timeline;
-use crate::responders::recording::force_clear_members;
+use crate::responders::recording::Recorder;
 use crate::state::AppState;
 use crate::values::Timestamp;
 
@@ -80,11 +81,11 @@ pub async fn clear_from_active_incidents(
     for id in incident_ids {
         let mut transaction = state.pool.begin().await?;
         let incident = lock_incident(&mut transaction, actor.department_id, id).await?;
-        let timeline = list_timeline(&mut transaction, actor.department_id, id).await?;
+        let mut timeline = list_timeline(&mut transaction, actor.department_id, id).await?;
         if timeline.list_uncleared_member_ids().contains(&member_id) {
-            let now = state.clock.now();
-            force_clear_members(&mut transaction, actor, &incident, &[member_id], now).await?;
-            update_incident_state(&mut transaction, &incident).await?;
+            let recorder = Recorder { actor, incident: &incident, now: state.clock.now() };
+            recorder.force_clear_members(&mut transaction, &mut timeline, &[member_id]).await?;
+            save_incident_state(&mut transaction, &incident, &timeline).await?;
         }
         transaction.commit().await?;
     }

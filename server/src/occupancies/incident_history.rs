@@ -24,6 +24,7 @@ pub async fn list_occupancy_incidents(
     Query(page): Query<PageQuery>,
 ) -> ApiResult<ETagJson<Page<Incident>>> {
     let (before_time, before_sequence) = page.decode_cursor::<(Timestamp, u32)>()?.unzip();
+    let before_time = before_time.map(|time| time.naive_utc());
     let mut connection = state.pool.acquire().await?;
     let building_key = sqlx::query_scalar!(
         "SELECT NULLIF(building_key, '') FROM occupancies WHERE department_id = ? AND id = ?",
@@ -35,23 +36,30 @@ pub async fn list_occupancy_incidents(
     .ok_or_else(|| ApiError::not_found("occupancy", *id))?;
 
     let rows = sqlx::query!(
-        "SELECT incidents.id, opened_at, number_sequence
-         FROM (SELECT id FROM incidents FORCE INDEX (incidents_by_occupancy)
-               WHERE department_id = ? AND occupancy_id = ?
-               UNION ALL
-               SELECT id FROM incidents FORCE INDEX (incidents_by_building)
-               WHERE department_id = ? AND building_key = ? AND occupancy_id IS NULL) AS matches
-         STRAIGHT_JOIN incidents ON department_id = ? AND incidents.id = matches.id
-         WHERE voided_at IS NULL AND (? IS NULL OR (opened_at, number_sequence) < (?, ?))
+        "(SELECT id, opened_at, number_sequence FROM incidents FORCE INDEX (incidents_by_occupancy)
+          WHERE department_id = ? AND occupancy_id = ? AND voided_at IS NULL
+            AND (? IS NULL OR opened_at < ? OR (opened_at = ? AND number_sequence < ?))
+          ORDER BY opened_at DESC, number_sequence DESC LIMIT ?)
+         UNION ALL
+         (SELECT id, opened_at, number_sequence FROM incidents FORCE INDEX (incidents_by_building)
+          WHERE department_id = ? AND building_key = ? AND occupancy_id IS NULL AND voided_at IS NULL
+            AND (? IS NULL OR opened_at < ? OR (opened_at = ? AND number_sequence < ?))
+          ORDER BY opened_at DESC, number_sequence DESC LIMIT ?)
          ORDER BY opened_at DESC, number_sequence DESC LIMIT ?",
         member.department_id,
         *id,
-        member.department_id,
-        building_key,
-        member.department_id,
         before_sequence,
         before_time,
+        before_time,
         before_sequence,
+        page.row_limit(),
+        member.department_id,
+        building_key,
+        before_sequence,
+        before_time,
+        before_time,
+        before_sequence,
+        page.row_limit(),
         page.row_limit(),
     )
     .fetch_all(&mut *connection)

@@ -52,10 +52,10 @@ pub async fn update_report(
         report.author_id,
         content.narrative,
         content.actions_taken,
-        content.dispatched_at,
-        content.en_route_at,
-        content.on_scene_at,
-        content.cleared_at,
+        content.dispatched_at.map(|time| time.naive_utc()),
+        content.en_route_at.map(|time| time.naive_utc()),
+        content.on_scene_at.map(|time| time.naive_utc()),
+        content.cleared_at.map(|time| time.naive_utc()),
         content.property_loss,
         content.injuries,
         report.submitted_at,
@@ -116,12 +116,17 @@ pub async fn replace_report_apparatus(
     .execute(&mut *connection)
     .await?;
     sqlx::query!(
-        "INSERT INTO report_apparatus (department_id, report_id, apparatus_id)
-         SELECT ?, ?, UNHEX(ids.id)
-         FROM JSON_TABLE(?, '$[*]' COLUMNS (id CHAR(32) PATH '$')) AS ids",
+        "INSERT INTO report_apparatus
+           (department_id, report_id, apparatus_id, incident_id, incident_opened_at)
+         SELECT reports.department_id, reports.id, UNHEX(ids.id), incidents.id, opened_at
+         FROM reports
+         JOIN incidents
+           ON incidents.department_id = reports.department_id AND incidents.id = reports.incident_id
+         CROSS JOIN JSON_TABLE(?, '$[*]' COLUMNS (id CHAR(32) PATH '$')) AS ids
+         WHERE reports.department_id = ? AND reports.id = ?",
+        encode_id_list(apparatus_ids),
         department_id,
         report_id,
-        encode_id_list(apparatus_ids),
     )
     .execute(connection)
     .await?;

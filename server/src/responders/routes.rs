@@ -3,14 +3,15 @@ use actix_web::web::{Data, Path};
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
-use super::models::{EntryKind, ResponderState, StatusChange, StatusChangeRequest};
-use super::queries::{is_member_active, list_timeline};
-use super::recording::record_status_change;
+use super::models::{StatusChange, StatusChangeRequest};
+use super::queries::list_timeline;
+use super::recording::Recorder;
 use super::transitions::classify_status_change;
-use crate::http::{ApiError, ApiResult, ErrorCode, FieldError, FieldErrorCode, Json};
+use crate::http::{ApiResult, Json};
 use crate::incidents::lock::lock_incident;
 use crate::incidents::models::IncidentDetail;
-use crate::incidents::queries::{get_detail_with_timeline, update_incident_state};
+use crate::incidents::queries::get_detail_with_timeline;
+use crate::incidents::state::save_state_and_get_detail;
 use crate::members::queries::validate_member_ids;
 use crate::members::{CurrentMember, Permission};
 use crate::state::AppState;
@@ -52,28 +53,14 @@ async fn change_status(
     };
 
     let mut timeline = list_timeline(&mut transaction, member.department_id, *id).await?;
-    if let Some(kind) = classify_status_change(&timeline, incident.closed_at, change)? {
-        if kind == EntryKind::Current
-            && change.state != ResponderState::Cleared
-            && !is_member_active(&mut transaction, member.department_id, member_id).await?
-        {
-            return Err(build_deactivated_error(&member, member_id));
+    let detail = match classify_status_change(&timeline, incident.closed_at, change)? {
+        Some(kind) => {
+            let recorder = Recorder { actor: member.as_actor(), incident: &incident, now };
+            recorder.record_status_change(&mut transaction, &mut timeline, change, kind).await?;
+            save_state_and_get_detail(&mut transaction, &member, &incident, timeline).await?
         }
-        record_status_change(&mut transaction, member.as_actor(), &incident, change, kind, now)
-            .await?;
-        timeline = update_incident_state(&mut transaction, &incident).await?;
-    }
-
-    let detail = get_detail_with_timeline(&mut transaction, &member, *id, timeline).await?;
+        None => get_detail_with_timeline(&mut transaction, &member, *id, timeline).await?,
+    };
     transaction.commit().await?;
     Ok(Json(detail))
-}
-
-fn build_deactivated_error(recorder: &CurrentMember, member_id: Uuid) -> ApiError {
-    if member_id == recorder.id {
-        let detail = format!("member {member_id} is deactivated");
-        return ApiError::new(ErrorCode::MemberDeactivated, detail);
-    }
-    let message = format!("({member_id}) must be an active member");
-    FieldError::new("memberId", FieldErrorCode::InvalidValue, message).into()
 }

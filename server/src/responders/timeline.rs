@@ -6,6 +6,7 @@ use uuid::Uuid;
 use super::models::{ResponderState, ResponderStatus};
 
 /// An incident's entries in the order that the server received them.
+#[derive(Default)]
 pub struct Timeline {
     pub entries: Vec<ResponderStatus>,
 }

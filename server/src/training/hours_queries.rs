@@ -1,13 +1,14 @@
 use std::collections::HashMap;
 
 use chrono::NaiveDate;
-use sqlx::MySqlConnection;
+use rust_decimal::Decimal;
+use sqlx::{MySqlConnection, QueryBuilder};
 use uuid::Uuid;
 
 use super::access::get_member_restriction;
 use super::models::{TraineeFilter, TrainingCategory};
 use super::progress::HoursByCategory;
-use crate::database::{encode_id_list, escape_like_pattern};
+use crate::database::escape_like_pattern;
 use crate::http::{ApiError, ApiResult, Page, PageQuery};
 use crate::members::CurrentMember;
 
@@ -85,27 +86,32 @@ pub async fn sum_hours(
     year: i32,
     today: NaiveDate,
 ) -> sqlx::Result<HashMap<Uuid, HoursByCategory>> {
-    let rows = sqlx::query!(
-        "SELECT member_id, category AS `category: TrainingCategory`, SUM(hours) AS `hours!`
-         FROM JSON_TABLE(?, '$[*]' COLUMNS (id CHAR(32) PATH '$')) AS ids
-         STRAIGHT_JOIN training_attendees AS attendees FORCE INDEX (training_attendees_by_member)
-           ON attendees.department_id = ? AND member_id = UNHEX(ids.id)
+    if trainees.is_empty() {
+        return Ok(HashMap::new());
+    }
+    // With the ids in a list, MySQL reads each member's year. A join would read all their years.
+    let mut query = QueryBuilder::new(
+        "SELECT member_id, category, SUM(hours)
+         FROM training_attendees AS attendees FORCE INDEX (training_attendees_by_member)
          STRAIGHT_JOIN training_sessions
            ON training_sessions.department_id = attendees.department_id
           AND training_sessions.id = session_id
-         WHERE YEAR(session_date) = ? AND session_date <= ?
-         GROUP BY member_id, category",
-        encode_id_list(trainees.iter().map(|trainee| &trainee.id)),
-        department_id,
-        year,
-        today,
-    )
-    .fetch_all(connection)
-    .await?;
+         WHERE member_id IN (",
+    );
+    let mut id_list = query.separated(", ");
+    for trainee in trainees {
+        id_list.push_bind(trainee.id);
+    }
+    query.push(") AND attendees.department_id = ").push_bind(department_id);
+    query.push(" AND session_date >= ").push_bind(NaiveDate::from_yo_opt(year, 1));
+    query.push(" AND session_date < ").push_bind(NaiveDate::from_yo_opt(year + 1, 1));
+    query.push(" AND session_date <= ").push_bind(today).push(" GROUP BY member_id, category");
+    let rows: Vec<(Uuid, TrainingCategory, Decimal)> =
+        query.build_query_as().fetch_all(connection).await?;
 
     let mut hours_by_member: HashMap<Uuid, HoursByCategory> = HashMap::new();
-    for row in rows {
-        hours_by_member.entry(row.member_id).or_default().insert(row.category, row.hours);
+    for (member_id, category, hours) in rows {
+        hours_by_member.entry(member_id).or_default().insert(category, hours);
     }
     Ok(hours_by_member)
 }

@@ -75,7 +75,7 @@ pub async fn delete_assignment(
     Ok(result.rows_affected() > 0)
 }
 
-/// Copies an edited `opened_at` to the incident's assignments.
+/// Copies an edited `opened_at` to the incident's assignments and to its report's units.
 pub async fn copy_opened_at(
     connection: &mut MySqlConnection,
     incident: &LockedIncident,
@@ -88,32 +88,39 @@ pub async fn copy_opened_at(
         incident.department_id,
         incident.id,
     )
+    .execute(&mut *connection)
+    .await?;
+    sqlx::query!(
+        "UPDATE reports FORCE INDEX (reports_by_incident)
+         STRAIGHT_JOIN report_apparatus AS listed FORCE INDEX (PRIMARY)
+           ON listed.department_id = reports.department_id AND report_id = reports.id
+         SET incident_opened_at = ?
+         WHERE reports.department_id = ? AND reports.incident_id = ?",
+        opened_at.naive_utc(),
+        incident.department_id,
+        incident.id,
+    )
     .execute(connection)
     .await?;
     Ok(())
 }
 
-/// Returns the units of `incident_ids` by incident id, in order of assignment.
-pub async fn group_assigned_apparatus(
-    connection: &mut MySqlConnection,
-    department_id: Uuid,
-    incident_ids: &[Uuid],
-) -> sqlx::Result<HashMap<Uuid, Vec<AssignedApparatus>>> {
-    let rows = sqlx::query!(
-        "SELECT incident_id, apparatus_id, unit_number, kind, removed_at, assigned_at,
-                dispatched_at, en_route_at, on_scene_at, cleared_at
-         FROM JSON_TABLE(?, '$[*]' COLUMNS (id CHAR(32) PATH '$')) AS ids
-         STRAIGHT_JOIN incident_apparatus AS assignment FORCE INDEX (PRIMARY)
-           ON assignment.department_id = ? AND assignment.incident_id = UNHEX(ids.id)
-         STRAIGHT_JOIN apparatus FORCE INDEX (PRIMARY)
-           ON apparatus.department_id = assignment.department_id AND apparatus.id = apparatus_id
-         ORDER BY assigned_at, apparatus_id",
-        encode_id_list(incident_ids),
-        department_id,
-    )
-    .fetch_all(connection)
-    .await?;
+struct AssignmentRow {
+    incident_id: Uuid,
+    apparatus_id: Uuid,
+    unit_number: String,
+    kind: String,
+    removed_at: Option<DateTime<Utc>>,
+    assigned_at: DateTime<Utc>,
+    dispatched_at: Option<DateTime<Utc>>,
+    en_route_at: Option<DateTime<Utc>>,
+    on_scene_at: Option<DateTime<Utc>>,
+    cleared_at: Option<DateTime<Utc>>,
+}
 
+/// Sorts here, because MySQL would allocate a sort buffer for these few rows.
+fn group_assignment_rows(mut rows: Vec<AssignmentRow>) -> HashMap<Uuid, Vec<AssignedApparatus>> {
+    rows.sort_by_key(|row| (row.assigned_at, row.apparatus_id));
     let mut groups: HashMap<_, Vec<_>> = HashMap::new();
     for row in rows {
         groups.entry(row.incident_id).or_default().push(AssignedApparatus {
@@ -130,7 +137,52 @@ pub async fn group_assigned_apparatus(
             },
         });
     }
-    Ok(groups)
+    groups
+}
+
+/// Returns the units of one incident, in order of assignment.
+pub async fn list_assigned_apparatus(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+    incident_id: Uuid,
+) -> sqlx::Result<Vec<AssignedApparatus>> {
+    let rows = sqlx::query_as!(
+        AssignmentRow,
+        "SELECT incident_id, apparatus_id, unit_number, kind, removed_at, assigned_at,
+                dispatched_at, en_route_at, on_scene_at, cleared_at
+         FROM incident_apparatus AS assignment FORCE INDEX (PRIMARY)
+         STRAIGHT_JOIN apparatus FORCE INDEX (PRIMARY)
+           ON apparatus.department_id = assignment.department_id AND apparatus.id = apparatus_id
+         WHERE assignment.department_id = ? AND incident_id = ?",
+        department_id,
+        incident_id,
+    )
+    .fetch_all(connection)
+    .await?;
+    Ok(group_assignment_rows(rows).remove(&incident_id).unwrap_or_default())
+}
+
+/// As `list_assigned_apparatus`, for each of `incident_ids` that has a unit.
+pub async fn group_assigned_apparatus(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+    incident_ids: &[Uuid],
+) -> sqlx::Result<HashMap<Uuid, Vec<AssignedApparatus>>> {
+    let rows = sqlx::query_as!(
+        AssignmentRow,
+        "SELECT incident_id, apparatus_id, unit_number, kind, removed_at, assigned_at,
+                dispatched_at, en_route_at, on_scene_at, cleared_at
+         FROM JSON_TABLE(?, '$[*]' COLUMNS (id CHAR(32) PATH '$')) AS ids
+         STRAIGHT_JOIN incident_apparatus AS assignment FORCE INDEX (PRIMARY)
+           ON assignment.department_id = ? AND assignment.incident_id = UNHEX(ids.id)
+         STRAIGHT_JOIN apparatus FORCE INDEX (PRIMARY)
+           ON apparatus.department_id = assignment.department_id AND apparatus.id = apparatus_id",
+        encode_id_list(incident_ids),
+        department_id,
+    )
+    .fetch_all(connection)
+    .await?;
+    Ok(group_assignment_rows(rows))
 }
 
 /// Returns, by apparatus id, the incidents in progress that each unit has not cleared.

@@ -9,6 +9,7 @@ import { fetchMember } from '@/api/members';
 import { getButton, getField, getText, pressSheetButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { loadMailLink, openMailLink, readMail } from './support/mail';
+import { restartApp } from './support/navigation';
 
 const NEW_PASSWORD = 'another-password';
 
@@ -27,19 +28,19 @@ test('a magic link that a mail scanner opened twice signs a new user in, once', 
   openApp,
 }) => {
   const email = `${randomUUID()}@example.org`;
-  const page = await openApp();
+  let page = await openApp();
   await requestMagicLink(page, email);
-  const scannerPage = await openApp();
-  const appRoute = await loadMailLink(scannerPage, await readMail(email, /^Sign in/));
-  await scannerPage.reload();
+  const mailText = await readMail(email, /^Sign in/);
+  await loadMailLink(page.context(), mailText);
+  const path = await loadMailLink(page.context(), mailText);
 
-  await openMailLink(page, email, /^Sign in/);
+  page = await openMailLink(page, email, /^Sign in/);
   await getField(page, 'Full name').fill('Noor Haddad');
   await getButton(page, 'Continue').click();
 
   await expect(getText(page, 'Find your department')).toBeVisible();
-  await scannerPage.goto(appRoute);
-  await expect(getText(scannerPage, "This link doesn't work")).toBeVisible();
+  const otherPage = await openApp(undefined, { path });
+  await expect(getText(otherPage, "This link doesn't work")).toBeVisible();
 });
 
 test('a signed-in member replaces a forgotten password through a magic link', async ({
@@ -48,11 +49,11 @@ test('a signed-in member replaces a forgotten password through a magic link', as
   admin,
 }) => {
   const { email } = admin.session.user;
-  const page = await openApp(admin);
+  let page = await openApp(admin);
   await openSetting(page, 'Change password');
   await getButton(page, 'Email me a sign-in link').click();
 
-  await openMailLink(page, email, /^Sign in/);
+  page = await openMailLink(page, email, /^Sign in/);
   await getButton(page, 'Sign in with this link').click();
   await getField(page, 'New password').fill(NEW_PASSWORD);
   await getButton(page, 'Save password').click();
@@ -64,14 +65,14 @@ test('a signed-in member replaces a forgotten password through a magic link', as
 
 test('a member corrects an unverified email and verifies it', async ({ openApp, admin }) => {
   const email = `${randomUUID()}@example.org`;
-  const page = await openApp(admin);
+  let page = await openApp(admin);
   await openSetting(page, /^Verify your email/);
   await getButton(page, 'Correct my email').click();
   await getField(page, 'Email').fill(email);
   await getField(page, 'Current password').fill(TEST_PASSWORD);
   await getButton(page, 'Save and send link').click();
 
-  await openMailLink(page, email, /^Verify/);
+  page = await openMailLink(page, email, /^Verify/);
   await getButton(page, 'Continue').click();
 
   await page.getByRole('tab', { name: 'Settings' }).click();
@@ -80,7 +81,8 @@ test('a member corrects an unverified email and verifies it', async ({ openApp, 
 
 test('a password change signs out other phones only', async ({ openApp, admin }) => {
   const otherPage = await openApp(admin);
-  const page = await openApp(admin);
+  await getText(otherPage, 'No incidents yet').waitFor();
+  let page = await openApp(admin);
 
   await openSetting(page, 'Change password');
   await getField(page, 'Current password').fill(TEST_PASSWORD);
@@ -88,9 +90,8 @@ test('a password change signs out other phones only', async ({ openApp, admin })
   await getButton(page, 'Save password').click();
   await getButton(page, 'Change password').waitFor();
 
-  await otherPage.goto('/activity');
   await expect(getText(otherPage, 'You were signed out')).toBeVisible();
-  await page.goto('/activity');
+  page = await restartApp(page, '/activity');
   await expect(getText(page, 'Test Admin created Test Fire')).toBeVisible();
 });
 

@@ -7,10 +7,12 @@ import { getButton, getField } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('opening a new call from its banner keeps the form underneath', async ({ openApp, admin }) => {
+  await openIncident(admin, { type: 'ems', address: '7 Pond Street' });
   const page = await openApp(await createMember(admin, 'dispatcher'));
-  await page.goto('/incidents/new');
+  // Only an incident that is missing from the first loaded list raises an alert.
+  await getButton(page, 'Responding').waitFor();
+  await getButton(page, 'New incident').click();
   await getField(page, 'Address').fill('72 Orchard Lane');
-  await page.waitForLoadState('networkidle');
 
   const { number } = await openIncident(admin);
   await getButton(page, /^New call · Fire/).click();

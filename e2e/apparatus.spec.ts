@@ -1,5 +1,4 @@
 import { createMember } from '@dev/api-users';
-import type { Page } from '@playwright/test';
 import { addApparatus } from '@test/apparatus-records';
 import { openIncident } from '@test/records';
 
@@ -9,18 +8,17 @@ import { closeIncident, fetchIncident } from '@/api/incidents';
 
 import {
   chooseMenuAction,
+  countTaps,
   getButton,
   getField,
   getText,
+  openDepartmentRow,
   pickDate,
   pressSheetButton,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
-
-async function openApparatusList(page: Page) {
-  await page.getByRole('tab', { name: 'Department' }).click();
-  await getButton(page, /^Apparatus/).click();
-}
+import { restartApp } from './support/navigation';
+import { readStoredItems } from './support/storage';
 
 test('acceptance check 9: remove used apparatus', async ({ openApp, admin }) => {
   const { id } = await addApparatus(admin);
@@ -28,8 +26,8 @@ test('acceptance check 9: remove used apparatus', async ({ openApp, admin }) => 
   const incident = await openIncident(admin);
   await assignApparatus(admin.client, incident.id, id);
   await closeIncident(admin.client, incident.id, false);
-  const page = await openApp(admin);
-  await openApparatusList(page);
+  let page = await openApp(admin);
+  await openDepartmentRow(page, /^Apparatus/);
 
   await getButton(page, /^E1/).click();
   await chooseMenuAction(page, 'Remove unit');
@@ -37,7 +35,7 @@ test('acceptance check 9: remove used apparatus', async ({ openApp, admin }) => 
 
   await expect(getButton(page, /^L2/)).toBeVisible();
   await expect(getText(page, 'E1')).toHaveCount(0);
-  await page.goto(`/incidents/${incident.id}`);
+  page = await restartApp(page, `/incidents/${incident.id}`);
   await page.getByRole('tab', { name: 'Apparatus' }).click();
   await expect(getButton(page, 'E1 Engine · Removed')).toBeVisible();
 });
@@ -52,34 +50,33 @@ test('an offline check of 40 items with one defect takes under ten clicks', asyn
   }
   const page = await openApp(await createMember(admin, 'responder'));
   // The equipment list is prefetched: no apparatus screen opens before the connection is lost.
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Item 40'));
+  await expect.poll(() => readStoredItems(page)).toContain('Item 40');
   await page.context().setOffline(true);
-  const clickCounter = await page.evaluateHandle(() => {
-    const counter = { count: 0 };
-    document.addEventListener('pointerdown', () => (counter.count += 1), { capture: true });
-    return counter;
+
+  const tapCount = await countTaps(page, async () => {
+    await openDepartmentRow(page, /^Apparatus/);
+    await getButton(page, /^E1/).click();
+    await getButton(page, 'Start truck check').click();
+    await page.getByRole('radio', { name: 'Item 27: Defective' }).click();
+    await getField(page, 'Note on Item 27').click();
+    await page.keyboard.type('Cracked lens');
+    await getButton(page, 'Mark the rest OK').click();
+    await getButton(page, 'Finish check').click();
   });
 
-  await openApparatusList(page);
-  await getButton(page, /^E1/).click();
-  await getButton(page, 'Start truck check').click();
-  await page.getByRole('radio', { name: 'Item 27: Defective' }).click();
-  await getField(page, 'Note on Item 27').click();
-  await page.keyboard.type('Cracked lens');
-  await getButton(page, 'Mark the rest OK').click();
-  await getButton(page, 'Finish check').click();
-
-  expect(await clickCounter.jsonValue()).toEqual({ count: 8 });
+  expect(tapCount).toBe(8);
   await expect(getText(page, 'Waiting to send')).toBeVisible();
   expect((await fetchApparatus(admin.client, id)).lastCheckedAt).toBeNull();
 
   await page.context().setOffline(false);
 
   await expect(getText(page, 'Defective · Cracked lens')).toBeVisible();
+  await expect
+    .poll(() => fetchEquipmentChecks(admin.client, id))
+    .toMatchObject({
+      items: [{ okCount: 39, defectiveCount: 1, checkedByName: 'Test responder' }],
+    });
   expect((await fetchApparatus(admin.client, id)).lastCheckedAt).not.toBeNull();
-  expect((await fetchEquipmentChecks(admin.client, id)).items).toMatchObject([
-    { okCount: 39, defectiveCount: 1, checkedByName: 'Test responder' },
-  ]);
 });
 
 test('an admin resolves a defect with a maintenance entry and corrects its cost', async ({
@@ -91,8 +88,7 @@ test('an admin resolves a defect with a maintenance entry and corrects its cost'
   await createEquipmentCheck(admin.client, id, {
     items: [{ itemId: item.id, result: 'defective' }],
   });
-  const page = await openApp(admin);
-  await page.goto(`/apparatus/${id}`);
+  const page = await openApp(admin, { path: `/apparatus/${id}` });
 
   await getButton(page, /^Vent saw.*Resolve$/).click();
   await pressSheetButton(page, 'Resolve Vent saw?', 'Resolve and log maintenance');
@@ -111,7 +107,7 @@ test('an admin resolves a defect with a maintenance entry and corrects its cost'
 
 test('an admin adds an apparatus with equipment and deletes it', async ({ openApp, admin }) => {
   const page = await openApp(admin);
-  await openApparatusList(page);
+  await openDepartmentRow(page, /^Apparatus/);
   await getButton(page, 'Add unit').click();
   await getField(page, 'Unit number').fill('T3');
   await getButton(page, 'Tanker').click();
@@ -142,8 +138,7 @@ test('a dispatcher assigns an apparatus, records and corrects its times, and una
 }) => {
   await addApparatus(admin, { status: 'out_of_service' });
   const { id } = await openIncident(admin);
-  const page = await openApp(await createMember(admin, 'dispatcher'));
-  await page.goto(`/incidents/${id}`);
+  const page = await openApp(await createMember(admin, 'dispatcher'), { path: `/incidents/${id}` });
   await page.getByRole('tab', { name: 'Apparatus' }).click();
 
   await getButton(page, 'Assign units').click();
@@ -160,9 +155,11 @@ test('a dispatcher assigns an apparatus, records and corrects its times, and una
   await pickDate(page, 'Dispatched', '2026-03-02T14:30');
   await getButton(page, 'Save changes').click();
   await expect(getButton(page, 'E1, Dispatched, 14:30')).toBeVisible();
-  expect((await fetchIncident(admin.client, id)).apparatus).toMatchObject([
-    { dispatchedAt: '2026-03-02T20:30:00Z', enRouteAt: expect.any(String), onSceneAt: null },
-  ]);
+  await expect
+    .poll(async () => (await fetchIncident(admin.client, id)).apparatus)
+    .toMatchObject([
+      { dispatchedAt: '2026-03-02T20:30:00Z', enRouteAt: expect.any(String), onSceneAt: null },
+    ]);
 
   await getButton(page, 'Unassign E1').click();
   await pressSheetButton(page, 'Unassign E1?', 'Unassign');

@@ -1,13 +1,12 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 import { addApparatus } from '@test/apparatus-records';
 
 import { fetchIncidents } from '@/api/incidents';
 import { fetchInvites } from '@/api/invites';
 
-import { getButton, getText, pressSheetButton } from './support/actions';
+import { getButton, getText, openDepartmentRow, pressSheetButton } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { readSharedFile } from './support/media';
 
 /** Every valid date reads as month-first and as day-first. Row 4 is dated 30 February. */
 const INCIDENTS_CSV = `Incident Number;Date;Time;Type;Where it was
@@ -20,11 +19,6 @@ const MEMBERS_CSV = `Name,Email
 Edith Kowalczyk,edith@example.org
 Lena Vasquez,
 `;
-
-async function openDepartmentRow(page: Page, name: RegExp) {
-  await page.getByRole('tab', { name: 'Department' }).click();
-  await getButton(page, name).click();
-}
 
 async function uploadFile(page: Page, entityLabel: RegExp, content: string) {
   await openDepartmentRow(page, /^Import & Export/);
@@ -46,12 +40,6 @@ async function selectOption(page: Page, rowName: RegExp, optionName: RegExp) {
   await getButton(page, rowName).click();
   await page.getByRole('radio', { name: optionName }).click();
   await page.getByRole('dialog').waitFor({ state: 'detached' });
-}
-
-async function readSharedFile(page: Page, buttonName: string | RegExp) {
-  const download = page.waitForEvent('download');
-  await getButton(page, buttonName).click();
-  return readFile(await (await download).path(), 'utf8');
 }
 
 test('a file with ambiguous dates and a bad row is imported and undone', async ({
@@ -81,7 +69,9 @@ test('a file with ambiguous dates and a bad row is imported and undone', async (
     { externalNumber: '25-002', type: 'rescue', address: '230 Birch Way' },
     { number: '2025-0001', type: 'fire', openedAt: '2025-04-03T19:32:00Z' },
   ]);
-  expect(await readSharedFile(page, /^1 row rejected/)).toContain('30/02/2025');
+  expect(await readSharedFile(page, () => getButton(page, /^1 row rejected/).click())).toContain(
+    '30/02/2025',
+  );
 
   await getButton(page, 'Done').click();
   await getButton(page, /^Old records\.csv/).click();
@@ -111,7 +101,7 @@ test('a filtered list exports only its matching records', async ({ openApp, admi
   await openDepartmentRow(page, /^Apparatus/);
   await page.getByRole('radio', { name: /^Out of Service/ }).click();
 
-  const csv = await readSharedFile(page, 'Export as CSV');
+  const csv = await readSharedFile(page, () => getButton(page, 'Export as CSV').click());
 
   expect(csv).toContain('Tanker 2');
   expect(csv).not.toContain('Engine 1');
@@ -122,7 +112,7 @@ test('the archive downloads as a ZIP file', async ({ openApp, admin }) => {
   await openDepartmentRow(page, /^Import & Export/);
   await getButton(page, /^Export everything/).click();
 
-  const archive = await readSharedFile(page, 'Download archive');
+  const archive = await readSharedFile(page, () => getButton(page, 'Download archive').click());
 
   expect(archive).toMatch(/^PK/);
   expect(archive).toContain('README.txt');

@@ -57,8 +57,7 @@ test('acceptance check 5: clear', async ({ openApp, admin }) => {
 
 test('a status change reaches another phone by polling', async ({ openApp, admin }) => {
   const { id } = await openIncident(admin);
-  const page = await openApp(admin);
-  await page.goto(`/incidents/${id}`);
+  const page = await openApp(admin, { path: `/incidents/${id}` });
   await getText(page, 'Nobody has responded yet').waitFor();
 
   await setStatus(
@@ -76,8 +75,7 @@ test('closing with a responder on scene force-clears them after confirmation', a
 }) => {
   const { id } = await openIncident(admin);
   await setStatus(await createMember(admin, 'responder'), id, 'on_scene');
-  const page = await openApp(admin);
-  await page.goto(`/incidents/${id}`);
+  const page = await openApp(admin, { path: `/incidents/${id}` });
 
   await chooseMenuAction(page, 'Close incident');
   await pressSheetButton(page, /^Close/, 'Force-clear and close');
@@ -88,8 +86,7 @@ test('closing with a responder on scene force-clears them after confirmation', a
 
 test('a reopened incident takes responses again', async ({ openApp, admin }) => {
   const { id } = await closeIncident(admin.client, (await openIncident(admin)).id, false);
-  const page = await openApp(admin);
-  await page.goto(`/incidents/${id}`);
+  const page = await openApp(admin, { path: `/incidents/${id}` });
 
   await chooseMenuAction(page, 'Reopen incident');
   await pressSheetButton(page, /^Reopen/, 'Reopen incident');
@@ -146,9 +143,7 @@ test('a link to an incident of another department shows Not found', async ({
   admin,
 }) => {
   const { id } = await openIncident(await createAdmin(server));
-  const page = await openApp(admin);
-
-  await page.goto(`/incidents/${id}`);
+  const page = await openApp(admin, { path: `/incidents/${id}` });
 
   await expect(getText(page, 'Not found')).toBeVisible();
 });

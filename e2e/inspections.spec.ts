@@ -8,11 +8,12 @@ import {
   getButton,
   getField,
   getText,
+  openDepartmentRow,
   pickDate,
   pressSheetButton,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { choosePhotos, readPrintedHtml } from './support/media';
+import { choosePhotos, readSharedFile } from './support/media';
 
 test('a Fail recorded offline is listed as overdue, printed and closed by its follow-up', async ({
   openApp,
@@ -21,8 +22,7 @@ test('a Fail recorded offline is listed as overdue, printed and closed by its fo
   const { id: occupancyId } = await addOccupancy(admin);
   const listInspections = async () => (await fetchInspections(admin.client, { occupancyId })).items;
   const page = await openApp(await createMember(admin, 'responder'));
-  await page.getByRole('tab', { name: 'Department' }).click();
-  await getButton(page, /^Inspections & Pre-plans/).click();
+  await openDepartmentRow(page, /^Inspections & Pre-plans/);
   await getText(page, '418 Alder Street').waitFor();
 
   await page.context().setOffline(true);
@@ -49,7 +49,7 @@ test('a Fail recorded offline is listed as overdue, printed and closed by its fo
   await expect(page.getByRole('radio', { name: 'Follow-up due 1' })).toBeVisible();
   await page.getByRole('tab', { name: 'Follow-ups' }).click();
   await getButton(page, /Overdue since Mar 16/).click();
-  expect(await readPrintedHtml(page, () => getButton(page, 'Print notice').click())).toContain(
+  expect(await readSharedFile(page, () => getButton(page, 'Print notice').click())).toContain(
     VIOLATIONS,
   );
 
@@ -69,8 +69,7 @@ test('a Fail recorded offline is listed as overdue, printed and closed by its fo
 
 test('a removed occupancy leaves the list and can be restored', async ({ openApp, admin }) => {
   await addOccupancy(admin);
-  const page = await openApp(admin);
-  await page.goto('/occupancies');
+  const page = await openApp(admin, { path: '/occupancies' });
   await getButton(page, /^418 Alder Street/).click();
 
   await chooseMenuAction(page, 'Remove occupancy');

@@ -5,6 +5,7 @@ import { fetchIncident } from '@/api/incidents';
 
 import { getButton, getText } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { restartApp } from './support/navigation';
 
 const COORDINATES = { lat: 44.5236, lng: -89.5746 };
 const LOCATION_GRANTED = {
@@ -35,13 +36,13 @@ test('acceptance check 3: respond with location', async ({ openApp, admin }) => 
 test('acceptance check 4: On Scene stops sharing', async ({ openApp, admin }) => {
   const responder = await createMember(admin, 'responder', { name: 'Jo Lindqvist' });
   const { id } = await openIncident(admin, COORDINATES);
-  const page = await openApp(responder, LOCATION_GRANTED);
+  let page = await openApp(responder, LOCATION_GRANTED);
+  // The clock controls only the timers of an app that starts after it is installed.
   await page.clock.install();
-  await page.goto(`/incidents/${id}`);
+  page = await restartApp(page, `/incidents/${id}`);
   await getButton(page, 'Responding').click();
   await getText(page, 'Sharing your location with dispatch').waitFor();
-  const dispatcherPage = await openApp(admin);
-  await dispatcherPage.goto(`/incidents/${id}/map`);
+  const dispatcherPage = await openApp(admin, { path: `/incidents/${id}/map` });
   const pin = dispatcherPage.getByRole('img', { name: /^Jo Lindqvist/ });
   await pin.waitFor();
 
@@ -60,14 +61,15 @@ test('acceptance check 4: On Scene stops sharing', async ({ openApp, admin }) =>
 
 test('acceptance check 6: location denied', async ({ openApp, admin }) => {
   const { id } = await openIncident(admin);
-  const page = await openApp(await createMember(admin, 'responder'), { permissions: [] });
-  await page.goto(`/incidents/${id}`);
+  const page = await openApp(await createMember(admin, 'responder'), {
+    path: `/incidents/${id}`,
+    permissions: [],
+  });
 
   await getButton(page, 'Responding').click();
 
   await expect(getText(page, 'Location not shared')).toBeInViewport();
   await expect.poll(async () => (await fetchIncident(admin.client, id)).responderCount).toBe(1);
-  const dispatcherPage = await openApp(admin);
-  await dispatcherPage.goto(`/incidents/${id}/map`);
+  const dispatcherPage = await openApp(admin, { path: `/incidents/${id}/map` });
   await expect(getButton(dispatcherPage, /^Test responder/)).toContainText('No location');
 });

@@ -32,8 +32,9 @@ test('a dispatcher enters the status of a member who reports by radio', async ({
 }) => {
   await createMember(admin, 'responder', { name: 'Jo Lindqvist' });
   const { id } = await openIncident(admin);
-  const page = await openApp(await createMember(admin, 'dispatcher', { name: 'Sam Novak' }));
-  await page.goto(`/incidents/${id}`);
+  const page = await openApp(await createMember(admin, 'dispatcher', { name: 'Sam Novak' }), {
+    path: `/incidents/${id}`,
+  });
 
   await getButton(page, "Set a member's status").click();
   await page.getByRole('radio', { name: /Jo Lindqvist/ }).click();

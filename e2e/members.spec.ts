@@ -1,29 +1,21 @@
 import { createAdmin, createMember, createUser } from '@dev/api-users';
-import type { Page } from '@playwright/test';
 import { openIncident, setStatus } from '@test/records';
 
 import { fetchIncident } from '@/api/incidents';
 import { createInvite, redeemInvite } from '@/api/invites';
-import { fetchMember } from '@/api/members';
+import { fetchMember, fetchRoster } from '@/api/members';
 
 import {
   chooseMenuAction,
   getButton,
   getField,
   getText,
+  openDepartmentRow,
   pressSheetButton,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { readMail } from './support/mail';
-
-async function openDepartmentRow(page: Page, name: RegExp) {
-  await page.getByRole('tab', { name: 'Department' }).click();
-  await getButton(page, name).click();
-}
-
-function readStoredData(page: Page) {
-  return page.evaluate(() => JSON.stringify(localStorage));
-}
+import { readStoredItems } from './support/storage';
 
 test('a mailed invite links an account to a member who had none', async ({
   openApp,
@@ -41,8 +33,8 @@ test('a mailed invite links an account to a member who had none', async ({
   await getButton(adminPage, 'Add member').click();
   await getButton(adminPage, /^Invite to the app/).click();
   await getButton(adminPage, 'Create invite').click();
-  const memberId = /members\/([\w-]+)/.exec(adminPage.url())![1]!;
   const code = /invite code: (\S+)/.exec(await readMail(email, /invited/))![1]!;
+  const { id: memberId } = (await fetchRoster(admin.client)).find((member) => !member.userId)!;
 
   const page = await openApp(invitee);
   await getButton(page, 'Enter invite code').click();
@@ -89,7 +81,7 @@ test('deactivation while signed in removes that department, and the other still 
   const incident = await openIncident(admin);
   await setStatus(responder, incident.id, 'on_scene');
   const page = await openApp(responder);
-  await expect.poll(() => readStoredData(page)).toContain(incident.address);
+  await expect.poll(() => readStoredItems(page)).toContain(incident.address);
 
   const adminPage = await openApp(admin);
   await openDepartmentRow(adminPage, /^Members/);
@@ -98,7 +90,7 @@ test('deactivation while signed in removes that department, and the other still 
   await pressSheetButton(adminPage, 'Deactivate Jo Lindqvist?', 'Deactivate');
 
   await getText(page, 'Your membership was deactivated.').waitFor();
-  expect(await readStoredData(page)).not.toContain(incident.address);
+  await expect.poll(() => readStoredItems(page)).not.toContain(incident.address);
   expect(await fetchIncident(admin.client, incident.id)).toMatchObject({ responderCount: 0 });
   await getButton(page, /^County Rescue/).click();
   await expect(getText(page, 'No incidents yet')).toBeVisible();
@@ -106,6 +98,7 @@ test('deactivation while signed in removes that department, and the other still 
 
 test('a first station adds the incident field and the Home filter', async ({ openApp, admin }) => {
   const page = await openApp(admin);
+  await getText(page, 'No incidents yet').waitFor();
   await expect(getButton(page, 'Station')).toBeHidden();
   await page.getByRole('tab', { name: 'Settings' }).click();
   await getButton(page, /^Stations/).click();

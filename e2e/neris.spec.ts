@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import { type ApiMember, createMember } from '@dev/api-users';
 import { buildNerisSection, enableNeris } from '@dev/seed/neris';
 import type { Page } from '@playwright/test';
@@ -10,6 +8,7 @@ import { approveReport, createReport, saveReport, submitReport } from '@/api/rep
 
 import {
   chooseMenuAction,
+  countTaps,
   getButton,
   getField,
   getText,
@@ -17,6 +16,9 @@ import {
   pressSheetButton,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { readSharedFile } from './support/media';
+import { restartApp } from './support/navigation';
+import { waitForReportStatus } from './support/reports';
 
 const NARRATIVE = 'Mattress fire in the basement bedroom, put out with one line.';
 const MAX_EXTRA_TAPS = 8;
@@ -34,17 +36,6 @@ function getRadio(page: Page, label: string, name: string) {
 async function selectOption(page: Page, label: string, name: string) {
   await getButton(page, `${label}, Choose`).click();
   await page.getByRole('dialog').getByRole('radio', { name, exact: true }).click();
-}
-
-/** Returns the number of pointer presses that the page receives during `runSteps`. */
-async function countTaps(page: Page, runSteps: () => Promise<void>) {
-  const counter = await page.evaluateHandle(() => {
-    const state = { tapCount: 0 };
-    window.addEventListener('pointerdown', () => (state.tapCount += 1), { capture: true });
-    return state;
-  });
-  await runSteps();
-  return (await counter.jsonValue()).tapCount;
 }
 
 /** The section is complete only for an `address` that the demo has answers for. */
@@ -82,8 +73,7 @@ test('a structure-fire report is completed, approved and exported', async ({ ope
   await enableNeris(admin);
   const { id, number } = await openIncident(admin);
   await closeIncident(admin.client, id, false);
-  const page = await openApp(admin);
-  await page.goto(`/incidents/${id}/report`);
+  let page = await openApp(admin, { path: `/incidents/${id}/report` });
   await getField(page, 'Narrative').fill(NARRATIVE);
   await getCheckbox(page, 'Room and contents fire').click();
   await getButton(page, /^Confirm \d/).click();
@@ -107,14 +97,14 @@ test('a structure-fire report is completed, approved and exported', async ({ ope
   await expect(getText(page, 'NERIS section complete')).toBeVisible();
   await getButton(page, 'Submit').click();
   await getText(page, `Report ${number} submitted`).waitFor();
+  await waitForReportStatus(admin, id, 'submitted');
 
-  await page.goto(`/incidents/${id}/report`);
+  page = await restartApp(page, `/incidents/${id}/report`);
   await getButton(page, 'Approve').click();
   await pressSheetButton(page, /^Approve/, /^Approve/);
-  const download = page.waitForEvent('download');
-  await chooseMenuAction(page, 'Export for NERIS');
+  const json = await readSharedFile(page, () => chooseMenuAction(page, 'Export for NERIS'));
 
-  expect(JSON.parse(await readFile(await (await download).path(), 'utf8'))).toMatchObject({
+  expect(JSON.parse(json)).toMatchObject({
     base: { department_neris_id: 'FD00000000', incident_number: number },
     incident_types: [{ type: 'FIRE||STRUCTURE_FIRE||ROOM_AND_CONTENTS_FIRE' }],
     fire_detail: { location_detail: { floor_of_origin: -1 } },
@@ -124,8 +114,9 @@ test('a structure-fire report is completed, approved and exported', async ({ ope
 test('a routine medical report takes at most eight extra taps', async ({ openApp, admin }) => {
   await enableNeris(admin);
   const { id } = await openIncident(admin, { type: 'ems' });
-  const page = await openApp(await createMember(admin, 'responder'));
-  await page.goto(`/incidents/${id}/report`);
+  const page = await openApp(await createMember(admin, 'responder'), {
+    path: `/incidents/${id}/report`,
+  });
 
   const tapCount = await countTaps(page, async () => {
     await getButton(page.getByRole('group', { name: 'Incident type' }), 'More').click();
@@ -145,8 +136,7 @@ test('a routine medical report takes at most eight extra taps', async ({ openApp
 test('a false-alarm report takes at most eight extra taps', async ({ openApp, admin }) => {
   await enableNeris(admin);
   const { id } = await openIncident(admin);
-  const page = await openApp(admin);
-  await page.goto(`/incidents/${id}/report`);
+  const page = await openApp(admin, { path: `/incidents/${id}/report` });
 
   const tapCount = await countTaps(page, async () => {
     await getButton(page.getByRole('group', { name: 'Incident type' }), 'More').click();
@@ -170,8 +160,7 @@ test('a date range exports as a ZIP and explains each omission', async ({ openAp
     await approveReport(admin.client, id, version);
   }
   await createSubmittedReport(admin, '7 Pond Street');
-  const page = await openApp(admin);
-  await page.goto('/neris');
+  const page = await openApp(admin, { path: '/neris' });
   await getButton(page, /^Export for NERIS/).click();
   await pickDate(page, 'To', '2026-03-31');
   await expect(getText(page, "The last day can't be before the first.")).toBeVisible();
@@ -179,9 +168,8 @@ test('a date range exports as a ZIP and explains each omission', async ({ openAp
 
   await expect(getText(page, '1 report ready')).toBeVisible();
   await expect(getButton(page, /^7 Pond Street.*Not approved yet/)).toBeVisible();
-  const download = page.waitForEvent('download');
-  await getButton(page, 'Export ZIP').click();
-  expect(await readFile(await (await download).path(), 'latin1')).toContain('neris-2026-0001.json');
+  const archive = await readSharedFile(page, () => getButton(page, 'Export ZIP').click());
+  expect(archive).toContain('neris-2026-0001.json');
 
   await getButton(page, /^418 Alder Street.*NERIS needs 3 answers/).click();
   await expect(page.getByRole('group', { name: 'NERIS checklist' })).toContainText('Kind of place');

@@ -6,14 +6,14 @@ import { fetchReport } from '@/api/reports';
 
 import { getButton, getField, getText, pressSheetButton } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { restartApp } from './support/navigation';
 
 const NARRATIVE = 'Mattress fire in the rear bedroom, put out with one line.';
 
 test('acceptance check 8: offline draft', async ({ openApp, admin }) => {
   const responder = await createMember(admin, 'responder');
   const { id } = await openIncident(admin);
-  const page = await openApp(responder);
-  await page.goto(`/incidents/${id}`);
+  const page = await openApp(responder, { path: `/incidents/${id}` });
   await getText(page, 'Nobody has responded yet').waitFor();
 
   await page.context().setOffline(true);
@@ -41,14 +41,14 @@ test('an unreachable server shows cached screens after a cold start', async ({
 }) => {
   const { id } = await openIncident(admin);
   await setStatus(await createMember(admin, 'responder', { name: 'Jo Lindqvist' }), id, 'on_scene');
-  const page = await openApp(admin);
+  let page = await openApp(admin);
   await getButton(page, /418 Alder Street/)
     .first()
     .click();
   await getText(page, 'Jo Lindqvist').waitFor();
 
-  await page.route(`${server.serverUrl}/**`, (route) => route.abort());
-  await page.goto('/');
+  await page.context().route(`${server.serverUrl}/**`, (route) => route.abort());
+  page = await restartApp(page);
   await getButton(page, /418 Alder Street/)
     .first()
     .click();

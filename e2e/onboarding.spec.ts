@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test';
 
 import { getButton, getField, getText, signIn } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { restartApp } from './support/navigation';
 
 async function enterInviteCode(page: Page, code: string) {
   await getButton(page, 'Enter invite code').click();
@@ -61,18 +62,19 @@ test('a fresh install signs in to the server that the member enters', async ({
   await getField(page, 'Server address').fill(server.serverUrl);
   await getButton(page, 'Connect').click();
   await signIn(page, admin.session.user.email, TEST_PASSWORD);
+  await getButton(page, /^Test Fire/).click();
 
-  await expect(getButton(page, /^Test Fire/)).toBeVisible();
+  await expect(getText(page, 'No incidents yet')).toBeVisible();
 });
 
 test('signing out holds across a restart', async ({ openApp, admin }) => {
-  const page = await openApp(admin);
+  let page = await openApp(admin);
 
   await page.getByRole('tab', { name: 'Settings' }).click();
   await getButton(page, 'Sign out').click();
   await getButton(page.getByRole('dialog'), 'Sign out').click();
   await getButton(page, 'Sign in').waitFor();
-  await page.reload();
+  page = await restartApp(page);
 
   await expect(getButton(page, 'Sign in')).toBeVisible();
 });

@@ -19,8 +19,7 @@ test('an incident at a pre-planned address opens its floor plan for the first ti
   openApp,
   admin,
 }) => {
-  const adminPage = await openApp(admin);
-  await adminPage.goto('/occupancies/new');
+  const adminPage = await openApp(admin, { path: '/occupancies/new' });
   await getField(adminPage, 'Name').fill('Alder Hardware');
   await getField(adminPage, 'Address').fill('418 Alder Street');
   await getButton(adminPage, 'Save').click();
@@ -68,8 +67,7 @@ test('another direction is another building until a dispatcher links it', async 
   await addPrePlan(admin, apartment.id, { hazards: 'Home oxygen' });
   await addPrePlan(admin, (await addOccupancy(admin)).id);
   const { id } = await openIncident(admin, { address: '418 N Alder Street' });
-  const page = await openApp(await createMember(admin, 'dispatcher'));
-  await page.goto(`/incidents/${id}`);
+  const page = await openApp(await createMember(admin, 'dispatcher'), { path: `/incidents/${id}` });
   await getButton(page, 'More actions').waitFor();
   await expect(getButton(page, /^Pre-plan:/)).toHaveCount(0);
 

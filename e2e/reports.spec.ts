@@ -15,7 +15,9 @@ import {
   pressSheetButton,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { choosePhotos, readPrintedHtml } from './support/media';
+import { choosePhotos, readSharedFile } from './support/media';
+import { restartApp } from './support/navigation';
+import { waitForReportStatus } from './support/reports';
 
 const NARRATIVE = 'Mattress fire in the rear bedroom, put out with one line.';
 
@@ -24,17 +26,15 @@ async function createDraft(author: ApiMember, incidentId: string) {
   return saveReport(author.client, id, { version, narrative: NARRATIVE });
 }
 
-/** Reloads the Reports tab, and opens the only row of the list named `listName`. */
+/** Opens the only row of the list named `listName` on the Reports tab. */
 async function openListedReport(page: Page, listName: string) {
-  await page.goto('/reports');
   await page.getByRole('tab', { name: `${listName} (1)` }).click();
   await getButton(page, /418 Alder Street/).click();
 }
 
 test('acceptance check 7: report time order', async ({ openApp, admin }) => {
   const { id } = await openIncident(admin, { openedAt: '2026-03-02T14:28:00-06:00' });
-  const page = await openApp(admin);
-  await page.goto(`/incidents/${id}`);
+  const page = await openApp(admin, { path: `/incidents/${id}` });
   await getButton(page, /Write report/).click();
   await getField(page, 'Narrative').fill(NARRATIVE);
 
@@ -61,6 +61,7 @@ test('a responder submits a report prefilled from the timeline', async ({ openAp
   await getButton(page, 'Submit').click();
 
   await expect(getText(page, 'Submitted · Test responder')).toBeVisible();
+  await waitForReportStatus(admin, id, 'submitted');
   await expect(getText(page, 'Waiting to send')).toHaveCount(0);
   const { report } = await fetchIncident(admin.client, id);
   expect(await fetchReport(admin.client, report!.id)).toMatchObject({
@@ -79,15 +80,16 @@ test('a report is written, submitted, returned, fixed, approved, amended and pri
   test.slow();
   const { id, number } = await openIncident(admin);
   await closeIncident(admin.client, id, false);
-  const author = await openApp(await createMember(admin, 'responder'));
+  let author = await openApp(await createMember(admin, 'responder'), { path: '/reports' });
   await openListedReport(author, 'No report');
   await getField(author, 'Narrative').fill(NARRATIVE);
   await choosePhotos(author);
   await getButton(author, 'View photo 1').waitFor();
   await getButton(author, 'Submit').click();
   await getText(author, `Report ${number} submitted`).waitFor();
+  await waitForReportStatus(admin, id, 'submitted');
 
-  const reviewer = await openApp(admin);
+  let reviewer = await openApp(admin, { path: '/reports' });
   await expect(reviewer.getByRole('tab', { name: /Reports/ })).toContainText('1');
   await openListedReport(reviewer, 'Review');
   await expect(getButton(reviewer, 'View photo 1').locator('img')).toHaveJSProperty(
@@ -99,12 +101,15 @@ test('a report is written, submitted, returned, fixed, approved, amended and pri
   await getButton(reviewer, 'Return to author').click();
   await getText(reviewer, 'Returned to Test responder').waitFor();
 
+  author = await restartApp(author, '/reports');
   await openListedReport(author, 'My drafts');
   await expect(getText(author, 'Add the actions taken.')).toBeInViewport();
   await getField(author, 'Actions taken').fill('Ventilated the second floor.');
   await getButton(author, 'Submit').click();
   await getText(author, `Report ${number} submitted`).waitFor();
+  await waitForReportStatus(admin, id, 'submitted');
 
+  reviewer = await restartApp(reviewer, '/reports');
   await openListedReport(reviewer, 'Review');
   await getText(reviewer, 'Ventilated the second floor.').waitFor();
   await getButton(reviewer, 'Approve').click();
@@ -120,7 +125,7 @@ test('a report is written, submitted, returned, fixed, approved, amended and pri
   await pressSheetButton(reviewer, 'Approve this report?', 'Approve report');
 
   await getButton(reviewer, 'Print or share').click();
-  const html = await readPrintedHtml(reviewer, () =>
+  const html = await readSharedFile(reviewer, () =>
     pressSheetButton(reviewer, 'Print or share', 'Create PDF'),
   );
   expect(html).toContain(NARRATIVE);
@@ -129,23 +134,25 @@ test('a report is written, submitted, returned, fixed, approved, amended and pri
   await chooseMenuAction(reviewer, 'Revisions');
   await getButton(reviewer, /Revision 1/).click();
   await expect(getText(reviewer, 'Unknown')).toBeVisible();
-  await reviewer.goto(`/incidents/${id}`);
+  reviewer = await restartApp(reviewer, `/incidents/${id}`);
   await expect(getText(reviewer, 'Reported')).toBeVisible();
 });
 
 test('a conflict between two phones loses neither text', async ({ openApp, admin }) => {
   const responder = await createMember(admin, 'responder');
   const { id, incidentId } = await createDraft(responder, (await openIncident(admin)).id);
-  const [first, second] = await Promise.all([openApp(admin), openApp(responder)]);
+  const fetchNarrative = async () => (await fetchReport(admin.client, id)).narrative;
+  const path = `/incidents/${incidentId}/report`;
+  const first = await openApp(admin, { path });
+  const second = await openApp(responder, { path });
   for (const page of [first, second]) {
-    await page.goto(`/incidents/${incidentId}/report`);
     await expect(getField(page, 'Narrative')).toHaveValue(NARRATIVE);
   }
 
   await second.context().setOffline(true);
   await getField(second, 'Narrative').fill('From the second phone.');
   await getField(first, 'Narrative').fill('From the first phone.');
-  await getText(first, 'Draft · saved').waitFor();
+  await expect.poll(fetchNarrative).toBe('From the first phone.');
   await second.context().setOffline(false);
 
   await expect(getText(second, 'Updated elsewhere — reload')).toBeVisible();
@@ -154,9 +161,7 @@ test('a conflict between two phones loses neither text', async ({ openApp, admin
   await expect(getText(second, 'From the second phone.')).toBeInViewport();
 
   await getButton(second, 'Add to report').click();
-  await expect
-    .poll(async () => (await fetchReport(admin.client, id)).narrative)
-    .toBe('From the first phone.\n\nFrom the second phone.');
+  await expect.poll(fetchNarrative).toBe('From the first phone.\n\nFrom the second phone.');
 });
 
 test('an EMS report prints without its narrative unless it is switched on', async ({
@@ -164,22 +169,21 @@ test('an EMS report prints without its narrative unless it is switched on', asyn
   admin,
 }) => {
   const { incidentId } = await createDraft(admin, (await openIncident(admin, { type: 'ems' })).id);
-  const page = await openApp(admin);
-  await page.goto(`/incidents/${incidentId}/report`);
+  const page = await openApp(admin, { path: `/incidents/${incidentId}/report` });
   const createPdf = () => pressSheetButton(page, 'Print or share', 'Create PDF');
 
   await chooseMenuAction(page, 'Print or share');
-  expect(await readPrintedHtml(page, createPdf)).not.toContain(NARRATIVE);
+  expect(await readSharedFile(page, createPdf)).not.toContain(NARRATIVE);
 
   await chooseMenuAction(page, 'Print or share');
   await page.getByRole('switch', { name: /Include narrative/ }).click();
-  expect(await readPrintedHtml(page, createPdf)).toContain(NARRATIVE);
+  expect(await readSharedFile(page, createPdf)).toContain(NARRATIVE);
 });
 
 test('a draft is reassigned, and its new author discards it', async ({ openApp, admin }) => {
   const responder = await createMember(admin, 'responder');
   const { incidentId } = await createDraft(responder, (await openIncident(admin)).id);
-  const formerAuthor = await openApp(responder);
+  const formerAuthor = await openApp(responder, { path: '/reports' });
   await openListedReport(formerAuthor, 'My drafts');
 
   await chooseMenuAction(formerAuthor, 'Reassign author');
@@ -187,26 +191,25 @@ test('a draft is reassigned, and its new author discards it', async ({ openApp, 
   await pressSheetButton(formerAuthor, 'Make Test Admin the author?', 'Reassign');
   await expect(getText(formerAuthor, 'No drafts')).toBeVisible();
 
-  const newAuthor = await openApp(admin);
+  const newAuthor = await openApp(admin, { path: '/reports' });
   await openListedReport(newAuthor, 'My drafts');
   await chooseMenuAction(newAuthor, 'Discard draft');
   await pressSheetButton(newAuthor, 'Discard this draft?', 'Discard draft');
   await expect(getText(newAuthor, 'No drafts')).toBeVisible();
-  expect((await fetchIncident(admin.client, incidentId)).reportStatus).toBe('none');
+  await waitForReportStatus(admin, incidentId, 'none');
 });
 
 test('an unsent photo survives a restart, and uploads at 1600 px', async ({ openApp, admin }) => {
   const { id, incidentId } = await createDraft(admin, (await openIncident(admin)).id);
-  const page = await openApp(admin);
-  await page.goto(`/incidents/${incidentId}/report`);
-  await page.route('**/media', (route) => route.abort());
+  let page = await openApp(admin, { path: `/incidents/${incidentId}/report` });
+  await page.context().route('**/media', (route) => route.abort());
   await choosePhotos(page, [drawPng(2000, 1000)]);
   const image = getButton(page, 'View photo 1').locator('img');
   await image.waitFor();
 
-  await page.reload();
+  page = await restartApp(page, `/incidents/${incidentId}/report`);
   await expect(image).toHaveJSProperty('naturalWidth', 1600);
-  await page.unroute('**/media');
+  await page.context().unroute('**/media');
 
   await expect.poll(async () => (await fetchReport(admin.client, id)).photoKeys).toHaveLength(1);
 });
@@ -216,8 +219,7 @@ test('a file that is not an image blocks Submit until it is removed', async ({
   admin,
 }) => {
   const { incidentId, incident } = await createDraft(admin, (await openIncident(admin)).id);
-  const page = await openApp(admin);
-  await page.goto(`/incidents/${incidentId}/report`);
+  const page = await openApp(admin, { path: `/incidents/${incidentId}/report` });
 
   await choosePhotos(page, [Buffer.from('not an image')]);
   await getText(page, 'Failed').waitFor();
@@ -235,14 +237,14 @@ test("a report shows the department's date and time on a phone in another zone",
   admin,
 }) => {
   const { id, number } = await openIncident(admin, { openedAt: '2026-03-02T23:30:00-06:00' });
-  const page = await openApp(admin, { timezoneId: 'Asia/Tokyo' });
-  await page.goto(`/incidents/${id}/report`);
+  let page = await openApp(admin, { path: `/incidents/${id}/report`, timezoneId: 'Asia/Tokyo' });
   await getField(page, 'Narrative').fill(NARRATIVE);
   await pickDate(page, 'Cleared', '2026-03-03T00:20');
   await getButton(page, 'Submit').click();
   await getText(page, `Report ${number} submitted`).waitFor();
+  await waitForReportStatus(admin, id, 'submitted');
 
-  await page.goto(`/incidents/${id}/report`);
+  page = await restartApp(page, `/incidents/${id}/report`);
 
   await expect(getText(page, 'Mar 2, 2026, 23:30')).toBeVisible();
   await expect(getText(page, 'Mar 3, 00:20')).toBeVisible();

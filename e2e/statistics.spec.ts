@@ -6,9 +6,16 @@ import { changeStatus, closeIncident } from '@/api/incidents';
 import { createStation } from '@/api/stations';
 import { SECOND_MS, toEpochMs } from '@/lib/instants';
 
-import { getButton, getField, getText, pickDate, pressSheetButton } from './support/actions';
+import {
+  getButton,
+  getField,
+  getText,
+  openDepartmentRow,
+  pickDate,
+  pressSheetButton,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
-import { readPrintedHtml } from './support/media';
+import { readSharedFile } from './support/media';
 
 /** Records three incidents in June 2025, and returns the responder who attended two of them. */
 async function recordIncidents(admin: ApiMember) {
@@ -32,8 +39,7 @@ async function recordIncidents(admin: ApiMember) {
 }
 
 async function openJuneStatistics(page: Page) {
-  await page.getByRole('tab', { name: 'Department' }).click();
-  await getButton(page, /^Statistics/).click();
+  await openDepartmentRow(page, /^Statistics/);
   await page.getByRole('radio', { name: 'Custom' }).click();
   await pickDate(page, 'From', '2025-06-01');
   await pickDate(page, 'To', '2025-06-30');
@@ -73,12 +79,12 @@ test('the board report and the CSV file cover the selected station', async ({ op
   await page.getByRole('dialog').getByRole('radio', { name: 'North' }).click();
 
   await getButton(page, 'Print or export').click();
-  const html = await readPrintedHtml(page, () =>
+  const html = await readSharedFile(page, () =>
     pressSheetButton(page, 'Print or export', 'Print board report'),
   );
   await getButton(page, 'Print or export').click();
   await page.getByRole('radio', { name: 'Types' }).click();
-  const csv = await readPrintedHtml(page, () => getButton(page, 'Export CSV').click());
+  const csv = await readSharedFile(page, () => getButton(page, 'Export CSV').click());
 
   expect(html).toContain('North');
   expect(csv).toMatch(/^\uFEFF?Type,.*\r?\nFire,1,100/);

@@ -11,15 +11,16 @@ import {
   getButton,
   getField,
   getText,
+  openDepartmentRow,
   pickDate,
   pressSheetButton,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { choosePhotos, readPrintedHtml } from './support/media';
+import { choosePhotos, readSharedFile } from './support/media';
+import { restartApp } from './support/navigation';
 
 async function openTrainingTab(page: Page, name: string) {
-  await page.getByRole('tab', { name: 'Department' }).click();
-  await getButton(page, /^Training/).click();
+  await openDepartmentRow(page, /^Training/);
   await page.getByRole('tab', { name }).click();
 }
 
@@ -126,6 +127,7 @@ test('a renewal with a photo replaces the expired certification', async ({ openA
 
   await getButton(page, 'Renew').click();
   await choosePhotos(page);
+  await getButton(page, /^View /).waitFor();
   await getButton(page, 'Save renewal').click();
 
   await expect(getText(page, 'Current')).toBeVisible();
@@ -161,18 +163,16 @@ test("a responder prints their own record and sees no other member's", async ({
   const responder = await createMember(admin, 'responder');
   await recordSession(admin, { attendeeIds: [responder.member.id] });
   await addCertification(admin, { memberId: responder.member.id, expiresOn: getDateFromToday(5) });
-  const page = await openApp(responder);
-
-  await page.goto(`/members/${responder.member.id}`);
+  let page = await openApp(responder, { path: `/members/${responder.member.id}` });
   await expect(getButton(page, /^EMT Basic/)).toContainText('5 days');
   await expect(getText(page, '2 of 216 target hours done')).toBeVisible();
-  expect(await readPrintedHtml(page, () => getButton(page, 'Print transcript').click())).toContain(
+  expect(await readSharedFile(page, () => getButton(page, 'Print transcript').click())).toContain(
     'Ground ladders',
   );
 
-  await page.goto(`/members/${admin.member.id}`);
+  page = await restartApp(page, `/members/${admin.member.id}`);
   await getText(page, 'Test Admin').first().waitFor();
   await expect(getButton(page, 'Print transcript')).toHaveCount(0);
-  await page.goto(`/training/members/${admin.member.id}`);
+  page = await restartApp(page, `/training/members/${admin.member.id}`);
   await expect(getText(page, 'No access')).toBeVisible();
 });

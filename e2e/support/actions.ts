@@ -28,6 +28,11 @@ export async function pressSheetButton(page: Page, title: string | RegExp, name:
   await sheet.waitFor({ state: 'detached' });
 }
 
+export async function openDepartmentRow(page: Page, name: RegExp) {
+  await page.getByRole('tab', { name: 'Department' }).click();
+  await getButton(page, name).click();
+}
+
 export async function chooseMenuAction(page: Page, name: string) {
   await getButton(page, 'More actions').click();
   await getButton(page.getByRole('dialog'), name).click();
@@ -38,4 +43,15 @@ export async function pickDate(page: Page, label: string, value: string) {
   await getButton(page, new RegExp(`^${label},`)).click();
   await page.getByLabel('Date picker').fill(value);
   await pressSheetButton(page, label, 'Done');
+}
+
+/** Returns the number of pointer presses that the page receives during `runSteps`. */
+export async function countTaps(page: Page, runSteps: () => Promise<void>) {
+  const counter = await page.evaluateHandle(() => {
+    const state = { tapCount: 0 };
+    window.addEventListener('pointerdown', () => (state.tapCount += 1), { capture: true });
+    return state;
+  });
+  await runSteps();
+  return (await counter.jsonValue()).tapCount;
 }

@@ -1,4 +1,4 @@
-import { type ApiMember, type ApiUser, TEST_PASSWORD } from '@dev/api-users';
+import type { ApiMember, ApiUser } from '@dev/api-users';
 import {
   type BrowserContext,
   type BrowserContextOptions,
@@ -7,52 +7,40 @@ import {
 } from '@playwright/test';
 import { test as apiTest } from '@test/contract/fixtures';
 
-import { getButton, signIn } from './actions';
+import { openPage } from './navigation';
+import { buildStoredItems } from './storage';
 
 export { expect };
 
-// react-native-web can call `onLayout` for a row that has unmounted, and FlashList's handler then
-// throws. It has no effect on the screen.
-const STALE_LAYOUT_MESSAGE = 'index out of bounds, not enough layouts';
+interface PhoneOptions extends BrowserContextOptions {
+  /** The route at which the app starts. */
+  path?: string;
+}
 
 interface AppFixtures {
-  /** Opens the app on a new phone. With a user it signs in, and with a member it opens Home. */
-  openApp: (user?: ApiUser | ApiMember, options?: BrowserContextOptions) => Promise<Page>;
+  /** Starts the app on a new phone. A user is signed in, and a member is in their department. */
+  openApp: (user?: ApiUser | ApiMember, options?: PhoneOptions) => Promise<Page>;
 }
 
 export const test = apiTest.extend<AppFixtures>({
   openApp: async ({ browser, server }, provide) => {
     const baseURL = process.env.E2E_PREVIEW_URL!;
-    const preferences = JSON.stringify({
-      version: 1,
-      state: { customServerUrl: server.serverUrl },
-    });
-    const origins = [
-      { origin: baseURL, localStorage: [{ name: 'preferences', value: preferences }] },
-    ];
     const contexts: BrowserContext[] = [];
     const pageErrors: Error[] = [];
 
-    await provide(async (user, options) => {
+    await provide(async (user, { path = '/', ...options } = {}) => {
+      const localStorage = await buildStoredItems(server, user);
       const context = await browser.newContext({
         baseURL,
-        storageState: { cookies: [], origins },
+        storageState: { cookies: [], origins: [{ origin: baseURL, localStorage }] },
         ...options,
       });
       contexts.push(context);
-      const page = await context.newPage();
-      page.on('pageerror', (error) => pageErrors.push(error));
-      await page.goto('/');
-
-      if (user) await signIn(page, user.session.user.email, TEST_PASSWORD);
-      if (user && 'member' in user) {
-        await getButton(page, /^Test Fire/).click();
-        await page.getByRole('tab', { name: 'Home' }).waitFor();
-      }
-      return page;
+      context.on('weberror', (webError) => pageErrors.push(webError.error()));
+      return openPage(context, path);
     });
 
     await Promise.all(contexts.map((context) => context.close()));
-    expect(pageErrors.filter(({ message }) => message !== STALE_LAYOUT_MESSAGE)).toEqual([]);
+    expect(pageErrors).toEqual([]);
   },
 });

@@ -1,4 +1,6 @@
-import { expect, type Page } from '@playwright/test';
+import { type BrowserContext, expect, type Page } from '@playwright/test';
+
+import { openPage, restartApp } from './navigation';
 
 interface CaughtMail {
   to: { address: string }[];
@@ -21,12 +23,15 @@ export async function readMail(recipient: string, subject: RegExp): Promise<stri
 }
 
 /** Loads the server page that a mail links to, and returns the app route that its button opens. */
-export async function loadMailLink(page: Page, mailText: string): Promise<string> {
-  await page.goto(/https?:\S+token=\S+/.exec(mailText)![0]);
+export async function loadMailLink(context: BrowserContext, mailText: string): Promise<string> {
+  const page = await openPage(context, /https?:\S+token=\S+/.exec(mailText)![0]);
   const appLink = await page.getByRole('link', { name: 'Open Watchdesk' }).getAttribute('href');
+  await page.close();
   return appLink!.replace('watchdesk://', '/');
 }
 
+/** Follows the link in a mail, and returns the page of the app that it starts. */
 export async function openMailLink(page: Page, recipient: string, subject: RegExp) {
-  await page.goto(await loadMailLink(page, await readMail(recipient, subject)));
+  const mailText = await readMail(recipient, subject);
+  return restartApp(page, await loadMailLink(page.context(), mailText));
 }

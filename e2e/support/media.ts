@@ -16,9 +16,9 @@ export async function choosePhotos(page: Page, contents: Buffer[] = [drawPng(640
   );
 }
 
-/** Runs `startPrinting`, and returns the HTML that the app hands to the printing adapter. */
-export async function readPrintedHtml(page: Page, startPrinting: () => Promise<unknown>) {
+/** Runs `startSharing`, and returns the file that the app prints or shares. */
+export async function readSharedFile(page: Page, startSharing: () => Promise<unknown>) {
   const download = page.waitForEvent('download');
-  await startPrinting();
+  await startSharing();
   return readFile(await (await download).path(), 'utf8');
 }

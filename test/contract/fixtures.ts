@@ -1,10 +1,22 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { type ApiMember, type ApiServer, createAdmin } from '@dev/api-users';
 import { test as baseTest } from '@playwright/test';
 import { getAdapter } from 'axios';
 
+import { MINUTE_MS, SECOND_MS, toZonedDate } from '@/lib/instants';
+
 import { FakeServer } from '../fake-server';
 
 export { expect } from '@playwright/test';
+
+const MIDNIGHT_MARGIN_MS = 3 * MINUTE_MS;
+
+/** Waits out the last minutes of the department's day, so that its date is constant in a test. */
+async function waitUntilDateIsStable() {
+  const getDateAfter = (delayMs: number) => toZonedDate(Date.now() + delayMs, 'America/Chicago');
+  while (getDateAfter(0) !== getDateAfter(MIDNIGHT_MARGIN_MS)) await sleep(SECOND_MS);
+}
 
 /** Each contract test runs twice: the Playwright projects set `backend`. */
 export const test = baseTest.extend<{
@@ -17,5 +29,11 @@ export const test = baseTest.extend<{
     const realServer = { serverUrl: process.env.E2E_SERVER_URL!, httpAdapter: getAdapter('http') };
     await provide(backend === 'fake' ? new FakeServer() : realServer);
   },
-  admin: async ({ server }, provide) => provide(await createAdmin(server)),
+  admin: [
+    async ({ server }, provide) => {
+      await waitUntilDateIsStable();
+      await provide(await createAdmin(server));
+    },
+    { timeout: MIDNIGHT_MARGIN_MS + MINUTE_MS },
+  ],
 });

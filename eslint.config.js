@@ -15,6 +15,15 @@ const LAYERS = [
   ['translations'],
 ];
 
+const INTL_PROPERTIES_MISSING_IN_HERMES = [
+  'DisplayNames',
+  'ListFormat',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+  'supportedValuesOf',
+];
+
 function buildImportRules(layer, layerIndex) {
   const forbiddenLayers = LAYERS.slice(0, layerIndex + 1)
     .flat()
@@ -60,9 +69,36 @@ module.exports = defineConfig([
     rules: Object.assign({}, ...typescriptEslint.configs.recommended.map(({ rules }) => rules)),
   },
   {
-    files: ['**/*.config.{js,ts}', 'test/setup.ts'],
+    files: ['**/*.config.{js,ts}', 'plugins/*.js', 'test/setup.ts'],
     languageOptions: { globals: { __dirname: 'readonly' } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['src/**'],
+    ignores: ['**/__tests__/**'],
+    rules: {
+      'no-console': 'error',
+      'no-restricted-properties': [
+        'error',
+        ...INTL_PROPERTIES_MISSING_IN_HERMES.map((property) => ({
+          object: 'Intl',
+          property,
+          message: 'Hermes does not implement it.',
+        })),
+      ],
+    },
+  },
+  {
+    files: ['e2e/*.spec.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['goto', 'reload'].map((property) => ({
+          property,
+          message: "It races with the app's own navigation. Use openApp or restartApp.",
+        })),
+      ],
+    },
   },
   LAYERS.flatMap((row, layerIndex) => row.map((layer) => buildImportRules(layer, layerIndex))),
 ]);

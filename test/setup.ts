@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { Platform, ReactNativeVersion } from 'react-native';
+
 import { toastStore } from '@/stores/toasts';
 
 // Only libraries with native code are mocked. The app's own modules never are.
@@ -25,6 +27,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewport, height: 80 }),
   };
 });
+
+// The preset reports version 1000.0, for which the drawer library falls back to a deprecated API.
+Object.assign(Platform.constants.reactNativeVersion, ReactNativeVersion);
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-01-09T20:32:00Z'), doNotFake: ['queueMicrotask'] });

@@ -7,6 +7,7 @@ runScript(async () => {
   execFileSync('cargo', ['test', '--locked', ...process.argv.slice(2)], {
     cwd: 'server',
     stdio: 'inherit',
-    env: { ...process.env, DATABASE_URL: getDatabaseUrl().href },
+    // With a fixed seed, every run gives the property tests the same cases.
+    env: { PROPTEST_RNG_SEED: '1', ...process.env, DATABASE_URL: getDatabaseUrl().href },
   });
 });

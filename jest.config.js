@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -30,6 +32,8 @@ function createProject(platform, testMatch) {
 module.exports = {
   // The first test of a file loads every route.
   testTimeout: 180_000,
+  // The default, one less than the number of cores, leaves half of a two-core machine idle.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
     createProject('ios', ['**/__tests__/*.test.ts?(x)']),
     // Only the native adapters differ by platform.

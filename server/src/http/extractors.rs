@@ -5,6 +5,7 @@ use std::future::{Ready, ready};
 
 use actix_web::dev::Payload;
 use actix_web::error::JsonPayloadError;
+use actix_web::http::header::CONTENT_ENCODING;
 use actix_web::web::JsonBody;
 use actix_web::{FromRequest, HttpRequest};
 use futures_util::future::LocalBoxFuture;
@@ -27,6 +28,13 @@ impl<T: DeserializeOwned> FromRequest for Json<T> {
     type Future = LocalBoxFuture<'static, ApiResult<Self>>;
 
     fn from_request(request: &HttpRequest, payload: &mut Payload) -> Self::Future {
+        // Actix would limit only the decompressed size, and a compressed stream can be endless.
+        if request.headers().contains_key(CONTENT_ENCODING) {
+            let detail = "body must not have a Content-Encoding";
+            return Box::pin(
+                async move { Err(ApiError::new(ErrorCode::MalformedRequest, detail)) },
+            );
+        }
         let body = JsonBody::<Map<String, Value>>::new(request, payload, None, true);
         Box::pin(async move {
             let object = body.limit(MAX_JSON_BYTES).await.map_err(convert_payload_error)?;

@@ -27,16 +27,16 @@ pub struct PageQuery {
 }
 
 #[derive(Clone, Copy, Deserialize)]
-#[serde(try_from = "u32")]
+#[serde(try_from = "String")]
 struct PageSize(u32);
 
-impl TryFrom<u32> for PageSize {
+impl TryFrom<String> for PageSize {
     type Error = String;
 
-    fn try_from(size: u32) -> Result<Self, String> {
-        match size {
-            1..=MAX_PAGE_SIZE => Ok(Self(size)),
-            _ => Err(format!("must be between 1 and {MAX_PAGE_SIZE}, received {size}")),
+    fn try_from(text: String) -> Result<Self, String> {
+        match text.parse() {
+            Ok(size @ 1..=MAX_PAGE_SIZE) => Ok(Self(size)),
+            _ => Err(format!("must be between 1 and {MAX_PAGE_SIZE}, received {text}")),
         }
     }
 }

@@ -1,4 +1,3 @@
-use actix_multipart::Multipart;
 use actix_web::http::header::ContentDisposition;
 use actix_web::web::{Data, Path};
 use actix_web::{HttpResponse, get, post};
@@ -10,7 +9,7 @@ use super::models::{
 };
 use super::storage::ImportFiles;
 use super::{commit, invitations, preview, queries, undo, upload};
-use crate::http::{ApiResult, Created, ETagJson, Json, Page, PageQuery, Query};
+use crate::http::{ApiResult, Created, ETagJson, Json, Multipart, Page, PageQuery, Query};
 use crate::members::{CurrentMember, Permission};
 use crate::state::AppState;
 
@@ -28,7 +27,8 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 
 /// Uploads a spreadsheet and previews it with a proposed mapping. No record is written.
 ///
-/// The file is kept for 7 days. Errors: 413 `payload_too_large`; 422 on `file` with `empty_file`,
+/// The file is kept for 7 days. Errors: 413 `payload_too_large` (over 250 MiB, a row over 1 MiB, or
+/// a workbook that expands past a limit that `detail` names); 422 on `file` with `empty_file`,
 /// `unsupported_file` (not CSV, TSV or XLSX), `unsupported_encoding` (save it as "CSV UTF-8" or
 /// XLSX), `invalid_value` (an unclosed quotation mark) or `too_many` (over 1,000,000 rows or 1,000
 /// columns).

@@ -2,7 +2,7 @@
 
 use std::path::Path;
 
-use actix_multipart::{Field, Multipart};
+use actix_multipart::Field;
 use actix_web::http::header::parse_extended_value;
 use futures_util::TryStreamExt;
 use serde_json::Value;
@@ -12,22 +12,23 @@ use super::fields::ImportEntityType;
 use super::models::{ImportUpload, UploadedFile};
 use super::planning::PARSING_PERMITS;
 use super::queries;
-use super::reading::convert_upload;
+use super::reading::{MAX_FILE_BYTES, convert_upload};
 use super::storage::{ImportFiles, run_blocking};
-use crate::http::{ApiError, ApiResult, FieldError, FieldErrorCode};
-use crate::media::upload::{convert_multipart_error, receive_file};
+use crate::http::multipart::convert_multipart_error;
+use crate::http::{ApiError, ApiResult, FieldError, FieldErrorCode, Multipart};
+use crate::media::upload::receive_file;
 use crate::members::CurrentMember;
 use crate::state::AppState;
 
-const MAX_FILE_BYTES: usize = 250 * 1024 * 1024;
 const MAX_ENTITY_TYPE_BYTES: usize = 100;
 
 pub async fn receive_upload(
-    mut multipart: Multipart,
+    multipart: Multipart,
     media_directory: &Path,
 ) -> ApiResult<ImportUpload> {
+    let mut fields = multipart.open_fields(MAX_FILE_BYTES)?;
     let (mut entity_type, mut file) = (None, None);
-    while let Some(field) = multipart.try_next().await.map_err(convert_multipart_error)? {
+    while let Some(field) = fields.try_next().await.map_err(convert_multipart_error)? {
         match field.name() {
             Some("entityType") => entity_type = Some(receive_entity_type(field).await?),
             Some("file") => {

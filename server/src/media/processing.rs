@@ -7,12 +7,16 @@ use std::io::{Cursor, Read};
 
 use image::codecs::jpeg::JpegEncoder;
 use image::imageops::{FilterType, overlay};
-use image::{DynamicImage, ImageDecoder, ImageFormat, ImageReader, Rgba, RgbaImage};
+use image::{DynamicImage, ImageDecoder, ImageFormat, ImageReader, Limits, Rgba, RgbaImage};
 
 use super::models::EncodedImage;
 use crate::http::{ApiError, ApiResult, FieldError, FieldErrorCode};
 
 const MAX_PIXEL_COUNT: u64 = 25_000_000;
+/// The limit of JPEG. Resizing allocates 16 bytes for each pixel of the width, in each row.
+const MAX_EDGE_PIXELS: u32 = 65_535;
+/// Bounds what a decoder allocates beside the pixels, such as a PNG's compressed color profile.
+const MAX_METADATA_BYTES: u64 = 32 * 1024 * 1024;
 const FULL_EDGE_PIXELS: u32 = 1600;
 const THUMBNAIL_EDGE_PIXELS: u32 = 400;
 const JPEG_QUALITY: u8 = 82;
@@ -40,13 +44,19 @@ pub fn process_image(mut file: File) -> ApiResult<EncodedImage> {
 /// Validates the header, before any memory is allocated for pixels.
 fn create_decoder(bytes: &[u8]) -> Result<impl ImageDecoder, FieldError> {
     let format = image::guess_format(bytes).map_err(build_invalid_image_error)?;
-    let reader = ImageReader::with_format(Cursor::new(bytes), format);
+    let mut limits = Limits::default();
+    limits.max_alloc = Some(MAX_METADATA_BYTES);
+    let mut reader = ImageReader::with_format(Cursor::new(bytes), format);
+    reader.limits(limits);
     let decoder = reader.into_decoder().map_err(build_invalid_image_error)?;
 
     let (width, height) = decoder.dimensions();
-    if u64::from(width) * u64::from(height) > MAX_PIXEL_COUNT {
-        let message =
-            format!("must not exceed {MAX_PIXEL_COUNT} pixels, received {width} x {height}");
+    if u64::from(width) * u64::from(height) > MAX_PIXEL_COUNT || width.max(height) > MAX_EDGE_PIXELS
+    {
+        let message = format!(
+            "must not exceed {MAX_PIXEL_COUNT} pixels, or {MAX_EDGE_PIXELS} on one edge, \
+             received {width} x {height}"
+        );
         return Err(FieldError::new("file", FieldErrorCode::ImageTooLarge, message));
     }
     if format == ImageFormat::Jpeg && is_truncated_jpeg(bytes) {

@@ -1,4 +1,3 @@
-use actix_multipart::Multipart;
 use actix_web::http::header::{self, ContentType};
 use actix_web::web::{Data, Path};
 use actix_web::{HttpResponse, get, post};
@@ -16,7 +15,7 @@ use super::queries;
 use super::storage::MediaFiles;
 use super::upload::receive_upload;
 use crate::database::{is_duplicate_key, retry_on_deadlock};
-use crate::http::{ApiError, ApiResult, Created, FieldError, FieldErrorCode, Query};
+use crate::http::{ApiError, ApiResult, Created, FieldError, FieldErrorCode, Multipart, Query};
 use crate::members::CurrentMember;
 use crate::members::current_member::DEPARTMENT_HEADER;
 use crate::state::AppState;

@@ -2,24 +2,26 @@
 
 use std::path::Path;
 
-use actix_multipart::{Field, Multipart, MultipartError};
+use actix_multipart::Field;
 use futures_util::TryStreamExt;
 use tokio::io::{AsyncSeekExt, AsyncWriteExt};
 use uuid::Uuid;
 
 use super::models::MediaUpload;
 use super::storage::{convert_storage_error, create_temporary_file};
-use crate::http::{ApiError, ApiResult, ErrorCode, FieldError, FieldErrorCode};
+use crate::http::multipart::{build_file_size_error, convert_multipart_error};
+use crate::http::{ApiResult, FieldError, FieldErrorCode, Multipart};
 
 const MAX_FILE_BYTES: usize = 15 * 1024 * 1024;
 
 /// Buffers the file in `media_directory`, so that slow or waiting uploads hold no memory.
 pub async fn receive_upload(
-    mut multipart: Multipart,
+    multipart: Multipart,
     media_directory: &Path,
 ) -> ApiResult<MediaUpload> {
+    let mut fields = multipart.open_fields(MAX_FILE_BYTES)?;
     let (mut file, mut key) = (None, None);
-    while let Some(field) = multipart.try_next().await.map_err(convert_multipart_error)? {
+    while let Some(field) = fields.try_next().await.map_err(convert_multipart_error)? {
         match field.name() {
             Some("file") => {
                 file = Some(receive_file(field, media_directory, MAX_FILE_BYTES).await?)
@@ -43,8 +45,7 @@ pub async fn receive_file(
     while let Some(chunk) = field.try_next().await.map_err(convert_multipart_error)? {
         byte_count += chunk.len();
         if byte_count > max_bytes {
-            let detail = format!("file must not exceed {max_bytes} bytes");
-            return Err(ApiError::new(ErrorCode::PayloadTooLarge, detail));
+            return Err(build_file_size_error(max_bytes));
         }
         file.write_all(&chunk).await.map_err(convert_storage_error)?;
     }
@@ -61,8 +62,4 @@ async fn receive_key(mut field: Field) -> ApiResult<Uuid> {
         .map_err(|_| build_error())?
         .map_err(convert_multipart_error)?;
     Ok(Uuid::try_parse_ascii(&bytes).map_err(|_| build_error())?)
-}
-
-pub fn convert_multipart_error(error: MultipartError) -> ApiError {
-    ApiError::new(ErrorCode::MalformedRequest, format!("body must be multipart/form-data: {error}"))
 }

@@ -15,6 +15,7 @@ use self::profile::{TableProfile, build_profile};
 use self::rejected_rows::write_rejected_rows;
 use self::row_reader::{CellError, RowReader};
 use super::models::ImportRowError;
+use super::reading::validate_size;
 use super::records::Record;
 use super::records::references::References;
 use super::settings::Source;
@@ -25,6 +26,10 @@ use crate::state::AppState;
 /// Parsing takes a core, and memory in proportion to the file. The limit keeps several uploads or
 /// previews from delaying other requests.
 pub static PARSING_PERMITS: Semaphore = Semaphore::const_new(2);
+
+/// One cell can list a hundred units, and each takes far more memory than its name.
+const MAX_REFERENCE_COUNT: usize = 4_000_000;
+const MAX_NEW_REFERENCE_COUNT: usize = 100_000;
 
 pub struct Plan<R> {
     /// The records that the department does not have yet, in the order of insertion.
@@ -79,10 +84,13 @@ fn read_table<R: Record>(source: &Source, mut references: References) -> ApiResu
         repeated_row_count: 0,
     };
     if source.list_missing_fields().is_empty() {
+        let mut reference_count = 0;
         for row in source.read_data_rows()? {
             let row = row?;
             let mut reader = RowReader::new(source, &profile, &mut references, &row);
             let record = reader.validate_shape().and_then(|()| R::parse_row(&mut reader));
+            reference_count += record.iter().flat_map(R::list_references).count();
+            validate_reference_counts(reference_count, reader.references)?;
             if reader.errors.is_empty() {
                 parsed.records.extend(record);
             } else {
@@ -105,4 +113,11 @@ fn read_table<R: Record>(source: &Source, mut references: References) -> ApiResu
     };
     let listed_errors = write_rejected_rows(source, &errors_by_row)?;
     Ok(Plan { records: parsed.records, counts, profile, listed_errors })
+}
+
+fn validate_reference_counts(reference_count: usize, references: &References) -> ApiResult<()> {
+    validate_size(reference_count, MAX_REFERENCE_COUNT, "references to units and stations")?;
+    let new_count =
+        references.units.count_new_references() + references.stations.count_new_references();
+    validate_size(new_count, MAX_NEW_REFERENCE_COUNT, "new units and stations")
 }

@@ -2,6 +2,7 @@
 
 mod delimited;
 mod workbook;
+mod workbook_limits;
 
 use std::fmt::Display;
 use std::fs::File;
@@ -9,7 +10,11 @@ use std::io::{BufRead, BufReader, Read};
 
 use super::storage::convert_file_error;
 use super::table::TableWriter;
-use crate::http::{ApiError, ApiResult, FieldError, FieldErrorCode};
+use crate::http::{ApiError, ApiResult, ErrorCode, FieldError, FieldErrorCode};
+
+pub const MAX_FILE_BYTES: usize = 250 * 1024 * 1024;
+/// Each later pass holds whole rows in memory, and a preview holds a hundred.
+const MAX_ROW_BYTES: usize = 1024 * 1024;
 
 const ZIP_SIGNATURE: &[u8] = b"PK\x03\x04";
 const UNSUPPORTED_SIGNATURES: [(&[u8], &str); 3] = [
@@ -37,6 +42,19 @@ pub fn convert_upload(upload: File, mut table: TableWriter) -> ApiResult<u32> {
     }
     table.finish_table()?;
     Ok(unread_sheet_count)
+}
+
+/// `unit` continues the message "file must not exceed 1000".
+pub fn validate_size(size: usize, max_size: usize, unit: impl Display) -> ApiResult<()> {
+    if size > max_size {
+        let detail = format!("file must not exceed {max_size} {unit}");
+        return Err(ApiError::new(ErrorCode::PayloadTooLarge, detail));
+    }
+    Ok(())
+}
+
+fn validate_row_size(byte_count: usize, row_number: u32) -> ApiResult<()> {
+    validate_size(byte_count, MAX_ROW_BYTES, format_args!("bytes in row {row_number}"))
 }
 
 fn build_format_error(cause: impl Display) -> ApiError {

@@ -1,31 +1,28 @@
 use std::fs::File;
-use std::io::{self, BufReader, Read};
+use std::io::BufReader;
 
 use calamine::{DataRef, ExcelDateTime, Reader, SheetType, SheetVisible, Xlsx};
-use zip::ZipArchive;
 
-use super::build_format_error;
-use crate::http::{ApiError, ApiResult, ErrorCode};
+use super::workbook_limits::validate_workbook;
+use super::{MAX_FILE_BYTES, build_format_error, validate_row_size, validate_size};
+use crate::http::ApiResult;
 use crate::imports::table::{TableWriter, validate_column_count};
-
-/// The workbook reader holds the shared strings in memory.
-const MAX_UNCOMPRESSED_BYTES: u64 = 1024 * 1024 * 1024;
 
 /// Copies the first visible sheet that has a value, and returns the number of later such sheets.
 pub fn copy_rows(mut upload: BufReader<File>, table: &mut TableWriter) -> ApiResult<u32> {
-    validate_uncompressed_size(&mut upload)?;
+    validate_workbook(&mut upload)?;
     let mut workbook = Xlsx::new(upload).map_err(build_format_error)?;
     let mut sheets = workbook.sheets_metadata().to_vec();
     sheets.retain(|sheet| {
         sheet.typ == SheetType::WorkSheet && sheet.visible == SheetVisible::Visible
     });
 
-    let mut unread_sheet_count = 0;
+    let (mut unread_sheet_count, mut table_bytes) = (0, 0);
     for sheet in sheets {
         let is_unread = table.row_count() > 0;
         let mut reader =
             workbook.worksheet_cells_reader(&sheet.name).map_err(build_format_error)?;
-        let (mut row_number, mut cells) = (0, Vec::<String>::new());
+        let (mut row_number, mut row_bytes, mut cells) = (0, 0, Vec::<String>::new());
         while let Some(cell) = reader.next_cell().map_err(build_format_error)? {
             let Some(text) = format_cell(cell.get_value()) else { continue };
             if is_unread {
@@ -36,32 +33,24 @@ pub fn copy_rows(mut upload: BufReader<File>, table: &mut TableWriter) -> ApiRes
             if row_index.saturating_add(1) != row_number {
                 table.write_row(row_number, cells.iter().map(String::as_str))?;
                 cells.clear();
-                row_number = row_index.saturating_add(1);
+                (row_number, row_bytes) = (row_index.saturating_add(1), 0);
             }
             let column_index = column_index as usize;
             validate_column_count(column_index + 1)?;
-            cells.resize(cells.len().max(column_index + 1), String::new());
+
+            // The size as CSV, which exceeds the workbook's when cells repeat a shared string.
+            let added_cell_count = (column_index + 1).saturating_sub(cells.len());
+            row_bytes += text.len() + added_cell_count;
+            table_bytes += text.len() + added_cell_count;
+            validate_row_size(row_bytes, row_number)?;
+            validate_size(table_bytes, MAX_FILE_BYTES, "bytes of cell text")?;
+
+            cells.resize(cells.len() + added_cell_count, String::new());
             cells[column_index] = text;
         }
         table.write_row(row_number, cells.iter().map(String::as_str))?;
     }
     Ok(unread_sheet_count)
-}
-
-/// Counts the bytes by decompressing them, because an archive can declare any size.
-fn validate_uncompressed_size(upload: &mut BufReader<File>) -> ApiResult<()> {
-    let mut archive = ZipArchive::new(upload).map_err(build_format_error)?;
-    let mut remaining_bytes = MAX_UNCOMPRESSED_BYTES;
-    for index in 0..archive.len() {
-        let mut entry = archive.by_index(index).map_err(build_format_error)?.take(remaining_bytes);
-        remaining_bytes -= io::copy(&mut entry, &mut io::sink()).map_err(build_format_error)?;
-        if remaining_bytes == 0 {
-            let detail =
-                format!("file must not exceed {MAX_UNCOMPRESSED_BYTES} bytes uncompressed");
-            return Err(ApiError::new(ErrorCode::PayloadTooLarge, detail));
-        }
-    }
-    Ok(())
 }
 
 fn format_cell(value: &DataRef) -> Option<String> {

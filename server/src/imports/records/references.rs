@@ -28,6 +28,7 @@ pub struct Reference {
 pub struct ReferenceIndex {
     table: RecordTable,
     references_by_key: HashMap<String, Arc<Reference>>,
+    stored_count: usize,
 }
 
 pub struct References {
@@ -50,14 +51,18 @@ pub fn normalize_station_name(name: &str) -> String {
 impl ReferenceIndex {
     /// Of several `stored_names` with one key, keeps the last.
     fn new(table: RecordTable, stored_names: Vec<StoredName>) -> Self {
-        let mut index = Self { table, references_by_key: HashMap::new() };
+        let mut index = Self { table, references_by_key: HashMap::new(), stored_count: 0 };
         for StoredName { id, name } in stored_names {
             let key = index.build_key(&name);
             index
                 .references_by_key
                 .insert(key, Arc::new(Reference { table, id, name, is_new: false }));
         }
-        index
+        Self { stored_count: index.references_by_key.len(), ..index }
+    }
+
+    pub fn count_new_references(&self) -> usize {
+        self.references_by_key.len() - self.stored_count
     }
 
     fn build_key(&self, name: &str) -> String {

@@ -71,3 +71,20 @@ async fn percent_encoded_file_name_is_decoded() {
 
     assert_eq!(admin.preview_file("member", ROSTER).await["fileName"], "Call log.csv");
 }
+
+#[tokio::test]
+async fn row_over_1_mib_is_refused_with_its_number() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+
+    let response = admin.post_import("member", ROSTER.to_owned() + &"é".repeat(600_000)).await;
+
+    assert_eq!(response.body["detail"], "file must not exceed 1048576 bytes in row 4");
+}
+
+#[tokio::test]
+async fn empty_lines_do_not_count_toward_the_row_limit() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+    let file = format!("{ROSTER}{}Jo Kim,Captain,", "\n".repeat(1_100_000));
+
+    assert_eq!(admin.preview_file("member", file).await["rowCount"], 3);
+}

@@ -4,6 +4,7 @@ use zip::ZipWriter;
 use zip::write::SimpleFileOptions;
 
 use super::support::*;
+use crate::media::build_jpeg;
 use crate::support::*;
 
 const PACKAGE_RELATIONSHIPS: &str = r#"<Relationships><Relationship Id="rId1"
@@ -26,7 +27,7 @@ const CALL_ROWS: &str = r#"
         <c r="E4" s="2"><v>0.60416666666666663</v></c></row>
     <row r="6"><c r="B6"><v>26002</v></c><c r="C6" t="e"><v>#REF!</v></c></row>"#;
 
-fn build_workbook() -> Vec<u8> {
+fn build_workbook(styles: &str, call_rows: &str) -> Vec<u8> {
     let build_sheet = |rows| format!("<worksheet><sheetData>{rows}</sheetData></worksheet>");
     let relationships = ["lists", "calls", "totals"].map(|id| {
         let kind = "http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet";
@@ -38,14 +39,17 @@ fn build_workbook() -> Vec<u8> {
         ("_rels/.rels", PACKAGE_RELATIONSHIPS),
         ("xl/workbook.xml", WORKBOOK),
         ("xl/_rels/workbook.xml.rels", &relationships),
-        ("xl/styles.xml", STYLES),
+        ("xl/styles.xml", styles),
+        ("xl/sharedStrings.xml", &format!("<sst><si><t>{}</t></si></sst>", "a".repeat(32_000))),
         ("xl/worksheets/lists.xml", &build_sheet(LIST_ROWS)),
-        ("xl/worksheets/calls.xml", &build_sheet(CALL_ROWS)),
+        ("xl/worksheets/calls.xml", &build_sheet(call_rows)),
         ("xl/worksheets/totals.xml", &build_sheet(LIST_ROWS)),
     ] {
         archive.start_file(path, SimpleFileOptions::default()).unwrap();
         archive.write_all(content.as_bytes()).unwrap();
     }
+    archive.start_file("xl/media/image1.jpeg", SimpleFileOptions::default()).unwrap();
+    archive.write_all(&build_jpeg(32, 24)).unwrap();
     archive.finish().unwrap().into_inner()
 }
 
@@ -53,7 +57,7 @@ fn build_workbook() -> Vec<u8> {
 async fn typed_cells_of_the_first_visible_sheet_are_read() {
     let (_app, admin) = TestApp::start_with_admin().await;
 
-    let preview = admin.preview_file("incident", build_workbook()).await;
+    let preview = admin.preview_file("incident", build_workbook(STYLES, CALL_ROWS)).await;
 
     let values = &preview["sampleRecords"][0]["values"];
     assert_eq!([&values["externalNumber"], &values["openedAt"]], ["26001", "2026-03-01T20:30:00Z"]);
@@ -64,7 +68,26 @@ async fn typed_cells_of_the_first_visible_sheet_are_read() {
 async fn further_visible_sheets_are_counted() {
     let (_app, admin) = TestApp::start_with_admin().await;
 
-    let preview = admin.preview_file("incident", build_workbook()).await;
+    let preview = admin.preview_file("incident", build_workbook(STYLES, CALL_ROWS)).await;
 
     assert_eq!(preview["unreadSheetCount"], 1);
+}
+
+#[tokio::test]
+async fn workbook_that_expands_past_a_limit_is_refused_with_that_limit() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+    let text = "a".repeat(600_000);
+    let cases = [
+        (STYLES, r#"<c t="s"><v>0</v></c>"#.repeat(40), "1048576 bytes in row 1"),
+        (STYLES, format!("<c><v>{text}</c>{text}</v></c>"), "1048576 bytes in one cell"),
+        (STYLES, "<element>".repeat(40_000), "262144 bytes of nested element names"),
+        (STYLES, "<sheet/>".repeat(1000), "1000 sheets"),
+        (&format!(r#"<numFmt formatCode="{text}"/>"#), String::new(), "1024 bytes in one style"),
+    ];
+
+    for (styles, rows, limit) in cases {
+        let response = admin.post_import("incident", build_workbook(styles, &rows)).await;
+
+        assert_eq!(response.body["detail"], format!("file must not exceed {limit}"));
+    }
 }

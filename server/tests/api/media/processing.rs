@@ -122,3 +122,11 @@ async fn small_file_that_declares_over_25_megapixels_is_rejected() {
         post_media(&admin, build_form(bytes)).await.assert_field_error("file", "image_too_large");
     }
 }
+
+#[tokio::test]
+async fn image_with_an_edge_over_65535_pixels_is_rejected() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+    let bytes = encode_image(&build_image(65_536, 1), ImageFormat::Png);
+
+    post_media(&admin, build_form(bytes)).await.assert_field_error("file", "image_too_large");
+}

@@ -5,7 +5,7 @@ use std::sync::atomic::{AtomicUsize, Ordering};
 use actix_cors::Cors;
 use actix_web::dev::Server;
 use actix_web::http::header;
-use actix_web::middleware::{DefaultHeaders, from_fn};
+use actix_web::middleware::from_fn;
 use actix_web::web::{self, Data, PathConfig};
 use actix_web::{App, HttpRequest, HttpResponse, HttpServer};
 use anyhow::Context;
@@ -14,6 +14,7 @@ use utoipa_actix_web::AppExt;
 use crate::http::middleware::{
     log_request, reject_during_outage, replay_on_deadlock, run_to_completion,
 };
+use crate::http::security_headers::add_security_headers;
 use crate::http::{ApiError, ApiResult, ErrorCode};
 use crate::routes::configure_routes;
 use crate::state::AppState;
@@ -53,10 +54,10 @@ impl Application {
                 .default_service(web::to(reject_unknown_route))
                 .wrap(from_fn(replay_on_deadlock))
                 .wrap(from_fn(reject_during_outage))
-                .wrap(build_default_headers())
                 .wrap(build_cors(&state.config.cors_allowed_origins))
                 .wrap(from_fn(log_request))
                 .wrap(from_fn(run_to_completion))
+                .wrap(from_fn(add_security_headers))
         })
         .workers(worker_count)
         .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
@@ -79,13 +80,6 @@ fn build_route_error(request: &HttpRequest) -> ApiError {
 
 async fn reject_unknown_route(request: HttpRequest) -> ApiResult<HttpResponse> {
     Err(build_route_error(&request))
-}
-
-fn build_default_headers() -> DefaultHeaders {
-    // `no-store` keeps records out of the phone's HTTP cache, which is not encrypted.
-    DefaultHeaders::new()
-        .add((header::CACHE_CONTROL, "no-store"))
-        .add((header::X_CONTENT_TYPE_OPTIONS, "nosniff"))
 }
 
 fn build_cors(allowed_origins: &[String]) -> Cors {

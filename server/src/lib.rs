@@ -11,6 +11,7 @@ pub mod clock;
 pub mod config;
 pub mod database;
 pub mod jobs;
+pub mod logging;
 pub mod mail;
 pub mod openapi;
 pub mod state;

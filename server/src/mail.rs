@@ -1,3 +1,4 @@
+use std::fmt::{self, Display};
 use std::sync::Arc;
 use std::time::Duration;
 
@@ -94,25 +95,48 @@ impl Mailer {
     }
 
     fn build_message(&self, mail: Mail) -> anyhow::Result<Message> {
+        // A mail client would decode `=?…?=` as an RFC 2047 word, and some mail servers take a
+        // bare carriage return for the end of a line.
+        let subject = mail.subject.replace(char::is_control, " ").replace("=?", "= ?");
+        let body =
+            mail.body.replace(|character: char| character.is_control() && character != '\n', " ");
         Ok(Message::builder()
             .from(self.sender.clone())
             .to(Mailbox::new(None, mail.recipient.parse()?))
-            .subject(mail.subject)
+            .subject(subject)
             .message_id(None)
             .header(ContentType::TEXT_PLAIN)
-            .body(mail.body)?)
+            .body(body)?)
     }
 
     async fn send_message(&self, message: Message) -> anyhow::Result<()> {
-        timeout(SEND_TIMEOUT, self.transport.send(message)).await??;
+        timeout(SEND_TIMEOUT, self.transport.send(message)).await?.map_err(SmtpError)?;
         Ok(())
     }
 }
 
+/// Omits the text of the mail server's reply, which can quote the recipient or a sign-in link.
+#[derive(Debug)]
+struct SmtpError(smtp::Error);
+
+impl Display for SmtpError {
+    fn fmt(&self, formatter: &mut fmt::Formatter<'_>) -> fmt::Result {
+        match self.0.status() {
+            Some(status) => write!(formatter, "the mail server replied with status {status}"),
+            None if self.0.is_response() => {
+                formatter.write_str("the mail server's reply is malformed")
+            }
+            None => self.0.fmt(formatter),
+        }
+    }
+}
+
+impl std::error::Error for SmtpError {}
+
 /// Only a 5xx reply, or a message that the server cannot carry, fails the same way each time.
 fn is_transient(error: &anyhow::Error) -> bool {
-    match error.downcast_ref::<smtp::Error>() {
-        Some(error) => !error.is_permanent() && !error.is_client(),
+    match error.downcast_ref::<SmtpError>() {
+        Some(SmtpError(error)) => !error.is_permanent() && !error.is_client(),
         None => error.is::<Elapsed>(),
     }
 }

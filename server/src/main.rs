@@ -4,15 +4,13 @@ use std::sync::Arc;
 use actix_web::rt::spawn;
 use actix_web::web::Data;
 use clap::{Parser, Subcommand};
-use tracing_subscriber::EnvFilter;
-use tracing_subscriber::filter::LevelFilter;
 use watchdesk_server::application::Application;
 use watchdesk_server::clock::SystemClock;
 use watchdesk_server::config::{Config, read_database_options};
 use watchdesk_server::database::DatabaseMonitor;
 use watchdesk_server::mail::Mailer;
 use watchdesk_server::state::AppState;
-use watchdesk_server::{database, jobs, openapi, reindex_departments};
+use watchdesk_server::{database, jobs, logging, openapi, reindex_departments};
 
 /// Applies pending migrations and serves the Watchdesk API. Settings come from the environment.
 #[derive(Parser)]
@@ -60,8 +58,7 @@ async fn run_reindex() -> anyhow::Result<()> {
 
 async fn run_server() -> anyhow::Result<()> {
     let config = Config::from_variables(&std::env::vars().collect())?;
-    let filter = EnvFilter::builder().with_default_directive(LevelFilter::INFO.into());
-    tracing_subscriber::fmt().json().with_env_filter(filter.from_env_lossy()).init();
+    logging::initialize_logging();
 
     database::apply_migrations(&config.database).await?;
     let mailer = Mailer::new(&config)?;

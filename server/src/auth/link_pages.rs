@@ -46,7 +46,7 @@ fn render_page(state: &AppState, purpose: LinkPurpose) -> ApiResult<HttpResponse
     let page = LinkPage { purpose, server_url: get_server_url(&state.config), nonce: &nonce };
     let policy = format!(
         "default-src 'none'; style-src 'nonce-{nonce}'; script-src 'nonce-{nonce}'; \
-         base-uri 'none'; frame-ancestors 'none'"
+         base-uri 'none'; form-action 'none'; frame-ancestors 'none'"
     );
     Ok(HttpResponse::Ok()
         .insert_header(ContentType::html())

@@ -1,4 +1,5 @@
 use std::fmt::{self, Display};
+use std::panic::Location;
 
 use actix_web::http::{StatusCode, header};
 use actix_web::{HttpResponse, ResponseError};
@@ -7,6 +8,7 @@ use utoipa::ToSchema;
 
 use super::{ErrorCode, FieldErrorCode};
 use crate::database::get_error_number;
+use crate::logging::redact_quoted_text;
 
 pub const PROBLEM_CONTENT_TYPE: &str = "application/problem+json";
 
@@ -94,9 +96,11 @@ impl ApiError {
         Self::new(ErrorCode::ServiceUnavailable, "the database is unavailable; retry the request")
     }
 
-    /// Logs `cause` and hides it from the client.
+    /// Logs `cause`, without the values that it quotes, and hides it from the client.
+    #[track_caller]
     pub fn internal(cause: impl Display) -> Self {
-        tracing::error!(%cause, "internal error");
+        let (cause, location) = (redact_quoted_text(cause), Location::caller());
+        tracing::error!(cause, %location, "internal error");
         Self::new(ErrorCode::InternalError, "the server log has the cause")
     }
 }
@@ -116,6 +120,7 @@ impl From<FieldError> for ApiError {
 }
 
 impl From<sqlx::Error> for ApiError {
+    #[track_caller]
     fn from(error: sqlx::Error) -> Self {
         if !is_transient(&error) {
             return Self::internal(error);

@@ -6,8 +6,8 @@ use askama::Template;
 use crate::http::ApiError;
 
 /// A printable page is self-contained: it runs no script and loads nothing.
-const CONTENT_SECURITY_POLICY: &str =
-    "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
+const CONTENT_SECURITY_POLICY: &str = "default-src 'none'; img-src data:; \
+     style-src 'unsafe-inline'; base-uri 'none'; form-action 'none'; frame-ancestors 'none'";
 
 /// A template, rendered as an HTML response.
 pub struct Html<T>(pub T);

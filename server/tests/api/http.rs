@@ -109,3 +109,57 @@ async fn changed_resource_returns_200() {
 
     assert_eq!(get_if_changed(&admin, "/incidents", &previous).await.status, 200);
 }
+
+#[tokio::test]
+async fn compressed_json_body_is_rejected() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+    let request = admin.build_request(Method::POST, "/activity").header("Content-Encoding", "gzip");
+
+    let response = TestResponse::receive(request.json(&json!({}))).await;
+
+    assert_eq!(response.body["detail"], "body must not have a Content-Encoding");
+}
+
+#[tokio::test]
+async fn successes_errors_and_pages_have_the_security_headers() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+
+    for path in [
+        "/incidents",
+        "/unknown",
+        "/links/magic-link",
+        "/statistics/print?from=2027-01-01&to=2027-01-31",
+    ] {
+        let headers = admin.get(path).await.headers;
+
+        let policy = headers["Content-Security-Policy"].to_str().unwrap();
+        assert!(
+            policy.starts_with("default-src 'none'") && policy.ends_with("frame-ancestors 'none'")
+        );
+        assert_eq!(headers["Cache-Control"], "no-store");
+        assert_eq!(headers["Referrer-Policy"], "no-referrer");
+        assert_eq!(headers["Strict-Transport-Security"], "max-age=31536000");
+        assert_eq!(headers["X-Content-Type-Options"], "nosniff");
+        assert_eq!(headers["X-Frame-Options"], "DENY");
+    }
+}
+
+#[tokio::test]
+async fn plain_http_server_sends_no_strict_transport_security() {
+    let app = TestApp::start_with_variables(&[("PUBLIC_URL", "http://localhost:8080")]).await;
+
+    let response = app.create_anonymous_client().get("/health").await;
+
+    assert!(!response.headers.contains_key("Strict-Transport-Security"));
+}
+
+#[tokio::test]
+async fn oversized_upload_is_refused_before_its_body_is_sent() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+
+    for path in ["/media", "/imports"] {
+        let request = admin.build_request(Method::POST, path).header("Content-Length", u32::MAX);
+
+        TestResponse::receive(request).await.assert_problem(413, "payload_too_large");
+    }
+}

@@ -10,7 +10,9 @@ use super::sessions::{self, issue_tokens, start_session};
 use super::tokens::TokenKind;
 use super::{link_pages, magic_links, queries};
 use crate::http::{ApiError, ApiResult, Created, ErrorCode, Json};
-use crate::rate_limits::{ClientIp, RateLimit, Subject, count_attempt, limit_failures};
+use crate::rate_limits::{
+    ClientIp, RateLimit, Subject, count_attempt, limit_failures, limit_requests,
+};
 use crate::state::AppState;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
@@ -29,7 +31,8 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 /// address answers 409 `email_taken`; its owner can sign in by magic link.
 ///
 /// Past 500 verification mails per IP address in 15 minutes, it succeeds and mails nothing.
-/// `POST /account/email/resend` sends the link later.
+/// `POST /account/email/resend` sends the link later. Past 2,000 attempts it answers 429
+/// `rate_limited`.
 #[utoipa::path(tag = "auth", security(), responses((status = CREATED, body = Session)))]
 #[post("/auth/signup")]
 async fn sign_up(
@@ -38,6 +41,8 @@ async fn sign_up(
     Json(request): Json<SignUpRequest>,
 ) -> ApiResult<Created<Session>> {
     let SignUpRequest { email, password, name } = request;
+    let subject = Subject::Ip(client_ip);
+    limit_requests(&state, RateLimit::SignUps, &[subject]).await?;
     let password_hash = hash_password(password).await?;
     let now = state.clock.now();
 
@@ -45,7 +50,6 @@ async fn sign_up(
     let result = queries::insert_user(&mut transaction, &email, &name, &password_hash, now).await;
     let user_id = queries::require_unique_email(result, &email)?;
     let session = start_session(&mut transaction, &state, user_id, None).await?;
-    let subject = Subject::Ip(client_ip);
     let mail = match count_attempt(&mut transaction, RateLimit::VerificationMails, subject, now)
         .await
     {

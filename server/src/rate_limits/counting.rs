@@ -94,7 +94,7 @@ async fn require_capacity(
         "SELECT expires_at FROM rate_limit_counters
          WHERE key_hash = ? AND attempt_count >= ? AND expires_at > ?",
         limit.hash_key(subject),
-        subject.max_attempts(),
+        limit.get_max_attempts(subject),
         now,
     )
     .fetch_optional(connection)

@@ -9,10 +9,13 @@ const MAX_ATTEMPTS_PER_ACCOUNT: u32 = 10;
 /// A whole station shares one IP address.
 const MAX_ATTEMPTS_PER_IP: u32 = 500;
 const MAX_ATTEMPTS_PER_DEPARTMENT: u32 = 2000;
+/// Everyone whom a department can invite in a day can sign up at once, on one network.
+const MAX_SIGN_UPS_PER_IP: u32 = 2000;
 
 /// What is counted.
 #[derive(Clone, Copy, Debug)]
 pub enum RateLimit {
+    SignUps,
     FailedSignIns,
     IncorrectPasswords,
     MagicLinkRequests,
@@ -39,6 +42,15 @@ impl RateLimit {
         }
     }
 
+    pub(super) fn get_max_attempts(self, subject: Subject) -> u32 {
+        match (self, subject) {
+            (Self::SignUps, _) => MAX_SIGN_UPS_PER_IP,
+            (_, Subject::Email(_) | Subject::User(_)) => MAX_ATTEMPTS_PER_ACCOUNT,
+            (_, Subject::Ip(_)) => MAX_ATTEMPTS_PER_IP,
+            (_, Subject::Department(_)) => MAX_ATTEMPTS_PER_DEPARTMENT,
+        }
+    }
+
     pub(super) fn hash_key(self, subject: Subject) -> Vec<u8> {
         let identifier = match subject {
             Subject::Email(email) => email.to_owned(),
@@ -50,6 +62,7 @@ impl RateLimit {
 
     pub(super) fn build_error(self, subject: Subject, remaining_time: TimeDelta) -> ApiError {
         let attempt_name = match self {
+            Self::SignUps => "sign-ups",
             Self::FailedSignIns => "failed sign-ins",
             Self::IncorrectPasswords => "incorrect passwords",
             Self::MagicLinkRequests => "magic-link requests",
@@ -66,19 +79,9 @@ impl RateLimit {
         let detail = format!(
             "the limit is {} {attempt_name} per {} minutes per {subject_name}; \
              retry in {retry_seconds} seconds",
-            subject.max_attempts(),
+            self.get_max_attempts(subject),
             self.window().num_minutes(),
         );
         ApiError::new(ErrorCode::RateLimited, detail).with_retry_after(retry_seconds)
-    }
-}
-
-impl Subject<'_> {
-    pub(super) fn max_attempts(self) -> u32 {
-        match self {
-            Self::Email(_) | Self::User(_) => MAX_ATTEMPTS_PER_ACCOUNT,
-            Self::Ip(_) => MAX_ATTEMPTS_PER_IP,
-            Self::Department(_) => MAX_ATTEMPTS_PER_DEPARTMENT,
-        }
     }
 }

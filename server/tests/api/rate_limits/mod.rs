@@ -136,6 +136,20 @@ async fn sign_up_past_the_ip_limit_succeeds_without_a_verification_link() {
 }
 
 #[tokio::test]
+async fn ip_address_can_attempt_2000_sign_ups_including_taken_addresses() {
+    let app = TestApp::start().await;
+    let email = app.create_user("Test User").await.email;
+    set_attempt_counts(&app, 1999).await;
+    let body = json!({"email": email, "password": TEST_PASSWORD, "name": "Ann"});
+
+    for (status, code) in [(409, "email_taken"), (429, "rate_limited")] {
+        let response = app.create_anonymous_client().post("/auth/signup", body.clone()).await;
+
+        response.assert_problem(status, code);
+    }
+}
+
+#[tokio::test]
 async fn ip_limit_applies_to_each_client_of_a_trusted_proxy() {
     let app = TestApp::start_with_variables(&[("TRUSTED_PROXIES", "127.0.0.1")]).await;
     send_forwarded_request(&app, "192.0.2.1").await;

@@ -11,7 +11,7 @@ use crate::auth::CurrentUser;
 use crate::auth::links::delete_link_tokens;
 use crate::database::retry_on_deadlock;
 use crate::http::{ApiResult, Json};
-use crate::invites::member_invites::redact_member_invites;
+use crate::invites::member_invites::{redact_member_invites, revoke_non_admin_invites};
 use crate::members::changes::{lock_member, require_remaining_admin};
 use crate::members::models::Member;
 use crate::members::queries::update_member;
@@ -21,8 +21,9 @@ use crate::state::AppState;
 /// Deletes the account with its address, password, phone numbers, locations and sessions. Each
 /// department keeps a deactivated member with the name and rank, so its records keep their author.
 ///
-/// While the user is the last active admin of a department, it answers 409 `last_admin` and
-/// deletes nothing.
+/// While the user is the last active admin of a department in which another active member has an
+/// account, it answers 409 `last_admin` and deletes nothing. A department that is left with no such
+/// member keeps its records, and only its pending invites for an admin stay valid.
 #[utoipa::path(tag = "account", security(("accessToken" = [])), responses((status = NO_CONTENT)))]
 #[post("/account/delete")]
 pub async fn delete_account(
@@ -62,7 +63,12 @@ async fn unlink_member(
     let stored = lock_member(connection, actor.department_id, actor.member_id).await?;
     let edited =
         Member { user_id: None, email: None, phone: None, active: false, ..stored.clone() };
-    require_remaining_admin(connection, &stored, &edited).await?;
+    if queries::has_other_active_user(connection, actor).await? {
+        require_remaining_admin(connection, &stored, &edited).await?;
+    } else {
+        // Whoever joins next must be able to administer the department.
+        revoke_non_admin_invites(connection, actor.department_id, now).await?;
+    }
     redact_member_invites(connection, &stored, now).await?;
     update_member(connection, &edited).await?;
     let activity = edited.build_activity(ActivityAction::AccountDeleted);

@@ -81,3 +81,19 @@ pub async fn list_user_actors(
     .fetch_all(connection)
     .await
 }
+
+/// Returns whether the department has an active member with an account, other than `actor`.
+pub async fn has_other_active_user(
+    connection: &mut MySqlConnection,
+    actor: Actor,
+) -> sqlx::Result<bool> {
+    let row = sqlx::query!(
+        "SELECT id FROM members
+         WHERE department_id = ? AND id <> ? AND active AND user_id IS NOT NULL LIMIT 1",
+        actor.department_id,
+        actor.member_id,
+    )
+    .fetch_optional(connection)
+    .await?;
+    Ok(row.is_some())
+}

@@ -24,6 +24,22 @@ pub async fn revoke_member_invites(
     Ok(())
 }
 
+pub async fn revoke_non_admin_invites(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+    now: DateTime<Utc>,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE invites SET revoked_at = ?
+         WHERE department_id = ? AND role <> 'admin' AND used_at IS NULL AND revoked_at IS NULL",
+        now,
+        department_id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
 /// Gives a pending invite the member's role, so that redeeming it cannot undo a role change.
 pub async fn update_member_invite_role(
     connection: &mut MySqlConnection,

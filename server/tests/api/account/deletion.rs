@@ -1,5 +1,5 @@
 use crate::auth::sign_in;
-use crate::invites::{create_invite, join_department};
+use crate::invites::{create_invite, join_department, redeem_code};
 use crate::members::get_member;
 use crate::support::*;
 
@@ -96,6 +96,7 @@ async fn deletion_requires_the_current_password() {
 async fn deletion_by_a_last_admin_changes_no_membership() {
     let (app, other_admin) = TestApp::start_with_admin().await;
     let admin = app.create_admin().await;
+    app.create_member(&admin, "responder").await;
     let other_membership = join_department(&other_admin, &admin).await;
 
     delete_account(&admin).await.assert_problem(409, "last_admin");
@@ -113,4 +114,33 @@ async fn concurrent_deletions_by_two_admins_leave_one() {
     let mut statuses = [responses.0.status, responses.1.status];
     statuses.sort();
     assert_eq!(statuses, [204, 409]);
+}
+
+#[tokio::test]
+async fn last_admin_can_delete_the_account_when_no_other_active_member_has_one() {
+    let (_app, admin, responder) = start_with_responder().await;
+    let path = format!("/members/{}", responder.member_id);
+    admin.patch(&path, json!({"active": false})).await.expect_success();
+    admin.post("/members", json!({"name": "No Account"})).await.expect_success();
+
+    assert_eq!(delete_account(&admin).await.status, 204);
+}
+
+#[tokio::test]
+async fn deletion_by_the_only_member_keeps_only_the_invites_for_an_admin() {
+    let (app, admin) = TestApp::start_with_admin().await;
+    let mut invites = Vec::new();
+    for (role, expected_status) in [("responder", 404), ("admin", 200)] {
+        invites.push((create_invite(&admin, json!({"role": role})).await, expected_status));
+    }
+
+    delete_account(&admin).await.expect_success();
+
+    let user = app.create_user("Successor").await;
+    for (invite, expected_status) in invites {
+        assert_eq!(
+            redeem_code(&user, invite["code"].as_str().unwrap()).await.status,
+            expected_status
+        );
+    }
 }

@@ -1,8 +1,12 @@
 use std::ops::RangeInclusive;
 
-use chrono::{DateTime, Datelike, NaiveDate, SubsecRound, Utc};
+use chrono::{DateTime, Datelike, NaiveDate, NaiveDateTime, SubsecRound, Utc};
 use derive_more::{Deref, Into};
 use serde::Deserialize;
+use sqlx::encode::IsNull;
+use sqlx::error::BoxDynError;
+use sqlx::mysql::MySqlTypeInfo;
+use sqlx::{Encode, MySql, Type};
 use utoipa::{IntoParams, ToSchema};
 
 use crate::http::{FieldError, FieldErrorCode};
@@ -13,13 +17,12 @@ const MIN_DATE: NaiveDate = NaiveDate::from_ymd_opt(*SUPPORTED_YEARS.start(), 1,
 const MAX_DATE: NaiveDate = NaiveDate::from_ymd_opt(*SUPPORTED_YEARS.end(), 12, 31).unwrap();
 
 /// An RFC 3339 instant in the years 1900 to 2999. It is truncated to microseconds.
-#[derive(Clone, Copy, Debug, Deref, Into, Deserialize, ToSchema, sqlx::Type)]
+#[derive(Clone, Copy, Debug, Deref, Into, Deserialize, ToSchema)]
 #[serde(try_from = "DateTime<Utc>")]
-#[sqlx(transparent)]
 pub struct Timestamp(DateTime<Utc>);
 
 /// A `YYYY-MM-DD` date in the years 1900 to 2999.
-#[derive(Clone, Copy, Debug, Deref, Into, Deserialize, ToSchema, sqlx::Type)]
+#[derive(Clone, Copy, Debug, Deref, Into, Deserialize, ToSchema, Type)]
 #[serde(try_from = "NaiveDate")]
 #[sqlx(transparent)]
 pub struct CalendarDate(NaiveDate);
@@ -40,6 +43,20 @@ impl TryFrom<DateTime<Utc>> for Timestamp {
     fn try_from(instant: DateTime<Utc>) -> Result<Self, String> {
         validate_year(instant.year())?;
         Ok(Self(instant.trunc_subsecs(6)))
+    }
+}
+
+/// Binds as `DATETIME`. MariaDB reads the `TIMESTAMP` of a `DateTime<Utc>` as NULL outside the years
+/// 1970 to 2038.
+impl Type<MySql> for Timestamp {
+    fn type_info() -> MySqlTypeInfo {
+        <NaiveDateTime as Type<MySql>>::type_info()
+    }
+}
+
+impl Encode<'_, MySql> for Timestamp {
+    fn encode_by_ref(&self, buffer: &mut Vec<u8>) -> Result<IsNull, BoxDynError> {
+        <NaiveDateTime as Encode<MySql>>::encode(self.naive_utc(), buffer)
     }
 }
 

@@ -2,6 +2,8 @@
 //! that the request is valid, so every refusal of the same request is due to the caller.
 
 mod callers;
+mod foreign_ids;
+mod id_fields;
 mod table;
 mod variables;
 
@@ -13,7 +15,7 @@ use crate::media::{build_form, build_jpeg};
 use crate::support::*;
 use callers::{Caller, create_callers, get_expected_outcome};
 use table::{Access, Row, format_operation, parse_rows};
-use variables::{MEMBER_CSV, Variables, enable_neris};
+use variables::{MARKER, MEMBER_CSV, Variables, enable_neris};
 
 #[test]
 fn table_has_one_row_per_operation() {
@@ -38,7 +40,7 @@ async fn department_operations_allow_only_the_listed_members() {
     let (app, founder) = TestApp::start_with_admin().await;
     enable_neris(&founder).await;
     let callers = create_callers(&app, &founder).await;
-    let mut variables = Variables::new(&app, &founder, &callers);
+    let mut variables = Variables::new(&app, &founder, &callers, MARKER);
     let rows: Vec<Row> = parse_rows().filter(Row::requires_membership).collect();
     // A list can leak only records that exist, so one of each kind precedes the first request.
     for row in &rows {
@@ -61,7 +63,7 @@ async fn other_operations_do_not_depend_on_membership() {
 
     let mut failures = Vec::new();
     for row in parse_rows().filter(|row| !row.requires_membership()) {
-        let mut variables = Variables::new(&app, &founder, &callers);
+        let mut variables = Variables::new(&app, &founder, &callers, MARKER);
         failures.extend(run_row(&row, &callers, &mut variables).await);
         // A user's write can revoke their session, change their password or delete their account.
         if matches!(row.access, Access::User) && row.method != Method::GET {

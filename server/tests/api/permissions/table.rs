@@ -10,6 +10,7 @@ pub enum Access {
     Members(&'static str),
 }
 
+#[derive(Clone)]
 pub struct Row {
     pub access: Access,
     pub method: Method,

@@ -20,12 +20,19 @@ pub struct Variables<'a> {
     /// The admin who creates the records, and is not a caller.
     founder: &'a Client,
     callers: &'a [(Caller, Client)],
+    /// Text that each created record contains.
+    marker: &'a str,
     cache: HashMap<String, String>,
 }
 
 impl<'a> Variables<'a> {
-    pub fn new(app: &'a TestApp, founder: &'a Client, callers: &'a [(Caller, Client)]) -> Self {
-        Self { app, founder, callers, cache: HashMap::new() }
+    pub fn new(
+        app: &'a TestApp,
+        founder: &'a Client,
+        callers: &'a [(Caller, Client)],
+        marker: &'a str,
+    ) -> Self {
+        Self { app, founder, callers, marker, cache: HashMap::new() }
     }
 
     /// Makes later requests use new records, because a write may have changed the current ones.
@@ -52,12 +59,29 @@ impl<'a> Variables<'a> {
         text
     }
 
-    async fn get_value(&mut self, name: &str) -> String {
+    pub async fn get_value(&mut self, name: &str) -> String {
         if !self.cache.contains_key(name) {
             let value = Box::pin(self.create_value(name)).await;
             self.cache.insert(name.to_owned(), value);
         }
         self.cache[name].clone()
+    }
+
+    /// Makes the cached records refer to each other, so that each filter by id matches some.
+    pub async fn link_records(&mut self) {
+        let body = json!({"stationId": self.get_value("station").await});
+        for path in [
+            "/members/$member",
+            "/incidents/$incident",
+            "/apparatus/$apparatus",
+            "/occupancies/$occupancy",
+        ] {
+            let path = self.expand_template(path, self.founder).await;
+            self.founder.patch(&path, body.clone()).await.expect_success();
+        }
+        let path =
+            self.expand_template("/incidents/$incident/apparatus/$apparatus", self.founder).await;
+        self.founder.put(&path, json!({})).await.expect_success();
     }
 
     fn get_owner(&self) -> &'a Client {
@@ -72,6 +96,7 @@ impl<'a> Variables<'a> {
             "department" => founder.department_id.clone(),
             "founder" => founder.member_id.clone(),
             "member" => owner.member_id.clone(),
+            "unused_name" => Uuid::now_v7().to_string(),
             "unused_email" => format!("{}@example.org", Uuid::now_v7()),
             "magic_token" => create_magic_token(app, &self.get_value("unused_email").await).await,
             "refresh_token" => {
@@ -86,6 +111,11 @@ impl<'a> Variables<'a> {
             "draft_report" => self.create_report(&[]).await,
             "submitted_report" => self.create_report(&["submit"]).await,
             "approved_report" => self.create_report(&["submit", "approve"]).await,
+            "image" => upload_image(founder).await,
+            "status_change" => {
+                let incident_id = self.get_value("incident").await;
+                get_id(&owner.set_status(&incident_id, "on_scene").await["timeline"][0])
+            }
             "report_photo" => {
                 let path = format!("/reports/{}", self.create_report(&[]).await);
                 let body = json!({"version": 2, "photoKeys": [upload_image(owner).await]});
@@ -106,7 +136,7 @@ impl<'a> Variables<'a> {
     }
 
     async fn create_record(&mut self, name: &str) -> String {
-        let (path, body) = build_creation_request(name);
+        let (path, body) = build_creation_request(name, self.marker);
         let path = self.expand_template(path, self.founder).await;
         let body = self.expand_template(&body.to_string(), self.founder).await;
         read_text(self.founder.post(&path, body.parse().unwrap()).await, "/id")
@@ -138,7 +168,7 @@ impl<'a> Variables<'a> {
         let id = read_text(self.get_owner().post("/reports", body).await, "/id");
         let content = json!({
             "version": 1,
-            "narrative": format!("{MARKER} narrative of the incident"),
+            "narrative": format!("{} narrative of the incident", self.marker),
             "apparatusIds": [self.get_value("apparatus").await],
             "neris": {
                 "incidentTypes": ["NOEMERG||CANCELLED"],
@@ -158,11 +188,12 @@ impl<'a> Variables<'a> {
 }
 
 /// Returns the path and the body of the request that creates the record `name`.
-fn build_creation_request(name: &str) -> (&'static str, Value) {
-    let (date, unique_name) = ("2027-01-04", format!("{MARKER} {}", Uuid::now_v7()));
+fn build_creation_request(name: &str, marker: &str) -> (&'static str, Value) {
+    let (date, unique_name) = ("2027-01-04", format!("{marker} {}", Uuid::now_v7()));
     match name {
         "station" => ("/stations", json!({"name": unique_name})),
-        "unlinked_member" => ("/members", json!({"name": MARKER})),
+        "note" => ("/activity", json!({"note": marker})),
+        "unlinked_member" => ("/members", json!({"name": marker})),
         "invite" => (
             "/invites",
             json!({"email": "ann@example.org", "role": "responder", "memberId": "$unlinked_member"}),
@@ -171,35 +202,35 @@ fn build_creation_request(name: &str) -> (&'static str, Value) {
             "/incidents",
             json!({
                 "type": "service",
-                "address": format!("418 {MARKER} Street"),
+                "address": format!("418 {marker} Street"),
                 "openedAt": "2027-01-05T20:00:00Z",
             }),
         ),
         "apparatus" => ("/apparatus", json!({"unitNumber": unique_name, "kind": "Engine"})),
-        "item" => ("/apparatus/$apparatus/equipment", json!({"name": MARKER})),
+        "item" => ("/apparatus/$apparatus/equipment", json!({"name": marker})),
         "check" => (
             "/apparatus/$apparatus/checks",
             json!({"items": [{"itemId": "$item", "result": "missing"}]}),
         ),
         "maintenance" => {
-            ("/apparatus/$apparatus/maintenance", json!({"date": date, "description": MARKER}))
+            ("/apparatus/$apparatus/maintenance", json!({"date": date, "description": marker}))
         }
         "training_session" => (
             "/training",
             json!({
-                "topic": MARKER,
+                "topic": marker,
                 "date": date,
                 "hours": 2,
-                "instructor": MARKER,
+                "instructor": marker,
                 "attendeeIds": ["$member"],
             }),
         ),
         "certification" => (
             "/certifications",
-            json!({"memberId": "$member", "name": MARKER, "issuer": MARKER, "issuedOn": date}),
+            json!({"memberId": "$member", "name": marker, "issuer": marker, "issuedOn": date}),
         ),
-        "occupancy" => ("/occupancies", json!({"name": MARKER, "address": "7 Oak Street"})),
-        "pre_plan" => ("/pre-plans", json!({"occupancyId": "$occupancy", "hazards": MARKER})),
+        "occupancy" => ("/occupancies", json!({"name": marker, "address": "7 Oak Street"})),
+        "pre_plan" => ("/pre-plans", json!({"occupancyId": "$occupancy", "hazards": marker})),
         "inspection" => (
             "/inspections",
             json!({
@@ -207,7 +238,7 @@ fn build_creation_request(name: &str) -> (&'static str, Value) {
                 "inspectorId": "$member",
                 "date": date,
                 "result": "fail",
-                "violations": MARKER,
+                "violations": marker,
                 "followUpDate": date,
             }),
         ),

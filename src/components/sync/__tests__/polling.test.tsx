@@ -1,0 +1,139 @@
+import { createMember } from '@dev/api-users';
+import { openIncident, setStatus } from '@test/records';
+import { advanceTime, createTestDepartment, renderApp, restartApp } from '@test/render-app';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { closeIncident } from '@/api/incidents';
+import { POLL_INTERVAL_MS } from '@/hooks/common/use-polling';
+import { MINUTE_MS } from '@/lib/instants';
+
+const LIVE_ADDRESS = '418 Alder Street';
+const CLOSED_ADDRESS = '72 Orchard Lane';
+const IN_PROGRESS_REQUEST = '/incidents?status=open,active';
+
+async function createClosedIncident(admin, address: string) {
+  await closeIncident(admin.client, (await openIncident(admin, { address })).id, false);
+}
+
+async function createSignedInPhone() {
+  const context = await createTestDepartment();
+  await createClosedIncident(context.admin, CLOSED_ADDRESS);
+  const incident = await openIncident(context.admin, { address: LIVE_ADDRESS });
+  const responder = await createMember(context.admin, 'responder');
+  await context.phone.signIn(context.admin);
+  return { ...context, incident, responder };
+}
+
+/** Returns a list that collects each later request. With `isAnswered` false, none gets a response. */
+function recordRequests(server, { isAnswered = true } = {}) {
+  const requests: string[] = [];
+  server.interceptor = ({ url, params }, forwardRequest) => {
+    requests.push(params?.status ? `${url}?status=${params.status}` : url);
+    return isAnswered ? forwardRequest() : new Promise(() => {});
+  };
+  return requests;
+}
+
+async function runPolls(durationMs: number) {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 500) await advanceTime(500);
+}
+
+test('a launch sends three requests before the incidents in progress arrive', async () => {
+  const { phone, server } = await createSignedInPhone();
+  await advanceTime(MINUTE_MS);
+  const requests = recordRequests(server, { isAnswered: false });
+
+  await renderApp(phone);
+
+  expect(requests.sort()).toEqual(['/account', IN_PROGRESS_REQUEST, '/memberships']);
+});
+
+test('Home shows its cached incidents before any response', async () => {
+  const { phone, server } = await createSignedInPhone();
+  await renderApp(phone);
+  await screen.findByText(CLOSED_ADDRESS);
+  recordRequests(server, { isAnswered: false });
+
+  await restartApp(phone);
+
+  expect(screen.getByRole('button', { name: 'Responding' })).toBeVisible();
+  expect(screen.getByText(CLOSED_ADDRESS)).toBeVisible();
+});
+
+test('Home polls only the incidents in progress more than once a minute', async () => {
+  const { phone, server } = await createSignedInPhone();
+  await renderApp(phone);
+  await runPolls(POLL_INTERVAL_MS / 2);
+  const requests = recordRequests(server);
+
+  await runPolls(MINUTE_MS);
+
+  expect(requests.sort()).toEqual([
+    '/incidents',
+    '/incidents/calendar',
+    ...Array(6).fill(IN_PROGRESS_REQUEST),
+    '/memberships',
+    '/reports/counts',
+  ]);
+});
+
+test("another member's status reaches the live card, calendar and agenda in one request", async () => {
+  const { phone, server, responder, incident } = await createSignedInPhone();
+  await renderApp(phone);
+  await screen.findByText(CLOSED_ADDRESS);
+  await setStatus(responder, incident.id, 'responding');
+  const requests = recordRequests(server);
+
+  await runPolls(POLL_INTERVAL_MS);
+
+  expect(screen.getAllByText('Active')).toHaveLength(3);
+  expect(requests).toEqual([IN_PROGRESS_REQUEST]);
+});
+
+test('an incident that closes shows as Closed after the next poll', async () => {
+  const { phone, admin, incident } = await createSignedInPhone();
+  await renderApp(phone);
+  await screen.findByText(CLOSED_ADDRESS);
+  await closeIncident(admin.client, incident.id, false);
+
+  await runPolls(POLL_INTERVAL_MS);
+
+  expect(screen.getByRole('button', { name: new RegExp(LIVE_ADDRESS) })).toHaveTextContent(
+    /Closed/,
+  );
+});
+
+test('the agenda reloads when Home regains focus', async () => {
+  const { phone, admin } = await createSignedInPhone();
+  await renderApp(phone);
+  act(() => router.push('/members'));
+  await runPolls(POLL_INTERVAL_MS);
+  await createClosedIncident(admin, '9 Mill Road');
+
+  act(() => router.back());
+
+  expect(await screen.findByText('9 Mill Road')).toBeVisible();
+});
+
+test.each([
+  ['/', CLOSED_ADDRESS],
+  ['/members', 'Test responder'],
+  ['/activity', 'Test Admin'],
+])('unchanged polls of %s do not render the row of %s again', async (route, text) => {
+  const { phone, server } = await createSignedInPhone();
+  await renderApp(phone, route);
+  await runPolls(POLL_INTERVAL_MS / 2);
+  // Each render of an element gives it a new props object.
+  const getRowProps = () => screen.getAllByText(text)[0].props;
+  const initialProps = getRowProps();
+  server.interceptor = jest.fn(async (_request, forwardRequest) => {
+    await new Promise((resolve) => setTimeout(resolve, 1000));
+    return forwardRequest();
+  });
+
+  await runPolls(MINUTE_MS + POLL_INTERVAL_MS);
+
+  expect(server.interceptor).toHaveBeenCalled();
+  expect(getRowProps()).toBe(initialProps);
+});

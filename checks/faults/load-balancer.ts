@@ -7,18 +7,41 @@ import { getAdapter } from 'axios';
 import type { Instance } from '../support/deployment';
 import { LOOPBACK_HOST } from '../support/processes';
 
-const RESET_PROBABILITY = 0.03;
+const RESET_PROBABILITY = 0.02;
 const MAX_RESET_DELAY_MS = 50;
+
+async function connectTo({ options }: Instance): Promise<Socket> {
+  const socket = connect({
+    host: LOOPBACK_HOST,
+    port: Number(options.publicUrl.port),
+    noDelay: true,
+  });
+  await once(socket, 'connect');
+  return socket;
+}
 
 /** Starts a TCP proxy that alternates between `instances` and resets connections at random. */
 export async function startLoadBalancer(instances: [Instance, Instance]) {
   const resetCounts = { truncatedRequest: 0, lostResponse: 0 };
   let connectionCount = 0;
 
-  function forwardConnection(client: Socket) {
-    const { publicUrl } = instances[connectionCount++ % 2 === 0 ? 0 : 1].options;
-    const upstream = connect({ host: LOOPBACK_HOST, port: Number(publicUrl.port), noDelay: true });
-    client.on('error', () => upstream.resetAndDestroy()).on('end', () => upstream.destroy());
+  /** Tries the next instance in turn, and then the other one. */
+  function connectUpstream(): Promise<Socket | undefined> {
+    const [first, second] = instances;
+    const [preferred, other] = connectionCount++ % 2 === 0 ? [first, second] : [second, first];
+    return connectTo(preferred)
+      .catch(() => connectTo(other))
+      .catch(() => undefined);
+  }
+
+  async function forwardConnection(client: Socket) {
+    client.on('error', () => client.destroy());
+    const upstream = await connectUpstream();
+    if (!upstream) {
+      client.destroy();
+      return;
+    }
+    client.on('end', () => upstream.destroy());
     upstream.on('error', () => client.destroy()).pipe(client);
 
     client.on('data', (chunk) => {

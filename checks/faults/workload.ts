@@ -13,6 +13,8 @@ import { Writer } from './writer';
 
 export const CLIENTS_PER_GROUP = 5;
 
+type Group = Record<'dispatcher' | 'author' | 'driver' | 'inspector' | 'lastResponder', Writer>;
+
 interface WorkloadOptions {
   groupCount: number;
   hasPhotos?: boolean;
@@ -47,7 +49,7 @@ export async function createWorkload(
     return new Writer(createClient(user), user.member.id, ledger);
   }
 
-  const createGroup = async () => ({
+  const createGroup = async (): Promise<Group> => ({
     dispatcher: await createWriter('dispatcher'),
     author: await createWriter('responder'),
     driver: await createWriter('responder'),
@@ -55,7 +57,7 @@ export async function createWorkload(
     lastResponder: await createWriter('responder'),
   });
 
-  async function runIncident(group: Awaited<ReturnType<typeof createGroup>>) {
+  async function runIncident(group: Group) {
     const { dispatcher, author, driver, inspector, lastResponder } = group;
     const id = await dispatcher.openIncident();
     await Promise.all(
@@ -75,7 +77,8 @@ export async function createWorkload(
     ]);
   }
 
-  const groups = await Promise.all(Array.from({ length: groupCount }, createGroup));
+  const groups: Group[] = [];
+  while (groups.length < groupCount) groups.push(await createGroup());
 
   async function runUntil(isFinished: () => boolean) {
     await Promise.all(

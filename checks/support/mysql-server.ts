@@ -27,7 +27,7 @@ function findBinary(): string {
   return binaryPath;
 }
 
-/** Creates a server in `directory` with MySQL's default settings, so every commit is durable. */
+/** Creates a server in `directory` with the log settings of docs/deployment.md: durable commits. */
 export async function startMySqlServer(directory: string): Promise<MySqlServer> {
   const binaryPath = findBinary();
   const url = new URL(`mysql://root@${LOOPBACK_HOST}:${await findFreePort()}/`);
@@ -41,6 +41,8 @@ export async function startMySqlServer(directory: string): Promise<MySqlServer> 
     `--bind-address=${url.hostname}`,
     `--port=${url.port}`,
     '--mysqlx=OFF',
+    '--skip-log-bin',
+    '--innodb-log-writer-threads=OFF',
   ];
 
   async function startProcess() {

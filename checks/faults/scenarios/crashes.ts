@@ -4,7 +4,10 @@ import assert from 'node:assert/strict';
 import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import type { Readable } from 'node:stream';
+import { text } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
+
+import { type AxiosAdapter, getAdapter } from 'axios';
 
 import type { ApiClient } from '@/api/client';
 import { downloadArchive, downloadList } from '@/api/exports';
@@ -101,12 +104,19 @@ async function injectKills(mysql: MySqlServer, instances: [Instance, Instance], 
   return kills;
 }
 
+/** Reads the body of an error, which the client has to parse. */
+const streamingAdapter: AxiosAdapter = async (config) => {
+  const response = await getAdapter('http')(config);
+  return response.status === 200 ? response : { ...response, data: await text(response.data) };
+};
+
 /** Returns the number of exports whose connection it closed before their end. */
 async function abortExportsUntil(isFinished: () => boolean, client: ApiClient): Promise<number> {
   let abortedCount = 0;
   for (let index = 0; !isFinished(); index++) {
     const controller = new AbortController();
-    const overrides = { responseType: 'stream', signal: controller.signal } as const;
+    const { signal } = controller;
+    const overrides = { responseType: 'stream', adapter: streamingAdapter, signal } as const;
     const body = (await (index % 2 === 0
       ? downloadArchive(client, overrides)
       : downloadList(client, { list: 'activity' }, overrides))) as Readable;

@@ -41,3 +41,15 @@ async fn deadlocked_upload_succeeds() {
 
     assert_eq!(get_media_status(&admin, &key).await, 200);
 }
+
+#[tokio::test]
+async fn deadlocked_import_completes() {
+    let (app, admin) = TestApp::start_with_admin().await;
+    let content = "Run #,Alarm Time,Address\n1,2026-03-01 10:00,1 Elm St\n";
+    let preview = admin.preview_file("incident", content).await;
+
+    let request = admin.run_import_action(&preview, "commit");
+    let import = run_with_deadlock(&app, "imports", request).await;
+
+    assert_eq!(import["createdCount"], 1);
+}

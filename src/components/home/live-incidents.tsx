@@ -34,7 +34,6 @@ export function LiveIncidents({ incidents }: { incidents: Incident[] }) {
   return (
     <ContentColumn className="gap-3 py-3">
       <View className="flex-row flex-wrap gap-3">
-        {' '}
         {(isExpanded ? incidents : incidents.slice(0, COLLAPSED_CARD_COUNT)).map((incident) => (
           <View key={incident.id} className="shrink grow basis-80 gap-3">
             <LiveIncidentCard
@@ -45,7 +44,7 @@ export function LiveIncidents({ incidents }: { incidents: Incident[] }) {
             <LocationSharingStatus incident={incident} />
           </View>
         ))}
-      </View>{' '}
+      </View>
       {incidents.length > COLLAPSED_CARD_COUNT && (
         <Button
           variant="outline"

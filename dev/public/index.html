@@ -23,6 +23,10 @@
       textarea {
         outline: none;
       }
+      /* On a phone, a multiline field grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

@@ -74,7 +74,9 @@ export function PagedList<Item extends { id: string }>({
       )}
       ListHeaderComponent={<View className="pb-3">{header}</View>}
       ListEmptyComponent={
-        <ContentColumn>{items ? emptyState : <QueryFallback query={query} />}</ContentColumn>
+        <ContentColumn className="grow">
+          {items ? emptyState : <QueryFallback query={query} />}
+        </ContentColumn>
       }
       ListFooterComponent={<ContentColumn>{renderFooter()}</ContentColumn>}
       onEndReached={loadNextPage}
@@ -84,6 +86,7 @@ export function PagedList<Item extends { id: string }>({
       // The default keeps the scroll offset on the old first row, which hides a new one above it.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
+        flexGrow: 1,
         paddingBottom: Math.max(insets.bottom, keyboardHeight) + FAB_CLEARANCE,
       }}
     />

@@ -51,7 +51,7 @@ function PinLabel({ name, detail }: { name: string; detail?: string }) {
   );
 }
 
-function ResponderPin({ location }: { location: LiveLocation }) {
+function ResponderPin({ location, hasLabel }: { location: LiveLocation; hasLabel: boolean }) {
   const { memberName, isStale, isApproximate } = location;
   const age = formatDuration(location.ageMs);
   const fillClass = isStale ? 'bg-neutral-fill' : 'bg-warning-fill';
@@ -83,17 +83,17 @@ function ResponderPin({ location }: { location: LiveLocation }) {
           </Text>
         </View>
       </View>
-      <PinLabel name={abbreviateName(memberName)} detail={age} />
+      {hasLabel && <PinLabel name={abbreviateName(memberName)} detail={age} />}
     </View>
   );
 }
 
-export function buildResponderMarker(location: LiveLocation): MapMarker {
+export function buildResponderMarker(location: LiveLocation, { hasLabel = true } = {}): MapMarker {
   return {
     id: location.memberId,
     coordinates: location,
-    anchorY: LABELED_ANCHOR_Y,
-    element: <ResponderPin location={location} />,
+    anchorY: hasLabel ? LABELED_ANCHOR_Y : 0.5,
+    element: <ResponderPin location={location} hasLabel={hasLabel} />,
   };
 }
 

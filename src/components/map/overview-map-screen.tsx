@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { Incident } from '@/api/schema';
 import { EmptyState } from '@/components/common/empty-state';
 import { ListRow } from '@/components/common/list-row';
+import { useIsNarrowLayout } from '@/components/common/use-narrow-layout';
 import { IncidentStatusBadge } from '@/components/incidents/badges';
 import { INCIDENT_TYPE_ICONS } from '@/components/incidents/icons';
 import { Button } from '@/components/ui/button';
@@ -29,6 +30,8 @@ export function OverviewMapScreen() {
   const { data, error } = useIncidentsInProgress();
   const { locations, refetchWithIncidents: refetch } = useLiveLocations();
   const canDispatch = usePermission('dispatch_incidents');
+  // On a small map, the responders' labels would cover those of the incidents.
+  const hasLabel = !useIsNarrowLayout();
 
   const incidents = data ?? [];
   const incidentIds = new Set(incidents.map(({ id }) => id));
@@ -41,7 +44,7 @@ export function OverviewMapScreen() {
   );
   const responderMarkers = locations
     .filter((location) => locationsByMember.get(location.memberId) === location)
-    .map(buildResponderMarker);
+    .map((location) => buildResponderMarker(location, { hasLabel }));
   const incidentMarkers = incidents.flatMap((incident) =>
     buildIncidentMarkers(incident, () => openDispatchMap(incident)),
   );

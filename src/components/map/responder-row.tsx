@@ -43,15 +43,14 @@ export function ResponderRow({ responder, onPress }: ResponderRowProps) {
           tone={location?.isStale ? 'neutral' : RESPONDER_STATE_TONES[state]}
         />
       }
-      status={
-        location ? (
+      trailing={
+        location && (
           <Text variant="secondary" maxFontSizeMultiplier={1.4}>
             {t('common.timeAgo', { duration: formatDuration(location.ageMs) })}
           </Text>
-        ) : (
-          <ResponderStateBadge state={state} />
         )
       }
+      status={!location && <ResponderStateBadge state={state} />}
       onPress={onPress}
     >
       {location?.isApproximate && <Text variant="caption">{t('map.approximate')}</Text>}

@@ -87,7 +87,7 @@ function ConflictActions({ code, incidentId, authorName }: FooterProps & { code:
   const reload = useMutation({
     mutationFn: () => reloadReport(department, incidentId),
     onMutate: Keyboard.dismiss,
-    // The toast of the rejection would cover the member's own version.
+    // The toast of the rejection asks for the reload that has just happened.
     onSuccess: hideToast,
     onError: (error) => showToast(describeError(error), 'danger'),
   });

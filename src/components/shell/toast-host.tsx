@@ -1,6 +1,6 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -40,14 +40,13 @@ export function ToastHost() {
     >
       <View
         role="status"
-        className={cn(
-          'max-w-full flex-row items-center gap-2 rounded-xl px-4 py-3',
-          TONE_CLASSES[toast.tone].fill,
-        )}
+        className="max-w-full flex-row items-center gap-3 rounded-xl bg-foreground py-3 pl-3 pr-4"
         style={FLOATING_SHADOW}
       >
-        <Icon as={toast.tone === 'success' ? CircleCheck : CircleAlert} color="on-fill" />
-        <Text variant="label" className="shrink text-on-fill">
+        <View className={cn('rounded-full p-1', TONE_CLASSES[toast.tone].fill)}>
+          <Icon as={toast.tone === 'success' ? Check : TriangleAlert} color="on-fill" size={16} />
+        </View>
+        <Text variant="label" className="shrink text-surface">
           {toast.message}
         </Text>
       </View>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '@/hooks/common/use-back-handler';
 import { useContextBridge } from '@/hooks/common/use-context-bridge';
+import { hideToast } from '@/stores/toasts';
 
 import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './sheet-parts';
 import { Text } from './text';
@@ -39,7 +40,9 @@ function OpenSheet({ title, headerAction, isTall = false, onClose, children }: S
   useBackHandler(true, onClose);
   useLayoutEffect(() => {
     const modal = modalRef.current;
+    // Either would cover the sheet.
     Keyboard.dismiss();
+    hideToast();
     modal?.present();
     // A modal that unmounts before its opening animation has started stays in its portal,
     // unless it was dismissed before the portal's own cleanup.

@@ -7,6 +7,8 @@ import type { DemoDepartment } from './department';
 import { INCIDENT_SCENARIOS, type IncidentScenario } from './incident-scenarios';
 
 const SCENARIO_REPEAT_COUNT = 6;
+/** Enough incidents for a report in every stage. */
+const MIN_SCENARIO_REPEAT_COUNT = 2;
 const AVERAGE_INTERVAL_HOURS = 17;
 
 /** No incident of `seedIncidents` is older than this. */
@@ -31,8 +33,11 @@ function recordStatus(
   return changeStatus(user.client, incident.id, { state, ageMs });
 }
 
-async function seedClosedIncidents({ dispatcher, responder, otherResponders }: DemoDepartment) {
-  const scenarios = Array.from({ length: SCENARIO_REPEAT_COUNT }, () => INCIDENT_SCENARIOS).flat();
+async function seedClosedIncidents(
+  { dispatcher, responder, otherResponders }: DemoDepartment,
+  repeatCount: number,
+) {
+  const scenarios = Array.from({ length: repeatCount }, () => INCIDENT_SCENARIOS).flat();
   const closed: DemoIncidents['closed'] = [];
 
   // Remainders of `index` vary the times and the responders, the same way on every run.
@@ -86,9 +91,13 @@ async function seedIncidentsInProgress({ dispatcher, otherResponders }: DemoDepa
   return [ems, fire];
 }
 
-export async function seedIncidents(department: DemoDepartment): Promise<DemoIncidents> {
+export async function seedIncidents(
+  department: DemoDepartment,
+  hasHistory: boolean,
+): Promise<DemoIncidents> {
+  const repeatCount = hasHistory ? SCENARIO_REPEAT_COUNT : MIN_SCENARIO_REPEAT_COUNT;
   return {
-    closed: await seedClosedIncidents(department),
+    closed: await seedClosedIncidents(department, repeatCount),
     inProgress: await seedIncidentsInProgress(department),
   };
 }

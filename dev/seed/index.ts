@@ -16,8 +16,14 @@ import { seedReports } from './reports';
 import { seedIncidentHistory } from './statistics';
 import { seedTraining } from './training';
 
-/** Does nothing when the demo admin already has an account. */
-export async function seedDemoDepartment(serverUrl: string): Promise<void> {
+/**
+ * Does nothing when the demo admin already has an account. Without `hasHistory` it creates only
+ * the incidents of the last ten days, which is much faster.
+ */
+export async function seedDemoDepartment(
+  serverUrl: string,
+  { hasHistory = true } = {},
+): Promise<void> {
   const department = await seedDepartment({ serverUrl, httpAdapter: getAdapter('http') }).catch(
     (error: unknown) => {
       if (!hasErrorCode(error, 'email_taken')) throw error;
@@ -30,8 +36,8 @@ export async function seedDemoDepartment(serverUrl: string): Promise<void> {
   await seedOccupancies(department);
   const fleet = await seedFleet(department);
   // Incident numbers follow creation order, so the history precedes the recent incidents.
-  await seedIncidentHistory(department, fleet);
-  const incidents = await seedIncidents(department);
+  if (hasHistory) await seedIncidentHistory(department, fleet);
+  const incidents = await seedIncidents(department, hasHistory);
   await seedAssignments(department, fleet, incidents);
   await seedReports(department, incidents);
   await seedPings(department, incidents);

@@ -15,8 +15,9 @@ import {
 } from './harness/accessibility';
 import { listScenes } from './harness/catalog';
 import { test } from './harness/fixtures';
-import { openScene, waitForStableDom } from './harness/open-scene';
+import { openScene } from './harness/open-scene';
 import type { Scene } from './harness/scene';
+import { waitForStableDom } from './harness/stable-dom';
 import { fitViewport, measureHiddenHeight, scrollToEdge, VIEWPORTS } from './harness/viewport';
 
 const OUTPUT_DIRECTORY = 'screenshots';

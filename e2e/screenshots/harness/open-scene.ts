@@ -3,22 +3,12 @@ import { expect, type Page } from '@playwright/test';
 import { getLogin } from './logins';
 import { interceptRequests } from './network';
 import type { Scene } from './scene';
+import { waitForStableDom } from './stable-dom';
 import { buildStoredValues } from './stored-values';
 
-const STABLE_FRAME_COUNT = 4;
+const IDLE_FRAME_COUNT = 12;
 
-/** Resolves once the DOM has not changed for `frameCount` frames. */
-export function waitForStableDom(page: Page, frameCount = STABLE_FRAME_COUNT) {
-  return page.evaluate(async (requiredCount) => {
-    let stableCount = 0;
-    const observer = new MutationObserver(() => (stableCount = 0));
-    observer.observe(document, { subtree: true, childList: true, attributes: true });
-    while (stableCount++ < requiredCount) await new Promise(requestAnimationFrame);
-    observer.disconnect();
-  }, frameCount);
-}
-
-export async function buildScenePath({ route, getParams }: Scene): Promise<string> {
+async function buildScenePath({ route, getParams }: Scene): Promise<string> {
   const params = (await getParams?.((await getLogin('admin')).client)) ?? {};
   const query = new URLSearchParams();
   let path = route;
@@ -51,20 +41,34 @@ export async function openScene(page: Page, scene: Scene) {
   const countActiveRequests = await interceptRequests(page, scene);
 
   async function waitUntilIdle() {
-    do await waitForStableDom(page, 3 * STABLE_FRAME_COUNT);
+    do await waitForStableDom(page, IDLE_FRAME_COUNT);
     while (countActiveRequests() > 0);
   }
 
-  await scene.prepare?.(page);
-  const path = await buildScenePath(scene);
-  await page.goto(path);
-  await page.getByRole('heading').first().waitFor();
-  await waitUntilIdle();
-  expect(new URL(page.url()).pathname, 'the route must not redirect').toBe(path.split('?')[0]);
+  async function waitForScreen(path: string) {
+    await page.getByRole('heading').first().waitFor();
+    await waitUntilIdle();
+    expect(new URL(page.url()).pathname, 'the route must not redirect').toBe(path.split('?')[0]);
+  }
 
+  await scene.prepare?.(page);
+  const scenePath = await buildScenePath(scene);
+  await page.goto(scenePath);
+  await waitForScreen(scenePath);
   if (scene.act) {
     await scene.act(page);
     await waitUntilIdle();
   }
-  return { waitUntilIdle };
+
+  return {
+    /** Moves the running app to the route of `next`, which costs far less than a restart. */
+    async navigateToRoute(next: Scene) {
+      const nextPath = await buildScenePath(next);
+      await page.evaluate((path) => {
+        history.pushState(null, '', path);
+        dispatchEvent(new PopStateEvent('popstate'));
+      }, nextPath);
+      await waitForScreen(nextPath);
+    },
+  };
 }

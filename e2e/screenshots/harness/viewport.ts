@@ -1,8 +1,8 @@
 import type { Page, ViewportSize } from '@playwright/test';
 
-import { waitForStableDom } from './open-scene';
+import { waitForStableDom } from './stable-dom';
 
-const DEFAULT_MAX_HEIGHT = 2400;
+const DEFAULT_MAX_HEIGHT = 2000;
 
 export const VIEWPORTS = {
   smallPhone: { width: 320, height: 568 },

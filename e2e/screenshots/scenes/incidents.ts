@@ -1,5 +1,6 @@
 import { chooseMenuAction, getButton, getField } from '../../support/actions';
 import { findIncident } from '../harness/demo-records';
+import { overrideValues } from '../harness/revivers';
 import type { ScreenDeclaration } from '../harness/scene';
 
 export const screens: ScreenDeclaration[] = [
@@ -9,11 +10,16 @@ export const screens: ScreenDeclaration[] = [
     states: ['long', 'loading', 'error', 'offline', 'not-found', 'menu'],
     scenes: {
       open: { user: 'responder', getParams: findIncident({ status: 'open' }) },
-      reported: { getParams: findIncident({ status: 'reported' }) },
+      reported: { getParams: findIncident({ reportStatus: 'approved' }) },
       responders: { act: (page) => page.getByRole('tab', { name: 'Responders' }).click() },
       apparatus: { act: (page) => page.getByRole('tab', { name: 'Apparatus' }).click() },
       'pending-status': { writes: 'aborted', act: (page) => getButton(page, 'Responding').click() },
       'failed-status': { writes: 'rejected', act: (page) => getButton(page, 'Responding').click() },
+      voided: {
+        getParams: findIncident({ status: 'closed', reportStatus: 'none' }),
+        reviveResponse: overrideValues({ voidedAt: new Date().toISOString() }),
+      },
+      'location-not-shared': { reviveResponse: overrideValues({ ownState: 'responding' }) },
       'confirm-close': { act: (page) => chooseMenuAction(page, 'Close incident') },
       'confirm-void': { act: (page) => chooseMenuAction(page, 'Void incident') },
     },
@@ -28,6 +34,7 @@ export const screens: ScreenDeclaration[] = [
       },
     },
     states: ['invalid', 'saving', 'save-failed', 'unsaved', 'no-permission'],
+    scenes: { 'pin-picker': { act: (page) => getButton(page, 'Pick on map').click() } },
   },
   {
     route: '/incidents/[id]/edit',

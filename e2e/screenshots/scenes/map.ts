@@ -7,9 +7,15 @@ import type { ScreenDeclaration } from '../harness/scene';
 
 const showList = (page: Page) => getButton(page, 'Show list').click();
 
+/** The demo's pings are stale two minutes after seeding. */
+function refreshPingTime(key: string, value: unknown) {
+  return key === 'at' ? new Date(Date.now() - 8000).toISOString() : value;
+}
+
 export const screens: ScreenDeclaration[] = [
   {
     route: '/map',
+    reviveResponse: refreshPingTime,
     maxHeight: 0,
     states: ['long', 'loading', 'error', 'offline', 'empty'],
     scenes: { list: { act: showList } },
@@ -17,6 +23,7 @@ export const screens: ScreenDeclaration[] = [
   {
     route: '/incidents/[id]/map',
     getParams: findIncident({ status: 'active' }),
+    reviveResponse: refreshPingTime,
     maxHeight: 0,
     states: ['long', 'loading', 'error', 'offline', 'not-found'],
     scenes: {

@@ -15,7 +15,7 @@ import { getLogin } from '../harness/logins';
 import { enlargeValue, overrideValues } from '../harness/revivers';
 import type { ScreenDeclaration } from '../harness/scene';
 
-const findReportedFire = findIncident({ status: 'reported', type: 'fire' });
+const findReportedFire = findIncident({ reportStatus: 'approved', type: 'fire' });
 
 async function findApprovedReport(client: ApiClient) {
   const { report } = await fetchIncident(client, (await findReportedFire(client)).id);

@@ -1,6 +1,8 @@
 /** A demo department, created through the API. Every person and address in it is invented. */
 
-import { getAdapter } from 'axios';
+import { Agent } from 'node:http';
+
+import { type AxiosAdapter, getAdapter } from 'axios';
 
 import { hasErrorCode } from '@/lib/errors';
 
@@ -16,6 +18,10 @@ import { seedReports } from './reports';
 import { seedIncidentHistory } from './statistics';
 import { seedTraining } from './training';
 
+// Drawing an image blocks the event loop, and the server may close a pooled connection meanwhile.
+const httpAgent = new Agent({ keepAlive: false });
+const httpAdapter: AxiosAdapter = (config) => getAdapter('http')({ ...config, httpAgent });
+
 /**
  * Does nothing when the demo admin already has an account. Without `hasHistory` it creates only
  * the incidents of the last ten days, which is much faster.
@@ -24,11 +30,9 @@ export async function seedDemoDepartment(
   serverUrl: string,
   { hasHistory = true } = {},
 ): Promise<void> {
-  const department = await seedDepartment({ serverUrl, httpAdapter: getAdapter('http') }).catch(
-    (error: unknown) => {
-      if (!hasErrorCode(error, 'email_taken')) throw error;
-    },
-  );
+  const department = await seedDepartment({ serverUrl, httpAdapter }).catch((error: unknown) => {
+    if (!hasErrorCode(error, 'email_taken')) throw error;
+  });
   if (!department) return;
 
   await seedTraining(department);

@@ -1,5 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { fetchIncident } from '@/api/incidents';
 import {
   amendReport,
@@ -37,18 +35,11 @@ const RECENT_STAGES = [
 
 const PHOTO_ZOOMS = [1, 1.6, 3];
 
-async function drawFirePhotos() {
-  const photos = PHOTO_ZOOMS.map(drawHousePhoto);
-  // Drawing blocks the event loop. One turn of it drops the connections that timed out meanwhile.
-  await sleep();
-  return photos;
-}
-
 async function writeDraft(
   author: ApiMember,
   closed: DemoIncidents['closed'][number],
   hasNerisSection: boolean,
-  firePhotos: Awaited<ReturnType<typeof drawFirePhotos>>,
+  firePhotos: Buffer<ArrayBuffer>[],
 ) {
   const { client } = author;
   const incident = await fetchIncident(client, closed.incident.id);
@@ -69,7 +60,7 @@ async function amendPropertyLoss({ client }: ApiMember, { id, version }: Report)
 
 export async function seedReports({ admin, responder }: DemoDepartment, { closed }: DemoIncidents) {
   await enableNeris(admin);
-  const firePhotos = await drawFirePhotos();
+  const firePhotos = PHOTO_ZOOMS.map(drawHousePhoto);
   for (const [index, closedIncident] of closed.entries()) {
     const stage = RECENT_STAGES[closed.length - 1 - index] ?? 'approved';
     if (stage === 'none') continue;

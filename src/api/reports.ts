@@ -59,6 +59,10 @@ export function fetchDraftReports(client: ApiClient, query: PageRequest) {
   return client.request('get', '/reports/drafts', { query });
 }
 
+export function fetchOtherDraftReports(client: ApiClient, query: PageRequest) {
+  return client.request('get', '/reports/other-drafts', { query });
+}
+
 export function fetchReportsAwaitingReview(client: ApiClient, query: PageRequest) {
   return client.request('get', '/reports/awaiting-review', { query });
 }

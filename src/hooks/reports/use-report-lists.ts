@@ -4,6 +4,7 @@ import type { ApiClient } from '@/api/client';
 import type { Page, PageRequest } from '@/api/pagination';
 import {
   fetchDraftReports,
+  fetchOtherDraftReports,
   fetchReportCounts,
   fetchReportsAwaitingReview,
   fetchUnreportedIncidents,
@@ -16,7 +17,13 @@ import { reportKeys } from '@/services/reports/report-cache';
 
 import { useDirtyDraftIncidents, useUncreatedDraftCount } from './use-report-drafts';
 
-export type ReportListName = 'review' | 'drafts' | 'unreported';
+export type ReportListName = 'review' | 'drafts' | 'unreported' | 'otherDrafts';
+
+const REPORT_FETCHERS = {
+  review: fetchReportsAwaitingReview,
+  drafts: fetchDraftReports,
+  otherDrafts: fetchOtherDraftReports,
+};
 
 async function fetchRows(
   client: ApiClient,
@@ -30,8 +37,7 @@ async function fetchRows(
       items: page.items.map((incident) => ({ ...toIncidentReference(incident), status: 'none' })),
     };
   }
-  const fetchReports = name === 'review' ? fetchReportsAwaitingReview : fetchDraftReports;
-  const page = await fetchReports(client, request);
+  const page = await REPORT_FETCHERS[name](client, request);
   return { ...page, items: page.items.map(toReportRow) };
 }
 
@@ -62,6 +68,7 @@ export function useReportCounts(pollIntervalMs?: number): Record<ReportListName,
     review: data?.awaitingReviewCount ?? 0,
     drafts: (data?.draftCount ?? 0) + useUncreatedDraftCount(),
     unreported: data?.unreportedIncidentCount ?? 0,
+    otherDrafts: data?.otherDraftCount ?? 0,
   };
 }
 

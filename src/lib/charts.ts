@@ -56,7 +56,7 @@ export function formatYears({ from, to }: DateRange, yearOffset = 0): string {
   return [...new Set(years)].join('–');
 }
 
-export function describeRangeCount(range: DateRangeCount): string {
+function describeRangeCount(range: DateRangeCount): string {
   return `${formatPeriod(range)}: ${formatIncidentCount(range.incidentCount)}`;
 }
 

@@ -9,7 +9,7 @@ import { buildIncidentResponse, INCIDENTS, REPORTS } from './incident-records';
 import { buildPage, getCurrentTime, throwFieldError, throwProblem } from './responses';
 import type { FakeRouter } from './router';
 
-export const APPARATUS = defineTable<Apparatus>();
+const APPARATUS = defineTable<Apparatus>();
 
 const EMPTY_TIMES = { dispatchedAt: null, enRouteAt: null, onSceneAt: null, clearedAt: null };
 

@@ -1,15 +1,13 @@
 import { router } from 'expo-router';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { EmptyState } from '@/components/common/empty-state';
+import { NoResults } from '@/components/common/empty-state';
 import { Fab } from '@/components/common/fab';
 import { CardSegment, PagedList } from '@/components/common/paged-list';
 import { ContentColumn, Screen } from '@/components/common/screen';
 import { GroupHeading } from '@/components/common/section';
 import { ExportButton } from '@/components/exports/export-button';
-import { Button } from '@/components/ui/button';
 import { useActivityList } from '@/hooks/activity/use-activity';
 import { useTimeZone, useToday } from '@/hooks/departments/use-department';
 import { type ActivityListRow, buildActivityRows, EMPTY_ACTIVITY_FILTER } from '@/lib/activity';
@@ -65,7 +63,7 @@ export function ActivityScreen({ initialMemberId }: { initialMemberId?: string }
         }
         emptyState={
           isFiltered ? (
-            <NoMatches onClear={() => setFilter(EMPTY_ACTIVITY_FILTER)} />
+            <NoResults onClear={() => setFilter(EMPTY_ACTIVITY_FILTER)} />
           ) : (
             <NoActivity />
           )
@@ -73,18 +71,5 @@ export function ActivityScreen({ initialMemberId }: { initialMemberId?: string }
       />
       <Fab label={t('activity.note.add')} onPress={() => router.navigate('/activity/note')} />
     </Screen>
-  );
-}
-
-function NoMatches({ onClear }: { onClear: () => void }) {
-  return (
-    <EmptyState
-      icon={SearchX}
-      tone="neutral"
-      title={t('common.noResults.title')}
-      message={t('activity.filters.noMatches')}
-    >
-      <Button variant="outline" label={t('activity.filters.clear')} onPress={onClear} />
-    </EmptyState>
   );
 }

@@ -69,6 +69,12 @@ export function ApparatusListScreen() {
   });
   const addAction = { label: t('apparatus.add'), onPress: () => router.navigate('/apparatus/new') };
 
+  function clearFilters() {
+    setSearch('');
+    setFilter('all');
+    setStationId(null);
+  }
+
   return (
     <Screen
       title={t('apparatus.title')}
@@ -103,7 +109,7 @@ export function ApparatusListScreen() {
         }
         emptyState={
           hasApparatus ? (
-            <NoResults />
+            <NoResults onClear={clearFilters} />
           ) : (
             <EmptyState
               icon={Truck}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import type { Apparatus, Incident } from '@/api/schema';
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
-import { Notice } from '@/components/common/notice';
+import { ErrorNotice } from '@/components/common/notice';
 import { Button } from '@/components/ui/button';
 import { useFleet } from '@/hooks/apparatus/use-apparatus';
 import { useAssignmentActions } from '@/hooks/apparatus/use-assignment-actions';
@@ -54,7 +54,7 @@ export function AssignApparatusSheet({
         isListed={isAssignable}
         selectedIds={selectedIds}
         onChange={setSelectedIds}
-        toolbar={error && <Notice tone="danger" title={describeError(error)} />}
+        toolbar={error && <ErrorNotice message={describeError(error)} />}
         headerAction={
           <Button
             label={t('apparatus.assign.submit', { count: selected.length })}

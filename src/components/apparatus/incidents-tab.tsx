@@ -31,7 +31,7 @@ export function useIncidentsTab(apparatusId: string): ApparatusTab<Incident> {
           incident.number,
         )}
         leading={<IconTile icon={INCIDENT_TYPE_ICONS[incident.type]} />}
-        trailing={<IncidentStatusBadge incident={incident} />}
+        status={<IncidentStatusBadge incident={incident} />}
         onPress={() => router.navigate(`/incidents/${incident.id}`)}
       >
         <Text variant="secondary">

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
 
 import type { Certification } from '@/api/schema';
 import { ListRow } from '@/components/common/list-row';
@@ -22,15 +21,15 @@ export function CertificationRow({ certification, isHolderHidden }: Certificatio
       title={name}
       subtitle={isHolderHidden ? issuer : memberName}
       leading={!isHolderHidden && <Avatar name={memberName} />}
-      trailing={
-        <View className="items-end gap-1">
+      status={
+        <>
           <ExpiryBadge certification={certification} />
           {expiresOn !== null && (
             <Text variant="caption" maxFontSizeMultiplier={1.4}>
               {formatDate(expiresOn)}
             </Text>
           )}
-        </View>
+        </>
       }
       onPress={() => router.navigate(`/certifications/${id}`)}
     />

@@ -53,13 +53,18 @@ function buildFilterOptions(counts: CertificationCounts | undefined) {
 
 export function CertificationsTab() {
   const canManage = usePermission('manage_training');
-  const { search, searchFieldProps } = useSearchText();
+  const { search, searchFieldProps, clearSearch } = useSearchText();
   const [filter, setFilter] = useState<Filter>('all');
   const expiry = filter === 'all' ? undefined : filter;
   const query = useCertifications({ search, expiry });
   const counts = useCertificationCounts(search);
   const hasNoCertifications = !search && !expiry && query.data?.length === 0;
   const emptyReason = expiry ?? (canManage ? 'all' : 'own');
+
+  function clearFilters() {
+    clearSearch();
+    setFilter('all');
+  }
 
   return (
     <>
@@ -90,7 +95,7 @@ export function CertificationsTab() {
         }
         emptyState={
           search ? (
-            <NoResults />
+            <NoResults onClear={clearFilters} />
           ) : (
             <EmptyState
               icon={expiry ? CircleCheck : Award}

@@ -14,6 +14,7 @@ interface RecordMenuProps {
   deleteLabel: string;
   deleteTitle: string;
   deleteMessage: string;
+  isDeleteHidden?: boolean;
   onDelete: () => Promise<void>;
 }
 
@@ -25,6 +26,7 @@ export function RecordMenu({
   deleteLabel,
   deleteTitle,
   deleteMessage,
+  isDeleteHidden,
   onDelete,
 }: RecordMenuProps) {
   const deleteSheet = useDisclosure();
@@ -34,7 +36,13 @@ export function RecordMenu({
         title={title}
         actions={[
           { label: editLabel, icon: Pencil, onPress: () => router.navigate(editHref) },
-          { label: deleteLabel, icon: Trash, onPress: deleteSheet.open, isDestructive: true },
+          {
+            label: deleteLabel,
+            icon: Trash,
+            onPress: deleteSheet.open,
+            isDestructive: true,
+            isHidden: isDeleteHidden,
+          },
         ]}
       />
       <ConfirmSheet

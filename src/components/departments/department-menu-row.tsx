@@ -1,14 +1,10 @@
 import { type Href, router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
-import { useWindowDimensions, View } from 'react-native';
 
 import { ListRow, type ListRowProps } from '@/components/common/list-row';
-import { Badge, BadgeRow } from '@/components/ui/badge';
+import { Badge } from '@/components/ui/badge';
 import { IconTile } from '@/components/ui/icon-tile';
 import type { Tone } from '@/lib/theme';
-
-/** Below this width, the badges move under the subtitle so that the title does not wrap. */
-const INLINE_BADGES_MIN_WIDTH = 375;
 
 interface CountBadge {
   count: number;
@@ -32,22 +28,17 @@ export function DepartmentMenuRow({
   badges = [],
   ...props
 }: DepartmentMenuRowProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < INLINE_BADGES_MIN_WIDTH;
   const badgeElements = badges
     .filter(({ count }) => count > 0)
     .map((badge) => <Badge key={badge.label} label={badge.label} tone={badge.tone} />);
-  const hasBadges = badgeElements.length > 0;
 
   return (
     <ListRow
       hasChevron
       leading={<IconTile icon={icon} tone={tone} />}
       onPress={() => router.push(href)}
-      trailing={hasBadges && !isNarrow && <View className="items-end gap-1">{badgeElements}</View>}
+      status={badgeElements.length > 0 && badgeElements}
       {...props}
-    >
-      {hasBadges && isNarrow && <BadgeRow>{badgeElements}</BadgeRow>}
-    </ListRow>
+    />
   );
 }

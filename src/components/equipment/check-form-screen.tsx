@@ -2,8 +2,8 @@ import Package from 'lucide-react-native/icons/package';
 import { View } from 'react-native';
 
 import type { Apparatus, EquipmentItem } from '@/api/schema';
-import { DeleteRecordButton } from '@/components/apparatus/delete-record-button';
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
+import { DeleteRecordButton } from '@/components/common/delete-record-button';
 import { EmptyState } from '@/components/common/empty-state';
 import { navigateBack } from '@/components/common/navigation';
 import { QueryScreen } from '@/components/common/query-content';

@@ -33,7 +33,7 @@ export function useEquipmentTab(
       <ListRow
         title={name}
         subtitle={joinDetails(serial, formatLastCheck(lastCheckedAt, now))}
-        trailing={defect && <CheckResultBadge result={defect.result} />}
+        status={defect && <CheckResultBadge result={defect.result} />}
         hasChevron={isEditable}
         onPress={isEditable ? openForm : undefined}
       />

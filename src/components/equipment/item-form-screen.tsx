@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import type { EquipmentItem } from '@/api/schema';
-import { DeleteRecordButton } from '@/components/apparatus/delete-record-button';
+import { DeleteRecordButton } from '@/components/common/delete-record-button';
 import { EditListedRecordScreen } from '@/components/common/edit-record-screen';
 import { navigateBack } from '@/components/common/navigation';
 import { Section } from '@/components/common/section';

@@ -77,7 +77,7 @@ function DefectRow({ defect, isEditable }: { defect: EquipmentDefect; isEditable
       <ListRow
         title={itemName}
         subtitle={joinDetails(t(`apparatus.check.results.${defect.result}`), defect.note)}
-        trailing={
+        status={
           isEditable && (
             <Text variant="label" className="text-primary">
               {t('apparatus.defects.resolve')}

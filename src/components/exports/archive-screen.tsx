@@ -8,7 +8,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Share from 'lucide-react-native/icons/share';
 
 import { ListRow, RowGroup } from '@/components/common/list-row';
-import { Notice } from '@/components/common/notice';
+import { ErrorNotice, Notice } from '@/components/common/notice';
 import { Screen, ScreenFooter } from '@/components/common/screen';
 import { ScrollContent } from '@/components/common/scroll-content';
 import { GroupHeading } from '@/components/common/section';
@@ -89,7 +89,7 @@ function ArchiveActions({ download }: { download: ReturnType<typeof useFileDownl
 
   return (
     <>
-      {error && <Notice tone="danger" title={describeDownloadError(error)} />}
+      {error && <ErrorNotice message={describeDownloadError(error)} />}
       {isDownloading && (
         <Button variant="outline" label={t('common.cancel')} onPress={download.cancelDownload} />
       )}

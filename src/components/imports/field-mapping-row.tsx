@@ -34,7 +34,7 @@ export function FieldMappingRow({ field, preview, onChange }: FieldMappingRowPro
         hasChevron
         title={label}
         subtitle={column ? undefined : t(`imports.fields.${field}.hint`)}
-        trailing={isMissing && <Badge tone="danger" label={t('imports.columns.required')} />}
+        status={isMissing && <Badge tone="danger" label={t('imports.columns.required')} />}
         onPress={sheet.open}
       >
         {column && (

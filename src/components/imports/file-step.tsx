@@ -2,7 +2,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 
 import { ENTITY_TYPE_ICONS } from '@/components/activity/entity-types';
 import { ListRow, RowGroup } from '@/components/common/list-row';
-import { Notice } from '@/components/common/notice';
+import { ErrorNotice } from '@/components/common/notice';
 import { ScrollContent } from '@/components/common/scroll-content';
 import { SelectableRow } from '@/components/common/selectable-row';
 import { Button } from '@/components/ui/button';
@@ -49,7 +49,7 @@ export function FileStepActions({ wizard }: { wizard: ImportWizard }) {
 
   return (
     <>
-      {isTooLarge && <Notice tone="danger" title={t('imports.errors.tooLarge')} />}
+      {isTooLarge && <ErrorNotice message={t('imports.errors.tooLarge')} />}
       {uploadFraction === undefined ? (
         <Card>
           <ListRow

@@ -7,7 +7,7 @@ import { useState } from 'react';
 import type { Import, ImportInviteCounts } from '@/api/schema';
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import { navigateBack } from '@/components/common/navigation';
-import { Notice } from '@/components/common/notice';
+import { ErrorNotice, Notice } from '@/components/common/notice';
 import { ScreenFooter } from '@/components/common/screen';
 import { Button } from '@/components/ui/button';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
@@ -43,7 +43,7 @@ function ResumeAction({ record }: { record: Import }) {
 
   return (
     <>
-      {error && <Notice tone="danger" title={describeImportError(error)} />}
+      {error && <ErrorNotice message={describeImportError(error)} />}
       <Button label={t('imports.resume')} isBusy={isPending} onPress={() => mutate(record.id)} />
     </>
   );

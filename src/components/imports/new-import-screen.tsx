@@ -2,7 +2,7 @@ import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 
-import { Notice } from '@/components/common/notice';
+import { ErrorNotice, Notice } from '@/components/common/notice';
 import { Screen, ScreenFooter } from '@/components/common/screen';
 import { UnsavedChangesGuard } from '@/components/forms/unsaved-changes-guard';
 import { Button } from '@/components/ui/button';
@@ -51,7 +51,7 @@ export function NewImportScreen() {
         )}
       </View>
       <ScreenFooter>
-        {error && <Notice tone="danger" title={describeImportError(error)} />}
+        {error && <ErrorNotice message={describeImportError(error)} />}
         {PreviewStep && preview ? (
           <PreviewStepActions wizard={wizard} preview={preview} />
         ) : (

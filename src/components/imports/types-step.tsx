@@ -56,7 +56,7 @@ export function TypesStep({ wizard, preview }: PreviewStepProps) {
             hasChevron
             title={row.value}
             subtitle={t('imports.rowCount', { count: row.rowCount })}
-            trailing={
+            status={
               <Badge
                 icon={INCIDENT_TYPE_ICONS[row.type]}
                 tone={row.type === 'other' ? 'neutral' : 'primary'}

@@ -54,7 +54,7 @@ export function FollowUpList({ query, stationId, onStationChange }: FollowUpList
       )}
       emptyState={
         stationId ? (
-          <NoResults />
+          <NoResults onClear={() => onStationChange(null)} />
         ) : (
           <EmptyState
             icon={CalendarClock}

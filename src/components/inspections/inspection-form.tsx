@@ -1,6 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
-
-import { ConfirmSheet } from '@/components/common/confirm-sheet';
+import { DeleteRecordButton } from '@/components/common/delete-record-button';
 import { navigateBack } from '@/components/common/navigation';
 import { Screen } from '@/components/common/screen';
 import { Section } from '@/components/common/section';
@@ -11,8 +9,6 @@ import { SubmitButton } from '@/components/forms/form-screen';
 import { TextField } from '@/components/forms/text-field';
 import { PhotoField } from '@/components/media/photo-field';
 import { MemberField } from '@/components/members/member-field';
-import { IconButton } from '@/components/ui/icon-button';
-import { useDisclosure } from '@/hooks/common/use-disclosure';
 import { useFormSubmit } from '@/hooks/common/use-form-submit';
 import { useInspectionEditor } from '@/hooks/inspections/use-inspection-editor';
 import { formatDate } from '@/lib/dates';
@@ -36,7 +32,6 @@ export function InspectionForm({ initialDraft }: { initialDraft: InspectionDraft
   const editor = useInspectionEditor(initialDraft);
   const { form, draft, previous, isUnfinished } = editor;
   const { control } = form;
-  const discardSheet = useDisclosure();
   const newTitle = t(
     draft.record.previousInspectionId ? 'inspections.followUp.title' : 'inspections.new',
   );
@@ -47,11 +42,6 @@ export function InspectionForm({ initialDraft }: { initialDraft: InspectionDraft
     navigateBack();
   });
 
-  function discardDraft() {
-    editor.discardDraft();
-    navigateBack();
-  }
-
   return (
     <Screen
       title={draft.edit ? t('inspections.edit') : newTitle}
@@ -61,10 +51,12 @@ export function InspectionForm({ initialDraft }: { initialDraft: InspectionDraft
       )}
       actions={
         isUnfinished && (
-          <IconButton
-            icon={Trash}
+          <DeleteRecordButton
             label={t('inspections.draft.discard')}
-            onPress={discardSheet.open}
+            title={t('inspections.draft.discardTitle')}
+            message={t('inspections.draft.discardMessage')}
+            successMessage={t('inspections.draft.discarded')}
+            onDelete={editor.discardDraft}
           />
         )
       }
@@ -110,14 +102,6 @@ export function InspectionForm({ initialDraft }: { initialDraft: InspectionDraft
         </Section>
         <PhotoField control={control} name="photoKeys" label={t('inspections.form.photos')} />
       </FormLayout>
-      <ConfirmSheet
-        isDestructive
-        title={t('inspections.draft.discardTitle')}
-        message={t('inspections.draft.discardMessage')}
-        confirmLabel={t('inspections.draft.discard')}
-        onConfirm={discardDraft}
-        {...discardSheet.props}
-      />
     </Screen>
   );
 }

@@ -57,7 +57,7 @@ export function InspectionHistory({ occupancy }: { occupancy: OccupancySummary }
           <ListRow
             title={formatDate(inspection.date)}
             subtitle={joinDetails(inspection.inspectorName, describeViolationCount(inspection))}
-            trailing={<InspectionResultBadge result={inspection.result} />}
+            status={<InspectionResultBadge result={inspection.result} />}
             onPress={() => router.push(`/inspections/${inspection.id}`)}
           >
             <InspectionPendingMarker id={inspection.id} />

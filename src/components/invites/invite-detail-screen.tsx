@@ -6,7 +6,7 @@ import type { Invite } from '@/api/schema';
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import { EmptyState } from '@/components/common/empty-state';
 import { navigateBack } from '@/components/common/navigation';
-import { Notice } from '@/components/common/notice';
+import { ErrorNotice } from '@/components/common/notice';
 import { QueryScreen } from '@/components/common/query-content';
 import { Screen, ScreenFooter } from '@/components/common/screen';
 import { ScrollContent } from '@/components/common/scroll-content';
@@ -66,7 +66,7 @@ function PendingInvite({ invite }: { invite: Invite }) {
         <InviteCodeCard invite={invite} />
       </ScrollContent>
       <ScreenFooter>
-        {resend.error && <Notice tone="danger" title={describeError(resend.error)} />}
+        {resend.error && <ErrorNotice message={describeError(resend.error)} />}
         <Button
           icon={Send}
           label={t('members.invite.resend')}

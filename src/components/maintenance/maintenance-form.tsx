@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { DeleteRecordButton } from '@/components/apparatus/delete-record-button';
+import { DeleteRecordButton } from '@/components/common/delete-record-button';
 import { navigateBack } from '@/components/common/navigation';
 import { Section } from '@/components/common/section';
 import { DateField } from '@/components/forms/date-fields';

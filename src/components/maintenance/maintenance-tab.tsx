@@ -29,7 +29,7 @@ export function useMaintenanceTab(
     return (
       <ListRow
         title={formatDate(date)}
-        trailing={cost !== null && <Text variant="label">{formatMoney(cost)}</Text>}
+        status={cost !== null && <Text variant="label">{formatMoney(cost)}</Text>}
         hasChevron={isEditable}
         onPress={isEditable ? openForm : undefined}
       >

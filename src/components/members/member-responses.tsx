@@ -34,7 +34,7 @@ export function ResponseRow({ response: { incident, respondedAt } }: { response:
       title={incident.address}
       subtitle={formatDateTime(respondedAt, useTimeZone())}
       leading={<IconTile icon={INCIDENT_TYPE_ICONS[incident.type]} />}
-      trailing={<IncidentStatusBadge incident={incident} />}
+      status={<IncidentStatusBadge incident={incident} />}
       onPress={() => router.navigate(`/incidents/${incident.id}`)}
     />
   );

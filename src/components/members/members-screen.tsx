@@ -57,7 +57,7 @@ export function MembersScreen() {
       <PagedList
         query={{ data: members, error, refetch }}
         renderItem={(member) => <MemberRow member={member} />}
-        emptyState={<NoResults />}
+        emptyState={<NoResults onClear={() => setFilter(INITIAL_FILTER)} />}
         header={
           <ContentColumn className="gap-3 pt-3">
             <SearchField

@@ -30,7 +30,7 @@ export function OccupancyIncidents({ occupancyId }: { occupancyId: string }) {
             incident.number,
           )}
           leading={<IconTile icon={INCIDENT_TYPE_ICONS[incident.type]} />}
-          trailing={<IncidentStatusBadge incident={incident} />}
+          status={<IncidentStatusBadge incident={incident} />}
           onPress={() => router.navigate(`/incidents/${incident.id}`)}
         >
           {incident.notes !== '' && (

@@ -53,7 +53,7 @@ export function OccupancyList({ stationId, onStationChange }: OccupancyListProps
   const canManage = usePermission('manage_occupancies');
   const today = useToday();
   const drafts = useUnfinishedInspections();
-  const { search, searchFieldProps } = useSearchText();
+  const { search, searchFieldProps, clearSearch } = useSearchText();
   const [filter, setFilter] = useState<ListFilter>('all');
   const counts = useOccupancyCounts(stationId ?? undefined);
   const filters = {
@@ -70,6 +70,12 @@ export function OccupancyList({ stationId, onStationChange }: OccupancyListProps
     label: t('occupancies.add'),
     onPress: () => router.navigate('/occupancies/new'),
   };
+
+  function clearFilters() {
+    clearSearch();
+    setFilter('all');
+    onStationChange(null);
+  }
 
   return (
     <>
@@ -112,7 +118,7 @@ export function OccupancyList({ stationId, onStationChange }: OccupancyListProps
         )}
         emptyState={
           isFiltered ? (
-            <NoResults />
+            <NoResults onClear={clearFilters} />
           ) : (
             <EmptyState
               icon={Building}

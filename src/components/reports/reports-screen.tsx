@@ -24,8 +24,11 @@ export function ReportsScreen() {
   const { department } = useMembership();
   const listNames = usePermission('review_reports') ? REVIEWER_LISTS : MEMBER_LISTS;
   const [selectedName, setSelectedName] = useState<ReportListName>();
-  const listName = listNames.find((name) => name === selectedName) ?? listNames[0];
   const counts = useReportCounts();
+  // The first list to have rows is selected once, so that it stays open when its last row is done.
+  const firstNameWithRows = listNames.find((name) => counts[name] > 0);
+  if (!selectedName && firstNameWithRows) setSelectedName(firstNameWithRows);
+  const listName = listNames.find((name) => name === selectedName) ?? listNames[0];
   const query = useReportList(listName);
   const now = useNow();
 

@@ -1,14 +1,13 @@
-import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useIsNarrowLayout } from '@/components/common/use-narrow-layout';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { describeSeconds, formatSeconds } from '@/lib/statistics';
 
 /** Three tiles fit in a row at 320 pt. They wrap as the text size grows. */
 const TILE_MIN_WIDTH = 88;
-const LARGE_VALUE_MIN_WINDOW_WIDTH = 360;
 
 interface MetricProps {
   label: string;
@@ -26,14 +25,14 @@ export function buildDurationMetric(label: string, seconds: number | null): Metr
 }
 
 function MetricText({ label, value }: MetricProps) {
-  const isNarrow = useWindowDimensions().width < LARGE_VALUE_MIN_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowLayout();
   return (
     <>
       <Text
-        variant="title"
+        variant={isNarrow ? 'heading' : 'title'}
         numberOfLines={1}
         adjustsFontSizeToFit
-        className={cn(isNarrow && 'text-xl')}
+        className="font-bold"
       >
         {value}
       </Text>

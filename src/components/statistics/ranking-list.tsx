@@ -51,11 +51,11 @@ export function RankingList({
       hasChevron
       title={row.title}
       subtitle={row.subtitle}
-      trailing={
-        <View className="items-end">
+      status={
+        <>
           <Text variant="strong">{formatIncidentCount(row.incidentCount)}</Text>
           <Text variant="secondary">{formatPercent(row.percent)}</Text>
-        </View>
+        </>
       }
       onPress={() => {
         sheet.props.onClose();

@@ -27,9 +27,14 @@ import { YearMenu } from './year-menu';
 export function HoursTab() {
   const canManage = usePermission('manage_training');
   const [year, setYear] = useState(useCurrentYear());
-  const { search, searchFieldProps } = useSearchText();
+  const { search, searchFieldProps, clearSearch } = useSearchText();
   const [stationId, setStationId] = useState<string | null>(null);
   const query = useTrainingHours({ year, search, stationId });
+
+  function clearFilters() {
+    clearSearch();
+    setStationId(null);
+  }
 
   return (
     <>
@@ -37,7 +42,7 @@ export function HoursTab() {
         layout="cards"
         query={{ ...query, data: query.data?.map((row) => ({ id: row.memberId, ...row })) }}
         renderItem={(progress) => <MemberHoursCard progress={progress} />}
-        emptyState={<NoResults />}
+        emptyState={<NoResults onClear={clearFilters} />}
         header={
           <ContentColumn className="gap-3 pt-3">
             {canManage && <SearchField label={t('training.hours.search')} {...searchFieldProps} />}

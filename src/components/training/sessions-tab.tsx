@@ -30,11 +30,16 @@ const CREATE_ACTION = {
 
 export function SessionsTab() {
   const canManage = usePermission('manage_training');
-  const { search, searchFieldProps } = useSearchText();
+  const { search, searchFieldProps, clearSearch } = useSearchText();
   const [filter, setFilter] = useState<TrainingCategory | 'all'>('all');
   const category = filter === 'all' ? undefined : filter;
   const query = useTrainingSessions({ search, category });
   const hasNoSessions = !search && !category && query.data?.length === 0;
+
+  function clearFilters() {
+    clearSearch();
+    setFilter('all');
+  }
 
   return (
     <>
@@ -65,7 +70,7 @@ export function SessionsTab() {
               {canManage && <Button {...CREATE_ACTION} />}
             </EmptyState>
           ) : (
-            <NoResults />
+            <NoResults onClear={clearFilters} />
           )
         }
       />

@@ -6,5 +6,5 @@ import { useDebouncedValue } from '@/hooks/common/use-debounced-value';
 export function useSearchText() {
   const [value, onChange] = useState('');
   const search = useDebouncedValue(value.trim()) || undefined;
-  return { search, searchFieldProps: { value, onChange } };
+  return { search, searchFieldProps: { value, onChange }, clearSearch: () => onChange('') };
 }

@@ -26,6 +26,16 @@ test('the search matches a rank', async () => {
   expect(screen.queryByText('Test Admin')).toBeNull();
 });
 
+test('Clear filters restores the list after a search with no results', async () => {
+  const { phone } = await createDepartmentWithMember();
+  await renderApp(phone, '/members');
+  await fillField('Search members', 'zeppelin');
+
+  await pressControl('Clear filters');
+
+  expect(screen.getByText('Walt Hendricks')).toBeVisible();
+});
+
 test('a deactivated member moves from the list to the Deactivated filter', async () => {
   const { phone } = await createDepartmentWithMember();
   await renderApp(phone, '/members');

@@ -1,10 +1,11 @@
 import Trash from 'lucide-react-native/icons/trash';
 
-import { ConfirmSheet } from '@/components/common/confirm-sheet';
-import { navigateBack } from '@/components/common/navigation';
 import { IconButton } from '@/components/ui/icon-button';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
 import { showToast } from '@/stores/toasts';
+
+import { ConfirmSheet } from './confirm-sheet';
+import { navigateBack } from './navigation';
 
 interface DeleteRecordButtonProps {
   label: string;

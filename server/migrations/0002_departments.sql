@@ -39,6 +39,7 @@ CREATE TABLE members (
   PRIMARY KEY (department_id, id),
   UNIQUE KEY members_by_user (user_id, department_id),
   KEY members_by_name (department_id, name, id),
+  KEY members_by_station (department_id, station_id, active),
   FOREIGN KEY (department_id) REFERENCES departments (id),
   FOREIGN KEY (department_id, station_id) REFERENCES stations (department_id, id),
   FOREIGN KEY (user_id) REFERENCES users (id)

@@ -26,8 +26,9 @@ CREATE TABLE reports (
   PRIMARY KEY (department_id, id),
   UNIQUE KEY reports_by_incident (department_id, incident_id),
   -- submitted_at is NULL exactly while a report is editable, and approved_at is set exactly while
-  -- it is approved. The two indexes find unfinished reports by that, without reading history.
+  -- it is approved. The next indexes find unfinished reports by that, without reading history.
   KEY reports_by_author (department_id, author_id, submitted_at, updated_at, id),
+  KEY reports_by_last_change (department_id, submitted_at, updated_at, id),
   KEY reports_by_approval (department_id, approved_at, submitted_at, id),
   FOREIGN KEY (department_id, incident_id) REFERENCES incidents (department_id, id),
   FOREIGN KEY (department_id, author_id) REFERENCES members (department_id, id),

@@ -58,10 +58,10 @@ pub async fn list_other_draft_keys(
     sqlx::query_as!(
         ReportKey,
         "SELECT reports.id, reports.updated_at AS sort_time
-         FROM reports FORCE INDEX (reports_by_approval)
+         FROM reports FORCE INDEX (reports_by_last_change)
          STRAIGHT_JOIN incidents FORCE INDEX (PRIMARY)
            ON incidents.department_id = reports.department_id AND incidents.id = incident_id
-         WHERE reports.department_id = ? AND approved_at IS NULL AND submitted_at IS NULL
+         WHERE reports.department_id = ? AND submitted_at IS NULL
            AND author_id <> ? AND voided_at IS NULL
            AND (? IS NULL OR reports.updated_at > ? OR (reports.updated_at = ? AND reports.id > ?))
          ORDER BY reports.updated_at, reports.id LIMIT ?",

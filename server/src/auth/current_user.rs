@@ -9,7 +9,7 @@ use uuid::Uuid;
 use super::models::User;
 use super::sessions::get_session_user;
 use super::tokens::TokenKind;
-use crate::http::{ApiError, ApiResult, ErrorCode};
+use crate::http::{ApiError, ApiResult, ErrorCode, spawn_extraction};
 use crate::state::AppState;
 
 /// The signed-in user, for routes outside any department.
@@ -38,15 +38,16 @@ impl FromRequest for CurrentUser {
     type Future = LocalBoxFuture<'static, ApiResult<Self>>;
 
     fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
-        let request = request.clone();
-        Box::pin(async move {
-            let session_id = read_session_id(&request)?;
-            let state = AppState::from_request(&request);
-            let mut connection = state.pool.acquire().await?;
-            let user = get_session_user(&mut connection, session_id, state.clock.now()).await?;
-            Ok(Self { session_id, user })
-        })
+        spawn_extraction(request, authenticate_user(request.clone()))
     }
+}
+
+async fn authenticate_user(request: HttpRequest) -> ApiResult<CurrentUser> {
+    let session_id = read_session_id(&request)?;
+    let state = AppState::from_request(&request);
+    let mut connection = state.pool.acquire().await?;
+    let user = get_session_user(&mut connection, session_id, state.clock.now()).await?;
+    Ok(CurrentUser { session_id, user })
 }
 
 /// Verifies the bearer token. The caller must still check that the session exists.

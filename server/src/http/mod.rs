@@ -2,6 +2,7 @@
 
 pub mod error;
 mod error_code;
+mod extraction_task;
 mod extractors;
 pub mod middleware;
 pub mod multipart;
@@ -12,6 +13,7 @@ pub mod security_headers;
 
 pub use error::{ApiError, ApiResult, FieldError};
 pub use error_code::{ErrorCode, FieldErrorCode};
+pub use extraction_task::spawn_extraction;
 pub use extractors::{Json, Query};
 pub use multipart::Multipart;
 pub use pagination::{Page, PageQuery};

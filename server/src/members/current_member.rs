@@ -7,7 +7,7 @@ use super::Permission;
 use super::models::Role;
 use crate::activity::Actor;
 use crate::auth::current_user::{build_revoked_session_error, read_session_id};
-use crate::http::{ApiError, ApiResult, ErrorCode};
+use crate::http::{ApiError, ApiResult, ErrorCode, spawn_extraction};
 use crate::state::AppState;
 use crate::time_zone::TimeZone;
 
@@ -45,7 +45,7 @@ impl FromRequest for CurrentMember {
     type Future = LocalBoxFuture<'static, ApiResult<Self>>;
 
     fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
-        Box::pin(authenticate_member(request.clone()))
+        spawn_extraction(request, authenticate_member(request.clone()))
     }
 }
 

@@ -163,3 +163,27 @@ async fn oversized_upload_is_refused_before_its_body_is_sent() {
         TestResponse::receive(request).await.assert_problem(413, "payload_too_large");
     }
 }
+
+#[tokio::test]
+async fn invalid_path_does_not_break_the_connection_that_reads_the_session() {
+    let (app, admin) = TestApp::start_with_admin().await;
+    let list_connection_ids = async || {
+        let query = "SELECT CAST(CONNECTION_ID() AS SIGNED)";
+        let mut connections = Vec::new();
+        let mut ids = Vec::<i64>::new();
+        for _ in 0..app.state.pool.options().get_max_connections() {
+            let mut connection = app.state.pool.acquire().await.unwrap();
+            ids.push(sqlx::query_scalar(query).fetch_one(&mut *connection).await.unwrap());
+            connections.push(connection);
+        }
+        ids.sort();
+        ids
+    };
+    let expected_ids = list_connection_ids().await;
+
+    for _ in &expected_ids {
+        admin.get("/incidents/42").await.assert_problem(404, "not_found");
+    }
+
+    assert_eq!(list_connection_ids().await, expected_ids);
+}

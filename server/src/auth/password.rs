@@ -1,8 +1,8 @@
 use std::ops::RangeInclusive;
 
-use argon2::Argon2;
 use argon2::password_hash::phc::PasswordHash;
 use argon2::password_hash::{PasswordHasher, PasswordVerifier};
+use argon2::{Argon2, Params};
 use serde::Deserialize;
 use sqlx::MySqlPool;
 use tokio::sync::Semaphore;
@@ -12,7 +12,12 @@ use crate::http::{ApiError, ApiResult};
 
 const PASSWORD_LENGTHS: RangeInclusive<usize> = 8..=256;
 
-/// Each hash takes 19 MiB and a core, so a burst of sign-ins must not run all at once.
+/// OWASP's Argon2id setting of 46 MiB and one pass. Below 32 MiB, glibc serves the aligned block
+/// from its heap and fails to reuse it, so the process would grow by that size with each hash.
+const HASH_MEMORY_KIB: u32 = 46 * 1024;
+const HASH_PASS_COUNT: u32 = 1;
+
+/// Each hash takes its memory and a core, so a burst of sign-ins must not run all at once.
 static HASHING_PERMITS: Semaphore = Semaphore::const_new(2);
 
 #[derive(Deserialize, ToSchema)]
@@ -33,7 +38,9 @@ impl TryFrom<String> for NewPassword {
 }
 
 pub async fn hash_password(password: NewPassword) -> ApiResult<String> {
-    let result = run_hasher(move || Argon2::default().hash_password(password.0.as_bytes())).await?;
+    let params = Params::new(HASH_MEMORY_KIB, HASH_PASS_COUNT, Params::DEFAULT_P_COST, None);
+    let hasher = Argon2::from(params.map_err(ApiError::internal)?);
+    let result = run_hasher(move || hasher.hash_password(password.0.as_bytes())).await?;
     Ok(result.map_err(ApiError::internal)?.to_string())
 }
 

@@ -108,6 +108,7 @@ async fn deletion_by_a_last_admin_changes_no_membership() {
 async fn concurrent_deletions_by_two_admins_leave_one() {
     let (app, first) = TestApp::start_with_admin().await;
     let second = app.create_member(&first, "admin").await;
+    app.create_member(&first, "responder").await;
 
     let responses = tokio::join!(delete_account(&first), delete_account(&second));
 

@@ -10,9 +10,8 @@ use super::documents::Document;
 use super::patterns::Pattern;
 use super::sort_key::SortKey;
 use crate::incidents::models::{IncidentStatus, IncidentType};
-use crate::statistics::bounded_integer::BoundedInteger;
 use crate::time_zone::TimeZone;
-use crate::values::ShortText;
+use crate::values::{BoundedInteger, ShortText};
 
 #[derive(Clone, Default, Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]

@@ -12,7 +12,9 @@ use uuid::Uuid;
 use super::blocks::{Posting, PostingLists};
 use super::documents::{count_documents, stream_documents};
 use super::pending::{IndexedChanges, find_next_pending_key};
-use super::segments;
+use super::segments::{
+    Segment, delete_segment, insert_segment, list_segments, lock_index, update_segment_start,
+};
 use super::sort_key::SortKey;
 
 /// A search reads about one block per word and segment, and one change rebuilds a whole segment.
@@ -22,8 +24,8 @@ const MAX_SEGMENT_DOCUMENT_COUNT: usize = SEGMENT_DOCUMENT_COUNT * 3 / 2;
 /// Bounds the memory and the statement size for incidents with long notes.
 const MAX_SEGMENT_BYTES: usize = 4 * 1024 * 1024;
 
-#[derive(Default)]
 struct NewSegment {
+    start: SortKey,
     sort_keys: Vec<SortKey>,
     posting_lists: PostingLists,
     changes: IndexedChanges,
@@ -66,35 +68,13 @@ async fn rebuild_segment(
 ) -> sqlx::Result<SortKey> {
     loop {
         let mut transaction = connection.begin().await?;
-        segments::lock_index(&mut transaction, department_id).await?;
-        let stored = segments::list_segments(&mut transaction, department_id).await?;
-        let old = stored.iter().find(|segment| segment.range.contains(&key)).or(stored.last());
+        lock_index(&mut transaction, department_id).await?;
+        let segments = list_segments(&mut transaction, department_id).await?;
+        let old = segments.iter().find(|segment| segment.range.contains(&key)).or(segments.last());
         let range = old.map_or(key..SortKey::MAX, |old| key.min(old.range.start)..old.range.end);
-
-        let NewSegment { sort_keys, posting_lists, changes, split_key } =
-            build_segment(&mut transaction, department_id, &range).await?;
-        if !sort_keys.is_empty() {
-            let blocks = posting_lists.into_blocks();
-            segments::insert_segment(
-                &mut transaction,
-                department_id,
-                range.start,
-                &sort_keys,
-                &blocks,
-            )
-            .await?;
-        }
-        match (old, split_key) {
-            (Some(old), Some(start)) => {
-                segments::update_segment_start(&mut transaction, department_id, old.id, start)
-                    .await?
-            }
-            (Some(old), None) => {
-                segments::delete_segment(&mut transaction, department_id, old.id).await?
-            }
-            (None, _) => {}
-        }
-        changes.clear_pending_marks(&mut transaction, department_id).await?;
+        let new = build_segment(&mut transaction, department_id, &range).await?;
+        let split_key = new.split_key;
+        replace_segment(&mut transaction, department_id, old, new).await?;
         transaction.commit().await?;
 
         match split_key {
@@ -102,6 +82,26 @@ async fn rebuild_segment(
             None => return Ok(range.end),
         }
     }
+}
+
+/// After a split, `old` still serves the rest of its range until the next transaction replaces it.
+async fn replace_segment(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+    old: Option<&Segment>,
+    NewSegment { start, sort_keys, posting_lists, changes, split_key }: NewSegment,
+) -> sqlx::Result<()> {
+    if !sort_keys.is_empty() {
+        let blocks = posting_lists.into_blocks();
+        insert_segment(connection, department_id, start, &sort_keys, &blocks).await?;
+    }
+    if let Some(old) = old {
+        match split_key {
+            Some(key) => update_segment_start(connection, department_id, old.id, key).await?,
+            None => delete_segment(connection, department_id, old.id).await?,
+        }
+    }
+    changes.clear_pending_marks(connection, department_id).await
 }
 
 /// Indexes the oldest documents in `range`, as many as fit one segment.
@@ -117,7 +117,13 @@ async fn build_segment(
         _ => SEGMENT_DOCUMENT_COUNT,
     };
 
-    let mut segment = NewSegment::default();
+    let mut segment = NewSegment {
+        start: range.start,
+        sort_keys: Vec::new(),
+        posting_lists: PostingLists::default(),
+        changes: IndexedChanges::default(),
+        split_key: None,
+    };
     let mut documents = stream_documents(connection, department_id, range, capacity + 1);
     let mut read_count = 0;
     while let Some(document) = documents.try_next().await? {

@@ -1,6 +1,5 @@
 //! Figures for a range of dates, as JSON, as a printable board report and as CSV.
 
-pub mod bounded_integer;
 mod calculation;
 mod charts;
 mod csv_export;

@@ -5,7 +5,6 @@ use sqlx::MySqlConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::bounded_integer::BoundedInteger;
 use super::distribution::{DurationHistogram, calculate_percent};
 use super::models::ResponseGoalResult;
 use crate::activity::{ActivityAction, NewActivity, record_activity};
@@ -13,6 +12,7 @@ use crate::departments::queries::get_department;
 use crate::http::{ApiResult, ETagJson, Json};
 use crate::members::{CurrentMember, Permission};
 use crate::state::AppState;
+use crate::values::BoundedInteger;
 
 const DEFAULT_GOAL: ResponseGoal = ResponseGoal { response_seconds: 600, target_percent: 80 };
 

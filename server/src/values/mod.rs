@@ -1,5 +1,6 @@
 //! Request values that are validated as they are parsed, so a handler never sees an invalid one.
 
+mod bounded_integer;
 mod coordinates;
 mod email_address;
 mod event_age;
@@ -8,6 +9,7 @@ mod text;
 mod time;
 mod time_order;
 
+pub use bounded_integer::BoundedInteger;
 pub use coordinates::{Latitude, Longitude, validate_coordinate_pair};
 pub use email_address::EmailAddress;
 pub use event_age::EventAge;

@@ -6,19 +6,13 @@ mod ranges;
 mod response_goal;
 mod summary_times;
 
+use crate::imports::support::select_fields;
 use crate::support::*;
 
 const JANUARY: &str = "from=2027-01-01&to=2027-01-31";
 
 async fn get_statistics(client: &Client, query: &str) -> Value {
     client.get(&format!("/statistics?{query}")).await.expect_success()
-}
-
-/// Returns an array with the values of `fields` for each of `records`.
-fn select_fields(records: &Value, fields: &[&str]) -> Value {
-    let select =
-        |record: &Value| Value::from_iter(fields.iter().map(|&field| record[field].clone()));
-    records.as_array().unwrap().iter().map(select).collect()
 }
 
 async fn save_report(admin: &Client, incident_id: &str, content: Value) -> Value {

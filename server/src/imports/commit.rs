@@ -24,7 +24,7 @@ use crate::search::indexing::index_pending_incidents;
 use crate::state::AppState;
 
 /// Searches slow down as pending incidents accumulate.
-const BATCHES_PER_INDEXING: usize = 40;
+const RECORDS_PER_INDEXING: usize = 32 * BATCH_SIZE;
 
 pub async fn start_import(
     state: &Data<AppState>,
@@ -61,15 +61,43 @@ async fn import_records<R: Record>(
     })
     .await?;
 
-    let mut inserted_reference_ids = HashSet::new();
-    for (batch_index, records) in plan.records.chunks(BATCH_SIZE).enumerate() {
+    let mut writer =
+        BatchWriter { run, import, has_activity: false, reference_ids: HashSet::new() };
+    for records in plan.records.chunks(RECORDS_PER_INDEXING) {
+        // Indexes the previous records meanwhile. `try_join!` would cancel a query on an error.
+        let (insertion, indexing) =
+            tokio::join!(writer.insert_records(records), update_search_index(run, import));
+        insertion.and(indexing)?;
+    }
+    update_search_index(run, import).await
+}
+
+struct BatchWriter<'a> {
+    run: &'a Run,
+    import: &'a Import,
+    has_activity: bool,
+    /// The new stations and units that earlier batches have inserted.
+    reference_ids: HashSet<Uuid>,
+}
+
+impl BatchWriter<'_> {
+    async fn insert_records<R: Record>(&mut self, records: &[R]) -> ApiResult<()> {
+        for batch in records.chunks(BATCH_SIZE) {
+            self.insert_batch(batch).await?;
+            self.has_activity = true;
+        }
+        Ok(())
+    }
+
+    async fn insert_batch<R: Record>(&mut self, records: &[R]) -> ApiResult<()> {
+        let Self { run, import, has_activity, .. } = *self;
         let references = records.iter().flat_map(R::list_references);
         let new_references: Vec<_> = references
-            .filter(|reference| reference.is_new && inserted_reference_ids.insert(reference.id))
+            .filter(|reference| reference.is_new && self.reference_ids.insert(reference.id))
             .collect();
 
         run.run_transaction(async |connection| {
-            if batch_index == 0 {
+            if !has_activity {
                 run.record_activity(connection, ActivityAction::RecordsImported, import).await?;
             }
             run.add_counts(connection, records.len(), 0).await?;
@@ -79,13 +107,8 @@ async fn import_records<R: Record>(
             // Last, because incidents hold the lock on their number sequence until the commit.
             R::insert_records(connection, run, records).await
         })
-        .await?;
-
-        if (batch_index + 1) % BATCHES_PER_INDEXING == 0 {
-            update_search_index(run, import).await?;
-        }
+        .await
     }
-    update_search_index(run, import).await
 }
 
 async fn update_search_index(run: &Run, import: &Import) -> ApiResult<()> {

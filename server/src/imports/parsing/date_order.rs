@@ -2,7 +2,10 @@
 
 use std::cmp::Reverse;
 
-use super::date_time::parse_date_time;
+use chrono::NaiveDate;
+
+use super::date::parse_date;
+use super::date_time::{parse_date_time, split_before_clock_time};
 use crate::imports::models::DateOrder;
 
 pub const DATE_ORDERS: [DateOrder; 3] =
@@ -22,11 +25,14 @@ const US_TIME_ZONES: &str = "US/ America/New_York America/Chicago America/Denver
 pub struct DateOrderEvidence {
     valid_counts: [usize; 3],
     invalid_counts: [usize; 3],
+    /// The times of one row usually share a date, which is then parsed only once.
+    last_date_text: String,
+    last_readings: [Option<NaiveDate>; 3],
 }
 
 impl DateOrderEvidence {
     pub fn add_value(&mut self, text: &str) {
-        let readings = DATE_ORDERS.map(|order| parse_date_time(text, order));
+        let readings = self.parse_in_each_order(text);
         let [month_first, day_first, year_first] = readings;
         if month_first == day_first && year_first.or(month_first) == month_first {
             return;
@@ -37,6 +43,17 @@ impl DateOrderEvidence {
                 None => self.invalid_counts[index] += 1,
             }
         }
+    }
+
+    fn parse_in_each_order(&mut self, text: &str) -> [Option<NaiveDate>; 3] {
+        let Some((date_text, _)) = split_before_clock_time(text) else {
+            return DATE_ORDERS.map(|order| parse_date_time(text, order)?.date);
+        };
+        if date_text != self.last_date_text {
+            self.last_readings = DATE_ORDERS.map(|order| parse_date(date_text, order));
+            date_text.clone_into(&mut self.last_date_text);
+        }
+        self.last_readings
     }
 
     /// Returns the order that reads the most values, and whether it is ambiguous: another order

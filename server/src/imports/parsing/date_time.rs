@@ -33,9 +33,8 @@ pub fn parse_date_time(text: &str, order: DateOrder) -> Option<DateTimeParts> {
         // Without a date, "09:00-10:00" is a period and not a time with an offset.
         (date.is_some() || !text.contains('-')).then_some(DateTimeParts { date, time: Some(time) })
     };
-    if let Some((prefix, _)) = text.split_once(':') {
-        let date = prefix.trim_end_matches(|character: char| character.is_ascii_digit());
-        return parse_parts(text.split_at(date.len()));
+    if let Some(parts) = split_before_clock_time(text) {
+        return parse_parts(parts);
     }
     if matches!(text.len(), 12 | 14) && is_digits(text) {
         return parse_parts(text.split_at(8));
@@ -51,6 +50,13 @@ pub fn parse_date_time(text: &str, order: DateOrder) -> Option<DateTimeParts> {
         let time_offsets = text.match_indices([' ', 'T']).map(|(index, _)| index + 1);
         [0].into_iter().chain(time_offsets).find_map(|index| parse_parts(text.split_at(index)))
     })
+}
+
+/// Splits "3/1/26 14:30" into "3/1/26 " and "14:30". Returns `None` for text without a colon.
+pub fn split_before_clock_time(text: &str) -> Option<(&str, &str)> {
+    let (prefix, _) = text.split_once(':')?;
+    let date = prefix.trim_end_matches(|character: char| character.is_ascii_digit());
+    Some(text.split_at(date.len()))
 }
 
 /// Parses a spreadsheet's count of days, which a cell shows once it loses its date format.

@@ -7,7 +7,8 @@ use chrono::{DateTime, Utc};
 use sqlx::{MySqlConnection, QueryBuilder};
 use uuid::Uuid;
 
-use self::sources::{SummarySource, build_source, list_sources};
+pub use self::sources::SummarySource;
+use self::sources::{build_source, list_sources};
 use crate::incidents::lock::LockedIncident;
 use crate::incidents::models::IncidentDetail;
 use crate::incidents::numbering::IncidentNumber;
@@ -39,7 +40,8 @@ pub async fn update_summary_from_detail(
     upsert_summaries(connection, detail.incident.department_id, &[source]).await
 }
 
-async fn upsert_summaries(
+/// Takes at most `MAX_SUMMARIES_PER_STATEMENT` `sources`.
+pub async fn upsert_summaries(
     connection: &mut MySqlConnection,
     department_id: Uuid,
     sources: &[SummarySource],

@@ -15,7 +15,7 @@ use crate::incidents::numbering::IncidentNumber;
 use crate::reports::models::ReportStatus;
 use crate::responders::models::ResponderState;
 
-pub(super) struct SummarySource {
+pub struct SummarySource {
     pub id: Uuid,
     pub number: IncidentNumber,
     pub opened_at: DateTime<Utc>,
@@ -30,14 +30,14 @@ pub(super) struct SummarySource {
     pub report: Option<FiledReport>,
 }
 
-pub(super) struct TimelineEntry {
+pub struct TimelineEntry {
     pub member_id: Uuid,
     pub state: ResponderState,
     pub occurred_at: DateTime<Utc>,
 }
 
 /// A submitted or approved report.
-pub(super) struct FiledReport {
+pub struct FiledReport {
     pub times: ApparatusTimes,
     pub property_loss: Option<Decimal>,
     pub injuries: i32,

@@ -4,11 +4,12 @@ use sqlx::{MySqlConnection, QueryBuilder};
 use uuid::Uuid;
 
 use super::{Assignment, IncidentRecord};
+use crate::apparatus::assignments::models::ApparatusTimes;
 use crate::imports::run::Run;
 use crate::incidents::models::IncidentStatus;
-use crate::incidents::numbering::allocate_incident_numbers;
+use crate::incidents::numbering::{IncidentNumber, allocate_incident_numbers};
 use crate::occupancies::matching::{AddressKey, find_unique_occupancy_ids};
-use crate::statistics::summaries::update_incident_summaries;
+use crate::statistics::summaries::{SummarySource, upsert_summaries};
 
 /// Keeps a statement under the packet limit, however many units an incident has.
 const MAX_ASSIGNMENTS_PER_STATEMENT: usize = 2000;
@@ -30,11 +31,10 @@ pub async fn insert_batch(
     for assignments in assignments.chunks(MAX_ASSIGNMENTS_PER_STATEMENT) {
         insert_assignments(connection, department_id, assignments).await?;
     }
-    let ids: Vec<Uuid> = records.iter().map(|record| record.id).collect();
-    update_incident_summaries(connection, department_id, &ids).await
+    Ok(())
 }
 
-/// `records` must be of one year.
+/// Inserts the incidents and their summaries. `records` must be of one year.
 async fn insert_incidents(
     connection: &mut MySqlConnection,
     run: &Run,
@@ -77,9 +77,32 @@ async fn insert_incidents(
             .push_bind(true);
     })
     .build()
-    .execute(connection)
+    .execute(&mut *connection)
     .await?;
-    Ok(())
+
+    let numbers = (first_number.sequence..).map(|sequence| IncidentNumber { year, sequence });
+    let sources = numbers.zip(records).map(|(number, record)| build_summary_source(record, number));
+    upsert_summaries(connection, department_id, &Vec::from_iter(sources)).await
+}
+
+fn build_summary_source(record: &IncidentRecord, number: IncidentNumber) -> SummarySource {
+    let assignments = record.assignments.iter().map(|assignment| {
+        let [dispatched_at, en_route_at, on_scene_at, cleared_at] = assignment.times;
+        (assignment.unit.id, ApparatusTimes { dispatched_at, en_route_at, on_scene_at, cleared_at })
+    });
+    SummarySource {
+        id: record.id,
+        number,
+        opened_at: record.opened_at,
+        r#type: record.incident_type(),
+        status: IncidentStatus::Closed,
+        station_id: record.station.as_ref().map(|station| station.id),
+        is_voided: false,
+        is_imported: true,
+        assignments: assignments.collect(),
+        timeline: Vec::new(),
+        report: None,
+    }
 }
 
 async fn insert_assignments(

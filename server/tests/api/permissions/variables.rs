@@ -49,9 +49,7 @@ impl<'a> Variables<'a> {
             let (name, suffix) = part.split_at(name_length);
             text += &match name {
                 "email" => client.email.clone(),
-                "verification_token" => {
-                    wait_for_token(self.app, &client.email, VERIFICATION_SUBJECT, 0).await
-                }
+                "verification_token" => create_verification_token(self.app, client).await,
                 _ => self.get_value(name).await,
             };
             text += suffix;
@@ -272,4 +270,13 @@ async fn wait_for_imports(admin: &Client) {
 #[track_caller]
 fn read_text(response: TestResponse, json_pointer: &str) -> String {
     response.expect_success().pointer(json_pointer).unwrap().as_str().unwrap().to_owned()
+}
+
+/// A client without a session cannot request a token, and gets one that no account has.
+async fn create_verification_token(app: &TestApp, client: &Client) -> String {
+    if client.sign_access_token().is_none() {
+        return "unknown".to_owned();
+    }
+    client.post("/account/email/resend", json!({})).await.expect_success();
+    wait_for_token(app, &client.email, VERIFICATION_SUBJECT, 0).await
 }

@@ -13,7 +13,7 @@ use crate::http::{ApiError, ApiResult};
 const PASSWORD_LENGTHS: RangeInclusive<usize> = 8..=256;
 
 /// OWASP's Argon2id setting of 46 MiB and one pass. Below 32 MiB, glibc serves the aligned block
-/// from its heap and fails to reuse it, so the process would grow by that size with each hash.
+/// from its heap and seldom reuses it, so the process would retain hundreds of MiB.
 const HASH_MEMORY_KIB: u32 = 46 * 1024;
 const HASH_PASS_COUNT: u32 = 1;
 

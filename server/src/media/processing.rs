@@ -7,7 +7,9 @@ use std::io::{Cursor, Read};
 
 use image::codecs::jpeg::JpegEncoder;
 use image::imageops::{FilterType, overlay};
-use image::{DynamicImage, ImageDecoder, ImageFormat, ImageReader, Limits, Rgba, RgbaImage};
+use image::{
+    DynamicImage, ImageDecoder, ImageError, ImageFormat, ImageReader, Limits, Rgba, RgbaImage,
+};
 
 use super::models::EncodedImage;
 use crate::http::{ApiError, ApiResult, FieldError, FieldErrorCode};
@@ -48,16 +50,16 @@ fn create_decoder(bytes: &[u8]) -> Result<impl ImageDecoder, FieldError> {
     limits.max_alloc = Some(MAX_METADATA_BYTES);
     let mut reader = ImageReader::with_format(Cursor::new(bytes), format);
     reader.limits(limits);
-    let decoder = reader.into_decoder().map_err(build_invalid_image_error)?;
+    let decoder = reader.into_decoder().map_err(|error| match error {
+        // One row of pixels exceeds `max_alloc`.
+        ImageError::Limits(cause) => build_size_error(cause),
+        _ => build_invalid_image_error(error),
+    })?;
 
     let (width, height) = decoder.dimensions();
     if u64::from(width) * u64::from(height) > MAX_PIXEL_COUNT || width.max(height) > MAX_EDGE_PIXELS
     {
-        let message = format!(
-            "must not exceed {MAX_PIXEL_COUNT} pixels, or {MAX_EDGE_PIXELS} on one edge, \
-             received {width} x {height}"
-        );
-        return Err(FieldError::new("file", FieldErrorCode::ImageTooLarge, message));
+        return Err(build_size_error(format!("received {width} x {height}")));
     }
     if format == ImageFormat::Jpeg && is_truncated_jpeg(bytes) {
         return Err(build_invalid_image_error("the end-of-image marker is missing"));
@@ -106,6 +108,13 @@ fn encode_jpeg(image: &DynamicImage) -> ApiResult<Vec<u8>> {
     let encoder = JpegEncoder::new_with_quality(&mut bytes, JPEG_QUALITY);
     image.write_with_encoder(encoder).map_err(ApiError::internal)?;
     Ok(bytes)
+}
+
+fn build_size_error(cause: impl Display) -> FieldError {
+    let message = format!(
+        "must not exceed {MAX_PIXEL_COUNT} pixels, or {MAX_EDGE_PIXELS} on one edge: {cause}"
+    );
+    FieldError::new("file", FieldErrorCode::ImageTooLarge, message)
 }
 
 fn build_invalid_image_error(cause: impl Display) -> FieldError {

@@ -92,7 +92,7 @@ async fn holder_digest_has_their_own_and_training_officer_digest_has_all() {
 async fn concurrent_runs_on_two_instances_mail_once() {
     let (first_app, admin) = TestApp::start_with_admin().await;
     let variables = [("SMTP_URL", first_app.smtp_server.url.as_str())];
-    let second_app = TestApp::start_with_variables(&variables).await;
+    let second_app = first_app.start_second_instance(&variables).await;
     let holder = create_verified_member(&first_app, &admin, "responder").await;
     let officer = create_verified_member(&first_app, &admin, "training_officer").await;
     create_certification(&admin, &holder, json!({})).await;
@@ -109,7 +109,7 @@ async fn failed_delivery_is_retried_by_a_later_run() {
     let holder = create_verified_member(&app, &admin, "responder").await;
     create_certification(&admin, &holder, json!({"expiresOn": "2027-01-09"})).await;
     let smtp_url = start_unavailable_smtp_server().await;
-    let failing_app = TestApp::start_with_variables(&[("SMTP_URL", &smtp_url)]).await;
+    let failing_app = app.start_second_instance(&[("SMTP_URL", &smtp_url)]).await;
 
     run_job(&failing_app).await;
     app.clock.advance_by(TimeDelta::days(2));

@@ -49,7 +49,8 @@ async fn ten_failed_sign_ins_block_the_correct_password_for_15_minutes() {
 
 #[tokio::test]
 async fn concurrent_sign_ins_on_two_instances_share_one_limit() {
-    let apps = [TestApp::start().await, TestApp::start().await];
+    let app = TestApp::start().await;
+    let apps = [app.start_second_instance(&[]).await, app];
 
     let attempts = apps.iter().cycle().take(24).map(|app| sign_in(app, EMAIL, "incorrect"));
     let responses = join_all(attempts).await;

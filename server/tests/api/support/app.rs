@@ -30,6 +30,7 @@ pub struct TestApp {
     pub state: Data<AppState>,
     pub clock: Arc<FakeClock>,
     pub smtp_server: SmtpServer,
+    database: Arc<TestDatabase>,
     _media_directory: TempDir,
 }
 
@@ -37,7 +38,7 @@ pub struct TestApp {
 /// cannot write to the database of a later test.
 struct DatabaseGuard {
     pool: MySqlPool,
-    _database: TestDatabase,
+    _database: Arc<TestDatabase>,
 }
 
 impl Drop for DatabaseGuard {
@@ -78,10 +79,18 @@ impl TestApp {
     }
 
     pub async fn start_with_variables(overrides: &[(&str, &str)]) -> Self {
+        Self::start_on_database(Arc::new(TestDatabase::acquire().await), overrides).await
+    }
+
+    /// Starts another application on the database of this one.
+    pub async fn start_second_instance(&self, overrides: &[(&str, &str)]) -> Self {
+        Self::start_on_database(self.database.clone(), overrides).await
+    }
+
+    async fn start_on_database(database: Arc<TestDatabase>, overrides: &[(&str, &str)]) -> Self {
         // Shows the cause of a 500 in a failed test's output. Only the first call has an effect.
         let _ = tracing_subscriber::fmt().with_env_filter("warn").with_test_writer().try_init();
 
-        let database = TestDatabase::acquire().await;
         let smtp_server = SmtpServer::start().await;
         let media_directory = TempDir::new().unwrap();
         let mut variables = build_variables(&database, &media_directory, &smtp_server.url);
@@ -94,13 +103,13 @@ impl TestApp {
         // Each worker builds every route, which takes longer than most tests do.
         let application = Application::bind(state.clone(), 1).unwrap();
         let address = application.address;
-        let guard = DatabaseGuard { pool: state.pool.clone(), _database: database };
+        let guard = DatabaseGuard { pool: state.pool.clone(), _database: database.clone() };
         // The test's runtime drops this task, and so the guard, when the test ends.
         tokio::spawn(async move {
             let _guard = guard;
             application.run_until_stopped().await
         });
-        Self { address, state, clock, smtp_server, _media_directory: media_directory }
+        Self { address, state, clock, smtp_server, database, _media_directory: media_directory }
     }
 
     pub fn create_anonymous_client(&self) -> Client {

@@ -66,7 +66,7 @@ pub fn get_expected_outcome(row: &Row, caller: Caller) -> Outcome {
         (_, Caller::ForeignAdminWithOwnHeader) if row.path.contains('$') => {
             Outcome::Problem(404, "not_found")
         }
-        (_, Caller::ForeignAdminWithOwnHeader) if row.body.contains('$') => {
+        (_, Caller::ForeignAdminWithOwnHeader) if row.has_record_id_in_body() => {
             Outcome::UnknownReference
         }
         (_, Caller::ForeignAdminWithOwnHeader) => Outcome::SuccessWithoutMarker,

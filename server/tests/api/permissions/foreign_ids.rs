@@ -21,15 +21,18 @@ async fn id_of_another_department_is_treated_as_an_unknown_id() {
     let mut foreign_variables = Variables::new(&app, &foreign_admin, &foreign_callers, MARKER);
     let cases = list_cases();
     foreign_variables.link_records().await;
+    let mut foreign_ids = Vec::new();
     for (_, field) in &cases {
-        foreign_variables.get_value(field.get_variable_name()).await;
+        if field.is_new_record_id() {
+            foreign_variables.clear_cache();
+        }
+        foreign_ids.push(foreign_variables.get_value(field.get_variable_name()).await);
     }
     let foreign_rows = read_department_rows(&app, &foreign_admin).await;
 
     let mut failures = Vec::new();
-    for (row, field) in &cases {
-        let foreign_id = foreign_variables.get_value(field.get_variable_name()).await;
-        if let Err(failure) = check_field(row, field, &foreign_id, &admin, &mut variables).await {
+    for ((row, field), foreign_id) in cases.iter().zip(&foreign_ids) {
+        if let Err(failure) = check_field(row, field, foreign_id, &admin, &mut variables).await {
             failures.push(format!("{} of {}: {failure:.400}", field.name, field.operation_id));
         }
     }
@@ -52,12 +55,15 @@ async fn create_department(app: &TestApp, marker: &str) -> (Client, Vec<(Caller,
     (admin, vec![(Caller::Member('O'), owner)])
 }
 
+/// The ids of new records come last, because each then also names a record of the own department.
 fn list_cases() -> Vec<(Row, IdField)> {
     let document = json!(build_document());
     let pair_with_fields = |row: Row| {
         list_id_fields(&document, &row).into_iter().map(move |field| (row.clone(), field))
     };
-    parse_rows().flat_map(pair_with_fields).collect()
+    let mut cases = Vec::from_iter(parse_rows().flat_map(pair_with_fields));
+    cases.sort_by_key(|(_, field)| field.is_new_record_id());
+    cases
 }
 
 async fn check_field(

@@ -48,6 +48,10 @@ pub fn format_operation(method: &str, path: &str) -> String {
 }
 
 impl Row {
+    pub fn has_record_id_in_body(&self) -> bool {
+        self.body.split('$').skip(1).any(|variable| !variable.starts_with("unused_"))
+    }
+
     pub fn requires_membership(&self) -> bool {
         matches!(self.access, Access::Members(_))
     }

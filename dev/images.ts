@@ -16,9 +16,24 @@ function encodeUint32(value: number): Buffer {
   return buffer;
 }
 
-function encodeChunk(type: string, ...data: Buffer[]): Buffer {
+export function encodePngChunk(type: string, ...data: Buffer[]): Buffer {
   const body = Buffer.concat([Buffer.from(type), ...data]);
   return Buffer.concat([encodeUint32(body.length - type.length), body, encodeUint32(crc32(body))]);
+}
+
+export function encodePng(
+  width: number,
+  height: number,
+  rows: Buffer,
+  metadataChunks: Buffer[] = [],
+): Buffer<ArrayBuffer> {
+  return Buffer.concat([
+    PNG_SIGNATURE,
+    encodePngChunk('IHDR', encodeUint32(width), encodeUint32(height), RGB_8_BIT_FORMAT),
+    ...metadataChunks,
+    encodePngChunk('IDAT', deflateSync(rows)),
+    encodePngChunk('IEND'),
+  ]);
 }
 
 /** `getColor` returns the color of a pixel as `0xRRGGBB`. */
@@ -35,12 +50,7 @@ export function drawPng(
       rows.writeUIntBE(getColor(x, y), y * rowLength + 1 + x * BYTES_PER_PIXEL, BYTES_PER_PIXEL);
     }
   }
-  return Buffer.concat([
-    PNG_SIGNATURE,
-    encodeChunk('IHDR', encodeUint32(width), encodeUint32(height), RGB_8_BIT_FORMAT),
-    encodeChunk('IDAT', deflateSync(rows)),
-    encodeChunk('IEND'),
-  ]);
+  return encodePng(width, height, rows);
 }
 
 /** Returns the media key, which only the member of `client` may attach to a record. */

@@ -1,6 +1,12 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
+// The full browser builds a window, with its toolbar, for every test.
+const chromiumPath =
+  process.env.CHROMIUM_PATH ??
+  which.sync('chromium-headless-shell', { nothrow: true }) ??
+  which.sync('chromium');
+
 export default defineConfig<{ backend: 'fake' | 'real' }>({
   globalSetup: './e2e/support/global-setup.ts',
   forbidOnly: Boolean(process.env.CI),
@@ -23,7 +29,7 @@ export default defineConfig<{ backend: 'fake' | 'real' }>({
         timezoneId: 'Asia/Tokyo',
         screenshot: 'only-on-failure',
         launchOptions: {
-          executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+          executablePath: chromiumPath,
           // Software compositing takes less CPU than the emulated GPU of a headless browser.
           args: ['--disable-gpu'],
         },

@@ -52,7 +52,7 @@ export function AuthLayout({
             <Icon as={icon ?? BellRing} color={icon ? tone : 'on-fill'} size={36} />
           </View>
           <View className="gap-2 py-2">
-            <Text role="heading" className="font-bold text-3xl">
+            <Text role="heading" maxFontSizeMultiplier={1.4} className="font-bold text-3xl">
               {title}
             </Text>
             <Text className="text-muted">{subtitle}</Text>

@@ -1,7 +1,7 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { type PressableProps, View } from 'react-native';
+import { type PressableProps, useWindowDimensions, View } from 'react-native';
 
 import { BadgeRow } from '@/components/ui/badge';
 import { Card, Divider } from '@/components/ui/card';
@@ -38,6 +38,9 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps) {
   const isNarrow = useIsNarrowLayout();
+  // Larger text gets more lines, so that it is cut off no earlier.
+  const { fontScale } = useWindowDimensions();
+  const scaleLineCount = (lineCount: number) => Math.ceil(lineCount * fontScale);
   const Container = onPress ? Pressable : View;
   return (
     <Container
@@ -47,11 +50,15 @@ export function ListRow({
     >
       {leading}
       <View className="flex-1">
-        <Text variant="strong" numberOfLines={2} className={cn(isDestructive && 'text-danger')}>
+        <Text
+          variant="strong"
+          numberOfLines={scaleLineCount(2)}
+          className={cn(isDestructive && 'text-danger')}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" numberOfLines={3}>
+          <Text variant="secondary" numberOfLines={scaleLineCount(3)}>
             {subtitle}
           </Text>
         ) : null}

@@ -34,6 +34,7 @@ export function StateCounts({ incidents }: { incidents: Incident[] }) {
                 variant="caption"
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.4}
                 className={cn('font-semibold', classes.text)}
               >
                 {label}

@@ -48,7 +48,7 @@ export function ReportSections({ openedAt, values, personnel, apparatus }: Repor
           {TIME_FIELDS.map((field) => (
             <LabeledValue
               key={field}
-              className="w-1/2"
+              className="min-w-[50%] max-w-full pr-3"
               label={getFieldLabel(field)}
               value={formatReportTime(values[field])}
             />
@@ -74,14 +74,14 @@ export function ReportSections({ openedAt, values, personnel, apparatus }: Repor
         }))}
       />
       <Section title={t('reports.sections.losses')}>
-        <View className="flex-row">
+        <View className="flex-row flex-wrap gap-y-3">
           <LabeledValue
-            className="w-1/2"
+            className="min-w-[50%] max-w-full pr-3"
             label={t('reports.fields.propertyLoss')}
             value={propertyLoss === undefined ? t('common.unknown') : formatMoney(propertyLoss)}
           />
           <LabeledValue
-            className="w-1/2"
+            className="min-w-[50%] max-w-full pr-3"
             label={t('reports.fields.injuries')}
             value={values.injuries}
           />

@@ -62,7 +62,7 @@ export function DrawerContent({ isVisible, onNavigate }: DrawerContentProps) {
         </Text>
         {ownIncidents.length === 0 && (
           <ListRow
-            title={t('common.drawer.notOnCall')}
+            title={t(incidents ? 'common.drawer.notOnCall' : 'common.unknown')}
             subtitle={incidents && t('home.callsInProgress', { count: incidents.length })}
             leading={<IconTile icon={Siren} />}
           />

@@ -21,7 +21,7 @@ export function Chip({ label, isSelected, onPress, role = 'radio', trailingIcon 
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
-      className="min-h-12 max-w-full justify-center"
+      className="min-h-12 max-w-full justify-center py-1"
     >
       <View
         className={cn(

@@ -31,7 +31,11 @@ export function TabBar<Value extends string>({
                 isSelected ? 'border-primary' : 'border-transparent',
               )}
             >
-              <Text variant="label" className={isSelected ? 'text-primary' : 'text-muted'}>
+              <Text
+                variant="label"
+                maxFontSizeMultiplier={1.4}
+                className={isSelected ? 'text-primary' : 'text-muted'}
+              >
                 {option.label}
               </Text>
             </Pressable>

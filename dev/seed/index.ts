@@ -1,11 +1,8 @@
 /** A demo department, created through the API. Every person and address in it is invented. */
 
-import { Agent } from 'node:http';
-
-import { type AxiosAdapter, getAdapter } from 'axios';
-
 import { hasErrorCode } from '@/lib/errors';
 
+import { unpooledHttpAdapter } from '../http-adapter';
 import { seedAssignments, seedFleet } from './apparatus';
 import { seedCertifications } from './certifications';
 import { seedDepartment } from './department';
@@ -18,10 +15,6 @@ import { seedReports } from './reports';
 import { seedIncidentHistory } from './statistics';
 import { seedTraining } from './training';
 
-// Drawing an image blocks the event loop, and the server may close a pooled connection meanwhile.
-const httpAgent = new Agent({ keepAlive: false });
-const httpAdapter: AxiosAdapter = (config) => getAdapter('http')({ ...config, httpAgent });
-
 /**
  * Does nothing when the demo admin already has an account. Without `hasHistory` it creates only
  * the incidents of the last ten days, which is much faster.
@@ -30,9 +23,11 @@ export async function seedDemoDepartment(
   serverUrl: string,
   { hasHistory = true } = {},
 ): Promise<void> {
-  const department = await seedDepartment({ serverUrl, httpAdapter }).catch((error: unknown) => {
-    if (!hasErrorCode(error, 'email_taken')) throw error;
-  });
+  const department = await seedDepartment({ serverUrl, httpAdapter: unpooledHttpAdapter }).catch(
+    (error: unknown) => {
+      if (!hasErrorCode(error, 'email_taken')) throw error;
+    },
+  );
   if (!department) return;
 
   await seedTraining(department);

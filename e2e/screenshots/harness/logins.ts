@@ -1,6 +1,6 @@
 import { createAdmin, createUser } from '@dev/api-users';
+import { unpooledHttpAdapter } from '@dev/http-adapter';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '@dev/seed/logins';
-import { getAdapter } from 'axios';
 
 import { createAuthApi } from '@/api/auth';
 import { createApiClient } from '@/api/client';
@@ -20,7 +20,7 @@ const loginsByUser = new Map<SignedInUser, Login>();
 
 const getServer = () => ({
   serverUrl: process.env.E2E_SERVER_URL!,
-  httpAdapter: getAdapter('http'),
+  httpAdapter: unpooledHttpAdapter,
 });
 
 async function createSession(user: SignedInUser): Promise<Session> {

@@ -1,4 +1,6 @@
+import { unpooledHttpAdapter } from '@dev/http-adapter';
 import type { Page, Route } from '@playwright/test';
+import axios from 'axios';
 
 import type { ErrorCode } from '@/api/schema';
 
@@ -22,10 +24,19 @@ export const ROUTE_HANDLERS: Record<RequestOutcome, (route: Route) => Promise<vo
 };
 
 async function sendRevivedResponse(route: Route, reviver: SceneOptions['reviveResponse']) {
-  const response = await route.fetch();
-  const isJson = response.ok() && response.headers()['content-type'] === 'application/json';
-  const json: unknown = isJson ? JSON.parse(await response.text(), reviver) : undefined;
-  await route.fulfill({ response, json });
+  const response = await axios.get<Buffer>(route.request().url(), {
+    adapter: unpooledHttpAdapter,
+    headers: route.request().headers(),
+    responseType: 'arraybuffer',
+    validateStatus: null,
+  });
+  const isJson = response.status === 200 && response.headers['content-type'] === 'application/json';
+  const body = isJson ? JSON.stringify(JSON.parse(String(response.data), reviver)) : response.data;
+  await route.fulfill({
+    status: response.status,
+    headers: { ...response.headers, 'content-length': String(Buffer.byteLength(body)) },
+    body,
+  });
 }
 
 /** Gives API requests the scene's outcomes. Returns a function that counts those being served. */

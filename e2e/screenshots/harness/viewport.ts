@@ -23,7 +23,7 @@ export function measureHiddenHeight(page: Page) {
   });
 }
 
-export async function resizeViewport(page: Page, size: ViewportSize) {
+async function resizeViewport(page: Page, size: ViewportSize) {
   await page.setViewportSize(size);
   await waitForStableDom(page);
 }

@@ -7,7 +7,7 @@ import { createIncident } from '@/api/incidents';
 import { type Instance, WORKER_COUNT } from '../support/deployment';
 import { waitUntil } from '../support/processes';
 import { queryNumber, withConnection } from '../support/sql';
-import { connectMember } from './clients';
+import { connectMember, withRetries } from './clients';
 
 const CONNECTIONS_PER_WORKER = 10;
 export const CONNECTIONS_PER_INSTANCE = WORKER_COUNT * CONNECTIONS_PER_WORKER;
@@ -39,7 +39,7 @@ export async function verifyPools(instance: Instance, dispatcher: ApiMember) {
   await waitUntil('no connection is inside a transaction', isIdle, TIMEOUT_MS);
 
   // The server assigns connections to its workers in turn, so these requests fill every pool.
-  const client = connectMember(dispatcher, instance);
+  const client = withRetries(connectMember(dispatcher, instance));
   const requests = await withLockedNumberSequence(databaseUrl, async () => {
     const requests = Array.from({ length: CONNECTIONS_PER_INSTANCE }, () =>
       createIncident(client, { type: 'other', address: '1 Main Street' }),

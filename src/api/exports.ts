@@ -9,9 +9,11 @@ export const EXPORT_LISTS = [
   'members',
   'apparatus',
   'training',
+  'training-hours',
   'certifications',
   'occupancies',
   'inspections',
+  'follow-ups',
   'activity',
 ] as const;
 

@@ -4,6 +4,7 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 
 import type { ActivityEntry } from '@/api/schema';
+import { useIsNarrowLayout } from '@/components/common/use-narrow-layout';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Pressable } from '@/components/ui/pressable';
@@ -27,6 +28,7 @@ interface ActivityRowProps {
 
 export const ActivityRow = memo(function ActivityRow({ entry, showsDate }: ActivityRowProps) {
   const { permissions, department } = useMembership();
+  const isNarrow = useIsNarrowLayout();
   // Holds the entry itself, because the list can recycle this row while the sheet is open.
   const [openNote, setOpenNote] = useState<ActivityEntry>();
   const route = getActivityRoute(entry, permissions);
@@ -56,7 +58,7 @@ export const ActivityRow = memo(function ActivityRow({ entry, showsDate }: Activ
             {(showsDate ? formatDateTime : formatTime)(entry.at, department.timeZone)}
           </Text>
         </View>
-        {canOpen && (
+        {canOpen && !isNarrow && (
           <View className="self-center">
             <Icon as={ChevronRight} color="muted" />
           </View>

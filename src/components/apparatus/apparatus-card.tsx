@@ -25,7 +25,7 @@ export function ApparatusCard({ apparatus, now }: { apparatus: Apparatus; now: n
       >
         <ApparatusIcon kind={apparatus.kind} />
         <View className="flex-1">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 pb-0.5">
             <Text variant="strong" numberOfLines={2} className="shrink">
               {apparatus.unitNumber}
             </Text>

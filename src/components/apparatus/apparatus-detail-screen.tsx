@@ -9,6 +9,7 @@ import { ContentColumn, Screen, ScreenFooter } from '@/components/common/screen'
 import { useChecksTab } from '@/components/equipment/checks-tab';
 import { useEquipmentTab } from '@/components/equipment/equipment-tab';
 import { OpenDefectsCard } from '@/components/equipment/open-defects-card';
+import { ExportButton } from '@/components/exports/export-button';
 import { useMaintenanceTab } from '@/components/maintenance/maintenance-tab';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -30,6 +31,8 @@ import { useIncidentsTab } from './incidents-tab';
 const TABS = ['equipment', 'maintenance', 'checks', 'incidents'] as const;
 const TAB_OPTIONS = TABS.map((value) => ({ value, label: t(`apparatus.tabs.${value}`) }));
 
+type TabName = (typeof TABS)[number];
+
 export function ApparatusDetailScreen({ id }: { id: string }) {
   return (
     <QueryScreen title={t('apparatus.unit')} query={useApparatus(id)}>
@@ -39,6 +42,7 @@ export function ApparatusDetailScreen({ id }: { id: string }) {
 }
 
 function ApparatusDetail({ apparatus }: { apparatus: Apparatus }) {
+  const [tabName, setTabName] = useState<TabName>('equipment');
   const isEditable = usePermission('manage_apparatus') && !apparatus.removedAt;
   const hasDraft = useEquipmentCheckDraft(apparatus.id) !== undefined;
   const isCheckable = hasDraft || (isActiveApparatus(apparatus) && !apparatus.removedAt);
@@ -47,9 +51,19 @@ function ApparatusDetail({ apparatus }: { apparatus: Apparatus }) {
     <Screen
       title={apparatus.unitNumber}
       subtitle={joinDetails(apparatus.kind, apparatus.stationName)}
-      actions={isEditable && <ApparatusMenu apparatus={apparatus} />}
+      actions={
+        <>
+          <ExportButton list={tabName} filters={{ apparatusId: apparatus.id }} />
+          {isEditable && <ApparatusMenu apparatus={apparatus} />}
+        </>
+      }
     >
-      <ApparatusTabs apparatus={apparatus} isEditable={isEditable} />
+      <ApparatusTabs
+        apparatus={apparatus}
+        isEditable={isEditable}
+        tabName={tabName}
+        onChangeTab={setTabName}
+      />
       {isCheckable && (
         <ScreenFooter>
           <Button
@@ -64,8 +78,14 @@ function ApparatusDetail({ apparatus }: { apparatus: Apparatus }) {
   );
 }
 
-function ApparatusTabs({ apparatus, isEditable }: { apparatus: Apparatus; isEditable: boolean }) {
-  const [tabName, setTabName] = useState<(typeof TABS)[number]>('equipment');
+interface ApparatusTabsProps {
+  apparatus: Apparatus;
+  isEditable: boolean;
+  tabName: TabName;
+  onChangeTab: (tabName: TabName) => void;
+}
+
+function ApparatusTabs({ apparatus, isEditable, tabName, onChangeTab }: ApparatusTabsProps) {
   const { refreshQueries } = useApparatusWrites(apparatus.id);
   const isWide = useIsWideLayout();
   const equipmentTab = useEquipmentTab(apparatus.id, isEditable);
@@ -89,7 +109,7 @@ function ApparatusTabs({ apparatus, isEditable }: { apparatus: Apparatus; isEdit
             <ApparatusSummary apparatus={apparatus} />
             <OpenDefectsCard apparatus={apparatus} isEditable={isEditable} />
             <Card className={isWide ? 'border-b-0' : '-mx-4 rounded-none border-x-0 border-b-0'}>
-              <TabBar options={TAB_OPTIONS} value={tabName} onChange={setTabName} />
+              <TabBar options={TAB_OPTIONS} value={tabName} onChange={onChangeTab} />
             </Card>
             {query.data?.length ? header : null}
           </ContentColumn>

@@ -19,11 +19,18 @@ import { t } from '@/translations';
 function describeRemoval(preview: ApparatusRemovalPreview | undefined): string {
   if (!preview) return t('apparatus.removal.unknownMessage');
   if (preview.isUsed) return t('apparatus.removal.usedMessage');
-  return t('apparatus.removal.unusedMessage', {
-    items: t('apparatus.equipment.count', { count: preview.equipmentItemCount }),
-    checks: t('apparatus.check.count', { count: preview.equipmentCheckCount }),
-    entries: t('apparatus.maintenance.count', { count: preview.maintenanceEntryCount }),
-  });
+
+  const logs = (
+    [
+      ['equipment', preview.equipmentItemCount],
+      ['check', preview.equipmentCheckCount],
+      ['maintenance', preview.maintenanceEntryCount],
+    ] as const
+  )
+    .filter(([, count]) => count > 0)
+    .map(([name, count]) => t(`apparatus.${name}.count`, { count }));
+  if (logs.length === 0) return t('apparatus.removal.emptyMessage');
+  return t('apparatus.removal.unusedMessage', { logs: logs.join(', ') });
 }
 
 /** The admin's actions on an apparatus. */

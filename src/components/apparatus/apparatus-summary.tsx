@@ -78,7 +78,7 @@ function SummaryCard({ apparatus }: { apparatus: Apparatus }) {
         </View>
       </View>
       {(odometer !== null || apparatus.vin !== null) && (
-        <View className="flex-row flex-wrap gap-x-6 gap-y-2 border-t border-border pt-3">
+        <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-2 border-t border-border pt-3">
           {odometer !== null && (
             <LabeledValue
               label={t('apparatus.check.odometer')}

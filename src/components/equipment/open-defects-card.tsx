@@ -7,6 +7,7 @@ import type { Apparatus, EquipmentDefect } from '@/api/schema';
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import { DividedRows, ListRow } from '@/components/common/list-row';
 import { QueryContent } from '@/components/common/query-content';
+import { ExportButton } from '@/components/exports/export-button';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -35,11 +36,12 @@ export function OpenDefectsCard({
 
   return (
     <Card>
-      <View className="flex-row items-center gap-2 bg-danger-tint px-4 py-2.5">
+      <View className="min-h-12 flex-row items-center gap-2 bg-danger-tint pl-4 pr-1">
         <Icon as={Wrench} color="danger" size={18} />
         <Text variant="label" role="heading" className="flex-1 text-danger">
           {t('apparatus.defects.count', { count })}
         </Text>
+        <ExportButton list="defects" filters={{ apparatusId: apparatus.id }} />
       </View>
       <QueryContent isCompact query={query}>
         {(defects) => (

@@ -1,5 +1,9 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Clock from 'lucide-react-native/icons/clock';
+import History from 'lucide-react-native/icons/history';
+
 import { EXPORT_LISTS, type ExportList } from '@/api/exports';
-import type { EntityType } from '@/api/schema';
 import { ENTITY_TYPE_ICONS } from '@/components/activity/entity-types';
 import { RowGroup } from '@/components/common/list-row';
 import { Screen } from '@/components/common/screen';
@@ -11,15 +15,17 @@ import { t } from '@/translations';
 
 import { DownloadRow } from './download-row';
 
-const ENTITY_TYPES_BY_LIST: Record<ExportList, EntityType> = {
-  incidents: 'incident',
-  members: 'member',
-  apparatus: 'apparatus',
-  training: 'training_session',
-  certifications: 'certification',
-  occupancies: 'occupancy',
-  inspections: 'inspection',
-  activity: 'note',
+const LIST_ICONS: Record<ExportList, LucideIcon> = {
+  incidents: ENTITY_TYPE_ICONS.incident,
+  members: ENTITY_TYPE_ICONS.member,
+  apparatus: ENTITY_TYPE_ICONS.apparatus,
+  training: ENTITY_TYPE_ICONS.training_session,
+  'training-hours': Clock,
+  certifications: ENTITY_TYPE_ICONS.certification,
+  occupancies: ENTITY_TYPE_ICONS.occupancy,
+  inspections: ENTITY_TYPE_ICONS.inspection,
+  'follow-ups': CalendarClock,
+  activity: History,
 };
 
 export function ListExportsScreen() {
@@ -41,7 +47,7 @@ function ListExportRow({ list }: { list: ExportList }) {
   return (
     <DownloadRow
       title={t(`exports.lists.names.${list}`)}
-      leading={<IconTile icon={ENTITY_TYPE_ICONS[ENTITY_TYPES_BY_LIST[list]]} tone="primary" />}
+      leading={<IconTile icon={LIST_ICONS[list]} tone="primary" />}
       download={useListExport({ list })}
     />
   );

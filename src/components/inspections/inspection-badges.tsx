@@ -10,7 +10,7 @@ import { describeFollowUp, INSPECTION_RESULT_TONES } from '@/lib/inspections';
 import { getInspectionRecordKey } from '@/services/inspections/inspection-sync';
 import { t } from '@/translations';
 
-export const INSPECTION_RESULT_ICONS = { pass: CircleCheck, fail: CircleX, reinspect: RotateCw };
+const INSPECTION_RESULT_ICONS = { pass: CircleCheck, fail: CircleX, reinspect: RotateCw };
 
 export function InspectionResultBadge({ result }: { result: InspectionResult }) {
   return (

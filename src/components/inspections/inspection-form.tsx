@@ -19,12 +19,10 @@ import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
 import { FollowUpDateField } from './follow-up-date-field';
-import { INSPECTION_RESULT_ICONS } from './inspection-badges';
 
 const RESULT_OPTIONS = INSPECTION_RESULTS.map((value) => ({
   value,
   label: t(`inspections.results.${value}`),
-  icon: INSPECTION_RESULT_ICONS[value],
 }));
 
 /** Every edit is stored on the phone, so leaving the form loses nothing and asks nothing. */

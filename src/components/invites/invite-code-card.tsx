@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import type { Invite } from '@/api/schema';
 import { Section } from '@/components/common/section';
+import { useIsNarrowLayout } from '@/components/common/use-narrow-layout';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useNow } from '@/hooks/common/use-now';
@@ -24,6 +25,7 @@ export function InviteCodeCard({ invite }: { invite: Invite }) {
   const { sharing } = useServices().adapters;
   const { serverUrl } = useAccount();
   const { department } = useMembership();
+  const isNarrow = useIsNarrowLayout();
   const isExpired = isInviteExpired(invite, useNow());
   const code = formatInviteCode(invite.code);
   const server = formatServerUrl(serverUrl);
@@ -52,7 +54,8 @@ export function InviteCodeCard({ invite }: { invite: Invite }) {
         <Text
           selectable
           maxFontSizeMultiplier={1}
-          className="text-center font-bold text-3xl tracking-[3px] text-primary"
+          variant="title"
+          className={cn('text-center tracking-[2px] text-primary', !isNarrow && 'text-3xl')}
         >
           {code}
         </Text>

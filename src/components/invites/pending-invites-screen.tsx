@@ -8,6 +8,7 @@ import { ListRow } from '@/components/common/list-row';
 import { PagedList } from '@/components/common/paged-list';
 import { ContentColumn, Screen } from '@/components/common/screen';
 import { SearchField } from '@/components/common/search-field';
+import { ExportButton } from '@/components/exports/export-button';
 import { Badge, BadgeRow } from '@/components/ui/badge';
 import { useNow } from '@/hooks/common/use-now';
 import { usePendingInvites } from '@/hooks/invites/use-invites';
@@ -23,7 +24,10 @@ export function PendingInvitesScreen() {
     data && filterBySearch(data, search, ({ email, memberName }) => joinDetails(email, memberName));
 
   return (
-    <Screen title={t('members.invite.listTitle')}>
+    <Screen
+      title={t('members.invite.listTitle')}
+      actions={Boolean(data?.length) && <ExportButton list="invites" />}
+    >
       <PagedList
         query={{ data: invites, error, refetch }}
         header={

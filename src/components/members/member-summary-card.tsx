@@ -36,11 +36,7 @@ export function MemberSummaryCard({ member }: { member: Member }) {
         </View>
         <View className="flex-row flex-wrap items-center gap-2">
           <Badge tone="primary" label={t(`members.roles.${role}`)} />
-          {stationName !== null && (
-            <View className="max-w-full">
-              <Badge label={stationName} />
-            </View>
-          )}
+          {stationName !== null && <Badge label={stationName} />}
           <MemberStatusBadge member={member} />
           <Text variant="secondary">{t('members.detail.joined', { date: joinedDate })}</Text>
         </View>

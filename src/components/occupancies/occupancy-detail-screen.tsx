@@ -5,6 +5,7 @@ import { Notice } from '@/components/common/notice';
 import { QueryContent, QueryScreen } from '@/components/common/query-content';
 import { Screen } from '@/components/common/screen';
 import { ScrollContent } from '@/components/common/scroll-content';
+import { ExportButton } from '@/components/exports/export-button';
 import { InspectionHistory } from '@/components/inspections/inspection-history';
 import { NoPrePlan, PrePlanView } from '@/components/pre-plans/pre-plan-view';
 import { TabBar } from '@/components/ui/tab-bar';
@@ -35,7 +36,12 @@ export function OccupancyDetailScreen({ id }: { id: string }) {
         <Screen
           title={occupancy.name}
           subtitle={occupancy.address}
-          actions={query.data && <OccupancyMenu occupancy={query.data} />}
+          actions={
+            <>
+              {tab !== 'prePlan' && <ExportButton list={tab} filters={{ occupancyId: id }} />}
+              {query.data && <OccupancyMenu occupancy={query.data} />}
+            </>
+          }
         >
           <TabBar
             options={TAB_OPTIONS}

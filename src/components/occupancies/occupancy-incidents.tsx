@@ -10,8 +10,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { useTimeZone } from '@/hooks/departments/use-department';
 import { useOccupancyIncidents } from '@/hooks/occupancies/use-occupancies';
-import { formatDate } from '@/lib/dates';
-import { formatTime, toZonedDate } from '@/lib/instants';
+import { formatDateTime } from '@/lib/instants';
 import { joinDetails } from '@/lib/text';
 import { t } from '@/translations';
 
@@ -23,12 +22,8 @@ export function OccupancyIncidents({ occupancyId }: { occupancyId: string }) {
       query={query}
       renderItem={(incident) => (
         <ListRow
-          title={formatDate(toZonedDate(incident.openedAt, timeZone))}
-          subtitle={joinDetails(
-            formatTime(incident.openedAt, timeZone),
-            t(`incidents.types.${incident.type}`),
-            incident.number,
-          )}
+          title={formatDateTime(incident.openedAt, timeZone)}
+          subtitle={joinDetails(t(`incidents.types.${incident.type}`), incident.number)}
           leading={<IconTile icon={INCIDENT_TYPE_ICONS[incident.type]} />}
           status={<IncidentStatusBadge incident={incident} />}
           onPress={() => router.navigate(`/incidents/${incident.id}`)}

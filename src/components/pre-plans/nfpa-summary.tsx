@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import type { NfpaRating } from '@/api/schema';
+import { useIsNarrowLayout } from '@/components/common/use-narrow-layout';
 import { Text } from '@/components/ui/text';
 import { NFPA_CATEGORIES } from '@/lib/pre-plan-form';
 import { describeNfpaDegree } from '@/lib/pre-plans';
@@ -11,9 +12,9 @@ import { NfpaDiamond } from './nfpa-diamond';
 /** The diamond beside its meaning in words. */
 export function NfpaSummary({ rating }: { rating: NfpaRating }) {
   return (
-    <View className="flex-row flex-wrap items-center justify-center gap-x-4 gap-y-2">
-      <NfpaDiamond rating={rating} size={104} />
-      <View className="min-w-48 grow gap-0.5">
+    <View className="flex-row flex-wrap items-center justify-center gap-x-3 gap-y-2">
+      <NfpaDiamond rating={rating} size={useIsNarrowLayout() ? 80 : 104} />
+      <View className="grow basis-40 gap-0.5">
         {NFPA_CATEGORIES.map((category) => (
           <Text key={category} variant="secondary">
             <Text variant="label">{t(`prePlans.nfpa.categories.${category}`)}</Text>

@@ -6,7 +6,7 @@ import { INCIDENT_TYPE_ICONS } from '@/components/incidents/icons';
 import { Badge } from '@/components/ui/badge';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
-import { useTimeZone } from '@/hooks/departments/use-department';
+import { useMembership } from '@/hooks/departments/use-department';
 import { useDraftState } from '@/hooks/reports/use-report-drafts';
 import { formatTimeAgo, formatTimeRelativeTo } from '@/lib/instants';
 import type { ReportRow } from '@/lib/reports';
@@ -17,7 +17,7 @@ import { ReportStatusBadge } from './report-status-badge';
 import { ReportSyncMarker } from './report-sync-marker';
 
 export function ReportListRow({ row, now }: { row: ReportRow; now: number }) {
-  const timeZone = useTimeZone();
+  const { member, department } = useMembership();
   const { isSubmitQueued } = useDraftState(row.id);
   const status = isSubmitQueued ? 'queued' : row.status;
   const { report } = row;
@@ -26,7 +26,10 @@ export function ReportListRow({ row, now }: { row: ReportRow; now: number }) {
     <ListRow
       hasChevron
       title={row.address}
-      subtitle={joinDetails(formatTimeRelativeTo(row.openedAt, now, timeZone), row.number)}
+      subtitle={joinDetails(
+        formatTimeRelativeTo(row.openedAt, now, department.timeZone),
+        row.number,
+      )}
       leading={<IconTile icon={INCIDENT_TYPE_ICONS[row.type]} />}
       onPress={() => router.navigate(`/incidents/${row.id}/report`)}
     >
@@ -36,9 +39,10 @@ export function ReportListRow({ row, now }: { row: ReportRow; now: number }) {
           {report?.isAmendment && <Badge tone="primary" label={t('reports.amend.badge')} />}
           {report && (
             <Text variant="caption">
-              {report.submittedAt
-                ? joinDetails(report.authorName, formatTimeAgo(report.submittedAt, now))
-                : formatTimeAgo(report.updatedAt, now)}
+              {joinDetails(
+                report.authorId !== member.id && report.authorName,
+                formatTimeAgo(report.submittedAt ?? report.updatedAt, now),
+              )}
             </Text>
           )}
         </View>

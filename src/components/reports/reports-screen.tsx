@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { EmptyState } from '@/components/common/empty-state';
 import { PagedList } from '@/components/common/paged-list';
 import { Screen } from '@/components/common/screen';
+import { ExportButton } from '@/components/exports/export-button';
 import { Button } from '@/components/ui/button';
 import { TabBar } from '@/components/ui/tab-bar';
 import { useNow } from '@/hooks/common/use-now';
@@ -18,7 +19,14 @@ import { t } from '@/translations';
 import { ReportListRow } from './report-list-row';
 
 const MEMBER_LISTS = ['drafts', 'unreported'] as const;
-const REVIEWER_LISTS = ['review', ...MEMBER_LISTS] as const;
+const REVIEWER_LISTS = ['review', ...MEMBER_LISTS, 'otherDrafts'] as const;
+
+const EXPORT_LISTS_BY_NAME = {
+  review: 'submitted-reports',
+  drafts: 'draft-reports',
+  unreported: 'unreported-incidents',
+  otherDrafts: 'other-drafts',
+} as const;
 
 export function ReportsScreen() {
   const { department } = useMembership();
@@ -42,7 +50,12 @@ export function ReportsScreen() {
   });
 
   return (
-    <Screen navigation="menu" title={t('common.tabs.reports')} subtitle={department.name}>
+    <Screen
+      navigation="menu"
+      title={t('common.tabs.reports')}
+      subtitle={department.name}
+      actions={counts[listName] > 0 && <ExportButton list={EXPORT_LISTS_BY_NAME[listName]} />}
+    >
       <TabBar options={options} value={listName} onChange={setSelectedName} />
       <PagedList
         key={listName}

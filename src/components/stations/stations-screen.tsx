@@ -7,6 +7,7 @@ import { Fab } from '@/components/common/fab';
 import { ListRow } from '@/components/common/list-row';
 import { PagedList } from '@/components/common/paged-list';
 import { Screen } from '@/components/common/screen';
+import { ExportButton } from '@/components/exports/export-button';
 import { Button } from '@/components/ui/button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { useStations } from '@/hooks/stations/use-stations';
@@ -18,8 +19,9 @@ const openStationForm = () => router.navigate('/stations/new');
 
 export function StationsScreen() {
   const query = useStations();
+  const hasStations = Boolean(query.data?.length);
   return (
-    <Screen title={t('stations.title')}>
+    <Screen title={t('stations.title')} actions={hasStations && <ExportButton list="stations" />}>
       <PagedList
         query={query}
         renderItem={(station) => (
@@ -40,7 +42,7 @@ export function StationsScreen() {
           </EmptyState>
         }
       />
-      {Boolean(query.data?.length) && <Fab label={t('stations.add')} onPress={openStationForm} />}
+      {hasStations && <Fab label={t('stations.add')} onPress={openStationForm} />}
     </Screen>
   );
 }

@@ -16,7 +16,7 @@ interface CountProps {
 export function CountButton({ label, count, onPress }: CountProps) {
   return (
     <Pressable
-      aria-label={`${label}: ${formatIncidentCount(count)}`}
+      aria-label={`${formatIncidentCount(count)}, ${label}`}
       onPress={onPress}
       className="min-h-14 grow flex-row items-center justify-between gap-1 rounded-lg bg-background py-2 pl-3 pr-2"
     >

@@ -62,7 +62,8 @@ export function MetricTile({ onPress, ...props }: MetricProps & { onPress?: () =
     <Container
       accessible
       role={onPress ? 'button' : 'group'}
-      aria-label={describeMetric(props)}
+      // Voice control finds a button by its visible text, so that text is its name.
+      aria-label={onPress ? undefined : describeMetric(props)}
       onPress={onPress}
       className="grow rounded-xl border border-border bg-surface py-3 pl-3 pr-1"
       style={{ flexBasis: TILE_MIN_WIDTH * fontScale }}

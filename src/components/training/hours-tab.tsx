@@ -11,6 +11,7 @@ import { ListRow } from '@/components/common/list-row';
 import { PagedList } from '@/components/common/paged-list';
 import { ContentColumn } from '@/components/common/screen';
 import { SearchField } from '@/components/common/search-field';
+import { ExportButton } from '@/components/exports/export-button';
 import { StationFilter } from '@/components/stations/station-filter';
 import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
@@ -45,7 +46,15 @@ export function HoursTab() {
         emptyState={<NoResults onClear={clearFilters} />}
         header={
           <ContentColumn className="gap-3 pt-3">
-            {canManage && <SearchField label={t('training.hours.search')} {...searchFieldProps} />}
+            {canManage && (
+              <SearchField
+                label={t('training.hours.search')}
+                {...searchFieldProps}
+                accessory={
+                  <ExportButton list="training-hours" filters={{ year, search, stationId }} />
+                }
+              />
+            )}
             <FilterBar>
               <YearMenu year={year} onChange={setYear} />
               {canManage && <StationFilter value={stationId} onChange={setStationId} />}

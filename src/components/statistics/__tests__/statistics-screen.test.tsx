@@ -56,14 +56,14 @@ test('each chart states its values for screen readers', async () => {
 test("the current period's count is marked as unfinished", async () => {
   await renderStatistics();
 
-  expect(await screen.findByLabelText('2027 so far: 3 calls')).toBeVisible();
+  expect(await screen.findByLabelText('3 calls, 2027 so far')).toBeVisible();
 });
 
 test("a previous year's count opens that year's dates", async () => {
   const { searchQueries } = await renderStatistics();
 
   await pressControl('Later in the chart');
-  await pressControl('2026: 1 call');
+  await pressControl('1 call, 2026');
 
   expect(searchQueries).toEqual([{ from: '2026-02-01', to: '2026-02-28' }]);
 });
@@ -73,7 +73,7 @@ test("the heatmap's count opens the weekday and the hour that are selected", asy
 
   await pressControl('Friday');
   await pressControl(/^Sunday/, 'radio');
-  await pressControl('Sunday, 17:00–17:59: 0 calls');
+  await pressControl('0 calls, Sunday, 17:00–17:59');
 
   expect(searchQueries).toEqual([{ from: '2027-01-01', to: '2027-12-31', weekday: 0, hour: 17 }]);
 });

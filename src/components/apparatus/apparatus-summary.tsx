@@ -78,16 +78,17 @@ function SummaryCard({ apparatus }: { apparatus: Apparatus }) {
         </View>
       </View>
       {(odometer !== null || apparatus.vin !== null) && (
-        <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-2 border-t border-border pt-3">
+        <View className="flex-row flex-wrap gap-x-2 gap-y-2 border-t border-border pt-3">
           {odometer !== null && (
             <LabeledValue
+              className="grow"
               label={t('apparatus.check.odometer')}
               value={t('apparatus.check.odometerValue', { odometer })}
             />
           )}
           {apparatus.vin !== null && (
             <LabeledValue
-              className="shrink"
+              className="shrink grow"
               label={t('apparatus.detail.vin')}
               value={apparatus.vin}
             />

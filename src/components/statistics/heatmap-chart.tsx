@@ -41,7 +41,7 @@ export function HeatmapChart({ counts, selection, onSelect }: HeatmapChartProps)
       <View
         key={weekday}
         accessible
-        role="img"
+        role="group"
         aria-label={describeRow(weekday, total, hourCounts)}
       >
         <View aria-hidden className="flex-row items-center">

@@ -35,7 +35,7 @@ export function PeriodChart({ periods, interval, selectedIndex, onSelect }: Peri
   );
 
   return (
-    <View accessible role="img" aria-label={describePeriods(periods)}>
+    <View accessible role="group" aria-label={describePeriods(periods)}>
       <View aria-hidden className="flex-row gap-2 pb-6 pt-2">
         <View className="-my-2 items-end justify-between">
           {ticks.map((tick) => (

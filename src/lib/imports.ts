@@ -1,7 +1,8 @@
-import type { Import, ImportEntityType } from '@/api/schema';
+import type { Import, ImportEntityType, ImportStatus } from '@/api/schema';
 import { t } from '@/translations';
 
 import { ApiError, describeError, hasErrorCode } from './errors';
+import type { Tone } from './theme';
 
 export const MAX_IMPORT_FILE_BYTES = 250 * 1024 * 1024;
 

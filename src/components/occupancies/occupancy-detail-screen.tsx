@@ -38,7 +38,7 @@ export function OccupancyDetailScreen({ id }: { id: string }) {
           subtitle={occupancy.address}
           actions={
             <>
-              {tab !== 'prePlan' && <ExportButton list={tab} filters={{ occupancyId: id }} />}
+              {tab === 'inspections' && <ExportButton list={tab} filters={{ occupancyId: id }} />}
               {query.data && <OccupancyMenu occupancy={query.data} />}
             </>
           }

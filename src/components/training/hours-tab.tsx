@@ -82,7 +82,7 @@ function MemberHoursCard({ progress }: { progress: MemberTrainingHours }) {
           title={memberName}
           subtitle={joinDetails(t('training.hourCount', { count: totalHours }), rank)}
           leading={<Avatar name={memberName} />}
-          trailing={<ProgressBadge progress={progress} />}
+          status={<ProgressBadge progress={progress} />}
         />
         <View className="px-4 pb-4">
           <CategoryGrid progress={progress} />

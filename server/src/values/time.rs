@@ -1,6 +1,6 @@
 use std::ops::RangeInclusive;
 
-use chrono::{DateTime, Datelike, NaiveDate, NaiveDateTime, SubsecRound, Utc};
+use chrono::{DateTime, Datelike, NaiveDate, NaiveDateTime, SubsecRound, Timelike, Utc};
 use derive_more::{Deref, Into};
 use serde::Deserialize;
 use sqlx::encode::IsNull;
@@ -42,7 +42,9 @@ impl TryFrom<DateTime<Utc>> for Timestamp {
 
     fn try_from(instant: DateTime<Utc>) -> Result<Self, String> {
         validate_year(instant.year())?;
-        Ok(Self(instant.trunc_subsecs(6)))
+        // Chrono reads second 60 as second 59 with a fraction of 1 or more, which MySQL rejects.
+        let end_of_second = instant.with_nanosecond(999_999_999).unwrap_or(instant);
+        Ok(Self(instant.min(end_of_second).trunc_subsecs(6)))
     }
 }
 
@@ -97,4 +99,18 @@ fn validate_year(year: i32) -> Result<(), String> {
         return Err(format!("year must be in {SUPPORTED_YEARS:?}, received {year}"));
     }
     Ok(())
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn leap_second_becomes_the_last_microsecond_of_its_minute() {
+        let instant: DateTime<Utc> = "2016-12-31T23:59:60Z".parse().unwrap();
+
+        let timestamp = Timestamp::try_from(instant).unwrap();
+
+        assert_eq!(timestamp.to_rfc3339(), "2016-12-31T23:59:59.999999+00:00");
+    }
 }

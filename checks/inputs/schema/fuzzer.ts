@@ -12,7 +12,7 @@ import { getCollection, KnownValues } from './known-values';
 import { type Operation, type OperationId, OPERATIONS } from './openapi';
 import * as records from './records';
 import { sendRequest } from './requests';
-import { Results } from './results';
+import type { Results } from './results';
 import { IMPORTED_MEMBER_EMAIL } from './spreadsheets';
 
 /** The first record of each collection that a request body can refer to. */
@@ -34,26 +34,28 @@ const FOLLOW_UPS: Partial<Record<OperationId, OperationId[]>> = {
 };
 
 export class Fuzzer {
-  readonly results = new Results();
-
   private constructor(
     private readonly server: CheckedServer,
+    private readonly results: Results,
     private readonly admin: ApiMember,
     private readonly responder: ApiMember,
     private readonly known: KnownValues,
     private seed: number,
   ) {}
 
-  static async create(server: CheckedServer, seed: number): Promise<Fuzzer> {
+  static async create(server: CheckedServer, results: Results, seed: number): Promise<Fuzzer> {
     const name = HOSTILE_TEXT;
     const admin = await createAdmin(server, { name }, { name });
-    const responder = await createMember(admin, 'responder', {
-      name,
-      email: IMPORTED_MEMBER_EMAIL,
+    const responder = await createMember(admin, 'responder', { name });
+    await admin.client.request('post', '/members', {
+      body: { name, email: IMPORTED_MEMBER_EMAIL },
     });
 
     // The responder receives a mail for each new incident.
-    const token = await server.smtpServer.waitForToken(IMPORTED_MEMBER_EMAIL, 'verify-email');
+    const token = await server.smtpServer.waitForToken(
+      responder.session.user.email,
+      'verify-email',
+    );
     await responder.client.request('post', '/account/email/verify', { body: { token } });
     const preferences = { emailOnNewIncident: true };
     await responder.client.request('put', '/notification-preferences', { body: preferences });
@@ -68,7 +70,7 @@ export class Fuzzer {
 
     const catalog = await admin.client.request('get', '/neris/catalog', {});
     const known = new KnownValues(catalog, [admin.member.id, responder.member.id]);
-    return new Fuzzer(server, admin, responder, known, seed);
+    return new Fuzzer(server, results, admin, responder, known, seed);
   }
 
   /** Sends each operation's minimal request, and up to `maxVariantCount` of its other variants. */

@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { type ApiMember, type ApiServer, createAdmin } from '@dev/api-users';
+import { unpooledHttpAdapter } from '@dev/http-adapter';
 import { test as baseTest } from '@playwright/test';
-import { getAdapter } from 'axios';
 
 import { MINUTE_MS, SECOND_MS, toZonedDate } from '@/lib/instants';
 
@@ -26,7 +26,7 @@ export const test = baseTest.extend<{
 }>({
   backend: ['real', { option: true }],
   server: async ({ backend }, provide) => {
-    const realServer = { serverUrl: process.env.E2E_SERVER_URL!, httpAdapter: getAdapter('http') };
+    const realServer = { serverUrl: process.env.E2E_SERVER_URL!, httpAdapter: unpooledHttpAdapter };
     await provide(backend === 'fake' ? new FakeServer() : realServer);
   },
   admin: [

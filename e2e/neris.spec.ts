@@ -163,7 +163,7 @@ test('a date range exports as a ZIP and explains each omission', async ({ openAp
   const page = await openApp(admin, { path: '/neris' });
   await getButton(page, /^Export for NERIS/).click();
   await pickDate(page, 'To', '2026-03-31');
-  await expect(getText(page, "The last day can't be before the first.")).toBeVisible();
+  await expect(getText(page, "To can't be before From.")).toBeVisible();
   await pickDate(page, 'From', '2026-03-01');
 
   await expect(getText(page, '1 report ready')).toBeVisible();

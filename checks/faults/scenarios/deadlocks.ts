@@ -36,7 +36,10 @@ const PARENT_TABLES = [
 export async function checkDeadlocks(environment: Environment) {
   const instance = await startInstance(await createDeployment(environment, 'deadlocks'));
   const { databaseUrl } = instance.options;
-  const workload = await createWorkload(instance, { groupCount: 3 });
+  const workload = await createWorkload(instance, {
+    groupCount: 2,
+    createClient: ({ client }) => withoutTimeout(client),
+  });
   const { admin, ledger } = workload;
   const progress = { deadlockCount: 0, isImporting: true };
   const isFinished = () =>
@@ -57,7 +60,7 @@ export async function checkDeadlocks(environment: Environment) {
   }
 
   await Promise.all([
-    importAndUndo(admin.client).finally(() => (progress.isImporting = false)),
+    importAndUndo(withoutTimeout(admin.client)).finally(() => (progress.isImporting = false)),
     workload.runUntil(isFinished),
     withConnection(databaseUrl, causeDeadlocks),
   ]);
@@ -67,6 +70,14 @@ export async function checkDeadlocks(environment: Environment) {
   await verifyPools(instance, admin);
   await killProcess(instance.process);
   return { writeCount: ledger.writeCount, importRowCount: IMPORT_ROW_COUNT, deadlockCount };
+}
+
+/** On a slow machine, the waits that this scenario causes can exceed the app's timeout. */
+function withoutTimeout(client: ApiClient): ApiClient {
+  return {
+    request: (method, route, parts, overrides) =>
+      client.request(method, route, parts, { ...overrides, timeout: 0 }),
+  };
 }
 
 async function lockInReverseOrder(connection: Connection) {

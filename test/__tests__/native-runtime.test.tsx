@@ -104,3 +104,18 @@ test('no class change remounts a view on the way through a response', async () =
   expect(screen.getByText(/at least 20 characters/)).toBeVisible();
   expect(log).not.toHaveBeenCalled();
 });
+
+function listTextOutsideTextElements(node): string[] {
+  if (typeof node === 'string') return [node];
+  return node.type === 'Text' ? [] : (node.children ?? []).flatMap(listTextOutsideTextElements);
+}
+
+// A browser draws such text, and React Native reports an error.
+test.each(['/', '/map', '/incidents/{id}', '/incidents/{id}/report'])(
+  '%s has no text outside a Text element',
+  async (route) => {
+    await openRoute(route);
+
+    expect([screen.toJSON()].flat().flatMap(listTextOutsideTextElements)).toEqual([]);
+  },
+);

@@ -1,6 +1,6 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactNode } from 'react';
+import { type ComponentType, memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 
@@ -25,29 +25,60 @@ const WIDE_CELL_CARD_COUNT = 2;
 /** Below this window width, "Reported" needs a smaller font to fit a cell. */
 const REGULAR_FONT_MIN_WIDTH = 360;
 
-interface DayCellProps {
-  date: DateData;
+interface DayLayout {
   className: string;
   selectedClassName?: string;
-  renderIncidents: (day: CalendarDay) => ReactNode;
+  Incidents: ComponentType<CalendarDay>;
 }
 
-function DayCell({ date, className, selectedClassName, renderIncidents }: DayCellProps) {
+interface DayButtonProps extends DayLayout {
+  date: string;
+  day: CalendarDay | undefined;
+  isSelected: boolean;
+  isToday: boolean;
+  isInPeriod: boolean;
+  onSelectDate: (date: string) => void;
+}
+
+/** Passes on only its own day's part of the context, so that a change renders one cell. */
+function DayCell({ date: dateData, ...layout }: DayLayout & { date?: DateData }) {
   const { today, selectedDate, period, days, onSelectDate } = useRequiredContext(
     CalendarStateContext,
     'CalendarStateContext',
   );
-  const { dateString } = date;
-  const day = days.find((other) => other.date === dateString);
-  const isSelected = dateString === selectedDate;
-  const isToday = dateString === today;
+  if (!dateData) return null;
+  const date = dateData.dateString;
 
+  return (
+    <DayButton
+      date={date}
+      day={days.find((day) => day.date === date)}
+      isSelected={date === selectedDate}
+      isToday={date === today}
+      isInPeriod={isDateInRange(date, period)}
+      onSelectDate={onSelectDate}
+      {...layout}
+    />
+  );
+}
+
+const DayButton = memo(function DayButton({
+  date,
+  day,
+  isSelected,
+  isToday,
+  isInPeriod,
+  onSelectDate,
+  className,
+  selectedClassName,
+  Incidents,
+}: DayButtonProps) {
   return (
     <Pressable
       role="radio"
       aria-checked={isSelected}
-      aria-label={`${formatDate(dateString, 'weekday')}, ${t('incidents.count', { count: day?.incidentCount ?? 0 })}`}
-      onPress={() => onSelectDate(dateString)}
+      aria-label={`${formatDate(date, 'weekday')}, ${t('incidents.count', { count: day?.incidentCount ?? 0 })}`}
+      onPress={() => onSelectDate(date)}
       className={cn(
         'w-full grow items-center gap-0.5 py-0.5',
         className,
@@ -65,59 +96,58 @@ function DayCell({ date, className, selectedClassName, renderIncidents }: DayCel
           variant="label"
           maxFontSizeMultiplier={1.3}
           className={cn(
-            !isDateInRange(dateString, period) && 'font-normal text-muted',
+            !isInPeriod && 'font-normal text-muted',
             isToday && 'text-primary',
             isSelected && 'text-on-fill',
           )}
         >
-          {date.day}
+          {formatDate(date, 'day')}
         </Text>
       </View>
-      {day && renderIncidents(day)}
+      {day && <Incidents {...day} />}
     </Pressable>
   );
-}
+});
 
 export function MonthDayCell({ date }: { date?: DateData }) {
-  const isWide = useIsWideLayout();
-  const cardCount = isWide ? WIDE_CELL_CARD_COUNT : 1;
-  if (!date) return null;
-
   return (
     <DayCell
       date={date}
       className="min-h-12 border-t border-border px-px"
       selectedClassName="bg-background"
-      renderIncidents={({ incidents, incidentCount }) => (
-        <>
-          {incidents.slice(0, cardCount).map((incident) => (
-            <CompactIncidentCard key={incident.id} incident={incident} hasTime={isWide} />
-          ))}
-          {incidentCount > cardCount && (
-            <Text allowFontScaling={false} className="font-medium text-2xs text-muted">
-              +{incidentCount - cardCount}
-            </Text>
-          )}
-        </>
-      )}
+      Incidents={CompactIncidentCards}
     />
   );
 }
 
 export function WeekDayCell({ date }: { date?: DateData }) {
-  if (!date) return null;
+  return <DayCell date={date} className="min-h-12" Incidents={StatusDots} />;
+}
+
+function CompactIncidentCards({ incidents, incidentCount }: CalendarDay) {
+  const isWide = useIsWideLayout();
+  const cardCount = isWide ? WIDE_CELL_CARD_COUNT : 1;
   return (
-    <DayCell
-      date={date}
-      className="min-h-12"
-      renderIncidents={({ incidents }) => (
-        <View className="flex-row gap-0.5">
-          {incidents.map((incident) => (
-            <StatusDot key={incident.id} incident={incident} />
-          ))}
-        </View>
+    <>
+      {incidents.slice(0, cardCount).map((incident) => (
+        <CompactIncidentCard key={incident.id} incident={incident} hasTime={isWide} />
+      ))}
+      {incidentCount > cardCount && (
+        <Text allowFontScaling={false} className="font-medium text-2xs text-muted">
+          +{incidentCount - cardCount}
+        </Text>
       )}
-    />
+    </>
+  );
+}
+
+function StatusDots({ incidents }: CalendarDay) {
+  return (
+    <View className="flex-row gap-0.5">
+      {incidents.map((incident) => (
+        <StatusDot key={incident.id} incident={incident} />
+      ))}
+    </View>
   );
 }
 

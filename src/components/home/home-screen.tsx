@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { Fab } from '@/components/common/fab';
@@ -13,11 +13,8 @@ import { Button } from '@/components/ui/button';
 import { usePreference } from '@/hooks/common/use-services';
 import { useIsWideLayout } from '@/hooks/common/use-theme';
 import { useMembership, usePermission, useToday } from '@/hooks/departments/use-department';
-import {
-  useIncidentCalendar,
-  useIncidentList,
-  useIncidentsInProgress,
-} from '@/hooks/incidents/use-incidents';
+import { useIncidentCalendar, useIncidentList } from '@/hooks/incidents/use-incident-calendar';
+import { useIncidentsInProgress, useInProgressCount } from '@/hooks/incidents/use-incidents';
 import { useStationFilter } from '@/hooks/stations/use-station-filter';
 import { type AgendaRow, buildAgendaRows, getAgendaRange, getGridRange } from '@/lib/calendar';
 import { formatDayHeading } from '@/lib/dates';
@@ -31,15 +28,20 @@ import { NoIncidents } from './no-incidents';
 export function HomeScreen() {
   const { department } = useMembership();
   const canDispatch = usePermission('dispatch_incidents');
-  const isWide = useIsWideLayout();
   const today = useToday();
   const [preferredView, setPreferredView] = usePreference('calendarView');
   // Null follows today, so a screen that stays open moves on at midnight.
   const [pickedDate, setPickedDate] = useState<string | null>(null);
   const selectedDate = pickedDate ?? today;
+  const selectDate = useCallback(
+    (date: string) => setPickedDate(date === today ? null : date),
+    [today],
+  );
 
   const { stationId } = useStationFilter();
-  const inProgress = useIncidentsInProgress();
+  const inProgress = useInProgressCount();
+  const liveCount = inProgress.data;
+  const hasLiveCount = liveCount !== undefined;
   const calendar = useIncidentCalendar({
     ...getGridRange(preferredView ?? 'month', selectedDate),
     stationId,
@@ -48,15 +50,13 @@ export function HomeScreen() {
     ...getAgendaRange(preferredView ?? 'month', selectedDate),
     stationId,
   });
-  const liveIncidents = inProgress.data ?? [];
-  const visibleIncidents = filterLiveIncidents(liveIncidents, stationId);
   const days = calendar.data?.days ?? [];
-  const isNewDepartment = calendar.data?.hasIncidents === false && liveIncidents.length === 0;
+  const isNewDepartment = calendar.data?.hasIncidents === false && liveCount === 0;
   // An empty month grid would push the empty state off the screen.
   const view = preferredView ?? (isNewDepartment ? 'week' : 'month');
   const rows = agenda.data && buildAgendaRows(agenda.data, selectedDate, department.timeZone);
   // Until the incidents in progress have loaded, a calendar alone would suggest that there are none.
-  const listQuery = inProgress.data
+  const listQuery = hasLiveCount
     ? { ...agenda, data: isNewDepartment ? [] : rows }
     : { data: undefined, error: inProgress.error };
   const refetchAll = () =>
@@ -77,7 +77,7 @@ export function HomeScreen() {
     <Screen
       navigation="menu"
       title={department.name}
-      subtitle={inProgress.data && t('home.callsInProgress', { count: liveIncidents.length })}
+      subtitle={hasLiveCount ? t('home.callsInProgress', { count: liveCount }) : undefined}
       actions={
         <>
           {selectedDate !== today && (
@@ -99,21 +99,16 @@ export function HomeScreen() {
         getItemType={(row) => row.kind}
         emptyState={<NoIncidents />}
         header={
-          inProgress.data && (
+          hasLiveCount && (
             <>
-              <HomeStationFilter hiddenCount={liveIncidents.length - visibleIncidents.length} />
-              {visibleIncidents.length > 0 ? (
-                <LiveIncidents incidents={visibleIncidents} />
-              ) : (
-                isWide && <View className="h-3" />
-              )}
+              <IncidentsInProgress stationId={stationId} />
               <IncidentCalendar
                 view={view}
                 onChangeView={setPreferredView}
                 today={today}
                 selectedDate={selectedDate}
                 days={days}
-                onSelectDate={(date) => setPickedDate(date === today ? null : date)}
+                onSelectDate={selectDate}
               />
             </>
           )
@@ -123,5 +118,23 @@ export function HomeScreen() {
         <Fab label={t('incidents.new')} onPress={() => router.navigate('/incidents/new')} />
       )}
     </Screen>
+  );
+}
+
+/** Has its own subscription, so that a status change does not render the calendar and the list. */
+function IncidentsInProgress({ stationId }: { stationId: string | null }) {
+  const isWide = useIsWideLayout();
+  const { data: incidents = [] } = useIncidentsInProgress();
+  const visibleIncidents = filterLiveIncidents(incidents, stationId);
+
+  return (
+    <>
+      <HomeStationFilter hiddenCount={incidents.length - visibleIncidents.length} />
+      {visibleIncidents.length > 0 ? (
+        <LiveIncidents incidents={visibleIncidents} />
+      ) : (
+        isWide && <View className="h-3" />
+      )}
+    </>
   );
 }

@@ -1,4 +1,5 @@
 import Users from 'lucide-react-native/icons/users';
+import { memo } from 'react';
 
 import type { Incident, ResponderStatus } from '@/api/schema';
 import { EmptyState } from '@/components/common/empty-state';
@@ -51,7 +52,13 @@ function describeRecorder({
   return recordedBy === memberId ? undefined : t('incidents.timeline.enteredBy', { name });
 }
 
-function StatusRow({ entry, openedAt }: { entry: ResponderStatus; openedAt: string }) {
+const StatusRow = memo(function StatusRow({
+  entry,
+  openedAt,
+}: {
+  entry: ResponderStatus;
+  openedAt: string;
+}) {
   const { department, member } = useMembership();
   const formatEntryTime = (instant: string) =>
     formatTimeRelativeTo(instant, openedAt, department.timeZone);
@@ -76,4 +83,4 @@ function StatusRow({ entry, openedAt }: { entry: ResponderStatus; openedAt: stri
       />
     </ListRow>
   );
-}
+});

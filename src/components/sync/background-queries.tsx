@@ -1,22 +1,20 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
-import { IsStartingUpContext, POLL_INTERVAL_MS } from '@/hooks/common/use-polling';
+import { IsStartingUpContext } from '@/hooks/common/use-polling';
 import { useFleetPrefetch } from '@/hooks/equipment/use-equipment';
-import { useIncidentsInProgress } from '@/hooks/incidents/use-incidents';
+import { useInProgressPolling } from '@/hooks/incidents/use-incidents';
 import { useRoster } from '@/hooks/members/use-roster';
 import { useNerisCatalogPrefetch } from '@/hooks/neris/use-neris';
 import { usePrePlanRefresh } from '@/hooks/pre-plans/use-stored-pre-plans';
 
 /** Polls the incidents in progress on every screen. All else waits for their first response. */
 export function BackgroundQueries({ children }: { children: ReactNode }) {
-  const { isFetchedAfterMount } = useIncidentsInProgress({
-    refetchInterval: POLL_INTERVAL_MS,
-    refetchOnMount: 'always',
-  });
+  // Deferred, so that the incidents are drawn before the other requests start.
+  const hasSettled = useDeferredValue(useInProgressPolling());
   return (
-    <IsStartingUpContext value={!isFetchedAfterMount}>
+    <IsStartingUpContext value={!hasSettled}>
       {children}
-      {isFetchedAfterMount && <OfflinePrefetch />}
+      {hasSettled && <OfflinePrefetch />}
     </IsStartingUpContext>
   );
 }

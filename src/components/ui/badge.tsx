@@ -1,5 +1,6 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { type Tone, TONE_CLASSES } from '@/lib/theme';
@@ -14,7 +15,7 @@ interface BadgeProps {
 }
 
 /** A status chip. */
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
+export const Badge = memo(function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   return (
     <View
       className={cn(
@@ -31,7 +32,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
       </Text>
     </View>
   );
-}
+});
 
 /** Badges that wrap, under a row's text. */
 export function BadgeRow({ className, ...props }: ViewProps) {

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 
 import { useTheme } from '@/hooks/common/use-theme';
 import type { ColorName } from '@/lib/theme';
@@ -9,7 +10,7 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ as: Glyph, color = 'foreground', size = 20 }: IconProps) {
+export const Icon = memo(function Icon({ as: Glyph, color = 'foreground', size = 20 }: IconProps) {
   const { colors } = useTheme();
   return <Glyph aria-hidden color={colors[color]} size={size} style={{ flexShrink: 0 }} />;
-}
+});

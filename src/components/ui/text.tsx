@@ -1,4 +1,5 @@
 import { cn, tva, type VariantProps } from '@gluestack-ui/utils/nativewind-utils';
+import { memo } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 const getTextClasses = tva({
@@ -29,7 +30,7 @@ const FITTED_SIZE_CLASSES = {
 
 type Props = TextProps & VariantProps<typeof getTextClasses>;
 
-export function Text({ variant = 'body', className, ...props }: Props) {
+export const Text = memo(function Text({ variant = 'body', className, ...props }: Props) {
   const sizeClass = props.adjustsFontSizeToFit && FITTED_SIZE_CLASSES[variant];
   return (
     <NativeText
@@ -38,4 +39,4 @@ export function Text({ variant = 'body', className, ...props }: Props) {
       {...props}
     />
   );
-}
+});

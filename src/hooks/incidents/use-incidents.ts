@@ -1,17 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import {
-  type CalendarFilter,
-  fetchCalendar,
-  fetchIncident,
-  fetchIncidents,
-  fetchIncidentsInProgress,
-} from '@/api/incidents';
+import { fetchIncident, fetchIncidentsInProgress } from '@/api/incidents';
 import type { Incident, IncidentDetail } from '@/api/schema';
-import { usePagedQuery } from '@/hooks/common/use-paged-query';
-import { SLOW_POLL_INTERVAL_MS, useIsStartingUp, usePolling } from '@/hooks/common/use-polling';
+import { POLL_INTERVAL_MS, usePolling } from '@/hooks/common/use-polling';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { useUnsentPayloads } from '@/hooks/sync/use-queued-mutations';
 import { applyPendingTimes } from '@/lib/apparatus-assignments';
@@ -19,16 +11,32 @@ import { sortOwnIncidentsFirst } from '@/lib/incidents';
 import { applyPendingToDetail, applyPendingToIncident } from '@/lib/pending-statuses';
 import { findCachedSummary, incidentKeys } from '@/services/incidents/incident-cache';
 
-export function useIncidentsInProgress(options?: {
-  refetchInterval: number;
-  refetchOnMount: 'always';
-}) {
+function useInProgressQuery() {
   const { client } = useDepartmentServices();
+  return queryOptions({
+    queryKey: incidentKeys.inProgress,
+    queryFn: () => fetchIncidentsInProgress(client),
+  });
+}
+
+/** Polls the incidents in progress. Returns whether the first request has succeeded or failed. */
+export function useInProgressPolling(): boolean {
+  return useQuery({
+    ...useInProgressQuery(),
+    refetchInterval: POLL_INTERVAL_MS,
+    refetchOnMount: 'always',
+  }).isFetchedAfterMount;
+}
+
+export function useInProgressCount() {
+  return useQuery({ ...useInProgressQuery(), select: (incidents) => incidents.length });
+}
+
+export function useIncidentsInProgress() {
   const pending = useUnsentPayloads('statusChange');
   const pendingTimes = useUnsentPayloads('apparatusTime');
   return useQuery({
-    queryKey: incidentKeys.inProgress,
-    queryFn: () => fetchIncidentsInProgress(client),
+    ...useInProgressQuery(),
     select: useCallback(
       (incidents: Incident[]) =>
         sortOwnIncidentsFirst(
@@ -38,33 +46,6 @@ export function useIncidentsInProgress(options?: {
         ),
       [pending, pendingTimes],
     ),
-    ...options,
-  });
-}
-
-/** `watchIncidentsInProgress` keeps Home's calendar and agenda live between their own requests. */
-function useCalendarQueryOptions() {
-  const isFocused = useIsFocused();
-  const isStartingUp = useIsStartingUp();
-  // A stale query refetches when it becomes enabled.
-  return { enabled: isFocused && !isStartingUp, refetchInterval: SLOW_POLL_INTERVAL_MS };
-}
-
-export function useIncidentList(filter: CalendarFilter) {
-  const { client } = useDepartmentServices();
-  return usePagedQuery({
-    queryKey: incidentKeys.agenda(filter),
-    fetchPage: (page) => fetchIncidents(client, { ...filter, ...page }),
-    ...useCalendarQueryOptions(),
-  });
-}
-
-export function useIncidentCalendar(filter: CalendarFilter) {
-  const { client } = useDepartmentServices();
-  return useQuery({
-    queryKey: incidentKeys.calendar(filter),
-    queryFn: () => fetchCalendar(client, filter),
-    ...useCalendarQueryOptions(),
   });
 }
 
@@ -97,5 +78,6 @@ export function useIncident(id: string) {
 
 /** Applies the member's unsent status changes to a row of a list or of the calendar. */
 export function useIncidentWithPendingChanges(incident: Incident): Incident {
-  return applyPendingToIncident(incident, useUnsentPayloads('statusChange'));
+  const pending = useUnsentPayloads('statusChange', ({ incidentId }) => incidentId === incident.id);
+  return applyPendingToIncident(incident, pending);
 }

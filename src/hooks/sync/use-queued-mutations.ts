@@ -25,7 +25,10 @@ export function useUnsentCount(): number {
 }
 
 /** Returns the payloads of the open department's unsent mutations of one kind, oldest first. */
-export function useUnsentPayloads<Kind extends MutationKind>(kind: Kind): MutationPayloads[Kind][] {
+export function useUnsentPayloads<Kind extends MutationKind>(
+  kind: Kind,
+  predicate: (payload: MutationPayloads[Kind]) => boolean = () => true,
+): MutationPayloads[Kind][] {
   const { departmentId } = useDepartmentServices();
   return useSyncQueue((mutations) =>
     mutations
@@ -33,6 +36,7 @@ export function useUnsentPayloads<Kind extends MutationKind>(kind: Kind): Mutati
         (mutation) => mutation.departmentId === departmentId && mutation.status !== 'rejected',
       )
       .filter((mutation) => isMutationOfKind(mutation, kind))
-      .map(({ payload }) => payload),
+      .map(({ payload }) => payload)
+      .filter(predicate),
   );
 }

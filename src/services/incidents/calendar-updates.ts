@@ -1,14 +1,25 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { Calendar, Incident } from '@/api/schema';
+import { HOUR_MS, toEpochMs } from '@/lib/instants';
 import { mapPages } from '@/services/cached-rows';
 import { addQueryDataListener } from '@/services/query-listeners';
 
 import { incidentKeys } from './incident-cache';
 
-/** Returns a value that changes when an incident enters or leaves a day, a station or the list. */
-function serializePlacement(incidents: Incident[] = []): string {
-  return incidents.map(({ id, openedAt, stationId }) => [id, openedAt, stationId]).join();
+/** Returns the incidents of `first` that `second` lacks, or has at another time or station. */
+function subtractIncidents(first: Incident[], second: Incident[]): Incident[] {
+  return first.filter(
+    ({ id, openedAt, stationId }) =>
+      !second.some(
+        (other) => other.id === id && other.openedAt === openedAt && other.stationId === stationId,
+      ),
+  );
+}
+
+/** Yesterday and today contain at least the last 23 hours, also across a clock change. */
+function isRecentIncident({ openedAt }: Incident): boolean {
+  return Date.now() - toEpochMs(openedAt) < 23 * HOUR_MS;
 }
 
 /** Keeps `dataUpdatedAt`, which says how old the query's other rows are. */
@@ -31,24 +42,35 @@ export function watchIncidentsInProgress(queryClient: QueryClient): void {
   const calendarKey = incidentKeys.calendar({});
   const agendaKey = incidentKeys.agenda({});
 
-  addQueryDataListener<Incident[]>(queryClient, incidentKeys.inProgress, (incidents, previous) => {
-    const incidentsById = new Map(incidents.map((incident) => [incident.id, incident]));
-    const updateRows = (rows: Incident[]) => rows.map((row) => incidentsById.get(row.id) ?? row);
+  addQueryDataListener<Incident[]>(
+    queryClient,
+    incidentKeys.inProgress,
+    (incidents, previous = []) => {
+      const incidentsById = new Map(incidents.map((incident) => [incident.id, incident]));
+      const updateRows = (rows: Incident[]) => rows.map((row) => incidentsById.get(row.id) ?? row);
 
-    updateQueries(queryClient, agendaKey, mapPages(updateRows));
-    updateQueries<Calendar>(
-      queryClient,
-      calendarKey,
-      (calendar) =>
-        calendar && {
-          ...calendar,
-          days: calendar.days.map((day) => ({ ...day, incidents: updateRows(day.incidents) })),
-        },
-    );
+      updateQueries(queryClient, agendaKey, mapPages(updateRows));
+      updateQueries<Calendar>(
+        queryClient,
+        calendarKey,
+        (calendar) =>
+          calendar && {
+            ...calendar,
+            days: calendar.days.map((day) => ({ ...day, incidents: updateRows(day.incidents) })),
+          },
+      );
 
-    if (serializePlacement(incidents) === serializePlacement(previous)) return;
-    for (const queryKey of [calendarKey, agendaKey]) {
-      void queryClient.invalidateQueries({ queryKey });
-    }
-  });
+      const changed = [
+        ...subtractIncidents(incidents, previous),
+        ...subtractIncidents(previous, incidents),
+      ];
+      if (changed.length === 0) return;
+      void queryClient.invalidateQueries({ queryKey: agendaKey });
+      void queryClient.invalidateQueries({
+        queryKey: changed.every(isRecentIncident)
+          ? incidentKeys.calendar({ isRecent: true })
+          : calendarKey,
+      });
+    },
+  );
 }

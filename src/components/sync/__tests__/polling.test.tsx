@@ -1,6 +1,12 @@
 import { createMember } from '@dev/api-users';
 import { openIncident, setStatus } from '@test/records';
-import { advanceTime, createTestDepartment, renderApp, restartApp } from '@test/render-app';
+import {
+  advanceTime,
+  createTestDepartment,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '@test/render-app';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -10,7 +16,10 @@ import { MINUTE_MS } from '@/lib/instants';
 
 const LIVE_ADDRESS = '418 Alder Street';
 const CLOSED_ADDRESS = '72 Orchard Lane';
-const IN_PROGRESS_REQUEST = '/incidents?status=open,active';
+const IN_PROGRESS_REQUEST = '/incidents open,active';
+const AGENDA_REQUEST = '/incidents 2027-01-09 to 2027-01-09';
+const RECENT_DAYS_REQUEST = '/incidents/calendar 2027-01-08 to 2027-01-09';
+const GRID_REQUEST = '/incidents/calendar 2026-12-27 to 2027-02-06';
 
 async function createClosedIncident(admin, address: string) {
   await closeIncident(admin.client, (await openIncident(admin, { address })).id, false);
@@ -29,7 +38,8 @@ async function createSignedInPhone() {
 function recordRequests(server, { isAnswered = true } = {}) {
   const requests: string[] = [];
   server.interceptor = ({ url, params }, forwardRequest) => {
-    requests.push(params?.status ? `${url}?status=${params.status}` : url);
+    const filter = params?.status ?? (params?.from && `${params.from} to ${params.to}`);
+    requests.push(filter ? `${url} ${filter}` : url);
     return isAnswered ? forwardRequest() : new Promise(() => {});
   };
   return requests;
@@ -70,9 +80,9 @@ test('Home polls only the incidents in progress more than once a minute', async 
   await runPolls(MINUTE_MS);
 
   expect(requests.sort()).toEqual([
-    '/incidents',
-    '/incidents/calendar',
+    AGENDA_REQUEST,
     ...Array(6).fill(IN_PROGRESS_REQUEST),
+    RECENT_DAYS_REQUEST,
     '/memberships',
     '/reports/counts',
   ]);
@@ -104,6 +114,43 @@ test('an incident that closes shows as Closed after the next poll', async () => 
   );
 });
 
+test("a new incident reaches today's cell without a request for the whole grid", async () => {
+  const { phone, server, admin } = await createSignedInPhone();
+  await renderApp(phone);
+  await screen.findByText(CLOSED_ADDRESS);
+  await openIncident(admin);
+  const requests = recordRequests(server);
+
+  await runPolls(POLL_INTERVAL_MS);
+
+  expect(screen.getByRole('radio', { name: /January 9, 3 incidents/ })).toBeVisible();
+  expect(requests.sort()).toEqual([AGENDA_REQUEST, IN_PROGRESS_REQUEST, RECENT_DAYS_REQUEST]);
+});
+
+test("a backdated incident reaches its day's cell after the next poll", async () => {
+  const { phone, admin } = await createSignedInPhone();
+  await renderApp(phone);
+  await screen.findByText(CLOSED_ADDRESS);
+  await openIncident(admin, { openedAt: '2027-01-05T18:00:00Z' });
+
+  await runPolls(POLL_INTERVAL_MS);
+
+  expect(screen.getByRole('radio', { name: /January 5, 1 incident/ })).toBeVisible();
+});
+
+test('the whole grid reloads after ten minutes, even if a status changed meanwhile', async () => {
+  const { phone, server, responder, incident } = await createSignedInPhone();
+  await renderApp(phone);
+  await screen.findByText(CLOSED_ADDRESS);
+  const requests = recordRequests(server);
+
+  await advanceTime(5 * MINUTE_MS);
+  await setStatus(responder, incident.id, 'responding');
+  await advanceTime(6 * MINUTE_MS);
+
+  expect(requests.filter((request) => request === GRID_REQUEST)).toHaveLength(1);
+});
+
 test('the agenda reloads when Home regains focus', async () => {
   const { phone, admin } = await createSignedInPhone();
   await renderApp(phone);
@@ -125,7 +172,7 @@ test.each([
   await renderApp(phone, route);
   await runPolls(POLL_INTERVAL_MS / 2);
   // Each render of an element gives it a new props object.
-  const getRowProps = () => screen.getAllByText(text)[0].props;
+  const getRowProps = () => screen.getAllByRole('button', { name: new RegExp(text) })[0].props;
   const initialProps = getRowProps();
   server.interceptor = jest.fn(async (_request, forwardRequest) => {
     await new Promise((resolve) => setTimeout(resolve, 1000));
@@ -136,4 +183,20 @@ test.each([
 
   expect(server.interceptor).toHaveBeenCalled();
   expect(getRowProps()).toBe(initialProps);
+});
+
+test("a status change renders neither another incident's row nor another day's cell", async () => {
+  const { phone } = await createSignedInPhone();
+  await renderApp(phone);
+  await screen.findByText(CLOSED_ADDRESS);
+  const getRowProps = () => screen.getByRole('button', { name: new RegExp(CLOSED_ADDRESS) }).props;
+  const getCellProps = () => screen.getByRole('radio', { name: /January 5,/ }).props;
+  const [rowProps, cellProps] = [getRowProps(), getCellProps()];
+
+  await pressControl('Responding');
+  await runPolls(1000);
+
+  expect(screen.getAllByText('Active')).toHaveLength(3);
+  expect(getRowProps()).toBe(rowProps);
+  expect(getCellProps()).toBe(cellProps);
 });

@@ -39,7 +39,7 @@ export function EmptyState({
       <View className={cn('rounded-full', isCompact ? 'p-3' : 'p-6', TONE_CLASSES[tone].tint)}>
         <Icon as={icon} color={tone} size={isCompact ? 24 : 40} />
       </View>
-      <View className="max-w-xs gap-1">
+      <View className="w-full max-w-xs gap-1">
         <Text variant={isCompact ? 'strong' : 'title'} role="heading" className="text-center">
           {title}
         </Text>

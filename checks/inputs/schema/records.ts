@@ -60,7 +60,7 @@ export async function createDefect(client: ApiClient) {
   const { id, itemId } = await createEquipmentItem(client);
   const check = await client.request('post', '/apparatus/{id}/checks', {
     path: { id },
-    body: { items: [{ itemId, result: 'missing' }] },
+    body: { items: [{ itemId, result: 'missing', note: TEXT }], notes: TEXT },
   });
   const defects = await client.request('get', '/apparatus/{id}/defects', { path: { id } });
   return { id, checkId: check.id, defectId: defects.items[0]?.id };

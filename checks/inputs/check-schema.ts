@@ -14,7 +14,7 @@ import { findMailFaults } from './schema/text-safety';
 import { type CheckedServer, runWithServer } from './server';
 
 /** An import, an export, a mail or a pooled connection can fail without a 5xx. */
-const FAILURE_LOG_LINE = /"level":"ERROR"|"target":"sqlx_core::pool::connection"/;
+const FAILURE_LOG_LINE = /"level":"ERROR"|while testing the connection/;
 
 const QUICK_VARIANT_COUNT = 1;
 

@@ -42,7 +42,11 @@ const FILE_CASES: FileCase[] = [
   ['CSV line of 1 MiB', CREATED, () => Buffer.alloc(MIB, 'a')],
   ['CSV line of 250 MiB, in one cell', ROW_TOO_LONG, () => fillFile('a')],
   ['CSV line of 250 MiB of commas', ROW_TOO_LONG, () => fillFile(',')],
-  ['CSV line of 250 MiB in UTF-16', ROW_TOO_LONG, () => fillFile('\ufeff火', 'utf16le')],
+  [
+    'CSV line of 250 MiB in UTF-16',
+    { status: 413, text: `${MAX_FILE_BYTES} bytes as UTF-8` },
+    () => fillFile('\ufeff火', 'utf16le'),
+  ],
   [
     'CSV of 250 MiB after an unclosed quotation mark',
     { status: 422, text: 'unclosed quotation mark in row 1' },

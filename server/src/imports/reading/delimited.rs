@@ -1,23 +1,21 @@
-use std::io::Read;
+use std::io::{BufRead, Read};
 
 use csv::{ByteRecord, StringRecord};
 use csv_nose::{Quote, Sniffer};
 
-use super::{MAX_ROW_BYTES, build_format_error, validate_row_size};
+use super::{MAX_FILE_BYTES, MAX_ROW_BYTES, build_format_error, validate_row_size, validate_size};
 use crate::http::{ApiResult, FieldError, FieldErrorCode};
+use crate::imports::storage::convert_file_error;
 use crate::imports::table::TableWriter;
 
+/// A power of two, so that doubling stops just above `MAX_FILE_BYTES`.
+const INITIAL_TEXT_CAPACITY: usize = 64 * 1024;
 const SNIFFED_BYTE_COUNT: usize = 16 * 1024;
 /// The sniffer also proposes spaces and slashes, which split a single column of names or dates.
 const DELIMITERS: &[u8] = b",;\t|^~";
 
-pub fn copy_rows(bytes: &[u8], table: &mut TableWriter) -> ApiResult<()> {
-    let (text, encoding, has_errors) = encoding_rs::UTF_8.decode(bytes);
-    if has_errors || text.contains('\0') {
-        let message = format!("is not {} text: save it as \"CSV UTF-8\" or XLSX", encoding.name());
-        return Err(FieldError::new("file", FieldErrorCode::UnsupportedEncoding, message).into());
-    }
-
+pub fn copy_rows(upload: impl BufRead, table: &mut TableWriter) -> ApiResult<()> {
+    let text = read_text(upload)?;
     let mut reader = csv::ReaderBuilder::new()
         .has_headers(false)
         .flexible(true)
@@ -41,6 +39,32 @@ pub fn copy_rows(bytes: &[u8], table: &mut TableWriter) -> ApiResult<()> {
         let cells = StringRecord::from_byte_record(record).map_err(build_format_error)?;
         table.write_row(row_number, cells.iter())?;
         (record, start) = (cells.into_byte_record(), end);
+    }
+}
+
+/// Decodes UTF-8, or UTF-16 after a byte order mark, without holding the undecoded file in memory.
+fn read_text(mut upload: impl BufRead) -> ApiResult<String> {
+    let mut decoder = encoding_rs::UTF_8.new_decoder();
+    let mut text = String::with_capacity(INITIAL_TEXT_CAPACITY);
+    loop {
+        let bytes = upload.fill_buf().map_err(convert_file_error)?;
+        let is_last = bytes.is_empty();
+        let capacity = decoder.max_utf8_buffer_length(bytes.len()).expect("a buffer is small");
+        let mut chunk = String::with_capacity(capacity);
+        let (_, byte_count, has_errors) = decoder.decode_to_string(bytes, &mut chunk, is_last);
+        if has_errors || chunk.contains('\0') {
+            let encoding = decoder.encoding().name();
+            let message = format!("is not {encoding} text: save it as \"CSV UTF-8\" or XLSX");
+            return Err(
+                FieldError::new("file", FieldErrorCode::UnsupportedEncoding, message).into()
+            );
+        }
+        upload.consume(byte_count);
+        text.push_str(&chunk);
+        validate_size(text.len(), MAX_FILE_BYTES, "bytes as UTF-8")?;
+        if is_last {
+            return Ok(text);
+        }
     }
 }
 

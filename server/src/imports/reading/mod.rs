@@ -6,7 +6,7 @@ mod workbook_limits;
 
 use std::fmt::Display;
 use std::fs::File;
-use std::io::{BufRead, BufReader, Read};
+use std::io::{BufRead, BufReader};
 
 use super::storage::convert_file_error;
 use super::table::TableWriter;
@@ -36,9 +36,7 @@ pub fn convert_upload(upload: File, mut table: TableWriter) -> ApiResult<u32> {
     if prefix.starts_with(ZIP_SIGNATURE) {
         unread_sheet_count = workbook::copy_rows(upload, &mut table)?;
     } else {
-        let mut bytes = Vec::new();
-        upload.read_to_end(&mut bytes).map_err(convert_file_error)?;
-        delimited::copy_rows(&bytes, &mut table)?;
+        delimited::copy_rows(upload, &mut table)?;
     }
     table.finish_table()?;
     Ok(unread_sheet_count)

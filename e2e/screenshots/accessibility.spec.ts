@@ -14,7 +14,6 @@ test('every screen passes the accessibility check', async ({ scenePage: page }) 
   await seedDemoDepartment(process.env.E2E_SERVER_URL!, { hasHistory: false });
   await page.setViewportSize({ width: 320, height: 1000 });
   const scenes = listScenes().filter(({ id }) => id.endsWith('/content'));
-  const findings: string[] = [];
 
   for (const user of new Set(scenes.map((scene) => scene.user))) {
     const userScenes = scenes.filter((scene) => scene.user === user);
@@ -22,14 +21,12 @@ test('every screen passes the accessibility check', async ({ scenePage: page }) 
 
     for (const [index, scene] of userScenes.entries()) {
       await page.emulateMedia({ colorScheme: index < userScenes.length / 2 ? 'light' : 'dark' });
-      await app.navigateToRoute(scene);
+      await test.step(scene.route, () => app.navigateToRoute(scene));
       const faults = [
         ...(await findLayoutFaults(page)),
         ...(await findViolations(page, WCAG_RULES)),
       ];
-      findings.push(...faults.map((fault) => `${scene.route}: ${fault}`));
+      expect.soft(faults, scene.route).toEqual([]);
     }
   }
-
-  expect(findings).toEqual([]);
 });

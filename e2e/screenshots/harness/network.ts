@@ -52,7 +52,8 @@ export async function interceptRequests(page: Page, scene: SceneOptions) {
     const isRead = request.method() === 'GET';
     const readOutcome = 'x-department-id' in request.headers() ? reads : 'served';
     const outcome = isRead ? readOutcome : writes;
-    if (outcome !== 'pending') activeRequests.add(request);
+    // The app may have aborted the request before this handler ran.
+    if (outcome !== 'pending' && !request.failure()) activeRequests.add(request);
     return isRead && outcome === 'served' && reviveResponse
       ? sendRevivedResponse(route, reviveResponse)
       : ROUTE_HANDLERS[outcome](route);

@@ -14,8 +14,14 @@ export const screens: ScreenDeclaration[] = [
     scenes: {
       empty: { user: 'new_user' },
       deactivated: { reviveResponse: overrideValues({ active: false }) },
-      loading: { prepare: (page) => page.route('**/memberships*', ROUTE_HANDLERS.pending) },
-      error: { prepare: (page) => page.route('**/memberships*', ROUTE_HANDLERS.error) },
+      loading: {
+        user: 'new_user',
+        prepare: (page) => page.route('**/memberships*', ROUTE_HANDLERS.pending),
+      },
+      error: {
+        user: 'new_user',
+        prepare: (page) => page.route('**/memberships*', ROUTE_HANDLERS.error),
+      },
     },
   },
   {

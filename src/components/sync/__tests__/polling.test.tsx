@@ -124,7 +124,12 @@ test("a new incident reaches today's cell without a request for the whole grid",
   await runPolls(POLL_INTERVAL_MS);
 
   expect(screen.getByRole('radio', { name: /January 9, 3 incidents/ })).toBeVisible();
-  expect(requests.sort()).toEqual([AGENDA_REQUEST, IN_PROGRESS_REQUEST, RECENT_DAYS_REQUEST]);
+  expect(requests.sort()).toEqual([
+    AGENDA_REQUEST,
+    IN_PROGRESS_REQUEST,
+    RECENT_DAYS_REQUEST,
+    '/pre-plans/changes',
+  ]);
 });
 
 test("a backdated incident reaches its day's cell after the next poll", async () => {
@@ -168,7 +173,8 @@ test.each([
   ['/members', 'Test responder'],
   ['/activity', 'Test Admin'],
 ])('unchanged polls of %s do not render the row of %s again', async (route, text) => {
-  const { phone, server } = await createSignedInPhone();
+  const { phone, server, admin } = await createSignedInPhone();
+  await admin.client.request('post', '/activity', { body: { note: 'Bay door repaired' } });
   await renderApp(phone, route);
   await runPolls(POLL_INTERVAL_MS / 2);
   // Each render of an element gives it a new props object.

@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
@@ -11,7 +13,7 @@ export default defineConfig<{ backend: 'fake' | 'real' }>({
   globalSetup: './e2e/support/global-setup.ts',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
-  workers: 2,
+  workers: Math.max(2, availableParallelism() - 1),
   reporter: 'list',
   timeout: 180_000,
   // Covers the app's start on a slow machine, plus one 10-second poll.

@@ -204,11 +204,11 @@ test('an unsent photo survives a restart, and uploads at 1600 px', async ({ open
   let page = await openApp(admin, { path: `/incidents/${incidentId}/report` });
   await page.context().route('**/media', (route) => route.abort());
   await choosePhotos(page, [drawPng(2000, 1000)]);
-  const image = getButton(page, 'View photo 1').locator('img');
-  await image.waitFor();
+  const getImage = () => getButton(page, 'View photo 1').locator('img');
+  await getImage().waitFor();
 
   page = await restartApp(page, `/incidents/${incidentId}/report`);
-  await expect(image).toHaveJSProperty('naturalWidth', 1600);
+  await expect(getImage()).toHaveJSProperty('naturalWidth', 1600);
   await page.context().unroute('**/media');
 
   await expect.poll(async () => (await fetchReport(admin.client, id)).photoKeys).toHaveLength(1);

@@ -5,8 +5,8 @@ import {
   updateCertification,
 } from '@/api/certifications';
 import type { Certification } from '@/api/schema';
-import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { useRecordCache } from '@/hooks/common/use-record-cache';
+import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { buildCertificationChanges, type CertificationFormValues } from '@/lib/certification-form';
 import { hasChanges } from '@/lib/changed-fields';
 

@@ -3,6 +3,7 @@ import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 
 import type { StoredFile } from '@/adapters/files';
+import { useAbortSignal } from '@/hooks/common/use-abort-signal';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { describeError, NetworkError } from '@/lib/errors';
 import {
@@ -12,8 +13,6 @@ import {
 } from '@/services/exports/file-downloads';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
-
-import { useAbortSignal } from '@/hooks/common/use-abort-signal';
 
 export function describeDownloadError(error: unknown): string {
   return error instanceof NetworkError ? t('exports.interrupted') : describeError(error);

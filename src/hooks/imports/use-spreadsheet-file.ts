@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 import { SHARED_DIRECTORY, type StoredFile } from '@/adapters/files';
 import { uploadSpreadsheet } from '@/api/imports';
 import type { ImportEntityType } from '@/api/schema';
-import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { useAbortSignal } from '@/hooks/common/use-abort-signal';
+import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { SPREADSHEET_MIME_TYPES } from '@/lib/imports';
 
 /** Signing out deletes this directory, and with it a copy that a killed app left behind. */

@@ -13,11 +13,11 @@ import {
   updateTrainingSession,
   updateTrainingTargets,
 } from '@/api/training';
+import { useRecordCache } from '@/hooks/common/use-record-cache';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { describeError } from '@/lib/errors';
 import { showToast } from '@/stores/toasts';
 
-import { useRecordCache } from '@/hooks/common/use-record-cache';
 import { trainingKeys } from './use-training';
 
 /** Each action rejects when offline. */

@@ -10,10 +10,9 @@ import {
 import { act, screen } from '@testing-library/react-native';
 
 import { fetchMemberships } from '@/api/departments';
-import { formatTime } from '@/lib/instants';
 import { updateMember } from '@/api/members';
 import { POLL_INTERVAL_MS } from '@/hooks/common/use-polling';
-import { MINUTE_MS } from '@/lib/instants';
+import { formatTime, MINUTE_MS } from '@/lib/instants';
 import { getCachedMediaPath } from '@/services/media/media-paths';
 
 async function renderHomeWithCachedIncident() {

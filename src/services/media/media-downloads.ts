@@ -5,10 +5,10 @@ import {
   type StoredFile,
 } from '@/adapters/files';
 import { fetchMedia } from '@/api/media';
+import { deduplicateCalls } from '@/lib/deduplicate-calls';
 import type { MediaSize } from '@/lib/media';
 import type { DepartmentScope } from '@/services/department';
 
-import { deduplicateCalls } from '@/lib/deduplicate-calls';
 import {
   CACHED_MEDIA_DIRECTORY,
   getCachedMediaPath,

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand';
 
 import { uploadMedia } from '@/api/media';
+import { deduplicateCalls } from '@/lib/deduplicate-calls';
 import {
   classifyUploadError,
   isPermanentFailure,
@@ -14,7 +15,6 @@ import { createMediaUploadStore, type MediaUpload } from '@/stores/media-uploads
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
-import { deduplicateCalls } from '@/lib/deduplicate-calls';
 import { getCachedMediaPath, getUploadPath } from './media-paths';
 
 const INITIAL_RETRY_DELAY_MS = 1000;

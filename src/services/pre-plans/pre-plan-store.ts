@@ -1,9 +1,9 @@
 import { fetchPrePlanChanges } from '@/api/pre-plans';
 import type { PrePlan, PrePlanChanges } from '@/api/schema';
+import { deduplicateCalls } from '@/lib/deduplicate-calls';
 import { hasErrorCode, NetworkError } from '@/lib/errors';
 import { sortByStoragePriority, takeWithinLimit } from '@/lib/pre-plans';
 import type { DepartmentScope } from '@/services/department';
-import { deduplicateCalls } from '@/lib/deduplicate-calls';
 import type { createMediaDownloads } from '@/services/media/media-downloads';
 import {
   createPrePlanRecords,

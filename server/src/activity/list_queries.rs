@@ -7,7 +7,7 @@
 use std::ops::Range;
 
 use chrono::{DateTime, NaiveDateTime, Utc};
-use sqlx::MySqlConnection;
+use sqlx::{AssertSqlSafe, MySqlConnection};
 use uuid::Uuid;
 
 use super::EntityType;
@@ -68,9 +68,15 @@ async fn list_keys_by_time(
     filter: &ActivityFilter,
     range: KeyRange,
 ) -> sqlx::Result<Vec<EntryKey>> {
-    sqlx::query_as!(
-        EntryKey,
-        "SELECT entry.at, entry.id FROM activity_entries AS entry
+    // Given a choice, the optimizer can sort all of a member's entries.
+    let index_name = match (filter.member_id, filter.entity_type) {
+        (None, None) => "PRIMARY",
+        (Some(_), None) => "activity_by_actor",
+        (None, Some(_)) => "activity_by_entity_type",
+        (Some(_), Some(_)) => "activity_by_actor_and_entity_type",
+    };
+    sqlx::query_as(AssertSqlSafe(format!(
+        "SELECT entry.at, entry.id FROM activity_entries AS entry FORCE INDEX ({index_name})
          WHERE entry.department_id = ?
            AND (? IS NULL OR entry.actor_id = ?) AND (? IS NULL OR entry.entity_type = ?)
            AND entry.at BETWEEN ? AND ? AND (entry.at < ? OR entry.id < ?)
@@ -95,27 +101,27 @@ async fn list_keys_by_time(
                             AND id = entry.entity_id AND member_id = ?)
              ELSE TRUE
            END
-         ORDER BY entry.at DESC, entry.id DESC LIMIT ?",
-        viewer.department_id,
-        filter.member_id,
-        filter.member_id,
-        filter.entity_type,
-        filter.entity_type,
-        range.start_time,
-        range.end_time,
-        range.end_time,
-        range.end_id,
-        viewer.has_permission(Permission::ManageDepartment),
-        can_read_all(viewer, EntityType::Invite),
-        can_read_all(viewer, EntityType::Report),
-        viewer.id,
-        viewer.id,
-        can_read_all(viewer, EntityType::TrainingSession),
-        viewer.id,
-        can_read_all(viewer, EntityType::Certification),
-        viewer.id,
-        range.row_limit,
-    )
+         ORDER BY entry.at DESC, entry.id DESC LIMIT ?"
+    )))
+    .bind(viewer.department_id)
+    .bind(filter.member_id)
+    .bind(filter.member_id)
+    .bind(filter.entity_type)
+    .bind(filter.entity_type)
+    .bind(range.start_time)
+    .bind(range.end_time)
+    .bind(range.end_time)
+    .bind(range.end_id)
+    .bind(viewer.has_permission(Permission::ManageDepartment))
+    .bind(can_read_all(viewer, EntityType::Invite))
+    .bind(can_read_all(viewer, EntityType::Report))
+    .bind(viewer.id)
+    .bind(viewer.id)
+    .bind(can_read_all(viewer, EntityType::TrainingSession))
+    .bind(viewer.id)
+    .bind(can_read_all(viewer, EntityType::Certification))
+    .bind(viewer.id)
+    .bind(range.row_limit)
     .fetch_all(connection)
     .await
 }

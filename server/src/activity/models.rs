@@ -35,6 +35,7 @@ pub struct ActivityEntry {
 }
 
 /// An entry's primary key within its department.
+#[derive(sqlx::FromRow)]
 pub struct EntryKey {
     pub at: DateTime<Utc>,
     pub id: Uuid,

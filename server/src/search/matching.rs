@@ -76,17 +76,22 @@ async fn list_indexed_matches(
     let (mut keys, mut remaining, mut batch_size) = (Vec::new(), segments.iter(), 1);
     while remaining.len() > 0 {
         let batch = remaining.by_ref().take(batch_size).collect();
-        for (segment, is_match) in intersect_patterns(connection, criteria, batch).await? {
-            let encoded_keys =
-                get_encoded_sort_keys(connection, *department_id, segment.id).await?;
-            let mut candidates = list_candidates(criteria, segment, &encoded_keys, &is_match);
-            while let chunk = Vec::from_iter(candidates.by_ref().take(row_count))
-                && !chunk.is_empty()
+        let mut matches = intersect_patterns(connection, criteria, batch).await?.into_iter();
+        let mut candidates = Vec::new();
+        loop {
+            // One statement verifies the candidates of several segments.
+            while candidates.len() < row_count
+                && let Some((segment, is_match)) = matches.next()
             {
-                keys.extend(list_unchanged_incidents(connection, *department_id, &chunk).await?);
-                if keys.len() >= row_count {
-                    return Ok(keys);
-                }
+                candidates.extend(list_candidates(connection, criteria, segment, &is_match).await?);
+            }
+            if candidates.is_empty() {
+                break;
+            }
+            let chunk = Vec::from_iter(candidates.drain(..row_count.min(candidates.len())));
+            keys.extend(list_unchanged_incidents(connection, *department_id, &chunk).await?);
+            if keys.len() >= row_count {
+                return Ok(keys);
             }
         }
         batch_size = MAX_SEGMENTS_PER_BATCH.min(batch_size * BATCH_GROWTH_FACTOR);
@@ -126,16 +131,21 @@ async fn intersect_patterns<'a>(
 }
 
 /// Returns the keys of the flagged documents that match the criteria's times, newest first.
-fn list_candidates(
+async fn list_candidates(
+    connection: &mut MySqlConnection,
     criteria: &Criteria,
     segment: &Segment,
-    encoded_keys: &[u8],
     is_match: &[bool],
-) -> impl Iterator<Item = SortKey> {
-    let documents = encoded_keys.as_chunks().0.iter().zip(is_match).rev();
-    documents
+) -> sqlx::Result<Vec<SortKey>> {
+    let start = is_match.iter().position(|&flag| flag).unwrap_or(0);
+    let end = is_match.iter().rposition(|&flag| flag).map_or(0, |index| index + 1);
+    let encoded_keys =
+        get_encoded_sort_keys(connection, criteria.department_id, segment.id, start..end).await?;
+    let documents = encoded_keys.as_chunks().0.iter().zip(&is_match[start..end]).rev();
+    Ok(documents
         .filter(|&(_, &is_match)| is_match)
         .map(|(&bytes, _)| SortKey::from_bytes(bytes))
         .filter(|key| segment.range.contains(key) && criteria.range.contains(key))
         .filter(|key| criteria.matches_local_time(key.opened_at))
+        .collect())
 }

@@ -99,9 +99,13 @@ pub async fn get_encoded_sort_keys(
     connection: &mut MySqlConnection,
     department_id: Uuid,
     segment_id: Uuid,
+    postings: Range<usize>,
 ) -> sqlx::Result<Vec<u8>> {
     sqlx::query_scalar!(
-        "SELECT sort_keys FROM search_segments WHERE department_id = ? AND id = ?",
+        "SELECT SUBSTRING(sort_keys, ? + 1, ?) AS `sort_keys!: Vec<u8>`
+         FROM search_segments WHERE department_id = ? AND id = ?",
+        (postings.start * SortKey::ENCODED_LENGTH) as u32,
+        (postings.len() * SortKey::ENCODED_LENGTH) as u32,
         department_id,
         segment_id,
     )

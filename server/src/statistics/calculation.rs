@@ -25,7 +25,6 @@ use crate::training::access::get_member_restriction;
 /// What the statistics need besides the incidents in their own range.
 struct RelatedRecords {
     station_name: Option<String>,
-    previous_year: Option<DateRangeCount>,
     /// Each period, with its count a year earlier.
     periods: Vec<(DateRange, Option<DateRangeCount>)>,
     goal: ResponseGoal,
@@ -36,14 +35,15 @@ struct RelatedRecords {
 }
 
 pub async fn calculate_statistics(state: &AppState, scope: Scope<'_>) -> ApiResult<Statistics> {
-    // Not `try_join!`: it would cancel the other query, and the MySQL driver is not cancel-safe.
-    let (totals, related) = tokio::join!(
+    // Not `try_join!`: it would cancel the other queries, and the MySQL driver is not cancel-safe.
+    let (totals, previous_year, related) = tokio::join!(
         sum_incidents(&state.pool, scope),
-        load_related_records(&state.pool, scope, state.clock.now()),
+        count_previous_year_to_date(&state.pool, scope, state.clock.now()),
+        load_related_records(&state.pool, scope),
     );
-    let (totals, related) = (totals?, related?);
+    let (totals, previous_year, related) = (totals?, previous_year?, related?);
 
-    let previous_count = related.previous_year.as_ref().map_or(0, |year| year.incident_count);
+    let previous_count = previous_year.as_ref().map_or(0, |year| year.incident_count);
     let change = f64::from(totals.incident_count) - f64::from(previous_count);
     let periods = related.periods.into_iter().map(|(dates, previous_year)| PeriodCount {
         dates,
@@ -55,7 +55,7 @@ pub async fn calculate_statistics(state: &AppState, scope: Scope<'_>) -> ApiResu
         to: scope.dates.to,
         station_name: related.station_name,
         incident_count: totals.incident_count,
-        previous_year: related.previous_year,
+        previous_year,
         change_percent: calculate_percent(change, previous_count),
         interval: scope.dates.choose_interval(),
         periods: periods.collect(),
@@ -73,25 +73,26 @@ pub async fn calculate_statistics(state: &AppState, scope: Scope<'_>) -> ApiResu
     })
 }
 
-async fn load_related_records(
+async fn count_previous_year_to_date(
     pool: &MySqlPool,
     scope: Scope<'_>,
     now: DateTime<Utc>,
-) -> ApiResult<RelatedRecords> {
+) -> ApiResult<Option<DateRangeCount>> {
+    let today = scope.viewer.time_zone.to_local_date(now);
+    let Some(dates) = scope.dates.truncate_after(today) else { return Ok(None) };
+    let mut connection = pool.acquire().await?;
+    count_previous_year(&mut connection, Scope { dates, ..scope }).await
+}
+
+async fn load_related_records(pool: &MySqlPool, scope: Scope<'_>) -> ApiResult<RelatedRecords> {
     let connection = &mut *pool.acquire().await?;
     let station_name = queries::get_station_name(connection, scope).await?;
-    let previous_year = match scope.dates.truncate_after(scope.viewer.time_zone.to_local_date(now))
-    {
-        Some(dates) => count_previous_year(connection, Scope { dates, ..scope }).await?,
-        None => None,
-    };
     let mut periods = Vec::new();
     for dates in list_periods(connection, scope).await? {
         periods.push((dates, count_previous_year(connection, Scope { dates, ..scope }).await?));
     }
     Ok(RelatedRecords {
         station_name,
-        previous_year,
         periods,
         goal: get_goal(connection, scope.viewer.department_id).await?,
         members: queries::list_members(connection, scope).await?,

@@ -34,8 +34,8 @@ pub async fn list_trainees(
         Trainee,
         "SELECT id, name, rank_title AS `rank`, is_officer IS TRUE AS `is_officer: bool`,
                 is_driver IS TRUE AS `is_driver: bool`
-         FROM members
-         LEFT JOIN training_designations AS designations
+         FROM members FORCE INDEX (members_by_name)
+         LEFT JOIN training_designations AS designations FORCE INDEX (PRIMARY)
            ON designations.department_id = members.department_id AND member_id = id
          WHERE members.department_id = ? AND active AND name LIKE ?
            AND (? IS NULL OR id = ?) AND (? IS NULL OR station_id = ?)

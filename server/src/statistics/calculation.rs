@@ -77,7 +77,7 @@ async fn count_previous_year_to_date(
     pool: &MySqlPool,
     scope: Scope<'_>,
     now: DateTime<Utc>,
-) -> ApiResult<Option<DateRangeCount>> {
+) -> sqlx::Result<Option<DateRangeCount>> {
     let today = scope.viewer.time_zone.to_local_date(now);
     let Some(dates) = scope.dates.truncate_after(today) else { return Ok(None) };
     let mut connection = pool.acquire().await?;

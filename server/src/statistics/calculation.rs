@@ -25,8 +25,6 @@ use crate::training::access::get_member_restriction;
 /// What the statistics need besides the incidents in their own range.
 struct RelatedRecords {
     station_name: Option<String>,
-    /// Each period, with its count a year earlier.
-    periods: Vec<(DateRange, Option<DateRangeCount>)>,
     goal: ResponseGoal,
     members: Vec<MemberRow>,
     apparatus: Vec<ApparatusRow>,
@@ -36,16 +34,17 @@ struct RelatedRecords {
 
 pub async fn calculate_statistics(state: &AppState, scope: Scope<'_>) -> ApiResult<Statistics> {
     // Not `try_join!`: it would cancel the other queries, and the MySQL driver is not cancel-safe.
-    let (totals, previous_year, related) = tokio::join!(
+    let (totals, previous_year, periods, related) = tokio::join!(
         sum_incidents(&state.pool, scope),
         count_previous_year_to_date(&state.pool, scope, state.clock.now()),
+        count_previous_periods(&state.pool, scope),
         load_related_records(&state.pool, scope),
     );
     let (totals, previous_year, related) = (totals?, previous_year?, related?);
 
     let previous_count = previous_year.as_ref().map_or(0, |year| year.incident_count);
     let change = f64::from(totals.incident_count) - f64::from(previous_count);
-    let periods = related.periods.into_iter().map(|(dates, previous_year)| PeriodCount {
+    let periods = periods?.into_iter().map(|(dates, previous_year)| PeriodCount {
         dates,
         incident_count: totals.count_incidents(dates),
         previous_year,
@@ -84,16 +83,24 @@ async fn count_previous_year_to_date(
     count_previous_year(&mut connection, Scope { dates, ..scope }).await
 }
 
-async fn load_related_records(pool: &MySqlPool, scope: Scope<'_>) -> ApiResult<RelatedRecords> {
+/// Returns each period, with its count a year earlier.
+async fn count_previous_periods(
+    pool: &MySqlPool,
+    scope: Scope<'_>,
+) -> sqlx::Result<Vec<(DateRange, Option<DateRangeCount>)>> {
     let connection = &mut *pool.acquire().await?;
-    let station_name = queries::get_station_name(connection, scope).await?;
     let mut periods = Vec::new();
     for dates in list_periods(connection, scope).await? {
         periods.push((dates, count_previous_year(connection, Scope { dates, ..scope }).await?));
     }
+    Ok(periods)
+}
+
+async fn load_related_records(pool: &MySqlPool, scope: Scope<'_>) -> ApiResult<RelatedRecords> {
+    let connection = &mut *pool.acquire().await?;
+    let station_name = queries::get_station_name(connection, scope).await?;
     Ok(RelatedRecords {
         station_name,
-        periods,
         goal: get_goal(connection, scope.viewer.department_id).await?,
         members: queries::list_members(connection, scope).await?,
         apparatus: queries::list_apparatus(connection, scope.viewer.department_id).await?,

@@ -126,10 +126,11 @@ pub async fn sum_training(
          FROM (
            SELECT category, hours,
                   (SELECT COUNT(*) FROM training_attendees AS attendee FORCE INDEX (PRIMARY)
-                   STRAIGHT_JOIN members FORCE INDEX (PRIMARY)
-                     ON members.department_id = attendee.department_id AND members.id = member_id
                    WHERE attendee.department_id = session.department_id AND session_id = session.id
-                     AND (? IS NULL OR station_id = ?)) AS attendee_count
+                     AND (? IS NULL OR ? = (
+                       SELECT station_id FROM members
+                       WHERE members.department_id = attendee.department_id
+                         AND members.id = member_id))) AS attendee_count
            FROM training_sessions AS session WHERE department_id = ? AND date BETWEEN ? AND ?
          ) AS sessions
          WHERE ? IS NULL OR attendee_count > 0

@@ -1,9 +1,11 @@
 //! Accumulates every incident figure in one pass over `incident_summaries`.
 
 use std::collections::{BTreeMap, HashMap};
+use std::ops::Range;
 
-use chrono::{DateTime, Datelike, NaiveDate, TimeDelta, Timelike};
-use futures_util::TryStreamExt;
+use chrono::{DateTime, Datelike, NaiveDate, NaiveDateTime, TimeDelta, Timelike};
+use futures_util::StreamExt;
+use futures_util::stream::{BoxStream, select};
 use rust_decimal::Decimal;
 use sqlx::MySqlPool;
 use tokio::task::coop::consume_budget;
@@ -52,8 +54,34 @@ struct Summary {
 }
 
 pub async fn sum_incidents(pool: &MySqlPool, scope: Scope<'_>) -> sqlx::Result<IncidentTotals> {
-    let range = scope.to_utc_range();
-    let mut summaries = sqlx::query_as!(
+    // One MySQL thread sends rows more slowly than they are summed, so two send half each.
+    let Range { start, end } = scope.to_utc_range();
+    let middle = start + TimeDelta::seconds((end - start).num_seconds() / 2);
+    let mut summaries = select(
+        stream_summaries(pool, scope, start..middle),
+        stream_summaries(pool, scope, middle..end),
+    );
+
+    // Both streams are read to their end after an error, because the driver is not cancel-safe.
+    let mut result = Ok(IncidentTotals::default());
+    while let Some(summary) = summaries.next().await {
+        match (&mut result, summary) {
+            (Ok(totals), Ok(summary)) => totals.add_summary(&summary, &scope.viewer.time_zone),
+            (_, Err(error)) => result = Err(error),
+            (Err(_), Ok(_)) => {}
+        }
+        // While rows keep arriving, the stream never yields to the worker's other requests.
+        consume_budget().await;
+    }
+    result
+}
+
+fn stream_summaries<'a>(
+    pool: &'a MySqlPool,
+    scope: Scope<'_>,
+    range: Range<NaiveDateTime>,
+) -> BoxStream<'a, sqlx::Result<Summary>> {
+    sqlx::query_as!(
         Summary,
         "SELECT TIMESTAMPDIFF(SECOND, DATE '1970-01-01', opened_at) AS `opened_at_seconds!`,
                 type AS `type: IncidentType`, turnout_seconds, travel_seconds,
@@ -67,15 +95,7 @@ pub async fn sum_incidents(pool: &MySqlPool, scope: Scope<'_>) -> sqlx::Result<I
         scope.station_id,
         scope.station_id,
     )
-    .fetch(pool);
-
-    let mut totals = IncidentTotals::default();
-    while let Some(summary) = summaries.try_next().await? {
-        totals.add_summary(&summary, &scope.viewer.time_zone);
-        // While rows keep arriving, the stream never yields to the worker's other requests.
-        consume_budget().await;
-    }
-    Ok(totals)
+    .fetch(pool)
 }
 
 impl IncidentTotals {

@@ -66,5 +66,10 @@ async function checkLimits(server: CheckedServer) {
   console.log(`${cases.length} cases passed with memory capped at ${MEMORY_CAP_MIB} MiB`);
 }
 
-const variables = { MEDIA_QUOTA_BYTES: `${MEDIA_QUOTA_BYTES}`, TRUSTED_PROXIES: '127.0.0.1' };
+const variables = {
+  MEDIA_QUOTA_BYTES: `${MEDIA_QUOTA_BYTES}`,
+  TRUSTED_PROXIES: '127.0.0.1',
+  // `prlimit` would otherwise count the 1 GiB of address space that mimalloc reserves at start-up.
+  MIMALLOC_ARENA_EAGER_COMMIT: '0',
+};
 runScript(() => runWithServer({ binaryPath: options.binary, variables }, checkLimits));

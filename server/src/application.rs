@@ -1,11 +1,12 @@
 use std::net::{SocketAddr, TcpListener};
 use std::sync::Arc;
 use std::sync::atomic::{AtomicUsize, Ordering};
+use std::time::Duration;
 
 use actix_cors::Cors;
 use actix_web::dev::Server;
 use actix_web::http::header;
-use actix_web::middleware::from_fn;
+use actix_web::middleware::{DefaultHeaders, from_fn};
 use actix_web::web::{self, Data, PathConfig};
 use actix_web::{App, HttpRequest, HttpResponse, HttpServer};
 use anyhow::Context;
@@ -20,6 +21,7 @@ use crate::routes::configure_routes;
 use crate::state::AppState;
 
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 20;
+const KEEP_ALIVE_SECONDS: u64 = 5;
 const CORS_MAX_AGE_SECONDS: usize = 3600;
 
 /// The HTTP server, bound to its socket.
@@ -55,11 +57,13 @@ impl Application {
                 .wrap(from_fn(replay_on_deadlock))
                 .wrap(from_fn(reject_during_outage))
                 .wrap(build_cors(&state.config.cors_allowed_origins))
+                .wrap(build_keep_alive_header())
                 .wrap(from_fn(log_request))
                 .wrap(from_fn(run_to_completion))
                 .wrap(from_fn(add_security_headers))
         })
         .workers(worker_count)
+        .keep_alive(Duration::from_secs(KEEP_ALIVE_SECONDS))
         .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
         .listen(listener)?
         .run();
@@ -80,6 +84,12 @@ fn build_route_error(request: &HttpRequest) -> ApiError {
 
 async fn reject_unknown_route(request: HttpRequest) -> ApiResult<HttpResponse> {
     Err(build_route_error(&request))
+}
+
+/// Asks clients to close an idle connection well before the server does. A request that crosses the
+/// server's close gets no response.
+fn build_keep_alive_header() -> DefaultHeaders {
+    DefaultHeaders::new().add(("Keep-Alive", format!("timeout={}", KEEP_ALIVE_SECONDS - 2)))
 }
 
 fn build_cors(allowed_origins: &[String]) -> Cors {

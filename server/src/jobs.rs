@@ -11,8 +11,8 @@ const JOB_INTERVAL: Duration = Duration::from_mins(15);
 
 /// Runs every job at once and then after each `JOB_INTERVAL`, until its task is aborted.
 pub async fn run_jobs_periodically(state: Data<AppState>) {
-    // A slow mail server must not delay the deletions.
-    tokio::join!(run_deletion_jobs(&state), run_mail_jobs(&state), run_search_jobs(&state));
+    // A slow mail server must not delay the cleanups.
+    tokio::join!(run_cleanup_jobs(&state), run_mail_jobs(&state), run_search_jobs(&state));
 }
 
 async fn run_mail_jobs(state: &AppState) {
@@ -29,12 +29,13 @@ async fn run_search_jobs(state: &AppState) {
     }
 }
 
-async fn run_deletion_jobs(state: &AppState) {
+async fn run_cleanup_jobs(state: &AppState) {
     loop {
         run_job(state, crate::auth::jobs::delete_expired_sessions).await;
         run_job(state, crate::auth::jobs::delete_expired_link_tokens).await;
         run_job(state, crate::imports::jobs::delete_expired_import_files).await;
         run_job(state, crate::media::jobs::delete_unreferenced_media).await;
+        run_job(state, crate::members::deactivation::clear_deactivated_members).await;
         run_job(state, crate::pings::jobs::delete_expired_pings).await;
         run_job(state, crate::rate_limits::jobs::delete_expired_counters).await;
         tokio::time::sleep(JOB_INTERVAL).await;

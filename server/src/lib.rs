@@ -4,7 +4,7 @@
 
 // Only `main.rs` uses these crates.
 use clap as _;
-use tracing_subscriber as _;
+use mimalloc as _;
 
 pub mod application;
 pub mod clock;
@@ -23,6 +23,7 @@ mod apparatus;
 mod auth;
 mod certifications;
 mod conflicts;
+mod cpu_tasks;
 mod csv_output;
 mod departments;
 mod equipment;
@@ -58,6 +59,7 @@ pub use certifications::jobs::send_expiry_reminders;
 pub use imports::fields::ImportEntityType;
 pub use imports::jobs::delete_expired_import_files;
 pub use media::jobs::delete_unreferenced_media;
+pub use members::deactivation::clear_deactivated_members;
 pub use occupancies::lock::lock_occupancy;
 pub use pings::jobs::delete_expired_pings;
 pub use pre_plans::sync::record_pre_plan_change;

@@ -4,6 +4,7 @@ use std::sync::Arc;
 use actix_web::rt::spawn;
 use actix_web::web::Data;
 use clap::{Parser, Subcommand};
+use mimalloc::MiMalloc;
 use watchdesk_server::application::Application;
 use watchdesk_server::clock::SystemClock;
 use watchdesk_server::config::{Config, read_database_options};
@@ -11,6 +12,10 @@ use watchdesk_server::database::DatabaseMonitor;
 use watchdesk_server::mail::Mailer;
 use watchdesk_server::state::AppState;
 use watchdesk_server::{database, jobs, logging, openapi, reindex_departments};
+
+/// glibc's allocator keeps the memory of a finished import, separately for each thread that ran one.
+#[global_allocator]
+static ALLOCATOR: MiMalloc = MiMalloc;
 
 /// Applies pending migrations and serves the Watchdesk API. Settings come from the environment.
 #[derive(Parser)]

@@ -13,9 +13,9 @@ use crate::database::retry_on_deadlock;
 use crate::http::{ApiResult, Json};
 use crate::invites::member_invites::{redact_member_invites, revoke_non_admin_invites};
 use crate::members::changes::{lock_member, require_remaining_admin};
+use crate::members::deactivation::clear_from_active_incidents;
 use crate::members::models::Member;
 use crate::members::queries::update_member;
-use crate::members::responses::clear_from_active_incidents;
 use crate::state::AppState;
 
 /// Deletes the account with its address, password, phone numbers, locations and sessions. Each

@@ -1,23 +1,19 @@
 use std::ops::RangeInclusive;
 
+use argon2::Argon2;
 use argon2::password_hash::phc::PasswordHash;
 use argon2::password_hash::{PasswordHasher, PasswordVerifier};
-use argon2::{Argon2, Params};
 use serde::Deserialize;
 use sqlx::MySqlPool;
 use tokio::sync::Semaphore;
 use utoipa::ToSchema;
 
+use crate::cpu_tasks::run_cpu_task;
 use crate::http::{ApiError, ApiResult};
 
 const PASSWORD_LENGTHS: RangeInclusive<usize> = 8..=256;
 
-/// OWASP's Argon2id setting of 46 MiB and one pass. Below 32 MiB, glibc serves the aligned block
-/// from its heap and seldom reuses it, so the process would retain hundreds of MiB.
-const HASH_MEMORY_KIB: u32 = 46 * 1024;
-const HASH_PASS_COUNT: u32 = 1;
-
-/// Each hash takes its memory and a core, so a burst of sign-ins must not run all at once.
+/// Each hash takes 19 MiB and a core, so a burst of sign-ins must not run all at once.
 static HASHING_PERMITS: Semaphore = Semaphore::const_new(2);
 
 #[derive(Deserialize, ToSchema)]
@@ -38,8 +34,7 @@ impl TryFrom<String> for NewPassword {
 }
 
 pub async fn hash_password(password: NewPassword) -> ApiResult<String> {
-    let params = Params::new(HASH_MEMORY_KIB, HASH_PASS_COUNT, Params::DEFAULT_P_COST, None);
-    let hasher = Argon2::from(params.map_err(ApiError::internal)?);
+    let hasher = Argon2::default();
     let result = run_hasher(move || hasher.hash_password(password.0.as_bytes())).await?;
     Ok(result.map_err(ApiError::internal)?.to_string())
 }
@@ -68,5 +63,5 @@ async fn run_hasher<T: Send + 'static>(
     hasher: impl FnOnce() -> T + Send + 'static,
 ) -> ApiResult<T> {
     let _permit = HASHING_PERMITS.acquire().await.map_err(ApiError::internal)?;
-    tokio::task::spawn_blocking(hasher).await.map_err(ApiError::internal)
+    run_cpu_task(|| Ok(hasher())).await
 }

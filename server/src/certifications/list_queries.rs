@@ -5,7 +5,7 @@ use uuid::Uuid;
 use super::expiry::{ALL_SORT_DATES, ExpiryFilter};
 use super::models::{Certification, CertificationCounts, CertificationFilter};
 use super::queries::list_certifications_by_id;
-use crate::database::escape_like_pattern;
+use crate::database::build_substring_pattern;
 use crate::http::{ApiResult, Page, PageQuery};
 use crate::members::CurrentMember;
 use crate::training::access::resolve_member_filter;
@@ -21,7 +21,7 @@ pub async fn list_certifications(
     now: DateTime<Utc>,
 ) -> ApiResult<Page<Certification>> {
     let member_id = resolve_member_filter(viewer, filter.member_id)?;
-    let pattern = format!("%{}%", escape_like_pattern(&filter.search.unwrap_or_default()));
+    let pattern = build_substring_pattern(&filter.search.unwrap_or_default());
     let today = viewer.time_zone.to_local_date(now);
     let dates = expiry.map_or(ALL_SORT_DATES, |expiry| expiry.to_date_range(today));
     let (after_date, after_id) = match page.decode_cursor::<(Option<CalendarDate>, Uuid)>()? {
@@ -72,7 +72,7 @@ pub async fn count_certifications(
     today: NaiveDate,
 ) -> ApiResult<CertificationCounts> {
     let member_id = resolve_member_filter(viewer, filter.member_id)?;
-    let pattern = format!("%{}%", escape_like_pattern(&filter.search.unwrap_or_default()));
+    let pattern = build_substring_pattern(&filter.search.unwrap_or_default());
     let expiring_dates = ExpiryFilter::Expiring.to_date_range(today);
     let expired_dates = ExpiryFilter::Expired.to_date_range(today);
     let counts = sqlx::query_as!(

@@ -3,7 +3,7 @@ use actix_web::web::Data;
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 
-use crate::database::escape_like_pattern;
+use crate::database::build_substring_pattern;
 use crate::http::{ApiResult, ETagJson, Query};
 use crate::members::{CurrentMember, Permission};
 use crate::state::AppState;
@@ -24,7 +24,7 @@ struct SuggestionQuery {
     search: Option<ShortText>,
 }
 
-/// Returns the certification names and issuers in use, most used first, up to 200 of each.
+/// Returns the names and issuers of current certifications, most used first, up to 200 of each.
 ///
 /// Needs the `manage_training` permission.
 #[utoipa::path(
@@ -39,11 +39,12 @@ pub async fn get_certification_suggestions(
     Query(query): Query<SuggestionQuery>,
 ) -> ApiResult<ETagJson<CertificationSuggestions>> {
     member.require_permission(Permission::ManageTraining)?;
-    let pattern = format!("%{}%", escape_like_pattern(&query.search.unwrap_or_default()));
+    let pattern = build_substring_pattern(&query.search.unwrap_or_default());
 
     let mut connection = state.pool.acquire().await?;
     let names = sqlx::query_scalar!(
-        "SELECT name FROM certifications WHERE department_id = ? AND name LIKE ?
+        "SELECT name FROM certifications FORCE INDEX (certifications_by_expiry)
+         WHERE department_id = ? AND superseded_by_id IS NULL AND name LIKE ?
          GROUP BY name ORDER BY COUNT(*) DESC, name LIMIT ?",
         member.department_id,
         pattern,
@@ -52,7 +53,8 @@ pub async fn get_certification_suggestions(
     .fetch_all(&mut *connection)
     .await?;
     let issuers = sqlx::query_scalar!(
-        "SELECT issuer FROM certifications WHERE department_id = ? AND issuer LIKE ?
+        "SELECT issuer FROM certifications FORCE INDEX (certifications_by_expiry)
+         WHERE department_id = ? AND superseded_by_id IS NULL AND issuer LIKE ?
          GROUP BY issuer ORDER BY COUNT(*) DESC, issuer LIMIT ?",
         member.department_id,
         pattern,

@@ -30,15 +30,15 @@ pub fn encode_id_list<'a>(ids: impl IntoIterator<Item = &'a Uuid>) -> Json<Vec<S
     Json(ids.into_iter().map(|id| id.simple()).collect())
 }
 
-/// Escapes the wildcards in `text`, so that a `LIKE` pattern matches it literally.
-pub fn escape_like_pattern(text: &str) -> String {
-    text.replace('\\', r"\\").replace('%', r"\%").replace('_', r"\_")
+/// Returns the `LIKE` pattern for values that contain `text`. Its wildcards match literally.
+pub fn build_substring_pattern(text: &str) -> String {
+    format!("%{}%", text.replace('\\', r"\\").replace('%', r"\%").replace('_', r"\_"))
 }
 
 /// Encodes a `LIKE` pattern for each word of `search` as one parameter. A query reads it with
 /// `JSON_TABLE(?, '$[*]' COLUMNS (pattern TEXT CHARACTER SET utf8mb4 PATH '$')) AS words`.
 pub fn encode_word_patterns(search: &str) -> Json<Vec<String>> {
-    Json(search.split_whitespace().map(|word| format!("%{}%", escape_like_pattern(word))).collect())
+    Json(search.split_whitespace().map(build_substring_pattern).collect())
 }
 
 /// Implements `sqlx::Type` for an enum that derives `Encode` and `Decode` and is stored as text.

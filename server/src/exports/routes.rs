@@ -29,10 +29,12 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .service(lists::invites::export_invites)
         .service(lists::members::export_members)
         .service(lists::occupancies::export_occupancies)
+        .service(lists::occupancy_incidents::export_occupancy_incidents)
         .service(lists::reports::export_draft_reports)
         .service(lists::reports::export_other_drafts)
         .service(lists::reports::export_submitted_reports)
         .service(lists::reports::export_unreported_incidents)
+        .service(lists::responses::export_responses)
         .service(lists::stations::export_stations)
         .service(lists::training::export_training)
         .service(lists::training_hours::export_training_hours);

@@ -6,6 +6,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 
 use super::{ApiResult, FieldError, FieldErrorCode};
+use crate::values::BoundedInteger;
 
 const DEFAULT_PAGE_SIZE: u32 = 50;
 const MAX_PAGE_SIZE: u32 = 200;
@@ -21,34 +22,19 @@ pub struct Page<T> {
 #[derive(Deserialize, IntoParams)]
 pub struct PageQuery {
     #[param(value_type = Option<u32>, minimum = 1, maximum = 200, default = 50)]
-    limit: Option<PageSize>,
+    limit: Option<BoundedInteger<1, MAX_PAGE_SIZE>>,
     /// The `nextCursor` of the previous page.
     cursor: Option<String>,
-}
-
-#[derive(Clone, Copy, Deserialize)]
-#[serde(try_from = "String")]
-struct PageSize(u32);
-
-impl TryFrom<String> for PageSize {
-    type Error = String;
-
-    fn try_from(text: String) -> Result<Self, String> {
-        match text.parse() {
-            Ok(size @ 1..=MAX_PAGE_SIZE) => Ok(Self(size)),
-            _ => Err(format!("must be between 1 and {MAX_PAGE_SIZE}, received {text}")),
-        }
-    }
 }
 
 impl PageQuery {
     /// Requests a page of `MAX_PAGE_SIZE` rows.
     pub fn from_cursor(cursor: Option<String>) -> Self {
-        Self { limit: Some(PageSize(MAX_PAGE_SIZE)), cursor }
+        Self { limit: Some(BoundedInteger::MAX), cursor }
     }
 
     fn page_size(&self) -> u32 {
-        self.limit.map_or(DEFAULT_PAGE_SIZE, |size| size.0)
+        self.limit.map_or(DEFAULT_PAGE_SIZE, |size| *size)
     }
 
     /// The SQL `LIMIT`: one row more than the page size, which shows whether a next page exists.

@@ -11,8 +11,9 @@ use super::fields::{ImportEntityType, ImportField};
 use super::models::{DateOrder, Import, ImportSettingsRequest};
 use super::proposal::{find_header_row, propose_mapping};
 use super::queries;
-use super::storage::{ImportFiles, build_expiry_error, run_blocking};
+use super::storage::{ImportFiles, build_expiry_error};
 use super::table::{Row, read_rows};
+use crate::cpu_tasks::run_cpu_task;
 use crate::http::{ApiResult, FieldError, FieldErrorCode};
 use crate::incidents::models::IncidentType;
 use crate::members::CurrentMember;
@@ -64,7 +65,7 @@ pub async fn load_source(
     let files = ImportFiles::new(&state.config.media_directory, department_id, import.id);
     let stored = queries::find_settings(state, department_id, import.id).await?;
 
-    run_blocking(move || {
+    run_cpu_task(move || {
         let rows = read_rows(&files.table_path())?.take(LEADING_ROW_COUNT);
         let mut rows = rows.collect::<ApiResult<Vec<Row>>>()?;
         let previous_header_row = stored.as_ref().map(|settings| settings.header_row);

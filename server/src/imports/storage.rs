@@ -70,10 +70,3 @@ pub fn convert_file_error(error: impl Into<csv::Error>) -> ApiError {
         kind => ApiError::internal(format!("a stored import file is corrupt: {kind:?}")),
     }
 }
-
-/// Runs file work off the threads that serve requests.
-pub async fn run_blocking<T: Send + 'static>(
-    work: impl FnOnce() -> ApiResult<T> + Send + 'static,
-) -> ApiResult<T> {
-    tokio::task::spawn_blocking(work).await.map_err(ApiError::internal)?
-}

@@ -13,7 +13,8 @@ use super::models::{ImportUpload, UploadedFile};
 use super::planning::PARSING_PERMITS;
 use super::queries;
 use super::reading::{MAX_FILE_BYTES, convert_upload};
-use super::storage::{ImportFiles, run_blocking};
+use super::storage::ImportFiles;
+use crate::cpu_tasks::run_cpu_task;
 use crate::http::multipart::convert_multipart_error;
 use crate::http::{ApiError, ApiResult, FieldError, FieldErrorCode, Multipart};
 use crate::media::upload::receive_file;
@@ -81,7 +82,7 @@ pub async fn store_upload(
     let files = ImportFiles::new(&state.config.media_directory, member.department_id, id);
     let target = files.clone();
     let result =
-        run_blocking(move || convert_upload(upload.file.content, target.create_table()?)).await;
+        run_cpu_task(move || convert_upload(upload.file.content, target.create_table()?)).await;
     if result.is_err() {
         files.delete_files().await?;
     }

@@ -55,28 +55,15 @@ pub async fn list_calendar_keys(
     days: impl Iterator<Item = Range<DateTime<Utc>>>,
     keys_per_day: u32,
 ) -> sqlx::Result<Vec<CalendarKey>> {
-    let push_day_source = |query: &mut QueryBuilder<MySql>, day: &Range<DateTime<Utc>>| {
-        match station_id {
-            Some(id) => query
-                .push(" FROM incidents FORCE INDEX (incidents_by_station) WHERE station_id = ")
-                .push_bind(id)
-                .push(" AND"),
-            None => query.push(" FROM incidents FORCE INDEX (incidents_by_time) WHERE"),
-        };
-        query.push(" voided_at IS NULL AND department_id = ").push_bind(department_id);
-        query.push(" AND opened_at >= ").push_bind(day.start.naive_utc());
-        query.push(" AND opened_at < ").push_bind(day.end.naive_utc());
-    };
-
     let mut query = QueryBuilder::default();
     for (index, day) in days.enumerate() {
         if index > 0 {
             query.push(" UNION ALL ");
         }
         query.push("(SELECT id, opened_at, number_sequence, (SELECT COUNT(*)");
-        push_day_source(&mut query, &day);
+        push_range_source(&mut query, department_id, station_id, &day);
         query.push(") AS incident_count");
-        push_day_source(&mut query, &day);
+        push_range_source(&mut query, department_id, station_id, &day);
         query.push(format_args!(
             " ORDER BY opened_at DESC, number_sequence DESC LIMIT {keys_per_day})"
         ));
@@ -84,6 +71,38 @@ pub async fn list_calendar_keys(
     let mut keys: Vec<CalendarKey> = query.build_query_as().fetch_all(connection).await?;
     keys.sort_by_key(|key| Reverse((key.opened_at, key.number_sequence)));
     Ok(keys)
+}
+
+/// Counts the incidents that were opened in `range`, except voided ones.
+pub async fn count_incidents(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+    station_id: Option<Uuid>,
+    range: &Range<DateTime<Utc>>,
+) -> sqlx::Result<u32> {
+    let mut query = QueryBuilder::new("SELECT COUNT(*)");
+    push_range_source(&mut query, department_id, station_id, range);
+    let count: i64 = query.build_query_scalar().fetch_one(connection).await?;
+    Ok(count as u32)
+}
+
+/// Names only the columns of the chosen index, so that MySQL reads no table row.
+fn push_range_source(
+    query: &mut QueryBuilder<MySql>,
+    department_id: Uuid,
+    station_id: Option<Uuid>,
+    range: &Range<DateTime<Utc>>,
+) {
+    match station_id {
+        Some(id) => query
+            .push(" FROM incidents FORCE INDEX (incidents_by_station) WHERE station_id = ")
+            .push_bind(id)
+            .push(" AND"),
+        None => query.push(" FROM incidents FORCE INDEX (incidents_by_time) WHERE"),
+    };
+    query.push(" voided_at IS NULL AND department_id = ").push_bind(department_id);
+    query.push(" AND opened_at >= ").push_bind(range.start.naive_utc());
+    query.push(" AND opened_at < ").push_bind(range.end.naive_utc());
 }
 
 pub async fn has_incidents(

@@ -5,7 +5,8 @@ use sqlx::MySqlConnection;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
-use super::follow_ups::{list_follow_ups, update_open_follow_ups};
+use super::follow_up_list::list_follow_ups;
+use super::follow_ups::update_open_follow_ups;
 use super::list_queries::list_inspection_keys;
 use super::models::{
     CreateInspectionRequest, Inspection, InspectionFilter, UpdateInspectionRequest,

@@ -3,7 +3,6 @@ use actix_web::web::{Data, Path};
 use actix_web::{HttpResponse, get, post};
 use sqlx::Connection;
 use tokio::sync::Semaphore;
-use tokio::task::spawn_blocking;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
@@ -14,6 +13,7 @@ use super::processing::process_image;
 use super::queries;
 use super::storage::MediaFiles;
 use super::upload::receive_upload;
+use crate::cpu_tasks::run_cpu_task;
 use crate::database::{is_duplicate_key, retry_on_deadlock};
 use crate::http::{ApiError, ApiResult, Created, FieldError, FieldErrorCode, Multipart, Query};
 use crate::members::CurrentMember;
@@ -49,8 +49,7 @@ async fn upload_media(
     let key = upload.key.unwrap_or_else(Uuid::now_v7);
 
     let _permit = PROCESSING_PERMITS.acquire().await.map_err(ApiError::internal)?;
-    let image =
-        spawn_blocking(|| process_image(upload.file)).await.map_err(ApiError::internal)??;
+    let image = run_cpu_task(|| process_image(upload.file)).await?;
     retry_on_deadlock(async || store_image(&state, &member, key, &image).await).await?;
     Ok(Created(StoredMedia { key }))
 }

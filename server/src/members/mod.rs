@@ -2,6 +2,7 @@
 
 pub mod changes;
 pub mod current_member;
+pub mod deactivation;
 pub mod models;
 pub mod permissions;
 pub mod queries;

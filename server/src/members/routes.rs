@@ -4,10 +4,11 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::changes::{lock_member, save_member_changes};
+use super::deactivation::clear_from_active_incidents;
 use super::models::{
     CreateMemberRequest, Member, MemberFilter, MemberResponse, Role, UpdateMemberRequest,
 };
-use super::responses::{clear_from_active_incidents, list_responses};
+use super::responses::list_responses;
 use super::{CurrentMember, Permission, queries};
 use crate::activity::{ActivityAction, record_activity};
 use crate::departments::queries::lock_department;

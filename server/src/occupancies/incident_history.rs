@@ -1,5 +1,6 @@
 use actix_web::get;
 use actix_web::web::{Data, Path};
+use sqlx::MySqlConnection;
 use uuid::Uuid;
 
 use crate::http::{ApiError, ApiResult, ETagJson, Page, PageQuery, Query};
@@ -23,17 +24,26 @@ pub async fn list_occupancy_incidents(
     id: Path<Uuid>,
     Query(page): Query<PageQuery>,
 ) -> ApiResult<ETagJson<Page<Incident>>> {
+    let mut connection = state.pool.acquire().await?;
+    Ok(ETagJson(load_history_page(&mut connection, &member, *id, &page).await?))
+}
+
+pub async fn load_history_page(
+    connection: &mut MySqlConnection,
+    member: &CurrentMember,
+    id: Uuid,
+    page: &PageQuery,
+) -> ApiResult<Page<Incident>> {
     let (before_time, before_sequence) = page.decode_cursor::<(Timestamp, u32)>()?.unzip();
     let before_time = before_time.map(|time| time.naive_utc());
-    let mut connection = state.pool.acquire().await?;
     let building_key = sqlx::query_scalar!(
         "SELECT NULLIF(building_key, '') FROM occupancies WHERE department_id = ? AND id = ?",
         member.department_id,
-        *id,
+        id,
     )
     .fetch_optional(&mut *connection)
     .await?
-    .ok_or_else(|| ApiError::not_found("occupancy", *id))?;
+    .ok_or_else(|| ApiError::not_found("occupancy", id))?;
 
     let rows = sqlx::query!(
         "(SELECT id, opened_at, number_sequence FROM incidents FORCE INDEX (incidents_by_occupancy)
@@ -47,7 +57,7 @@ pub async fn list_occupancy_incidents(
           ORDER BY opened_at DESC, number_sequence DESC LIMIT ?)
          ORDER BY opened_at DESC, number_sequence DESC LIMIT ?",
         member.department_id,
-        *id,
+        id,
         before_sequence,
         before_time,
         before_time,
@@ -67,6 +77,6 @@ pub async fn list_occupancy_incidents(
 
     let keys = page.build_page(rows, |row| (row.opened_at, row.number_sequence));
     let ids: Vec<Uuid> = keys.items.iter().map(|key| key.id).collect();
-    let items = list_incidents_by_id(&mut connection, &member, &ids).await?;
-    Ok(ETagJson(Page { items, next_cursor: keys.next_cursor }))
+    let items = list_incidents_by_id(connection, member, &ids).await?;
+    Ok(Page { items, next_cursor: keys.next_cursor })
 }

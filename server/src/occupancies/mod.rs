@@ -2,7 +2,7 @@
 
 mod address;
 pub mod address_words;
-mod incident_history;
+pub mod incident_history;
 mod list_keys;
 mod list_queries;
 pub mod lock;

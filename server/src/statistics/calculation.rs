@@ -2,7 +2,7 @@
 
 use std::cmp::Reverse;
 
-use chrono::{DateTime, Utc};
+use chrono::{DateTime, Days, Utc};
 use sqlx::{MySqlConnection, MySqlPool};
 use uuid::Uuid;
 
@@ -17,7 +17,7 @@ use super::response_goal::{ResponseGoal, get_goal};
 use super::scope::Scope;
 use super::totals::{IncidentTotals, sum_incidents};
 use crate::http::ApiResult;
-use crate::incidents::list_queries::find_opening_time_bounds;
+use crate::incidents::list_queries::{count_incidents, find_opening_time_bounds};
 use crate::incidents::models::IncidentType;
 use crate::state::AppState;
 use crate::training::access::get_member_restriction;
@@ -32,19 +32,26 @@ struct RelatedRecords {
     inspections: InspectionStatistics,
 }
 
+/// The incident counts of a year earlier.
+struct PreviousCounts {
+    /// For the dates of the range that have begun.
+    year_to_date: Option<DateRangeCount>,
+    periods: Vec<(DateRange, Option<DateRangeCount>)>,
+}
+
 pub async fn calculate_statistics(state: &AppState, scope: Scope<'_>) -> ApiResult<Statistics> {
     // Not `try_join!`: it would cancel the other queries, and the MySQL driver is not cancel-safe.
-    let (totals, previous_year, periods, related) = tokio::join!(
+    let (totals, previous_counts, related) = tokio::join!(
         sum_incidents(&state.pool, scope),
-        count_previous_year_to_date(&state.pool, scope, state.clock.now()),
-        count_previous_periods(&state.pool, scope),
+        load_previous_counts(&state.pool, scope, state.clock.now()),
         load_related_records(&state.pool, scope),
     );
-    let (totals, previous_year, related) = (totals?, previous_year?, related?);
+    let (totals, related) = (totals?, related?);
+    let PreviousCounts { year_to_date: previous_year, periods } = previous_counts?;
 
     let previous_count = previous_year.as_ref().map_or(0, |year| year.incident_count);
     let change = f64::from(totals.incident_count) - f64::from(previous_count);
-    let periods = periods?.into_iter().map(|(dates, previous_year)| PeriodCount {
+    let periods = periods.into_iter().map(|(dates, previous_year)| PeriodCount {
         dates,
         incident_count: totals.count_incidents(dates),
         previous_year,
@@ -72,28 +79,25 @@ pub async fn calculate_statistics(state: &AppState, scope: Scope<'_>) -> ApiResu
     })
 }
 
-async fn count_previous_year_to_date(
+async fn load_previous_counts(
     pool: &MySqlPool,
     scope: Scope<'_>,
     now: DateTime<Utc>,
-) -> sqlx::Result<Option<DateRangeCount>> {
-    let today = scope.viewer.time_zone.to_local_date(now);
-    let Some(dates) = scope.dates.truncate_after(today) else { return Ok(None) };
-    let mut connection = pool.acquire().await?;
-    count_previous_year(&mut connection, Scope { dates, ..scope }).await
-}
-
-/// Returns each period, with its count a year earlier.
-async fn count_previous_periods(
-    pool: &MySqlPool,
-    scope: Scope<'_>,
-) -> sqlx::Result<Vec<(DateRange, Option<DateRangeCount>)>> {
+) -> sqlx::Result<PreviousCounts> {
     let connection = &mut *pool.acquire().await?;
     let mut periods = Vec::new();
     for dates in list_periods(connection, scope).await? {
-        periods.push((dates, count_previous_year(connection, Scope { dates, ..scope }).await?));
+        periods.push((dates, count_previous_year(connection, Scope { dates, ..scope }, []).await?));
     }
-    Ok(periods)
+
+    let known_counts = periods.iter().filter_map(|(_, count)| count.as_ref());
+    let year_to_date = match scope.dates.truncate_after(scope.viewer.time_zone.to_local_date(now)) {
+        Some(dates) => {
+            count_previous_year(connection, Scope { dates, ..scope }, known_counts).await?
+        }
+        None => None,
+    };
+    Ok(PreviousCounts { year_to_date, periods })
 }
 
 async fn load_related_records(pool: &MySqlPool, scope: Scope<'_>) -> ApiResult<RelatedRecords> {
@@ -129,12 +133,23 @@ async fn list_periods(
     Ok(periods)
 }
 
+/// Queries only the dates that follow those of `known_counts`, which must be in order.
 async fn count_previous_year(
     connection: &mut MySqlConnection,
     scope: Scope<'_>,
+    known_counts: impl IntoIterator<Item = &DateRangeCount>,
 ) -> sqlx::Result<Option<DateRangeCount>> {
     let Some(dates) = scope.dates.to_previous_year() else { return Ok(None) };
-    let incident_count = queries::count_incidents(connection, Scope { dates, ..scope }).await?;
+    let (mut next_date, mut incident_count) = (dates.from, 0);
+    for known in known_counts {
+        if known.dates.from == next_date && known.dates.to <= dates.to {
+            incident_count += known.incident_count;
+            next_date = known.dates.to + Days::new(1);
+        }
+    }
+    let Scope { viewer, station_id, .. } = scope;
+    let range = viewer.time_zone.to_instant_range(next_date, dates.to);
+    incident_count += count_incidents(connection, viewer.department_id, station_id, &range).await?;
     Ok(Some(DateRangeCount { dates, incident_count }))
 }
 

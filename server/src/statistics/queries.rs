@@ -46,26 +46,6 @@ pub async fn get_station_name(
     Ok(name)
 }
 
-pub async fn count_incidents(
-    connection: &mut MySqlConnection,
-    scope: Scope<'_>,
-) -> sqlx::Result<u32> {
-    let range = scope.to_utc_range();
-    let count = sqlx::query_scalar!(
-        "SELECT COUNT(*) FROM incidents FORCE INDEX (incidents_by_time, incidents_by_station)
-         WHERE department_id = ? AND opened_at >= ? AND opened_at < ? AND voided_at IS NULL
-           AND (? IS NULL OR station_id = ?)",
-        scope.viewer.department_id,
-        range.start,
-        range.end,
-        scope.station_id,
-        scope.station_id,
-    )
-    .fetch_one(connection)
-    .await?;
-    Ok(count as u32)
-}
-
 /// Returns every member of the department, by name.
 pub async fn list_members(
     connection: &mut MySqlConnection,

@@ -1,9 +1,10 @@
 //! Accumulates every incident figure in one pass over `incident_summaries`.
 
-use std::collections::{BTreeMap, HashMap};
+use std::collections::BTreeMap;
 use std::ops::Range;
 
 use chrono::{DateTime, Datelike, NaiveDate, NaiveDateTime, TimeDelta, Timelike};
+use foldhash::HashMap;
 use futures_util::StreamExt;
 use futures_util::stream::{BoxStream, select};
 use rust_decimal::Decimal;

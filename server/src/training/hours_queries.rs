@@ -8,7 +8,7 @@ use uuid::Uuid;
 use super::access::get_member_restriction;
 use super::models::{TraineeFilter, TrainingCategory};
 use super::progress::HoursByCategory;
-use crate::database::escape_like_pattern;
+use crate::database::build_substring_pattern;
 use crate::http::{ApiError, ApiResult, Page, PageQuery};
 use crate::members::CurrentMember;
 
@@ -42,7 +42,7 @@ pub async fn list_trainees(
            AND (name > ? OR (name = ? AND id > ?))
          ORDER BY name, id LIMIT ?",
         viewer.department_id,
-        format!("%{}%", escape_like_pattern(&filter.search.unwrap_or_default())),
+        build_substring_pattern(&filter.search.unwrap_or_default()),
         member_id,
         member_id,
         filter.station_id,

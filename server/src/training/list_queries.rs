@@ -7,7 +7,7 @@ use super::models::{
     TrainingCategory, TrainingSession, TrainingSessionFilter, TrainingSessionSummary,
 };
 use super::queries::list_visible_attendees;
-use crate::database::escape_like_pattern;
+use crate::database::build_substring_pattern;
 use crate::http::{ApiResult, Page, PageQuery};
 use crate::members::CurrentMember;
 use crate::values::{CalendarDate, DateRangeQuery};
@@ -40,7 +40,7 @@ pub async fn list_sessions(
         before_date,
         before_id,
         category: filter.category,
-        search_pattern: format!("%{}%", escape_like_pattern(&filter.search.unwrap_or_default())),
+        search_pattern: build_substring_pattern(&filter.search.unwrap_or_default()),
         row_limit: page.row_limit(),
     };
     let rows = match resolve_member_filter(viewer, filter.member_id)? {

@@ -6,6 +6,10 @@ use serde::Deserialize;
 #[serde(try_from = "u32")]
 pub struct BoundedInteger<const MIN: u32, const MAX: u32>(u32);
 
+impl<const MIN: u32, const MAX: u32> BoundedInteger<MIN, MAX> {
+    pub const MAX: Self = Self(MAX);
+}
+
 impl<const MIN: u32, const MAX: u32> TryFrom<u32> for BoundedInteger<MIN, MAX> {
     type Error = String;
 

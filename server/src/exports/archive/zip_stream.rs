@@ -41,7 +41,9 @@ impl ZipStream {
     }
 
     pub fn start_file(&mut self, path: &str, method: CompressionMethod) -> ApiResult<()> {
-        let options = self.options.compression_method(method);
+        // Images are stored and small. A city's table can exceed 4 GiB, which needs ZIP64.
+        let is_large = method != CompressionMethod::Stored;
+        let options = self.options.compression_method(method).large_file(is_large);
         self.writer.start_file(path, options).map_err(ApiError::internal)
     }
 

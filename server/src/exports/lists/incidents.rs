@@ -74,16 +74,24 @@ impl ExportList for IncidentList {
         context: &ExportContext,
         page: &PageQuery,
     ) -> ApiResult<Page<Self::Row>> {
-        let member = &context.member;
-        let Page { items, next_cursor } =
-            load_incident_page(connection, member, &self.dates, self.filter.clone(), page).await?;
-        let times_by_id = load_incident_times(connection, member.department_id, &items).await?;
-        let rows = items.into_iter().flat_map(|incident| {
-            let times = times_by_id.get(&incident.id).copied().unwrap_or_default();
-            build_rows(&Rc::new(incident), times, self.layout)
-        });
-        Ok(Page { items: rows.collect(), next_cursor })
+        let (member, filter) = (&context.member, self.filter.clone());
+        let incidents = load_incident_page(connection, member, &self.dates, filter, page).await?;
+        load_incident_rows(connection, context, incidents, self.layout).await
     }
+}
+
+pub(super) async fn load_incident_rows(
+    connection: &mut MySqlConnection,
+    context: &ExportContext,
+    Page { items, next_cursor }: Page<Incident>,
+    layout: IncidentLayout,
+) -> ApiResult<Page<IncidentRow>> {
+    let times_by_id = load_incident_times(connection, context.member.department_id, &items).await?;
+    let rows = items.into_iter().flat_map(|incident| {
+        let times = times_by_id.get(&incident.id).copied().unwrap_or_default();
+        build_rows(&Rc::new(incident), times, layout)
+    });
+    Ok(Page { items: rows.collect(), next_cursor })
 }
 
 fn build_rows(

@@ -7,7 +7,7 @@ use crate::exports::context::ExportContext;
 use crate::exports::csv_pages::{Column, ExportList, format_variant};
 use crate::exports::routes::export_list;
 use crate::http::{ApiResult, Page, PageQuery, Query};
-use crate::inspections::follow_ups::{FollowUpFilter, load_follow_up_page};
+use crate::inspections::follow_up_list::{FollowUpFilter, load_follow_up_page};
 use crate::inspections::models::{Inspection, InspectionFilter};
 use crate::inspections::routes::load_inspection_page;
 use crate::members::CurrentMember;

@@ -19,7 +19,7 @@ use super::reading::validate_size;
 use super::records::Record;
 use super::records::references::References;
 use super::settings::Source;
-use super::storage::run_blocking;
+use crate::cpu_tasks::run_cpu_task;
 use crate::http::{ApiError, ApiResult};
 use crate::state::AppState;
 
@@ -60,7 +60,7 @@ pub async fn build_plan<R: Record>(state: &AppState, source: &Arc<Source>) -> Ap
     let _permit = PARSING_PERMITS.acquire().await.map_err(ApiError::internal)?;
     let references = References::load(&mut *state.pool.acquire().await?, source).await?;
     let shared_source = Arc::clone(source);
-    let (mut plan, mut matcher) = run_blocking(move || {
+    let (mut plan, mut matcher) = run_cpu_task(move || {
         let plan = read_table::<R>(&shared_source, references)?;
         let matcher = DuplicateMatcher::new(&plan.records);
         Ok((plan, matcher))

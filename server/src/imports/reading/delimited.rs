@@ -1,4 +1,5 @@
-use std::io::{BufRead, Read};
+use std::fs::File;
+use std::io::{BufRead, BufReader, Read};
 
 use csv::{ByteRecord, StringRecord};
 use csv_nose::{Quote, Sniffer};
@@ -8,13 +9,11 @@ use crate::http::{ApiResult, FieldError, FieldErrorCode};
 use crate::imports::storage::convert_file_error;
 use crate::imports::table::TableWriter;
 
-/// A power of two, so that doubling stops just above `MAX_FILE_BYTES`.
-const INITIAL_TEXT_CAPACITY: usize = 64 * 1024;
 const SNIFFED_BYTE_COUNT: usize = 16 * 1024;
 /// The sniffer also proposes spaces and slashes, which split a single column of names or dates.
 const DELIMITERS: &[u8] = b",;\t|^~";
 
-pub fn copy_rows(upload: impl BufRead, table: &mut TableWriter) -> ApiResult<()> {
+pub fn copy_rows(upload: BufReader<File>, table: &mut TableWriter) -> ApiResult<()> {
     let text = read_text(upload)?;
     let mut reader = csv::ReaderBuilder::new()
         .has_headers(false)
@@ -43,9 +42,11 @@ pub fn copy_rows(upload: impl BufRead, table: &mut TableWriter) -> ApiResult<()>
 }
 
 /// Decodes UTF-8, or UTF-16 after a byte order mark, without holding the undecoded file in memory.
-fn read_text(mut upload: impl BufRead) -> ApiResult<String> {
+fn read_text(mut upload: BufReader<File>) -> ApiResult<String> {
     let mut decoder = encoding_rs::UTF_8.new_decoder();
-    let mut text = String::with_capacity(INITIAL_TEXT_CAPACITY);
+    // Growing `text` would copy it. UTF-16 takes up to half as many bytes again in UTF-8.
+    let file_bytes = upload.get_ref().metadata().map_err(convert_file_error)?.len() as usize;
+    let mut text = String::with_capacity(MAX_FILE_BYTES.min(file_bytes * 3 / 2));
     loop {
         let bytes = upload.fill_buf().map_err(convert_file_error)?;
         let is_last = bytes.is_empty();
@@ -60,8 +61,8 @@ fn read_text(mut upload: impl BufRead) -> ApiResult<String> {
             );
         }
         upload.consume(byte_count);
+        validate_size(text.len() + chunk.len(), MAX_FILE_BYTES, "bytes as UTF-8")?;
         text.push_str(&chunk);
-        validate_size(text.len(), MAX_FILE_BYTES, "bytes as UTF-8")?;
         if is_last {
             return Ok(text);
         }

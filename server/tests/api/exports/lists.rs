@@ -147,6 +147,32 @@ async fn follow_up_list_has_the_open_follow_ups_that_match_its_filter() {
 }
 
 #[tokio::test]
+async fn occupancy_incident_list_has_only_the_incidents_in_its_building() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+    for address in ["72 Mill St", "9 Birch Road"] {
+        admin.post_incident(json!({"address": address})).await.expect_success();
+    }
+    let id = create_occupancy(&admin, json!({"address": "72 Mill Street"})).await;
+
+    let rows = export_rows(&admin, &format!("occupancy-incidents?occupancyId={id}")).await;
+
+    assert_eq!(collect_field(&rows, "address"), ["72 Mill St"]);
+}
+
+#[tokio::test]
+async fn response_list_has_only_the_incidents_that_the_member_responded_to() {
+    let (app, admin) = TestApp::start_with_admin().await;
+    let responder = app.create_member(&admin, "responder").await;
+    responder.set_status(&admin.open_incident().await, "responding").await;
+    admin.set_status(&admin.open_incident().await, "responding").await;
+
+    let rows = export_rows(&admin, &format!("responses?memberId={}", responder.member_id)).await;
+
+    assert_eq!(collect_field(&rows, "number"), ["2027-0001"]);
+    assert_eq!(collect_field(&rows, "respondedAt"), ["2027-01-09 12:00:00"]);
+}
+
+#[tokio::test]
 async fn member_and_apparatus_searches_match_every_word_in_any_order() {
     let draft = start_with_records().await;
     create_apparatus(&draft.admin, "Engine 3").await;

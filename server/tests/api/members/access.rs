@@ -59,6 +59,23 @@ async fn deactivation_clears_only_that_member_from_each_incident() {
 }
 
 #[tokio::test]
+async fn job_clears_a_member_whose_deactivation_was_interrupted() {
+    let (app, admin) = TestApp::start_with_admin().await;
+    let member = app.create_member(&admin, "responder").await;
+    let incident_id = admin.open_incident().await;
+    admin.set_status(&incident_id, "responding").await;
+    member.set_status(&incident_id, "responding").await;
+    let deactivation = sqlx::query("UPDATE members SET active = FALSE WHERE role = 'responder'");
+    deactivation.execute(&app.state.pool).await.unwrap();
+
+    watchdesk_server::clear_deactivated_members(&app.state).await.unwrap();
+
+    let incident = admin.get_incident(&incident_id).await;
+    assert_eq!(incident["responderCount"], 1);
+    assert_eq!(incident["ownState"], "responding");
+}
+
+#[tokio::test]
 async fn status_changes_concurrent_with_deactivation_leave_the_member_cleared() {
     let (app, admin) = TestApp::start_with_admin().await;
     let member = app.create_member(&admin, "responder").await;

@@ -14,6 +14,10 @@ use sqlx::types::Json;
 use uuid::Uuid;
 use uuid::fmt::Simple;
 
+/// Starts a transaction whose reads all see the database at one instant.
+pub const BEGIN_SNAPSHOT: &str =
+    "SET TRANSACTION ISOLATION LEVEL REPEATABLE READ; START TRANSACTION READ ONLY";
+
 /// Returns MySQL's number for `error`, or `None` if the database server did not send it.
 pub fn get_error_number(error: &sqlx::Error) -> Option<u16> {
     Some(error.as_database_error()?.try_downcast_ref::<MySqlDatabaseError>()?.number())

@@ -11,7 +11,7 @@ use super::sort_key::SortKey;
 use super::terms::{FilterTerm, extract_text_terms, format_number_terms};
 use crate::incidents::models::{IncidentStatus, IncidentType};
 use crate::incidents::numbering::IncidentNumber;
-use crate::statistics::summary_columns::{decode_apparatus_records, decode_attendee_ids};
+use crate::statistics::summary_columns::{decode_apparatus_records, decode_ids};
 
 pub struct Document {
     pub incident_id: Uuid,
@@ -49,7 +49,7 @@ impl Document {
     }
 
     fn list_filter_terms(&self) -> impl Iterator<Item = FilterTerm> {
-        let attendee_ids = decode_attendee_ids(self.attendee_ids.as_deref().unwrap_or_default());
+        let attendee_ids = decode_ids(self.attendee_ids.as_deref().unwrap_or_default());
         let apparatus_ids = decode_apparatus_records(&self.apparatus_records).map(|(id, _)| id);
         [
             FilterTerm::Type(self.r#type),

@@ -16,6 +16,7 @@ use super::segments::{
     Segment, delete_segment, insert_segment, list_segments, lock_index, update_segment_start,
 };
 use super::sort_key::SortKey;
+use crate::statistics::summaries::packs::insert_pack;
 
 /// A search reads about one block per word and segment, and one change rebuilds a whole segment.
 const SEGMENT_DOCUMENT_COUNT: usize = 8192;
@@ -25,7 +26,7 @@ const MAX_SEGMENT_DOCUMENT_COUNT: usize = SEGMENT_DOCUMENT_COUNT * 3 / 2;
 const MAX_SEGMENT_BYTES: usize = 4 * 1024 * 1024;
 
 struct NewSegment {
-    start: SortKey,
+    range: Range<SortKey>,
     sort_keys: Vec<SortKey>,
     posting_lists: PostingLists,
     changes: IndexedChanges,
@@ -89,11 +90,12 @@ async fn replace_segment(
     connection: &mut MySqlConnection,
     department_id: Uuid,
     old: Option<&Segment>,
-    NewSegment { start, sort_keys, posting_lists, changes, split_key }: NewSegment,
+    NewSegment { range, sort_keys, posting_lists, changes, split_key }: NewSegment,
 ) -> sqlx::Result<()> {
     if !sort_keys.is_empty() {
-        let blocks = posting_lists.into_blocks();
-        insert_segment(connection, department_id, start, &sort_keys, &blocks).await?;
+        let (id, blocks) = (Uuid::now_v7(), posting_lists.into_blocks());
+        insert_segment(connection, department_id, id, range.start, &sort_keys, &blocks).await?;
+        insert_pack(connection, department_id, id, &range).await?;
     }
     if let Some(old) = old {
         match split_key {
@@ -118,7 +120,7 @@ async fn build_segment(
     };
 
     let mut segment = NewSegment {
-        start: range.start,
+        range: range.clone(),
         sort_keys: Vec::new(),
         posting_lists: PostingLists::default(),
         changes: IndexedChanges::default(),
@@ -128,6 +130,7 @@ async fn build_segment(
     let mut read_count = 0;
     while let Some(document) = documents.try_next().await? {
         if read_count == capacity || segment.posting_lists.encoded_length() > MAX_SEGMENT_BYTES {
+            segment.range.end = document.sort_key();
             segment.split_key = Some(document.sort_key());
             break;
         }

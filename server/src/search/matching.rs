@@ -11,11 +11,8 @@ use super::documents::{Document, stream_pending_documents};
 use super::pending::list_unchanged_incidents;
 use super::segments::{Segment, get_encoded_sort_keys, list_segments, read_blocks};
 use super::sort_key::SortKey;
+use crate::database::BEGIN_SNAPSHOT;
 use crate::incidents::list_queries::IncidentKey;
-
-/// Without one snapshot, an incident that is indexed between two reads would be missed or repeated.
-const BEGIN_SNAPSHOT: &str =
-    "SET TRANSACTION ISOLATION LEVEL REPEATABLE READ; START TRANSACTION READ ONLY";
 
 const PENDING_DOCUMENTS_PER_STATEMENT: usize = 256;
 
@@ -29,6 +26,7 @@ pub async fn list_matching_keys(
     criteria: &Criteria,
     row_count: usize,
 ) -> sqlx::Result<Vec<IncidentKey>> {
+    // Without one snapshot, an incident that is indexed between two reads is missed or repeated.
     let mut snapshot = connection.begin_with(BEGIN_SNAPSHOT).await?;
     let mut keys = list_pending_matches(&mut snapshot, criteria, row_count).await?;
     keys.extend(list_indexed_matches(&mut snapshot, criteria, row_count).await?);

@@ -116,11 +116,11 @@ pub async fn get_encoded_sort_keys(
 pub async fn insert_segment(
     connection: &mut MySqlConnection,
     department_id: Uuid,
+    id: Uuid,
     start: SortKey,
     sort_keys: &[SortKey],
     blocks: &[Block],
 ) -> sqlx::Result<()> {
-    let id = Uuid::now_v7();
     sqlx::query!(
         "INSERT INTO search_segments (department_id, id, start_opened_at, start_sequence,
                                       document_count, last_terms, sort_keys)

@@ -4,7 +4,6 @@ use std::cmp::Reverse;
 
 use chrono::{DateTime, Days, Utc};
 use sqlx::{MySqlConnection, MySqlPool};
-use uuid::Uuid;
 
 use super::distribution::calculate_percent;
 use super::models::{
@@ -14,8 +13,9 @@ use super::models::{
 use super::periods::{DateRange, PeriodInterval};
 use super::queries::{self, ApparatusRow, MemberRow};
 use super::response_goal::{ResponseGoal, get_goal};
+use super::scan::sum_incidents;
 use super::scope::Scope;
-use super::totals::{IncidentTotals, sum_incidents};
+use super::totals::IncidentTotals;
 use crate::http::ApiResult;
 use crate::incidents::list_queries::{count_incidents, find_opening_time_bounds};
 use crate::incidents::models::IncidentType;
@@ -26,7 +26,6 @@ use crate::training::access::get_member_restriction;
 struct RelatedRecords {
     station_name: Option<String>,
     goal: ResponseGoal,
-    members: Vec<MemberRow>,
     apparatus: Vec<ApparatusRow>,
     training: TrainingStatistics,
     inspections: InspectionStatistics,
@@ -41,10 +40,11 @@ struct PreviousCounts {
 
 pub async fn calculate_statistics(state: &AppState, scope: Scope<'_>) -> ApiResult<Statistics> {
     // Not `try_join!`: it would cancel the other queries, and the MySQL driver is not cancel-safe.
-    let (totals, previous_counts, related) = tokio::join!(
+    let (totals, previous_counts, related, members) = tokio::join!(
         sum_incidents(&state.pool, scope),
         load_previous_counts(&state.pool, scope, state.clock.now()),
         load_related_records(&state.pool, scope),
+        queries::list_members(&state.pool, scope),
     );
     let (totals, related) = (totals?, related?);
     let PreviousCounts { year_to_date: previous_year, periods } = previous_counts?;
@@ -71,7 +71,7 @@ pub async fn calculate_statistics(state: &AppState, scope: Scope<'_>) -> ApiResu
         travel_time: totals.travel.to_statistics(),
         response_time: totals.response.to_statistics(),
         response_goal: related.goal.evaluate_times(&totals.response),
-        attendance: build_attendance(related.members, &totals, scope),
+        attendance: build_attendance(members?, &totals, scope),
         apparatus: build_apparatus_use(related.apparatus, &totals, scope),
         training: related.training,
         inspections: related.inspections,
@@ -106,7 +106,6 @@ async fn load_related_records(pool: &MySqlPool, scope: Scope<'_>) -> ApiResult<R
     Ok(RelatedRecords {
         station_name,
         goal: get_goal(connection, scope.viewer.department_id).await?,
-        members: queries::list_members(connection, scope).await?,
         apparatus: queries::list_apparatus(connection, scope.viewer.department_id).await?,
         training: queries::sum_training(connection, scope).await?,
         inspections: queries::count_inspections(connection, scope).await?,
@@ -174,7 +173,7 @@ fn build_attendance(
         let has_record = row.active || row.training_hours.is_some();
         let is_listed = match get_member_restriction(scope.viewer) {
             Some(own_id) => row.id == own_id,
-            None => incident_count > 0 || (has_record && includes_station(scope, row.station_id)),
+            None => incident_count > 0 || (has_record && scope.includes_station(row.station_id)),
         };
         is_listed.then(|| MemberStatistics {
             member_id: row.id,
@@ -202,7 +201,7 @@ fn build_apparatus_use(
     let mut units = Vec::from_iter(rows.into_iter().filter_map(|row| {
         let usage = totals.by_apparatus.get(&row.id).copied().unwrap_or_default();
         let is_listed = usage.incident_count > 0
-            || (row.is_current() && includes_station(scope, row.station_id));
+            || (row.is_current() && scope.includes_station(row.station_id));
         is_listed.then(|| ApparatusStatistics {
             apparatus_id: row.id,
             unit_number: row.unit_number,
@@ -215,8 +214,4 @@ fn build_apparatus_use(
     }));
     units.sort_by_key(|unit| Reverse(unit.incident_count));
     units
-}
-
-fn includes_station(scope: Scope, station_id: Option<Uuid>) -> bool {
-    scope.station_id.is_none() || scope.station_id == station_id
 }

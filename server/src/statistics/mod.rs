@@ -11,6 +11,7 @@ mod print;
 mod queries;
 pub mod response_goal;
 pub mod routes;
+mod scan;
 mod scope;
 pub mod summaries;
 pub mod summary_columns;

@@ -1,5 +1,5 @@
 use rust_decimal::Decimal;
-use sqlx::MySqlConnection;
+use sqlx::{MySqlConnection, MySqlPool};
 use uuid::Uuid;
 
 use super::models::{InspectionStatistics, TrainingCategoryStatistics, TrainingStatistics};
@@ -47,10 +47,7 @@ pub async fn get_station_name(
 }
 
 /// Returns every member of the department, by name.
-pub async fn list_members(
-    connection: &mut MySqlConnection,
-    scope: Scope<'_>,
-) -> sqlx::Result<Vec<MemberRow>> {
+pub async fn list_members(pool: &MySqlPool, scope: Scope<'_>) -> sqlx::Result<Vec<MemberRow>> {
     sqlx::query_as!(
         MemberRow,
         "SELECT id, name, rank_title, active, station_id, training_hours
@@ -70,7 +67,7 @@ pub async fn list_members(
         scope.dates.to,
         scope.viewer.department_id,
     )
-    .fetch_all(connection)
+    .fetch_all(pool)
     .await
 }
 

@@ -34,6 +34,10 @@ impl<'a> Scope<'a> {
         Ok(Self { viewer, dates: DateRange { from, to }, station_id: filter.station_id })
     }
 
+    pub fn includes_station(self, station_id: Option<Uuid>) -> bool {
+        self.station_id.is_none() || self.station_id == station_id
+    }
+
     pub fn to_utc_range(self) -> Range<NaiveDateTime> {
         let range = self.viewer.time_zone.to_instant_range(self.dates.from, self.dates.to);
         range.start.naive_utc()..range.end.naive_utc()

@@ -2,7 +2,7 @@
 
 use uuid::Uuid;
 
-pub fn decode_attendee_ids(column: &[u8]) -> impl Iterator<Item = Uuid> {
+pub fn decode_ids(column: &[u8]) -> impl Iterator<Item = Uuid> {
     column.as_chunks().0.iter().copied().map(Uuid::from_bytes)
 }
 

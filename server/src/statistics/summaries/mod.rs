@@ -1,6 +1,8 @@
 //! Maintains `incident_summaries`, which the statistics and the incident list read.
 
 mod calculation;
+pub mod packs;
+pub mod rows;
 mod sources;
 
 use chrono::{DateTime, Utc};

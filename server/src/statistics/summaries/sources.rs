@@ -14,6 +14,7 @@ use crate::incidents::models::{IncidentDetail, IncidentStatus, IncidentType};
 use crate::incidents::numbering::IncidentNumber;
 use crate::reports::models::ReportStatus;
 use crate::responders::models::ResponderState;
+use crate::statistics::summary_columns::decode_ids;
 
 pub struct SummarySource {
     pub id: Uuid,
@@ -177,16 +178,12 @@ async fn find_filed_reports(
             },
             property_loss: row.property_loss,
             injuries: row.injuries,
-            personnel_ids: split_ids(&row.personnel_ids.unwrap_or_default()),
-            apparatus_ids: split_ids(&row.apparatus_ids.unwrap_or_default()),
+            personnel_ids: decode_ids(&row.personnel_ids.unwrap_or_default()).collect(),
+            apparatus_ids: decode_ids(&row.apparatus_ids.unwrap_or_default()).collect(),
         };
         (row.incident_id, report)
     })
     .fetch_all(connection)
     .await?;
     Ok(reports.into_iter().collect())
-}
-
-fn split_ids(concatenated_ids: &[u8]) -> Vec<Uuid> {
-    concatenated_ids.as_chunks().0.iter().copied().map(Uuid::from_bytes).collect()
 }

@@ -35,6 +35,7 @@ const EXCLUDED_NAMES: &[&str] = &[
     "search_blocks",
     "search_indexes",
     "search_segments",
+    "summary_packs",
     "media_usage",
     "apparatus.reserved_unit_number",
     "apparatus.sort_key",

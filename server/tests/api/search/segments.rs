@@ -20,7 +20,7 @@ async fn insert_incident_rows(app: &TestApp) {
 }
 
 #[tokio::test]
-async fn reindexed_history_is_searchable_across_its_segments() {
+async fn reindexed_history_is_complete_across_its_segments() {
     let (app, admin) = TestApp::start_with_admin().await;
     admin.import_file("incident", "Date,Address\n2027-01-02,Newest Oak").await;
     insert_incident_rows(&app).await;
@@ -37,4 +37,5 @@ async fn reindexed_history_is_searchable_across_its_segments() {
         ("search=oak+elm", &[]),
     ];
     assert_lists(&app, &admin, cases).await;
+    assert_eq!(admin.get("/statistics").await.expect_success()["incidentCount"], 13_002);
 }

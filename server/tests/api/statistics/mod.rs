@@ -2,6 +2,7 @@ mod attendance;
 mod figures;
 mod fixture;
 mod output;
+mod packs;
 mod ranges;
 mod response_goal;
 mod summary_times;

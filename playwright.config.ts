@@ -1,13 +1,8 @@
 import { availableParallelism } from 'node:os';
 
 import { defineConfig } from '@playwright/test';
-import which from 'which';
 
-// The full browser builds a window, with its toolbar, for every test.
-const chromiumPath =
-  process.env.CHROMIUM_PATH ??
-  which.sync('chromium-headless-shell', { nothrow: true }) ??
-  which.sync('chromium');
+import { findChromiumPath } from './dev/scripts/chromium';
 
 export default defineConfig<{ backend: 'fake' | 'real' }>({
   globalSetup: './e2e/support/global-setup.ts',
@@ -31,7 +26,7 @@ export default defineConfig<{ backend: 'fake' | 'real' }>({
         timezoneId: 'Asia/Tokyo',
         screenshot: 'only-on-failure',
         launchOptions: {
-          executablePath: chromiumPath,
+          executablePath: findChromiumPath(),
           // Software compositing takes less CPU than the emulated GPU of a headless browser.
           args: ['--disable-gpu'],
         },

@@ -71,6 +71,8 @@ export class FakeImages implements ImagesAdapter {
     Promise.all(Array.from({ length: this.pickedCount }, () => this.writeImage())),
   );
 
+  readonly recoverImages = jest.fn(async () => [await this.writeImage()]);
+
   readonly resizeImage = jest.fn(
     async (uri: string) => (await this.files.cache.importFile(uri, this.createPath())).uri,
   );

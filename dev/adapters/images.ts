@@ -14,6 +14,8 @@ export const browserImages: ImagesAdapter = {
     });
   },
 
+  recoverImages: async () => [],
+
   async resizeImage(uri, maxEdgePx) {
     const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
     const scale = Math.min(1, maxEdgePx / Math.max(bitmap.width, bitmap.height));

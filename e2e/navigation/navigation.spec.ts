@@ -1,5 +1,3 @@
-import { readdirSync } from 'node:fs';
-
 import { createMember } from '@dev/api-users';
 import type { Page } from '@playwright/test';
 
@@ -7,8 +5,9 @@ import type { Role } from '@/api/schema';
 
 import { getButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
+import { listRoutes } from '../support/routes';
+import { seedRecords } from '../support/seed-records';
 import { type Control, type ScreenNode, TAB_SCREENS } from './screen-map';
-import { seedRecords } from './seed-records';
 
 const ROLES: Role[] = ['admin', 'dispatcher', 'training_officer', 'responder'];
 
@@ -60,12 +59,7 @@ for (const role of ROLES) {
 }
 
 test('the screen map has every route of a department', () => {
-  const routes = readdirSync('src/app/(account)/(department)', {
-    recursive: true,
-    encoding: 'utf8',
-  })
-    .filter((filePath) => filePath.endsWith('.tsx') && !filePath.includes('_layout'))
-    .map((filePath) => `/${filePath.replace(/\(\w+\)\//g, '').replace(/(\/?index)?\.tsx$/, '')}`);
+  const routes = listRoutes('src/app/(account)/(department)');
 
   expect(listMappedRoutes(TAB_SCREENS)).toEqual(expect.arrayContaining(routes));
 });

@@ -32,6 +32,8 @@ async function saveImages(page: Page, name: string) {
   await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.png` });
   if (!name.endsWith('320-light') || (await measureHiddenHeight(page)) === 0) return;
   await scrollToEdge(page, 'end');
+  // A virtualized list grows as it measures its last rows.
+  await scrollToEdge(page, 'end');
   await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}-end.png` });
   await scrollToEdge(page, 'start');
 }

@@ -7,7 +7,7 @@ export default defineConfig({
   testMatch: 'capture.ts',
   outputDir: '../../test-results',
   fullyParallel: true,
-  workers: 2,
+  workers: testConfig.workers,
   reporter: 'dot',
   timeout: 120_000,
   use: testConfig.projects?.find(({ name }) => name === 'app')?.use,

@@ -1,17 +1,10 @@
-import { readdirSync } from 'node:fs';
-
 import { expect, test } from '@playwright/test';
 
+import { listRoutes } from '../support/routes';
 import { listScenes } from './harness/catalog';
-
-function listRoutes() {
-  return readdirSync('src/app', { recursive: true, encoding: 'utf8' })
-    .filter((filePath) => filePath.endsWith('.tsx') && !/_layout|\+native-intent/.test(filePath))
-    .map((filePath) => `/${filePath.replace(/\(\w+\)\//g, '').replace(/(\/?index)?\.tsx$/, '')}`);
-}
 
 test('the screenshot scenes cover exactly the routes of src/app', () => {
   const sceneRoutes = new Set(listScenes().map(({ route }) => route));
 
-  expect([...sceneRoutes].sort()).toEqual(listRoutes().sort());
+  expect([...sceneRoutes].sort()).toEqual(listRoutes('src/app').sort());
 });

@@ -14,3 +14,11 @@ export async function restartApp(page: Page, path = '/') {
   await page.close();
   return openPage(page.context(), path);
 }
+
+/** Moves the running app to `path`, which costs far less than a restart. */
+export function navigateToPath(page: Page, path: string) {
+  return page.evaluate((url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+}

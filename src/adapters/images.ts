@@ -8,6 +8,8 @@ export interface ImagesAdapter {
    * `maxCount`. It rejects with `CameraPermissionError` when camera access is denied.
    */
   pickImages: (source: ImageSource, maxCount: number) => Promise<string[]>;
+  /** Returns, once, the result of a `pickImages` during which Android stopped the app. */
+  recoverImages: () => Promise<string[]>;
   /** Replaces a picked file with an upright JPEG of at most `maxEdgePx`, and returns its URI. */
   resizeImage: (uri: string, maxEdgePx: number) => Promise<string>;
 }

@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { type ErrorBoundaryProps, Stack } from 'expo-router';
 
 import { AppStack } from '@/components/shell/app-stack';
 import { CrashScreen } from '@/components/shell/crash-screen';
+import { SheetHost } from '@/components/shell/sheet-host';
 import { ToastHost } from '@/components/shell/toast-host';
 import { useSessionState } from '@/hooks/session/use-account';
 
@@ -14,7 +14,7 @@ export default function RootLayout() {
   const isSignedIn = useSessionState().account !== null;
   return (
     <>
-      <BottomSheetModalProvider>
+      <SheetHost>
         <AppStack>
           <Stack.Protected guard={isSignedIn}>
             <Stack.Screen name="(account)" />
@@ -25,7 +25,7 @@ export default function RootLayout() {
             <Stack.Screen name="server" />
           </Stack.Protected>
         </AppStack>
-      </BottomSheetModalProvider>
+      </SheetHost>
       <ToastHost />
     </>
   );

@@ -2,7 +2,7 @@ import type { Member, Role } from '@/api/schema';
 import { t } from '@/translations';
 
 import { ROLES } from './department-forms';
-import { filterBySearch, joinDetails } from './text';
+import { filterBySearch, joinDetails, preventWrapping } from './text';
 
 export const ROLE_OPTIONS = ROLES.map((value) => ({
   value,
@@ -37,7 +37,7 @@ export function canSignIn({ active, userId }: Member): boolean {
 
 export function describeMember({ rank, role, stationName }: Member): string {
   // No-break spaces keep a station's number on the same line as its name.
-  return joinDetails(rank, t(`members.roles.${role}`), stationName?.replaceAll(' ', '\u00a0'));
+  return joinDetails(rank, t(`members.roles.${role}`), preventWrapping(stationName ?? ''));
 }
 
 /** Returns a `tel:` URL for the first number in `phone`, without an extension that follows it. */

@@ -35,3 +35,8 @@ export function getInitials(name: string): string {
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Replaces each space with U+00A0, so that `text` moves to the next line as a whole. */
+export function preventWrapping(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}

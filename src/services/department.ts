@@ -3,6 +3,7 @@ import type { ApiClient } from '@/api/client';
 import { createEquipmentCheckDrafts } from '@/stores/equipment-check-drafts';
 import { createInspectionDrafts } from '@/stores/inspection-drafts';
 import { createNerisRecentTypes } from '@/stores/neris-recent-types';
+import { createPhotoPickerStore } from '@/stores/photo-picker';
 import { createReportDrafts } from '@/stores/report-drafts';
 import { createStationFilterStore } from '@/stores/station-filter';
 
@@ -37,6 +38,7 @@ export function createDepartmentServices(scope: DepartmentScope) {
     ...scope,
     queryClient: queryCache.queryClient,
     stationFilter: createStationFilterStore(scope.storage),
+    photoPicker: createPhotoPickerStore(scope.storage),
     mediaUploads,
     mediaDownloads,
     equipmentCheckDrafts: createEquipmentCheckDrafts(scope.storage),

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { navigateToPath } from '../../support/navigation';
 import { getLogin } from './logins';
 import { interceptRequests } from './network';
 import type { Scene } from './scene';
@@ -63,13 +64,9 @@ export async function openScene(page: Page, scene: Scene) {
   }
 
   return {
-    /** Moves the running app to the route of `next`, which costs far less than a restart. */
     async navigateToRoute(next: Scene) {
       const nextPath = await buildScenePath(next);
-      await page.evaluate((path) => {
-        history.pushState(null, '', path);
-        dispatchEvent(new PopStateEvent('popstate'));
-      }, nextPath);
+      await navigateToPath(page, nextPath);
       await waitForScreen(nextPath);
     },
   };

@@ -54,7 +54,7 @@ export const screens: ScreenDeclaration[] = [
       retired: { getParams: findApparatus('Engine 7') },
       removed: {
         getParams: findApparatus('Tanker 3'),
-        reviveResponse: overrideValues({ removedAt: '2026-03-02T20:30:00Z', isCheckDue: false }),
+        reviveResponse: overrideValues({ removedAt: new Date().toISOString(), isCheckDue: false }),
       },
       'pending-check': {
         writes: 'aborted',

@@ -61,6 +61,7 @@ export const screens: ScreenDeclaration[] = [
       drafts: { user: 'responder' },
       'no-drafts': { act: openTab(/^My drafts/) },
       unreported: { act: openTab(/^No report/) },
+      'other-drafts': { act: openTab(/^Others/) },
       pending: { writes: 'aborted', act: submitOffline },
       'queued-report': {
         writes: 'aborted',
@@ -99,8 +100,8 @@ export const screens: ScreenDeclaration[] = [
         maxHeight: 0,
         act: (page) => fillNarrative(page).then(() => getButton(page, 'Reload').click()),
       },
-      'photo-pending': { writes: 'aborted', maxHeight: 0, act: choosePhotos },
-      'photo-failed': { writes: 'error', maxHeight: 0, act: choosePhotos },
+      'photo-pending': { writes: 'aborted', act: choosePhotos },
+      'photo-failed': { writes: 'error', act: choosePhotos },
       review: { getParams: findSubmittedIncident },
       'confirm-approve': {
         getParams: findSubmittedIncident,
@@ -121,6 +122,7 @@ export const screens: ScreenDeclaration[] = [
         act: (page) => getButton(page, 'View photo 1').click(),
       },
       'no-permission': {
+        user: 'dispatcher',
         getParams: findReportedFire,
         reviveResponse: overrideValues({ isReadable: false }),
       },

@@ -29,10 +29,16 @@ function deletePickerCopy(uri: string) {
   if (file.exists) file.delete();
 }
 
+const listUris = ({ assets }: ImagePicker.ImagePickerResult) => assets?.map(({ uri }) => uri) ?? [];
+
 export const nativeImages: ImagesAdapter = {
   async pickImages(source, maxCount) {
-    const { assets } = await (source === 'camera' ? launchCamera() : launchLibrary(maxCount));
-    return assets?.map(({ uri }) => uri) ?? [];
+    return listUris(await (source === 'camera' ? launchCamera() : launchLibrary(maxCount)));
+  },
+
+  async recoverImages() {
+    const result = await ImagePicker.getPendingResultAsync();
+    return result && 'assets' in result ? listUris(result) : [];
   },
 
   async resizeImage(uri, maxEdgePx) {

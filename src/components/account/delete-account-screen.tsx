@@ -9,7 +9,7 @@ import { useDisclosure } from '@/hooks/common/use-disclosure';
 import { useFormSubmit } from '@/hooks/common/use-form-submit';
 import { useUser } from '@/hooks/session/use-account';
 import { useAccountActions } from '@/hooks/session/use-account-actions';
-import { useUnsentCount } from '@/hooks/sync/use-queued-mutations';
+import { usePendingCount } from '@/hooks/sync/use-queued-mutations';
 import { buildCurrentPasswordSchema } from '@/lib/account-forms';
 import { hasErrorCode } from '@/lib/errors';
 import { showToast } from '@/stores/toasts';
@@ -20,7 +20,7 @@ import { CurrentPasswordField } from './password-fields';
 
 export function DeleteAccountScreen() {
   const user = useUser();
-  const unsentCount = useUnsentCount();
+  const pendingCount = usePendingCount();
   const { deleteAccount } = useAccountActions();
   const confirmation = useDisclosure();
   const form = useForm({
@@ -52,7 +52,7 @@ export function DeleteAccountScreen() {
       submitLabel={t('account.delete.action')}
       onSubmit={requestConfirmation}
     >
-      {unsentCount > 0 && <Notice title={t('account.delete.unsent', { count: unsentCount })} />}
+      {pendingCount > 0 && <Notice title={t('account.delete.unsent', { count: pendingCount })} />}
       <Section>
         <LabeledValue
           label={t('account.delete.removedLabel')}

@@ -63,7 +63,7 @@ export function ActivityScreen({ initialMemberId }: { initialMemberId?: string }
         }
         emptyState={
           isFiltered ? (
-            <NoResults onClear={() => setFilter(EMPTY_ACTIVITY_FILTER)} />
+            <NoResults hasSearchField={false} onClear={() => setFilter(EMPTY_ACTIVITY_FILTER)} />
           ) : (
             <NoActivity />
           )

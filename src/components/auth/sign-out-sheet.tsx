@@ -1,12 +1,12 @@
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import type { SheetControlProps } from '@/components/ui/sheet';
 import { useServices } from '@/hooks/common/use-services';
-import { useUnsentCount } from '@/hooks/sync/use-queued-mutations';
+import { usePendingCount } from '@/hooks/sync/use-queued-mutations';
 import { t } from '@/translations';
 
 export function SignOutSheet(props: SheetControlProps) {
   const { session } = useServices();
-  const count = useUnsentCount();
+  const count = usePendingCount();
   return (
     <ConfirmSheet
       isDestructive

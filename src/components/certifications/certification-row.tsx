@@ -26,7 +26,9 @@ export function CertificationRow({ certification, isHolderHidden }: Certificatio
           <ExpiryBadge certification={certification} />
           {expiresOn !== null && (
             <Text variant="caption" maxFontSizeMultiplier={1.4}>
-              {formatDate(expiresOn)}
+              {certification.supersededById === null
+                ? formatDate(expiresOn)
+                : t('certifications.validUntil', { date: formatDate(expiresOn) })}
             </Text>
           )}
         </>

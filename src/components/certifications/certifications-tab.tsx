@@ -115,7 +115,7 @@ export function CertificationsTab() {
           )
         }
       />
-      {canManage && !hasNoCertifications && <Fab {...CREATE_ACTION} />}
+      {canManage && Boolean(query.data?.length) && <Fab {...CREATE_ACTION} />}
     </>
   );
 }

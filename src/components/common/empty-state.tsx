@@ -53,13 +53,19 @@ export function EmptyState({
 }
 
 /** Pass `onClear` while filters other than the search text are in use. */
-export function NoResults({ onClear }: { onClear?: () => void }) {
+export function NoResults({
+  onClear,
+  hasSearchField = true,
+}: {
+  onClear?: () => void;
+  hasSearchField?: boolean;
+}) {
   return (
     <EmptyState
       icon={SearchX}
       tone="neutral"
       title={t('common.noResults.title')}
-      message={t('common.noResults.message')}
+      message={t(hasSearchField ? 'common.noResults.message' : 'common.noResults.filtersMessage')}
     >
       {onClear && <Button variant="outline" label={t('common.clearFilters')} onPress={onClear} />}
     </EmptyState>

@@ -35,12 +35,14 @@ export function SearchField({ label, value, onChange, autoFocus, accessory }: Se
           leading={<Icon as={Search} color="muted" />}
           trailing={
             value !== '' && (
-              <IconButton
-                icon={X}
-                color="muted"
-                label={t('common.clearSearch')}
-                onPress={() => onChange('')}
-              />
+              <View className="-my-px">
+                <IconButton
+                  icon={X}
+                  color="muted"
+                  label={t('common.clearSearch')}
+                  onPress={() => onChange('')}
+                />
+              </View>
             )
           }
         />

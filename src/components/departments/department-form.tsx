@@ -18,6 +18,11 @@ const TYPE_OPTIONS = DEPARTMENT_TYPES.map((value) => ({
 }));
 const TIME_ZONE_OPTIONS = listTimeZoneOptions();
 
+const listTimeZonesFrom = (firstZone: string) => [
+  ...TIME_ZONE_OPTIONS.filter(({ value }) => value === firstZone),
+  ...TIME_ZONE_OPTIONS.filter(({ value }) => value !== firstZone),
+];
+
 interface DepartmentFormProps {
   title: string;
   subtitle?: string;
@@ -51,7 +56,7 @@ export function DepartmentForm({ defaultValues, onSubmit, ...screenProps }: Depa
           name="timeZone"
           label={t('departments.form.timeZone')}
           hint={t('departments.form.timeZoneHint')}
-          options={TIME_ZONE_OPTIONS}
+          options={listTimeZonesFrom(defaultValues.timeZone)}
         />
       </Section>
     </FormScreen>

@@ -33,7 +33,7 @@ export function LiveIncidents({ incidents }: { incidents: Incident[] }) {
 
   return (
     <ContentColumn className="gap-3 py-3">
-      <View className="flex-row flex-wrap gap-3">
+      <View className="flex-row flex-wrap items-start gap-3">
         {(isExpanded ? incidents : incidents.slice(0, COLLAPSED_CARD_COUNT)).map((incident) => (
           <View key={incident.id} className="shrink grow basis-80 gap-3">
             <LiveIncidentCard

@@ -94,7 +94,7 @@ function UndoAction({ record }: { record: Import }) {
         variant="outline"
         color="danger"
         icon={Undo}
-        label={t('imports.undo.action')}
+        label={t(record.status === 'undone' ? 'imports.undo.retry' : 'imports.undo.action')}
         onPress={sheet.open}
       />
       <ConfirmSheet

@@ -1,12 +1,8 @@
-import Ban from 'lucide-react-native/icons/ban';
+import { useDeferredValue } from 'react';
 
-import { Notice } from '@/components/common/notice';
 import { QueryScreen } from '@/components/common/query-content';
 import { Screen, ScreenFooter } from '@/components/common/screen';
-import { ScrollContent } from '@/components/common/scroll-content';
 import { LocationSharingStatus } from '@/components/location/location-sharing-status';
-import { HazardBanners } from '@/components/pre-plans/hazard-banners';
-import { ReportStateCard } from '@/components/reports/report-state-card';
 import { useNow } from '@/hooks/common/use-now';
 import { usePermission, useTimeZone } from '@/hooks/departments/use-department';
 import { useIncident } from '@/hooks/incidents/use-incidents';
@@ -15,15 +11,16 @@ import { formatTimeAgo, formatTimeRelativeTo } from '@/lib/instants';
 import { joinDetails } from '@/lib/text';
 import { t } from '@/translations';
 
-import { DispatcherActions } from './dispatcher-actions';
+import { IncidentDetailContent } from './incident-detail-content';
 import { IncidentMenu } from './incident-menu';
-import { IncidentSummaryCard } from './incident-summary-card';
-import { IncidentTabsCard } from './incident-tabs-card';
 import { PreviousIncidentsSheet } from './previous-incidents-sheet';
 import { StatusButtons } from './status-buttons';
 
 export function IncidentDetailScreen({ id }: { id: string }) {
   const { query, summary } = useIncident(id);
+  // A status change renders the buttons first, and the rest of the screen in a later frame.
+  const deferredSummary = useDeferredValue(summary);
+  const deferredDetail = useDeferredValue(query.data) ?? query.data;
   const canDispatch = usePermission('dispatch_incidents');
   const ownStatus = useOwnStatus();
   const timeZone = useTimeZone();
@@ -45,32 +42,16 @@ export function IncidentDetailScreen({ id }: { id: string }) {
           )}
           actions={
             canDispatch &&
-            query.data &&
-            !incident.voidedAt && <IncidentMenu incident={query.data} />
+            deferredDetail &&
+            !incident.voidedAt && <IncidentMenu incident={deferredDetail} />
           }
         >
-          <ScrollContent onRefresh={query.refetch}>
-            {incident.voidedAt !== null && (
-              <Notice
-                tone="neutral"
-                icon={Ban}
-                title={t('incidents.void.noticeTitle')}
-                message={t('incidents.void.noticeMessage')}
-              />
-            )}
-            <IncidentSummaryCard incident={incident} />
-            <HazardBanners incident={incident} occupancies={query.data?.occupancies} />
-            {incident.status === 'closed' && (
-              <ReportStateCard incident={incident} report={query.data?.report} />
-            )}
-            {canDispatch && query.data && incident.status !== 'closed' && (
-              <DispatcherActions incident={query.data} />
-            )}
-            <IncidentTabsCard query={query} />
-            {incident.status !== 'closed' && (
-              <ReportStateCard incident={incident} report={query.data?.report} />
-            )}
-          </ScrollContent>
+          <IncidentDetailContent
+            incident={deferredSummary ?? incident}
+            detail={deferredDetail}
+            error={query.error}
+            refetch={query.refetch}
+          />
           {incident.status !== 'closed' && (
             <ScreenFooter>
               <LocationSharingStatus incident={incident} />

@@ -4,6 +4,7 @@ import Building from 'lucide-react-native/icons/building';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { memo } from 'react';
 
 import type { IncidentDetail } from '@/api/schema';
 import { ActionMenu } from '@/components/common/action-menu';
@@ -17,7 +18,7 @@ import { t } from '@/translations';
 import { CloseIncidentSheet } from './close-incident-sheet';
 
 /** The dispatcher's actions on an incident, each with its confirmation. */
-export function IncidentMenu({ incident }: { incident: IncidentDetail }) {
+export const IncidentMenu = memo(function IncidentMenu({ incident }: { incident: IncidentDetail }) {
   const canVoid = usePermission('void_incidents');
   const { reopenIncident, voidIncident } = useIncidentActions();
   const closeSheet = useDisclosure();
@@ -82,4 +83,4 @@ export function IncidentMenu({ incident }: { incident: IncidentDetail }) {
       />
     </>
   );
-}
+});

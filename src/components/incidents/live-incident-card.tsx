@@ -2,6 +2,7 @@ import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import type { Incident, ResponderState } from '@/api/schema';
@@ -12,7 +13,7 @@ import { Text } from '@/components/ui/text';
 import { useNow } from '@/hooks/common/use-now';
 import { useTheme } from '@/hooks/common/use-theme';
 import { useTimeZone } from '@/hooks/departments/use-department';
-import { useUnsentPayloads } from '@/hooks/sync/use-queued-mutations';
+import { usePendingPayloads } from '@/hooks/sync/use-queued-mutations';
 import { formatUnclearedApparatus } from '@/lib/apparatus-assignments';
 import { formatTimeRelativeTo } from '@/lib/instants';
 import { joinDetails } from '@/lib/text';
@@ -29,82 +30,33 @@ const ACTIVE_COLORS = {
   accent: 'warning-on-white',
 } as const;
 
+const getPalette = ({ status }: Incident) => (status === 'open' ? OPEN_COLORS : ACTIVE_COLORS);
+
 interface LiveIncidentCardProps {
   incident: Incident;
   isButtonDisabled: boolean;
   onChangeStatus: (state: ResponderState) => void;
 }
 
-/** A call in progress, with the member's next status as its one button. */
+/** An incident in progress, with the member's next status as its one button. */
 export function LiveIncidentCard({
   incident,
   isButtonDisabled,
   onChangeStatus,
 }: LiveIncidentCardProps) {
-  const { colors } = useTheme();
-  const openedAt = formatTimeRelativeTo(incident.openedAt, useNow(), useTimeZone());
-  const isPending = useUnsentPayloads('statusChange').some(
+  const pending = usePendingPayloads(
+    'statusChange',
     ({ incidentId }) => incidentId === incident.id,
   );
-  const palette = incident.status === 'open' ? OPEN_COLORS : ACTIVE_COLORS;
-  const textStyle = { color: colors[palette.text] };
-  const { ownState, responderCount, onSceneCount } = incident;
-  const nextState = getDefaultNextState(ownState);
-  const responseSummary = joinDetails(
-    formatUnclearedApparatus(incident),
-    responderCount > 0 &&
-      t('incidents.liveCounts', { respondingCount: responderCount - onSceneCount, onSceneCount }),
-  );
+  // A status change renders the button first, and the summary in a later frame.
+  const isPending = useDeferredValue(pending.length > 0);
+  const deferredIncident = useDeferredValue(incident);
+  const palette = getPalette(deferredIncident);
+  const nextState = getDefaultNextState(incident.ownState);
 
   return (
     <View className={cn('grow rounded-xl', palette.fill)}>
-      <Pressable
-        onPress={() => router.navigate(`/incidents/${incident.id}`)}
-        className="grow gap-1 px-4 py-3"
-      >
-        <View className="flex-row items-center gap-2">
-          <Icon as={INCIDENT_TYPE_ICONS[incident.type]} color={palette.text} size={18} />
-          <Text variant="label" maxFontSizeMultiplier={1.4} className="flex-1" style={textStyle}>
-            {joinDetails(t(`incidents.types.${incident.type}`), incident.number)}
-          </Text>
-          <Text variant="secondary" maxFontSizeMultiplier={1.4} style={textStyle}>
-            {openedAt}
-          </Text>
-          <View className="rounded-full bg-on-fill px-2.5 py-1">
-            <Text
-              maxFontSizeMultiplier={1.4}
-              className="font-semibold text-xs"
-              style={{ color: colors[palette.accent] }}
-            >
-              {t(`incidents.statuses.${incident.status}`)}
-            </Text>
-          </View>
-        </View>
-        <View className="flex-row items-center gap-3">
-          <Text numberOfLines={4} className="flex-1 font-bold text-xl" style={textStyle}>
-            {incident.address}
-          </Text>
-          <ResponderCount incident={incident} color={palette.text} />
-        </View>
-        {incident.notes !== '' && (
-          <Text variant="secondary" numberOfLines={2} style={textStyle}>
-            {incident.notes}
-          </Text>
-        )}
-        {responseSummary !== '' && (
-          <Text variant="secondary" style={textStyle}>
-            {responseSummary}
-          </Text>
-        )}
-        {ownState && (
-          <View className="flex-row items-center gap-1.5">
-            <Icon as={isPending ? CloudUpload : Check} color={palette.text} size={16} />
-            <Text variant="label" className="flex-1" style={textStyle}>
-              {joinDetails(t(`incidents.ownStates.${ownState}`), isPending && t('sync.pending'))}
-            </Text>
-          </View>
-        )}
-      </Pressable>
+      <LiveIncidentSummary incident={deferredIncident} isPending={isPending} />
       <Button
         label={t(`incidents.states.${nextState}`)}
         icon={RESPONDER_STATE_ICONS[nextState]}
@@ -116,3 +68,72 @@ export function LiveIncidentCard({
     </View>
   );
 }
+
+const LiveIncidentSummary = memo(function LiveIncidentSummary({
+  incident,
+  isPending,
+}: {
+  incident: Incident;
+  isPending: boolean;
+}) {
+  const { colors } = useTheme();
+  const openedAt = formatTimeRelativeTo(incident.openedAt, useNow(), useTimeZone());
+  const palette = getPalette(incident);
+  const textStyle = { color: colors[palette.text] };
+  const { ownState, responderCount, onSceneCount } = incident;
+  const responseSummary = joinDetails(
+    formatUnclearedApparatus(incident),
+    responderCount > 0 &&
+      t('incidents.liveCounts', { respondingCount: responderCount - onSceneCount, onSceneCount }),
+  );
+
+  return (
+    <Pressable
+      onPress={() => router.navigate(`/incidents/${incident.id}`)}
+      className="grow gap-1 px-4 py-3"
+    >
+      <View className="flex-row items-center gap-2">
+        <Icon as={INCIDENT_TYPE_ICONS[incident.type]} color={palette.text} size={18} />
+        <Text variant="label" maxFontSizeMultiplier={1.4} className="flex-1" style={textStyle}>
+          {joinDetails(t(`incidents.types.${incident.type}`), incident.number)}
+        </Text>
+        <Text variant="secondary" maxFontSizeMultiplier={1.4} style={textStyle}>
+          {openedAt}
+        </Text>
+        <View className="rounded-full bg-on-fill px-2.5 py-1">
+          <Text
+            maxFontSizeMultiplier={1.4}
+            className="font-semibold text-xs"
+            style={{ color: colors[palette.accent] }}
+          >
+            {t(`incidents.statuses.${incident.status}`)}
+          </Text>
+        </View>
+      </View>
+      <View className="flex-row items-center gap-3">
+        <Text numberOfLines={4} className="flex-1 font-bold text-xl" style={textStyle}>
+          {incident.address}
+        </Text>
+        <ResponderCount incident={incident} color={palette.text} />
+      </View>
+      {incident.notes !== '' && (
+        <Text variant="secondary" numberOfLines={2} style={textStyle}>
+          {incident.notes}
+        </Text>
+      )}
+      {responseSummary !== '' && (
+        <Text variant="secondary" style={textStyle}>
+          {responseSummary}
+        </Text>
+      )}
+      {ownState && (
+        <View className="flex-row items-center gap-1.5">
+          <Icon as={isPending ? CloudUpload : Check} color={palette.text} size={16} />
+          <Text variant="label" className="flex-1" style={textStyle}>
+            {joinDetails(t(`incidents.ownStates.${ownState}`), isPending && t('sync.pending'))}
+          </Text>
+        </View>
+      )}
+    </Pressable>
+  );
+});

@@ -1,16 +1,17 @@
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { View } from 'react-native';
 
 import { EmptyState, NoResults } from '@/components/common/empty-state';
 import { FilterBar } from '@/components/common/filter-bar';
 import { ListRow } from '@/components/common/list-row';
 import { PagedList } from '@/components/common/paged-list';
 import { ContentColumn } from '@/components/common/screen';
+import { ExportButton } from '@/components/exports/export-button';
 import { StationFilter } from '@/components/stations/station-filter';
 import { BadgeRow } from '@/components/ui/badge';
 import { useToday } from '@/hooks/departments/use-department';
 import type { useFollowUps } from '@/hooks/inspections/use-inspections';
-import { useStationOptions } from '@/hooks/stations/use-stations';
 import { describeViolationCount } from '@/lib/inspections';
 import { joinDetails } from '@/lib/text';
 import { t } from '@/translations';
@@ -25,18 +26,20 @@ interface FollowUpListProps {
 
 export function FollowUpList({ query, stationId, onStationChange }: FollowUpListProps) {
   const today = useToday();
-  const hasStations = useStationOptions().length > 0;
   return (
     <PagedList
       query={query}
       header={
-        hasStations && (
-          <ContentColumn className="pt-3">
+        <ContentColumn className="flex-row items-center pt-3">
+          <View className="flex-1">
             <FilterBar>
               <StationFilter value={stationId} onChange={onStationChange} />
             </FilterBar>
-          </ContentColumn>
-        )
+          </View>
+          {Boolean(query.data?.length) && (
+            <ExportButton list="follow-ups" filters={{ stationId }} />
+          )}
+        </ContentColumn>
       }
       renderItem={(inspection) => (
         <ListRow
@@ -54,7 +57,7 @@ export function FollowUpList({ query, stationId, onStationChange }: FollowUpList
       )}
       emptyState={
         stationId ? (
-          <NoResults onClear={() => onStationChange(null)} />
+          <NoResults hasSearchField={false} onClear={() => onStationChange(null)} />
         ) : (
           <EmptyState
             icon={CalendarClock}

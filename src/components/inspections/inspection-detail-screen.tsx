@@ -40,7 +40,7 @@ export function InspectionDetailScreen({ id }: { id: string }) {
           subtitle={inspection.occupancyName}
           actions={
             inspection.canEdit && (
-              <InspectionMenu inspection={inspection} isUnsent={query.isUnsent} />
+              <InspectionMenu inspection={inspection} isQueued={query.isQueued} />
             )
           }
         >
@@ -75,7 +75,7 @@ export function InspectionDetailScreen({ id }: { id: string }) {
               />
             </RowGroup>
           </ScrollContent>
-          <InspectionFooter inspection={inspection} isUnsent={query.isUnsent} />
+          <InspectionFooter inspection={inspection} isQueued={query.isQueued} />
         </Screen>
       )}
     </QueryScreen>

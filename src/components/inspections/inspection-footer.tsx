@@ -12,10 +12,10 @@ import { t } from '@/translations';
 interface InspectionFooterProps {
   inspection: Inspection;
   /** Disables printing, because the server renders the notice. */
-  isUnsent: boolean;
+  isQueued: boolean;
 }
 
-export function InspectionFooter({ inspection, isUnsent }: InspectionFooterProps) {
+export function InspectionFooter({ inspection, isQueued }: InspectionFooterProps) {
   const { printPage, isPrinting } = usePrint();
   const { id, date } = inspection;
 
@@ -34,7 +34,7 @@ export function InspectionFooter({ inspection, isUnsent }: InspectionFooterProps
         icon={Printer}
         label={t('inspections.print')}
         isBusy={isPrinting}
-        isDisabled={isUnsent}
+        isDisabled={isQueued}
         onPress={printNotice}
       />
       {hasOpenFollowUp(inspection) && (

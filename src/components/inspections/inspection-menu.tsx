@@ -8,10 +8,10 @@ import { t } from '@/translations';
 interface InspectionMenuProps {
   inspection: Inspection;
   /** Whether the server lacks the inspection or its last edit. */
-  isUnsent: boolean;
+  isQueued: boolean;
 }
 
-export function InspectionMenu({ inspection, isUnsent }: InspectionMenuProps) {
+export function InspectionMenu({ inspection, isQueued }: InspectionMenuProps) {
   const deleteInspection = useDeleteInspection();
 
   async function confirmDeletion() {
@@ -28,7 +28,7 @@ export function InspectionMenu({ inspection, isUnsent }: InspectionMenuProps) {
       deleteLabel={t('inspections.delete.action')}
       deleteTitle={t('inspections.delete.title')}
       deleteMessage={t('inspections.delete.message')}
-      isDeleteHidden={isUnsent || inspection.nextInspectionId !== null}
+      isDeleteHidden={isQueued || inspection.nextInspectionId !== null}
       onDelete={confirmDeletion}
     />
   );

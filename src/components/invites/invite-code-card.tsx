@@ -72,6 +72,7 @@ export function InviteCodeCard({ invite }: { invite: Invite }) {
         <Button
           variant="outline"
           className="flex-1"
+          isDisabled={isExpired}
           icon={Copy}
           label={t('common.copy')}
           onPress={copyCode}
@@ -79,6 +80,7 @@ export function InviteCodeCard({ invite }: { invite: Invite }) {
         <Button
           variant="outline"
           className="flex-1"
+          isDisabled={isExpired}
           icon={Share}
           label={t('common.share')}
           onPress={() => sharing.shareText(message)}

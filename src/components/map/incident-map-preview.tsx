@@ -1,29 +1,22 @@
 import { router } from 'expo-router';
 import MapIcon from 'lucide-react-native/icons/map';
-import Signpost from 'lucide-react-native/icons/signpost';
 import { View } from 'react-native';
 
 import type { Incident } from '@/api/schema';
 import { Button } from '@/components/ui/button';
-import { useServices } from '@/hooks/common/use-services';
 import { useMapAvailability } from '@/hooks/map/use-map-availability';
 import { getCoordinates } from '@/lib/coordinates';
-import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
+import { DirectionsButton } from './directions-button';
 import { MarkerMap } from './marker-map';
 import { buildIncidentMarkers } from './markers';
 
 /** The bottom of an incident's summary card: its pin, and the ways to a full map. */
 export function IncidentMapPreview({ incident }: { incident: Incident }) {
-  const { openMapsApp } = useServices().adapters.map;
   const map = useMapAvailability();
   const coordinates = getCoordinates(incident);
   const openDispatchMap = () => router.navigate(`/incidents/${incident.id}/map`);
-
-  function openDirections() {
-    openMapsApp(incident.address, coordinates).catch(() => showToast(t('map.noMapsApp'), 'danger'));
-  }
 
   return (
     <>
@@ -47,13 +40,7 @@ export function IncidentMapPreview({ incident }: { incident: Incident }) {
             onPress={openDispatchMap}
           />
         )}
-        <Button
-          variant="link"
-          className="grow"
-          icon={Signpost}
-          label={t('map.directions')}
-          onPress={openDirections}
-        />
+        <DirectionsButton address={incident.address} coordinates={coordinates} />
       </View>
     </>
   );

@@ -10,6 +10,7 @@ import { Notice } from '@/components/common/notice';
 import { PagedList } from '@/components/common/paged-list';
 import { getVisibleData, QueryFallback, type QueryState } from '@/components/common/query-content';
 import { ContentColumn, Screen, type ScreenProps } from '@/components/common/screen';
+import { useIsNarrowLayout } from '@/components/common/use-narrow-layout';
 import { Divider } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { useMapAvailability } from '@/hooks/map/use-map-availability';
@@ -54,6 +55,7 @@ export function MapListScreen<Item extends { id: string }>({
   const map = useMapAvailability();
   const recentCoordinates = useRecentCoordinates();
   const [isListPreferred, setIsListPreferred] = useState(false);
+  const listMaxHeight = useIsNarrowLayout() ? '28%' : '42%';
   const items = getVisibleData(query);
 
   const viewToggle = map.isAvailable && (
@@ -96,7 +98,7 @@ export function MapListScreen<Item extends { id: string }>({
           />
           <View
             className="overflow-hidden border border-b-0 border-border bg-surface"
-            style={[PANEL_STYLE, { maxHeight: items?.length ? '42%' : '60%' }]}
+            style={[PANEL_STYLE, { maxHeight: items?.length ? listMaxHeight : '60%' }]}
           >
             <FlatList
               data={items}

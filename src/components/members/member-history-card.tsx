@@ -55,7 +55,7 @@ function RecentResponses({ memberId }: { memberId: string }) {
     <QueryContent isCompact query={useMemberResponses(memberId)}>
       {(responses) => (
         <DividedRows>
-          {responses.length === 0 && <NoResponses />}
+          {responses.length === 0 && <NoResponses isCompact />}
           {responses.slice(0, RECENT_ROW_COUNT).map((response) => (
             <ResponseRow key={response.id} response={response} />
           ))}

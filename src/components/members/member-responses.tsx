@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/common/empty-state';
 import { ListRow } from '@/components/common/list-row';
 import { PagedList } from '@/components/common/paged-list';
 import { Screen } from '@/components/common/screen';
+import { ExportButton } from '@/components/exports/export-button';
 import { IncidentStatusBadge } from '@/components/incidents/badges';
 import { INCIDENT_TYPE_ICONS } from '@/components/incidents/icons';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -18,7 +19,13 @@ export function MemberResponsesScreen({ id }: { id: string }) {
   const member = useMember(id).data;
   const query = useMemberResponses(id);
   return (
-    <Screen title={t('members.detail.tabs.responses')} subtitle={member?.name}>
+    <Screen
+      title={t('members.detail.tabs.responses')}
+      subtitle={member?.name}
+      actions={
+        Boolean(query.data?.length) && <ExportButton list="responses" filters={{ memberId: id }} />
+      }
+    >
       <PagedList
         query={query}
         renderItem={(response) => <ResponseRow response={response} />}
@@ -40,10 +47,10 @@ export function ResponseRow({ response: { incident, respondedAt } }: { response:
   );
 }
 
-export function NoResponses() {
+export function NoResponses({ isCompact }: { isCompact?: boolean }) {
   return (
     <EmptyState
-      isCompact
+      isCompact={isCompact}
       icon={Siren}
       tone="neutral"
       title={t('members.detail.noResponses.title')}

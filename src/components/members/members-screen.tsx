@@ -87,7 +87,9 @@ export function MembersScreen() {
           </ContentColumn>
         }
       />
-      {canManage && <Fab label={t('members.add.action')} onPress={addSheet.open} />}
+      {canManage && Boolean(members?.length) && (
+        <Fab label={t('members.add.action')} onPress={addSheet.open} />
+      )}
       <AddMemberSheet {...addSheet.props} />
     </Screen>
   );

@@ -11,6 +11,7 @@ import { Badge, BadgeRow } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
 import { useTimeZone } from '@/hooks/departments/use-department';
 import { formatDateTime } from '@/lib/instants';
+import { formatNumber } from '@/lib/statistics';
 import { joinDetails } from '@/lib/text';
 import { t } from '@/translations';
 
@@ -38,7 +39,7 @@ export function ExportPreview({ preview }: { preview: NerisExportPreview }) {
       />
       {omittedCount > 0 && (
         <>
-          <GroupHeading title={t('neris.export.omitted')} detail={String(omittedCount)} />
+          <GroupHeading title={t('neris.export.omitted')} detail={formatNumber(omittedCount)} />
           <RowGroup>
             {omissions.map((omission) => (
               <OmissionRow key={omission.incidentId} omission={omission} />

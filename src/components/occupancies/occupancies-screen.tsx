@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { Screen } from '@/components/common/screen';
-import { ExportButton } from '@/components/exports/export-button';
 import { FollowUpList } from '@/components/inspections/follow-up-list';
 import { TabBar } from '@/components/ui/tab-bar';
 import { useFollowUps } from '@/hooks/inspections/use-inspections';
@@ -21,10 +20,7 @@ export function OccupanciesScreen() {
   const followUps = useFollowUps(stationId ?? undefined);
 
   return (
-    <Screen
-      title={t('occupancies.title')}
-      actions={tab === 'followUps' && <ExportButton list="follow-ups" filters={{ stationId }} />}
-    >
+    <Screen title={t('occupancies.title')}>
       <TabBar options={TAB_OPTIONS} value={tab} onChange={setTab} />
       {tab === 'occupancies' ? (
         <OccupancyList stationId={stationId} onStationChange={setStationId} />

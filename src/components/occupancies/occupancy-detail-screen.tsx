@@ -39,6 +39,9 @@ export function OccupancyDetailScreen({ id }: { id: string }) {
           actions={
             <>
               {tab === 'inspections' && <ExportButton list={tab} filters={{ occupancyId: id }} />}
+              {tab === 'incidents' && (
+                <ExportButton list="occupancy-incidents" filters={{ occupancyId: id }} />
+              )}
               {query.data && <OccupancyMenu occupancy={query.data} />}
             </>
           }

@@ -131,7 +131,7 @@ export function OccupancyList({ stationId, onStationChange }: OccupancyListProps
           )
         }
       />
-      {canManage && !isEmpty && <Fab {...addButtonProps} />}
+      {canManage && Boolean(query.data?.length) && <Fab {...addButtonProps} />}
     </>
   );
 }

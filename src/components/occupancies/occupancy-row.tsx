@@ -3,7 +3,7 @@ import { memo } from 'react';
 
 import { ListRow } from '@/components/common/list-row';
 import type { OccupancySummary } from '@/lib/occupancies';
-import { joinDetails } from '@/lib/text';
+import { joinDetails, preventWrapping } from '@/lib/text';
 
 import { OccupancyBadges } from './occupancy-badges';
 import type { OccupancyTab } from './occupancy-detail-screen';
@@ -24,7 +24,7 @@ export const OccupancyRow = memo(function OccupancyRow({
     <ListRow
       hasChevron
       title={occupancy.address}
-      subtitle={joinDetails(occupancy.name, occupancy.stationName)}
+      subtitle={joinDetails(occupancy.name, preventWrapping(occupancy.stationName ?? ''))}
       onPress={() => router.navigate(`/occupancies/${occupancy.id}?tab=${tab}`)}
     >
       <OccupancyBadges occupancy={occupancy} today={today} />

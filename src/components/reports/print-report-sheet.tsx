@@ -67,7 +67,7 @@ function PrintOptions({ report, revision, onClose }: PrintReportSheetProps) {
       </DividedRows>
       <View className="gap-3 px-4 pt-2">
         {isEms && <Notice title={t('reports.print.emsWarning')} />}
-        {isDirty && !revision && <Notice title={t('reports.print.hasUnsentEdits')} />}
+        {isDirty && !revision && <Notice title={t('reports.print.hasPendingEdits')} />}
         <Text variant="secondary">
           {t(
             report.status === 'approved' ? 'reports.print.approvedHint' : 'reports.print.draftHint',

@@ -21,7 +21,7 @@ export function ReassignReportSheets({
 
   async function confirmReassignment({ id, name }: Member) {
     // A former author can no longer send the edits that are still on their phone.
-    if (isDirty) return showToast(t('reports.reassign.hasUnsentEdits'), 'danger');
+    if (isDirty) return showToast(t('reports.reassign.hasPendingEdits'), 'danger');
     await reassignReport(report, id);
     showToast(t('reports.reassign.done', { name }));
     navigateBack();

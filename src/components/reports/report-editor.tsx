@@ -15,7 +15,7 @@ import { Text } from '@/components/ui/text';
 import { useMembership } from '@/hooks/departments/use-department';
 import { useDraftState } from '@/hooks/reports/use-report-drafts';
 import { useReportEditor } from '@/hooks/reports/use-report-editor';
-import { useUnsentPayloads } from '@/hooks/sync/use-queued-mutations';
+import { usePendingPayloads } from '@/hooks/sync/use-queued-mutations';
 import { buildPrefilledValues } from '@/lib/report-form';
 import { t } from '@/translations';
 
@@ -33,9 +33,9 @@ interface ReportEditorProps {
 
 export function ReportEditor({ incident, detail, report }: ReportEditorProps) {
   const { member } = useMembership();
-  const unsentEntries = useUnsentPayloads('statusChange');
+  const pendingEntries = usePendingPayloads('statusChange');
   const timeline =
-    detail?.timeline ?? unsentEntries.filter(({ incidentId }) => incidentId === incident.id);
+    detail?.timeline ?? pendingEntries.filter(({ incidentId }) => incidentId === incident.id);
   const prefilledValues = buildPrefilledValues(incident, timeline);
   const editor = useReportEditor(incident, report, prefilledValues);
   const { isDirty } = useDraftState(incident.id);

@@ -10,7 +10,7 @@ import { useMembership } from '@/hooks/departments/use-department';
 import { useDraftState } from '@/hooks/reports/use-report-drafts';
 import { formatTimeAgo, formatTimeRelativeTo } from '@/lib/instants';
 import type { ReportRow } from '@/lib/reports';
-import { joinDetails } from '@/lib/text';
+import { joinDetails, preventWrapping } from '@/lib/text';
 import { t } from '@/translations';
 
 import { ReportStatusBadge } from './report-status-badge';
@@ -27,8 +27,8 @@ export function ReportListRow({ row, now }: { row: ReportRow; now: number }) {
       hasChevron
       title={row.address}
       subtitle={joinDetails(
-        formatTimeRelativeTo(row.openedAt, now, department.timeZone),
         row.number,
+        preventWrapping(formatTimeRelativeTo(row.openedAt, now, department.timeZone)),
       )}
       leading={<IconTile icon={INCIDENT_TYPE_ICONS[row.type]} />}
       onPress={() => router.navigate(`/incidents/${row.id}/report`)}

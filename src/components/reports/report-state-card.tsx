@@ -20,6 +20,7 @@ interface ReportStateCardProps {
 
 export function ReportStateCard({ incident, report }: ReportStateCardProps) {
   const { status, action } = useReportAccess(incident, report);
+  if (incident.voidedAt && status === 'none' && !action) return null;
   return (
     <Card>
       <ListRow

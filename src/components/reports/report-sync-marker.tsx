@@ -7,7 +7,7 @@ import { useMediaUploads } from '@/hooks/media/use-media-uploads';
 import { isReportMutation } from '@/services/reports/report-queue';
 import { t } from '@/translations';
 
-/** Marks the row of a report that has unsent mutations, and says when a photo is the cause. */
+/** Marks the row of a report that has pending mutations, and says when a photo is the cause. */
 export function ReportSyncMarker({ incidentId }: { incidentId: string }) {
   const photoKeys = useStore(
     useDepartmentServices().reportDrafts.store,

@@ -40,14 +40,7 @@ export function ReportsScreen() {
   const query = useReportList(listName);
   const now = useNow();
 
-  const options = listNames.map((name) => {
-    const label = t(`reports.lists.${name}.label`);
-    const count = counts[name];
-    return {
-      value: name,
-      label: count > 0 ? t('reports.lists.withCount', { label, count }) : label,
-    };
-  });
+  const options = listNames.map((value) => ({ value, label: t(`reports.lists.${value}.label`) }));
 
   return (
     <Screen
@@ -56,7 +49,7 @@ export function ReportsScreen() {
       subtitle={department.name}
       actions={counts[listName] > 0 && <ExportButton list={EXPORT_LISTS_BY_NAME[listName]} />}
     >
-      <TabBar options={options} value={listName} onChange={setSelectedName} />
+      <TabBar options={options} counts={counts} value={listName} onChange={setSelectedName} />
       <PagedList
         key={listName}
         query={query}

@@ -14,7 +14,7 @@ import { hideToast, toastStore } from '@/stores/toasts';
 
 const DURATIONS_MS = { success: 2500, danger: 7000 };
 /** Clears a screen's footer, and the floating button above the tab bar. */
-const BOTTOM_OFFSET = 144;
+const BOTTOM_OFFSET = 172;
 
 /** Shows the current toast near the thumb, above the keyboard. It never takes a touch. */
 export function ToastHost() {

@@ -48,7 +48,7 @@ export function BarChart({ bars, describeValue = formatNumber }: BarChartProps) 
             <ProgressBar
               fraction={value / maxValue}
               tone={tone}
-              className="flex-1 bg-transparent"
+              className="flex-1 overflow-visible bg-transparent"
             />
             <Text
               variant="strong"

@@ -1,19 +1,31 @@
 import { router } from 'expo-router';
 
+import { Notice } from '@/components/common/notice';
 import { openSearch } from '@/components/search/navigation';
 import { useToday } from '@/hooks/departments/use-department';
 import { useStatisticsOverview } from '@/hooks/statistics/use-statistics';
+import { ApiError, describeError } from '@/lib/errors';
 import { formatNumber } from '@/lib/statistics';
 import { selectCalendarRange } from '@/lib/statistics-ranges';
 import { t } from '@/translations';
 
 import { buildDurationMetric, MetricRow, MetricTile } from './metrics';
 
-/** The Department tab's summary. Without data the tiles show dashes, so the rows below never move. */
+/** The Department tab's summary. While loading, the tiles show dashes, so no row below moves. */
 export function OverviewTiles() {
-  const { data } = useStatisticsOverview();
+  const { data, error, refetch } = useStatisticsOverview();
   const { from, to } = selectCalendarRange('year', useToday());
   const noValue = t('statistics.noValue');
+  if (!data && error instanceof ApiError) {
+    return (
+      <Notice
+        tone="danger"
+        title={describeError(error)}
+        message={t('common.retry')}
+        onPress={() => refetch()}
+      />
+    );
+  }
 
   return (
     <MetricRow>

@@ -62,7 +62,7 @@ export function HoursTab() {
           </ContentColumn>
         }
       />
-      {canManage && (
+      {canManage && Boolean(query.data?.length) && (
         <Fab
           icon={Target}
           label={t('training.targets.edit')}

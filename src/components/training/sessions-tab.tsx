@@ -74,7 +74,7 @@ export function SessionsTab() {
           )
         }
       />
-      {canManage && !hasNoSessions && <Fab {...CREATE_ACTION} />}
+      {canManage && Boolean(query.data?.length) && <Fab {...CREATE_ACTION} />}
     </>
   );
 }

@@ -1,17 +1,19 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ReactNode, useLayoutEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useLayoutEffect, useRef } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '@/hooks/common/use-back-handler';
 import { useContextBridge } from '@/hooks/common/use-context-bridge';
+import { registerOpenSheet } from '@/stores/sheets';
 import { hideToast } from '@/stores/toasts';
 
 import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './sheet-parts';
 import { Text } from './text';
 
 const SHEET_MAX_WIDTH = 560;
-const TALL_SNAP_POINTS = ['92%'];
+const MAX_HEIGHT_PERCENT = 92;
+const TALL_SNAP_POINTS = [`${MAX_HEIGHT_PERCENT}%`];
 
 export interface SheetControlProps {
   isOpen: boolean;
@@ -34,10 +36,11 @@ export function Sheet(props: SheetProps) {
 function OpenSheet({ title, headerAction, isTall = false, onClose, children }: SheetProps) {
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const provideContexts = useContextBridge();
 
   useBackHandler(true, onClose);
+  useEffect(() => registerOpenSheet(), []);
   useLayoutEffect(() => {
     const modal = modalRef.current;
     // Either would cover the sheet.
@@ -81,6 +84,7 @@ function OpenSheet({ title, headerAction, isTall = false, onClose, children }: S
       // Dragging the content would take vertical swipes from the wheels of the iOS date picker.
       enableContentPanningGesture={false}
       enableDynamicSizing={!isTall}
+      maxDynamicContentSize={((height - insets.top) * MAX_HEIGHT_PERCENT) / 100}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       topInset={insets.top}
       containerComponent={SheetContainer}

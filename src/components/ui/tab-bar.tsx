@@ -1,16 +1,25 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import { ScrollView, View } from 'react-native';
 
+import { formatNumber } from '@/lib/statistics';
+import { t } from '@/translations';
+
 import type { SingleChoiceProps } from './option';
 import { Pressable } from './pressable';
 import { Text } from './text';
+
+interface TabBarProps<Value extends string> extends SingleChoiceProps<Value> {
+  /** Shown above the labels, where a large count pushes no tab off the screen. */
+  counts?: Record<Value, number>;
+}
 
 /** Underlined tabs. They share the width, and scroll when their labels do not fit. */
 export function TabBar<Value extends string>({
   options,
   value,
   onChange,
-}: SingleChoiceProps<Value>) {
+  counts,
+}: TabBarProps<Value>) {
   return (
     <View role="tablist" className="border-b border-border bg-surface">
       <ScrollView
@@ -20,22 +29,28 @@ export function TabBar<Value extends string>({
       >
         {options.map((option) => {
           const isSelected = option.value === value;
+          const count = counts?.[option.value];
+          const colorClass = isSelected ? 'text-primary' : 'text-muted';
           return (
             <Pressable
               key={option.value}
               role="tab"
+              aria-label={
+                count ? t('common.withCount', { label: option.label, count }) : option.label
+              }
               aria-selected={isSelected}
               onPress={() => onChange(option.value)}
               className={cn(
-                'min-h-12 grow items-center justify-center border-b-2 px-2.5',
+                'min-h-12 grow items-center justify-center border-b-2 px-2 py-1.5',
                 isSelected ? 'border-primary' : 'border-transparent',
               )}
             >
-              <Text
-                variant="label"
-                maxFontSizeMultiplier={1.4}
-                className={isSelected ? 'text-primary' : 'text-muted'}
-              >
+              {count !== undefined && (
+                <Text variant="heading" maxFontSizeMultiplier={1.4} className={colorClass}>
+                  {formatNumber(count)}
+                </Text>
+              )}
+              <Text variant="label" maxFontSizeMultiplier={1.4} className={colorClass}>
                 {option.label}
               </Text>
             </Pressable>

@@ -18,7 +18,6 @@ export function useActivityList(filter: ActivityFilter) {
   return usePagedQuery({
     queryKey: activityKeys.list(filter),
     fetchPage: (page) => fetchActivity(client, { ...filter, ...page }),
-    ...usePolling(),
   });
 }
 

@@ -2,7 +2,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
 import type { AssignedApparatus, Incident } from '@/api/schema';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
-import { useUnsentPayloads } from '@/hooks/sync/use-queued-mutations';
+import { usePendingPayloads } from '@/hooks/sync/use-queued-mutations';
 import type { RecordedTime } from '@/lib/apparatus-assignments';
 import type { TimeField } from '@/lib/response-times';
 import { enqueueApparatusTime } from '@/services/apparatus/apparatus-times';
@@ -15,7 +15,7 @@ export function useApparatusTimes(incident: Incident, assignment: AssignedAppara
     incidentId === incident.id && apparatusId === assignment.id;
 
   return {
-    pendingFields: useUnsentPayloads('apparatusTime')
+    pendingFields: usePendingPayloads('apparatusTime')
       .filter(isOfAssignment)
       .map(({ field }) => field),
 

@@ -9,8 +9,9 @@ import {
 } from '@/api/apparatus';
 import type { Apparatus } from '@/api/schema';
 import { usePagedQuery } from '@/hooks/common/use-paged-query';
+import { usePolling } from '@/hooks/common/use-polling';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
-import { useUnsentPayloads } from '@/hooks/sync/use-queued-mutations';
+import { usePendingPayloads } from '@/hooks/sync/use-queued-mutations';
 import { applyChecksToFleet } from '@/lib/equipment-checks';
 import { apparatusKeys } from '@/services/apparatus/apparatus-cache';
 import { incidentKeys } from '@/services/incidents/incident-cache';
@@ -18,7 +19,7 @@ import { incidentKeys } from '@/services/incidents/incident-cache';
 /** Queries every apparatus that is not removed, so that lists and pickers filter offline. */
 export function useFleet({ refetchInterval }: { refetchInterval?: number | false } = {}) {
   const { client } = useDepartmentServices();
-  const pendingChecks = useUnsentPayloads('equipmentCheck');
+  const pendingChecks = usePendingPayloads('equipmentCheck');
   return useQuery({
     queryKey: apparatusKeys.fleet,
     queryFn: () => fetchFleet(client),
@@ -33,7 +34,7 @@ export function useFleet({ refetchInterval }: { refetchInterval?: number | false
 /** Returns the fleet's record. Only an apparatus outside it, such as a removed one, is requested. */
 export function useApparatus(id: string) {
   const { client } = useDepartmentServices();
-  const fleet = useFleet();
+  const fleet = useFleet(usePolling());
   const listed = fleet.data?.find((apparatus) => apparatus.id === id);
   const detail = useQuery({
     queryKey: apparatusKeys.detail(id),

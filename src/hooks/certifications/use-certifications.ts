@@ -16,6 +16,7 @@ import {
 import type { Page } from '@/api/pagination';
 import type { Certification } from '@/api/schema';
 import { usePagedQuery } from '@/hooks/common/use-paged-query';
+import { usePolling } from '@/hooks/common/use-polling';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 
 export const certificationKeys = {
@@ -41,6 +42,7 @@ export function useCertificationCounts(search?: string) {
   return useQuery({
     queryKey: certificationKeys.counts(search),
     queryFn: () => fetchCertificationCounts(client, search),
+    ...usePolling(),
     // The filter chips keep their width while a search loads.
     placeholderData: keepPreviousData,
   });
@@ -51,6 +53,7 @@ export function useMemberCertifications(memberId: string) {
   return useQuery({
     queryKey: certificationKeys.member(memberId),
     queryFn: () => fetchMemberCertifications(client, memberId),
+    ...usePolling(),
   });
 }
 
@@ -78,6 +81,7 @@ export function useCertification(id: string) {
   return useQuery({
     queryKey: certificationKeys.detail(id),
     queryFn: () => fetchCertification(client, id),
+    ...usePolling(),
     initialData: () => findListedCertification(queryClient, id)?.certification,
     initialDataUpdatedAt: () => findListedCertification(queryClient, id)?.updatedAt,
   });

@@ -2,24 +2,27 @@ import { type InfiniteData, type QueryKey, useInfiniteQuery } from '@tanstack/re
 
 import type { Page, PageRequest } from '@/api/pagination';
 
+import { usePolling } from './use-polling';
+
 interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
   fetchPage: (request: PageRequest) => Promise<Page<Item>>;
   enabled?: boolean;
   /** Per loaded page: a poll reloads every page, and the request rate must not grow with them. */
-  refetchInterval?: number | false;
+  pollIntervalMs?: number;
 }
 
 function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
 }
 
-/** Queries a paged route. `data` is the items of every page that has loaded. */
+/** Queries and polls a paged route. `data` is the items of every page that has loaded. */
 export function usePagedQuery<Item>({
   fetchPage,
-  refetchInterval,
+  pollIntervalMs,
   ...options
 }: PagedQueryOptions<Item>) {
+  const { refetchInterval } = usePolling(pollIntervalMs);
   const { data, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = useInfiniteQuery(
     {
       ...options,

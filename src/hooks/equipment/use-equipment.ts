@@ -13,8 +13,9 @@ import {
 import type { EquipmentItem, ResolveDefectRequest } from '@/api/schema';
 import { useFleet } from '@/hooks/apparatus/use-apparatus';
 import { useApparatusWrites } from '@/hooks/apparatus/use-apparatus-writes';
+import { usePolling } from '@/hooks/common/use-polling';
 import { useDepartmentServices, useMembership } from '@/hooks/departments/use-department';
-import { useUnsentPayloads } from '@/hooks/sync/use-queued-mutations';
+import { usePendingPayloads } from '@/hooks/sync/use-queued-mutations';
 import { listPrefetchedApparatus } from '@/lib/apparatus';
 import type { EquipmentItemFields } from '@/lib/apparatus-forms';
 import { applyChecksToItems } from '@/lib/equipment-checks';
@@ -30,9 +31,10 @@ function buildEquipmentQuery(client: ApiClient, apparatusId: string) {
 
 export function useEquipmentItems(apparatusId: string) {
   const { client } = useDepartmentServices();
-  const pendingChecks = useUnsentPayloads('equipmentCheck');
+  const pendingChecks = usePendingPayloads('equipmentCheck');
   return useQuery({
     ...buildEquipmentQuery(client, apparatusId),
+    ...usePolling(),
     select: useCallback(
       (items: EquipmentItem[]) => applyChecksToItems(items, pendingChecks),
       [pendingChecks],
@@ -59,6 +61,7 @@ export function useOpenDefects(apparatusId: string) {
   return useQuery({
     queryKey: apparatusKeys.defects(apparatusId),
     queryFn: () => fetchOpenDefects(client, apparatusId),
+    ...usePolling(),
   });
 }
 

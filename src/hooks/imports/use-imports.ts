@@ -31,7 +31,6 @@ export function useImports() {
   return usePagedQuery({
     queryKey: importKeys.list,
     fetchPage: (page) => fetchImports(client, page),
-    ...usePolling(),
   });
 }
 

@@ -62,7 +62,7 @@ export function useIncidentList(filter: CalendarFilter) {
   return usePagedQuery({
     queryKey: incidentKeys.agenda(filter),
     fetchPage: (page) => fetchIncidents(client, { ...filter, ...page }),
-    refetchInterval: SLOW_POLL_INTERVAL_MS,
+    pollIntervalMs: SLOW_POLL_INTERVAL_MS,
     ...useHomeQueryOptions(),
   });
 }

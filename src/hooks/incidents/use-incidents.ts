@@ -5,7 +5,7 @@ import { fetchIncident, fetchIncidentsInProgress } from '@/api/incidents';
 import type { Incident, IncidentDetail } from '@/api/schema';
 import { POLL_INTERVAL_MS, usePolling } from '@/hooks/common/use-polling';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
-import { useUnsentPayloads } from '@/hooks/sync/use-queued-mutations';
+import { usePendingPayloads } from '@/hooks/sync/use-queued-mutations';
 import { applyPendingTimes } from '@/lib/apparatus-assignments';
 import { sortOwnIncidentsFirst } from '@/lib/incidents';
 import { applyPendingToDetail, applyPendingToIncident } from '@/lib/pending-statuses';
@@ -33,8 +33,8 @@ export function useInProgressCount() {
 }
 
 export function useIncidentsInProgress() {
-  const pending = useUnsentPayloads('statusChange');
-  const pendingTimes = useUnsentPayloads('apparatusTime');
+  const pending = usePendingPayloads('statusChange');
+  const pendingTimes = usePendingPayloads('apparatusTime');
   return useQuery({
     ...useInProgressQuery(),
     select: useCallback(
@@ -55,8 +55,8 @@ export function useIncidentsInProgress() {
  */
 export function useIncident(id: string) {
   const { client, queryClient } = useDepartmentServices();
-  const pending = useUnsentPayloads('statusChange');
-  const pendingTimes = useUnsentPayloads('apparatusTime');
+  const pending = usePendingPayloads('statusChange');
+  const pendingTimes = usePendingPayloads('apparatusTime');
   const query = useQuery({
     queryKey: incidentKeys.detail(id),
     queryFn: () => fetchIncident(client, id),
@@ -76,8 +76,11 @@ export function useIncident(id: string) {
   };
 }
 
-/** Applies the member's unsent status changes to a row of a list or of the calendar. */
+/** Applies the member's pending status changes to a row of a list or of the calendar. */
 export function useIncidentWithPendingChanges(incident: Incident): Incident {
-  const pending = useUnsentPayloads('statusChange', ({ incidentId }) => incidentId === incident.id);
+  const pending = usePendingPayloads(
+    'statusChange',
+    ({ incidentId }) => incidentId === incident.id,
+  );
   return applyPendingToIncident(incident, pending);
 }

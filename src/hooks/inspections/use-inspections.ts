@@ -8,8 +8,9 @@ import {
 } from '@/api/inspections';
 import type { Inspection } from '@/api/schema';
 import { usePagedQuery } from '@/hooks/common/use-paged-query';
+import { usePolling } from '@/hooks/common/use-polling';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
-import { useUnsentPayloads } from '@/hooks/sync/use-queued-mutations';
+import { usePendingPayloads } from '@/hooks/sync/use-queued-mutations';
 import {
   applyPendingInspections,
   listInspectionHistory,
@@ -20,11 +21,11 @@ import { evictInspection, inspectionKeys } from '@/services/inspections/inspecti
 import { discardInspectionDraft } from '@/services/inspections/inspection-sync';
 
 export function usePendingInspections(): Inspection[] {
-  return useUnsentPayloads('inspectionSave').map(({ inspection }) => inspection);
+  return usePendingPayloads('inspectionSave').map(({ inspection }) => inspection);
 }
 
 /**
- * Queries an occupancy's inspections, unsent ones included. Until the list has loaded, `data` has
+ * Queries an occupancy's inspections, pending ones included. Until the list has loaded, `data` has
  * those that are elsewhere on the phone, if any, and `isPartial` is true.
  */
 export function useInspectionHistory(occupancyId: string) {
@@ -50,7 +51,7 @@ export function useFollowUps(stationId?: string) {
     fetchPage: (page) => fetchFollowUps(client, { stationId, ...page }),
   });
   const stored = query.data;
-  // An inspection does not name its station, so a station's list gains no unsent rows.
+  // An inspection does not name its station, so a station's list gains no pending rows.
   const followUps =
     stored &&
     listOpenFollowUps(applyPendingInspections(stored, pending)).filter(
@@ -63,19 +64,20 @@ export function useFollowUps(stationId?: string) {
 export function useInspection(id: string | null) {
   const { client, queryClient } = useDepartmentServices();
   const pending = usePendingInspections();
-  const isUnsent = pending.some((inspection) => inspection.id === id);
+  const isQueued = pending.some((inspection) => inspection.id === id);
   const { data, error, refetch } = useQuery({
     queryKey: inspectionKeys.detail(id),
     queryFn: id === null ? skipToken : () => fetchInspection(client, id),
-    enabled: !isUnsent,
+    enabled: !isQueued,
+    ...usePolling(),
   });
   const stored = data ? [data] : listCachedRows<Inspection>(queryClient, inspectionKeys.lists);
   return {
     data: applyPendingInspections(stored, pending).find((inspection) => inspection.id === id),
     // The server answers 404 until it has received a new inspection.
-    error: isUnsent ? null : error,
+    error: isQueued ? null : error,
     refetch,
-    isUnsent,
+    isQueued,
   };
 }
 

@@ -9,6 +9,7 @@ import {
 import type { MaintenanceEntry } from '@/api/schema';
 import { useApparatusWrites } from '@/hooks/apparatus/use-apparatus-writes';
 import { usePagedQuery } from '@/hooks/common/use-paged-query';
+import { usePolling } from '@/hooks/common/use-polling';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import type { MaintenanceFields } from '@/lib/apparatus-forms';
 import { apparatusKeys } from '@/services/apparatus/apparatus-cache';
@@ -27,6 +28,7 @@ export function useMaintenanceTotals(apparatusId: string) {
     queryKey: apparatusKeys.maintenanceTotals(apparatusId),
     queryFn: async () =>
       (await fetchMaintenanceLog(client, apparatusId, { limit: 1 })).yearlyTotals,
+    ...usePolling(),
   });
 }
 

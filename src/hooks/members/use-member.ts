@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { fetchMember, fetchMemberResponses } from '@/api/members';
 import { usePagedQuery } from '@/hooks/common/use-paged-query';
+import { usePolling } from '@/hooks/common/use-polling';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 
 import { memberKeys, useRoster } from './use-roster';
@@ -13,6 +14,7 @@ export function useMember(id: string) {
   const { data, dataUpdatedAt, error, refetch } = useQuery({
     queryKey: memberKeys.detail(id),
     queryFn: () => fetchMember(client, id),
+    ...usePolling(),
   });
   const rosterRow = roster.data?.find((member) => member.id === id);
   return {

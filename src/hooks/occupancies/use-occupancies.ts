@@ -9,6 +9,7 @@ import {
 } from '@/api/occupancies';
 import type { Inspection, Occupancy } from '@/api/schema';
 import { usePagedQuery } from '@/hooks/common/use-paged-query';
+import { usePolling } from '@/hooks/common/use-polling';
 import { useIsOffline } from '@/hooks/common/use-services';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { useStoredPrePlans } from '@/hooks/pre-plans/use-stored-pre-plans';
@@ -89,6 +90,7 @@ export function useOccupancyCounts(stationId?: string) {
   return useQuery({
     queryKey: occupancyKeys.counts(stationId),
     queryFn: () => fetchOccupancyCounts(client, stationId),
+    ...usePolling(),
   });
 }
 
@@ -104,6 +106,7 @@ export function useOccupancy(id: string) {
   const query = useQuery({
     queryKey: occupancyKeys.detail(id),
     queryFn: () => fetchOccupancy(client, id),
+    ...usePolling(),
   });
 
   const summary: OccupancySummary | undefined =

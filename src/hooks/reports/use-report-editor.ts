@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 
 import type { Incident, Report } from '@/api/schema';
 import { useDepartmentServices, useTimeZone } from '@/hooks/departments/use-department';
-import { pickChangedFields } from '@/lib/changed-fields';
+import { hasChanges, pickChangedFields } from '@/lib/changed-fields';
 import { mergeValues } from '@/lib/report-conflicts';
 import {
   buildStoredValues,
@@ -41,7 +41,7 @@ export function useReportEditor(
   // The form also notifies of a reset, which must not count as an edit.
   const lastValuesRef = useRef(initialValues);
   const hasChanged = (values: ReportFormValues) =>
-    Object.keys(pickChangedFields(lastValuesRef.current, values)).length > 0;
+    hasChanges(pickChangedFields(lastValuesRef.current, values));
 
   // Without a draft the form shows `report`, so that the first edit is based on what is on screen.
   const showServerValues = useEffectEvent(() => {

@@ -47,7 +47,6 @@ export function useReportList(name: ReportListName) {
   const query = usePagedQuery({
     queryKey: reportKeys.list(name),
     fetchPage: (request) => fetchRows(client, name, request),
-    ...usePolling(),
   });
   const localRows = useDirtyDraftIncidents()
     .filter((incident) => name === 'drafts' && !query.data?.some(({ id }) => id === incident.id))

@@ -54,7 +54,7 @@ export function useAccountActions() {
     throw error;
   }
 
-  function deleteUnsentPhotos() {
+  function cancelPendingUploads() {
     const memberships = queryClient.getQueryData<Membership[]>(MEMBERSHIPS_QUERY_KEY) ?? [];
     const deletions = memberships.flatMap(({ department }) => {
       const { store, cancelUpload } = getDepartment(department.id).mediaUploads;
@@ -74,7 +74,7 @@ export function useAccountActions() {
 
     async deleteAccount(request: DeleteAccountRequest) {
       await deleteAccount(client, request).catch(refreshUserAndRethrow);
-      await Promise.all([deleteUnsentPhotos(), session.signOut()]);
+      await Promise.all([cancelPendingUploads(), session.signOut()]);
       // Sign-out keeps drafts and queued mutations, which no later sign-in can reach now.
       storage.listKeys().forEach((key) => storage.removeItem(key));
     },

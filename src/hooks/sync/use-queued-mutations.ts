@@ -18,14 +18,14 @@ export function useSyncQueue<Result>(select: (mutations: QueuedMutation[]) => Re
   );
 }
 
-export function useUnsentCount(): number {
+export function usePendingCount(): number {
   return useSyncQueue(
     (mutations) => mutations.filter(({ status }) => status !== 'rejected').length,
   );
 }
 
-/** Returns the payloads of the open department's unsent mutations of one kind, oldest first. */
-export function useUnsentPayloads<Kind extends MutationKind>(
+/** Returns the payloads of the open department's pending mutations of one kind, oldest first. */
+export function usePendingPayloads<Kind extends MutationKind>(
   kind: Kind,
   predicate: (payload: MutationPayloads[Kind]) => boolean = () => true,
 ): MutationPayloads[Kind][] {

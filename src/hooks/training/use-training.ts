@@ -10,6 +10,7 @@ import {
   type TrainingSessionQuery,
 } from '@/api/training';
 import { usePagedQuery } from '@/hooks/common/use-paged-query';
+import { usePolling } from '@/hooks/common/use-polling';
 import { useDepartmentServices, useToday } from '@/hooks/departments/use-department';
 
 const RECENT_SESSION_COUNT = 30;
@@ -54,6 +55,7 @@ export function useTrainingSession(id: string) {
   return useQuery({
     queryKey: trainingKeys.detail(id),
     queryFn: () => fetchTrainingSession(client, id),
+    ...usePolling(),
   });
 }
 
@@ -70,6 +72,7 @@ export function useMemberTrainingHours(memberId: string, year: number) {
   return useQuery({
     queryKey: trainingKeys.memberHours(memberId, year),
     queryFn: () => fetchMemberTrainingHours(client, memberId, year),
+    ...usePolling(),
   });
 }
 

@@ -20,16 +20,16 @@ export function appendMutation(
   ];
 }
 
-/** Returns the oldest pending mutation that is ready and follows no unsent one of its record. */
+/** Returns the oldest pending mutation that is ready and follows no queued one of its record. */
 export function findNextMutation(
   mutations: QueuedMutation[],
   isReady: (mutation: QueuedMutation) => boolean,
 ): QueuedMutation | undefined {
-  const unsent = mutations.filter(({ status }) => status !== 'rejected');
-  return unsent.find(
+  const queuedMutations = mutations.filter(({ status }) => status !== 'rejected');
+  return queuedMutations.find(
     (mutation, index) =>
       mutation.status === 'pending' &&
-      !unsent.slice(0, index).some((earlier) => isSameRecord(earlier, mutation)) &&
+      !queuedMutations.slice(0, index).some((earlier) => isSameRecord(earlier, mutation)) &&
       isReady(mutation),
   );
 }

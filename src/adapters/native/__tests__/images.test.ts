@@ -16,6 +16,7 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
@@ -61,4 +62,14 @@ test('a canceled picker returns no images', async () => {
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await nativeImages.pickImages('library', 20)).toEqual([]);
+});
+
+test.each([
+  [{ canceled: false, assets: [{ uri: 'file:///cache/a.jpg' }] }, ['file:///cache/a.jpg']],
+  [{ code: 'ERR_FAILED', message: 'failed' }, []],
+  [null, []],
+])('the pending result %j is recovered as %j', async (result, expectedUris) => {
+  ImagePicker.getPendingResultAsync.mockResolvedValue(result);
+
+  expect(await nativeImages.recoverImages()).toEqual(expectedUris);
 });

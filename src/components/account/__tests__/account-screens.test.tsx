@@ -53,7 +53,7 @@ test("deleting the account removes the user's stored data from the phone", async
   expect([...phone.storedItems.keys()].join()).not.toContain(admin.session.user.id);
 });
 
-test('deleting the account deletes the files of unsent photos', async () => {
+test('deleting the account deletes the files of pending photos', async () => {
   const { phone, server, admin } = await createTestDepartment();
   server.router.addRoute('post', '/account/delete', () => {});
   server.router.addRoute('post', '/media', () => throwProblem(507, 'storage_full'));

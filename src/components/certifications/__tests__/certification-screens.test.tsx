@@ -133,7 +133,7 @@ test('a card that is repeated for another member needs only the new holder', asy
   await fillRequiredFields();
   await pressControl('2 years', 'radio');
 
-  await pressControl('Save and add for another member');
+  await pressControl('Save and add another');
   await chooseHolder(/Test responder/);
   await pressControl('Save certification');
 

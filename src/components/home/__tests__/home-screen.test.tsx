@@ -99,7 +99,7 @@ test('a responder has no New incident button', async () => {
   expect(screen.queryByText('New incident')).toBeNull();
 });
 
-test('after a cold start with no signal, a call that was never opened takes a status', async () => {
+test('after a cold start with no signal, an incident that was never opened takes a status', async () => {
   const { phone, incident } = await createResponderContext();
   await renderApp(phone);
   phone.setConnected(false);

@@ -38,7 +38,7 @@ test('a field error from the server is shown, and the input is kept', async () =
   expect(screen.getByLabelText('Address')).toHaveDisplayValue('418 Alder Street');
 });
 
-test('an address with a call in progress shows a warning', async () => {
+test('an address with an incident in progress shows a warning', async () => {
   const { admin, phone } = await createAdminContext();
   await openIncident(admin);
 

@@ -246,6 +246,29 @@ test('a 21st photo is refused', async () => {
   expect((await fetchSyncedReport()).photoKeys).toHaveLength(20);
 });
 
+async function openCameraAndRestart(phone, url) {
+  phone.images.pickImages.mockReturnValueOnce(new Promise(() => {}));
+  await pressControl('Camera');
+  await restartApp(phone, url);
+}
+
+test('a photo taken while the app was stopped is added when its report reopens', async () => {
+  const { phone, url, fetchSyncedReport } = await renderEditor();
+
+  await openCameraAndRestart(phone, url);
+
+  expect((await fetchSyncedReport()).photoKeys).toHaveLength(1);
+});
+
+test('a photo taken while the app was stopped is not added to another report', async () => {
+  const { admin, phone } = await renderEditor();
+  const { id } = await openIncident(admin);
+
+  await openCameraAndRestart(phone, `/incidents/${id}/report`);
+
+  expect(screen.getByText('0 of 20')).toBeVisible();
+});
+
 test('a denied camera permission says how to allow it', async () => {
   const { phone } = await renderEditor();
   phone.images.pickImages.mockRejectedValue(new CameraPermissionError());

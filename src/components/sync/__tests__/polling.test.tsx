@@ -1,4 +1,5 @@
 import { createMember } from '@dev/api-users';
+import { addOccupancy } from '@test/occupancy-records';
 import { openIncident, setStatus } from '@test/records';
 import {
   advanceTime,
@@ -7,6 +8,7 @@ import {
   renderApp,
   restartApp,
 } from '@test/render-app';
+import { recordSession } from '@test/training-records';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -154,6 +156,19 @@ test('the whole grid reloads after ten minutes, even if a status changed meanwhi
   await advanceTime(6 * MINUTE_MS);
 
   expect(requests.filter((request) => request === GRID_REQUEST)).toHaveLength(1);
+});
+
+test.each([
+  ['/training', (admin) => recordSession(admin, { topic: 'Added elsewhere' })],
+  ['/occupancies', (admin) => addOccupancy(admin, { name: 'Added elsewhere' })],
+])("%s shows another phone's record after the next poll", async (url, createRecord) => {
+  const { phone, admin } = await createSignedInPhone();
+  await renderApp(phone, url);
+
+  await createRecord(admin);
+  await runPolls(POLL_INTERVAL_MS + 500);
+
+  expect(screen.getByText('Added elsewhere')).toBeVisible();
 });
 
 test('the agenda reloads when Home regains focus', async () => {

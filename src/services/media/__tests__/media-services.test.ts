@@ -104,16 +104,16 @@ test('a pinned image loads offline until it is pruned', async () => {
   await expect(loadMedia(prunedKey, 'full')).rejects.toBeInstanceOf(NetworkError);
 });
 
-test('sign-out deletes cached and pinned images, and keeps an unsent photo', async () => {
+test('sign-out deletes cached and pinned images, and keeps a pending photo', async () => {
   const { phone, getDepartment, addPhotos } = await createSignedInPhone();
   const [uploadedKey] = await addPhotos(1);
   await (await getDepartment()).mediaDownloads.pinMedia(uploadedKey);
   phone.setConnected(false);
-  const [unsentKey] = await addPhotos(1);
+  const [pendingKey] = await addPhotos(1);
 
   await (await phone.loadServices()).session.signOut();
 
-  expect([...phone.files.contentsByUri.keys()]).toEqual([`documents/uploads/${unsentKey}.jpg`]);
+  expect([...phone.files.contentsByUri.keys()]).toEqual([`documents/uploads/${pendingKey}.jpg`]);
 });
 
 test('a shared file has no path separator in its name', () => {

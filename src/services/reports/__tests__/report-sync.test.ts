@@ -103,7 +103,7 @@ test('a conflicting save stops the submission behind it', async () => {
   expect(stored).toMatchObject({ status: 'draft', injuries: 3 });
 });
 
-test('loading a newer version leaves a draft with unsent edits in place', async () => {
+test('loading a newer version leaves a draft with pending edits in place', async () => {
   const { admin, department, stored, getDraft, buildEdit } = await createSyncedDraft();
   await saveReport(admin.client, stored.id, { version: stored.version, injuries: 3 });
   department.reportDrafts.setDraft(stored.incidentId, buildEdit({ narrative: 'Unsent' }));

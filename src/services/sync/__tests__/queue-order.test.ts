@@ -7,7 +7,7 @@ const buildSave = (id, overrides = {}) => ({
   ...overrides,
 });
 
-test('a save replaces the unsent save before it', () => {
+test('a save replaces the pending save before it', () => {
   const added = buildSave('second');
 
   expect(appendMutation([buildSave('first')], added, true)).toEqual([added]);

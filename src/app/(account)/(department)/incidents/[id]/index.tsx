@@ -2,5 +2,6 @@ import { IncidentDetailScreen } from '@/components/incidents/incident-detail-scr
 import { useRouteId } from '@/hooks/common/use-route-id';
 
 export default function IncidentRoute() {
-  return <IncidentDetailScreen id={useRouteId()} />;
+  const id = useRouteId();
+  return <IncidentDetailScreen key={id} id={id} />;
 }

@@ -1,0 +1,23 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { sheetStore } from '@/stores/sheets';
+
+/** Draws sheets over `children`, and hides those from TalkBack, which has no modal views. */
+export function SheetHost({ children }: { children: ReactNode }) {
+  const isCovered = useStore(sheetStore, ({ openCount }) => openCount > 0);
+  return (
+    <BottomSheetModalProvider>
+      <View
+        // A view that stops being flattened remounts its native children.
+        collapsable={false}
+        importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+        className="flex-1"
+      >
+        {children}
+      </View>
+    </BottomSheetModalProvider>
+  );
+}

@@ -1,4 +1,4 @@
-use std::net::{SocketAddr, TcpListener};
+use std::net::SocketAddr;
 use std::sync::Arc;
 use std::sync::atomic::{AtomicUsize, Ordering};
 use std::time::Duration;
@@ -22,6 +22,8 @@ use crate::state::AppState;
 
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 20;
 const KEEP_ALIVE_SECONDS: u64 = 5;
+/// A connection that finds the queue full waits a second or more for its SYN to be sent again.
+const LISTEN_BACKLOG: u32 = 4096;
 const CORS_MAX_AGE_SECONDS: usize = 3600;
 
 /// The HTTP server, bound to its socket.
@@ -34,10 +36,6 @@ impl Application {
     /// The first worker uses the pool of `state`, and each other worker creates its own.
     pub fn bind(state: Data<AppState>, worker_count: usize) -> anyhow::Result<Self> {
         let bind_address = state.config.bind_address;
-        let listener = TcpListener::bind(bind_address)
-            .with_context(|| format!("cannot listen on BIND_ADDRESS ({bind_address})"))?;
-        let address = listener.local_addr()?;
-
         let next_worker_index = Arc::new(AtomicUsize::new(0));
         let server = HttpServer::new(move || {
             let worker_state = match next_worker_index.fetch_add(1, Ordering::Relaxed) {
@@ -65,10 +63,11 @@ impl Application {
         .workers(worker_count)
         .keep_alive(Duration::from_secs(KEEP_ALIVE_SECONDS))
         .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
-        .listen(listener)?
-        .run();
+        .backlog(LISTEN_BACKLOG)
+        .bind(bind_address)
+        .with_context(|| format!("cannot listen on BIND_ADDRESS ({bind_address})"))?;
 
-        Ok(Self { address, server })
+        Ok(Self { address: server.addrs()[0], server: server.run() })
     }
 
     /// Serves until a termination signal. After SIGTERM, requests in progress finish first.

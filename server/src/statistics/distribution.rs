@@ -1,11 +1,13 @@
 use std::collections::BTreeMap;
 
+use foldhash::HashMap;
+
 use super::models::DurationStatistics;
 
 /// The number of incidents with each duration.
 #[derive(Default)]
 pub struct DurationHistogram {
-    counts_by_seconds: BTreeMap<i64, u32>,
+    counts_by_seconds: HashMap<i64, u32>,
     missing_count: u32,
 }
 
@@ -18,15 +20,17 @@ impl DurationHistogram {
     }
 
     pub fn count_within(&self, max_seconds: i64) -> u32 {
-        self.counts_by_seconds.range(..=max_seconds).map(|(_, count)| count).sum()
+        let counts = self.counts_by_seconds.iter();
+        counts.filter(|&(&seconds, _)| seconds <= max_seconds).map(|(_, count)| count).sum()
     }
 
     pub fn to_statistics(&self) -> DurationStatistics {
         let count: u32 = self.counts_by_seconds.values().sum();
+        let sorted_counts = BTreeMap::from_iter(self.counts_by_seconds.clone());
         let find_percentile = |percent: u64| {
             let nearest_rank = (u64::from(count) * percent).div_ceil(100);
             let mut cumulative_count = 0;
-            self.counts_by_seconds.iter().find_map(|(&seconds, &incident_count)| {
+            sorted_counts.iter().find_map(|(&seconds, &incident_count)| {
                 cumulative_count += u64::from(incident_count);
                 (cumulative_count >= nearest_rank).then_some(seconds)
             })

@@ -3,20 +3,22 @@ use serde::Deserialize;
 
 /// A request integer from `MIN` to `MAX`, inclusive.
 #[derive(Clone, Copy, Deref, Deserialize)]
-#[serde(try_from = "u32")]
+#[serde(try_from = "f64")]
 pub struct BoundedInteger<const MIN: u32, const MAX: u32>(u32);
 
 impl<const MIN: u32, const MAX: u32> BoundedInteger<MIN, MAX> {
     pub const MAX: Self = Self(MAX);
 }
 
-impl<const MIN: u32, const MAX: u32> TryFrom<u32> for BoundedInteger<MIN, MAX> {
+/// Takes any number, so that the error for one outside `u32` also names the bounds.
+impl<const MIN: u32, const MAX: u32> TryFrom<f64> for BoundedInteger<MIN, MAX> {
     type Error = String;
 
-    fn try_from(value: u32) -> Result<Self, String> {
-        if !(MIN..=MAX).contains(&value) {
-            return Err(format!("must be between {MIN} and {MAX}, received {value}"));
+    fn try_from(value: f64) -> Result<Self, String> {
+        let integer = value as u32;
+        if f64::from(integer) != value || !(MIN..=MAX).contains(&integer) {
+            return Err(format!("must be an integer between {MIN} and {MAX}, received {value}"));
         }
-        Ok(Self(value))
+        Ok(Self(integer))
     }
 }

@@ -5,6 +5,7 @@ import { ListRow } from '@/components/common/list-row';
 import { Avatar } from '@/components/ui/avatar';
 import { Text } from '@/components/ui/text';
 import { formatDate } from '@/lib/dates';
+import { t } from '@/translations';
 
 import { ExpiryBadge } from './expiry-badge';
 

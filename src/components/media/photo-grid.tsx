@@ -40,8 +40,8 @@ export function PhotoGrid({ photoKeys, singleLabel, onRemove }: PhotoGridProps) 
                 size={singleLabel ? 'full' : 'thumbnail'}
                 contentFit={singleLabel ? 'contain' : 'cover'}
               />
-              <UploadStatus mediaKey={key} />
             </Pressable>
+            <UploadStatus mediaKey={key} />
             {onRemove && (
               <Pressable
                 aria-label={t('forms.removeValue', { label: getLabel(index) })}

@@ -23,8 +23,9 @@ export function UploadStatus({ mediaKey }: { mediaKey: string }) {
   const idleLabel = t(hasFailed ? 'media.failed' : 'media.waiting');
   return (
     <View
+      style={{ pointerEvents: 'none' }}
       className={cn(
-        'absolute inset-x-0 bottom-0 flex-row items-center justify-center gap-1 py-1',
+        'absolute inset-x-1 bottom-1 flex-row items-center justify-center gap-1 overflow-hidden rounded-b-lg py-1',
         hasFailed ? 'bg-danger-fill' : 'bg-neutral-fill',
       )}
     >

@@ -21,7 +21,7 @@ export function OverviewTiles() {
       <Notice
         tone="danger"
         title={describeError(error)}
-        message={t('common.retry')}
+
         onPress={() => refetch()}
       />
     );

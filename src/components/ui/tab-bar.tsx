@@ -9,8 +9,8 @@ import { Pressable } from './pressable';
 import { Text } from './text';
 
 interface TabBarProps<Value extends string> extends SingleChoiceProps<Value> {
-  /** Shown above the labels, where a large count pushes no tab off the screen. */
-  counts?: Record<Value, number>;
+  /** Shown under the labels, where a large count pushes no tab off the screen. */
+  counts?: Record<string, number>;
 }
 
 /** Underlined tabs. They share the width, and scroll when their labels do not fit. */
@@ -35,9 +35,6 @@ export function TabBar<Value extends string>({
             <Pressable
               key={option.value}
               role="tab"
-              aria-label={
-                count ? t('common.withCount', { label: option.label, count }) : option.label
-              }
               aria-selected={isSelected}
               onPress={() => onChange(option.value)}
               className={cn(
@@ -45,14 +42,14 @@ export function TabBar<Value extends string>({
                 isSelected ? 'border-primary' : 'border-transparent',
               )}
             >
-              {count !== undefined && (
-                <Text variant="heading" maxFontSizeMultiplier={1.4} className={colorClass}>
-                  {formatNumber(count)}
-                </Text>
-              )}
               <Text variant="label" maxFontSizeMultiplier={1.4} className={colorClass}>
                 {option.label}
               </Text>
+              {count !== undefined && (
+                <Text variant="strong" maxFontSizeMultiplier={1.4} className={colorClass}>
+                  {count > 0 ? formatNumber(count) : t('statistics.noValue')}
+                </Text>
+              )}
             </Pressable>
           );
         })}

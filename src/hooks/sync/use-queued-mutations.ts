@@ -1,4 +1,5 @@
-import { useStore } from 'zustand';
+import { createContext, use } from 'react';
+import { type StoreApi, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useDepartmentServices } from '@/hooks/departments/use-department';
@@ -8,12 +9,17 @@ import {
   type MutationKind,
   type MutationPayloads,
   type QueuedMutation,
+  type SyncQueueState,
 } from '@/stores/sync-queue';
+
+/** Replaces the store that `useSyncQueue` subscribes to. */
+export const QueueStoreContext = createContext<StoreApi<SyncQueueState> | null>(null);
 
 /** Selects from the queue. The component renders again only when the result differs shallowly. */
 export function useSyncQueue<Result>(select: (mutations: QueuedMutation[]) => Result): Result {
+  const { store } = useAccount().syncQueue;
   return useStore(
-    useAccount().syncQueue.store,
+    use(QueueStoreContext) ?? store,
     useShallow(({ mutations }) => select(mutations)),
   );
 }

@@ -61,11 +61,15 @@ pub async fn find_packed_summaries(
     .await?;
     let Some(content) = content else { return Ok(None) };
 
-    let mut summaries: Vec<Summary> =
-        postcard::from_bytes(&content).map_err(|error| sqlx::Error::Decode(error.into()))?;
+    // The pack is decoded while MySQL counts.
+    let (incident_count, decoded) = tokio::join!(
+        biased;
+        count_incidents(snapshot, department_id, range),
+        async { postcard::from_bytes::<Vec<Summary>>(&content) },
+    );
+    let mut summaries = decoded.map_err(|error| sqlx::Error::Decode(error.into()))?;
     summaries.retain(|summary| range.contains(&summary.sort_key()));
-    let incident_count = count_incidents(snapshot, department_id, range).await?;
-    Ok((summaries.len() == incident_count).then_some(summaries))
+    Ok((summaries.len() == incident_count?).then_some(summaries))
 }
 
 async fn count_incidents(

@@ -150,7 +150,7 @@ test('a draft written offline is listed on the Reports tab', async () => {
   await fillField('Narrative', NARRATIVE);
 
   await restartApp(phone, '/reports');
-  await pressControl('My drafts (1)', 'tab');
+  await pressControl(/^My drafts/, 'tab');
 
   expect(screen.getByText('418 Alder Street')).toBeVisible();
 });

@@ -1,1 +1,10 @@
-export { HomeScreen as default } from '@/components/home/home-screen';
+import { HomeScreen } from '@/components/home/home-screen';
+import { DeferredQueueUpdates } from '@/components/sync/deferred-queue-updates';
+
+export default function HomeRoute() {
+  return (
+    <DeferredQueueUpdates>
+      <HomeScreen />
+    </DeferredQueueUpdates>
+  );
+}

@@ -21,6 +21,7 @@ mod account;
 mod activity;
 mod apparatus;
 mod auth;
+mod batching;
 mod certifications;
 mod conflicts;
 mod cpu_tasks;

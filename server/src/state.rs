@@ -9,6 +9,7 @@ use crate::clock::Clock;
 use crate::config::Config;
 use crate::database::{DatabaseMonitor, create_pool};
 use crate::mail::Mailer;
+use crate::search::shared_page::PageBatcher;
 
 /// The dependencies of handlers and jobs. It holds no records, so instances can share a database.
 #[derive(Clone)]
@@ -19,6 +20,7 @@ pub struct AppState {
     pub clock: Arc<dyn Clock>,
     pub mailer: Mailer,
     pub token_signer: Arc<TokenSigner>,
+    pub(crate) page_batcher: Arc<PageBatcher>,
 }
 
 impl AppState {
@@ -26,7 +28,15 @@ impl AppState {
         let database_monitor = DatabaseMonitor::default();
         let pool = create_pool(config.database.clone(), &database_monitor);
         let token_signer = Arc::new(TokenSigner::new(&config.jwt_secret));
-        Self { config: Arc::new(config), pool, database_monitor, clock, mailer, token_signer }
+        Self {
+            config: Arc::new(config),
+            pool,
+            database_monitor,
+            clock,
+            mailer,
+            token_signer,
+            page_batcher: Arc::default(),
+        }
     }
 
     /// Returns the state for another thread. A socket belongs to the runtime that opened it: using

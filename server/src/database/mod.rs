@@ -8,7 +8,7 @@ mod pool;
 pub use deadlocks::{DeadlockBackoff, retry_on_deadlock};
 pub use migrations::apply_migrations;
 pub use monitor::DatabaseMonitor;
-pub use pool::{MAX_CONNECTIONS, create_pool};
+pub use pool::{MAX_CONNECTIONS, create_pool, open_connection};
 use sqlx::mysql::MySqlDatabaseError;
 use sqlx::types::Json;
 use uuid::Uuid;

@@ -3,7 +3,7 @@ use std::time::Duration;
 
 use sqlx::mysql::{MySqlConnectOptions, MySqlPoolOptions};
 use sqlx::pool::PoolConnectionMetadata;
-use sqlx::{Executor, MySqlConnection, MySqlPool};
+use sqlx::{ConnectOptions, Executor, MySqlConnection, MySqlPool};
 
 use super::DatabaseMonitor;
 
@@ -31,6 +31,13 @@ pub fn create_pool(options: MySqlConnectOptions, monitor: &DatabaseMonitor) -> M
         })
         .after_connect(|connection, _| Box::pin(configure_session(connection)))
         .connect_lazy_with(options)
+}
+
+/// Opens a connection that belongs to no pool.
+pub async fn open_connection(options: &MySqlConnectOptions) -> sqlx::Result<MySqlConnection> {
+    let mut connection = options.connect().await?;
+    configure_session(&mut connection).await?;
+    Ok(connection)
 }
 
 /// A connection from before an outage is closed, unresponsive, or inside a cancelled query.

@@ -3,7 +3,9 @@
 use std::collections::HashSet;
 use std::sync::Arc;
 
+use actix_web::rt::Runtime;
 use actix_web::web::Data;
+use sqlx::Connection;
 use uuid::Uuid;
 
 use super::fields::ImportEntityType;
@@ -16,8 +18,9 @@ use super::records::{Record, call_for_entity_type};
 use super::run::{BATCH_SIZE, Run};
 use super::settings::{Source, load_source};
 use crate::activity::ActivityAction;
-use crate::database::retry_on_deadlock;
-use crate::http::{ApiResult, FieldError, FieldErrorCode};
+use crate::cpu_tasks::run_cpu_task;
+use crate::database::{open_connection, retry_on_deadlock};
+use crate::http::{ApiError, ApiResult, FieldError, FieldErrorCode};
 use crate::media::storage::require_free_space;
 use crate::members::CurrentMember;
 use crate::search::indexing::index_pending_incidents;
@@ -111,13 +114,21 @@ impl BatchWriter<'_> {
     }
 }
 
+/// Runs on a thread and a connection of its own, so that it delays neither inserts nor requests.
 async fn update_search_index(run: &Run, import: &Import) -> ApiResult<()> {
     if import.entity_type != ImportEntityType::Incident {
         return Ok(());
     }
-    retry_on_deadlock(async || {
-        let mut connection = run.state.pool.acquire().await?;
-        Ok(index_pending_incidents(&mut connection, run.actor.department_id).await?)
+    let (options, monitor) =
+        (run.state.config.database.clone(), run.state.database_monitor.clone());
+    let department_id = run.actor.department_id;
+    run_cpu_task(move || {
+        let indexing = retry_on_deadlock(async || {
+            let mut connection = open_connection(&options).await?;
+            index_pending_incidents(&mut connection, department_id).await?;
+            Ok(connection.close().await?)
+        });
+        Runtime::new().map_err(ApiError::internal)?.block_on(monitor.cancel_on_outage(indexing))
     })
     .await
 }

@@ -53,7 +53,7 @@ pub enum IncidentStatus {
 }
 impl_text_column!(IncidentStatus);
 
-#[derive(Serialize, ToSchema)]
+#[derive(Clone, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Incident {
     pub id: Uuid,

@@ -1,8 +1,11 @@
+use std::collections::BTreeMap;
+
 use sqlx::MySqlConnection;
 use uuid::Uuid;
 
 use super::models::{ResponderState, ResponderStatus};
-use super::timeline::Timeline;
+use super::timeline::{Timeline, collect_current_states};
+use crate::database::encode_id_list;
 
 pub struct Responder {
     pub name: String,
@@ -34,6 +37,36 @@ pub async fn list_timeline(
     .fetch_all(connection)
     .await?;
     Ok(Timeline { entries })
+}
+
+/// Returns the states of `member_ids` on `incident_ids`, by incident id and member id.
+pub async fn list_member_states(
+    connection: &mut MySqlConnection,
+    department_id: Uuid,
+    incident_ids: &[Uuid],
+    member_ids: &[Uuid],
+) -> sqlx::Result<BTreeMap<(Uuid, Uuid), ResponderState>> {
+    if incident_ids.is_empty() || member_ids.is_empty() {
+        return Ok(BTreeMap::new());
+    }
+    // `INSTR` needs no temporary table. A match across two ids would only add an unused state.
+    let mut rows = sqlx::query!(
+        "SELECT incident_id, timeline_index, member_id, state AS `state: ResponderState`,
+                is_historical
+         FROM JSON_TABLE(?, '$[*]' COLUMNS (id CHAR(32) PATH '$')) AS ids
+         STRAIGHT_JOIN responder_statuses FORCE INDEX (PRIMARY)
+           ON department_id = ? AND incident_id = UNHEX(ids.id)
+         WHERE INSTR(UNHEX(?), member_id)",
+        encode_id_list(incident_ids),
+        department_id,
+        String::from_iter(member_ids.iter().map(|id| id.simple().to_string())),
+    )
+    .fetch_all(connection)
+    .await?;
+    rows.sort_by_key(|row| row.timeline_index);
+    let entries =
+        rows.iter().map(|row| ((row.incident_id, row.member_id), row.state, row.is_historical));
+    Ok(collect_current_states(entries))
 }
 
 /// The shared lock delays a concurrent deactivation until the transaction ends, so that the

@@ -17,17 +17,28 @@ pub struct ResponderCounts {
     pub total: u32,
 }
 
-impl Timeline {
-    /// Returns each member's latest state. One who has only historical entries is cleared.
-    pub fn get_current_states(&self) -> BTreeMap<Uuid, ResponderState> {
-        let mut states = BTreeMap::new();
-        for entry in &self.entries {
-            let state = states.entry(entry.member_id).or_insert(ResponderState::Cleared);
-            if !entry.is_historical {
-                *state = entry.state;
-            }
+/// Returns the latest state of each key. One that has only historical entries is cleared. `entries`
+/// are `(key, state, is_historical)`, in timeline order.
+pub fn collect_current_states<Key: Ord>(
+    entries: impl Iterator<Item = (Key, ResponderState, bool)>,
+) -> BTreeMap<Key, ResponderState> {
+    let mut states = BTreeMap::new();
+    for (key, state, is_historical) in entries {
+        let current_state = states.entry(key).or_insert(ResponderState::Cleared);
+        if !is_historical {
+            *current_state = state;
         }
-        states
+    }
+    states
+}
+
+impl Timeline {
+    /// Returns the states by member id.
+    pub fn get_current_states(&self) -> BTreeMap<Uuid, ResponderState> {
+        let entries = self.entries.iter();
+        collect_current_states(
+            entries.map(|entry| (entry.member_id, entry.state, entry.is_historical)),
+        )
     }
 
     /// Returns the state that the member's phone showed at `instant`. It omits what other members

@@ -16,5 +16,6 @@ pub mod pending;
 pub mod reindex;
 pub mod routes;
 pub mod segments;
+pub mod shared_page;
 pub mod sort_key;
 mod terms;

@@ -1,5 +1,5 @@
-use actix_web::get;
 use actix_web::web::Data;
+use actix_web::{HttpRequest, get};
 use sqlx::MySqlConnection;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
@@ -8,6 +8,7 @@ use super::criteria::{Criteria, IncidentFilter};
 use super::direct_list::list_keys_directly;
 use super::matching::list_matching_keys;
 use super::patterns::{build_filter_patterns, build_response_time_pattern};
+use super::shared_page::SharedPage;
 use super::sort_key::SortKey;
 use crate::http::{ApiResult, ETagJson, Page, PageQuery, Query};
 use crate::incidents::models::Incident;
@@ -33,14 +34,26 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 async fn list_incidents(
     state: Data<AppState>,
     member: CurrentMember,
+    request: HttpRequest,
     Query(dates): Query<DateRangeQuery>,
     Query(filter): Query<IncidentFilter>,
     Query(page): Query<PageQuery>,
 ) -> ApiResult<ETagJson<Page<Incident>>> {
-    let mut connection = state.pool.acquire().await?;
-    Ok(ETagJson(load_incident_page(&mut connection, &member, &dates, filter, &page).await?))
+    if let Some(member_id) = filter.member_id {
+        require_record_access(&member, member_id)?;
+    }
+    // Every phone of a department polls the same query.
+    let key = (member.department_id, request.query_string().to_owned());
+    let read_page = async |member_ids| -> ApiResult<SharedPage> {
+        let connection = &mut *state.pool.acquire().await?;
+        let page = load_incident_page(connection, &member, &dates, filter, &page).await?;
+        Ok(SharedPage::load_states(connection, page, &member, member_ids).await?)
+    };
+    let shared_page = state.page_batcher.read_in_batch(key, member.id, read_page).await?;
+    Ok(ETagJson(shared_page.to_member_page(member.id)))
 }
 
+/// The caller must have checked the permission for `filter.member_id`.
 pub async fn load_incident_page(
     connection: &mut MySqlConnection,
     member: &CurrentMember,
@@ -48,9 +61,6 @@ pub async fn load_incident_page(
     filter: IncidentFilter,
     page: &PageQuery,
 ) -> ApiResult<Page<Incident>> {
-    if let Some(member_id) = filter.member_id {
-        require_record_access(member, member_id)?;
-    }
     let (from, to) = dates.resolve_bounds()?;
     let instants = member.time_zone.to_instant_range(from, to);
     let mut range = SortKey::from_instant(instants.start)..SortKey::from_instant(instants.end);

@@ -1,6 +1,6 @@
 use chrono::{Month, NaiveDate, Weekday};
 
-use super::text::{is_digits, parse_digits, split_words};
+use super::text::{fold_text, is_digits, parse_digits, split_runs};
 use crate::imports::models::DateOrder;
 use crate::values::CalendarDate;
 
@@ -9,9 +9,9 @@ const CENTURY_PIVOT: u32 = 50;
 
 /// Parses a date. `order` applies only where the spelling leaves the order open.
 pub fn parse_date(text: &str, order: DateOrder) -> Option<NaiveDate> {
-    let mut words = split_words(text);
+    let text = fold_text(text);
+    let mut words = split_runs(&text);
     words.retain(|word| is_digits(word) || !is_filler_word(word));
-    let words: Vec<&str> = words.iter().map(String::as_str).collect();
     let [first, second, third] = match words[..] {
         [digits] if digits.len() == 8 && is_digits(digits) => {
             if let Some(date) = build_date(&digits[..4], &digits[4..6], &digits[6..]) {

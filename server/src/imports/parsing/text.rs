@@ -12,30 +12,39 @@ pub fn is_placeholder(text: &str) -> bool {
 
 /// Returns the runs of letters and the runs of digits, in lower case and without accents.
 pub fn split_words(text: &str) -> Vec<String> {
-    let text = if text.is_ascii() {
-        text.to_ascii_lowercase()
-    } else {
-        let is_accent = |character: &char| ('\u{300}'..='\u{36f}').contains(character);
-        // Upper case first, which turns "ß" into "SS".
-        let characters = text.nfkd().filter(|character| !is_accent(character));
-        characters.collect::<String>().to_uppercase().to_lowercase()
-    };
-    let mut words = Vec::new();
+    split_runs(&fold_text(text)).into_iter().map(str::to_owned).collect()
+}
+
+/// Converts `text` to lower case, and removes its accents.
+pub fn fold_text(text: &str) -> String {
+    if text.is_ascii() {
+        return text.to_ascii_lowercase();
+    }
+    let is_accent = |character: &char| ('\u{300}'..='\u{36f}').contains(character);
+    // Upper case first, which turns "ß" into "SS".
+    let characters = text.nfkd().filter(|character| !is_accent(character));
+    characters.collect::<String>().to_uppercase().to_lowercase()
+}
+
+/// Returns the runs of letters and the runs of digits.
+pub fn split_runs(text: &str) -> Vec<&str> {
+    let mut runs = Vec::new();
     for mut rest in text.split(|character: char| !character.is_alphanumeric()) {
         while !rest.is_empty() {
             let is_number = rest.starts_with(char::is_numeric);
             let end = rest.find(|character: char| character.is_numeric() != is_number);
-            let (word, remainder) = rest.split_at(end.unwrap_or(rest.len()));
-            words.push(word.to_owned());
+            let (run, remainder) = rest.split_at(end.unwrap_or(rest.len()));
+            runs.push(run);
             rest = remainder;
         }
     }
-    words
+    runs
 }
 
 /// Returns text that is equal for `E-01` and `e1`, and different for `E1-1` and `E11`.
 pub fn normalize_text(text: &str) -> String {
-    let words = split_words(text);
+    let folded_text = fold_text(text);
+    let words = split_runs(&folded_text);
     if words.is_empty() {
         return text.to_owned();
     }

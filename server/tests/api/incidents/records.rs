@@ -45,6 +45,26 @@ async fn concurrent_creates_get_consecutive_numbers() {
 }
 
 #[tokio::test]
+async fn concurrent_lists_each_have_their_own_members_state() {
+    let (app, admin) = TestApp::start_with_admin().await;
+    let id = admin.open_incident().await;
+    let mut cases = vec![(app.create_admin().await, json!([]))];
+    for states in [&[][..], &["responding"], &["responding", "on_scene"]] {
+        let member = app.create_member(&admin, "responder").await;
+        for state in states {
+            member.set_status(&id, state).await;
+        }
+        cases.push((member, json!([states.last()])));
+    }
+
+    join_all(cases.iter().cycle().take(40).map(async |(member, expected)| {
+        let page = member.get("/incidents?status=open,active").await.expect_success();
+        assert_eq!(&json!(collect_field(&page["items"], "ownState")), expected);
+    }))
+    .await;
+}
+
+#[tokio::test]
 async fn create_sent_three_times_uses_one_number() {
     let (app, admin) = TestApp::start_with_admin().await;
     let id = Uuid::now_v7().to_string();

@@ -3,6 +3,7 @@
 use std::collections::BTreeSet;
 
 use sha2::{Digest, Sha256};
+use tokio::task::coop::consume_budget;
 use uuid::Uuid;
 
 use crate::imports::records::Record;
@@ -42,7 +43,9 @@ impl DuplicateMatcher {
     }
 
     /// Pairs one stored record with the first unmatched record that has one of `keys`.
-    pub fn match_record(&mut self, keys: impl IntoIterator<Item = DuplicateKey>) {
+    pub async fn match_record(&mut self, keys: impl IntoIterator<Item = DuplicateKey>) {
+        // While stored rows keep arriving, their stream never yields to the worker's other requests.
+        consume_budget().await;
         for key in keys {
             while let Some(&(_, index)) = self.entries.range((key, 0)..=(key, usize::MAX)).next() {
                 self.entries.remove(&(key, index));

@@ -99,8 +99,8 @@ impl Record for ApparatusRecord {
         .await?;
         for unit in units {
             // A renamed unit matches under both numbers, because its current one must stay unique.
-            matcher.match_record(unit.imported_key);
-            matcher.match_record([build_apparatus_key(&unit.unit_number)]);
+            matcher.match_record(unit.imported_key).await;
+            matcher.match_record([build_apparatus_key(&unit.unit_number)]).await;
         }
         Ok(())
     }

@@ -109,7 +109,7 @@ impl Record for CertificationRecord {
         .fetch(connection);
         while let Some(row) = rows.try_next().await? {
             let key = build_certification_key(row.member_id, &row.name, &row.issuer, row.issued_on);
-            matcher.match_record(row.imported_key.into_iter().chain([key]));
+            matcher.match_record(row.imported_key.into_iter().chain([key])).await;
         }
         Ok(())
     }

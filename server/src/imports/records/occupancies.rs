@@ -81,7 +81,7 @@ impl Record for OccupancyRecord {
         .fetch(connection);
         while let Some(row) = rows.try_next().await? {
             let key = build_occupancy_key(&row.name, &row.address);
-            matcher.match_record(row.imported_key.into_iter().chain([key]));
+            matcher.match_record(row.imported_key.into_iter().chain([key])).await;
         }
         Ok(())
     }

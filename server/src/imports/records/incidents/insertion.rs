@@ -1,5 +1,4 @@
 use chrono::Datelike;
-use sqlx::types::Json;
 use sqlx::{MySqlConnection, QueryBuilder};
 use uuid::Uuid;
 
@@ -11,8 +10,8 @@ use crate::incidents::numbering::{IncidentNumber, allocate_incident_numbers};
 use crate::occupancies::matching::{AddressKey, find_unique_occupancy_ids};
 use crate::statistics::summaries::{SummarySource, upsert_summaries};
 
-/// Keeps a statement under the packet limit, however many units an incident has.
-const MAX_ASSIGNMENTS_PER_STATEMENT: usize = 2000;
+/// Each row count is a statement of its own, and only this one stays prepared.
+const ASSIGNMENTS_PER_STATEMENT: usize = 100;
 
 /// `records` must be in the order of `opened_at`.
 pub async fn insert_batch(
@@ -28,7 +27,7 @@ pub async fn insert_batch(
         .iter()
         .flat_map(|record| record.assignments.iter().map(move |assignment| (record, assignment)))
         .collect();
-    for assignments in assignments.chunks(MAX_ASSIGNMENTS_PER_STATEMENT) {
+    for assignments in assignments.chunks(ASSIGNMENTS_PER_STATEMENT) {
         insert_assignments(connection, department_id, assignments).await?;
     }
     Ok(())
@@ -110,28 +109,25 @@ async fn insert_assignments(
     department_id: Uuid,
     assignments: &[(&IncidentRecord, &Assignment)],
 ) -> sqlx::Result<()> {
-    let rows = assignments.iter().map(|(incident, Assignment { unit, times })| {
-        let times = times.map(|time| time.map(|time| time.naive_utc()));
-        (incident.id.simple(), unit.id.simple(), incident.opened_at.naive_utc(), times)
-    });
-    sqlx::query!(
+    QueryBuilder::new(
         "INSERT INTO incident_apparatus (department_id, incident_id, apparatus_id,
                                          incident_opened_at, assigned_at, dispatched_at,
-                                         en_route_at, on_scene_at, cleared_at)
-         SELECT ?, UNHEX(incident_id), UNHEX(apparatus_id), opened_at,
-                COALESCE(dispatched_at, opened_at), dispatched_at, en_route_at, on_scene_at,
-                cleared_at
-         FROM JSON_TABLE(?, '$[*]' COLUMNS (
-           incident_id CHAR(32) PATH '$[0]',
-           apparatus_id CHAR(32) PATH '$[1]',
-           opened_at DATETIME(6) PATH '$[2]',
-           dispatched_at DATETIME(6) PATH '$[3][0]',
-           en_route_at DATETIME(6) PATH '$[3][1]',
-           on_scene_at DATETIME(6) PATH '$[3][2]',
-           cleared_at DATETIME(6) PATH '$[3][3]')) AS input",
-        department_id,
-        Json(Vec::from_iter(rows)),
+                                         en_route_at, on_scene_at, cleared_at) ",
     )
+    .push_values(assignments, |mut values, (incident, Assignment { unit, times })| {
+        let [dispatched_at, ..] = times;
+        values
+            .push_bind(department_id)
+            .push_bind(incident.id)
+            .push_bind(unit.id)
+            .push_bind(incident.opened_at.naive_utc())
+            .push_bind(dispatched_at.unwrap_or(incident.opened_at).naive_utc());
+        for time in times {
+            values.push_bind(time.map(|time| time.naive_utc()));
+        }
+    })
+    .build()
+    .persistent(assignments.len() == ASSIGNMENTS_PER_STATEMENT)
     .execute(connection)
     .await?;
     Ok(())

@@ -98,7 +98,7 @@ pub async fn match_stored_incidents(
         .fetch(&mut *connection);
         while let Some(stored) = incidents.try_next().await? {
             let opened_on = source.time_zone.to_local_date(stored.opened_at);
-            matcher.match_record(iter_stored_keys(&stored, opened_on));
+            matcher.match_record(iter_stored_keys(&stored, opened_on)).await;
         }
     }
     Ok(())

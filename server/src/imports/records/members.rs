@@ -117,7 +117,8 @@ impl Record for MemberRecord {
             let key = build_member_key(&member.name, email, phone, &member.rank, station_name);
             let account_key = member.user_id.and(email).map(build_account_key);
             matcher
-                .match_record([member.imported_key, Some(key), account_key].into_iter().flatten());
+                .match_record([member.imported_key, Some(key), account_key].into_iter().flatten())
+                .await;
         }
         Ok(())
     }

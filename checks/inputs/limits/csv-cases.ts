@@ -43,9 +43,9 @@ const FILE_CASES: FileCase[] = [
   ['CSV line of 250 MiB, in one cell', ROW_TOO_LONG, () => fillFile('a')],
   ['CSV line of 250 MiB of commas', ROW_TOO_LONG, () => fillFile(',')],
   [
-    'CSV line of 250 MiB in UTF-16',
+    'CSV of 250 MiB in UTF-16',
     { status: 413, text: `${MAX_FILE_BYTES} bytes as UTF-8` },
-    () => fillFile('\ufeff火', 'utf16le'),
+    () => fillFile(`\ufeff${'火'.repeat(1022)}\n`, 'utf16le'),
   ],
   [
     'CSV of 250 MiB after an unclosed quotation mark',

@@ -158,6 +158,16 @@ const FACTORIES_BY_OPERATION: Partial<Record<OperationId, FixtureFactory>> = {
     return { body: { occupancyId, result, violations, followUpDate } };
   },
 
+  async export_responses({ admin }) {
+    await records.createActiveIncident(admin.client);
+    return { query: { memberId: admin.member.id } };
+  },
+  async export_occupancy_incidents({ admin: { client } }) {
+    const { id: occupancyId } = await records.createOccupancy(client);
+    const path = await records.createActiveIncident(client);
+    await client.request('patch', '/incidents/{id}', { path, body: { occupancyId } });
+    return { query: { occupancyId } };
+  },
   invite_imported_members: withRecord(records.createCompletedImport),
   undo_import: withRecord(records.createCompletedImport),
   get_statistics: withDateRange,

@@ -1,71 +1,65 @@
-use std::fs::File;
-use std::io::{BufRead, BufReader, Read};
+use std::io::{BufRead, Read};
 
 use csv::{ByteRecord, StringRecord};
 use csv_nose::{Quote, Sniffer};
 
-use super::{MAX_FILE_BYTES, MAX_ROW_BYTES, build_format_error, validate_row_size, validate_size};
+use super::text_window::TextWindow;
+use super::{MAX_ROW_BYTES, build_format_error, validate_row_size};
 use crate::http::{ApiResult, FieldError, FieldErrorCode};
-use crate::imports::storage::convert_file_error;
 use crate::imports::table::TableWriter;
 
 const SNIFFED_BYTE_COUNT: usize = 16 * 1024;
 /// The sniffer also proposes spaces and slashes, which split a single column of names or dates.
 const DELIMITERS: &[u8] = b",;\t|^~";
 
-pub fn copy_rows(upload: BufReader<File>, table: &mut TableWriter) -> ApiResult<()> {
-    let text = read_text(upload)?;
-    let mut reader = csv::ReaderBuilder::new()
-        .has_headers(false)
-        .flexible(true)
-        .delimiter(detect_delimiter(&text))
-        .from_reader(text.as_bytes().take(0));
-    let (mut record, mut row_number, mut start) = (ByteRecord::new(), 0, 0);
+pub fn copy_rows(upload: impl BufRead, table: &mut TableWriter) -> ApiResult<()> {
+    let mut window = TextWindow::new(upload);
+    window.refill_after(0)?;
+    let mut builder = csv::ReaderBuilder::new();
+    builder.has_headers(false).flexible(true).delimiter(detect_delimiter(&window.text));
+
+    let (mut row_number, mut start) = (0, 0);
     loop {
-        // The reader meets the end of its input soon after a row exceeds the limit.
-        let line_breaks = get_line_breaks(&text, start);
-        reader.get_mut().set_limit((line_breaks.len() + MAX_ROW_BYTES + 1) as u64);
-        if !reader.read_byte_record(&mut record).map_err(build_format_error)? {
+        let end = copy_complete_rows(&window, start, &builder, &mut row_number, table)?;
+        if window.is_last {
             return Ok(());
         }
-        row_number += 1 + count_empty_lines(&text, start);
-        let end = reader.position().byte() as usize;
-        let source = &text.as_bytes()[start + line_breaks.len()..end];
-        if end == text.len() || source.len() > MAX_ROW_BYTES {
-            validate_last_record(&record, source, row_number)?;
-        }
-        validate_row_size(source.len(), row_number)?;
-        let cells = StringRecord::from_byte_record(record).map_err(build_format_error)?;
-        table.write_row(row_number, cells.iter())?;
-        (record, start) = (cells.into_byte_record(), end);
+        // The last line break stays in the window, because it can be the first half of a CRLF.
+        window.refill_after(end - 1)?;
+        start = 1;
     }
 }
 
-/// Decodes UTF-8, or UTF-16 after a byte order mark, without holding the undecoded file in memory.
-fn read_text(mut upload: BufReader<File>) -> ApiResult<String> {
-    let mut decoder = encoding_rs::UTF_8.new_decoder();
-    // Growing `text` would copy it. UTF-16 takes up to half as many bytes again in UTF-8.
-    let file_bytes = upload.get_ref().metadata().map_err(convert_file_error)?.len() as usize;
-    let mut text = String::with_capacity(MAX_FILE_BYTES.min(file_bytes * 3 / 2));
+/// Copies the rows from `offset` that cannot extend past `window`, and returns the next row's offset.
+fn copy_complete_rows(
+    TextWindow { text, is_last, .. }: &TextWindow<impl BufRead>,
+    offset: usize,
+    builder: &csv::ReaderBuilder,
+    row_number: &mut u32,
+    table: &mut TableWriter,
+) -> ApiResult<usize> {
+    let mut reader = builder.from_reader(text.as_bytes()[offset..].take(0));
+    let (mut record, mut start) = (ByteRecord::new(), offset);
     loop {
-        let bytes = upload.fill_buf().map_err(convert_file_error)?;
-        let is_last = bytes.is_empty();
-        let capacity = decoder.max_utf8_buffer_length(bytes.len()).expect("a buffer is small");
-        let mut chunk = String::with_capacity(capacity);
-        let (_, byte_count, has_errors) = decoder.decode_to_string(bytes, &mut chunk, is_last);
-        if has_errors || chunk.contains('\0') {
-            let encoding = decoder.encoding().name();
-            let message = format!("is not {encoding} text: save it as \"CSV UTF-8\" or XLSX");
-            return Err(
-                FieldError::new("file", FieldErrorCode::UnsupportedEncoding, message).into()
-            );
+        *row_number += count_empty_lines(text, start);
+        let row_start = start + get_line_breaks(text, start).len();
+        let row_limit = row_start + MAX_ROW_BYTES + 1;
+        // The reader meets the end of its input soon after a row exceeds the limit.
+        reader.get_mut().set_limit((row_limit - start) as u64);
+        let needs_refill = !is_last && row_limit >= text.len();
+        if needs_refill || !reader.read_byte_record(&mut record).map_err(build_format_error)? {
+            return Ok(row_start);
         }
-        upload.consume(byte_count);
-        validate_size(text.len() + chunk.len(), MAX_FILE_BYTES, "bytes as UTF-8")?;
-        text.push_str(&chunk);
-        if is_last {
-            return Ok(text);
+        *row_number += 1;
+        let end = offset + reader.position().byte() as usize;
+        let source = &text.as_bytes()[row_start..end];
+        if end == text.len() || source.len() > MAX_ROW_BYTES {
+            validate_last_record(&record, source, *row_number)?;
         }
+        validate_row_size(source.len(), *row_number)?;
+        let cells = StringRecord::from_byte_record(record).map_err(build_format_error)?;
+        table.write_row(*row_number, cells.iter())?;
+        (record, start) = (cells.into_byte_record(), end);
     }
 }
 
@@ -103,4 +97,35 @@ fn validate_last_record(
         return Err(FieldError::new("file", FieldErrorCode::InvalidValue, message));
     }
     Ok(())
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+    use crate::imports::table::read_rows;
+
+    fn list_rows(text: &str) -> Vec<(u32, String)> {
+        let file = tempfile::NamedTempFile::new().unwrap();
+        let mut table = TableWriter::new(file.reopen().unwrap());
+        copy_rows(std::io::BufReader::new(text.as_bytes()), &mut table).unwrap();
+        table.finish_table().unwrap();
+        let rows = read_rows(file.path()).unwrap().map(Result::unwrap);
+        rows.map(|row| (row.number, row.get_cell(1).to_owned())).collect()
+    }
+
+    #[test]
+    fn multiline_cells_are_complete_across_windows() {
+        let cell = format!("é\r\n{}", "火".repeat(500));
+
+        let rows = list_rows(&format!("a,\"{cell}\"\r\n").repeat(3000));
+
+        assert_eq!(rows, Vec::from_iter((1..=3000).map(|number| (number, cell.clone()))));
+    }
+
+    #[test]
+    fn crlf_across_windows_is_one_empty_line() {
+        let rows = list_rows(&format!("a,b{}c,d", "\r\n".repeat(1_200_000)));
+
+        assert_eq!(rows, [(1, "b".to_owned()), (1_200_001, "d".to_owned())]);
+    }
 }

@@ -1,6 +1,7 @@
 //! Converts an uploaded file to a stored table.
 
 mod delimited;
+mod text_window;
 mod workbook;
 mod workbook_limits;
 

@@ -28,7 +28,7 @@ async function createDraft(author: ApiMember, incidentId: string) {
 
 /** Opens the only row of the list named `listName` on the Reports tab. */
 async function openListedReport(page: Page, listName: string) {
-  await page.getByRole('tab', { name: `${listName} (1)` }).click();
+  await page.getByRole('tab', { name: `${listName} 1` }).click();
   await getButton(page, /418 Alder Street/).click();
 }
 

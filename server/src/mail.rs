@@ -7,9 +7,10 @@ use lettre::message::Mailbox;
 use lettre::message::header::ContentType;
 use lettre::transport::smtp;
 use lettre::{AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
-use tokio::sync::Semaphore;
+use tokio::runtime::Handle;
+use tokio::sync::{Semaphore, watch};
 use tokio::time::error::Elapsed;
-use tokio::time::{sleep, timeout};
+use tokio::time::timeout;
 
 use crate::config::Config;
 
@@ -25,6 +26,9 @@ const DELIVERY_TIMEOUT: Duration = Duration::from_hours(1);
 const MIN_RETRY_DELAY: Duration = Duration::from_millis(250);
 const MAX_RETRY_DELAY: Duration = Duration::from_mins(2);
 
+/// How long queued mail can delay the exit of the process.
+const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(10);
+
 /// A plain-text message to one address.
 pub struct Mail {
     pub recipient: String,
@@ -37,6 +41,10 @@ pub struct Mailer {
     transport: AsyncSmtpTransport<Tokio1Executor>,
     sender: Mailbox,
     permits: Arc<Semaphore>,
+    /// Runs the queued mails, because a worker drops its own tasks when the HTTP server stops.
+    runtime: Handle,
+    /// Becomes true in `shut_down`. Each queued mail holds one receiver.
+    shutdown_sender: watch::Sender<bool>,
 }
 
 impl Mailer {
@@ -48,6 +56,8 @@ impl Mailer {
             transport: builder.build(),
             sender: config.mail_from.clone(),
             permits: Arc::new(Semaphore::new(MAX_CONCURRENT_MAILS)),
+            runtime: Handle::current(),
+            shutdown_sender: watch::Sender::new(false),
         })
     }
 
@@ -66,8 +76,9 @@ impl Mailer {
         let queue_permits = Arc::new(Semaphore::new(MAX_CONCURRENT_MAILS_PER_QUEUE));
         move |mail| {
             let (mailer, queue_permits) = (self.clone(), Arc::clone(&queue_permits));
-            tokio::spawn(async move {
-                let delivery = mailer.send_with_retries(mail, &queue_permits);
+            let shutdown_receiver = self.shutdown_sender.subscribe();
+            self.runtime.spawn(async move {
+                let delivery = mailer.send_with_retries(mail, &queue_permits, shutdown_receiver);
                 let result = timeout(DELIVERY_TIMEOUT, delivery).await.map_err(anyhow::Error::from);
                 if let Err(error) = result.flatten() {
                     tracing::error!(error = format!("{error:#}"), "mail delivery failed");
@@ -76,20 +87,37 @@ impl Mailer {
         }
     }
 
-    async fn send_with_retries(&self, mail: Mail, queue_permits: &Semaphore) -> anyhow::Result<()> {
+    /// Gives each queued mail one last attempt, and waits up to `SHUTDOWN_TIMEOUT` for them.
+    pub async fn shut_down(&self) {
+        let sender = &self.shutdown_sender;
+        tracing::info!(mail_count = sender.receiver_count(), "sending queued mail");
+        sender.send_replace(true);
+        if timeout(SHUTDOWN_TIMEOUT, sender.closed()).await.is_err() {
+            tracing::error!(mail_count = sender.receiver_count(), "discarding queued mail");
+        }
+    }
+
+    async fn send_with_retries(
+        &self,
+        mail: Mail,
+        queue_permits: &Semaphore,
+        mut shutdown_receiver: watch::Receiver<bool>,
+    ) -> anyhow::Result<()> {
         let message = self.build_message(mail)?;
         let mut delay = MIN_RETRY_DELAY;
         loop {
             let permits = (queue_permits.acquire().await?, self.permits.acquire().await?);
+            let is_last_attempt = *shutdown_receiver.borrow();
             // Boxed, so that a waiting mail does not hold the memory of an SMTP session.
             match Box::pin(self.send_message(message.clone())).await {
-                Err(error) if is_transient(&error) => {
+                Err(error) if !is_last_attempt && is_transient(&error) => {
                     tracing::warn!(error = format!("{error:#}"), "mail delivery will be retried");
                 }
                 result => return result,
             }
             drop(permits);
-            sleep(delay).await;
+            // A shutdown ends the delay early.
+            let _ = timeout(delay, shutdown_receiver.changed()).await;
             delay = MAX_RETRY_DELAY.min(delay * 2);
         }
     }

@@ -74,8 +74,9 @@ async fn run_server() -> anyhow::Result<()> {
     tracing::info!(address = %application.address, "listening");
     let result = application.run_until_stopped().await;
 
-    // The mailer needs the runtime when it is dropped, so no task may hold `state` after this.
+    // The mailer needs the runtime when it is dropped, and Actix drops a local task outside it.
     job_task.abort();
     let _ = job_task.await;
+    state.mailer.shut_down().await;
     Ok(result?)
 }

@@ -1,17 +1,19 @@
 //! Tests of the compiled binary: settings, migrations, logs and shutdown.
 
 use std::io::{BufRead, BufReader, Lines, Read, Write};
-use std::net::TcpStream;
+use std::net::{TcpListener, TcpStream};
 use std::process::{Child, ChildStdout, Command, Stdio};
 
 use tempfile::TempDir;
 
 use crate::support::*;
 
+/// Port 0 is never connectable.
+const UNREACHABLE_SMTP_URL: &str = "smtp://127.0.0.1:0";
+
 fn build_command(database: &TestDatabase, media_directory: &TempDir) -> Command {
     let mut command = Command::new(env!("CARGO_BIN_EXE_watchdesk-server"));
-    // Port 0 is never connectable, so the mail server is unreachable.
-    command.env_clear().envs(build_variables(database, media_directory, "smtp://127.0.0.1:0"));
+    command.env_clear().envs(build_variables(database, media_directory, UNREACHABLE_SMTP_URL));
     command
 }
 
@@ -24,13 +26,22 @@ struct ServerProcess {
 impl ServerProcess {
     /// Starts the binary and returns it with its address.
     fn spawn(database: &TestDatabase) -> (Self, String) {
+        Self::spawn_with_smtp_url(database, UNREACHABLE_SMTP_URL)
+    }
+
+    fn spawn_with_smtp_url(database: &TestDatabase, smtp_url: &str) -> (Self, String) {
         let media_directory = TempDir::new().unwrap();
-        let mut child =
-            build_command(database, &media_directory).stdout(Stdio::piped()).spawn().unwrap();
+        let mut command = build_command(database, &media_directory);
+        let mut child = command.env("SMTP_URL", smtp_url).stdout(Stdio::piped()).spawn().unwrap();
         let log_lines = BufReader::new(child.stdout.take().unwrap()).lines();
         let mut process = Self { child, log_lines, _media_directory: media_directory };
         let address = process.read_log_event("listening")["fields"]["address"].take();
         (process, address.as_str().unwrap().to_owned())
+    }
+
+    #[cfg(unix)]
+    fn send_sigterm(&self) {
+        Command::new("kill").arg(self.child.id().to_string()).status().unwrap();
     }
 
     fn read_log_event(&mut self, message_prefix: &str) -> Value {
@@ -115,12 +126,57 @@ async fn sigterm_lets_a_request_in_progress_finish() {
     // The interim response shows that the server has started the request.
     stream.peek(&mut [0]).unwrap();
 
-    Command::new("kill").arg(process.child.id().to_string()).status().unwrap();
+    process.send_sigterm();
     process.read_log_event("SIGTERM");
     stream.write_all(body.as_bytes()).unwrap();
 
     let mut response = String::new();
     stream.read_to_string(&mut response).unwrap();
     assert!(response.contains("201 Created"), "{response}");
+    assert!(process.child.wait().unwrap().success());
+}
+
+/// Blocks the test's runtime, so an `SmtpServer` on it answers nothing until the next `await`.
+#[cfg(unix)]
+fn request_magic_link_blocking(address: &str, email: &str) {
+    let body = json!({"email": email}).to_string();
+    let mut stream = TcpStream::connect(address).unwrap();
+    write!(stream, "POST /auth/magic HTTP/1.1\r\nHost: {address}\r\nConnection: close\r\n")
+        .unwrap();
+    write!(stream, "Content-Type: application/json\r\nContent-Length: {}\r\n\r\n", body.len())
+        .unwrap();
+    stream.write_all(body.as_bytes()).unwrap();
+
+    let mut response = String::new();
+    stream.read_to_string(&mut response).unwrap();
+    assert!(response.contains("202 Accepted"), "{response}");
+}
+
+#[cfg(unix)]
+#[tokio::test]
+async fn sigterm_sends_queued_mail() {
+    let database = TestDatabase::acquire().await;
+    let smtp_server = SmtpServer::start().await;
+    let (mut process, address) = ServerProcess::spawn_with_smtp_url(&database, &smtp_server.url);
+    request_magic_link_blocking(&address, "chief@example.org");
+
+    process.send_sigterm();
+
+    assert_eq!(process.read_log_event("sending queued mail")["fields"]["mail_count"], 1);
+    smtp_server.wait_for_mails("chief@example.org", "Sign in", 1).await;
+}
+
+#[cfg(unix)]
+#[tokio::test]
+async fn sigterm_stops_the_server_when_the_mail_server_never_answers() {
+    let database = TestDatabase::acquire().await;
+    let smtp_listener = TcpListener::bind("127.0.0.1:0").unwrap();
+    let smtp_url = format!("smtp://{}", smtp_listener.local_addr().unwrap());
+    let (mut process, address) = ServerProcess::spawn_with_smtp_url(&database, &smtp_url);
+    request_magic_link_blocking(&address, "chief@example.org");
+
+    process.send_sigterm();
+
+    assert_eq!(process.read_log_event("discarding queued mail")["fields"]["mail_count"], 1);
     assert!(process.child.wait().unwrap().success());
 }

@@ -1,5 +1,5 @@
 use actix_web::body::SizedStream;
-use actix_web::http::header::{ContentDisposition, ContentEncoding};
+use actix_web::http::header::ContentDisposition;
 use actix_web::web::{Data, Path};
 use actix_web::{HttpResponse, get};
 use tokio_util::io::ReaderStream;
@@ -78,8 +78,6 @@ pub async fn export_neris_archive(
 
     Ok(HttpResponse::Ok()
         .content_type("application/zip")
-        // Keeps the compression middleware from compressing the file again.
-        .insert_header(ContentEncoding::Identity)
         .insert_header(ContentDisposition::attachment(format!("neris-{from}-to-{to}.zip")))
         .body(SizedStream::new(byte_count, ReaderStream::new(file))))
 }

@@ -15,7 +15,7 @@ impl TokenKind {
     pub fn lifetime(self) -> TimeDelta {
         match self {
             Self::Access => TimeDelta::minutes(15),
-            // A volunteer can go months between calls, and must not meet a sign-in form at one.
+            // A volunteer's session must outlast the months between two incidents.
             Self::Refresh => TimeDelta::days(180),
         }
     }

@@ -1,4 +1,4 @@
-//! What a crew must know about an occupancy before arriving.
+//! The hazards, water supply, access notes and floor plan of each occupancy.
 
 pub mod models;
 pub mod nfpa;

@@ -15,7 +15,7 @@ export function CreateDepartmentScreen() {
       title={t('departments.create')}
       subtitle={t('departments.form.subtitle')}
       submitLabel={t('departments.create')}
-      defaultValues={{ name: '', type: 'volunteer', timeZone }}
+      values={{ name: '', type: 'volunteer', timeZone }}
       onSubmit={createDepartment}
     />
   );

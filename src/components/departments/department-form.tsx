@@ -5,6 +5,7 @@ import type { CreateDepartmentRequest } from '@/api/schema';
 import { Section } from '@/components/common/section';
 import { TileChoiceField } from '@/components/forms/choice-fields';
 import { FormScreen } from '@/components/forms/form-screen';
+import { REFETCH_RESET_OPTIONS } from '@/components/forms/reset-options';
 import { SelectField } from '@/components/forms/select-field';
 import { TextField } from '@/components/forms/text-field';
 import { useFormSubmit } from '@/hooks/common/use-form-submit';
@@ -27,12 +28,17 @@ interface DepartmentFormProps {
   title: string;
   subtitle?: string;
   submitLabel: string;
-  defaultValues: CreateDepartmentRequest;
+  /** A change replaces the fields that the user has not edited. */
+  values: CreateDepartmentRequest;
   onSubmit: (values: CreateDepartmentRequest) => Promise<void>;
 }
 
-export function DepartmentForm({ defaultValues, onSubmit, ...screenProps }: DepartmentFormProps) {
-  const form = useForm({ resolver: zodResolver(departmentSchema), defaultValues });
+export function DepartmentForm({ values, onSubmit, ...screenProps }: DepartmentFormProps) {
+  const form = useForm({
+    resolver: zodResolver(departmentSchema),
+    values,
+    resetOptions: REFETCH_RESET_OPTIONS,
+  });
   const submitForm = useFormSubmit(form, onSubmit);
 
   return (
@@ -56,7 +62,7 @@ export function DepartmentForm({ defaultValues, onSubmit, ...screenProps }: Depa
           name="timeZone"
           label={t('departments.form.timeZone')}
           hint={t('departments.form.timeZoneHint')}
-          options={listTimeZonesFrom(defaultValues.timeZone)}
+          options={listTimeZonesFrom(values.timeZone)}
         />
       </Section>
     </FormScreen>

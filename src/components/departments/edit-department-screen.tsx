@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import type { CreateDepartmentRequest } from '@/api/schema';
 import { navigateBack } from '@/components/common/navigation';
 import { useMembership } from '@/hooks/departments/use-department';
@@ -13,10 +11,10 @@ import { DepartmentForm } from './department-form';
 export function EditDepartmentScreen() {
   const { id, name, type, timeZone } = useMembership().department;
   const { updateDepartment } = useDepartmentActions();
-  const [original] = useState({ name, type, timeZone });
+  const profile = { name, type, timeZone };
 
   async function saveDepartment(values: CreateDepartmentRequest) {
-    await updateDepartment(id, pickChangedFields(original, values));
+    await updateDepartment(id, pickChangedFields(profile, values));
     showToast(t('common.saved'));
     navigateBack();
   }
@@ -25,7 +23,7 @@ export function EditDepartmentScreen() {
     <DepartmentForm
       title={t('departments.profile')}
       submitLabel={t('common.saveChanges')}
-      defaultValues={original}
+      values={profile}
       onSubmit={saveDepartment}
     />
   );

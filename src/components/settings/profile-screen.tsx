@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import IdCard from 'lucide-react-native/icons/id-card';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { ListRow, RowGroup } from '@/components/common/list-row';
 import { navigateBack } from '@/components/common/navigation';
 import { Section } from '@/components/common/section';
 import { FormScreen } from '@/components/forms/form-screen';
+import { REFETCH_RESET_OPTIONS } from '@/components/forms/reset-options';
 import { TextField } from '@/components/forms/text-field';
 import { OwnNameField } from '@/components/forms/typed-text-fields';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -23,13 +23,14 @@ import { t } from '@/translations';
 export function ProfileScreen() {
   const { department, member } = useMembership();
   const { updateOwnProfile } = useMemberActions();
-  const [original] = useState({ name: member.name, phone: member.phone });
+  const profile = { name: member.name, phone: member.phone };
   const form = useForm({
     resolver: zodResolver(profileSchema),
-    defaultValues: { name: original.name, phone: original.phone ?? '' },
+    values: { ...profile, phone: profile.phone ?? '' },
+    resetOptions: REFETCH_RESET_OPTIONS,
   });
   const submitForm = useFormSubmit(form, async (values) => {
-    await updateOwnProfile(pickChangedFields(original, values));
+    await updateOwnProfile(pickChangedFields(profile, values));
     showToast(t('common.saved'));
     navigateBack();
   });

@@ -5,6 +5,7 @@ import type { Incident, Member, ResponderState } from '@/api/schema';
 import type { DepartmentServices } from '@/services/department';
 import type { MutationHandler } from '@/services/sync/mutation-handlers';
 import { getMutationAgeMs } from '@/services/sync/sync-queue';
+import { isMutationOfKind } from '@/stores/sync-queue';
 import { t } from '@/translations';
 
 import { cacheIncident } from './incident-cache';
@@ -50,12 +51,21 @@ export function enqueueStatusChange(
 }
 
 export const statusChangeHandler: MutationHandler<'statusChange'> = {
-  async send(mutation, { client, queryClient }) {
+  async send(mutation, { client, queryClient, syncQueue }) {
     const { id, incidentId, memberId, state } = mutation.payload;
     const ageMs = getMutationAgeMs(mutation);
     cacheIncident(
       queryClient,
       await changeStatus(client, incidentId, { id, memberId, state, ageMs }),
+    );
+    // This status supersedes the earlier rejected ones of the same member and incident.
+    syncQueue.removeMutations(
+      (other) =>
+        other.status === 'rejected' &&
+        other.createdAt <= mutation.createdAt &&
+        isMutationOfKind(other, 'statusChange') &&
+        other.payload.incidentId === incidentId &&
+        other.payload.memberId === memberId,
     );
   },
 };

@@ -58,6 +58,28 @@ test('a rejected item is listed with its reason after a restart, until it is dis
   expect(screen.getByRole('heading', { name: 'Everything is sent' })).toBeVisible();
 });
 
+test('a rejected status is removed when a later one on the same incident is stored', async () => {
+  const { server } = await respondWithProblem(409, 'invalid_transition');
+  expect(screen.getByText('1 item was not sent')).toBeVisible();
+  addIncidentRoutes(server.router);
+
+  await pressControl('Responding');
+
+  expect(screen.queryByText('1 item was not sent')).toBeNull();
+});
+
+test('a rejected status is kept when one on another incident is stored', async () => {
+  const { server, admin, phone } = await respondWithProblem(409, 'incident_closed');
+  addIncidentRoutes(server.router);
+  const { id } = await openIncident(admin);
+  await restartApp(phone, `/incidents/${id}`);
+
+  await pressControl('On Scene');
+
+  expect((await fetchIncident(admin.client, id)).onSceneCount).toBe(1);
+  expect(screen.getByText('1 item was not sent')).toBeVisible();
+});
+
 test('a draft that a missing photo holds back is reported as not sent', async () => {
   const { admin, phone } = await createTestDepartment();
   const incident = await openIncident(admin);

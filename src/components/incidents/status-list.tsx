@@ -1,8 +1,6 @@
-import Users from 'lucide-react-native/icons/users';
 import { memo } from 'react';
 
 import type { Incident, ResponderStatus } from '@/api/schema';
-import { EmptyState } from '@/components/common/empty-state';
 import { DividedRows, ListRow } from '@/components/common/list-row';
 import { PendingMarker } from '@/components/sync/pending-marker';
 import { Avatar } from '@/components/ui/avatar';
@@ -14,6 +12,7 @@ import { isMutationOfKind } from '@/stores/sync-queue';
 import { t } from '@/translations';
 
 import { ResponderStateBadge } from './badges';
+import { NoResponders } from './no-responders';
 
 interface StatusListProps {
   incident: Incident;
@@ -21,18 +20,7 @@ interface StatusListProps {
 }
 
 export function StatusList({ incident, entries }: StatusListProps) {
-  if (entries.length === 0) {
-    const state = incident.status === 'closed' ? 'closed' : 'inProgress';
-    return (
-      <EmptyState
-        isCompact
-        icon={Users}
-        tone="neutral"
-        title={t(`incidents.timeline.empty.${state}.title`)}
-        message={t(`incidents.timeline.empty.${state}.message`)}
-      />
-    );
-  }
+  if (entries.length === 0) return <NoResponders incident={incident} />;
   return (
     <DividedRows>
       {entries.map((entry) => (

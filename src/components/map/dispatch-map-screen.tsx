@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
-import Users from 'lucide-react-native/icons/users';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Incident } from '@/api/schema';
-import { EmptyState } from '@/components/common/empty-state';
 import { Notice } from '@/components/common/notice';
 import { QueryScreen } from '@/components/common/query-content';
+import { NoResponders } from '@/components/incidents/no-responders';
 import { IconButton } from '@/components/ui/icon-button';
 import { usePermission } from '@/hooks/departments/use-department';
 import { useIncident } from '@/hooks/incidents/use-incidents';
@@ -36,8 +35,7 @@ export function DispatchMapScreen({ id }: { id: string }) {
   const responderMarkers = (responders ?? []).flatMap(({ location }) =>
     location ? buildResponderMarker(location) : [],
   );
-  const phase = summary?.status === 'closed' ? 'closed' : 'inProgress';
-  const canSetStatus = canDispatch && detail !== undefined && phase === 'inProgress';
+  const canSetStatus = canDispatch && detail !== undefined && detail.status !== 'closed';
 
   function renderResponder(responder: LocatedResponder) {
     const member = {
@@ -86,15 +84,7 @@ export function DispatchMapScreen({ id }: { id: string }) {
             renderItem={renderResponder}
             mapNotice={renderMissingPinNotice(incident)}
             bottomInset={insets.bottom}
-            emptyState={
-              <EmptyState
-                isCompact
-                icon={Users}
-                tone="neutral"
-                title={t(`incidents.timeline.empty.${phase}.title`)}
-                message={t(`incidents.timeline.empty.${phase}.message`)}
-              />
-            }
+            emptyState={<NoResponders incident={incident} />}
           />
           {canSetStatus && <MemberStatusSheets incident={detail} entry={statusEntry} />}
         </>

@@ -19,7 +19,7 @@ export function BackgroundQueries({ children }: { children: ReactNode }) {
   );
 }
 
-/** Keeps loaded the data that must be on the phone before the signal is lost. */
+/** Keeps loaded the data that must be on the phone before it goes offline. */
 function OfflinePrefetch() {
   useRoster();
   usePrePlanRefresh();

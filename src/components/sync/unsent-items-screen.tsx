@@ -11,14 +11,14 @@ import { isBlockedByFailure, listMutationsToDiscard } from '@/services/sync/queu
 import type { QueuedMutation } from '@/stores/sync-queue';
 import { t } from '@/translations';
 
+import { QueuedMutationCard } from './queued-mutation-card';
 import { IsQueueListedContext } from './sync-banner';
-import { UnsentItemCard } from './unsent-item-card';
 
 /** The queue of every department, in sending order, with its failed and rejected mutations. */
 export function UnsentItemsScreen() {
   const { syncQueue } = useAccount();
   const mutations = useSyncQueue((all) => all);
-  const [discarded, setDiscarded] = useState<QueuedMutation[]>([]);
+  const [mutationsToDiscard, setMutationsToDiscard] = useState<QueuedMutation[]>([]);
 
   return (
     <IsQueueListedContext value>
@@ -27,11 +27,11 @@ export function UnsentItemsScreen() {
           layout="cards"
           query={{ data: mutations, error: null, refetch: async () => syncQueue.resumeSending() }}
           renderItem={(mutation) => (
-            <UnsentItemCard
+            <QueuedMutationCard
               mutation={mutation}
               isBlocked={isBlockedByFailure(mutations, mutation)}
               onRetry={() => syncQueue.retryMutation(mutation.id)}
-              onDiscard={() => setDiscarded(listMutationsToDiscard(mutations, mutation))}
+              onDiscard={() => setMutationsToDiscard(listMutationsToDiscard(mutations, mutation))}
             />
           )}
           emptyState={
@@ -45,16 +45,18 @@ export function UnsentItemsScreen() {
         />
         <ConfirmSheet
           isDestructive
-          isOpen={discarded.length > 0}
+          isOpen={mutationsToDiscard.length > 0}
           title={t('sync.list.discardTitle')}
           message={t('sync.list.discardMessage', {
-            labels: discarded.map(({ label }) => label).join(', '),
+            labels: mutationsToDiscard.map(({ label }) => label).join(', '),
           })}
           confirmLabel={t('sync.list.discard')}
           onConfirm={() =>
-            syncQueue.removeMutations(({ id }) => discarded.some((other) => other.id === id))
+            syncQueue.removeMutations(({ id }) =>
+              mutationsToDiscard.some((other) => other.id === id),
+            )
           }
-          onClose={() => setDiscarded([])}
+          onClose={() => setMutationsToDiscard([])}
         />
       </Screen>
     </IsQueueListedContext>

@@ -49,7 +49,7 @@ test('responding to a second incident offers to clear the first', async () => {
   expect((await fetchIncident(responder.client, incident.id)).ownState).toBe('cleared');
 });
 
-test('only two calls in progress show until Show all is pressed', async () => {
+test('only two incidents in progress show until Show all is pressed', async () => {
   const { admin, phone } = await createResponderContext();
   await Promise.all([openIncident(admin), openIncident(admin)]);
   await renderApp(phone);
@@ -99,7 +99,7 @@ test('a responder has no New incident button', async () => {
   expect(screen.queryByText('New incident')).toBeNull();
 });
 
-test('after a cold start with no signal, an incident that was never opened takes a status', async () => {
+test('after an offline cold start, an incident that was never opened takes a status', async () => {
   const { phone, incident } = await createResponderContext();
   await renderApp(phone);
   phone.setConnected(false);

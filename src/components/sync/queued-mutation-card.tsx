@@ -42,14 +42,19 @@ function describeState(
   return t(retryCause === 'error' ? 'sync.list.retrying' : 'sync.list.awaitingConnection');
 }
 
-interface UnsentItemCardProps {
+interface QueuedMutationCardProps {
   mutation: QueuedMutation;
   isBlocked: boolean;
   onRetry: () => void;
   onDiscard: () => void;
 }
 
-export function UnsentItemCard({ mutation, isBlocked, onRetry, onDiscard }: UnsentItemCardProps) {
+export function QueuedMutationCard({
+  mutation,
+  isBlocked,
+  onRetry,
+  onDiscard,
+}: QueuedMutationCardProps) {
   const { label, status, createdAt, departmentId } = mutation;
   const now = useNow();
   const isInOpenDepartment = use(DepartmentServicesContext)?.departmentId === departmentId;

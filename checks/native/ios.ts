@@ -10,6 +10,7 @@ const EXPECTED_USAGE_KEYS = [
   'NSCameraUsageDescription',
   'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSMotionUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 

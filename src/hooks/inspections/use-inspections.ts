@@ -11,6 +11,7 @@ import { usePagedQuery } from '@/hooks/common/use-paged-query';
 import { usePolling } from '@/hooks/common/use-polling';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { usePendingPayloads } from '@/hooks/sync/use-queued-mutations';
+import { ignoreNotFound } from '@/lib/errors';
 import {
   applyPendingInspections,
   listInspectionHistory,
@@ -84,7 +85,7 @@ export function useInspection(id: string | null) {
 export function useDeleteInspection() {
   const department = useDepartmentServices();
   return async (inspection: Inspection) => {
-    await deleteInspection(department.client, inspection.id);
+    await ignoreNotFound(deleteInspection(department.client, inspection.id));
     discardInspectionDraft(department, inspection.id);
     evictInspection(department.queryClient, inspection);
   };

@@ -2,6 +2,7 @@ import { createStation, deleteStation, updateStation } from '@/api/stations';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { useRefreshMemberships } from '@/hooks/departments/use-memberships';
 import { patchChangedFields } from '@/lib/changed-fields';
+import { ignoreNotFound } from '@/lib/errors';
 
 export function useStationActions() {
   const { client, queryClient } = useDepartmentServices();
@@ -21,6 +22,6 @@ export function useStationActions() {
     },
     renameStation: (id: string, name: string) =>
       updateStation(client, id, { name }).then(refreshQueries),
-    deleteStation: (id: string) => deleteStation(client, id).then(refreshQueries),
+    deleteStation: (id: string) => ignoreNotFound(deleteStation(client, id)).then(refreshQueries),
   };
 }

@@ -49,21 +49,26 @@ export function requiresFollowUp(result: InspectionResult | null): boolean {
 
 /** Has every rule of the server, because a queued inspection is sent after its form has closed. */
 export function createInspectionSchema(limits: InspectionDateLimits) {
-  return fieldsSchema.transform((values, context): InspectionContent => {
-    const { result, violations, followUpDate } = values;
-    const messagesByField = {
-      date: findDateError(values.date, limits),
-      result: result === null && t('inspections.form.resultRequired'),
-      violations:
-        result === 'fail' && violations === '' && t('inspections.form.violationsRequired'),
-      followUpDate: findFollowUpDateError(values),
-    };
-    for (const [field, message] of Object.entries(messagesByField)) {
-      if (message) context.addIssue({ code: 'custom', path: [field], message });
-    }
-    if (result === null) return z.NEVER;
-    return { ...values, result, followUpDate: requiresFollowUp(result) ? followUpDate : null };
-  });
+  // The rules are a refinement, because zod skips a transform while any field is invalid.
+  return fieldsSchema
+    .superRefine((values, context) => {
+      const { result, violations } = values;
+      const messagesByField = {
+        date: findDateError(values.date, limits),
+        result: result === null && t('inspections.form.resultRequired'),
+        violations:
+          result === 'fail' && violations === '' && t('inspections.form.violationsRequired'),
+        followUpDate: findFollowUpDateError(values),
+      };
+      for (const [field, message] of Object.entries(messagesByField)) {
+        if (message) context.addIssue({ code: 'custom', path: [field], message });
+      }
+    })
+    .transform(({ result, followUpDate, ...fields }): InspectionContent => ({
+      ...fields,
+      result: result!,
+      followUpDate: requiresFollowUp(result) ? followUpDate : null,
+    }));
 }
 
 export function buildNewInspectionValues(

@@ -5,6 +5,7 @@ import {
   reconcileViolations,
 } from '../inspection-form';
 import { describeFollowUp } from '../inspections';
+import { MAX_LONG_TEXT_LENGTH } from '../validation';
 
 const TODAY = '2027-01-09';
 
@@ -32,6 +33,14 @@ test.each<[Partial<InspectionFormValues>, string[]]>([
   );
 
   expect(error?.issues.map(({ path }) => path[0]) ?? []).toEqual(expectedFields);
+});
+
+test('a missing result is reported while the violations are too long', () => {
+  const { error } = createInspectionSchema({ today: TODAY }).safeParse(
+    buildValues({ result: null, violations: 'a'.repeat(MAX_LONG_TEXT_LENGTH + 1) }),
+  );
+
+  expect(error?.issues.map(({ path }) => path[0])).toEqual(['violations', 'result']);
 });
 
 test('a Pass has no follow-up date', () => {

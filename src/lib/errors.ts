@@ -48,6 +48,7 @@ export async function ignoreNotFound(request: Promise<unknown>): Promise<void> {
 
 /** Returns the text that tells a member what went wrong. */
 export function describeError(error: unknown): string {
-  if (error instanceof ApiError) return t(`errors.codes.${error.code}`);
+  // The second key is for a code of a newer server.
+  if (error instanceof ApiError) return t([`errors.codes.${error.code}`, 'errors.unexpected']);
   return t(error instanceof NetworkError ? 'errors.offline' : 'errors.unexpected');
 }

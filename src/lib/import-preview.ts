@@ -12,12 +12,11 @@ import { t } from '@/translations';
 
 import { formatDate } from './dates';
 import { formatDateTime, formatTimeRelativeTo } from './instants';
+import { TIME_FIELDS } from './response-times';
 
 export type ImportStep = 'file' | 'columns' | 'dates' | 'types' | 'review';
 
 export type ColumnMapping = ImportAnalysis['mapping'];
-
-const UNIT_TIME_FIELDS = ['dispatchedAt', 'enRouteAt', 'onSceneAt', 'clearedAt'] as const;
 
 const DATE_FIELDS: ImportField[] = [
   'date',
@@ -101,7 +100,7 @@ export function describeUnitTimes(
   { openedAt }: ImportSampleRecord['values'],
   timeZone: string,
 ): string {
-  const times = UNIT_TIME_FIELDS.map((field) => {
+  const times = TIME_FIELDS.map((field) => {
     const instant = unit[field];
     if (!instant) return null;
     const time = formatTimeRelativeTo(instant, openedAt ?? instant, timeZone);

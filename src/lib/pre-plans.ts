@@ -4,7 +4,7 @@ import { t } from '@/translations';
 import { toEpochMs } from './instants';
 import { NFPA_CATEGORIES, NFPA_DEGREES } from './pre-plan-form';
 
-/** Orders pre-plans by their claim to storage: those of `stationId`, then the latest updates. */
+/** Orders pre-plans by storage priority: those of `stationId`, then the latest updates. */
 export function sortByStoragePriority(prePlans: PrePlan[], stationId: string | null): PrePlan[] {
   return prePlans
     .map((prePlan) => ({

@@ -7,7 +7,7 @@ import { useDepartmentServices } from '@/hooks/departments/use-department';
 
 import { memberKeys, useRoster } from './use-roster';
 
-/** Queries a member. The roster's row stands in until it loads, so contact details work offline. */
+/** Queries a member. The roster's row is the fallback, so contact details work offline. */
 export function useMember(id: string) {
   const { client } = useDepartmentServices();
   const roster = useRoster();

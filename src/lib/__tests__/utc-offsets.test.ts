@@ -1,7 +1,7 @@
 import { formatDateTime } from '../instants';
 import { fromPickerValue, registerUtcOffsets, toPickerValue } from '../utc-offsets';
 
-// The system has Phoenix on UTC-7 all year, so these rules stand for a change that it lacks.
+// The system has Phoenix on UTC-7 all year, so these rules simulate a change that it lacks.
 const CHANGED_ZONE = 'America/Phoenix';
 const INSTANT = new Date('2027-01-09T06:30:00Z');
 const PICKER_VALUE = new Date('2027-01-09T07:30:00Z');

@@ -5,7 +5,7 @@ import { toEpochMs } from '@/lib/instants';
 
 type Container = Record<string, unknown>;
 
-/** What a null `location` and a null `callCreatedAt` stand for. */
+/** The values that replace a null `location` and a null `callCreatedAt`. */
 export interface NerisDefaults {
   location: NerisLocation | undefined;
   callCreatedAt: string;

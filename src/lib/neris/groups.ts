@@ -1,4 +1,4 @@
-/** Lays out the NERIS section. Which answers are required is the server's to say. */
+/** Lays out the NERIS section. The server determines which answers are required. */
 
 import type { NerisCatalog, NerisCodeLists, NerisPart, NerisSection } from '@/api/schema';
 

@@ -3,6 +3,7 @@ import { EditRecordScreen } from '@/components/common/edit-record-screen';
 import { navigateBack } from '@/components/common/navigation';
 import { useTrainingSession } from '@/hooks/training/use-training';
 import { useTrainingActions } from '@/hooks/training/use-training-actions';
+import { hasChanges } from '@/lib/changed-fields';
 import {
   buildSessionChanges,
   buildSessionValues,
@@ -17,7 +18,8 @@ export function EditSessionScreen({ id }: { id: string }) {
   const { updateSession } = useTrainingActions();
 
   async function saveChanges(original: TrainingSessionDetail, values: SessionFormOutput) {
-    await updateSession(id, buildSessionChanges(original, values));
+    const changes = buildSessionChanges(original, values);
+    if (hasChanges(changes)) await updateSession(id, changes);
     showToast(t('common.saved'));
     navigateBack();
   }

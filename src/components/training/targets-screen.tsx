@@ -14,7 +14,7 @@ import { Text } from '@/components/ui/text';
 import { useFormSubmit } from '@/hooks/common/use-form-submit';
 import { useTrainingTargets } from '@/hooks/training/use-training';
 import { useTrainingActions } from '@/hooks/training/use-training-actions';
-import { pickChangedFields } from '@/lib/changed-fields';
+import { hasChanges, pickChangedFields } from '@/lib/changed-fields';
 import { TRAINING_CATEGORIES } from '@/lib/training';
 import {
   buildTargetsValues,
@@ -47,7 +47,8 @@ function TargetsForm({ targets }: { targets: TrainingTargets }) {
     resetOptions: { keepDirtyValues: true },
   });
   const submitForm = useFormSubmit(form, async (values) => {
-    await updateTargets(pickChangedFields(targets, values));
+    const changes = pickChangedFields(targets, values);
+    if (hasChanges(changes)) await updateTargets(changes);
     showToast(t('common.saved'));
     navigateBack();
   });

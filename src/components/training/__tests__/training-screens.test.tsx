@@ -172,3 +172,29 @@ test('a designation that fails to save reverts and shows the error', async () =>
   expect(screen.getByText('The server ran into a problem. Try again.')).toBeVisible();
   expect(screen.getByRole('switch', { name: /Driver/ })).not.toBeChecked();
 });
+
+test('saving an unchanged session sends no update', async () => {
+  const { server, admin, phone } = await createAdminContext();
+  const { id } = await recordSession(admin);
+  const handleUpdate = jest.fn();
+  server.router.addRoute('patch', '/training/{id}', handleUpdate);
+  await renderApp(phone, `/training/${id}/edit`);
+
+  await pressControl('Save changes');
+
+  expect(handleUpdate).not.toHaveBeenCalled();
+  expect(screen.queryByText('Edit session')).toBeNull();
+});
+
+test('saving unchanged targets sends no update', async () => {
+  const { server, phone } = await createAdminContext();
+  const handleUpdate = jest.fn();
+  server.router.addRoute('get', '/training/targets', () => ISO_TRAINING_TARGETS);
+  server.router.addRoute('patch', '/training/targets', handleUpdate);
+  await renderApp(phone, '/training/targets');
+
+  await pressControl('Save changes');
+
+  expect(handleUpdate).not.toHaveBeenCalled();
+  expect(screen.queryByText('Yearly targets')).toBeNull();
+});

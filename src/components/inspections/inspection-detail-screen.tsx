@@ -142,7 +142,7 @@ function LinkedInspectionRow({ id, title }: { id: string; title: string }) {
         joinDetails(formatDate(inspection.date), t(`inspections.results.${inspection.result}`))
       }
       leading={<IconTile icon={ClipboardCheck} />}
-      onPress={() => router.push(`/inspections/${id}`)}
+      onPress={() => router.navigate(`/inspections/${id}`)}
     />
   );
 }

@@ -58,7 +58,7 @@ export function InspectionHistory({ occupancy }: { occupancy: OccupancySummary }
             title={formatDate(inspection.date)}
             subtitle={joinDetails(inspection.inspectorName, describeViolationCount(inspection))}
             status={<InspectionResultBadge result={inspection.result} />}
-            onPress={() => router.push(`/inspections/${inspection.id}`)}
+            onPress={() => router.navigate(`/inspections/${inspection.id}`)}
           >
             <InspectionPendingMarker id={inspection.id} />
           </ListRow>

@@ -89,7 +89,7 @@ function DuplicateAddressNotice({ control, editedId }: DuplicateAddressNoticePro
       message={t('occupancies.form.duplicateMessage', {
         names: duplicates.map(({ name }) => name).join(', '),
       })}
-      onPress={() => router.push(`/occupancies/${firstDuplicate.id}`)}
+      onPress={() => router.navigate(`/occupancies/${firstDuplicate.id}`)}
     />
   );
 }

@@ -7,7 +7,7 @@ import {
   pressControl,
   renderApp,
 } from '@test/render-app';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { fetchIncidentsInProgress } from '@/api/incidents';
 import { fetchOccupancies, fetchOccupancy } from '@/api/occupancies';
@@ -89,6 +89,20 @@ test('an occupancy under Follow-up due opens at its follow-up', async () => {
   await pressControl(/418 Alder Street/);
 
   expect(await screen.findByText('Start follow-up')).toBeVisible();
+});
+
+test('a double press on an inspection opens one detail screen', async () => {
+  const { admin, phone, id } = await createDepartmentWithOccupancy();
+  await addInspection(admin, id);
+  await renderApp(phone, `/occupancies/${id}?tab=inspections`);
+  const row = await screen.findByRole('button', { name: /Mar 2, 2026/ });
+
+  fireEvent.press(row);
+  fireEvent.press(row);
+  await advanceTime();
+  await pressControl('Back');
+
+  expect(screen.getByRole('tab', { name: 'Inspections' })).toBeVisible();
 });
 
 describe('address suggestions', () => {

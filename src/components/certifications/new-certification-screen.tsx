@@ -28,7 +28,7 @@ export function NewCertificationScreen() {
     showToast(t('certifications.form.created'));
   }
 
-  // The members of one class get the same card, so only the holder and the photo are cleared.
+  // One class earns the same certification, so only `memberId` and `photoKey` are cleared.
   async function saveAndRepeat(values: CertificationFormValues) {
     await saveCertification(values);
     setDraft({ id: randomUUID(), defaultValues: { ...values, memberId: '', photoKey: null } });

@@ -11,7 +11,7 @@ import { getInspectionRecordKey } from '@/services/inspections/inspection-sync';
 import type { InspectionDraft } from '@/stores/inspection-drafts';
 import { t } from '@/translations';
 
-/** Leads back to a half-written inspection, or to one that the server rejected. */
+/** Opens the draft of an unfinished inspection, or of one that the server rejected. */
 export function InspectionDraftNotice({ draft }: { draft: InspectionDraft }) {
   const { id, occupancyName: name } = draft.record;
   const errorCode = useSyncQueue(

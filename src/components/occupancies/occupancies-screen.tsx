@@ -16,7 +16,7 @@ const TAB_OPTIONS = (['occupancies', 'followUps'] as const).map((value) => ({
 export function OccupanciesScreen() {
   const [tab, setTab] = useState<(typeof TAB_OPTIONS)[number]['value']>('occupancies');
   const [stationId, setStationId] = useState<string | null>(null);
-  // Loads with either tab, so that a follow-up can start from its violations with no signal.
+  // Loads with either tab, so that a follow-up can start from its violations offline.
   const followUps = useFollowUps(stationId ?? undefined);
 
   return (

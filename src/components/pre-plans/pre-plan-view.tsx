@@ -54,7 +54,7 @@ export function NoPrePlan({ occupancy }: { occupancy: OccupancySummary }) {
   );
 }
 
-/** A pre-plan's cards, in the order that an arriving crew needs them. */
+/** A pre-plan's cards, in the order that arriving responders need them. */
 export function PrePlanView({
   prePlan,
   occupancy,

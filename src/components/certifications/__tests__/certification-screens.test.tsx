@@ -126,7 +126,7 @@ test('changing the holder after a lost response gives one certification', async 
   ]);
 });
 
-test('a card that is repeated for another member needs only the new holder', async () => {
+test('a certification that is repeated for another member needs only the new holder', async () => {
   const { admin, phone } = await createAdminContext();
   const { member } = await createMember(admin, 'responder');
   await renderApp(phone, '/certifications/new');

@@ -36,7 +36,7 @@ async function editViolations(violations: string) {
   await fillField('Violations', violations);
 }
 
-test('a half-written inspection survives the app being killed', async () => {
+test('an unfinished inspection survives the app being killed', async () => {
   const { phone } = await writeFailedInspection({ isConnected: false });
 
   await restartApp(phone, '/occupancies');

@@ -18,7 +18,7 @@ async function createDepartmentWithPrePlan() {
   return { server, admin, phone, prePlan: await addPrePlan(admin, (await addOccupancy(admin)).id) };
 }
 
-test("with only its list row and no signal, an incident shows the whole building's hazards", async () => {
+test('offline, an incident without a cached detail shows the hazards of every occupancy', async () => {
   const { server, admin, phone } = await createDepartmentWithPrePlan();
   await addPrePlan(admin, (await addOccupancy(admin, { name: 'Apartment' })).id, {
     hazards: 'Home oxygen',

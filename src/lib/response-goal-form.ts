@@ -7,6 +7,10 @@ import { splitSeconds } from './statistics';
 
 const MAX_GOAL_MINUTES = 120;
 
+function toTotalSeconds({ minutes, seconds }: { minutes: number; seconds: number }): number {
+  return minutes * 60 + seconds;
+}
+
 /** Blank text counts as 0. */
 function createIntegerSchema(min: number, max: number) {
   return z
@@ -25,13 +29,14 @@ export const responseGoalFormSchema = z
     seconds: createIntegerSchema(0, 59),
     targetPercent: createIntegerSchema(1, 100),
   })
-  .transform(({ minutes, seconds, targetPercent }, context): ResponseGoal => {
-    const responseSeconds = minutes * 60 + seconds;
-    if (responseSeconds === 0 || responseSeconds > MAX_GOAL_MINUTES * 60) {
-      const message = t('statistics.goal.invalidTime', { max: MAX_GOAL_MINUTES });
-      context.addIssue({ code: 'custom', path: ['minutes'], message });
-    }
-    return { responseSeconds, targetPercent };
+  .refine((time) => toTotalSeconds(time) > 0 && toTotalSeconds(time) <= MAX_GOAL_MINUTES * 60, {
+    path: ['minutes'],
+    error: t('statistics.goal.invalidTime', { max: MAX_GOAL_MINUTES }),
+    // By default zod also skips this check while `targetPercent` is invalid.
+    when: ({ issues }) => issues.every(({ path }) => path?.[0] === 'targetPercent'),
+  })
+  .transform(({ targetPercent, ...time }): ResponseGoal => {
+    return { responseSeconds: toTotalSeconds(time), targetPercent };
   });
 
 export type ResponseGoalFormInput = z.input<typeof responseGoalFormSchema>;

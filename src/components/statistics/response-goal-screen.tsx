@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useEffect } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import type { ResponseGoal } from '@/api/schema';
@@ -35,6 +36,14 @@ function ResponseGoalForm({ goal }: { goal: ResponseGoal }) {
     values: buildResponseGoalValues(goal),
     resetOptions: { keepDirtyValues: true },
   });
+  const { control, trigger } = form;
+  const { isSubmitted } = form.formState;
+  const seconds = useWatch({ control, name: 'seconds' });
+  // The error of the whole time is on `minutes`, and an edit revalidates only its own field.
+  useEffect(() => {
+    if (isSubmitted) void trigger('minutes');
+  }, [seconds, isSubmitted, trigger]);
+
   const submitForm = useFormSubmit(form, async (values) => {
     await saveGoal(values);
     showToast(t('common.saved'));
@@ -44,7 +53,7 @@ function ResponseGoalForm({ goal }: { goal: ResponseGoal }) {
   const renderField = (name: keyof ResponseGoalFormInput) => (
     <TextField
       selectTextOnFocus
-      control={form.control}
+      control={control}
       name={name}
       label={t(`statistics.goal.${name}`)}
       inputMode="numeric"
@@ -54,7 +63,7 @@ function ResponseGoalForm({ goal }: { goal: ResponseGoal }) {
   return (
     <FormScreen
       title={t('statistics.goal.title')}
-      control={form.control}
+      control={control}
       submitLabel={t('common.saveChanges')}
       onSubmit={submitForm}
     >

@@ -60,4 +60,12 @@ describe('responseGoalFormSchema', () => {
 
     expect(error?.issues.map(({ path }) => path)).toEqual([[field]]);
   });
+
+  test('reports a blank time together with a blank percentage', () => {
+    const blankValues = { minutes: '', seconds: '', targetPercent: '' };
+
+    const { error } = responseGoalFormSchema.safeParse(blankValues);
+
+    expect(error?.issues.map(({ path }) => path)).toEqual([['targetPercent'], ['minutes']]);
+  });
 });

@@ -5,6 +5,7 @@ import { useIsNarrowLayout } from '@/components/common/use-narrow-layout';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { describeSeconds, formatSeconds } from '@/lib/statistics';
+import { t } from '@/translations';
 
 /** Three tiles fit in a row at 320 pt. They wrap as the text size grows. */
 const TILE_MIN_WIDTH = 88;
@@ -12,7 +13,8 @@ const TILE_MIN_WIDTH = 88;
 interface MetricProps {
   label: string;
   value: string;
-  /** Replaces `value` for screen readers. */
+  unit?: string;
+  /** Replaces `value` and `unit` for screen readers. */
   accessibleValue?: string;
 }
 
@@ -21,21 +23,29 @@ function describeMetric({ label, value, accessibleValue = value }: MetricProps):
 }
 
 export function buildDurationMetric(label: string, seconds: number | null): MetricProps {
-  return { label, value: formatSeconds(seconds), accessibleValue: describeSeconds(seconds) };
+  return {
+    label,
+    value: formatSeconds(seconds),
+    unit: seconds === null ? undefined : t('statistics.tiles.durationUnit'),
+    accessibleValue: describeSeconds(seconds),
+  };
 }
 
-function MetricText({ label, value }: MetricProps) {
+function MetricText({ label, value, unit }: MetricProps) {
   const isNarrow = useIsNarrowLayout();
   return (
     <>
-      <Text
-        variant={isNarrow ? 'heading' : 'title'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        className="font-bold"
-      >
-        {value}
-      </Text>
+      <View className="flex-row flex-wrap items-baseline gap-x-1">
+        <Text
+          variant={isNarrow ? 'heading' : 'title'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className="max-w-full font-bold"
+        >
+          {value}
+        </Text>
+        {unit ? <Text variant="caption">{unit}</Text> : null}
+      </View>
       <Text variant="caption">{label}</Text>
     </>
   );

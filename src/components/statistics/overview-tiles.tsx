@@ -17,14 +17,7 @@ export function OverviewTiles() {
   const { from, to } = selectCalendarRange('year', useToday());
   const noValue = t('statistics.noValue');
   if (!data && error instanceof ApiError) {
-    return (
-      <Notice
-        tone="danger"
-        title={describeError(error)}
-
-        onPress={() => refetch()}
-      />
-    );
+    return <Notice tone="danger" title={describeError(error)} onPress={() => refetch()} />;
   }
 
   return (

@@ -1,5 +1,11 @@
 import { createMember } from '@dev/api-users';
-import { createTestDepartment, pickDate, pressControl, renderApp } from '@test/render-app';
+import {
+  createTestDepartment,
+  fillField,
+  pickDate,
+  pressControl,
+  renderApp,
+} from '@test/render-app';
 import { buildStatistics, UNKNOWN_DURATION } from '@test/statistics-builders';
 import { screen } from '@testing-library/react-native';
 
@@ -19,7 +25,7 @@ async function renderStatistics(statistics = buildStatistics(), role: Role = 'ad
   });
   await phone.signIn(await createMember(admin, role));
   await renderApp(phone, '/statistics');
-  return { phone, statisticsQueries, searchQueries };
+  return { server, phone, statisticsQueries, searchQueries };
 }
 
 test('the quarter before the first one is in the previous year', async () => {
@@ -133,4 +139,24 @@ test('an offline CSV export shows an error and shares no file', async () => {
 
   expect(await screen.findByText(/The download didn't finish/)).toBeVisible();
   expect(phone.files.shareFile).not.toHaveBeenCalled();
+});
+
+test('the median tile shows its unit', async () => {
+  await renderStatistics();
+
+  expect(await screen.findByLabelText('Median arrival: 6 min 12 s')).toHaveTextContent(/^6:12min/);
+});
+
+test("entering seconds clears the error of the goal's blank time", async () => {
+  const { server } = await renderStatistics();
+  const goal = { responseSeconds: 600, targetPercent: 80 };
+  server.router.addRoute('get', '/statistics/response-goal', () => goal);
+  await pressControl('Edit goal');
+  await fillField('Minutes', '');
+  await pressControl('Save changes');
+  expect(screen.getByText(/^Enter a time from 1 second/)).toBeVisible();
+
+  await fillField('Seconds', '45');
+
+  expect(screen.queryByText(/^Enter a time from 1 second/)).toBeNull();
 });

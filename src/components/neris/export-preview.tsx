@@ -67,7 +67,7 @@ function OmissionRow({ omission }: { omission: NerisOmission }) {
       title={omission.incidentAddress}
       subtitle={joinDetails(omission.incidentNumber, openedAt)}
       onPress={() =>
-        router.push(isVoided ? `/incidents/${incidentId}` : `/incidents/${incidentId}/report`)
+        router.navigate(isVoided ? `/incidents/${incidentId}` : `/incidents/${incidentId}/report`)
       }
     >
       <BadgeRow>

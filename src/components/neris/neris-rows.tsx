@@ -15,7 +15,7 @@ export function NerisSettingsRow() {
       title={t('neris.title')}
       subtitle={nerisId ? t('neris.settings.on', { nerisId }) : t('neris.settings.off')}
       leading={<IconTile icon={Landmark} />}
-      onPress={() => router.push('/neris')}
+      onPress={() => router.navigate('/neris')}
     />
   );
 }
@@ -29,7 +29,7 @@ export function NerisExportRow() {
       title={t('neris.export.title')}
       subtitle={t(settings ? 'neris.export.description' : 'neris.export.needsSettings')}
       leading={<IconTile icon={FileArchive} />}
-      onPress={() => router.push(settings ? '/neris/export' : '/neris')}
+      onPress={() => router.navigate(settings ? '/neris/export' : '/neris')}
     />
   );
 }

@@ -18,7 +18,7 @@ import { PhotoGrid } from './photo-grid';
 
 type PhotoValue = string[] | string | null;
 
-/** A card of photos. A `string[]` value holds up to 20 media keys, and a `string | null` one. */
+/** A card of photos. Its value is an array of up to 20 media keys, or a single key or null. */
 export function PhotoField<Values extends FieldValues>({
   control,
   name,

@@ -14,7 +14,7 @@ interface NerisSectionFrameProps {
   children: (catalog: NerisCatalog) => ReactNode;
 }
 
-/** Heads a report's NERIS cards and loads their catalog, unless NERIS is disabled. */
+/** Renders the NERIS heading of a report and loads the catalog, unless NERIS is disabled. */
 export function NerisSectionFrame({ message, children }: NerisSectionFrameProps) {
   const enabled = Boolean(useNerisSettings());
   const catalogQuery = useNerisCatalog({ enabled });

@@ -28,7 +28,7 @@ export function PrintReportSheet(props: PrintReportSheetProps) {
   );
 }
 
-/** It mounts with the sheet, so each release starts from the defaults. */
+/** It mounts with the sheet, so the options reset each time that the sheet opens. */
 function PrintOptions({ report, revision, onClose }: PrintReportSheetProps) {
   const isEms = report.incident.type === 'ems';
   const [includeNarrative, setIncludeNarrative] = useState(!isEms);

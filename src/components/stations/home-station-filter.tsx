@@ -16,7 +16,7 @@ export function HomeStationFilter({ hiddenCount }: { hiddenCount: number }) {
       {hiddenCount > 0 && (
         <Button
           variant="link"
-          label={t('stations.hiddenCalls', { count: hiddenCount })}
+          label={t('stations.hiddenIncidentCount', { count: hiddenCount })}
           onPress={() => setStationId(null)}
         />
       )}

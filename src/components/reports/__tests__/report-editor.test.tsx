@@ -211,7 +211,7 @@ test('the text of a report that was discarded elsewhere can start a new one', as
   expect(await fetchSyncedReport()).toMatchObject({ narrative: NARRATIVE });
 });
 
-test('a draft started mid-call takes the times and personnel recorded since', async () => {
+test('a draft started during the incident takes the times and personnel recorded since', async () => {
   const { admin, incidentId, fetchSyncedReport } = await renderEditor();
   await fillField('Narrative', NARRATIVE);
   const { timeline } = await setStatus(admin, incidentId, 'on_scene');

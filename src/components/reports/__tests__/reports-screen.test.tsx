@@ -43,7 +43,7 @@ test("an admin with no other work opens at another member's draft, with its auth
   expect(await screen.findByText('Gus Pellerin · 20 days ago')).toBeVisible();
 });
 
-test('a list stays open when its last row leaves', async () => {
+test('a list stays selected when its last row is removed', async () => {
   const drafts = await renderWithOtherDraft();
 
   drafts.pop();

@@ -40,7 +40,7 @@ test("the filter hides another station's incident, but not the member's own or o
   expect(screen.getByText('3 South Road')).toBeVisible();
 });
 
-test('the filter holds across a restart', async () => {
+test('the filter persists across a restart', async () => {
   const { phone } = await renderHomeFilteredToNorth();
 
   await restartApp(phone);
@@ -48,7 +48,7 @@ test('the filter holds across a restart', async () => {
   expect(screen.getByText('1 call elsewhere')).toBeVisible();
 });
 
-test('removing the station ends the filter', async () => {
+test('removing the station clears the filter', async () => {
   const { phone, stations } = await renderHomeFilteredToNorth();
   stations.shift();
   await advanceTime(MINUTE_MS);

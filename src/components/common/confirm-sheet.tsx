@@ -2,7 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { preventNumberWrapping } from '@/components/ui/number-wrapping';
 import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { describeError } from '@/lib/errors';
@@ -56,7 +55,7 @@ function Confirmation({
 
   return (
     <View className="gap-3 px-4">
-      <Text className="pb-1 text-muted">{preventNumberWrapping(message)}</Text>
+      <Text className="pb-1 text-muted">{message}</Text>
       {errorMessage ? <ErrorNotice message={errorMessage} /> : null}
       <Button
         variant={isDestructive ? 'danger' : 'primary'}

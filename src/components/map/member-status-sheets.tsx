@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import type { IncidentDetail } from '@/api/schema';
 import { StatusButtons } from '@/components/incidents/status-buttons';
 import { SingleMemberPicker } from '@/components/members/member-picker';
-import { preventNumberWrapping } from '@/components/ui/number-wrapping';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import type { MemberStatusEntry } from '@/hooks/map/use-member-status-entry';
@@ -33,7 +32,7 @@ export function MemberStatusSheets({ incident, entry }: MemberStatusSheetsProps)
         <Sheet isOpen title={member.name} onClose={() => selectMember(null)}>
           <View className="gap-4 px-4">
             <Text className="text-muted">
-              {preventNumberWrapping(t('map.memberStatus.message', { number: incident.number }))}
+              {t('map.memberStatus.message', { number: incident.number })}
             </Text>
             <StatusButtons
               currentState={current?.state ?? null}

@@ -8,7 +8,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { Icon } from '@/components/ui/icon';
-import { preventNumberWrapping } from '@/components/ui/number-wrapping';
 import { Text } from '@/components/ui/text';
 import { FLOATING_SHADOW, TONE_CLASSES } from '@/lib/theme';
 import { hideToast, toastStore } from '@/stores/toasts';
@@ -48,7 +47,7 @@ export function ToastHost() {
           <Icon as={toast.tone === 'success' ? Check : TriangleAlert} color="on-fill" size={16} />
         </View>
         <Text variant="label" className="shrink text-surface">
-          {preventNumberWrapping(toast.message)}
+          {toast.message}
         </Text>
       </View>
     </View>

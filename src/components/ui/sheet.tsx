@@ -8,7 +8,6 @@ import { useContextBridge } from '@/hooks/common/use-context-bridge';
 import { registerOpenSheet } from '@/stores/sheets';
 import { hideToast } from '@/stores/toasts';
 
-import { preventNumberWrapping } from './number-wrapping';
 import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './sheet-parts';
 import { Text } from './text';
 
@@ -64,7 +63,7 @@ function OpenSheet({ title, headerAction, isTall = false, onClose, children }: S
     >
       <View className="min-h-12 flex-row items-center gap-3 px-4 pb-1">
         <Text variant="heading" role="heading" className="flex-1">
-          {preventNumberWrapping(title)}
+          {title}
         </Text>
         {headerAction}
       </View>

@@ -4,25 +4,22 @@ import type { Page } from '@playwright/test';
 import { createScopedStorage, type KeyValueStorage, SESSION_KEY } from '@/adapters/storage';
 import { createAuthApi } from '@/api/auth';
 import { fetchMemberships } from '@/api/departments';
+import type { Membership, Session } from '@/api/schema';
 import { createQueryCache } from '@/services/query-cache';
 import { createDepartmentSelectionStore } from '@/stores/department-selection';
 import { createPreferencesStore } from '@/stores/preferences';
 
-async function storeAccount(storage: KeyValueStorage, user: ApiUser | ApiMember) {
-  const { serverUrl } = user.server;
-  const { id, email } = user.session.user;
-  const session = await createAuthApi(user.server).signIn({ email, password: TEST_PASSWORD });
-  storage.setItem(SESSION_KEY, JSON.stringify({ serverUrl, session }));
-
-  const accountStorage = createScopedStorage(storage, `${id}@${serverUrl}`);
-  const memberships = await fetchMemberships(user.client);
-  createQueryCache(accountStorage).queryClient.setQueryData(['memberships'], memberships);
-  const departmentId = 'member' in user ? user.member.departmentId : null;
-  createDepartmentSelectionStore(accountStorage).setState({ departmentId });
+interface StoredAccount {
+  session: Session;
+  departmentId: string | null;
+  /** The cached response, if there is one. */
+  memberships?: Membership[];
+  /** When `memberships` was fetched. Defaults to now. */
+  updatedAt?: number;
 }
 
-/** Returns what a phone stores once it knows `server`, and `user` has signed in on it. */
-export async function buildStoredItems(server: ApiServer, user?: ApiUser | ApiMember) {
+/** Returns what a phone stores once it knows `serverUrl`, and `account` has signed in on it. */
+export function serializeAppState(serverUrl: string, account?: StoredAccount) {
   const items = new Map<string, string>();
   const storage: KeyValueStorage = {
     getItem: (key) => items.get(key) ?? null,
@@ -30,9 +27,30 @@ export async function buildStoredItems(server: ApiServer, user?: ApiUser | ApiMe
     removeItem: (key) => items.delete(key),
     listKeys: () => [...items.keys()],
   };
+  createPreferencesStore(storage).setState({ customServerUrl: serverUrl });
+  if (!account) return items;
 
-  createPreferencesStore(storage).setState({ customServerUrl: server.serverUrl });
-  if (user) await storeAccount(storage, user);
+  const { session, departmentId, memberships, updatedAt } = account;
+  storage.setItem(SESSION_KEY, JSON.stringify({ serverUrl, session }));
+  const accountStorage = createScopedStorage(storage, `${session.user.id}@${serverUrl}`);
+  const { queryClient } = createQueryCache(accountStorage);
+  if (memberships) queryClient.setQueryData(['memberships'], memberships, { updatedAt });
+  createDepartmentSelectionStore(accountStorage).setState({ departmentId });
+  return items;
+}
+
+async function signInAccount(user: ApiUser | ApiMember): Promise<StoredAccount> {
+  const { email } = user.session.user;
+  return {
+    session: await createAuthApi(user.server).signIn({ email, password: TEST_PASSWORD }),
+    departmentId: 'member' in user ? user.member.departmentId : null,
+    memberships: await fetchMemberships(user.client),
+  };
+}
+
+/** Returns the `localStorage` of a new phone, on which `user` has a session of its own. */
+export async function buildStoredItems(server: ApiServer, user?: ApiUser | ApiMember) {
+  const items = serializeAppState(server.serverUrl, user && (await signInAccount(user)));
   return [...items].map(([name, value]) => ({ name, value }));
 }
 

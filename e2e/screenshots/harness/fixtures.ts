@@ -7,7 +7,6 @@ export const test = baseTest.extend<object, { scenePage: Page }>({
       const page = await browser.newPage({
         baseURL: process.env.E2E_PREVIEW_URL,
         reducedMotion: 'reduce',
-        permissions: ['geolocation'],
         geolocation: { latitude: 44.5301, longitude: -89.5689 },
       });
       // A `pending` request would otherwise time out during a slow capture.

@@ -1,6 +1,7 @@
 import { createAdmin, createUser } from '@dev/api-users';
 import { unpooledHttpAdapter } from '@dev/http-adapter';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '@dev/seed/logins';
+import { test } from '@playwright/test';
 
 import { createAuthApi } from '@/api/auth';
 import { createApiClient } from '@/api/client';
@@ -17,14 +18,20 @@ type SignedInUser = Exclude<SceneUser, 'signed_out'>;
 type Login = Awaited<ReturnType<typeof createLogin>>;
 
 const loginsByUser = new Map<SignedInUser, Login>();
+let accountCount = 0;
 
 const getServer = () => ({
   serverUrl: process.env.E2E_SERVER_URL!,
   httpAdapter: unpooledHttpAdapter,
 });
 
+/** Returns a readable address that is unique among the workers of one run. */
+function allocateEmail(): string {
+  return `noel.abbott${100 * (test.info().workerIndex + 1) + accountCount++}@example.org`;
+}
+
 async function createSession(user: SignedInUser): Promise<Session> {
-  const account = { name: 'Noel Abbott' };
+  const account = { name: 'Noel Abbott', email: allocateEmail() };
   if (user === 'new_user') return (await createUser(getServer(), account)).session;
   if (user === 'new_admin') {
     return (await createAdmin(getServer(), { name: 'Cedar Gap Fire' }, account)).session;

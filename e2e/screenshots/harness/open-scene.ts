@@ -21,12 +21,13 @@ async function buildScenePath({ route, getParams }: Scene): Promise<string> {
   return query.size > 0 ? `${path}?${query}` : path;
 }
 
-/** Unloads the previous scene, and replaces its storage with `storedValues`. */
+/** Unloads the previous scene, resets the context, and stores only `storedValues`. */
 async function resetPage(page: Page, storedValues: Map<string, string>) {
   await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
   await page.goto('/blank');
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.context().setOffline(false);
+  await page.context().grantPermissions(['geolocation']);
   await page.evaluate(
     (entries) => {
       localStorage.clear();

@@ -6,10 +6,9 @@ import { fetchEquipmentChecks, fetchEquipmentItems, fetchOpenDefects } from '@/a
 import { fetchMaintenanceLog } from '@/api/maintenance';
 
 import { chooseMenuAction, getButton, getField } from '../../support/actions';
+import { selectTab } from '../harness/page-actions';
 import { enlargeValue, overrideValues } from '../harness/revivers';
 import type { ScreenDeclaration } from '../harness/scene';
-
-const selectTab = (name: string) => (page: Page) => page.getByRole('tab', { name }).click();
 
 function findApparatus(unitNumber: string) {
   return async (client: ApiClient) => ({

@@ -1,25 +1,50 @@
-import { chooseMenuAction, getButton, getField } from '../../support/actions';
+import type { Page } from '@playwright/test';
+
+import { chooseMenuAction, getButton, getField, getText } from '../../support/actions';
 import { findIncident } from '../harness/demo-records';
-import { overrideValues } from '../harness/revivers';
+import { selectTab } from '../harness/page-actions';
 import type { ScreenDeclaration } from '../harness/scene';
+
+const pressResponding = (page: Page) => getButton(page, 'Responding').click();
+
+/** The server received every status of the demo at the time of seeding, long after it occurred. */
+function removeReceiptDelay(_key: string, value: unknown) {
+  const isStatus = value instanceof Object && 'changedAt' in value && 'occurredAt' in value;
+  return isStatus ? { ...value, changedAt: value.occurredAt } : value;
+}
+
+/** Granting an empty list denies every permission. */
+async function denyLocation(page: Page) {
+  await page.context().clearPermissions();
+  await page.context().grantPermissions([]);
+}
 
 export const screens: ScreenDeclaration[] = [
   {
     route: '/incidents/[id]',
     getParams: findIncident({ status: 'active' }),
+    reviveResponse: removeReceiptDelay,
     states: ['long', 'loading', 'error', 'offline', 'not-found', 'menu'],
     scenes: {
       open: { user: 'responder', getParams: findIncident({ status: 'open' }) },
       reported: { getParams: findIncident({ reportStatus: 'approved' }) },
-      responders: { act: (page) => page.getByRole('tab', { name: 'Responders' }).click() },
-      apparatus: { act: (page) => page.getByRole('tab', { name: 'Apparatus' }).click() },
-      'pending-status': { writes: 'aborted', act: (page) => getButton(page, 'Responding').click() },
-      'failed-status': { writes: 'rejected', act: (page) => getButton(page, 'Responding').click() },
+      responders: { act: selectTab('Responders') },
+      apparatus: { act: selectTab('Apparatus') },
+      'pending-status': { user: 'responder', writes: 'aborted', act: pressResponding },
+      'failed-status': { user: 'responder', writes: 'rejected', act: pressResponding },
       voided: {
         getParams: findIncident({ status: 'closed', reportStatus: 'none' }),
-        reviveResponse: overrideValues({ voidedAt: new Date().toISOString() }),
+        reviveResponse: (key, value) =>
+          key === 'voidedAt' ? new Date().toISOString() : removeReceiptDelay(key, value),
       },
-      'location-not-shared': { reviveResponse: overrideValues({ ownState: 'responding' }) },
+      'location-not-shared': {
+        user: 'responder',
+        prepare: denyLocation,
+        async act(page) {
+          await pressResponding(page);
+          await getText(page, 'Location not shared').waitFor();
+        },
+      },
       'confirm-close': { act: (page) => chooseMenuAction(page, 'Close incident') },
       'confirm-void': { act: (page) => chooseMenuAction(page, 'Void incident') },
     },

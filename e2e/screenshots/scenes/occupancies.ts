@@ -11,10 +11,9 @@ import {
   pressSheetButton,
 } from '../../support/actions';
 import { findIncident } from '../harness/demo-records';
+import { selectTab } from '../harness/page-actions';
 import { enlargeValue } from '../harness/revivers';
 import type { ScreenDeclaration } from '../harness/scene';
-
-const selectTab = (name: string) => (page: Page) => page.getByRole('tab', { name }).click();
 
 function findOccupancy(search: string) {
   return async (client: ApiClient) => ({

@@ -12,6 +12,7 @@ import { chooseMenuAction, getButton, getField, getText } from '../../support/ac
 import { choosePhotos } from '../../support/media';
 import { findIncident } from '../harness/demo-records';
 import { getLogin } from '../harness/logins';
+import { selectTab } from '../harness/page-actions';
 import { enlargeValue, overrideValues } from '../harness/revivers';
 import type { ScreenDeclaration } from '../harness/scene';
 
@@ -39,7 +40,6 @@ async function findReturnedIncident() {
   return { id: items.find(({ status }) => status === 'returned')!.incidentId };
 }
 
-const openTab = (name: RegExp) => (page: Page) => page.getByRole('tab', { name }).click();
 const fillNarrative = (page: Page) =>
   getField(page, 'Narrative').fill('Mattress fire in the rear bedroom, put out with one line.');
 
@@ -59,9 +59,9 @@ export const screens: ScreenDeclaration[] = [
     states: ['long', 'loading', 'error', 'offline', 'uncached', 'empty'],
     scenes: {
       drafts: { user: 'responder' },
-      'no-drafts': { act: openTab(/^My drafts/) },
-      unreported: { act: openTab(/^No report/) },
-      'other-drafts': { act: openTab(/^Others/) },
+      'no-drafts': { act: selectTab(/^My drafts/) },
+      unreported: { act: selectTab(/^No report/) },
+      'other-drafts': { act: selectTab(/^Others/) },
       pending: { writes: 'aborted', act: submitOffline },
       'queued-report': {
         writes: 'aborted',

@@ -47,8 +47,7 @@ export default async function startTestStack() {
   return async () => {
     preview.close();
     mailCatcher.kill();
-    server.kill('SIGINT');
-    await once(server, 'exit');
+    if (server.kill('SIGINT')) await once(server, 'exit');
     await dropDatabase(databaseUrl);
     await rm(mediaDirectory, { recursive: true });
   };

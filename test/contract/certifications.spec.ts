@@ -1,4 +1,4 @@
-import { createAdmin, createMember } from '@dev/api-users';
+import { type ApiServer, createAdmin, createMember } from '@dev/api-users';
 
 import {
   fetchCertification,
@@ -12,7 +12,8 @@ import { expect, test } from './fixtures';
 /** At every instant, the date in at least one of these zones differs from the date in UTC. */
 const EXTREME_TIME_ZONES = ['Pacific/Kiritimati', 'Pacific/Pago_Pago'];
 
-test("expiry follows the department's date where that differs from UTC's", async ({ server }) => {
+/** Returns an admin, in such a zone, with a certification at each boundary of the expiry states. */
+async function createBoundaryCertifications(server: ApiServer) {
   const timeZone = EXTREME_TIME_ZONES.find(
     (zone) => getDateFromToday(0, zone) !== getDateFromToday(0, 'UTC'),
   );
@@ -21,16 +22,34 @@ test("expiry follows the department's date where that differs from UTC's", async
   for (const dayCount of [61, 60, 0, -1]) {
     await addCertification(admin, { expiresOn: getDateFromToday(dayCount, timeZone) });
   }
+  return admin;
+}
 
-  expect((await fetchCertifications(admin.client, {})).items).toMatchObject([
+test("expiry follows the department's date where that differs from UTC's", async ({ server }) => {
+  const { client } = await createBoundaryCertifications(server);
+
+  expect((await fetchCertifications(client, {})).items).toMatchObject([
     { daysUntilExpiry: -1, expiryState: 'expired' },
     { daysUntilExpiry: 0, expiryState: 'expiring' },
     { daysUntilExpiry: 60, expiryState: 'expiring' },
     { daysUntilExpiry: 61, expiryState: 'valid' },
     { daysUntilExpiry: null, expiryState: 'valid' },
   ]);
-  expect((await fetchCertifications(admin.client, { expiry: 'expiring' })).items).toHaveLength(2);
-  expect(await fetchCertificationCounts(admin.client)).toEqual({
+});
+
+test('the expiring filter covers 0 to 60 days', async ({ server }) => {
+  const { client } = await createBoundaryCertifications(server);
+
+  expect((await fetchCertifications(client, { expiry: 'expiring' })).items).toMatchObject([
+    { daysUntilExpiry: 0 },
+    { daysUntilExpiry: 60 },
+  ]);
+});
+
+test('the counts follow the expiry states', async ({ server }) => {
+  const { client } = await createBoundaryCertifications(server);
+
+  expect(await fetchCertificationCounts(client)).toEqual({
     totalCount: 5,
     expiringCount: 2,
     expiredCount: 1,

@@ -7,7 +7,7 @@ import { ApiError } from '@/lib/errors';
 /** Accounts and sessions in memory. */
 export class FakeAuthApi implements AuthApi {
   private readonly accountsByEmail = new Map<string, { user: User; password?: string }>();
-  /** Stands in for the mailed links. */
+  /** The tokens that a real server would mail. */
   readonly emailsByLinkToken = new Map<string, string>();
   private sessions: Session[] = [];
 

@@ -6,7 +6,10 @@ import { fetchNotificationPreferences } from '@/api/alerts';
 import { getButton, getField } from './support/actions';
 import { expect, test } from './support/fixtures';
 
-test('opening a new call from its banner keeps the form underneath', async ({ openApp, admin }) => {
+test('opening a new incident from its banner keeps the form underneath', async ({
+  openApp,
+  admin,
+}) => {
   await openIncident(admin, { type: 'ems', address: '7 Pond Street' });
   const page = await openApp(await createMember(admin, 'dispatcher'));
   // Only an incident that is missing from the first loaded list raises an alert.
@@ -22,7 +25,7 @@ test('opening a new call from its banner keeps the form underneath', async ({ op
   await expect(getField(page, 'Address')).toHaveValue('72 Orchard Lane');
 });
 
-test('a member opts in to an email for each new call', async ({ openApp, admin }) => {
+test('a member opts in to an email for each new incident', async ({ openApp, admin }) => {
   const page = await openApp(admin);
   await page.getByRole('tab', { name: 'Settings' }).click();
 

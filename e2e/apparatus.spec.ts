@@ -40,7 +40,7 @@ test('acceptance check 9: remove used apparatus', async ({ openApp, admin }) => 
   await expect(getButton(page, 'E1 Engine · Removed')).toBeVisible();
 });
 
-test('an offline check of 40 items with one defect takes under ten clicks', async ({
+test('an offline check of 40 items with one defect takes eight taps', async ({
   openApp,
   admin,
 }) => {

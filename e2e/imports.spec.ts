@@ -41,7 +41,7 @@ async function selectOption(page: Page, rowName: RegExp, optionName: RegExp) {
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
 
-test('a file with ambiguous dates and a bad row is imported and undone', async ({
+test('a file with ambiguous dates and an invalid row is imported and undone', async ({
   openApp,
   admin,
 }) => {

@@ -36,7 +36,7 @@ async function readPeakMemoryMib(pid: number): Promise<number> {
   return Math.round(Number(/VmHWM:\s+(\d+) kB/.exec(status)?.[1]) / 1024);
 }
 
-/** Prints one line, and returns whether the answer is the expected one. */
+/** Prints one line, and returns whether the response is the expected one. */
 async function runCase(server: CheckedServer, { name, expected, sendRequest }: LimitCase) {
   const admin = await createAdmin(server);
   await resetPeakMemory(server.pid);

@@ -2,16 +2,15 @@
 
 import { createReadStream } from 'node:fs';
 import { mkdtemp, open, rm } from 'node:fs/promises';
-import { Agent } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
 import type { ApiServer } from '@dev/api-users';
+import { unpooledHttpAdapter } from '@dev/http-adapter';
 import { createDatabase, dropDatabase, getDatabaseUrl } from '@dev/scripts/database';
 import { findFreePort } from '@dev/scripts/ports';
 import { startServerProcess } from '@dev/scripts/server-process';
-import { getAdapter } from 'axios';
 
 import { isRunning, killProcess, LOOPBACK_HOST, trackProcess } from '../support/processes';
 import { type SmtpServer, startSmtpServer } from './smtp-server';
@@ -67,8 +66,7 @@ export async function runWithServer<Result>(
 
     return await check({
       serverUrl,
-      // A pooled connection could race the server's keep-alive timeout.
-      httpAdapter: (config) => getAdapter('http')({ ...config, httpAgent: new Agent() }),
+      httpAdapter: unpooledHttpAdapter,
       pid: child.pid,
       databaseUrl,
       smtpServer,

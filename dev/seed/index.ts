@@ -7,12 +7,12 @@ import { seedAssignments, seedFleet } from './apparatus';
 import { seedCertifications } from './certifications';
 import { seedDepartment } from './department';
 import { seedImports } from './imports';
+import { seedIncidentHistory } from './incident-history';
 import { seedIncidents } from './incidents';
 import { seedMemberRecords } from './members';
 import { seedOccupancies } from './occupancies';
 import { seedPings } from './pings';
 import { seedReports } from './reports';
-import { seedIncidentHistory } from './statistics';
 import { seedTraining } from './training';
 
 /**

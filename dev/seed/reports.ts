@@ -17,7 +17,7 @@ import type { DemoIncidents } from './incidents';
 import { buildNerisSection, enableNeris } from './neris';
 import { drawHousePhoto } from './report-photos';
 
-/** How far the reports of the latest incidents have got, newest first. Older ones are approved. */
+/** The report stage of each of the latest incidents, newest first. Older ones are approved. */
 const RECENT_STAGES = [
   'none',
   'draft',

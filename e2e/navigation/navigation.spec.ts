@@ -2,14 +2,13 @@ import { createMember } from '@dev/api-users';
 import type { Page } from '@playwright/test';
 
 import type { Role } from '@/api/schema';
+import { ROLES } from '@/lib/department-forms';
 
 import { getButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { listRoutes } from '../support/routes';
 import { seedRecords } from '../support/seed-records';
 import { type Control, type ScreenNode, TAB_SCREENS } from './screen-map';
-
-const ROLES: Role[] = ['admin', 'dispatcher', 'training_officer', 'responder'];
 
 function getControl(page: Page, control: Control) {
   return typeof control === 'object' && 'tab' in control

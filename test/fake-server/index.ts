@@ -19,7 +19,7 @@ import { addReportRoutes } from './reports';
 import { FakeRouter } from './router';
 import { addTrainingRoutes } from './training';
 
-/** Stands between the app and the fake server, to drop a request or lose its response. */
+/** Wraps each request to the fake server, so that a test can drop it or its response. */
 export type Interceptor = (
   request: InternalAxiosRequestConfig,
   forwardRequest: () => Promise<AxiosResponse>,

@@ -1,13 +1,13 @@
 import type { ApiMember } from '@dev/api-users';
 
 import {
-  type Answer,
   buildEndlessBody,
   buildForm,
   buildFormPrefix,
   FORM_TYPE,
   FRAMINGS,
   sendRequest,
+  type TimedResponse,
 } from './requests';
 
 export interface Expectation {
@@ -20,10 +20,10 @@ export interface LimitCase {
   name: string;
   expected: Expectation;
   /** `admin` belongs to a new department. */
-  sendRequest: (admin: ApiMember) => Promise<Answer>;
+  sendRequest: (admin: ApiMember) => Promise<TimedResponse>;
 }
 
-/** A name, the expected answer, and a function that builds the file when the case runs. */
+/** A name, the expected response, and a function that builds the file when the case runs. */
 export type FileCase = [string, Expectation, () => Buffer];
 
 export const CREATED: Expectation = { status: 201 };

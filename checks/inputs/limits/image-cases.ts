@@ -63,8 +63,8 @@ async function fillMediaQuota(admin: ApiMember) {
   const form = buildForm(drawPng(400, 400));
   // Each upload stores over 1,000 bytes.
   for (let count = 0; count < MEDIA_QUOTA_BYTES / 1000; count++) {
-    const answer = await sendRequest(admin, '/media', form);
-    if (answer.status !== 201 && count > 0) return answer;
+    const response = await sendRequest(admin, '/media', form);
+    if (response.status !== 201 && count > 0) return response;
   }
   throw new Error(`uploads exceeded MEDIA_QUOTA_BYTES (${MEDIA_QUOTA_BYTES})`);
 }

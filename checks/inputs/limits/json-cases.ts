@@ -7,7 +7,6 @@ import type { ApiMember } from '@dev/api-users';
 
 import { CREATED, type LimitCase } from './cases';
 import {
-  type Answer,
   buildBody,
   buildEndlessBody,
   FRAMINGS,
@@ -15,6 +14,7 @@ import {
   MIB,
   postJson,
   sendRequest,
+  type TimedResponse,
 } from './requests';
 
 const NOTE = '{"note": "Bay door repaired"}';
@@ -83,7 +83,7 @@ const expansionCases: LimitCase[] = [
 function listTextCases(
   fieldName: string,
   [minLength, maxLength]: [number, number],
-  sendText: (admin: ApiMember, text: string) => Promise<Answer>,
+  sendText: (admin: ApiMember, text: string) => Promise<TimedResponse>,
 ): LimitCase[] {
   const refusal = { status: 422, text: `${minLength} to ${maxLength} characters` };
   return [minLength - 1, minLength, maxLength, maxLength + 1, FAR_OVER_LENGTH].map((length) => ({

@@ -3,7 +3,7 @@
 import { type ApiMember, type ApiUser, createUser } from '@dev/api-users';
 
 import type { LimitCase } from './cases';
-import { type Answer, buildBody, JSON_TYPE, sendRequest } from './requests';
+import { buildBody, JSON_TYPE, sendRequest, type TimedResponse } from './requests';
 
 const MAX_PER_ACCOUNT = 10;
 const MAX_PER_IP_ADDRESS = 500;
@@ -47,7 +47,11 @@ const INVITE: Attempt = {
 };
 
 /** The check's server trusts `X-Forwarded-For`, so that each case has its own counter. */
-function sendAttempt(attempt: Attempt, user: ApiUser, forwardedFor: string): Promise<Answer> {
+function sendAttempt(
+  attempt: Attempt,
+  user: ApiUser,
+  forwardedFor: string,
+): Promise<TimedResponse> {
   const json = JSON.stringify(attempt.buildFields(user.session.user.email));
   const body = buildBody(JSON_TYPE, [Buffer.from(json)], 'declared length');
   body.headers['X-Forwarded-For'] = forwardedFor;

@@ -21,7 +21,7 @@ interface Body {
   headers: Record<string, string | number>;
 }
 
-export interface Answer {
+export interface TimedResponse {
   status?: number;
   text: string;
   durationMs: number;
@@ -68,7 +68,11 @@ export function buildEndlessBody(
 }
 
 /** Sends a GET, or a POST if there is a `body`. */
-export async function sendRequest(caller: ApiUser, target: string, body?: Body): Promise<Answer> {
+export async function sendRequest(
+  caller: ApiUser,
+  target: string,
+  body?: Body,
+): Promise<TimedResponse> {
   const startTime = Date.now();
   const outgoing = request(caller.server.serverUrl + target, {
     method: body ? 'POST' : 'GET',
@@ -82,16 +86,16 @@ export async function sendRequest(caller: ApiUser, target: string, body?: Body):
   Readable.from(body?.chunks ?? []).pipe(outgoing, { end: !body?.isEndless });
 
   const [response] = (await once(outgoing, 'response')) as [IncomingMessage];
-  const answer = {
+  const result = {
     status: response.statusCode,
     text: await text(response),
     durationMs: Date.now() - startTime,
   };
   outgoing.destroy();
-  return answer;
+  return result;
 }
 
-export function postJson(caller: ApiUser, target: string, value: object): Promise<Answer> {
+export function postJson(caller: ApiUser, target: string, value: object): Promise<TimedResponse> {
   const chunks = [Buffer.from(JSON.stringify(value))];
   return sendRequest(caller, target, buildBody(JSON_TYPE, chunks, 'declared length'));
 }

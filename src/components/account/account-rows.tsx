@@ -24,7 +24,7 @@ export function AccountRows() {
           title={t('auth.email')}
           subtitle={email}
           leading={<IconTile icon={Mail} tone={emailVerified ? 'neutral' : 'warning'} />}
-          onPress={() => router.push('/account/email')}
+          onPress={() => router.navigate('/account/email')}
         >
           {!emailVerified && (
             <Text variant="label" className="text-warning">
@@ -36,13 +36,13 @@ export function AccountRows() {
           hasChevron
           title={t(hasPassword ? 'account.password.change' : 'account.password.set')}
           leading={<IconTile icon={KeyRound} />}
-          onPress={() => router.push('/account/password')}
+          onPress={() => router.navigate('/account/password')}
         />
         <ListRow
           hasChevron
           title={t('account.delete.action')}
           leading={<IconTile icon={Trash} />}
-          onPress={() => router.push('/account/delete')}
+          onPress={() => router.navigate('/account/delete')}
         />
       </RowGroup>
       <RowGroup>

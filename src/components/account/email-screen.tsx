@@ -44,7 +44,7 @@ export function EmailScreen() {
             <Button
               variant="link"
               label={t('account.email.correct')}
-              onPress={() => router.push('/account/correct-email')}
+              onPress={() => router.navigate('/account/correct-email')}
             />
           </Section>
         )}

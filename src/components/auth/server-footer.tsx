@@ -12,7 +12,7 @@ export function ServerFooter() {
   const serverUrl = useServerUrl();
   return (
     <Pressable
-      onPress={() => router.push('/server')}
+      onPress={() => router.navigate('/server')}
       className="mb-2 min-h-12 flex-row items-center justify-center gap-2 px-6"
     >
       <Icon as={Server} color="muted" size={18} />

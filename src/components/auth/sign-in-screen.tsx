@@ -78,7 +78,7 @@ export function SignInScreen() {
       <AuthLink
         prompt={t('auth.newHere')}
         label={t('auth.createAnAccount')}
-        onPress={() => router.push('/sign-up')}
+        onPress={() => router.navigate('/sign-up')}
       />
     </AuthLayout>
   );

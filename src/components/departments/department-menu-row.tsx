@@ -36,7 +36,7 @@ export function DepartmentMenuRow({
     <ListRow
       hasChevron
       leading={<IconTile icon={icon} tone={tone} />}
-      onPress={() => router.push(href)}
+      onPress={() => router.navigate(href)}
       status={badgeElements.length > 0 && badgeElements}
       {...props}
     />

@@ -26,8 +26,8 @@ import { useUser } from '@/hooks/session/use-account';
 import { joinDetails } from '@/lib/text';
 import { t } from '@/translations';
 
-const openCreateForm = () => router.push('/departments/new');
-const openJoinForm = () => router.push('/departments/join');
+const openCreateForm = () => router.navigate('/departments/new');
+const openJoinForm = () => router.navigate('/departments/join');
 
 export function DepartmentPickerScreen() {
   const user = useUser();
@@ -45,7 +45,7 @@ export function DepartmentPickerScreen() {
           <IconButton
             icon={UserRound}
             label={t('account.title')}
-            onPress={() => router.push('/account')}
+            onPress={() => router.navigate('/account')}
           />
           <IconButton icon={LogOut} label={t('auth.signOut.action')} onPress={signOutSheet.open} />
         </>

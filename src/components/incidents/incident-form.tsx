@@ -137,7 +137,7 @@ function DuplicateAddressNotice({
         duplicate.number,
         duplicate.address,
       )}
-      onPress={() => router.push(`/incidents/${duplicate.id}`)}
+      onPress={() => router.navigate(`/incidents/${duplicate.id}`)}
     />
   );
 }

@@ -24,7 +24,7 @@ export function DepartmentRows() {
         title={t('departments.profile')}
         subtitle={joinDetails(name, t(`departments.types.${type}`), formatTimeZone(timeZone))}
         leading={<IconTile icon={Building} />}
-        onPress={canManage ? () => router.push('/settings/department') : undefined}
+        onPress={canManage ? () => router.navigate('/settings/department') : undefined}
       />
       {canManage && (
         <ListRow
@@ -32,7 +32,7 @@ export function DepartmentRows() {
           title={t('stations.title')}
           subtitle={stations && t('stations.count', { count: stations.length })}
           leading={<IconTile icon={Warehouse} />}
-          onPress={() => router.push('/stations')}
+          onPress={() => router.navigate('/stations')}
         />
       )}
       {canManage && <NerisSettingsRow />}
@@ -40,7 +40,7 @@ export function DepartmentRows() {
         hasChevron
         title={t('departments.switch')}
         leading={<IconTile icon={ArrowLeftRight} />}
-        onPress={() => router.push('/departments')}
+        onPress={() => router.navigate('/departments')}
       />
     </RowGroup>
   );

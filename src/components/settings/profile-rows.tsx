@@ -19,7 +19,7 @@ export function ProfileRows() {
           title={member.name}
           subtitle={t('settings.profile.title')}
           leading={<Avatar isLarge name={member.name} />}
-          onPress={() => router.push('/settings/profile')}
+          onPress={() => router.navigate('/settings/profile')}
         />
       </RowGroup>
       {!emailVerified && (
@@ -27,7 +27,7 @@ export function ProfileRows() {
           icon={MailWarning}
           title={t('account.email.verify')}
           message={email}
-          onPress={() => router.push('/account/email')}
+          onPress={() => router.navigate('/account/email')}
         />
       )}
     </>

@@ -59,7 +59,7 @@ export function ProfileScreen() {
           title={t('settings.profile.record')}
           subtitle={describeMember(member)}
           leading={<IconTile icon={IdCard} />}
-          onPress={() => router.push(`/members/${member.id}`)}
+          onPress={() => router.navigate(`/members/${member.id}`)}
         />
       </RowGroup>
     </FormScreen>

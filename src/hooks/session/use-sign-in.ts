@@ -14,7 +14,7 @@ export function useSignIn() {
 
   return async (authenticate: (authApi: AuthApi) => Promise<Session>) => {
     if (serverUrl) await session.signIn(serverUrl, authenticate);
-    else router.push('/server');
+    else router.navigate('/server');
   };
 }
 
@@ -25,7 +25,7 @@ export function useMagicLinkRequest() {
   const [recipient, setRecipient] = useState<string>();
 
   async function requestLink(email: string) {
-    if (!serverUrl) return router.push('/server');
+    if (!serverUrl) return router.navigate('/server');
     await session.requestMagicLink(serverUrl, email);
     setRecipient(email);
   }

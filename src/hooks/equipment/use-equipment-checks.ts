@@ -39,7 +39,8 @@ export function useEquipmentCheck(apparatusId: string, checkId: string) {
     queryFn: () => fetchEquipmentCheck(client, apparatusId, checkId),
     enabled: !queuedCheck,
   });
-  return { data: queuedCheck ?? data, error, refetch };
+  // A manual refetch of a queued check gets 404, which must not hide its only copy.
+  return { data: queuedCheck ?? data, error: queuedCheck ? null : error, refetch };
 }
 
 export function useEquipmentCheckDraft(apparatusId: string) {

@@ -1,8 +1,9 @@
 import { createMember } from '@dev/api-users';
 import { createApparatusDepartment } from '@test/apparatus-stubs';
-import { getCurrentTime } from '@test/fake-server/responses';
+import { getCurrentTime, throwProblem } from '@test/fake-server/responses';
 import { advanceTime, fillField, pressControl, renderApp, restartApp } from '@test/render-app';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import type { CreateEquipmentCheckRequest } from '@/api/schema';
 import { MINUTE_MS } from '@/lib/instants';
@@ -106,4 +107,21 @@ test('a check finished offline is sent after a restart, with its age', async () 
 
   expect(requests).toHaveLength(1);
   expect(requests[0]!.ageMs).toBeGreaterThanOrEqual(MINUTE_MS);
+});
+
+test('a rejected check stays readable after a pull to refresh', async () => {
+  const { phone, server } = await renderCheckForm();
+  const throwNotFound = () => throwProblem(404, 'not_found');
+  server.router.addRoute('post', '/apparatus/{id}/checks', throwNotFound);
+  server.router.addRoute('get', '/apparatus/{id}/checks/{checkId}', throwNotFound);
+  await fillField('Notes', 'Fuel at half');
+  await pressControl('Mark the rest OK');
+  await pressControl('Finish check');
+  await restartApp(phone, '/unsent');
+  await pressControl('View');
+
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1)!, 'refresh');
+  await advanceTime();
+
+  expect(screen.getByText('Fuel at half')).toBeVisible();
 });

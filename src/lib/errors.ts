@@ -46,9 +46,18 @@ export async function ignoreNotFound(request: Promise<unknown>): Promise<void> {
   }
 }
 
+/** A code that only a newer server knows gets the generic text. */
+export function describeErrorCode(code: ErrorCode): string {
+  return t([`errors.codes.${code}`, 'errors.unexpected']);
+}
+
+/** A code that only a newer server knows gets the generic text. */
+export function describeFieldErrorCode(code: FieldError['code']): string {
+  return t([`errors.fields.${code}`, 'errors.fields.invalid_value']);
+}
+
 /** Returns the text that tells a member what went wrong. */
 export function describeError(error: unknown): string {
-  // The second key is for a code of a newer server.
-  if (error instanceof ApiError) return t([`errors.codes.${error.code}`, 'errors.unexpected']);
+  if (error instanceof ApiError) return describeErrorCode(error.code);
   return t(error instanceof NetworkError ? 'errors.offline' : 'errors.unexpected');
 }

@@ -1,7 +1,7 @@
 import type { Import, ImportEntityType, ImportStatus } from '@/api/schema';
 import { t } from '@/translations';
 
-import { ApiError, describeError, hasErrorCode } from './errors';
+import { ApiError, describeError, describeFieldErrorCode, hasErrorCode } from './errors';
 import type { Tone } from './theme';
 
 export const MAX_IMPORT_FILE_BYTES = 250 * 1024 * 1024;
@@ -80,5 +80,5 @@ export function describeImportError(error: unknown): string {
   if (field === 'file' && (code === 'invalid_value' || code === 'too_many')) {
     return t(`imports.errors.${code}`);
   }
-  return t(`errors.fields.${code}`);
+  return describeFieldErrorCode(code);
 }

@@ -68,9 +68,3 @@ export function takeWithinLimit<Item>(
   }
   return { retained, sizeBytes, isTruncated: retained.length < items.length };
 }
-
-export function formatStorageSize(sizeBytes: number): string {
-  return sizeBytes < 1e6
-    ? t('prePlans.storage.kilobytes', { size: Math.ceil(sizeBytes / 1e3) })
-    : t('prePlans.storage.megabytes', { size: (sizeBytes / 1e6).toFixed(1) });
-}

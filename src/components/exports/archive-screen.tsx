@@ -19,7 +19,7 @@ import { Text } from '@/components/ui/text';
 import { useMembership } from '@/hooks/departments/use-department';
 import { useArchiveExport } from '@/hooks/exports/use-exports';
 import { describeDownloadError, useFileDownload } from '@/hooks/exports/use-file-download';
-import { formatStorageSize } from '@/lib/pre-plans';
+import { formatFileSize } from '@/lib/file-sizes';
 import { t } from '@/translations';
 
 const CONTENTS = [
@@ -75,7 +75,7 @@ function ArchiveActions({ download }: { download: ReturnType<typeof useFileDownl
         <Notice
           tone="success"
           icon={CircleCheck}
-          title={t('exports.archive.ready', { size: formatStorageSize(file.sizeBytes) })}
+          title={t('exports.archive.ready', { size: formatFileSize(file.sizeBytes) })}
           message={t('exports.archive.readyMessage')}
         />
         <Button
@@ -97,7 +97,7 @@ function ArchiveActions({ download }: { download: ReturnType<typeof useFileDownl
         icon={Download}
         label={
           isDownloading
-            ? t('exports.archive.progress', { size: formatStorageSize(receivedBytes) })
+            ? t('exports.archive.progress', { size: formatFileSize(receivedBytes) })
             : t('exports.archive.download')
         }
         isBusy={isDownloading}

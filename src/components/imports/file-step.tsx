@@ -11,7 +11,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import type { ImportWizard } from '@/hooks/imports/use-import-wizard';
 import { IMPORT_ENTITY_TYPES, MAX_IMPORT_FILE_BYTES } from '@/lib/imports';
-import { formatStorageSize } from '@/lib/pre-plans';
+import { formatFileSize } from '@/lib/file-sizes';
 import { t } from '@/translations';
 
 import { ProgressMeter } from './progress-meter';
@@ -54,7 +54,7 @@ export function FileStepActions({ wizard }: { wizard: ImportWizard }) {
         <Card>
           <ListRow
             title={file.name}
-            subtitle={formatStorageSize(file.sizeBytes)}
+            subtitle={formatFileSize(file.sizeBytes)}
             leading={<IconTile icon={FileSpreadsheet} tone="success" />}
             trailing={
               <Text variant="label" className="text-primary">

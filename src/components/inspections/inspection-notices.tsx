@@ -6,6 +6,7 @@ import type { Inspection } from '@/api/schema';
 import { Notice } from '@/components/common/notice';
 import { useToday } from '@/hooks/departments/use-department';
 import { useSyncQueue } from '@/hooks/sync/use-queued-mutations';
+import { describeErrorCode } from '@/lib/errors';
 import { describeFollowUp } from '@/lib/inspections';
 import { getInspectionRecordKey } from '@/services/inspections/inspection-sync';
 import type { InspectionDraft } from '@/stores/inspection-drafts';
@@ -24,7 +25,7 @@ export function InspectionDraftNotice({ draft }: { draft: InspectionDraft }) {
     <Notice
       tone="danger"
       title={t('inspections.draft.rejectedTitle', { name })}
-      message={t(`errors.codes.${errorCode}`)}
+      message={describeErrorCode(errorCode)}
       onPress={openDraft}
     />
   ) : (

@@ -13,7 +13,7 @@ import { useDepartmentServices, useMembership } from '@/hooks/departments/use-de
 import { useStoredPrePlans } from '@/hooks/pre-plans/use-stored-pre-plans';
 import { describeError } from '@/lib/errors';
 import { formatTimeAgo } from '@/lib/instants';
-import { formatStorageSize } from '@/lib/pre-plans';
+import { formatFileSize } from '@/lib/file-sizes';
 import { joinDetails } from '@/lib/text';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
@@ -35,7 +35,7 @@ export function PrePlanStorageRow() {
       title={t('prePlans.storage.title')}
       subtitle={joinDetails(
         t('prePlans.storage.count', { count: prePlans.length }),
-        formatStorageSize(text.sizeBytes + floorPlans.sizeBytes),
+        formatFileSize(text.sizeBytes + floorPlans.sizeBytes),
       )}
       leading={<IconTile icon={HardDriveDownload} />}
       trailing={

@@ -10,7 +10,7 @@ import { useIsOffline } from '@/hooks/common/use-services';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { useDraftState } from '@/hooks/reports/use-report-drafts';
 import type { ReportEditorState } from '@/hooks/reports/use-report-editor';
-import { describeError } from '@/lib/errors';
+import { describeError, describeErrorCode, describeFieldErrorCode } from '@/lib/errors';
 import { type ConflictCode, findConflictCode } from '@/lib/report-conflicts';
 import { getFieldLabel, REPORT_FIELDS } from '@/lib/report-form';
 import { reloadReport } from '@/services/reports/report-reconciliation';
@@ -78,8 +78,8 @@ export function ReportEditorFooter({
 function describeRejection({ code, fieldErrors: [error] }: NonNullable<ReportDraft['rejection']>) {
   const field = REPORT_FIELDS.find((name) => error?.field.startsWith(name));
   return error && field
-    ? `${getFieldLabel(field)}: ${t(`errors.fields.${error.code}`)}`
-    : t(`errors.codes.${code}`);
+    ? `${getFieldLabel(field)}: ${describeFieldErrorCode(error.code)}`
+    : describeErrorCode(code);
 }
 
 function ConflictActions({ code, incidentId, authorName }: FooterProps & { code: ConflictCode }) {

@@ -10,6 +10,7 @@ import { useNow } from '@/hooks/common/use-now';
 import { DepartmentServicesContext } from '@/hooks/departments/use-department';
 import { useMemberships } from '@/hooks/departments/use-memberships';
 import { type UploadState, useUploadState } from '@/hooks/sync/use-upload-states';
+import { describeErrorCode } from '@/lib/errors';
 import { formatTimeAgo } from '@/lib/instants';
 import { joinDetails } from '@/lib/text';
 import type { MutationKind, MutationPayloads, QueuedMutation } from '@/stores/sync-queue';
@@ -35,7 +36,7 @@ function describeState(
   isBlocked: boolean,
   uploadState: UploadState | undefined,
 ): string {
-  if (errorCode) return t(`errors.codes.${errorCode}`);
+  if (errorCode) return describeErrorCode(errorCode);
   if (uploadState === 'uploading') return t('sync.list.awaitingPhotos');
   if (uploadState) return t(`media.failures.${uploadState}`);
   if (isBlocked) return t('sync.list.blocked');
@@ -94,7 +95,7 @@ export function QueuedMutationCard({
               variant="outline"
               className="grow px-3"
               label={t('sync.list.open')}
-              onPress={() => router.push(recordPath)}
+              onPress={() => router.navigate(recordPath)}
             />
           )}
           <Button

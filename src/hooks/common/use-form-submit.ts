@@ -2,8 +2,7 @@ import { useRef } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 
 import type { ErrorCode, FieldError } from '@/api/schema';
-import { ApiError, describeError } from '@/lib/errors';
-import { t } from '@/translations';
+import { ApiError, describeError, describeFieldErrorCode } from '@/lib/errors';
 
 interface SubmitOptions<Input extends FieldValues> {
   /** The field under which an error that names no field is shown. */
@@ -30,7 +29,7 @@ export function useFormSubmit<Input extends FieldValues, Output>(
       .filter((fieldError) => fieldError.field in form.getValues())
       .map((fieldError) => ({
         field: fieldError.field as Path<Input>,
-        message: describeFieldError?.(fieldError) ?? t(`errors.fields.${fieldError.code}`),
+        message: describeFieldError?.(fieldError) ?? describeFieldErrorCode(fieldError.code),
       }));
   }
 

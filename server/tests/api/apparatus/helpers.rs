@@ -5,11 +5,6 @@ pub async fn post_apparatus(client: &Client, overrides: Value) -> TestResponse {
     client.post("/apparatus", merge_json(defaults, overrides)).await
 }
 
-/// Creates a unit and returns its id.
-pub async fn create_apparatus(client: &Client, unit_number: &str) -> String {
-    get_id(&post_apparatus(client, json!({"unitNumber": unit_number})).await.expect_success())
-}
-
 /// Returns the application, its admin and the id of the unit E1.
 pub async fn start_with_apparatus() -> (TestApp, Client, String) {
     let (app, admin) = TestApp::start_with_admin().await;
@@ -51,8 +46,4 @@ pub async fn add_to_report(client: &Client, incident_id: &str, id: &str) {
     let report = client.post("/reports", json!({"incidentId": incident_id})).await.expect_success();
     let draft = json!({"version": report["version"], "apparatusIds": [id]});
     client.put(&format!("/reports/{}", get_id(&report)), draft).await.expect_success();
-}
-
-pub async fn create_station(client: &Client, name: &str) -> String {
-    get_id(&client.post("/stations", json!({"name": name})).await.expect_success())
 }

@@ -2,7 +2,6 @@ use super::support::*;
 use crate::imports::support::{build_incident_file, select_fields};
 use crate::invites::create_invite;
 use crate::occupancies::support::{create_inspection, create_occupancy};
-use crate::reports::support::create_apparatus;
 use crate::support::*;
 
 #[tokio::test]

@@ -2,7 +2,6 @@ use watchdesk_server::ImportEntityType;
 
 use super::support::*;
 use crate::imports::support::{get_counts, select_fields};
-use crate::reports::support::create_apparatus;
 use crate::support::*;
 
 /// In the order that the archive's README gives.

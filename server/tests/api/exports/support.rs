@@ -78,7 +78,7 @@ pub async fn create_record(client: &Client, path: &str, body: Value) -> String {
 pub async fn start_with_records() -> Draft {
     let draft = Draft::start().await;
     let Draft { app, admin, author, incident_id, .. } = &draft;
-    let station_id = create_station(admin).await;
+    let station_id = create_station(admin, "Station 2").await;
 
     let member = json!({
         "name": "Ana Peña", "rank": "Captain", "role": "training_officer",

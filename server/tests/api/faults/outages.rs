@@ -1,5 +1,3 @@
-use std::time::Duration;
-
 use futures_util::future::try_join_all;
 use sqlx::Connection;
 use tokio::task::JoinHandle;
@@ -24,7 +22,7 @@ impl Outage {
         let app = TestApp::start_with_variables(&[("DATABASE_URL", proxy.url.as_str())]).await;
         let admin = app.create_admin().await;
         ping_whole_pool(&app).await.unwrap();
-        wait_until(|| app.state.pool.num_idle() == MAX_CONNECTIONS as usize).await;
+        wait_until(async || app.state.pool.num_idle() == MAX_CONNECTIONS as usize).await;
 
         let monitor = app.state.database_monitor.clone();
         let monitor_task = tokio::spawn(monitor.run_probes(app.state.config.database.clone()));
@@ -33,21 +31,12 @@ impl Outage {
     }
 
     async fn end(&self) {
-        wait_until(|| !self.app.state.database_monitor.is_available()).await;
+        wait_until(async || !self.app.state.database_monitor.is_available()).await;
         self.proxy.set_mode(ProxyMode::Forward);
-        wait_until(|| self.app.state.database_monitor.is_available()).await;
+        wait_until(async || self.app.state.database_monitor.is_available()).await;
         // On a slow machine, the monitor could take a late ping for another outage.
         self.monitor_task.abort();
     }
-}
-
-async fn wait_until(predicate: impl Fn() -> bool) {
-    let polling = async {
-        while !predicate() {
-            tokio::time::sleep(Duration::from_millis(10)).await;
-        }
-    };
-    tokio::time::timeout(Duration::from_mins(1), polling).await.unwrap();
 }
 
 async fn ping_whole_pool(app: &TestApp) -> sqlx::Result<()> {
@@ -62,7 +51,7 @@ async fn ping_whole_pool(app: &TestApp) -> sqlx::Result<()> {
 #[tokio::test]
 async fn request_returns_503_while_the_database_is_down() {
     let outage = Outage::begin(ProxyMode::Close).await;
-    wait_until(|| !outage.app.state.database_monitor.is_available()).await;
+    wait_until(async || !outage.app.state.database_monitor.is_available()).await;
 
     outage.admin.post_incident(json!({})).await.assert_problem(503, "service_unavailable");
 }

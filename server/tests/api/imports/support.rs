@@ -26,9 +26,11 @@ impl Client {
     /// Requests `commit` or `undo`, and returns the import once its task has ended.
     pub async fn run_import_action(&self, import: &Value, action: &str) -> Value {
         let mut import = self.post_import_action(import, action, json!({})).await.expect_success();
-        while import["status"] == "running" || import["status"] == "undoing" {
+        wait_until(async || {
             import = self.get(&format!("/imports/{}", get_id(&import))).await.expect_success();
-        }
+            import["status"] != "running" && import["status"] != "undoing"
+        })
+        .await;
         assert_ne!(import["status"], "failed");
         import
     }

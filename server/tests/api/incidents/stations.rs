@@ -1,4 +1,3 @@
-use crate::apparatus::helpers::create_station;
 use crate::support::*;
 
 /// Creates a station and an incident there, and returns the station's id and the incident's path.

@@ -142,7 +142,7 @@ async fn chain_of_inspections_stays_in_date_order() {
 #[tokio::test]
 async fn open_follow_ups_are_listed_by_the_department_date() {
     let (app, admin) = TestApp::start_with_admin().await;
-    let station_id = create_station(&admin).await;
+    let station_id = create_station(&admin, "Station 2").await;
     let first_id = create_occupancy(&admin, json!({"stationId": station_id})).await;
     let second_id = create_occupancy(&admin, json!({})).await;
     for (id, date) in

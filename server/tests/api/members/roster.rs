@@ -1,7 +1,6 @@
 use uuid::Uuid;
 
 use super::*;
-use crate::stations::create_station;
 
 #[tokio::test]
 async fn members_are_paged_by_name_across_equal_names() {

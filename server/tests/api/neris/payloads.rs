@@ -1,6 +1,5 @@
 use super::sections::*;
 use super::support::{NerisDepartment, get_payload, put_settings, start_draft};
-use crate::reports::support::create_apparatus;
 use crate::support::*;
 
 #[tokio::test]

@@ -1,4 +1,4 @@
-use crate::reports::support::{Draft, create_apparatus};
+use crate::reports::support::Draft;
 use crate::support::*;
 
 pub const NERIS_ID: &str = "FD00000001";

@@ -13,7 +13,7 @@ async fn create_occupancies(admin: &Client, occupancies: &[(&str, &str)]) {
 
 /// Creates one occupancy for each filter, named after it, and returns the id of the station.
 async fn create_filter_cases(admin: &Client) -> String {
-    let station_id = create_station(admin).await;
+    let station_id = create_station(admin, "Station 2").await;
     let due_id = create_occupancy(admin, json!({"name": "Due", "address": "1 Oak St"})).await;
     create_inspection(admin, &due_id, json!({"followUpDate": "2027-01-09"})).await;
     create_inspection(admin, &due_id, json!({"followUpDate": "2027-01-09"})).await;

@@ -7,7 +7,8 @@ use crate::support::*;
 #[tokio::test]
 async fn update_changes_only_the_fields_sent() {
     let (_app, admin) = TestApp::start_with_admin().await;
-    let fields = json!({"lat": 47.6, "lng": -122.3, "stationId": create_station(&admin).await});
+    let fields =
+        json!({"lat": 47.6, "lng": -122.3, "stationId": create_station(&admin, "Station 2").await});
     let created = post_occupancy(&admin, fields).await.expect_success();
     let path = format!("/occupancies/{}", get_id(&created));
 
@@ -20,7 +21,8 @@ async fn update_changes_only_the_fields_sent() {
 #[tokio::test]
 async fn null_clears_coordinates_and_station() {
     let (_app, admin) = TestApp::start_with_admin().await;
-    let fields = json!({"lat": 47.6, "lng": -122.3, "stationId": create_station(&admin).await});
+    let fields =
+        json!({"lat": 47.6, "lng": -122.3, "stationId": create_station(&admin, "Station 2").await});
     let id = create_occupancy(&admin, fields).await;
 
     let body = json!({"lat": null, "lng": null, "stationId": null});
@@ -32,7 +34,7 @@ async fn null_clears_coordinates_and_station() {
 #[tokio::test]
 async fn removed_station_reads_as_no_station() {
     let (_app, admin) = TestApp::start_with_admin().await;
-    let station_id = create_station(&admin).await;
+    let station_id = create_station(&admin, "Station 2").await;
     let id = create_occupancy(&admin, json!({"stationId": station_id})).await;
     create_pre_plan(&admin, &id, json!({})).await;
 
@@ -46,7 +48,7 @@ async fn removed_station_reads_as_no_station() {
 #[tokio::test]
 async fn invalid_fields_are_rejected_on_create_and_update() {
     let (app, admin) = TestApp::start_with_admin().await;
-    let foreign_station_id = create_station(&app.create_admin().await).await;
+    let foreign_station_id = create_station(&app.create_admin().await, "Station 2").await;
     let path = format!("/occupancies/{}", create_occupancy(&admin, json!({})).await);
 
     for (body, field, code) in [

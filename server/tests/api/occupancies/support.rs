@@ -51,11 +51,6 @@ pub async fn create_inspection(client: &Client, occupancy_id: &str, overrides: V
     get_id(&post_inspection(client, occupancy_id, overrides).await.expect_success())
 }
 
-/// Creates a station and returns its id.
-pub async fn create_station(admin: &Client) -> String {
-    get_id(&admin.post("/stations", json!({"name": "Station 2"})).await.expect_success())
-}
-
 /// Returns `field` of every item at `path`, which must have a query string, one item a page.
 pub async fn list_field(client: &Client, path: &str, field: &str) -> Vec<Value> {
     collect_field(&client.list_all_items(&format!("{path}&limit=1")).await, field)

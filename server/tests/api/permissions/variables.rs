@@ -261,10 +261,11 @@ pub async fn enable_neris(admin: &Client) {
 /// A department runs one import at a time, and an earlier row may have started one.
 async fn wait_for_imports(admin: &Client) {
     let is_running = |status: &Value| status == "running" || status == "undoing";
-    while collect_field(&admin.list_all_items("/imports?limit=200").await, "status")
-        .iter()
-        .any(is_running)
-    {}
+    wait_until(async || {
+        let imports = admin.list_all_items("/imports?limit=200").await;
+        !collect_field(&imports, "status").iter().any(is_running)
+    })
+    .await;
 }
 
 #[track_caller]

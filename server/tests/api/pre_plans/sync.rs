@@ -57,7 +57,7 @@ async fn feed_has_only_changes_after_the_cursor() {
 async fn occupancy_edit_is_a_change_only_with_a_pre_plan() {
     let (_app, admin) = TestApp::start_with_admin().await;
     let (planned_id, _) = create_planned_occupancy(&admin).await;
-    let station_id = create_station(&admin).await;
+    let station_id = create_station(&admin, "Station 2").await;
     let mut reader = FeedReader::new(&admin);
     reader.read_changes().await;
 

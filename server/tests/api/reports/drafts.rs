@@ -1,7 +1,7 @@
 use futures_util::future::join_all;
 use uuid::Uuid;
 
-use super::support::{Draft, create_apparatus};
+use super::support::Draft;
 use crate::support::*;
 
 #[tokio::test]

@@ -1,4 +1,4 @@
-use super::support::{COMMENT, Draft, NARRATIVE, create_apparatus, void_incident};
+use super::support::{COMMENT, Draft, NARRATIVE, void_incident};
 use crate::media::{build_media_path, upload_image};
 use crate::support::*;
 

@@ -1,4 +1,4 @@
-use super::support::{COMMENT, Draft, create_apparatus};
+use super::support::{COMMENT, Draft};
 use crate::support::*;
 
 #[tokio::test]

@@ -76,11 +76,6 @@ impl Draft {
     }
 }
 
-pub async fn create_apparatus(admin: &Client, unit_number: &str) -> String {
-    let body = json!({"unitNumber": unit_number, "kind": "Engine"});
-    get_id(&admin.post("/apparatus", body).await.expect_success())
-}
-
 pub async fn void_incident(admin: &Client, incident_id: &str) {
     admin.post(&format!("/incidents/{incident_id}/void"), json!({})).await.expect_success();
 }

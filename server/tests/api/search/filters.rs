@@ -1,5 +1,4 @@
 use super::{assert_lists, create_incident};
-use crate::apparatus::helpers::create_station;
 use crate::support::*;
 
 #[tokio::test]

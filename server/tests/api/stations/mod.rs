@@ -1,11 +1,6 @@
 use crate::members::{add_member, deactivate_member, get_member, patch_member};
 use crate::support::*;
 
-/// Creates a station and returns its id.
-pub async fn create_station(admin: &Client, name: &str) -> String {
-    get_id(&admin.post("/stations", json!({"name": name})).await.expect_success())
-}
-
 async fn rename_station(admin: &Client, station_id: &str, name: &str) -> TestResponse {
     admin.patch(&format!("/stations/{station_id}"), json!({"name": name})).await
 }

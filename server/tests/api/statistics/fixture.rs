@@ -16,7 +16,7 @@
 use chrono::{DateTime, Utc};
 
 use super::{apply_report_action, save_report, submit_report};
-use crate::apparatus::helpers::{create_apparatus, create_station, put_assignment};
+use crate::apparatus::helpers::put_assignment;
 use crate::members::add_member;
 use crate::occupancies::support::{create_occupancy, post_inspection};
 use crate::support::*;

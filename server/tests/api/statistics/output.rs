@@ -1,6 +1,6 @@
 use super::JANUARY;
 use super::fixture::{Fixture, QUARTER};
-use crate::apparatus::helpers::{create_station, post_apparatus};
+use crate::apparatus::helpers::post_apparatus;
 use crate::members::add_member;
 use crate::support::*;
 

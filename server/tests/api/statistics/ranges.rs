@@ -1,5 +1,5 @@
 use super::{JANUARY, get_statistics, select_fields};
-use crate::apparatus::helpers::{create_station, post_apparatus};
+use crate::apparatus::helpers::post_apparatus;
 use crate::support::*;
 
 async fn open_incidents(admin: &Client, times: &[&str]) {

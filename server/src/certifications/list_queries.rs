@@ -1,5 +1,5 @@
 use chrono::{DateTime, NaiveDate, Utc};
-use sqlx::MySqlConnection;
+use sqlx::{AssertSqlSafe, MySqlConnection};
 use uuid::Uuid;
 
 use super::expiry::{ALL_SORT_DATES, ExpiryFilter};
@@ -29,9 +29,16 @@ pub async fn list_certifications(
         None => (*ALL_SORT_DATES.start(), Uuid::nil()),
     };
 
-    let rows = sqlx::query!(
-        "SELECT certifications.id, expires_on
-         FROM certifications
+    let includes_superseded = filter.include_history && expiry.is_none();
+    // Given a choice, the optimizer can sort the department's whole history for each page.
+    let index_name = match (member_id, includes_superseded) {
+        (Some(_), _) => "certifications_by_member",
+        (None, true) => "certifications_with_history",
+        (None, false) => "certifications_by_expiry",
+    };
+    let rows: Vec<(Option<NaiveDate>, Uuid)> = sqlx::query_as(AssertSqlSafe(format!(
+        "SELECT expires_on, certifications.id
+         FROM certifications FORCE INDEX ({index_name})
          STRAIGHT_JOIN members
            ON members.department_id = certifications.department_id AND members.id = member_id
          WHERE certifications.department_id = ? AND (? IS NULL OR member_id = ?)
@@ -39,27 +46,27 @@ pub async fn list_certifications(
            AND (certifications.name LIKE ? OR issuer LIKE ? OR members.name LIKE ?)
            AND expiry_sort_date BETWEEN ? AND ?
            AND (expiry_sort_date > ? OR (expiry_sort_date = ? AND certifications.id > ?))
-         ORDER BY expiry_sort_date, certifications.id LIMIT ?",
-        viewer.department_id,
-        member_id,
-        member_id,
-        filter.include_history || member_id.is_some(),
-        filter.include_history && expiry.is_none(),
-        pattern,
-        pattern,
-        pattern,
-        dates.start(),
-        dates.end(),
-        after_date,
-        after_date,
-        after_id,
-        page.row_limit(),
-    )
+         ORDER BY expiry_sort_date, certifications.id LIMIT ?"
+    )))
+    .bind(viewer.department_id)
+    .bind(member_id)
+    .bind(member_id)
+    .bind(filter.include_history || member_id.is_some())
+    .bind(includes_superseded)
+    .bind(&pattern)
+    .bind(&pattern)
+    .bind(&pattern)
+    .bind(dates.start())
+    .bind(dates.end())
+    .bind(after_date)
+    .bind(after_date)
+    .bind(after_id)
+    .bind(page.row_limit())
     .fetch_all(&mut *connection)
     .await?;
 
-    let keys = page.build_page(rows, |row| (row.expires_on, row.id));
-    let ids: Vec<Uuid> = keys.items.iter().map(|key| key.id).collect();
+    let keys = page.build_page(rows, Clone::clone);
+    let ids: Vec<Uuid> = keys.items.iter().map(|&(_, id)| id).collect();
     let items = list_certifications_by_id(connection, viewer, &ids, now).await?;
     Ok(Page { items, next_cursor: keys.next_cursor })
 }

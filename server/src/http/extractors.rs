@@ -28,7 +28,7 @@ impl<T: DeserializeOwned> FromRequest for Json<T> {
     type Future = LocalBoxFuture<'static, ApiResult<Self>>;
 
     fn from_request(request: &HttpRequest, payload: &mut Payload) -> Self::Future {
-        // Actix would limit only the decompressed size, and a compressed stream can be endless.
+        // Bodies are not decompressed, so an encoded one would be reported as invalid JSON.
         if request.headers().contains_key(CONTENT_ENCODING) {
             let detail = "body must not have a Content-Encoding";
             return Box::pin(

@@ -3,6 +3,7 @@ use sqlx::{MySqlConnection, QueryBuilder};
 use uuid::Uuid;
 
 use super::expiry::{ExpiryState, get_expiry_state};
+use super::history::unlink_certifications;
 use super::models::Certification;
 use crate::database::encode_id_list;
 use crate::http::{ApiError, ApiResult};
@@ -86,15 +87,7 @@ pub async fn delete_certification(
     certification: &Certification,
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
-    sqlx::query!(
-        "UPDATE certifications SET superseded_by_id = ?
-         WHERE department_id = ? AND superseded_by_id = ?",
-        certification.superseded_by_id,
-        department_id,
-        certification.id,
-    )
-    .execute(&mut *connection)
-    .await?;
+    unlink_certifications(connection, department_id, &[certification.id]).await?;
     sqlx::query!(
         "DELETE FROM certifications WHERE department_id = ? AND id = ?",
         department_id,

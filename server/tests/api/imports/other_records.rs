@@ -46,6 +46,16 @@ async fn later_certification_supersedes_an_earlier_one() {
 }
 
 #[tokio::test]
+async fn imported_certification_supersedes_a_stored_earlier_one() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+    admin.import_file("certification", "Name,Course,Issued\nTest Admin,EMT,2022-05-01").await;
+
+    admin.import_file("certification", "Name,Course,Issued\nTest Admin,EMT,2024-04-20").await;
+
+    assert_eq!(admin.list_fields("/certifications", &["issuedOn"]).await, json!([["2024-04-20"]]));
+}
+
+#[tokio::test]
 async fn certification_needs_exactly_one_holder() {
     let (_app, admin) = TestApp::start_with_admin().await;
     admin.import_file("member", "Name,Email\nAl Roy,al@example.org\nAl Roy,").await;

@@ -98,6 +98,34 @@ async fn undo_keeps_a_renewed_certification() {
     assert_eq!(import["deletedCount"], 0);
 }
 
+async fn import_certifications(admin: &Client, years: &[u32]) -> Value {
+    let rows: String = years.iter().map(|year| format!("\nTest Admin,CPR,{year}-01-05")).collect();
+    admin.import_file("certification", format!("Name,Course,Issued{rows}")).await
+}
+
+#[tokio::test]
+async fn undo_makes_a_superseded_certification_current_again() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+    import_certifications(&admin, &[2020]).await;
+    let import = import_certifications(&admin, &[2022, 2024]).await;
+
+    admin.run_import_action(&import, "undo").await;
+
+    assert_eq!(admin.list_fields("/certifications", &["issuedOn"]).await, json!([["2020-01-05"]]));
+}
+
+#[tokio::test]
+async fn undo_links_a_certification_to_its_next_remaining_successor() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+    import_certifications(&admin, &[2024]).await;
+    let import = import_certifications(&admin, &[2020, 2022]).await;
+    import_certifications(&admin, &[2018]).await;
+
+    admin.run_import_action(&import, "undo").await;
+
+    assert_eq!(admin.list_fields("/certifications", &["issuedOn"]).await, json!([["2024-01-05"]]));
+}
+
 #[tokio::test]
 async fn import_after_an_undo_reuses_the_numbers() {
     let (_app, admin) = TestApp::start_with_admin().await;

@@ -1,11 +1,12 @@
 use sqlx::MySqlConnection;
 use uuid::Uuid;
 
+use super::list_queries::IncidentKey;
 use super::models::{Incident, IncidentDetail, IncidentStatus, IncidentType};
 use super::row::IncidentRow;
 use crate::apparatus::assignments::queries::{group_assigned_apparatus, list_assigned_apparatus};
 use crate::database::encode_id_list;
-use crate::http::{ApiError, ApiResult};
+use crate::http::{ApiError, ApiResult, Page, PageQuery};
 use crate::members::CurrentMember;
 use crate::occupancies::matching::list_pre_plan_summaries;
 use crate::reports::models::ReportStatus;
@@ -53,11 +54,24 @@ pub async fn list_incidents_by_id(
         viewer.id,
     )
     .map(|row| {
-        let units = apparatus.remove(&row.id).unwrap_or_default();
-        row.into_incident(viewer.department_id, units)
+        let assigned_apparatus = apparatus.remove(&row.id).unwrap_or_default();
+        row.into_incident(viewer.department_id, assigned_apparatus)
     })
     .fetch_all(connection)
     .await
+}
+
+/// `keys` holds at most `page.row_limit()` keys, in the order of the list.
+pub async fn load_incident_page(
+    connection: &mut MySqlConnection,
+    viewer: &CurrentMember,
+    keys: Vec<IncidentKey>,
+    page: &PageQuery,
+) -> ApiResult<Page<Incident>> {
+    let keys = page.build_page(keys, |key| (key.opened_at, key.number_sequence));
+    let ids: Vec<Uuid> = keys.items.iter().map(|key| key.id).collect();
+    let items = list_incidents_by_id(connection, viewer, &ids).await?;
+    Ok(Page { items, next_cursor: keys.next_cursor })
 }
 
 pub async fn require_incident_exists(

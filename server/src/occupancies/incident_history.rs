@@ -4,8 +4,9 @@ use sqlx::MySqlConnection;
 use uuid::Uuid;
 
 use crate::http::{ApiError, ApiResult, ETagJson, Page, PageQuery, Query};
+use crate::incidents::list_queries::IncidentKey;
 use crate::incidents::models::Incident;
-use crate::incidents::queries::list_incidents_by_id;
+use crate::incidents::queries::load_incident_page;
 use crate::members::CurrentMember;
 use crate::state::AppState;
 use crate::values::Timestamp;
@@ -45,7 +46,8 @@ pub async fn load_history_page(
     .await?
     .ok_or_else(|| ApiError::not_found("occupancy", id))?;
 
-    let rows = sqlx::query!(
+    let keys = sqlx::query_as!(
+        IncidentKey,
         "(SELECT id, opened_at, number_sequence FROM incidents FORCE INDEX (incidents_by_occupancy)
           WHERE department_id = ? AND occupancy_id = ? AND voided_at IS NULL
             AND (? IS NULL OR opened_at < ? OR (opened_at = ? AND number_sequence < ?))
@@ -75,8 +77,5 @@ pub async fn load_history_page(
     .fetch_all(&mut *connection)
     .await?;
 
-    let keys = page.build_page(rows, |row| (row.opened_at, row.number_sequence));
-    let ids: Vec<Uuid> = keys.items.iter().map(|key| key.id).collect();
-    let items = list_incidents_by_id(connection, member, &ids).await?;
-    Ok(Page { items, next_cursor: keys.next_cursor })
+    load_incident_page(connection, member, keys, page).await
 }

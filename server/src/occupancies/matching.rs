@@ -10,7 +10,7 @@ pub use super::address::AddressKey;
 use crate::http::{ApiResult, FieldError, FieldErrorCode};
 use crate::pre_plans::nfpa::NfpaRating;
 
-/// An occupancy at an incident, with the part of its pre-plan that a crew reads first.
+/// An occupancy at an incident, with the part of its pre-plan that responders read first.
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct PrePlanSummary {

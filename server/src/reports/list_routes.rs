@@ -12,11 +12,11 @@ use super::list_queries::{
 use super::models::{ReportCounts, ReportListItem};
 use crate::http::{ApiResult, ETagJson, Page, PageQuery, Query};
 use crate::incidents::models::Incident;
-use crate::incidents::queries::list_incidents_by_id;
+use crate::incidents::queries::load_incident_page;
 use crate::members::{CurrentMember, Permission};
 use crate::state::AppState;
 
-/// Bounds the cost of a count: an imported history can hold a million incidents with no report.
+/// Bounds the cost of a count.
 const MAX_COUNT: u32 = 100;
 
 /// Lists the current member's drafts and returned reports, most recently changed first.
@@ -117,10 +117,7 @@ pub async fn load_unreported_page(
 ) -> ApiResult<Page<Incident>> {
     let (department_id, cursor) = (member.department_id, page.decode_cursor()?);
     let keys = list_unreported_keys(connection, department_id, cursor, page.row_limit()).await?;
-    let keys = page.build_page(keys, |key| (key.opened_at, key.number_sequence));
-    let ids: Vec<Uuid> = keys.items.iter().map(|key| key.id).collect();
-    let items = list_incidents_by_id(connection, member, &ids).await?;
-    Ok(Page { items, next_cursor: keys.next_cursor })
+    load_incident_page(connection, member, keys, page).await
 }
 
 /// Returns the length of each report list. It is cheap enough to poll.

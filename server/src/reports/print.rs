@@ -107,7 +107,7 @@ impl Watermark {
 
 impl ReportPage {
     /// Adds the date only where it differs from the day that the incident opened.
-    fn format_unit_time(&self, instant: &Option<DateTime<Utc>>) -> String {
+    fn format_apparatus_time(&self, instant: &Option<DateTime<Utc>>) -> String {
         let Some(instant) = instant else { return "—".to_owned() };
         let time_zone = &self.context.time_zone;
         let time = time_zone.to_local_time(*instant);

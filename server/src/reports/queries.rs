@@ -92,7 +92,7 @@ pub(super) async fn get_current_report(
             en_route_at: row.en_route_at,
             on_scene_at: row.on_scene_at,
             cleared_at: row.cleared_at,
-            apparatus_ids: apparatus.iter().map(|unit| unit.id).collect(),
+            apparatus_ids: apparatus.iter().map(|apparatus| apparatus.id).collect(),
             personnel_ids: personnel.iter().map(|member| member.id).collect(),
             property_loss: row.property_loss,
             injuries: row.injuries,

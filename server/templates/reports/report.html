@@ -117,10 +117,10 @@
       <tr>
         <td><strong>{{ unit.unit_number }}</strong></td>
         <td>{{ unit.kind }}</td>
-        <td>{{ self.format_unit_time(unit.dispatched_at) }}</td>
-        <td>{{ self.format_unit_time(unit.en_route_at) }}</td>
-        <td>{{ self.format_unit_time(unit.on_scene_at) }}</td>
-        <td>{{ self.format_unit_time(unit.cleared_at) }}</td>
+        <td>{{ self.format_apparatus_time(unit.dispatched_at) }}</td>
+        <td>{{ self.format_apparatus_time(unit.en_route_at) }}</td>
+        <td>{{ self.format_apparatus_time(unit.on_scene_at) }}</td>
+        <td>{{ self.format_apparatus_time(unit.cleared_at) }}</td>
       </tr>
       {% endfor %}
     </tbody>

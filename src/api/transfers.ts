@@ -2,7 +2,7 @@
 
 import type { AxiosRequestConfig } from 'axios';
 
-/** A file takes far longer than a JSON body on a weak signal. */
+/** A file takes far longer than a JSON body on a slow network. */
 const TRANSFER_TIMEOUT_MS = 120_000;
 
 /** The request overrides for a route that answers with a page to print. */

@@ -44,7 +44,7 @@ const fillNarrative = (page: Page) =>
   getField(page, 'Narrative').fill('Mattress fire in the rear bedroom, put out with one line.');
 
 async function submitOffline(page: Page) {
-  await page.getByRole('tab', { name: /^No report/ }).click();
+  await selectTab(/^No report/)(page);
   await getButton(page, /\d{4}-\d{4}/)
     .first()
     .click();

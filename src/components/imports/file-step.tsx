@@ -10,8 +10,8 @@ import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import type { ImportWizard } from '@/hooks/imports/use-import-wizard';
-import { IMPORT_ENTITY_TYPES, MAX_IMPORT_FILE_BYTES } from '@/lib/imports';
 import { formatFileSize } from '@/lib/file-sizes';
+import { IMPORT_ENTITY_TYPES, MAX_IMPORT_FILE_BYTES } from '@/lib/imports';
 import { t } from '@/translations';
 
 import { ProgressMeter } from './progress-meter';

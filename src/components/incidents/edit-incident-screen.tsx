@@ -3,6 +3,7 @@ import { EditRecordScreen } from '@/components/common/edit-record-screen';
 import { navigateBack } from '@/components/common/navigation';
 import { useIncidentActions } from '@/hooks/incidents/use-incident-actions';
 import { useIncident } from '@/hooks/incidents/use-incidents';
+import { hasChanges } from '@/lib/changed-fields';
 import { buildIncidentChanges, type IncidentFormOutput } from '@/lib/incident-form';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
@@ -14,7 +15,8 @@ export function EditIncidentScreen({ id }: { id: string }) {
   const { updateIncident } = useIncidentActions();
 
   async function saveChanges(original: Incident, values: IncidentFormOutput) {
-    await updateIncident(id, buildIncidentChanges(original, values));
+    const changes = buildIncidentChanges(original, values);
+    if (hasChanges(changes)) await updateIncident(id, changes);
     showToast(t('common.saved'));
     navigateBack();
   }

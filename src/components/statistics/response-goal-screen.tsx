@@ -8,10 +8,12 @@ import { navigateBack } from '@/components/common/navigation';
 import { QueryScreen } from '@/components/common/query-content';
 import { Section } from '@/components/common/section';
 import { FormScreen } from '@/components/forms/form-screen';
+import { REFETCH_RESET_OPTIONS } from '@/components/forms/reset-options';
 import { TextField } from '@/components/forms/text-field';
 import { Text } from '@/components/ui/text';
 import { useFormSubmit } from '@/hooks/common/use-form-submit';
 import { useResponseGoal, useSaveResponseGoal } from '@/hooks/statistics/use-statistics';
+import { hasChanges, pickChangedFields } from '@/lib/changed-fields';
 import {
   buildResponseGoalValues,
   type ResponseGoalFormInput,
@@ -34,7 +36,7 @@ function ResponseGoalForm({ goal }: { goal: ResponseGoal }) {
     resolver: zodResolver(responseGoalFormSchema),
     // The form opens on the cached goal. The refetch updates each field that has not been edited.
     values: buildResponseGoalValues(goal),
-    resetOptions: { keepDirtyValues: true },
+    resetOptions: REFETCH_RESET_OPTIONS,
   });
   const { control, trigger } = form;
   const { isSubmitted } = form.formState;
@@ -45,7 +47,7 @@ function ResponseGoalForm({ goal }: { goal: ResponseGoal }) {
   }, [seconds, isSubmitted, trigger]);
 
   const submitForm = useFormSubmit(form, async (values) => {
-    await saveGoal(values);
+    if (hasChanges(pickChangedFields(goal, values))) await saveGoal(values);
     showToast(t('common.saved'));
     navigateBack();
   });

@@ -8,6 +8,7 @@ import { navigateBack } from '@/components/common/navigation';
 import { QueryScreen } from '@/components/common/query-content';
 import { Section } from '@/components/common/section';
 import { FormScreen } from '@/components/forms/form-screen';
+import { REFETCH_RESET_OPTIONS } from '@/components/forms/reset-options';
 import { TextField } from '@/components/forms/text-field';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
@@ -44,7 +45,7 @@ function TargetsForm({ targets }: { targets: TrainingTargets }) {
     resolver: zodResolver(targetsFormSchema),
     // The form opens on cached targets. The refetch updates each field that has not been edited.
     values: buildTargetsValues(targets),
-    resetOptions: { keepDirtyValues: true },
+    resetOptions: REFETCH_RESET_OPTIONS,
   });
   const submitForm = useFormSubmit(form, async (values) => {
     const changes = pickChangedFields(targets, values);

@@ -2,6 +2,7 @@ import { createApparatus, removeApparatus, updateApparatus } from '@/api/apparat
 import type { Apparatus, ApparatusStatus } from '@/api/schema';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import type { ApparatusFields } from '@/lib/apparatus-forms';
+import { ignoreNotFound } from '@/lib/errors';
 import { incidentKeys } from '@/services/incidents/incident-cache';
 
 import { useApparatusWrites } from './use-apparatus-writes';
@@ -26,6 +27,7 @@ export function useApparatusActions(id: string) {
       }).then(refreshIncidents),
     setApparatusStatus: (status: ApparatusStatus) =>
       runWrite(updateApparatus(client, id, { status })),
-    removeApparatus: () => runWrite(removeApparatus(client, id)).then(refreshIncidents),
+    removeApparatus: () =>
+      runWrite(ignoreNotFound(removeApparatus(client, id))).then(refreshIncidents),
   };
 }

@@ -16,7 +16,7 @@ export function usePolling(intervalMs = POLL_INTERVAL_MS) {
   return { refetchInterval: useIsFocused() && intervalMs } as const;
 }
 
-/** While true, a query of Home is disabled, so that a weak signal carries the live incidents first. */
+/** While true, a query of Home is disabled, so that a slow network carries the live incidents first. */
 export function useIsStartingUp(): boolean {
   return use(IsStartingUpContext);
 }

@@ -19,6 +19,7 @@ import { usePendingPayloads } from '@/hooks/sync/use-queued-mutations';
 import { listPrefetchedApparatus } from '@/lib/apparatus';
 import type { EquipmentItemFields } from '@/lib/apparatus-forms';
 import { applyChecksToItems } from '@/lib/equipment-checks';
+import { ignoreNotFound } from '@/lib/errors';
 import { DAY_MS } from '@/lib/instants';
 import { apparatusKeys } from '@/services/apparatus/apparatus-cache';
 
@@ -76,7 +77,8 @@ export function useEquipmentActions(apparatusId: string) {
         createRecord: () => createEquipmentItem(client, apparatusId, { id, ...fields }),
         updateRecord: (changes) => updateEquipmentItem(client, apparatusId, id, changes),
       }),
-    removeItem: (id: string) => runWrite(removeEquipmentItem(client, apparatusId, id)),
+    removeItem: (id: string) =>
+      runWrite(ignoreNotFound(removeEquipmentItem(client, apparatusId, id))),
     resolveDefect: (id: string, body?: ResolveDefectRequest) =>
       runWrite(resolveDefect(client, apparatusId, id, body)),
   };

@@ -51,7 +51,7 @@ export function useIncidentsInProgress() {
 
 /**
  * Queries an incident. Until the detail has loaded, `summary` is the row of a cached list, so that
- * a member with no signal can still read the address and set their status.
+ * a member who is offline can still read the address and set their status.
  */
 export function useIncident(id: string) {
   const { client, queryClient } = useDepartmentServices();

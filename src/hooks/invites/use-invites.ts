@@ -5,6 +5,7 @@ import type { CreateInviteRequest, Invite } from '@/api/schema';
 import { useClientIdByContent } from '@/hooks/common/use-client-id';
 import { usePolling } from '@/hooks/common/use-polling';
 import { useDepartmentServices, usePermission } from '@/hooks/departments/use-department';
+import { ignoreNotFound } from '@/lib/errors';
 
 export const INVITES_QUERY_KEY = ['invites'];
 
@@ -50,7 +51,7 @@ export function useInviteActions(id: string) {
     },
 
     async revokeInvite() {
-      await revokeInvite(client, id);
+      await ignoreNotFound(revokeInvite(client, id));
       updateCache((invites) => invites.filter((other) => other.id !== id));
     },
   };

@@ -12,6 +12,7 @@ import { usePagedQuery } from '@/hooks/common/use-paged-query';
 import { usePolling } from '@/hooks/common/use-polling';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import type { MaintenanceFields } from '@/lib/apparatus-forms';
+import { ignoreNotFound } from '@/lib/errors';
 import { apparatusKeys } from '@/services/apparatus/apparatus-cache';
 
 export function useMaintenanceEntries(apparatusId: string) {
@@ -43,6 +44,7 @@ export function useMaintenanceActions(apparatusId: string) {
         createRecord: () => createMaintenanceEntry(client, apparatusId, { id, ...fields }),
         updateRecord: (changes) => updateMaintenanceEntry(client, apparatusId, id, changes),
       }),
-    deleteEntry: (id: string) => runWrite(deleteMaintenanceEntry(client, apparatusId, id)),
+    deleteEntry: (id: string) =>
+      runWrite(ignoreNotFound(deleteMaintenanceEntry(client, apparatusId, id))),
   };
 }

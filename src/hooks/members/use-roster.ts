@@ -18,7 +18,7 @@ function useRosterQuery() {
   return queryOptions({ queryKey: memberKeys.roster, queryFn: () => fetchRoster(client) });
 }
 
-/** Queries every member, so that pickers search on the phone and work with no signal. */
+/** Queries every member, so that pickers search on the phone and work offline. */
 export function useRoster() {
   return useQuery({ ...useRosterQuery(), staleTime: MINUTE_MS });
 }

@@ -53,7 +53,7 @@ export function useOccupancyList(filter: OccupancyQuery, { enabled = true } = {}
 }
 
 /**
- * Queries the list. With no signal and no cached response, a filter that has only `search` is
+ * Queries the list. Offline and with no cached response, a filter that has only `search` is
  * applied to the occupancies on the phone, and `isLocal` is true.
  */
 export function useOccupancySearch(filter: OccupancyQuery) {
@@ -96,7 +96,7 @@ export function useOccupancyCounts(stationId?: string) {
 
 /**
  * Queries an occupancy. `summary` and `prePlan` fall back to what is on the phone, so a record that
- * was never opened opens with no signal. `prePlan` is null when there is none, and undefined when
+ * was never opened opens offline. `prePlan` is null when there is none, and undefined when
  * that is unknown.
  */
 export function useOccupancy(id: string) {

@@ -15,6 +15,7 @@ import type {
 } from '@/api/schema';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { pickChangedFields } from '@/lib/changed-fields';
+import { ignoreNotFound } from '@/lib/errors';
 import { incidentKeys } from '@/services/incidents/incident-cache';
 import { inspectionKeys } from '@/services/inspections/inspection-cache';
 import { cacheOccupancy } from '@/services/occupancies/occupancy-cache';
@@ -61,7 +62,7 @@ export function useOccupancyActions() {
     },
 
     async deletePrePlan(occupancy: OccupancyDetail, { id, version }: PrePlan) {
-      await deletePrePlan(client, id, version);
+      await ignoreNotFound(deletePrePlan(client, id, version));
       applyPrePlan(occupancy, null);
     },
   };

@@ -13,7 +13,7 @@ export const inspectionKeys = {
   detail: (id: string | null) => ['inspections', 'detail', id],
 };
 
-/** Edits the cached lists, which stay correct if the signal is lost before they are refetched. */
+/** Edits the cached lists, which stay correct if the app goes offline before they are refetched. */
 function updateCachedLists(
   queryClient: QueryClient,
   occupancyId: string,

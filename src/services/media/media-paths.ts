@@ -3,7 +3,7 @@ import type { MediaSize } from '@/lib/media';
 /** In `cache`: images that were shown or uploaded. */
 export const CACHED_MEDIA_DIRECTORY = 'media';
 
-/** In `documents`: images that must be available without a signal. */
+/** In `documents`: images that must be available offline. */
 export const PINNED_MEDIA_DIRECTORY = 'pinned-media';
 
 export function getMediaFileName(key: string): string {

@@ -41,9 +41,10 @@ export function formatIncidentCount(count: number): string {
   return t('statistics.incidentCount', { count });
 }
 
+/** The server has rounded `changePercent` to a tenth. Rounding again would turn 8.49 into 9. */
 export function describeChange(changePercent: number | null): string {
   if (changePercent === null) return t('statistics.change.unknown');
-  const percent = Math.round(Math.abs(changePercent));
+  const percent = Math.abs(changePercent);
   if (percent === 0) return t('statistics.change.none');
   return t(`statistics.change.${changePercent > 0 ? 'increase' : 'decrease'}`, { percent });
 }

@@ -30,9 +30,9 @@ test.each([
 });
 
 test.each([
-  [5.6, 'Calls, up 6%'],
-  [-12.5, 'Calls, down 13%'],
-  [-0.2, 'Calls, level'],
+  [5.6, 'Calls, up 5.6%'],
+  [-12.5, 'Calls, down 12.5%'],
+  [0, 'Calls, level'],
   [null, 'Calls'],
 ])('describeChange(%s) is "%s"', (percent, expected) => {
   expect(describeChange(percent)).toBe(expected);

@@ -97,8 +97,11 @@ export function buildResponderMarker(location: LiveLocation, { hasLabel = true }
   };
 }
 
-/** Returns no marker for an incident without coordinates. With `onPress`, the pin has a label. */
-export function buildIncidentMarkers(incident: Incident, onPress?: () => void): MapMarker[] {
+/** Returns no marker for an incident without coordinates. */
+export function buildIncidentMarkers(
+  incident: Incident,
+  { hasLabel = false, onPress }: { hasLabel?: boolean; onPress?: () => void } = {},
+): MapMarker[] {
   const { id, address, type } = incident;
   const coordinates = getCoordinates(incident);
   if (!coordinates) return [];
@@ -113,10 +116,10 @@ export function buildIncidentMarkers(incident: Incident, onPress?: () => void): 
       className="items-center"
     >
       <IncidentSymbol icon={INCIDENT_TYPE_ICONS[type]} />
-      {onPress && <PinLabel name={address} />}
+      {hasLabel && <PinLabel name={address} />}
     </Container>
   );
-  return [{ id, coordinates, anchorY: onPress ? LABELED_ANCHOR_Y : 0.5, element }];
+  return [{ id, coordinates, anchorY: hasLabel ? LABELED_ANCHOR_Y : 0.5, element }];
 }
 
 export function buildSelectionMarker(coordinates: Coordinates): MapMarker {

@@ -30,7 +30,7 @@ export function OverviewMapScreen() {
   const { data, error } = useIncidentsInProgress();
   const { locations, refetchWithIncidents: refetch } = useLiveLocations();
   const canDispatch = usePermission('dispatch_incidents');
-  // On a small map, the responders' labels would cover those of the incidents.
+  // On a small map, labels would cover other pins.
   const hasLabel = !useIsNarrowLayout();
 
   const incidents = data ?? [];
@@ -46,7 +46,7 @@ export function OverviewMapScreen() {
     .filter((location) => locationsByMember.get(location.memberId) === location)
     .map((location) => buildResponderMarker(location, { hasLabel }));
   const incidentMarkers = incidents.flatMap((incident) =>
-    buildIncidentMarkers(incident, () => openDispatchMap(incident)),
+    buildIncidentMarkers(incident, { hasLabel, onPress: () => openDispatchMap(incident) }),
   );
 
   return (

@@ -88,7 +88,8 @@ export function OccupancyList({ stationId, onStationChange }: OccupancyListProps
           />
           <FilterBar>
             <FilterChips
-              options={buildFilterOptions(counts.data, canManage)}
+              // The counts do not depend on `search`.
+              options={buildFilterOptions(search ? undefined : counts.data, canManage)}
               value={filter}
               onChange={setFilter}
             />

@@ -43,6 +43,8 @@ async function sendRevivedResponse(route: Route, reviver: SceneOptions['reviveRe
 export async function interceptRequests(page: Page, scene: SceneOptions) {
   const { reads = 'served', writes = 'pending', reviveResponse } = scene;
   const activeRequests = new Set<unknown>();
+  // After an aborted write, a served read would put the app back online.
+  let isDisconnected = false;
   page.removeAllListeners('requestfinished');
   page.removeAllListeners('requestfailed');
   page.on('requestfinished', (request) => activeRequests.delete(request));
@@ -51,7 +53,9 @@ export async function interceptRequests(page: Page, scene: SceneOptions) {
   await page.route(`${process.env.E2E_SERVER_URL}/**`, (route, request) => {
     const isRead = request.method() === 'GET';
     const readOutcome = 'x-department-id' in request.headers() ? reads : 'served';
-    const outcome = isRead ? readOutcome : writes;
+    isDisconnected ||= !isRead && writes === 'aborted';
+    const connectedOutcome = isRead ? readOutcome : writes;
+    const outcome = isDisconnected ? 'aborted' : connectedOutcome;
     // The app may have aborted the request before this handler ran.
     if (outcome !== 'pending' && !request.failure()) activeRequests.add(request);
     return isRead && outcome === 'served' && reviveResponse

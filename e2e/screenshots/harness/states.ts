@@ -9,7 +9,12 @@ import type { PageAction, SceneOptions, ScreenDeclaration, StateName } from './s
 const UNKNOWN_ID = '00000000-0000-7000-8000-000000000000';
 
 const getTextFields = (page: Page) => page.getByRole('textbox').filter({ visible: true });
-const disconnectPage = (page: Page) => page.context().setOffline(true);
+
+async function disconnectPage(page: Page) {
+  // `setOffline` does not affect the requests that `reviveResponse` sends from Node.
+  await page.route(`${process.env.E2E_SERVER_URL}/**`, (route) => route.abort());
+  await page.context().setOffline(true);
+}
 
 async function clearTextFields(page: Page) {
   for (const field of await getTextFields(page).all()) await field.clear();

@@ -18,8 +18,16 @@ function hideFirstIncidents(page: Page) {
 export const screens: ScreenDeclaration[] = [
   {
     route: '/',
-    states: ['long', 'loading', 'error', 'offline', 'uncached', 'empty'],
+    states: ['long', 'loading', 'error', 'uncached', 'empty'],
     scenes: {
+      offline: {
+        async act(page) {
+          // The calendar and the stations load only after the incidents in progress.
+          await getButton(page, /^Station/).waitFor();
+          await page.getByText('Reported').first().waitFor();
+          await page.context().setOffline(true);
+        },
+      },
       week: { user: 'responder', act: (page) => page.getByRole('radio', { name: 'Week' }).click() },
       'pending-status': { user: 'responder', writes: 'aborted', act: pressResponding },
       'failed-status': { user: 'responder', writes: 'rejected', act: pressResponding },

@@ -1,4 +1,5 @@
 import { fetchInvites } from '@/api/invites';
+import { DAY_MS } from '@/lib/instants';
 
 import { getButton, getField } from '../../support/actions';
 import { overrideValues } from '../harness/revivers';
@@ -31,7 +32,7 @@ export const screens: ScreenDeclaration[] = [
             code: 'K7MQ4XWD',
             email: 'ida.berg@example.org',
             role: 'responder',
-            expiresAt: '2099-03-02T20:30:00Z',
+            expiresAt: new Date(Date.now() + 7 * DAY_MS).toISOString(),
           };
           await page.route('**/invites', (route) => route.fulfill({ json }));
         },

@@ -78,7 +78,8 @@ pub async fn delete_unused_records(
 }
 
 /// A change writes an activity entry for its record, except that a report's entries name the
-/// report and a renewal's entry names the new certification.
+/// report and a renewal's entry names the new certification. A renewal that precedes the import
+/// renewed another record.
 async fn list_unchanged_ids(
     connection: &mut MySqlConnection,
     department_id: Uuid,
@@ -89,6 +90,8 @@ async fn list_unchanged_ids(
          FROM JSON_TABLE(?, '$[*]' COLUMNS (id CHAR(32) PATH '$')) AS ids
          STRAIGHT_JOIN imported_records AS record FORCE INDEX (PRIMARY)
            ON record.department_id = ? AND record_id = UNHEX(ids.id)
+         STRAIGHT_JOIN imports
+           ON imports.department_id = record.department_id AND imports.id = record.import_id
          LEFT JOIN reports FORCE INDEX (reports_by_incident)
            ON reports.department_id = record.department_id AND reports.incident_id = record_id
          LEFT JOIN certifications FORCE INDEX (PRIMARY)
@@ -97,7 +100,7 @@ async fn list_unchanged_ids(
            ON entry.department_id = record.department_id AND entry.entity_id = record_id
          LEFT JOIN activity_entries AS renewal FORCE INDEX (activity_by_entity)
            ON renewal.department_id = record.department_id AND renewal.entity_id = superseded_by_id
-             AND renewal.action = 'certification_renewed'
+             AND renewal.action = 'certification_renewed' AND renewal.at >= imports.created_at
          WHERE reports.id IS NULL AND entry.id IS NULL AND renewal.id IS NULL",
         encode_id_list(ids),
         department_id,

@@ -6,11 +6,12 @@ mod rejected_rows;
 pub mod row_reader;
 pub mod row_times;
 
+use std::collections::HashSet;
 use std::sync::Arc;
 
 use tokio::sync::Semaphore;
 
-use self::duplicates::DuplicateMatcher;
+use self::duplicates::{DuplicateKey, DuplicateMatcher};
 use self::profile::{TableProfile, build_profile};
 use self::rejected_rows::write_rejected_rows;
 use self::row_reader::{CellError, RowReader};
@@ -52,6 +53,8 @@ pub struct ParsedRows<R> {
     pub records: Vec<R>,
     /// What could be read of the rejected rows.
     pub rejected_records: Vec<R>,
+    /// The `Record::read_group_key` of each rejected row that gave no record.
+    pub rejected_group_keys: HashSet<DuplicateKey>,
     pub errors: Vec<CellError>,
     pub repeated_row_count: usize,
 }
@@ -80,6 +83,7 @@ fn read_table<R: Record>(source: &Source, mut references: References) -> ApiResu
     let mut parsed = ParsedRows {
         records: Vec::with_capacity(profile.row_count as usize),
         rejected_records: Vec::new(),
+        rejected_group_keys: HashSet::new(),
         errors: Vec::new(),
         repeated_row_count: 0,
     };
@@ -94,12 +98,15 @@ fn read_table<R: Record>(source: &Source, mut references: References) -> ApiResu
             if reader.errors.is_empty() {
                 parsed.records.extend(record);
             } else {
-                parsed.rejected_records.extend(record);
+                match record {
+                    Some(record) => parsed.rejected_records.push(record),
+                    None => parsed.rejected_group_keys.extend(R::read_group_key(&reader)),
+                }
                 parsed.errors.append(&mut reader.errors);
             }
         }
     }
-    R::merge_rows(&mut parsed);
+    R::merge_rows(source, &mut parsed);
     R::sort_records(&mut parsed.records);
 
     parsed.errors.sort_by_key(|error| (error.row_number, error.column_index));

@@ -32,6 +32,8 @@ pub struct TableProfile {
     pub row_count: u32,
     pub date_order: DateOrder,
     pub is_date_order_ambiguous: bool,
+    /// Every opening time is the midnight that workbooks and databases append to a plain date.
+    pub is_opening_date_only: bool,
     /// The fields whose column name says that its times are in UTC.
     pub utc_fields: Vec<ImportField>,
     /// The type and the row count of each value of the type column.
@@ -43,11 +45,19 @@ pub fn build_profile(source: &Source) -> ApiResult<TableProfile> {
         DATE_FIELDS.iter().filter_map(|&field| source.find_column(field)).collect();
     let mut evidence = DateOrderEvidence::default();
     let mut type_values = HashMap::new();
+    let (mut has_midnight_opening, mut has_other_opening) = (false, false);
     let mut row_count = 0;
     for row in source.read_data_rows()? {
         let row = row?;
         row_count += 1;
         date_columns.iter().for_each(|&index| evidence.add_value(row.get_cell(index)));
+
+        let opening = source.find_column(OpenedAt).map_or("", |index| row.get_cell(index));
+        if opening.ends_with(" 00:00:00") {
+            has_midnight_opening = true;
+        } else if opening.contains(':') {
+            has_other_opening = true;
+        }
 
         let value = source.find_column(Type).map(|index| truncate_type_value(row.get_cell(index)));
         if let Some(value) = value.filter(|value| !is_placeholder(value)) {
@@ -64,6 +74,7 @@ pub fn build_profile(source: &Source) -> ApiResult<TableProfile> {
         row_count,
         date_order: source.settings.date_order.unwrap_or(inferred_order),
         is_date_order_ambiguous,
+        is_opening_date_only: has_midnight_opening && !has_other_opening,
         utc_fields: DATE_FIELDS.into_iter().filter(|&field| is_utc_field(source, field)).collect(),
         type_values,
     })

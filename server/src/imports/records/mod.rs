@@ -46,8 +46,13 @@ pub trait Record: Sized + Send + 'static {
         self.build_key()
     }
 
+    /// Identifies the other rows of the same record, for a row that `parse_row` cannot read.
+    fn read_group_key(_: &RowReader) -> Option<DuplicateKey> {
+        None
+    }
+
     /// Combines the rows that describe one record.
-    fn merge_rows(rows: &mut ParsedRows<Self>) {
+    fn merge_rows(_: &Source, rows: &mut ParsedRows<Self>) {
         let (row_count, mut seen_keys) = (rows.records.len(), HashSet::new());
         rows.records.retain(|record| seen_keys.insert(record.build_row_key()));
         rows.repeated_row_count = row_count - rows.records.len();

@@ -113,6 +113,18 @@ async fn record_edited_since_its_import_is_skipped() {
 }
 
 #[tokio::test]
+async fn incident_moved_to_an_earlier_date_since_its_import_is_skipped() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+    admin.import_file("incident", build_incident_file(1..=1)).await;
+    let path = format!("/incidents/{}", get_id(&admin.get_newest_incident().await));
+    admin.patch(&path, json!({"openedAt": "2026-01-03T16:00:00Z"})).await.expect_success();
+
+    let import = admin.import_file("incident", build_incident_file(1..=1)).await;
+
+    assert_eq!(get_counts(&import), [0, 1, 0]);
+}
+
+#[tokio::test]
 async fn records_of_another_department_are_not_duplicates() {
     let (app, admin) = TestApp::start_with_admin().await;
     app.create_admin().await.import_file("incident", build_incident_file(1..=2)).await;

@@ -127,6 +127,54 @@ async fn invalid_unit_row_rejects_its_whole_incident() {
 }
 
 #[tokio::test]
+async fn unit_row_without_a_readable_date_rejects_its_whole_incident() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+
+    let file = "Run #,Alarm Time,Unit\n7,2026-03-01 10:00,E1\n7,2026-03-91 10:00,L2";
+    let preview = admin.preview_file("incident", file).await;
+
+    assert_eq!(
+        list_errors(&preview),
+        json!([[2, "Unit", "related_row_rejected"], [3, "Alarm Time", "invalid_date"]])
+    );
+}
+
+#[tokio::test]
+async fn unit_row_with_extra_cells_rejects_its_whole_incident() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+
+    let file = "Run #,Alarm Time,Unit,Address\n7,2026-03-01 10:00,E1,9 Elm St\n\
+                7,2026-03-01 10:00,L2,9 Elm St, rear\n8,2026-03-01 11:00,E1,4 Oak St";
+    let import = admin.import_file("incident", file).await;
+
+    assert_eq!(get_counts(&import), [1, 0, 2]);
+}
+
+#[tokio::test]
+async fn notes_that_are_too_long_together_reject_their_incident() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+    let [first_notes, second_notes] = ["a", "b"].map(|letter| letter.repeat(30_000));
+
+    let file = format!(
+        "Run #,Alarm Time,Unit,Notes\n7,2026-03-01 10:00,E1,{first_notes}\n\
+         7,2026-03-01 10:00,L2,{second_notes}"
+    );
+    let preview = admin.preview_file("incident", file).await;
+
+    assert_eq!(list_errors(&preview), json!([[2, "Notes", "too_long"], [3, "Notes", "too_long"]]));
+}
+
+#[tokio::test]
+async fn column_of_midnights_holds_dates_whose_incidents_stay_distinct() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+
+    let file = "Opened,Address\n2026-03-01 00:00:00,9 Elm St\n2026-03-01 00:00:00,9 Elm St";
+    let import = admin.import_file("incident", file).await;
+
+    assert_eq!(get_counts(&import), [2, 0, 0]);
+}
+
+#[tokio::test]
 async fn placeholders_and_zero_coordinates_are_absent_values() {
     let (_app, admin) = TestApp::start_with_admin().await;
 

@@ -127,6 +127,20 @@ async fn undo_links_a_certification_to_its_next_remaining_successor() {
 }
 
 #[tokio::test]
+async fn undo_deletes_a_certification_whose_successor_renewed_another() {
+    let (app, admin) = TestApp::start_with_admin().await;
+    import_certifications(&admin, &[2020]).await;
+    let path = format!("/certifications/{}/renew", find_id(&admin, "/certifications").await);
+    admin.post(&path, json!({"issuedOn": "2024-01-05"})).await.expect_success();
+    app.clock.advance_minutes(1);
+    let import = import_certifications(&admin, &[2022]).await;
+
+    let import = admin.run_import_action(&import, "undo").await;
+
+    assert_eq!(import["deletedCount"], 1);
+}
+
+#[tokio::test]
 async fn import_after_an_undo_reuses_the_numbers() {
     let (_app, admin) = TestApp::start_with_admin().await;
     let import = admin.import_file("incident", build_incident_file(1..=3)).await;

@@ -1,24 +1,31 @@
 //! Combines the rows of one incident, wherever they are in the file.
 
-use std::collections::HashMap;
+use std::collections::{HashMap, HashSet};
 
 use chrono::Datelike;
 
 use super::times::UnitTimes;
 use super::{Assignment, IncidentRecord};
+use crate::imports::fields::ImportField;
 use crate::imports::models::ImportErrorCode;
 use crate::imports::planning::ParsedRows;
 use crate::imports::planning::row_reader::CellError;
+use crate::imports::settings::Source;
 use crate::values::LongText;
 
-pub fn merge_rows(rows: &mut ParsedRows<IncidentRecord>) {
-    reject_related_rows(rows);
+pub fn merge_rows(source: &Source, rows: &mut ParsedRows<IncidentRecord>) {
+    if let Some(column_index) = source.find_column(ImportField::UnitNumber) {
+        reject_related_rows(rows, column_index);
+    }
     for record in &mut rows.records {
         // A cell's list can name a unit twice.
         let assignments: Vec<Assignment> = record.assignments.drain(..).collect();
         add_assignments(record, assignments);
     }
     rows.records.sort_unstable_by_key(|row| (row.group_key, row.opened_at, row.row_number));
+    if let Some(column_index) = source.find_column(ImportField::Notes) {
+        reject_overlong_notes(rows, column_index);
+    }
     rows.records.dedup_by(|row, incident| {
         if !is_same_incident(incident, row) {
             return false;
@@ -36,27 +43,57 @@ fn is_same_incident(left: &IncidentRecord, right: &IncidentRecord) -> bool {
     left.group_key == right.group_key
         && (left.opened_on - right.opened_on).num_days().abs() <= 1
         && (left.opened_on.year() == right.opened_on.year()
-            || (left.unit_column_index.is_some() && left.address == right.address))
+            || (left.has_unit && left.address == right.address))
 }
 
 /// Rejects all the rows of an incident along with one unit's row. An import never changes a stored
-/// incident, so the corrected row could not be added to it afterwards.
-fn reject_related_rows(rows: &mut ParsedRows<IncidentRecord>) {
+/// incident, so the corrected row could not be added to it afterwards. A row without a readable date
+/// can belong to any incident with its number.
+fn reject_related_rows(rows: &mut ParsedRows<IncidentRecord>, column_index: usize) {
     let mut rejected_by_key = HashMap::<_, HashMap<_, _>>::new();
-    for rejected in rows.rejected_records.iter().filter(|row| row.unit_column_index.is_some()) {
+    for rejected in rows.rejected_records.iter().filter(|row| row.has_unit) {
         rejected_by_key.entry(rejected.group_key).or_default().insert(rejected.opened_on, rejected);
     }
     rows.records.retain(|row| {
         let mut candidates =
             rejected_by_key.get(&row.group_key).into_iter().flat_map(HashMap::values);
-        let related = candidates.find(|rejected| is_same_incident(rejected, row));
-        let Some(column_index) = related.and_then(|rejected| rejected.unit_column_index) else {
-            return true;
-        };
-        let code = ImportErrorCode::RelatedRowRejected;
-        rows.errors.push(CellError { row_number: row.row_number, column_index, code });
-        false
+        let is_related = rows.rejected_group_keys.contains(&row.group_key)
+            || candidates.any(|rejected| is_same_incident(rejected, row));
+        if is_related {
+            let code = ImportErrorCode::RelatedRowRejected;
+            rows.errors.push(CellError { row_number: row.row_number, column_index, code });
+        }
+        !is_related
     });
+}
+
+/// Rejects each incident whose rows' notes are too long together. Its rows must be adjacent.
+fn reject_overlong_notes(rows: &mut ParsedRows<IncidentRecord>, column_index: usize) {
+    let mut rejected_row_numbers = HashSet::new();
+    let mut remaining = &rows.records[..];
+    while let Some(first) = remaining.first() {
+        let row_count = remaining.iter().take_while(|row| is_same_incident(first, row)).count();
+        let (group, rest) = remaining.split_at(row_count);
+        let notes = group.iter().try_fold(String::new(), append_notes);
+        if notes.is_none() {
+            rejected_row_numbers.extend(group.iter().map(|row| row.row_number));
+        }
+        remaining = rest;
+    }
+    rows.records.retain(|row| !rejected_row_numbers.contains(&row.row_number));
+    rows.errors.extend(rejected_row_numbers.into_iter().map(|row_number| CellError {
+        row_number,
+        column_index,
+        code: ImportErrorCode::TooLong,
+    }));
+}
+
+/// Returns `None` if the result exceeds the length of a `LongText`.
+fn append_notes(notes: String, row: &IncidentRecord) -> Option<String> {
+    if notes.contains(&row.notes) {
+        return Some(notes);
+    }
+    LongText::try_from(format!("{notes}\n\n{}", row.notes)).ok().map(Into::into)
 }
 
 /// The earliest row's values take precedence, and later rows supply those that it lacks.
@@ -66,10 +103,8 @@ fn merge_row(incident: &mut IncidentRecord, row: &mut IncidentRecord) {
     incident.coordinates = incident.coordinates.or(row.coordinates);
     incident.station = incident.station.take().or(row.station.take());
     incident.closed_at = incident.closed_at.max(row.closed_at);
-    if !incident.notes.contains(&row.notes)
-        && let Ok(notes) = LongText::try_from(format!("{}\n\n{}", incident.notes, row.notes))
-    {
-        incident.notes = notes.into();
+    if let Some(notes) = append_notes(incident.notes.clone(), row) {
+        incident.notes = notes;
     }
     add_assignments(incident, std::mem::take(&mut row.assignments));
 }

@@ -72,6 +72,11 @@ fn iter_stored_keys(
     stored.imported_key.into_iter().chain(number_keys).chain(time_keys)
 }
 
+/// An edit can move the opening time of a stored incident back to the start of its year.
+fn get_earliest_date(record: &IncidentRecord) -> NaiveDate {
+    record.opened_on - Days::new(record.opened_on.ordinal0().into())
+}
+
 /// `records` must be in the order of `opened_at`.
 pub async fn match_stored_incidents(
     connection: &mut MySqlConnection,
@@ -79,9 +84,11 @@ pub async fn match_stored_incidents(
     records: &[IncidentRecord],
     matcher: &mut DuplicateMatcher,
 ) -> sqlx::Result<()> {
-    for records in records.chunk_by(|left, right| right.opened_on - left.opened_on <= MAX_RANGE_GAP)
-    {
-        let (from, to) = (records[0].opened_on, records[records.len() - 1].opened_on);
+    let is_same_range = |left: &IncidentRecord, right: &IncidentRecord| {
+        get_earliest_date(right) - left.opened_on <= MAX_RANGE_GAP
+    };
+    for records in records.chunk_by(is_same_range) {
+        let (from, to) = (get_earliest_date(&records[0]), records[records.len() - 1].opened_on);
         let range = source.time_zone.to_instant_range(from - Days::new(1), to + Days::new(1));
         let mut incidents = sqlx::query_as!(
             StoredIncident,

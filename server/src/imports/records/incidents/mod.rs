@@ -33,8 +33,7 @@ const UNKNOWN_UNIT: &str = "Unit not recorded";
 pub struct IncidentRecord {
     id: Uuid,
     row_number: u32,
-    /// The column that names the row's unit, if it has one.
-    unit_column_index: Option<usize>,
+    has_unit: bool,
     /// Equal for the rows that can belong to one incident.
     group_key: DuplicateKey,
     external_number: Option<String>,
@@ -71,6 +70,10 @@ impl IncidentRecord {
     }
 }
 
+fn build_group_key(number: &str) -> DuplicateKey {
+    DuplicateKey::from_parts([normalize_text(number).as_str()])
+}
+
 /// Reads one unit, or a list such as "E1, L2". The times of a list belong to no single unit.
 fn read_assignments(reader: &mut RowReader, times: UnitTimes) -> Vec<Assignment> {
     let text = reader.read_text(&[Field::UnitNumber]).unwrap_or_default();
@@ -104,7 +107,7 @@ impl Record for IncidentRecord {
         let times = read_times(reader)?;
 
         let group_key = match number.as_ref().or(external_number.as_ref()) {
-            Some(number) => DuplicateKey::from_parts([normalize_text(number).as_str()]),
+            Some(number) => build_group_key(number),
             None if times.has_time_of_day => DuplicateKey::from_parts([
                 times.opened_at.to_rfc3339().as_str(),
                 &normalize_text(address.as_deref().or(type_value).unwrap_or_default()),
@@ -112,11 +115,10 @@ impl Record for IncidentRecord {
             // Two calls on one day can be equal in every cell.
             None => DuplicateKey::from_parts(["row", &reader.row.number.to_string()]),
         };
-        let unit_column_index = reader.source.find_column(Field::UnitNumber);
         Some(Self {
             id: Uuid::nil(),
             row_number: reader.row.number,
-            unit_column_index: reader.find_cell(Field::UnitNumber).and(unit_column_index),
+            has_unit: reader.find_cell(Field::UnitNumber).is_some(),
             group_key,
             external_number,
             incident_type: type_value.and_then(|value| reader.profile.find_incident_type(value)),
@@ -143,8 +145,16 @@ impl Record for IncidentRecord {
         keys::build_alternate_key(self)
     }
 
-    fn merge_rows(rows: &mut ParsedRows<Self>) {
-        grouping::merge_rows(rows);
+    fn read_group_key(reader: &RowReader) -> Option<DuplicateKey> {
+        let is_summary =
+            reader.errors.iter().any(|error| error.code == ImportErrorCode::SummaryRow);
+        let is_unit_row = !is_summary && reader.find_cell(Field::UnitNumber).is_some();
+        let number = reader.find_cell(Field::Number).or(reader.find_cell(Field::ExternalNumber));
+        number.filter(|_| is_unit_row).map(build_group_key)
+    }
+
+    fn merge_rows(source: &Source, rows: &mut ParsedRows<Self>) {
+        grouping::merge_rows(source, rows);
     }
 
     /// Numbers follow this order. So do the ids, which lets each batch append to the primary keys.

@@ -27,7 +27,10 @@ pub fn read_times(reader: &mut RowReader) -> Option<RowTimes> {
     let start_date = [opening_parts, date_parts].into_iter().find_map(|parts| parts?.date);
     let end_date = reader.read_date(EndDate);
 
-    let opening = opening_parts.filter(|parts| parts.time.is_some()).map(|parts| (OpenedAt, parts));
+    let has_opening_time = |parts: &DateTimeParts| {
+        parts.has_time_of_day() || (parts.time.is_some() && !reader.profile.is_opening_date_only)
+    };
+    let opening = opening_parts.filter(has_opening_time).map(|parts| (OpenedAt, parts));
     let opening =
         opening.or(date_parts.filter(DateTimeParts::has_time_of_day).map(|parts| (Date, parts)));
     let given_opened_at =

@@ -1,4 +1,5 @@
-import { throwProblem } from '@test/fake-server/responses';
+import type { FakeServer } from '@test/fake-server';
+import { buildPage, throwProblem } from '@test/fake-server/responses';
 import { openIncident } from '@test/records';
 import {
   advanceTime,
@@ -7,9 +8,17 @@ import {
   pressControl,
   renderApp,
 } from '@test/render-app';
-import { screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
 
 const RESPONSE_DELAY_MS = 2000;
+
+function delayResponses(server: FakeServer) {
+  server.interceptor = async (_request, forwardRequest) => {
+    await new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS));
+    return forwardRequest();
+  };
+}
 
 /** Opens an incident's form from its detail screen, with a server that is slow from then on. */
 async function openEditForm() {
@@ -19,10 +28,7 @@ async function openEditForm() {
   await renderApp(phone, detailPath);
   await pressControl('More actions');
   await pressControl('Edit incident');
-  server.interceptor = async (_request, forwardRequest) => {
-    await new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS));
-    return forwardRequest();
-  };
+  delayResponses(server);
   return { server, detailPath };
 }
 
@@ -39,11 +45,27 @@ test('going back during a save offers no Discard, and goes back one screen once 
 });
 
 test('going back during the save of an unchanged form goes back one screen', async () => {
-  const { detailPath } = await openEditForm();
-  await pressControl('Save changes');
+  const { server, admin, phone } = await createTestDepartment();
+  const station = { id: 'a1', departmentId: 'd1', name: 'Station 1', memberCount: 0 };
+  server.router.addRoute('get', '/stations', () => buildPage([station]));
+  server.router.addRoute('patch', '/stations/{id}', () => station);
+  await phone.signIn(admin);
+  await renderApp(phone, '/stations');
+  act(() => router.navigate(`/stations/${station.id}`));
+  await advanceTime();
+  delayResponses(server);
+  await pressControl('Save');
 
   await pressControl('Back');
   await advanceTime(3 * RESPONSE_DELAY_MS);
+
+  expect(screen).toHavePathname('/stations');
+});
+
+test('saving an unchanged incident goes back without a request', async () => {
+  const { detailPath } = await openEditForm();
+
+  await pressControl('Save changes');
 
   expect(screen).toHavePathname(detailPath);
 });

@@ -12,7 +12,10 @@ import { selectCalendarRange } from '@/lib/statistics-ranges';
 import type { DemoFleet } from './apparatus';
 import { DEMO_TIME_ZONE, type DemoDepartment } from './department';
 import { RECENT_INCIDENTS_SPAN_MS } from './incidents';
+import { createRandom, type Random } from './random';
 
+/** Fixed, so that the history is reproducible. */
+const RANDOM_SEED = 20_240_611;
 const HISTORY_MONTH_COUNT = 24;
 const POLL_INTERVAL_MS = 100;
 const MAX_INCIDENTS_PER_DAY = 4;
@@ -76,45 +79,31 @@ const COLUMNS = [
   'clearedAt',
 ] satisfies ImportField[];
 
-/** A Park-Miller generator with a fixed seed, so that the history is reproducible. */
-class SeededRandom {
-  private state = 20_240_611;
-
-  nextNumber(min = 0, max = 1): number {
-    this.state = (this.state * 48_271) % 2_147_483_647;
-    return min + (this.state / 2_147_483_647) * (max - min);
-  }
-
-  pickItem<Item>(items: readonly Item[]): Item {
-    return items[Math.floor(this.nextNumber(0, items.length))]!;
-  }
-}
-
 /** Returns the time columns. They have no UTC offset, so the import reads them as local times. */
-function generateTimes(random: SeededRandom, date: string): string[] {
+function generateTimes(random: Random, date: string): string[] {
   const [firstHour, endHour] = random.pickItem(HOUR_RANGES);
-  const hours = random.nextNumber(firstHour, endHour);
+  const hours = random.pickNumber(firstHour, endHour);
   // The import rejects a time in the hour that daylight saving skips, on a Sunday in March.
   const mayBeSkipped = date.slice(5, 7) === '03' && hours < 3;
   const opened = toEpochMs(date) + (mayBeSkipped ? hours + 3 : hours) * HOUR_MS;
-  const enRoute = opened + random.nextNumber(0.8, 3) * MINUTE_MS;
-  const onScene = enRoute + (2.5 + random.nextNumber(0, 2.8) ** 2) * MINUTE_MS;
-  const cleared = onScene + random.nextNumber(15, 70) * MINUTE_MS;
+  const enRoute = opened + random.pickNumber(0.8, 3) * MINUTE_MS;
+  const onScene = enRoute + (2.5 + random.pickNumber(0, 2.8) ** 2) * MINUTE_MS;
+  const cleared = onScene + random.pickNumber(15, 70) * MINUTE_MS;
 
   const arrivalTimes =
-    random.nextNumber() < MISSING_TIMES_PROBABILITY ? [null, null] : [enRoute, onScene];
+    random.pickNumber() < MISSING_TIMES_PROBABILITY ? [null, null] : [enRoute, onScene];
   return [opened, opened, ...arrivalTimes, cleared].map((time) =>
     time === null ? '' : new Date(time).toISOString().slice(0, 19),
   );
 }
 
 /** Returns one row for each unit on the incident. A type with more notes is more frequent. */
-function generateIncidentRows(random: SeededRandom, fleet: DemoFleet, date: string, index: number) {
+function generateIncidentRows(random: Random, fleet: DemoFleet, date: string, index: number) {
   const { type, notes } = random.pickItem(
     INCIDENT_TYPES.flatMap((type) => DISPATCH_NOTES[type].map((notes) => ({ type, notes }))),
   );
   const number = `CAD-${date.replaceAll('-', '').slice(2)}${index + 1}`;
-  const address = `${Math.ceil(random.nextNumber(0, 240))} ${random.pickItem(STREETS)}`;
+  const address = `${Math.ceil(random.pickNumber(0, 240))} ${random.pickItem(STREETS)}`;
   const stationName = random.pickItem(STATION_NAMES);
   const times = generateTimes(random, date);
   return fleet
@@ -123,7 +112,7 @@ function generateIncidentRows(random: SeededRandom, fleet: DemoFleet, date: stri
 }
 
 function generateHistoryRows(fleet: DemoFleet): string[][] {
-  const random = new SeededRandom();
+  const random = createRandom(RANDOM_SEED);
   const today = toZonedDate(Date.now(), DEMO_TIME_ZONE);
   const { from } = selectCalendarRange('year', addMonthsToDate(today, -HISTORY_MONTH_COUNT));
   const to = addDaysToDate(toZonedDate(Date.now() - RECENT_INCIDENTS_SPAN_MS, DEMO_TIME_ZONE), -1);
@@ -131,7 +120,7 @@ function generateHistoryRows(fleet: DemoFleet): string[][] {
   return listDates({ from, to }).flatMap((date, dayIndex) => {
     const dailyRate = DAILY_RATES[Number(date.slice(5, 7)) - 1]! * (1 + dayIndex * DAILY_GROWTH);
     return Array.from({ length: MAX_INCIDENTS_PER_DAY })
-      .filter(() => random.nextNumber(0, MAX_INCIDENTS_PER_DAY) < dailyRate)
+      .filter(() => random.pickNumber(0, MAX_INCIDENTS_PER_DAY) < dailyRate)
       .flatMap((_, index) => generateIncidentRows(random, fleet, date, index));
   });
 }

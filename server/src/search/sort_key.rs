@@ -24,6 +24,11 @@ impl SortKey {
         Self::new(instant, 0)
     }
 
+    /// `microseconds` is `opened_at` as an offset from the Unix epoch.
+    pub fn from_microseconds(microseconds: i64, sequence: u32) -> Self {
+        Self::new(DateTime::UNIX_EPOCH + TimeDelta::microseconds(microseconds), sequence)
+    }
+
     const fn from_start_of_year(year: i32) -> Self {
         let date = NaiveDate::from_ymd_opt(year, 1, 1).expect("year is within chrono's range");
         Self::from_instant(date.and_time(NaiveTime::MIN).and_utc())
@@ -35,8 +40,7 @@ impl SortKey {
     }
 
     pub fn from_bytes([microseconds @ .., a, b, c, d]: [u8; Self::ENCODED_LENGTH]) -> Self {
-        let offset = TimeDelta::microseconds(i64::from_be_bytes(microseconds));
-        Self::new(DateTime::UNIX_EPOCH + offset, u32::from_be_bytes([a, b, c, d]))
+        Self::from_microseconds(i64::from_be_bytes(microseconds), u32::from_be_bytes([a, b, c, d]))
     }
 }
 

@@ -2,7 +2,6 @@
 
 use std::ops::Range;
 
-use chrono::{DateTime, TimeDelta};
 use futures_util::TryStreamExt;
 use serde::{Deserialize, Serialize};
 use sqlx::MySqlConnection;
@@ -32,8 +31,7 @@ pub struct Summary {
 
 impl Summary {
     pub fn sort_key(&self) -> SortKey {
-        let offset = TimeDelta::microseconds(self.opened_at_microseconds);
-        SortKey::new(DateTime::UNIX_EPOCH + offset, self.number_sequence)
+        SortKey::from_microseconds(self.opened_at_microseconds, self.number_sequence)
     }
 }
 

@@ -96,7 +96,7 @@ pub async fn update_incident_state(
              responding_count = ?, on_scene_count = ?, total_responded = ?
          WHERE department_id = ? AND id = ?",
         status,
-        incident.closed_at,
+        incident.closed_at.map(|time| time.naive_utc()),
         incident.voided_at,
         counts.responding,
         counts.on_scene,

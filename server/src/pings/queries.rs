@@ -66,7 +66,7 @@ pub async fn upsert_ping(
         ping.lng,
         ping.accuracy_m,
         ping.heading,
-        ping.at,
+        ping.at.naive_utc(),
     )
     .execute(connection)
     .await?;

@@ -1,3 +1,5 @@
+use watchdesk_server::openapi::build_document;
+
 use super::support::*;
 use crate::imports::support::{build_incident_file, select_fields};
 use crate::invites::create_invite;
@@ -249,10 +251,19 @@ async fn invalid_filter_returns_422_and_records_no_export() {
 #[tokio::test]
 async fn each_export_records_an_activity_entry_with_its_name() {
     let (app, admin) = TestApp::start_with_admin().await;
+    let required_parameters = format!(
+        "apparatusId={}&occupancyId={}&memberId={}",
+        create_apparatus(&admin, "E1").await,
+        create_occupancy(&admin, json!({})).await,
+        admin.member_id,
+    );
+    let paths = build_document().paths.paths;
+    let names: Vec<_> = paths.keys().filter_map(|path| path.strip_prefix("/exports/")).collect();
+    assert!(!names.is_empty());
 
-    for name in LIST_NAMES.into_iter().chain(["archive"]) {
+    for name in names {
         app.clock.advance_minutes(1);
-        start_export(&admin, name).await.bytes().await.unwrap();
+        start_export(&admin, &format!("{name}?{required_parameters}")).await.bytes().await.unwrap();
 
         let page = admin.get("/activity?limit=1").await.expect_success();
         assert_eq!(

@@ -9,17 +9,6 @@ use crate::occupancies::support::*;
 use crate::reports::support::Draft;
 use crate::support::*;
 
-pub const LIST_NAMES: [&str; 8] = [
-    "incidents",
-    "members",
-    "apparatus",
-    "training",
-    "certifications",
-    "occupancies",
-    "inspections",
-    "activity",
-];
-
 /// Returns the response before its body is read. `path` is relative to `/exports/`.
 pub async fn start_export(client: &Client, path: &str) -> Response {
     let request = client.build_request(Method::GET, &format!("/exports/{path}"));

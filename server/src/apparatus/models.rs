@@ -28,7 +28,7 @@ pub struct ApparatusKey {
     pub id: Uuid,
 }
 
-#[derive(Serialize, ToSchema)]
+#[derive(Clone, PartialEq, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Apparatus {
     pub id: Uuid,
@@ -53,7 +53,7 @@ pub struct Apparatus {
     pub removed_at: Option<DateTime<Utc>>,
 }
 
-#[derive(Serialize, ToSchema)]
+#[derive(Clone, PartialEq, Serialize, ToSchema)]
 pub struct CurrentIncident {
     pub id: Uuid,
     pub number: String,

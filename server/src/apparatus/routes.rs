@@ -108,12 +108,16 @@ async fn update_apparatus(
     validate_station_id(&mut transaction, member.department_id, request.station_id.flatten())
         .await?;
     lock_apparatus(&mut transaction, member.department_id, *id).await?.require_not_removed()?;
-    let mut apparatus = list_queries::get_apparatus(&mut transaction, &member, *id, now).await?;
+    let stored = list_queries::get_apparatus(&mut transaction, &member, *id, now).await?;
+    let mut apparatus = stored.clone();
     apply_change(&mut apparatus.unit_number, request.unit_number);
     apply_change(&mut apparatus.kind, request.kind);
     apply_change(&mut apparatus.status, request.status);
     apply_nullable_change(&mut apparatus.vin, request.vin);
     apply_nullable_change(&mut apparatus.station_id, request.station_id);
+    if apparatus == stored {
+        return Ok(Json(stored));
+    }
 
     let result = queries::update_apparatus(&mut transaction, &apparatus).await;
     require_unique(result, "unitNumber", &apparatus.unit_number, "apparatus")?;

@@ -8,7 +8,7 @@ use super::expiry::{ExpiryFilter, ExpiryState};
 use crate::activity::{ActivityAction, NewActivity};
 use crate::values::{CalendarDate, RequiredShortText, ShortText};
 
-#[derive(Serialize, ToSchema)]
+#[derive(Clone, PartialEq, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Certification {
     pub id: Uuid,

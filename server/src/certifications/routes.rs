@@ -144,24 +144,26 @@ async fn update_certification(
     let now = state.clock.now();
 
     let mut transaction = state.pool.begin().await?;
-    let mut certification =
-        queries::lock_certification(&mut transaction, &member, *id, now).await?;
+    let stored = queries::lock_certification(&mut transaction, &member, *id, now).await?;
+    let mut certification = stored.clone();
     apply_change(&mut certification.name, request.name);
     apply_change(&mut certification.issuer, request.issuer);
     apply_change(&mut certification.issued_on, request.issued_on);
     apply_nullable_change(&mut certification.expires_on, request.expires_on);
+    apply_nullable_change(&mut certification.photo_key, request.photo_key);
+    if certification == stored {
+        return Ok(Json(stored));
+    }
     validate_expiry_date(certification.issued_on, certification.expires_on)?;
 
     queries::update_certification(&mut transaction, member.department_id, &certification).await?;
-    if let Some(photo_key) = request.photo_key {
-        queries::replace_photo(&mut transaction, &member, *id, photo_key, now).await?;
-    }
-    let stored = queries::get_certification(&mut transaction, &member, *id, now).await?;
-    let activity = stored.build_activity(ActivityAction::CertificationUpdated);
+    queries::replace_photo(&mut transaction, &member, *id, certification.photo_key, now).await?;
+    let saved = queries::get_certification(&mut transaction, &member, *id, now).await?;
+    let activity = saved.build_activity(ActivityAction::CertificationUpdated);
     record_activity(&mut transaction, member.as_actor(), activity, now).await?;
     transaction.commit().await?;
 
-    Ok(Json(stored))
+    Ok(Json(saved))
 }
 
 /// Deletes a certification. Deleting the latest renewal makes the previous one current again.

@@ -53,7 +53,7 @@ pub enum IncidentStatus {
 }
 impl_text_column!(IncidentStatus);
 
-#[derive(Clone, Serialize, ToSchema)]
+#[derive(Clone, PartialEq, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Incident {
     pub id: Uuid,

@@ -115,8 +115,8 @@ async fn update_incident(
         .await?;
     let locked = lock_incident(&mut transaction, member.department_id, *id).await?;
     locked.require_not_voided()?;
-    let IncidentDetail { mut incident, timeline, .. } =
-        queries::get_incident_detail(&mut transaction, &member, *id).await?;
+    let stored = queries::get_incident_detail(&mut transaction, &member, *id).await?;
+    let mut incident = stored.incident.clone();
 
     if let Some(address) = request.address
         && *address != incident.address
@@ -144,11 +144,19 @@ async fn update_incident(
         && *opened_at != incident.opened_at
     {
         incident.opened_at = clamp_opened_at(*opened_at, now)?;
-        validate_edited_opened_at(incident.opened_at, &locked, &timeline, &member.time_zone)?;
+        validate_edited_opened_at(
+            incident.opened_at,
+            &locked,
+            &stored.timeline,
+            &member.time_zone,
+        )?;
         copy_opened_at(&mut transaction, &locked, incident.opened_at).await?;
         update_summary_key(&mut transaction, &locked, incident.opened_at).await?;
     }
 
+    if incident == stored.incident {
+        return Ok(Json(stored));
+    }
     write_queries::update_incident(&mut transaction, &incident).await?;
     let activity = locked.build_activity(ActivityAction::IncidentUpdated);
     record_activity(&mut transaction, member.as_actor(), activity, now).await?;

@@ -8,7 +8,7 @@ use uuid::Uuid;
 use super::distribution::{DurationHistogram, calculate_percent};
 use super::models::ResponseGoalResult;
 use crate::activity::{ActivityAction, NewActivity, record_activity};
-use crate::departments::queries::get_department;
+use crate::departments::queries::lock_department;
 use crate::http::{ApiResult, ETagJson, Json};
 use crate::members::{CurrentMember, Permission};
 use crate::state::AppState;
@@ -17,7 +17,7 @@ use crate::values::BoundedInteger;
 const DEFAULT_GOAL: ResponseGoal = ResponseGoal { response_seconds: 600, target_percent: 80 };
 
 /// On scene within `responseSeconds` of dispatch, on `targetPercent` of incidents.
-#[derive(Clone, Copy, Serialize, ToSchema)]
+#[derive(Clone, Copy, PartialEq, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct ResponseGoal {
     pub response_seconds: u32,
@@ -73,11 +73,13 @@ pub async fn save_response_goal(
     };
 
     let mut transaction = state.pool.begin().await?;
-    let department = get_department(&mut transaction, member.department_id).await?;
-    upsert_goal(&mut transaction, department.id, goal).await?;
-    let activity =
-        NewActivity::new(ActivityAction::ResponseGoalUpdated, department.id, department.name);
-    record_activity(&mut transaction, member.as_actor(), activity, state.clock.now()).await?;
+    let department = lock_department(&mut transaction, member.department_id).await?;
+    if goal != get_goal(&mut transaction, department.id).await? {
+        upsert_goal(&mut transaction, department.id, goal).await?;
+        let activity =
+            NewActivity::new(ActivityAction::ResponseGoalUpdated, department.id, department.name);
+        record_activity(&mut transaction, member.as_actor(), activity, state.clock.now()).await?;
+    }
     transaction.commit().await?;
     Ok(Json(goal))
 }

@@ -5,13 +5,14 @@ use sqlx::MySqlConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::hours_queries::get_trainee;
 use crate::activity::{ActivityAction, NewActivity, record_activity};
+use crate::departments::queries::lock_department;
 use crate::http::{ApiResult, Json};
-use crate::members::queries::get_member;
 use crate::members::{CurrentMember, Permission};
 use crate::state::AppState;
 
-#[derive(Clone, Copy, Serialize, ToSchema)]
+#[derive(Clone, Copy, PartialEq, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct TrainingDesignations {
     /// Whether the `officer` target applies to the member.
@@ -41,11 +42,14 @@ pub async fn update_training_designations(
     member.require_permission(Permission::ManageTraining)?;
 
     let mut transaction = state.pool.begin().await?;
-    let trainee = get_member(&mut transaction, member.department_id, *id).await?;
+    lock_department(&mut transaction, member.department_id).await?;
+    let trainee = get_trainee(&mut transaction, member.department_id, *id).await?;
     let designations =
         upsert_designations(&mut transaction, member.department_id, trainee.id, &request).await?;
-    let activity = NewActivity::new(ActivityAction::MemberUpdated, trainee.id, trainee.name);
-    record_activity(&mut transaction, member.as_actor(), activity, state.clock.now()).await?;
+    if designations != trainee.get_designations() {
+        let activity = NewActivity::new(ActivityAction::MemberUpdated, trainee.id, trainee.name);
+        record_activity(&mut transaction, member.as_actor(), activity, state.clock.now()).await?;
+    }
     transaction.commit().await?;
 
     Ok(Json(designations))

@@ -6,6 +6,7 @@ use sqlx::{MySqlConnection, QueryBuilder};
 use uuid::Uuid;
 
 use super::access::get_member_restriction;
+use super::designations::TrainingDesignations;
 use super::models::{TraineeFilter, TrainingCategory};
 use super::progress::HoursByCategory;
 use crate::database::build_substring_pattern;
@@ -19,6 +20,12 @@ pub struct Trainee {
     pub rank: String,
     pub is_officer: bool,
     pub is_driver: bool,
+}
+
+impl Trainee {
+    pub fn get_designations(&self) -> TrainingDesignations {
+        TrainingDesignations { is_officer: self.is_officer, is_driver: self.is_driver }
+    }
 }
 
 /// Lists the active members whose hours `viewer` may read, by name.

@@ -107,19 +107,18 @@ async fn summarize_hours(
     let mut hours_by_member =
         hours_queries::sum_hours(connection, department_id, &trainees, year, today).await?;
 
-    let summaries =
-        trainees.into_iter().map(|Trainee { id, name, rank, is_officer, is_driver }| {
-            let designations = TrainingDesignations { is_officer, is_driver };
-            let hours = hours_by_member.remove(&id).unwrap_or_default();
-            let progress = calculate_progress(&hours, &targets, designations);
-            MemberTrainingHours {
-                member_id: id,
-                member_name: name,
-                rank,
-                year,
-                designations,
-                progress,
-            }
-        });
+    let summaries = trainees.into_iter().map(|trainee| {
+        let designations = trainee.get_designations();
+        let hours = hours_by_member.remove(&trainee.id).unwrap_or_default();
+        let progress = calculate_progress(&hours, &targets, designations);
+        MemberTrainingHours {
+            member_id: trainee.id,
+            member_name: trainee.name,
+            rank: trainee.rank,
+            year,
+            designations,
+            progress,
+        }
+    });
     Ok(summaries.collect())
 }

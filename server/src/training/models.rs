@@ -51,7 +51,7 @@ impl TrainingCategory {
     }
 }
 
-#[derive(Serialize, ToSchema)]
+#[derive(PartialEq, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct TrainingSession {
     pub id: Uuid,

@@ -120,14 +120,21 @@ async fn update_training_session(
 
     let mut transaction = state.pool.begin().await?;
     let mut session = queries::lock_session(&mut transaction, member.department_id, *id).await?;
+    let stored = queries::get_session_detail(&mut transaction, &member, *id).await?;
     apply_change(&mut session.topic, request.topic);
     apply_change(&mut session.date, request.date);
     apply_change(&mut session.hours, request.hours);
     apply_change(&mut session.instructor, request.instructor);
     apply_change(&mut session.category, request.category);
 
+    let stored_ids = stored.summary.attendee_ids.iter().copied().collect();
+    let changed_attendee_ids = request.attendee_ids.filter(|ids| *ids != stored_ids);
+    if session == stored.summary.session && changed_attendee_ids.is_none() {
+        return Ok(Json(stored));
+    }
+
     queries::update_session(&mut transaction, &session).await?;
-    if let Some(attendee_ids) = &request.attendee_ids {
+    if let Some(attendee_ids) = &changed_attendee_ids {
         queries::replace_attendees(&mut transaction, &session, attendee_ids).await?;
     }
     let activity = NewActivity::new(ActivityAction::TrainingUpdated, session.id, &session.topic);

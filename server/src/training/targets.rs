@@ -11,13 +11,13 @@ use uuid::Uuid;
 use super::hours::TargetHours;
 use super::models::TrainingCategory;
 use crate::activity::{ActivityAction, NewActivity, record_activity};
-use crate::departments::queries::get_department;
+use crate::departments::queries::lock_department;
 use crate::http::{ApiResult, ETagJson, Json};
 use crate::members::{CurrentMember, Permission};
 use crate::state::AppState;
 
 /// The hours that a member should train in a year, by category. 0 means no target.
-#[derive(Serialize, ToSchema)]
+#[derive(PartialEq, Serialize, ToSchema)]
 pub struct TrainingTargets {
     pub company: Decimal,
     pub facility: Decimal,
@@ -99,14 +99,17 @@ pub async fn update_training_targets(
     member.require_permission(Permission::ManageTraining)?;
 
     let mut transaction = state.pool.begin().await?;
-    let department = get_department(&mut transaction, member.department_id).await?;
+    let department = lock_department(&mut transaction, member.department_id).await?;
+    let stored = get_targets(&mut transaction, department.id).await?;
     for (category, hours) in request.into_changes() {
         upsert_target(&mut transaction, department.id, category, hours).await?;
     }
-    let activity =
-        NewActivity::new(ActivityAction::TrainingTargetsUpdated, department.id, department.name);
-    record_activity(&mut transaction, member.as_actor(), activity, state.clock.now()).await?;
     let targets = get_targets(&mut transaction, department.id).await?;
+    if targets != stored {
+        let action = ActivityAction::TrainingTargetsUpdated;
+        let activity = NewActivity::new(action, department.id, department.name);
+        record_activity(&mut transaction, member.as_actor(), activity, state.clock.now()).await?;
+    }
     transaction.commit().await?;
 
     Ok(Json(targets))

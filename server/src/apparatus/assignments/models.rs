@@ -8,7 +8,7 @@ use crate::http::{FieldError, apply_nullable_change};
 use crate::values::{Timestamp, find_time_order_errors};
 
 /// A unit on an incident.
-#[derive(Clone, Serialize, ToSchema)]
+#[derive(Clone, PartialEq, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct AssignedApparatus {
     /// The unit's id.

@@ -7,7 +7,7 @@ use uuid::Uuid;
 
 use crate::values::{CalendarDate, Money, RequiredLongText};
 
-#[derive(Serialize, ToSchema)]
+#[derive(Clone, PartialEq, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct MaintenanceEntry {
     pub id: Uuid,

@@ -88,10 +88,14 @@ async fn update_maintenance_entry(
     let mut transaction = state.pool.begin().await?;
     let apparatus = lock_apparatus(&mut transaction, member.department_id, id).await?;
     apparatus.require_not_removed()?;
-    let mut entry = get_entry(&mut transaction, apparatus.key, entry_id).await?;
+    let stored = get_entry(&mut transaction, apparatus.key, entry_id).await?;
+    let mut entry = stored.clone();
     apply_change(&mut entry.date, request.date);
     apply_change(&mut entry.description, request.description);
     apply_nullable_change(&mut entry.cost, request.cost);
+    if entry == stored {
+        return Ok(Json(stored));
+    }
     update_entry(&mut transaction, apparatus.key, &entry).await?;
     let activity = apparatus.build_activity(ActivityAction::MaintenanceUpdated);
     record_activity(&mut transaction, member.as_actor(), activity, now).await?;

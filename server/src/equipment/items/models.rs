@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use crate::values::RequiredShortText;
 
-#[derive(Serialize, ToSchema)]
+#[derive(Clone, PartialEq, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct EquipmentItem {
     pub id: Uuid,

@@ -85,9 +85,13 @@ async fn update_equipment_item(
     let mut transaction = state.pool.begin().await?;
     let apparatus = lock_apparatus(&mut transaction, member.department_id, id).await?;
     apparatus.require_not_removed()?;
-    let mut item = get_item(&mut transaction, apparatus.key, item_id).await?;
+    let stored = get_item(&mut transaction, apparatus.key, item_id).await?;
+    let mut item = stored.clone();
     apply_change(&mut item.name, request.name);
     apply_nullable_change(&mut item.serial, request.serial);
+    if item == stored {
+        return Ok(Json(stored));
+    }
     update_item(&mut transaction, apparatus.key, &item).await?;
     let activity =
         apparatus.build_activity(ActivityAction::EquipmentUpdated).with_subject(&item.name);

@@ -1,4 +1,5 @@
 mod feed;
+mod updates;
 mod visibility;
 
 use crate::support::*;

@@ -5,4 +5,4 @@ mod report_lists;
 mod round_trip;
 mod schema;
 mod streaming;
-mod support;
+pub mod support;

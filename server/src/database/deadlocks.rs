@@ -25,8 +25,8 @@ impl DeadlockBackoff {
     }
 }
 
-/// Repeats `run_transaction` after a deadlock. Only uploads and background work need it, because
-/// `replay_on_deadlock` covers every other request.
+/// Repeats `run_transaction` after a deadlock. It is for what `replay_on_deadlock` cannot repeat:
+/// uploads, background work, and the steps that follow an account's deletion.
 pub async fn retry_on_deadlock<T>(
     mut run_transaction: impl AsyncFnMut() -> ApiResult<T>,
 ) -> ApiResult<T> {

@@ -19,7 +19,8 @@ use crate::incidents::numbering::IncidentNumber;
 const MAX_SUMMARIES_PER_STATEMENT: usize = 500;
 
 /// Recomputes the summaries of `incident_ids`. A transaction calls it after it writes an incident,
-/// its timeline, its units or its report's status, while it holds the incident's row lock.
+/// its timeline, its units or a filed report, while it holds the incident's row lock. A summary
+/// ignores drafts, so creating, saving or discarding one needs no call.
 pub async fn update_incident_summaries(
     connection: &mut MySqlConnection,
     department_id: Uuid,

@@ -62,7 +62,7 @@ pub fn list_sample_values(rows: &[Row], column_index: usize) -> Vec<&str> {
 
 /// Reads "Incident # (CAD)" as `incidentnumber`.
 fn normalize_column_name(name: &str) -> String {
-    let name = name.split(['(', '[']).next().unwrap_or_default();
+    let name = name.split(['(', '[']).next().unwrap_or_default().trim_end();
     let name =
         name.strip_suffix('#').map_or_else(|| name.to_owned(), |rest| format!("{rest} number"));
     let mut words = split_words(&name);

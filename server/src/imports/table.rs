@@ -88,7 +88,8 @@ impl TableWriter {
 /// Unwraps `="007"`, the formula with which exports keep leading zeros, and removes the apostrophe
 /// with which they keep text from running as a formula.
 fn clean_cell(cell: &str) -> &str {
-    let cell = cell.trim();
+    // Files that were concatenated have a byte order mark before each header.
+    let cell = cell.trim_start_matches('\u{feff}').trim();
     let literal = cell.strip_prefix("=\"").and_then(|rest| rest.strip_suffix('"'));
     let guarded = cell.strip_prefix('\'').filter(|rest| rest.starts_with(['=', '+', '-', '@']));
     literal.or(guarded).unwrap_or(cell)

@@ -6,7 +6,7 @@ mod csv_export;
 mod distribution;
 mod models;
 mod overview;
-mod periods;
+pub mod periods;
 mod print;
 mod queries;
 pub mod response_goal;

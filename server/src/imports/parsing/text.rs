@@ -10,6 +10,13 @@ pub fn is_placeholder(text: &str) -> bool {
         || PLACEHOLDERS.iter().any(|placeholder| text.eq_ignore_ascii_case(placeholder))
 }
 
+/// Holds for `2.02603E+11`, as which a spreadsheet saves a number of 12 or more digits.
+pub fn is_scientific_notation(text: &str) -> bool {
+    text.split_once("E+").is_some_and(|(mantissa, exponent)| {
+        mantissa.split(['.', ',']).all(is_digits) && is_digits(exponent)
+    })
+}
+
 /// Returns the runs of letters and the runs of digits, in lower case and without accents.
 pub fn split_words(text: &str) -> Vec<String> {
     split_runs(&fold_text(text)).into_iter().map(str::to_owned).collect()

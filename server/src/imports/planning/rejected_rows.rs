@@ -11,6 +11,7 @@ use crate::imports::storage::convert_file_error;
 use crate::imports::table::Row;
 
 const MAX_LISTED_ERRORS: usize = 100;
+const ADDED_COLUMN_NAMES: [&str; 2] = ["Original row", "What to fix"];
 
 /// Replaces the import's file of rejected rows, and returns the first errors with their values.
 /// `errors_by_row` must be in row order.
@@ -21,7 +22,7 @@ pub fn write_rejected_rows(
     let file = NamedTempFile::new_in(&source.files.directory);
     let mut writer = file.and_then(CsvWriter::new).map_err(convert_file_error)?;
     let column_names = (0..source.column_count).map(|index| source.get_column_name(index));
-    write_record(&mut writer, ["Original row".into(), "What to fix".into()], column_names)?;
+    write_record(&mut writer, ADDED_COLUMN_NAMES.map(String::from), column_names)?;
 
     let mut listed_errors = Vec::new();
     let mut remaining_errors = errors_by_row.iter().peekable();
@@ -45,6 +46,12 @@ pub fn write_rejected_rows(
     file.persist(source.files.rejected_rows_path())
         .map_err(|error| convert_file_error(error.error))?;
     Ok(listed_errors)
+}
+
+/// Counts the leading columns of `source` that `write_rejected_rows` added for earlier imports.
+pub fn count_added_columns(source: &Source) -> usize {
+    let names = source.header.iter().flat_map(Row::iter_cells);
+    names.take_while(|name| ADDED_COLUMN_NAMES.contains(name)).count()
 }
 
 /// The added cells come first, because rejected rows can have any number of cells.

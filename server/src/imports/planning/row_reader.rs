@@ -4,10 +4,13 @@
 use std::sync::Arc;
 
 use super::profile::TableProfile;
+use super::rejected_rows::count_added_columns;
 use crate::imports::fields::ImportField;
 use crate::imports::models::ImportErrorCode;
 use crate::imports::parsing::coordinates::{parse_degrees, parse_point};
-use crate::imports::parsing::text::{is_digits, is_placeholder, split_words};
+use crate::imports::parsing::text::{
+    is_digits, is_placeholder, is_scientific_notation, split_words,
+};
 use crate::imports::records::references::{Reference, References};
 use crate::imports::settings::Source;
 use crate::imports::table::Row;
@@ -46,10 +49,12 @@ impl<'a> RowReader<'a> {
         if self.source.header.is_some() && self.row.cell_count() > self.source.column_count {
             return self.reject_column(self.row.cell_count() - 1, ImportErrorCode::ExtraCells);
         }
-        let column_index = self.row.iter_cells().take_while(|cell| cell.is_empty()).count();
+        let added_count = count_added_columns(self.source);
+        let cells = self.row.iter_cells().skip(added_count);
+        let column_index = added_count + cells.take_while(|cell| cell.is_empty()).count();
         let first_cell = self.row.get_cell(column_index);
         if is_summary_label(first_cell)
-            || (self.row.cell_count() == 1 && first_cell.starts_with("# "))
+            || (self.row.cell_count() == added_count + 1 && first_cell.starts_with("# "))
         {
             return self.reject_column(column_index, ImportErrorCode::SummaryRow);
         }
@@ -82,10 +87,14 @@ impl<'a> RowReader<'a> {
     }
 
     pub fn find_cell(&self, field: ImportField) -> Option<&'a str> {
+        use ImportField::{ExternalNumber, FirstName, LastName, Number};
         let cell = self.row.get_cell(self.source.find_column(field)?);
-        let is_name = matches!(field, ImportField::FirstName | ImportField::LastName)
-            && matches!(cell, "Na" | "Nan" | "Nil" | "Null");
-        (is_name || !is_placeholder(cell)).then_some(cell)
+        match (field, cell) {
+            (FirstName | LastName, "Na" | "Nan" | "Nil" | "Null") => Some(cell),
+            // The rounding has made the numbers of different incidents equal.
+            (Number | ExternalNumber, _) if is_scientific_notation(cell) => None,
+            _ => (!is_placeholder(cell)).then_some(cell),
+        }
     }
 
     pub fn parse_cell<T>(

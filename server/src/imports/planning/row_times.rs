@@ -6,10 +6,13 @@ use super::row_reader::RowReader;
 use crate::imports::fields::ImportField;
 use crate::imports::models::ImportErrorCode;
 use crate::imports::parsing::date_time::{DateTimeParts, TimeOfDay, parse_date_time};
+use crate::imports::parsing::text::is_digits;
 
 /// A time without a date that precedes the previous time is on the next day, up to this gap. Past
 /// it, as for 14:30 after 14:34, the times are out of order.
 const MAX_GAP_ACROSS_MIDNIGHT: TimeDelta = TimeDelta::hours(18);
+/// SQL Server stores this date for an empty value, and for a time without a date.
+const DEFAULT_DATE: NaiveDate = NaiveDate::from_ymd_opt(1900, 1, 1).unwrap();
 const DATE_PLACEHOLDERS: [&str; 10] = [
     "never",
     "no expiration",
@@ -30,8 +33,18 @@ impl RowReader<'_> {
             return None;
         }
         let order = self.profile.date_order;
-        let parse = |text: &str| parse_date_time(text, order);
+        let has_six_digit_times = self.profile.six_digit_time_fields.contains(&field);
+        let parse = |text: &str| match text.len() {
+            // A spreadsheet drops the leading zeros of 031500, which then reads as a serial date.
+            3..=5 if has_six_digit_times && is_digits(text) => {
+                parse_date_time(&format!("{text:0>6}"), order)
+            }
+            _ => parse_date_time(text, order),
+        };
         let mut parts = self.parse_cell(field, ImportErrorCode::InvalidDate, parse)?;
+        if parts.date.take_if(|date| *date == DEFAULT_DATE).is_some() && !parts.has_time_of_day() {
+            return None;
+        }
         if let Some(time) = parts.time.as_mut().filter(|_| self.profile.utc_fields.contains(&field))
         {
             time.offset.get_or_insert(Utc.fix());

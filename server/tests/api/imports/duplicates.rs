@@ -133,3 +133,28 @@ async fn records_of_another_department_are_not_duplicates() {
 
     assert_eq!(get_counts(&import), [2, 0, 0]);
 }
+
+#[tokio::test]
+async fn incident_moved_to_a_later_date_since_its_import_is_skipped() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+    let file = "Number,Opened,Closed\n1,2026-03-01 10:00,2026-03-10 11:00";
+    admin.import_file("incident", file).await;
+    let path = format!("/incidents/{}", get_id(&admin.get_newest_incident().await));
+    admin.patch(&path, json!({"openedAt": "2026-03-10T15:00:00Z"})).await.expect_success();
+
+    let import = admin.import_file("incident", file).await;
+
+    assert_eq!(get_counts(&import), [0, 1, 0]);
+}
+
+#[tokio::test]
+async fn numbers_rounded_to_scientific_notation_do_not_merge_incidents() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+
+    let file = "Number,Alarm Time,Address\n2.02603E+11,2026-03-01 10:00,9 Elm St\n\
+                2.02603E+11,2026-03-01 15:00,4 Oak Rd";
+    admin.import_file("incident", file).await;
+
+    let incidents = admin.list_fields("/incidents", &["externalNumber", "address"]).await;
+    assert_eq!(incidents, json!([[null, "4 Oak Rd"], [null, "9 Elm St"]]));
+}

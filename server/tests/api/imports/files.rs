@@ -16,6 +16,8 @@ async fn layouts_of_one_table_give_the_same_records() {
         ROSTER.replace("Al Roy", "Name,Rank,Phone\nAl Roy"),
         ROSTER.replace("Zoë", "-----,=====\nZoë"),
         format!("\u{feff}{ROSTER}"),
+        ROSTER.replace("Al Roy", "\u{feff}Name,Rank,Phone\nAl Roy"),
+        format!("sep=;\n{}", ROSTER.replace(',', ";")),
         format!("Roster, by name\nPrinted May 2, 2026\n\n{}", ROSTER.replace(',', ";")),
     ];
 
@@ -87,4 +89,15 @@ async fn empty_lines_do_not_count_toward_the_row_limit() {
     let file = format!("{ROSTER}{}Jo Kim,Captain,", "\n".repeat(1_100_000));
 
     assert_eq!(admin.preview_file("member", file).await["rowCount"], 3);
+}
+
+#[tokio::test]
+async fn semicolons_separate_cells_that_have_unquoted_commas() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+
+    let file =
+        "Name;Rank\r\nRuiz, Ana;Captain, EMT\r\nRoy, Al;Driver, EMT\r\nKim, Jo;Chief, EMT\r\n";
+    let preview = admin.preview_file("member", file).await;
+
+    assert_eq!(preview["sampleRecords"][0]["values"]["name"], "Ruiz, Ana");
 }

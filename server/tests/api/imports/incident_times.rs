@@ -65,3 +65,38 @@ async fn incident_from_before_1970_is_stored() {
     let incident = admin.get_newest_incident().await;
     assert_eq!(incident["apparatus"][0]["onSceneAt"], "1962-02-01T16:09:00Z");
 }
+
+#[tokio::test]
+async fn column_of_six_digit_times_gets_its_leading_zeros_back() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+
+    let file = "Date,Alarm Time\n2026-03-01,1500\n2026-03-01,31500\n\
+                2026-03-01,101500\n2026-03-01,111500";
+    admin.import_file("incident", file).await;
+
+    let expected =
+        ["17:15", "16:15", "09:15", "06:15"].map(|time| [format!("2026-03-01T{time}:00Z")]);
+    assert_eq!(admin.list_fields("/incidents", &["openedAt"]).await, json!(expected));
+}
+
+#[tokio::test]
+async fn one_six_digit_time_does_not_change_a_column_of_four_digit_times() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+
+    let file = "Date,Alarm Time\n2026-03-01,1500\n2026-03-02,1600\n2026-03-03,101500";
+    let preview = admin.preview_file("incident", file).await;
+
+    assert_eq!(preview["sampleRecords"][0]["values"]["openedAt"], "2026-03-01T21:00:00Z");
+}
+
+#[tokio::test]
+async fn first_of_january_1900_is_an_absent_date() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+
+    let row = "2026-03-01,1900-01-01 00:00:00.000,,1900-01-01 10:09:00.000,,";
+    let preview = admin.preview_file("incident", format!("{HEADER}{row}")).await;
+
+    let times =
+        select_fields(&preview["sampleRecords"][0]["units"], &["dispatchedAt", "onSceneAt"]);
+    assert_eq!(times, json!([[null, "2026-03-01T16:09:00Z"]]));
+}

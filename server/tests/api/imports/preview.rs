@@ -117,3 +117,24 @@ async fn canonical_columns_map_to_their_own_fields() {
         assert_eq!(preview["mapping"], Value::from_iter(names.into_iter().zip(0..)));
     }
 }
+
+#[tokio::test]
+async fn total_row_is_rejected_again_in_the_file_of_rejected_rows() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+    let import = admin.import_file("member", "Name,Rank\nAl Roy,Chief\nTotal: 1").await;
+    let response = admin.get(&format!("/imports/{}/rejected-rows", get_id(&import))).await;
+
+    let preview = admin.preview_file("member", response.expect_success().as_str().unwrap()).await;
+
+    assert_eq!(list_errors(&preview), json!([[2, "Name", "summary_row"]]));
+}
+
+#[tokio::test]
+async fn number_sign_before_a_parenthesis_is_part_of_the_column_name() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+
+    let file = "CAD # (county),Date,Type\nF7,2026-03-01,EMS";
+    let preview = admin.preview_file("incident", file).await;
+
+    assert_eq!(preview["mapping"]["number"], 0);
+}

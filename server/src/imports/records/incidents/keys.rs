@@ -11,10 +11,7 @@ use crate::imports::parsing::text::normalize_text;
 use crate::imports::planning::duplicates::{DuplicateKey, DuplicateMatcher};
 use crate::imports::settings::Source;
 use crate::incidents::models::IncidentType;
-
-/// A file's dates are queried as separate ranges where they are further apart than this, so that
-/// one stray date does not cause a scan of the years between.
-const MAX_RANGE_GAP: TimeDelta = TimeDelta::days(31);
+use crate::statistics::periods::DateRange;
 
 struct StoredIncident {
     external_number: Option<String>,
@@ -72,11 +69,6 @@ fn iter_stored_keys(
     stored.imported_key.into_iter().chain(number_keys).chain(time_keys)
 }
 
-/// An edit can move the opening time of a stored incident back to the start of its year.
-fn get_earliest_date(record: &IncidentRecord) -> NaiveDate {
-    record.opened_on - Days::new(record.opened_on.ordinal0().into())
-}
-
 /// `records` must be in the order of `opened_at`.
 pub async fn match_stored_incidents(
     connection: &mut MySqlConnection,
@@ -84,11 +76,14 @@ pub async fn match_stored_incidents(
     records: &[IncidentRecord],
     matcher: &mut DuplicateMatcher,
 ) -> sqlx::Result<()> {
+    // An edit can move an opening time within its year, so whole years are queried. Only adjacent
+    // years share a range, so that one stray date does not cause a scan of the years between.
     let is_same_range = |left: &IncidentRecord, right: &IncidentRecord| {
-        get_earliest_date(right) - left.opened_on <= MAX_RANGE_GAP
+        right.opened_on.year() - left.opened_on.year() <= 1
     };
     for records in records.chunk_by(is_same_range) {
-        let (from, to) = (get_earliest_date(&records[0]), records[records.len() - 1].opened_on);
+        let from = DateRange::from_year_of(records[0].opened_on).from;
+        let to = DateRange::from_year_of(records[records.len() - 1].opened_on).to;
         let range = source.time_zone.to_instant_range(from - Days::new(1), to + Days::new(1));
         let mut incidents = sqlx::query_as!(
             StoredIncident,

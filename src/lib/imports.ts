@@ -58,6 +58,10 @@ export function hasUndoStarted({ status, deletedCount }: Import): boolean {
   return status === 'undoing' || status === 'undone' || deletedCount > 0;
 }
 
+export function isUndoInterrupted(record: Import): boolean {
+  return record.status === 'failed' && hasUndoStarted(record);
+}
+
 export function describeImportResult(record: Import): string {
   const { entityType, createdCount, deletedCount } = record;
   return hasUndoStarted(record)

@@ -12,15 +12,35 @@ import { ScreenFooter } from '@/components/common/screen';
 import { Button } from '@/components/ui/button';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
 import { useImportActions } from '@/hooks/imports/use-imports';
-import { countRemainingRecords, describeImportError, formatRecordCount } from '@/lib/imports';
+import {
+  countRemainingRecords,
+  describeImportError,
+  formatRecordCount,
+  isUndoInterrupted,
+} from '@/lib/imports';
 import { t } from '@/translations';
 
 /** The footer of an import that is not in progress. */
 export function ImportActions({ record }: { record: Import }) {
+  const { commitImport, undoImport } = useImportActions();
   const hasRecords = countRemainingRecords(record) > 0;
 
   function renderMainAction() {
-    if (record.status === 'failed') return <ResumeAction record={record} />;
+    if (isUndoInterrupted(record)) {
+      return (
+        <ResumeButton label={t('imports.undo.resume')} onResume={() => undoImport(record.id)} />
+      );
+    }
+    if (record.status === 'failed') {
+      return record.fileExpiresAt ? (
+        <ResumeButton label={t('imports.resume')} onResume={() => commitImport(record.id)} />
+      ) : (
+        <Button
+          label={t('imports.restart')}
+          onPress={() => router.replace(`/imports/new?entityType=${record.entityType}`)}
+        />
+      );
+    }
     if (record.status === 'completed' && record.entityType === 'member' && hasRecords) {
       return <InviteAction id={record.id} />;
     }
@@ -30,21 +50,17 @@ export function ImportActions({ record }: { record: Import }) {
   return (
     <ScreenFooter>
       {renderMainAction()}
-      {hasRecords && <UndoAction record={record} />}
+      {hasRecords && !isUndoInterrupted(record) && <UndoAction record={record} />}
     </ScreenFooter>
   );
 }
 
-function ResumeAction({ record }: { record: Import }) {
-  const { mutate, isPending, error } = useMutation({ mutationFn: useImportActions().commitImport });
-  if (!record.fileExpiresAt) {
-    return <Button label={t('imports.restart')} onPress={() => router.replace('/imports/new')} />;
-  }
-
+function ResumeButton({ label, onResume }: { label: string; onResume: () => Promise<void> }) {
+  const { mutate, isPending, error } = useMutation({ mutationFn: onResume });
   return (
     <>
       {error && <ErrorNotice message={describeImportError(error)} />}
-      <Button label={t('imports.resume')} isBusy={isPending} onPress={() => mutate(record.id)} />
+      <Button label={label} isBusy={isPending} onPress={mutate} />
     </>
   );
 }

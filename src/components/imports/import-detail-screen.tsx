@@ -25,6 +25,7 @@ import {
   hasUndoStarted,
   IMPORT_STATUS_TONES,
   isImportInProgress,
+  isUndoInterrupted,
 } from '@/lib/imports';
 import { formatDateTime } from '@/lib/instants';
 import { joinDetails } from '@/lib/text';
@@ -43,6 +44,13 @@ const STATUS_ICONS: Record<ImportStatus, LucideIcon> = {
   undone: Undo,
 };
 
+function describeStatus(record: Import) {
+  const key = isUndoInterrupted(record)
+    ? 'undo.interrupted'
+    : (`statuses.${record.status}` as const);
+  return { title: t(`imports.${key}.title`), message: t(`imports.${key}.message`) };
+}
+
 export function ImportDetailScreen({ id }: { id: string }) {
   const query = useImport(id);
   const timeZone = useTimeZone();
@@ -59,8 +67,7 @@ export function ImportDetailScreen({ id }: { id: string }) {
               <EmptyState
                 icon={STATUS_ICONS[record.status]}
                 tone={IMPORT_STATUS_TONES[record.status]}
-                title={t(`imports.statuses.${record.status}.title`)}
-                message={t(`imports.statuses.${record.status}.message`)}
+                {...describeStatus(record)}
               />
             </View>
             <ImportResult record={record} />

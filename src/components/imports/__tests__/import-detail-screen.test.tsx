@@ -36,6 +36,30 @@ test('an interrupted import can be finished', async () => {
   expect(screen.getByText('4 incidents imported')).toBeVisible();
 });
 
+test('an interrupted undo offers only to finish the undo', async () => {
+  const { router, updateRecord } = await renderImport({
+    status: 'failed',
+    createdCount: 4,
+    deletedCount: 1,
+  });
+  router.addRoute('post', '/imports/{id}/undo', () =>
+    updateRecord({ status: 'undone', deletedCount: 4 }),
+  );
+  expect(screen.queryByText(/Finish (the )?import/)).toBeNull();
+
+  await pressControl('Finish undo');
+
+  expect(screen.getByText('4 incidents removed')).toBeVisible();
+});
+
+test('an interrupted import whose file has expired restarts with the same record type', async () => {
+  await renderImport({ status: 'failed', entityType: 'member', fileExpiresAt: null });
+
+  await pressControl('Choose the file again');
+
+  expect(screen.getByRole('radio', { name: /^Members/ })).toBeChecked();
+});
+
 test('an undone import counts the records that were kept', async () => {
   await renderImport({ status: 'undone', createdCount: 4, deletedCount: 3 });
 

@@ -6,8 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 
 import type { Apparatus, ApparatusRemovalPreview, ApparatusStatus } from '@/api/schema';
 import { ActionMenu } from '@/components/common/action-menu';
-import { ConfirmSheet } from '@/components/common/confirm-sheet';
-import { navigateBack } from '@/components/common/navigation';
+import { DeleteRecordSheet } from '@/components/common/delete-record-sheet';
 import { Button } from '@/components/ui/button';
 import { useRemovalPreview } from '@/hooks/apparatus/use-apparatus';
 import { useApparatusActions } from '@/hooks/apparatus/use-apparatus-actions';
@@ -62,12 +61,6 @@ export function ApparatusMenu({ apparatus }: { apparatus: Apparatus }) {
     void changeStatus('retired');
   }
 
-  async function confirmRemoval() {
-    await removeApparatus();
-    showToast(t('apparatus.removal.done', { unitNumber }));
-    navigateBack();
-  }
-
   return (
     <>
       <ActionMenu
@@ -98,12 +91,12 @@ export function ApparatusMenu({ apparatus }: { apparatus: Apparatus }) {
           },
         ]}
       />
-      <ConfirmSheet
-        isDestructive
+      <DeleteRecordSheet
         title={t('apparatus.removal.title', { unitNumber })}
         message={describeRemoval(preview)}
-        confirmLabel={t('apparatus.removal.action')}
-        onConfirm={confirmRemoval}
+        label={t('apparatus.removal.action')}
+        successMessage={t('apparatus.removal.done', { unitNumber })}
+        onDelete={removeApparatus}
         {...removalSheet.props}
       >
         {!preview?.isUsed && apparatus.status !== 'retired' && (
@@ -113,7 +106,7 @@ export function ApparatusMenu({ apparatus }: { apparatus: Apparatus }) {
             onPress={retireApparatus}
           />
         )}
-      </ConfirmSheet>
+      </DeleteRecordSheet>
     </>
   );
 }

@@ -1,10 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { describeError } from '@/lib/errors';
+import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
 import { ErrorNotice } from './notice';
@@ -16,7 +17,7 @@ interface ConfirmSheetProps extends SheetControlProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
-  /** The sheet closes when this resolves, and shows the error when it rejects. */
+  /** The sheet closes when this resolves, and shows a rejection, as a toast once dismissed. */
   onConfirm: () => unknown;
   /** Further choices, between the two buttons. */
   children?: ReactNode;
@@ -41,6 +42,13 @@ function Confirmation({
 }: ConfirmSheetProps) {
   const [isBusy, setIsBusy] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   async function runAction() {
     setIsBusy(true);
@@ -48,7 +56,8 @@ function Confirmation({
       await onConfirm();
       onClose();
     } catch (error) {
-      setErrorMessage(describeError(error));
+      if (isMountedRef.current) setErrorMessage(describeError(error));
+      else showToast(describeError(error), 'danger');
       setIsBusy(false);
     }
   }
@@ -64,7 +73,7 @@ function Confirmation({
         onPress={runAction}
       />
       {children}
-      <Button variant="outline" label={cancelLabel} onPress={onClose} />
+      <Button variant="outline" label={cancelLabel} isDisabled={isBusy} onPress={onClose} />
     </View>
   );
 }

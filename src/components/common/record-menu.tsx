@@ -5,17 +5,14 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
 
 import { ActionMenu } from './action-menu';
-import { ConfirmSheet } from './confirm-sheet';
+import { DeleteRecordSheet, type RecordDeletion } from './delete-record-sheet';
 
 interface RecordMenuProps {
   title: string;
   editLabel: string;
   editHref: Href;
-  deleteLabel: string;
-  deleteTitle: string;
-  deleteMessage: string;
+  deletion: RecordDeletion;
   isDeleteHidden?: boolean;
-  onDelete: () => Promise<void>;
 }
 
 /** The menu of a record that can be edited or, after a confirmation, deleted. */
@@ -23,11 +20,8 @@ export function RecordMenu({
   title,
   editLabel,
   editHref,
-  deleteLabel,
-  deleteTitle,
-  deleteMessage,
+  deletion,
   isDeleteHidden,
-  onDelete,
 }: RecordMenuProps) {
   const deleteSheet = useDisclosure();
   return (
@@ -37,7 +31,7 @@ export function RecordMenu({
         actions={[
           { label: editLabel, icon: Pencil, onPress: () => router.navigate(editHref) },
           {
-            label: deleteLabel,
+            label: deletion.label,
             icon: Trash,
             onPress: deleteSheet.open,
             isDestructive: true,
@@ -45,14 +39,7 @@ export function RecordMenu({
           },
         ]}
       />
-      <ConfirmSheet
-        isDestructive
-        title={deleteTitle}
-        message={deleteMessage}
-        confirmLabel={deleteLabel}
-        onConfirm={onDelete}
-        {...deleteSheet.props}
-      />
+      <DeleteRecordSheet {...deletion} {...deleteSheet.props} />
     </>
   );
 }

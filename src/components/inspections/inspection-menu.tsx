@@ -1,8 +1,6 @@
 import type { Inspection } from '@/api/schema';
-import { navigateBack } from '@/components/common/navigation';
 import { RecordMenu } from '@/components/common/record-menu';
 import { useDeleteInspection } from '@/hooks/inspections/use-inspections';
-import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
 interface InspectionMenuProps {
@@ -14,22 +12,19 @@ interface InspectionMenuProps {
 export function InspectionMenu({ inspection, isQueued }: InspectionMenuProps) {
   const deleteInspection = useDeleteInspection();
 
-  async function confirmDeletion() {
-    await deleteInspection(inspection);
-    showToast(t('inspections.delete.done'));
-    navigateBack();
-  }
-
   return (
     <RecordMenu
       title={t('inspections.title')}
       editLabel={t('inspections.edit')}
       editHref={`/inspections/${inspection.id}/edit`}
-      deleteLabel={t('inspections.delete.action')}
-      deleteTitle={t('inspections.delete.title')}
-      deleteMessage={t('inspections.delete.message')}
+      deletion={{
+        label: t('inspections.delete.action'),
+        title: t('inspections.delete.title'),
+        message: t('inspections.delete.message'),
+        successMessage: t('inspections.delete.done'),
+        onDelete: () => deleteInspection(inspection),
+      }}
       isDeleteHidden={isQueued || inspection.nextInspectionId !== null}
-      onDelete={confirmDeletion}
     />
   );
 }

@@ -3,7 +3,7 @@ import Send from 'lucide-react-native/icons/send';
 import TicketCheck from 'lucide-react-native/icons/ticket-check';
 
 import type { Invite } from '@/api/schema';
-import { ConfirmSheet } from '@/components/common/confirm-sheet';
+import { DeleteRecordSheet } from '@/components/common/delete-record-sheet';
 import { EmptyState } from '@/components/common/empty-state';
 import { navigateBack } from '@/components/common/navigation';
 import { ErrorNotice } from '@/components/common/notice';
@@ -48,17 +48,11 @@ function NotPending() {
 
 function PendingInvite({ invite }: { invite: Invite }) {
   const { resendInvite, revokeInvite } = useInviteActions(invite.id);
-  const confirmation = useDisclosure();
+  const revokeSheet = useDisclosure();
   const resend = useMutation({
     mutationFn: resendInvite,
     onSuccess: () => showToast(t('members.invite.resent')),
   });
-
-  async function confirmRevocation() {
-    await revokeInvite();
-    showToast(t('members.invite.revoke.done'));
-    navigateBack();
-  }
 
   return (
     <>
@@ -77,16 +71,16 @@ function PendingInvite({ invite }: { invite: Invite }) {
           variant="outline"
           color="danger"
           label={t('members.invite.revoke.action')}
-          onPress={confirmation.open}
+          onPress={revokeSheet.open}
         />
       </ScreenFooter>
-      <ConfirmSheet
-        isDestructive
+      <DeleteRecordSheet
         title={t('members.invite.revoke.title')}
         message={t('members.invite.revoke.message', { email: invite.email })}
-        confirmLabel={t('members.invite.revoke.action')}
-        onConfirm={confirmRevocation}
-        {...confirmation.props}
+        label={t('members.invite.revoke.action')}
+        successMessage={t('members.invite.revoke.done')}
+        onDelete={revokeInvite}
+        {...revokeSheet.props}
       />
     </>
   );

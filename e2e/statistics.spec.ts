@@ -57,6 +57,19 @@ test('a count opens its incidents, and the filter can be removed', async ({ open
   await expect(getButton(page, /Street/)).toHaveCount(3);
 });
 
+test('a duration keeps 8 pt from the edge of its tile at 320 pt', async ({ openApp, admin }) => {
+  await recordIncidents(admin);
+  const page = await openApp(admin);
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openJuneStatistics(page);
+  const tile = page.getByRole('group', { name: /^90th[^:]*: 12 min$/ });
+
+  const tileBox = (await tile.boundingBox())!;
+  const unitBox = (await tile.getByText('min', { exact: true }).boundingBox())!;
+
+  expect(tileBox.x + tileBox.width - unitBox.x - unitBox.width).toBeGreaterThanOrEqual(8);
+});
+
 test('an edited response goal changes the result', async ({ openApp, admin }) => {
   await recordIncidents(admin);
   const page = await openApp(admin);

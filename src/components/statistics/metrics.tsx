@@ -1,3 +1,4 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -9,6 +10,8 @@ import { t } from '@/translations';
 
 /** Three tiles fit in a row at 320 pt. They wrap as the text size grows. */
 const TILE_MIN_WIDTH = 88;
+/** Below this window width, `10:31 min` fits on one line of a tile only with less padding. */
+const FULL_PADDING_MIN_WIDTH = 375;
 
 interface MetricProps {
   label: string;
@@ -66,7 +69,8 @@ export function Metric(props: MetricProps) {
 
 /** A metric that is its own card. */
 export function MetricTile({ onPress, ...props }: MetricProps & { onPress?: () => void }) {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const paddingClasses = width / fontScale < FULL_PADDING_MIN_WIDTH ? 'px-2' : 'pl-3 pr-2';
   const Container = onPress ? Pressable : View;
   return (
     <Container
@@ -75,7 +79,7 @@ export function MetricTile({ onPress, ...props }: MetricProps & { onPress?: () =
       // Voice control finds a button by its visible text, so that text is its name.
       aria-label={onPress ? undefined : describeMetric(props)}
       onPress={onPress}
-      className="grow rounded-xl border border-border bg-surface py-3 pl-3 pr-1"
+      className={cn('grow rounded-xl border border-border bg-surface py-3', paddingClasses)}
       style={{ flexBasis: TILE_MIN_WIDTH * fontScale }}
     >
       <MetricText {...props} />

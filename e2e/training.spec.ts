@@ -5,6 +5,7 @@ import { addCertification, getDateFromToday, recordSession } from '@test/trainin
 import { fetchCertifications } from '@/api/certifications';
 import { createStation } from '@/api/stations';
 import { fetchTrainingSessions } from '@/api/training';
+import { THEME_COLORS } from '@/lib/theme';
 
 import {
   chooseMenuAction,
@@ -24,6 +25,12 @@ async function openTrainingTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
 }
 
+/** Converts `#RRGGBB` to the form in which Chromium reports a computed color. */
+function formatComputedColor(hexColor: string): string {
+  const channels = hexColor.match(/\w\w/g)!.map((channel) => Number.parseInt(channel, 16));
+  return `rgb(${channels.join(', ')})`;
+}
+
 test('acceptance check 10: certification warning', async ({ openApp, admin }) => {
   await addCertification(admin, { name: 'Paramedic', expiresOn: getDateFromToday(200) });
   const page = await openApp(await createMember(admin, 'training_officer'));
@@ -37,7 +44,12 @@ test('acceptance check 10: certification warning', async ({ openApp, admin }) =>
   await pickDate(page, 'Expires', getDateFromToday(30));
   await getButton(page, 'Save certification').click();
 
-  await expect(getButton(page, /^Hazmat Operations Test Admin/)).toContainText('30 days');
+  const badgeLabel = getButton(page, /^Hazmat Operations Test Admin/).getByText('30 days');
+  await expect(badgeLabel).toHaveCSS('color', formatComputedColor(THEME_COLORS.light.warning));
+  await expect(badgeLabel.locator('..')).toHaveCSS(
+    'background-color',
+    formatComputedColor(THEME_COLORS.light['warning-tint']),
+  );
   await page.getByRole('radio', { name: 'Expiring 1' }).click();
   await expect(getButton(page, /^(Hazmat Operations|Paramedic)/)).toHaveText([/Hazmat.*30 days/]);
 });

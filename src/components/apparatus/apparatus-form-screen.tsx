@@ -3,11 +3,12 @@ import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 
 import type { Apparatus } from '@/api/schema';
-import { EditRecordScreen } from '@/components/common/edit-record-screen';
 import { navigateBack } from '@/components/common/navigation';
+import { QueryScreen } from '@/components/common/query-content';
 import { Section } from '@/components/common/section';
 import { TileChoiceField } from '@/components/forms/choice-fields';
 import { FormScreen } from '@/components/forms/form-screen';
+import { REFETCH_RESET_OPTIONS } from '@/components/forms/reset-options';
 import { SuggestedTextField } from '@/components/forms/suggested-text-field';
 import { TextField } from '@/components/forms/text-field';
 import { StationField } from '@/components/stations/station-field';
@@ -32,9 +33,9 @@ export function NewApparatusScreen() {
 
 export function EditApparatusScreen({ id }: { id: string }) {
   return (
-    <EditRecordScreen title={t('apparatus.edit')} query={useApparatus(id)}>
+    <QueryScreen title={t('apparatus.edit')} query={useApparatus(id)}>
       {(apparatus) => <ApparatusForm id={id} original={apparatus} />}
-    </EditRecordScreen>
+    </QueryScreen>
   );
 }
 
@@ -42,13 +43,14 @@ function ApparatusForm({ id, original }: { id: string; original?: Apparatus }) {
   const { saveApparatus } = useApparatusActions(id);
   const form = useForm({
     resolver: zodResolver(apparatusFormSchema),
-    defaultValues: {
+    values: {
       unitNumber: original?.unitNumber ?? '',
       kind: original?.kind ?? '',
       status: original?.status ?? 'in_service',
       stationId: original?.stationId ?? null,
       vin: original?.vin ?? '',
     },
+    resetOptions: REFETCH_RESET_OPTIONS,
   });
   const { control } = form;
 

@@ -2,17 +2,18 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import type { AssignedApparatus, Incident } from '@/api/schema';
-import { EditListedRecordScreen } from '@/components/common/edit-record-screen';
+import { EditListedRecordScreen } from '@/components/common/edit-listed-record-screen';
 import { navigateBack } from '@/components/common/navigation';
 import { Section } from '@/components/common/section';
 import { FormScreen } from '@/components/forms/form-screen';
+import { REFETCH_RESET_OPTIONS } from '@/components/forms/reset-options';
 import { ResponseTimeFields } from '@/components/forms/response-time-fields';
 import { useAssignmentActions } from '@/hooks/apparatus/use-assignment-actions';
 import { useFormSubmit } from '@/hooks/common/use-form-submit';
 import { useTimeZone } from '@/hooks/departments/use-department';
 import { useIncident } from '@/hooks/incidents/use-incidents';
 import { createApparatusTimesSchema } from '@/lib/apparatus-forms';
-import { pickChangedFields } from '@/lib/changed-fields';
+import { hasChanges, pickChangedFields } from '@/lib/changed-fields';
 import { joinDetails } from '@/lib/text';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
@@ -48,10 +49,12 @@ function TimesForm({
   const original = { dispatchedAt, enRouteAt, onSceneAt, clearedAt };
   const form = useForm({
     resolver: zodResolver(createApparatusTimesSchema(useTimeZone())),
-    defaultValues: original,
+    values: original,
+    resetOptions: REFETCH_RESET_OPTIONS,
   });
   const submitForm = useFormSubmit(form, async (times) => {
-    await assignApparatus(assignment.id, pickChangedFields(original, times));
+    const changes = pickChangedFields(original, times);
+    if (hasChanges(changes)) await assignApparatus(assignment.id, changes);
     showToast(t('common.saved'));
     navigateBack();
   });

@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { Section } from '@/components/common/section';
 import { DateField } from '@/components/forms/date-fields';
 import { FormScreen } from '@/components/forms/form-screen';
+import { REFETCH_RESET_OPTIONS } from '@/components/forms/reset-options';
 import { SuggestedTextField } from '@/components/forms/suggested-text-field';
 import { PhotoField } from '@/components/media/photo-field';
 import { MemberField } from '@/components/members/member-field';
@@ -24,7 +25,8 @@ interface CertificationFormProps {
   /** The name of a holder who cannot be changed. Without it, the form has a member field. */
   holderName?: string;
   notice?: ReactNode;
-  defaultValues: CertificationFormValues;
+  /** A change replaces the fields that the user has not edited. */
+  baseValues: CertificationFormValues;
   /** Called once the server has the photo. */
   onSubmit: (values: CertificationFormValues) => Promise<void>;
   /** Adds a second button, which calls this in place of `onSubmit`. */
@@ -34,7 +36,7 @@ interface CertificationFormProps {
 export function CertificationForm({
   holderName,
   notice,
-  defaultValues,
+  baseValues,
   onSubmit,
   onSubmitAndRepeat,
   ...screenProps
@@ -43,7 +45,8 @@ export function CertificationForm({
   const { data: suggestions } = useCertificationSuggestions();
   const form = useForm<CertificationFormValues, unknown>({
     resolver: zodResolver(certificationFormSchema),
-    defaultValues,
+    values: baseValues,
+    resetOptions: REFETCH_RESET_OPTIONS,
   });
   const { control } = form;
   const waitForPhoto = (values: CertificationFormValues) =>

@@ -1,6 +1,6 @@
 import type { Certification } from '@/api/schema';
-import { EditRecordScreen } from '@/components/common/edit-record-screen';
 import { navigateBack } from '@/components/common/navigation';
+import { QueryScreen } from '@/components/common/query-content';
 import { useCertificationActions } from '@/hooks/certifications/use-certification-actions';
 import { useCertification } from '@/hooks/certifications/use-certifications';
 import { buildCertificationValues, type CertificationFormValues } from '@/lib/certification-form';
@@ -19,16 +19,16 @@ export function EditCertificationScreen({ id }: { id: string }) {
   }
 
   return (
-    <EditRecordScreen title={t('certifications.edit')} query={useCertification(id)}>
+    <QueryScreen title={t('certifications.edit')} query={useCertification(id)}>
       {(certification) => (
         <CertificationForm
           title={t('certifications.edit')}
           submitLabel={t('common.saveChanges')}
           holderName={certification.memberName}
-          defaultValues={buildCertificationValues(certification)}
+          baseValues={buildCertificationValues(certification)}
           onSubmit={(values) => saveCertification(certification, values)}
         />
       )}
-    </EditRecordScreen>
+    </QueryScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -15,16 +15,26 @@ import { t } from '@/translations';
 
 /** The expiry date, above chips that set it to a number of years after the issue date. */
 export function ExpiryField({ form }: { form: UseFormReturn<CertificationFormValues, unknown> }) {
-  const { control, getValues, setValue, trigger } = form;
+  const { control, setValue, trigger } = form;
   const [issuedOn, expiresOn] = useWatch({ control, name: ['issuedOn', 'expiresOn'] });
-  const previousIssuedOnRef = useRef(issuedOn);
+  const selectedTermYears = findTermYears(issuedOn, expiresOn);
 
-  // While a term is selected, the expiry date moves with the issue date.
-  useEffect(() => {
-    const termYears = findTermYears(previousIssuedOnRef.current, getValues('expiresOn'));
-    previousIssuedOnRef.current = issuedOn;
-    if (termYears) setValue('expiresOn', getTermEnd(issuedOn, termYears), { shouldDirty: true });
-  }, [issuedOn, getValues, setValue]);
+  // While a term is selected, the expiry date moves with a picked issue date, but not a refetched one.
+  const moveExpiry = useEffectEvent((pickedDate: string) => {
+    if (!selectedTermYears) return;
+    setValue('expiresOn', getTermEnd(pickedDate, selectedTermYears), { shouldDirty: true });
+  });
+  useEffect(
+    () =>
+      form.subscribe({
+        name: 'issuedOn',
+        formState: { values: true },
+        callback({ type, values }) {
+          if (type === 'change') moveExpiry(values.issuedOn);
+        },
+      }),
+    [form],
+  );
 
   // A change to either date can cause or resolve the error on this field.
   useEffect(() => void trigger('expiresOn'), [issuedOn, expiresOn, trigger]);
@@ -44,7 +54,7 @@ export function ExpiryField({ form }: { form: UseFormReturn<CertificationFormVal
             <Chip
               key={count}
               label={t('certifications.form.termYears', { count })}
-              isSelected={count === findTermYears(issuedOn, expiresOn)}
+              isSelected={count === selectedTermYears}
               onPress={() =>
                 setValue('expiresOn', getTermEnd(issuedOn, count), { shouldDirty: true })
               }

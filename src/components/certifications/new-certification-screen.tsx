@@ -17,9 +17,9 @@ import { CertificationForm } from './certification-form';
 export function NewCertificationScreen() {
   const { memberId } = useLocalSearchParams<{ memberId?: string }>();
   const today = useToday();
-  const [{ id, defaultValues }, setDraft] = useState(() => ({
+  const [{ id, baseValues }, setDraft] = useState(() => ({
     id: randomUUID(),
-    defaultValues: buildNewCertificationValues(today, memberId),
+    baseValues: buildNewCertificationValues(today, memberId),
   }));
   const { addCertification } = useCertificationActions();
 
@@ -31,7 +31,7 @@ export function NewCertificationScreen() {
   // One class earns the same certification, so only `memberId` and `photoKey` are cleared.
   async function saveAndRepeat(values: CertificationFormValues) {
     await saveCertification(values);
-    setDraft({ id: randomUUID(), defaultValues: { ...values, memberId: '', photoKey: null } });
+    setDraft({ id: randomUUID(), baseValues: { ...values, memberId: '', photoKey: null } });
   }
 
   return (
@@ -39,7 +39,7 @@ export function NewCertificationScreen() {
       key={id}
       title={t('certifications.add')}
       submitLabel={t('certifications.form.submit')}
-      defaultValues={defaultValues}
+      baseValues={baseValues}
       onSubmit={(values) => saveCertification(values).then(navigateBack)}
       onSubmitAndRepeat={memberId ? undefined : saveAndRepeat}
     />

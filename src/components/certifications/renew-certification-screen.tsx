@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState } from 'react';
 
 import { Notice } from '@/components/common/notice';
 import { QueryScreen } from '@/components/common/query-content';
@@ -16,7 +17,7 @@ import { CertificationForm } from './certification-form';
 export function RenewCertificationScreen({ id }: { id: string }) {
   const query = useCertification(id);
   const renewalId = useClientId();
-  const today = useToday();
+  const [initialDate] = useState(useToday());
   const { renewCertification } = useCertificationActions();
 
   async function saveRenewal(values: CertificationFormValues) {
@@ -41,7 +42,7 @@ export function RenewCertificationScreen({ id }: { id: string }) {
               message={t('certifications.renew.noticeMessage')}
             />
           }
-          defaultValues={buildRenewalValues(previous, today)}
+          baseValues={buildRenewalValues(previous, initialDate)}
           onSubmit={saveRenewal}
         />
       )}

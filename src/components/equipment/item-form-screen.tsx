@@ -6,10 +6,11 @@ import { useForm } from 'react-hook-form';
 
 import type { EquipmentItem } from '@/api/schema';
 import { DeleteRecordButton } from '@/components/common/delete-record-button';
-import { EditListedRecordScreen } from '@/components/common/edit-record-screen';
+import { EditListedRecordScreen } from '@/components/common/edit-listed-record-screen';
 import { navigateBack } from '@/components/common/navigation';
 import { Section } from '@/components/common/section';
 import { FormScreen } from '@/components/forms/form-screen';
+import { REFETCH_RESET_OPTIONS } from '@/components/forms/reset-options';
 import { TextField } from '@/components/forms/text-field';
 import { Button } from '@/components/ui/button';
 import { useApparatus } from '@/hooks/apparatus/use-apparatus';
@@ -55,7 +56,8 @@ function ItemForm({ apparatusId, itemId, original, onAddAnother }: ItemFormProps
   const { saveItem, removeItem } = useEquipmentActions(apparatusId);
   const form = useForm({
     resolver: zodResolver(equipmentItemFormSchema),
-    defaultValues: { name: original?.name ?? '', serial: original?.serial ?? '' },
+    values: { name: original?.name ?? '', serial: original?.serial ?? '' },
+    resetOptions: REFETCH_RESET_OPTIONS,
   });
   const { control } = form;
 

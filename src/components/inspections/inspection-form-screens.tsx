@@ -41,11 +41,7 @@ export function FollowUpInspectionScreen({ previousId }: { previousId: string })
 export function EditInspectionScreen({ id }: { id: string }) {
   const { inspectionDrafts } = useDepartmentServices();
   const [storedDraft] = useState(() => inspectionDrafts.getDraft(id));
-  return storedDraft ? (
-    <InspectionForm initialDraft={storedDraft} />
-  ) : (
-    <SavedInspectionForm id={id} />
-  );
+  return storedDraft ? <InspectionForm baseDraft={storedDraft} /> : <SavedInspectionForm id={id} />;
 }
 
 function NewInspectionForm({
@@ -55,7 +51,7 @@ function NewInspectionForm({
   occupancy: OccupancySummary;
   previous?: Inspection;
 }) {
-  return <InspectionForm initialDraft={useNewInspectionDraft(occupancy, previous)} />;
+  return <InspectionForm baseDraft={useNewInspectionDraft(occupancy, previous)} />;
 }
 
 function SavedInspectionForm({ id }: { id: string }) {
@@ -63,7 +59,7 @@ function SavedInspectionForm({ id }: { id: string }) {
     <QueryScreen title={t('inspections.edit')} query={useInspection(id)}>
       {(inspection) =>
         inspection.canEdit ? (
-          <InspectionForm initialDraft={buildEditDraft(inspection)} />
+          <InspectionForm baseDraft={buildEditDraft(inspection)} />
         ) : (
           <Screen title={t('inspections.edit')}>
             <UnavailableState reason="noPermission" />

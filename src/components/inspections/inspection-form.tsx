@@ -26,8 +26,8 @@ const RESULT_OPTIONS = INSPECTION_RESULTS.map((value) => ({
 }));
 
 /** Every edit is stored on the phone, so leaving the form loses nothing and asks nothing. */
-export function InspectionForm({ initialDraft }: { initialDraft: InspectionDraft }) {
-  const editor = useInspectionEditor(initialDraft);
+export function InspectionForm({ baseDraft }: { baseDraft: InspectionDraft }) {
+  const editor = useInspectionEditor(baseDraft);
   const { form, draft, previous, isUnfinished } = editor;
   const { control } = form;
   const newTitle = t(

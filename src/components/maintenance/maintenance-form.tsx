@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { DeleteRecordButton } from '@/components/common/delete-record-button';
@@ -6,6 +7,7 @@ import { navigateBack } from '@/components/common/navigation';
 import { Section } from '@/components/common/section';
 import { DateField } from '@/components/forms/date-fields';
 import { FormScreen } from '@/components/forms/form-screen';
+import { REFETCH_RESET_OPTIONS } from '@/components/forms/reset-options';
 import { TextField } from '@/components/forms/text-field';
 import { MoneyField } from '@/components/forms/typed-text-fields';
 import { useApparatus } from '@/hooks/apparatus/use-apparatus';
@@ -21,7 +23,7 @@ interface MaintenanceFormProps {
   title: string;
   submitLabel: string;
   successMessage: string;
-  initialFields?: Partial<MaintenanceFields>;
+  baseFields?: Partial<MaintenanceFields>;
   onSubmit: (fields: MaintenanceFields) => Promise<void>;
   onDelete?: () => Promise<void>;
 }
@@ -29,20 +31,22 @@ interface MaintenanceFormProps {
 export function MaintenanceForm({
   apparatusId,
   successMessage,
-  initialFields,
+  baseFields,
   onSubmit,
   onDelete,
   ...screenProps
 }: MaintenanceFormProps) {
   const { data: apparatus } = useApparatus(apparatusId);
   const today = useToday();
+  const [initialDate] = useState(today);
   const form = useForm({
     resolver: zodResolver(createMaintenanceFormSchema(today)),
-    defaultValues: {
-      date: initialFields?.date ?? today,
-      description: initialFields?.description ?? '',
-      cost: formatMoneyInput(initialFields?.cost ?? null),
+    values: {
+      date: baseFields?.date ?? initialDate,
+      description: baseFields?.description ?? '',
+      cost: formatMoneyInput(baseFields?.cost ?? null),
     },
+    resetOptions: REFETCH_RESET_OPTIONS,
   });
   const { control } = form;
   const submitForm = useFormSubmit(form, async (fields) => {

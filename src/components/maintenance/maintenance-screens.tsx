@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import { EditListedRecordScreen } from '@/components/common/edit-record-screen';
+import { EditListedRecordScreen } from '@/components/common/edit-listed-record-screen';
 import { useClientId } from '@/hooks/common/use-client-id';
 import { useEquipmentActions, useOpenDefects } from '@/hooks/equipment/use-equipment';
 import { useMaintenanceActions, useMaintenanceEntries } from '@/hooks/maintenance/use-maintenance';
@@ -44,7 +44,7 @@ export function EditMaintenanceScreen({
           title={title}
           submitLabel={t('common.saveChanges')}
           successMessage={t('common.saved')}
-          initialFields={entry}
+          baseFields={entry}
           onSubmit={(fields) => saveEntry(entryId, fields, entry)}
           onDelete={() => deleteEntry(entryId)}
         />
@@ -82,7 +82,7 @@ export function ResolveDefectScreen({
           title={title}
           submitLabel={title}
           successMessage={t('apparatus.defects.done')}
-          initialFields={{
+          baseFields={{
             description: t('apparatus.defects.description', {
               name: itemName,
               result: t(`apparatus.check.results.${result}`).toLowerCase(),

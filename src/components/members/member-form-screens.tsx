@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 
 import type { Member } from '@/api/schema';
-import { EditRecordScreen } from '@/components/common/edit-record-screen';
 import { navigateBack } from '@/components/common/navigation';
+import { QueryScreen } from '@/components/common/query-content';
 import { useClientId } from '@/hooks/common/use-client-id';
 import { useMember } from '@/hooks/members/use-member';
 import { useMemberActions } from '@/hooks/members/use-member-actions';
+import { hasChanges } from '@/lib/changed-fields';
 import { buildMemberChanges, type MemberFields } from '@/lib/member-form';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
@@ -29,16 +30,17 @@ export function EditMemberScreen({ id }: { id: string }) {
   const { updateMember } = useMemberActions();
 
   async function saveChanges(original: Member, fields: MemberFields) {
-    await updateMember(id, buildMemberChanges(original, fields));
+    const changes = buildMemberChanges(original, fields);
+    if (hasChanges(changes)) await updateMember(id, changes);
     showToast(t('common.saved'));
     navigateBack();
   }
 
   return (
-    <EditRecordScreen title={t('members.edit')} query={useMember(id)}>
+    <QueryScreen title={t('members.edit')} query={useMember(id)}>
       {(member) => (
         <MemberForm member={member} onSubmit={(fields) => saveChanges(member, fields)} />
       )}
-    </EditRecordScreen>
+    </QueryScreen>
   );
 }

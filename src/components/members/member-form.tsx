@@ -1,10 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import type { Member } from '@/api/schema';
 import { Section } from '@/components/common/section';
 import { RowChoiceField } from '@/components/forms/choice-fields';
 import { FormScreen } from '@/components/forms/form-screen';
+import { REFETCH_RESET_OPTIONS } from '@/components/forms/reset-options';
 import { TextField } from '@/components/forms/text-field';
 import { EmailField } from '@/components/forms/typed-text-fields';
 import { StationField } from '@/components/stations/station-field';
@@ -22,9 +24,12 @@ interface MemberFormProps {
 export function MemberForm({ member, onSubmit }: MemberFormProps) {
   const form = useForm({
     resolver: zodResolver(memberFormSchema),
-    defaultValues: buildMemberFormValues(member),
+    values: buildMemberFormValues(member),
+    resetOptions: REFETCH_RESET_OPTIONS,
   });
   const { control } = form;
+  // The field stays if the member gains an account, because the server's error appears under it.
+  const [hasEmailField] = useState(!member?.userId);
   const submitForm = useFormSubmit(form, onSubmit);
 
   return (
@@ -65,7 +70,7 @@ export function MemberForm({ member, onSubmit }: MemberFormProps) {
           inputMode="tel"
           autoComplete="off"
         />
-        {!member?.userId && (
+        {hasEmailField && (
           <EmailField control={control} name="email" label={t('auth.email')} autoComplete="off" />
         )}
       </Section>

@@ -8,6 +8,7 @@ import { navigateBack } from '@/components/common/navigation';
 import { QueryScreen } from '@/components/common/query-content';
 import { Section } from '@/components/common/section';
 import { FormScreen } from '@/components/forms/form-screen';
+import { REFETCH_RESET_OPTIONS } from '@/components/forms/reset-options';
 import { SelectField } from '@/components/forms/select-field';
 import { TextField } from '@/components/forms/text-field';
 import { Badge } from '@/components/ui/badge';
@@ -41,7 +42,9 @@ function SettingsForm({ catalog }: { catalog: NerisCatalog }) {
   const disableSheet = useDisclosure();
   const form = useForm({
     resolver: zodResolver(nerisSettingsSchema),
-    defaultValues: settings ?? { nerisId: '', defaultCity: '', defaultState: '' },
+    defaultValues: { nerisId: '', defaultCity: '', defaultState: '' },
+    values: settings ?? undefined,
+    resetOptions: REFETCH_RESET_OPTIONS,
   });
   const { control } = form;
 

@@ -1,8 +1,9 @@
 import type { Occupancy, OccupancyContent } from '@/api/schema';
-import { EditRecordScreen } from '@/components/common/edit-record-screen';
 import { navigateBack } from '@/components/common/navigation';
+import { QueryScreen } from '@/components/common/query-content';
 import { useOccupancy } from '@/hooks/occupancies/use-occupancies';
 import { useOccupancyActions } from '@/hooks/occupancies/use-occupancy-actions';
+import { hasChanges } from '@/lib/changed-fields';
 import { buildOccupancyChanges } from '@/lib/occupancy-form';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
@@ -14,13 +15,14 @@ export function EditOccupancyScreen({ id }: { id: string }) {
   const { updateOccupancy } = useOccupancyActions();
 
   async function saveChanges(original: Occupancy, content: OccupancyContent) {
-    await updateOccupancy(id, buildOccupancyChanges(original, content));
+    const changes = buildOccupancyChanges(original, content);
+    if (hasChanges(changes)) await updateOccupancy(id, changes);
     showToast(t('common.saved'));
     navigateBack();
   }
 
   return (
-    <EditRecordScreen title={t('occupancies.edit')} query={query}>
+    <QueryScreen title={t('occupancies.edit')} query={query}>
       {(occupancy) => (
         <OccupancyForm
           id={id}
@@ -28,6 +30,6 @@ export function EditOccupancyScreen({ id }: { id: string }) {
           onSubmit={(content) => saveChanges(occupancy, content)}
         />
       )}
-    </EditRecordScreen>
+    </QueryScreen>
   );
 }

@@ -6,6 +6,7 @@ import type { OccupancyContent } from '@/api/schema';
 import { Notice } from '@/components/common/notice';
 import { Section } from '@/components/common/section';
 import { FormScreen } from '@/components/forms/form-screen';
+import { REFETCH_RESET_OPTIONS } from '@/components/forms/reset-options';
 import { TextField } from '@/components/forms/text-field';
 import { CoordinatesField } from '@/components/map/coordinates-field';
 import { StationField } from '@/components/stations/station-field';
@@ -29,7 +30,8 @@ interface OccupancyFormProps {
 export function OccupancyForm({ id, original, onSubmit }: OccupancyFormProps) {
   const form = useForm<OccupancyFormInput, unknown, OccupancyContent>({
     resolver: zodResolver(occupancyFormSchema),
-    defaultValues: buildOccupancyFormValues(original),
+    values: buildOccupancyFormValues(original),
+    resetOptions: REFETCH_RESET_OPTIONS,
   });
   const { control } = form;
   const submitForm = useFormSubmit(form, onSubmit);

@@ -2,10 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import type { Station } from '@/api/schema';
-import { EditListedRecordScreen } from '@/components/common/edit-record-screen';
+import { EditListedRecordScreen } from '@/components/common/edit-listed-record-screen';
 import { navigateBack } from '@/components/common/navigation';
 import { Section } from '@/components/common/section';
 import { FormScreen } from '@/components/forms/form-screen';
+import { REFETCH_RESET_OPTIONS } from '@/components/forms/reset-options';
 import { TextField } from '@/components/forms/text-field';
 import { useClientId } from '@/hooks/common/use-client-id';
 import { useFormSubmit } from '@/hooks/common/use-form-submit';
@@ -29,10 +30,12 @@ export function StationFormScreen({ station }: { station?: Station }) {
   const { createStation, renameStation } = useStationActions();
   const form = useForm({
     resolver: zodResolver(stationFormSchema),
-    defaultValues: { name: station?.name ?? '' },
+    values: { name: station?.name ?? '' },
+    resetOptions: REFETCH_RESET_OPTIONS,
   });
   const submitForm = useFormSubmit(form, async ({ name }) => {
-    await (station ? renameStation(station.id, name) : createStation(newId, name));
+    if (!station) await createStation(newId, name);
+    else if (name !== station.name) await renameStation(station.id, name);
     showToast(station ? t('common.saved') : t('stations.form.added', { name }));
     navigateBack();
   });

@@ -1,6 +1,6 @@
 import type { TrainingSessionDetail } from '@/api/schema';
-import { EditRecordScreen } from '@/components/common/edit-record-screen';
 import { navigateBack } from '@/components/common/navigation';
+import { QueryScreen } from '@/components/common/query-content';
 import { useTrainingSession } from '@/hooks/training/use-training';
 import { useTrainingActions } from '@/hooks/training/use-training-actions';
 import { hasChanges } from '@/lib/changed-fields';
@@ -25,15 +25,15 @@ export function EditSessionScreen({ id }: { id: string }) {
   }
 
   return (
-    <EditRecordScreen title={t('training.sessions.edit')} query={useTrainingSession(id)}>
+    <QueryScreen title={t('training.sessions.edit')} query={useTrainingSession(id)}>
       {(session) => (
         <SessionForm
           title={t('training.sessions.edit')}
           submitLabel={t('common.saveChanges')}
-          defaultValues={buildSessionValues(session)}
+          baseValues={buildSessionValues(session)}
           onSubmit={(values) => saveChanges(session, values)}
         />
       )}
-    </EditRecordScreen>
+    </QueryScreen>
   );
 }

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 
 import { useClientId } from '@/hooks/common/use-client-id';
 import { useMembership, useToday } from '@/hooks/departments/use-department';
@@ -16,7 +17,7 @@ import { SessionForm } from './session-form';
 
 export function NewSessionScreen() {
   const id = useClientId();
-  const today = useToday();
+  const [initialDate] = useState(useToday());
   const { member } = useMembership();
   const { createSession, updateSession } = useTrainingActions();
 
@@ -32,7 +33,7 @@ export function NewSessionScreen() {
     <SessionForm
       title={t('training.sessions.new')}
       submitLabel={t('training.form.submit')}
-      defaultValues={buildNewSessionValues(today, member.name)}
+      baseValues={buildNewSessionValues(initialDate, member.name)}
       onSubmit={saveSession}
     />
   );

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Section } from '@/components/common/section';
 import { DateField } from '@/components/forms/date-fields';
 import { FormScreen } from '@/components/forms/form-screen';
+import { REFETCH_RESET_OPTIONS } from '@/components/forms/reset-options';
 import { SelectField } from '@/components/forms/select-field';
 import { SuggestedTextField } from '@/components/forms/suggested-text-field';
 import { TextField } from '@/components/forms/text-field';
@@ -25,14 +26,16 @@ import { StationToolbar } from './station-toolbar';
 interface SessionFormProps {
   title: string;
   submitLabel: string;
-  defaultValues: SessionFormInput;
+  /** A change replaces the fields that the user has not edited. */
+  baseValues: SessionFormInput;
   onSubmit: (values: SessionFormOutput) => Promise<void>;
 }
 
-export function SessionForm({ defaultValues, onSubmit, ...screenProps }: SessionFormProps) {
+export function SessionForm({ baseValues, onSubmit, ...screenProps }: SessionFormProps) {
   const form = useForm<SessionFormInput, unknown, SessionFormOutput>({
     resolver: zodResolver(sessionFormSchema),
-    defaultValues,
+    values: baseValues,
+    resetOptions: REFETCH_RESET_OPTIONS,
   });
   const { control } = form;
   const submitForm = useFormSubmit(form, onSubmit, {

@@ -7,7 +7,7 @@ import { invalidateApparatus } from '@/services/apparatus/apparatus-cache';
 
 interface SaveOptions<Fields> {
   fields: Fields;
-  /** The record that the form started with. Without it, the record is created. */
+  /** The record that `fields` is compared with. Without it, the record is created. */
   original: NoInfer<Fields> | undefined;
   createRecord: () => Promise<NoInfer<Fields>>;
   updateRecord: (changes: Partial<Fields>) => Promise<NoInfer<Fields>>;

@@ -21,9 +21,11 @@ import { useUnfinishedInspections } from './use-inspection-drafts';
 import { useInspection } from './use-inspections';
 
 /** Holds the inspection form, and stores each edit on the phone. */
-export function useInspectionEditor(initialDraft: InspectionDraft) {
+export function useInspectionEditor(baseDraft: InspectionDraft) {
   const department = useDepartmentServices();
-  const [draft] = useState(initialDraft);
+  // The draft of a saved inspection follows its refetches until the first edit.
+  const [frozenDraft, setFrozenDraft] = useState(baseDraft.edit ? undefined : baseDraft);
+  const draft = frozenDraft ?? baseDraft;
   const { record } = draft;
   const roster = useRoster();
   const previous = useInspection(record.previousInspectionId);
@@ -35,10 +37,11 @@ export function useInspectionEditor(initialDraft: InspectionDraft) {
   };
   const form = useForm<InspectionFormValues, unknown, InspectionContent>({
     resolver: zodResolver(createInspectionSchema(dateLimits)),
-    defaultValues: draft.values,
+    values: draft.values,
   });
 
   const handleEdit = useEffectEvent((fieldName?: string) => {
+    setFrozenDraft(draft);
     if (fieldName === 'result' && previous.data) {
       form.setValue('violations', reconcileViolations(form.getValues(), previous.data.violations));
     }
@@ -51,7 +54,13 @@ export function useInspectionEditor(initialDraft: InspectionDraft) {
     if (Object.keys(form.formState.errors).length > 0) void form.trigger();
   });
   useEffect(
-    () => form.subscribe({ formState: { values: true }, callback: ({ name }) => handleEdit(name) }),
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback({ type, name }) {
+          if (type === 'change') handleEdit(name);
+        },
+      }),
     [form],
   );
 

@@ -20,13 +20,16 @@ export function usePrePlanEditor(occupancy: OccupancyDetail, onConflict: () => v
   const { mediaUploads } = useDepartmentServices();
   const { createPrePlan, updatePrePlan, reloadOccupancy } = useOccupancyActions();
   const newId = useClientId();
-  // Only a reload advances `base`. A refetch that did so would hide the conflict.
   const [base, setBase] = useState(occupancy.prePlan);
   const [conflictingFields, setConflictingFields] = useState<PrePlanField[] | null>(null);
   const form = useForm<PrePlanFormValues, unknown, PrePlanContent>({
     resolver: zodResolver(prePlanFormSchema),
-    defaultValues: buildPrePlanFormValues(base),
+    // From the first reload on, `reloadPrePlan` sets the values.
+    values: conflictingFields ? undefined : buildPrePlanFormValues(base),
   });
+  // Once the form has edits, only a reload advances `base`. A refetch would hide the conflict.
+  const isPristine = !form.formState.isDirty && !conflictingFields;
+  if (isPristine && base !== occupancy.prePlan) setBase(occupancy.prePlan);
 
   return {
     form,

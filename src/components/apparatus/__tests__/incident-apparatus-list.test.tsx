@@ -162,6 +162,18 @@ test('a corrected time out of order is a field error', async () => {
   expect(screen.getByText("On scene can't be before en route (14:30).")).toBeVisible();
 });
 
+test('saving unchanged times does not restore an assignment that was removed', async () => {
+  const { admin, apparatus, incident, renderTab, fetchAssignments } = await createFixture();
+  await assignApparatus(admin.client, incident.id, apparatus.id);
+  await renderTab();
+  await pressControl('Edit times of E1');
+  await unassignApparatus(admin.client, incident.id, apparatus.id);
+
+  await pressControl('Save changes');
+
+  expect(await fetchAssignments()).toEqual([]);
+});
+
 test('a responder sees the times and cannot change them', async () => {
   const { admin, apparatus, incident, renderTab } = await createFixture('responder');
   await assignApparatus(admin.client, incident.id, apparatus.id, {

@@ -116,3 +116,13 @@ test('a responder sees no control that manages members', async () => {
   expect(screen.getByRole('button', { name: 'Call' })).toBeVisible();
   expect(screen.queryByRole('button', { name: /Edit member|More actions|Invite/ })).toBeNull();
 });
+
+test('an unchanged member form closes on Save, also offline', async () => {
+  const { phone, member } = await createDepartmentWithMember();
+  await renderApp(phone, `/members/${member.id}/edit`);
+  phone.setConnected(false);
+
+  await pressControl('Save changes');
+
+  expect(screen.queryByText('Edit member')).toBeNull();
+});

@@ -56,6 +56,16 @@ test('editing only the name leaves the coordinates unchanged', async () => {
   });
 });
 
+test('an unchanged occupancy form closes on Save, also offline', async () => {
+  const { phone, id } = await createDepartmentWithOccupancy();
+  await renderApp(phone, `/occupancies/${id}/edit`);
+  phone.setConnected(false);
+
+  await pressControl('Save changes');
+
+  expect(screen.queryByText('Edit occupancy')).toBeNull();
+});
+
 test('a responder is not offered Add occupancy', async () => {
   const { admin, phone } = await createTestDepartment();
   await phone.signIn(await createMember(admin, 'responder'));

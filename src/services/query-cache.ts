@@ -2,6 +2,7 @@ import {
   dehydrate,
   hydrate,
   type InfiniteData,
+  notifyManager,
   type Query,
   QueryClient,
 } from '@tanstack/react-query';
@@ -15,6 +16,10 @@ const MAX_CACHED_QUERIES = 400;
 const MAX_STORED_BYTES = 3_000_000;
 const MAX_RETAINED_PAGES = 5;
 const STALE_TIME_MS = 5000;
+
+// By default a timer notifies observers, while the stores notify at once. A mutation would then
+// leave the queue a frame before its response is rendered, and that frame would show the old state.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Creates a query client whose results are in `storage` and are restored before the first render. */
 export function createQueryCache(storage: KeyValueStorage) {

@@ -1,7 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import { memo } from 'react';
 
-import type { Incident, IncidentDetail } from '@/api/schema';
+import type { Incident, IncidentDetail, ReportStatus, ReportSummary } from '@/api/schema';
 import { Notice } from '@/components/common/notice';
 import { ScrollContent } from '@/components/common/scroll-content';
 import { HazardBanners } from '@/components/pre-plans/hazard-banners';
@@ -16,6 +16,9 @@ import { IncidentTabsCard } from './incident-tabs-card';
 interface IncidentDetailContentProps {
   incident: Incident;
   detail: IncidentDetail | undefined;
+  /** Unlike `incident` and `detail`, these two are not deferred: they change with the queue. */
+  reportStatus: ReportStatus;
+  report: ReportSummary | null | undefined;
   error: unknown;
   refetch: () => Promise<unknown>;
 }
@@ -23,10 +26,13 @@ interface IncidentDetailContentProps {
 export const IncidentDetailContent = memo(function IncidentDetailContent({
   incident,
   detail,
+  reportStatus,
+  report,
   error,
   refetch,
 }: IncidentDetailContentProps) {
   const canDispatch = usePermission('dispatch_incidents');
+  const reportCard = <ReportStateCard incident={{ ...incident, reportStatus }} report={report} />;
   return (
     <ScrollContent onRefresh={refetch}>
       {incident.voidedAt !== null && (
@@ -39,16 +45,12 @@ export const IncidentDetailContent = memo(function IncidentDetailContent({
       )}
       <IncidentSummaryCard incident={incident} />
       <HazardBanners incident={incident} occupancies={detail?.occupancies} />
-      {incident.status === 'closed' && (
-        <ReportStateCard incident={incident} report={detail?.report} />
-      )}
+      {incident.status === 'closed' && reportCard}
       {canDispatch && detail && incident.status !== 'closed' && (
         <DispatcherActions incident={detail} />
       )}
       <IncidentTabsCard query={{ data: detail, error, refetch }} />
-      {incident.status !== 'closed' && (
-        <ReportStateCard incident={incident} report={detail?.report} />
-      )}
+      {incident.status !== 'closed' && reportCard}
     </ScrollContent>
   );
 });

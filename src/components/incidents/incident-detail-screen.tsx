@@ -49,6 +49,8 @@ export function IncidentDetailScreen({ id }: { id: string }) {
           <IncidentDetailContent
             incident={deferredSummary ?? incident}
             detail={deferredDetail}
+            reportStatus={incident.reportStatus}
+            report={query.data?.report}
             error={query.error}
             refetch={query.refetch}
           />

@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { useSyncQueue } from '@/hooks/sync/use-queued-mutations';
 import { isReportMutation } from '@/services/reports/report-queue';
+import type { ReportDraft } from '@/stores/report-drafts';
 
 /** Says what this phone holds of an incident's report. It does not change with each keystroke. */
 export function useDraftState(incidentId: string) {
@@ -40,12 +41,15 @@ export function useDirtyDraftIncidents() {
   );
 }
 
-/** Counts the drafts whose reports the server has yet to create. */
-export function useUncreatedDraftCount(): number {
+/** Counts the drafts that match `predicate` and whose reports the server has yet to create. */
+export function useUncreatedDraftCount(
+  predicate: (draft: ReportDraft) => boolean = () => true,
+): number {
   return useStore(
     useDepartmentServices().reportDrafts.store,
     ({ byIncidentId }) =>
-      Object.values(byIncidentId).filter((draft) => draft && !draft.base).length,
+      Object.values(byIncidentId).filter((draft) => draft && !draft.base && predicate(draft))
+        .length,
   );
 }
 

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { type QueryClient, useQuery } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/api/client';
 import type { Page, PageRequest } from '@/api/pagination';
@@ -9,11 +9,14 @@ import {
   fetchReportsAwaitingReview,
   fetchUnreportedIncidents,
 } from '@/api/reports';
+import type { Incident } from '@/api/schema';
 import { usePagedQuery } from '@/hooks/common/use-paged-query';
 import { SLOW_POLL_INTERVAL_MS, useIsStartingUp, usePolling } from '@/hooks/common/use-polling';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { type ReportRow, toIncidentReference, toReportRow } from '@/lib/reports';
+import { incidentKeys } from '@/services/incidents/incident-cache';
 import { reportKeys } from '@/services/reports/report-cache';
+import type { ReportDraft } from '@/stores/report-drafts';
 
 import { useDirtyDraftIncidents, useUncreatedDraftCount } from './use-report-drafts';
 
@@ -41,32 +44,47 @@ async function fetchRows(
   return { ...page, items: page.items.map(toReportRow) };
 }
 
-/** `drafts` starts with the drafts on this phone that the server's list lacks. */
+/** Moves each incident whose draft is only on this phone from `unreported` to the top of `drafts`. */
 export function useReportList(name: ReportListName) {
   const { client } = useDepartmentServices();
   const query = usePagedQuery({
-    queryKey: reportKeys.list(name),
+    queryKey: reportKeys.rows(name),
     fetchPage: (request) => fetchRows(client, name, request),
   });
-  const localRows = useDirtyDraftIncidents()
+  const draftIncidents = useDirtyDraftIncidents();
+
+  if (name === 'unreported') {
+    const data = query.data?.filter((row) => !draftIncidents.some(({ id }) => id === row.id));
+    return { ...query, data };
+  }
+  const localRows = draftIncidents
     .filter((incident) => name === 'drafts' && !query.data?.some(({ id }) => id === incident.id))
     .map((incident): ReportRow => ({ ...incident, status: 'draft' }));
 
   return localRows.length === 0 ? query : { ...query, data: [...localRows, ...(query.data ?? [])] };
 }
 
+/** A draft's incident is not in the count while in progress, if imported, or after a rejection. */
+function isCountedAsUnreported(queryClient: QueryClient, draft: ReportDraft): boolean {
+  const { id } = draft.incident;
+  const inProgress = queryClient.getQueryData<Incident[]>(incidentKeys.inProgress) ?? [];
+  const detail = queryClient.getQueryData<Incident>(incidentKeys.detail(id));
+  return !draft.rejection && !detail?.isImported && !inProgress.some((other) => other.id === id);
+}
+
 export function useReportCounts(pollIntervalMs?: number): Record<ReportListName, number> {
-  const { client } = useDepartmentServices();
+  const { client, queryClient } = useDepartmentServices();
   const { data } = useQuery({
     queryKey: reportKeys.counts,
     queryFn: () => fetchReportCounts(client),
     enabled: !useIsStartingUp(),
     ...usePolling(pollIntervalMs),
   });
+  const startedCount = useUncreatedDraftCount((draft) => isCountedAsUnreported(queryClient, draft));
   return {
     review: data?.awaitingReviewCount ?? 0,
     drafts: (data?.draftCount ?? 0) + useUncreatedDraftCount(),
-    unreported: data?.unreportedIncidentCount ?? 0,
+    unreported: Math.max(0, (data?.unreportedIncidentCount ?? 0) - startedCount),
     otherDrafts: data?.otherDraftCount ?? 0,
   };
 }

@@ -1,11 +1,15 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { IncidentDetail, Report } from '@/api/schema';
+import type { ReportRow } from '@/lib/reports';
+import { mapPages } from '@/services/cached-rows';
 import { incidentKeys } from '@/services/incidents/incident-cache';
 
 export const reportKeys = {
   lists: ['reports', 'lists'],
   list: (name: string) => ['reports', 'lists', name],
+  allRows: ['reports', 'lists', 'rows'],
+  rows: (listName: string) => ['reports', 'lists', 'rows', listName],
   counts: ['reports', 'lists', 'counts'],
   detail: (id: string | undefined) => ['reports', 'detail', id],
   revisions: (id: string) => ['reports', 'lists', 'revisions', id],
@@ -21,6 +25,13 @@ export function cacheReportState(
   queryClient.setQueryData<IncidentDetail>(
     incidentKeys.detail(incidentId),
     (incident) => incident && { ...incident, ...state },
+  );
+  // The Reports tab groups its rows by status, so a row with the old one is in the wrong list.
+  queryClient.setQueriesData(
+    { queryKey: reportKeys.allRows },
+    mapPages<ReportRow>((rows) =>
+      rows.filter(({ id, status }) => id !== incidentId || status === state.reportStatus),
+    ),
   );
   void queryClient.invalidateQueries({ queryKey: incidentKeys.all });
   void queryClient.invalidateQueries({ queryKey: reportKeys.lists });

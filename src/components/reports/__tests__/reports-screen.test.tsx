@@ -1,8 +1,12 @@
 import { buildPage } from '@test/fake-server/responses';
+import { openIncident } from '@test/records';
 import { advanceTime, createTestDepartment, renderApp } from '@test/render-app';
-import { screen } from '@testing-library/react-native';
+import { editReport } from '@test/sync-actions';
+import { act, screen } from '@testing-library/react-native';
 
+import { closeIncident } from '@/api/incidents';
 import { POLL_INTERVAL_MS } from '@/hooks/common/use-polling';
+import { submitDraft } from '@/services/reports/report-queue';
 
 const OTHER_DRAFT = {
   id: 'report-1',
@@ -50,4 +54,58 @@ test('a list stays selected when its last row is removed', async () => {
   await advanceTime(2 * POLL_INTERVAL_MS);
 
   expect(screen.getByRole('tab', { name: 'Others' })).toBeSelected();
+});
+
+/** Lists one closed incident under No report, and then disconnects the phone. */
+async function renderUnreportedOffline() {
+  const { admin, phone, server } = await createTestDepartment();
+  const inProgress = await openIncident(admin, { address: '72 Orchard Lane' });
+  const closed = await closeIncident(admin.client, (await openIncident(admin)).id, false);
+  server.router.addRoute('get', '/reports/unreported-incidents', () => buildPage([closed]));
+  server.router.addRoute('get', '/reports/counts', () => ({
+    awaitingReviewCount: 0,
+    draftCount: 0,
+    unreportedIncidentCount: 1,
+    otherDraftCount: 0,
+  }));
+  const department = (await phone.signIn(admin)).getDepartment(admin.member.departmentId);
+  await renderApp(phone, '/reports');
+  await screen.findByText(closed.address);
+  phone.setConnected(false);
+
+  async function queueSubmission(incident) {
+    const narrative = 'Mattress fire in the rear bedroom.';
+    act(() => editReport(department, incident, { narrative }, submitDraft));
+    await advanceTime();
+  }
+  return { server, phone, inProgress, closed, queueSubmission };
+}
+
+test('a report queued offline moves its incident from No report to My drafts', async () => {
+  const { closed, queueSubmission } = await renderUnreportedOffline();
+
+  await queueSubmission(closed);
+
+  expect(screen.getByText('All caught up')).toBeVisible();
+  expect(screen.getByRole('tab', { name: /^No report/ })).not.toHaveTextContent(/\d/);
+  expect(screen.getByRole('tab', { name: /^My drafts/ })).toHaveTextContent(/1$/);
+});
+
+test('a report queued for an incident in progress does not lower the No report count', async () => {
+  const { inProgress, queueSubmission } = await renderUnreportedOffline();
+
+  await queueSubmission(inProgress);
+
+  expect(screen.getByRole('tab', { name: /^No report/ })).toHaveTextContent(/1$/);
+});
+
+test('a sent report does not return to a list that has yet to reload', async () => {
+  const { server, phone, closed, queueSubmission } = await renderUnreportedOffline();
+  await queueSubmission(closed);
+  server.router.addRoute('get', '/reports/unreported-incidents', () => new Promise(() => {}));
+
+  phone.setConnected(true);
+  await screen.findByText(/submitted$/);
+
+  expect(screen.getByText('All caught up')).toBeVisible();
 });

@@ -22,10 +22,15 @@ function applyTransition<T extends Incident>(
   };
 }
 
+/** Returns whether the member queued `entry` for themselves, on `incident`. */
+export function isOwnChange(entry: ResponderStatus, incident: Incident): boolean {
+  return entry.incidentId === incident.id && entry.memberId === entry.recordedBy;
+}
+
 /** Applies the member's own changes. A list row does not say what state other members are in. */
 export function applyPendingToIncident(incident: Incident, pending: ResponderStatus[]): Incident {
   return pending
-    .filter((entry) => entry.incidentId === incident.id && entry.memberId === entry.recordedBy)
+    .filter((entry) => isOwnChange(entry, incident))
     .reduce((result, entry) => applyTransition(result, result.ownState, entry), incident);
 }
 

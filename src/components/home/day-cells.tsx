@@ -153,7 +153,7 @@ function StatusDots({ incidents }: CalendarDay) {
 
 function StatusDot({ incident }: { incident: Incident }) {
   const { colorScheme, colors } = useTheme();
-  const tone = DISPLAY_STATUS_TONES[getDisplayStatus(incident)];
+  const tone = DISPLAY_STATUS_TONES[getDisplayStatus(useIncidentWithPendingChanges(incident))];
   // The fill colors are too dim for so small a mark on a dark surface.
   const backgroundColor = colorScheme === 'dark' ? colors[tone] : colors[`${tone}-fill`];
   return <View className="h-1.5 w-1.5 rounded-full" style={{ backgroundColor }} />;

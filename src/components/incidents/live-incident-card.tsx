@@ -16,6 +16,7 @@ import { useTimeZone } from '@/hooks/departments/use-department';
 import { usePendingPayloads } from '@/hooks/sync/use-queued-mutations';
 import { formatUnclearedApparatus } from '@/lib/apparatus-assignments';
 import { formatTimeRelativeTo } from '@/lib/instants';
+import { isOwnChange } from '@/lib/pending-statuses';
 import { joinDetails } from '@/lib/text';
 import { getDefaultNextState } from '@/lib/transitions';
 import { t } from '@/translations';
@@ -44,10 +45,7 @@ export function LiveIncidentCard({
   isButtonDisabled,
   onChangeStatus,
 }: LiveIncidentCardProps) {
-  const pending = usePendingPayloads(
-    'statusChange',
-    ({ incidentId }) => incidentId === incident.id,
-  );
+  const pending = usePendingPayloads('statusChange', (entry) => isOwnChange(entry, incident));
   // A status change renders the button first, and the summary in a later frame.
   const isPending = useDeferredValue(pending.length > 0);
   const deferredIncident = useDeferredValue(incident);

@@ -7,9 +7,10 @@ import {
   renderApp,
   restartApp,
 } from '@test/render-app';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { closeIncident, fetchIncident } from '@/api/incidents';
+import { enqueueStatusChange } from '@/services/incidents/status-changes';
 
 async function createResponderContext() {
   const { admin, phone } = await createTestDepartment();
@@ -109,4 +110,18 @@ test('after an offline cold start, an incident that was never opened takes a sta
 
   expect(screen.getByText('1 now')).toBeVisible();
   expect(screen.getByText('1 waiting to send')).toBeVisible();
+});
+
+test("a status queued for another member does not mark the dispatcher's own as pending", async () => {
+  const { admin, responder, phone, incident } = await createResponderContext();
+  await setStatus(admin, incident.id, 'on_scene');
+  const department = (await phone.signIn(admin)).getDepartment(admin.member.departmentId);
+  await renderApp(phone);
+  phone.setConnected(false);
+
+  const change = { incident, member: responder.member, recorder: admin.member };
+  act(() => enqueueStatusChange(department, { ...change, state: 'responding' }));
+  await advanceTime();
+
+  expect(screen.getByText('You are on scene')).toBeVisible();
 });

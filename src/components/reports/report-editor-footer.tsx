@@ -1,9 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useCallback } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { navigateBack } from '@/components/common/navigation';
 import { Notice } from '@/components/common/notice';
+import { useAnnouncement } from '@/components/common/use-announcement';
 import { Button } from '@/components/ui/button';
 import { useFormSubmit } from '@/hooks/common/use-form-submit';
 import { useIsOffline } from '@/hooks/common/use-services';
@@ -13,6 +16,7 @@ import type { ReportEditorState } from '@/hooks/reports/use-report-editor';
 import { describeError, describeErrorCode, describeFieldErrorCode } from '@/lib/errors';
 import { type ConflictCode, findConflictCode } from '@/lib/report-conflicts';
 import { getFieldLabel, REPORT_FIELDS } from '@/lib/report-form';
+import { isReportMutation } from '@/services/reports/report-queue';
 import { reloadReport } from '@/services/reports/report-reconciliation';
 import type { ReportDraft } from '@/stores/report-drafts';
 import { hideToast, showToast } from '@/stores/toasts';
@@ -28,9 +32,18 @@ export function ReportEditorFooter({
   editor,
   ...props
 }: FooterProps & { editor: ReportEditorState }) {
-  const { mediaUploads } = useDepartmentServices();
-  const { rejection } = useDraftState(props.incidentId);
+  const { mediaUploads, syncQueue } = useDepartmentServices();
+  const { incidentId } = props;
+  const { rejection } = useDraftState(incidentId);
   const isOffline = useIsOffline();
+
+  // A toast would repeat this footer's notice, and cover the narrative on a small phone.
+  useFocusEffect(
+    useCallback(
+      () => syncQueue.suppressRejectionToasts((mutation) => isReportMutation(mutation, incidentId)),
+      [syncQueue, incidentId],
+    ),
+  );
 
   function saveAndLeave() {
     editor.saveDraft();
@@ -56,8 +69,7 @@ export function ReportEditorFooter({
   return (
     <>
       {rejection && (
-        <Notice
-          tone="danger"
+        <RejectionNotice
           title={describeRejection(rejection)}
           message={t('reports.editor.textKept')}
         />
@@ -75,6 +87,11 @@ export function ReportEditorFooter({
   );
 }
 
+function RejectionNotice({ title, message }: { title: string; message: string }) {
+  useAnnouncement(title);
+  return <Notice tone="danger" title={title} message={message} />;
+}
+
 function describeRejection({ code, fieldErrors: [error] }: NonNullable<ReportDraft['rejection']>) {
   const field = REPORT_FIELDS.find((name) => error?.field.startsWith(name));
   return error && field
@@ -87,7 +104,7 @@ function ConflictActions({ code, incidentId, authorName }: FooterProps & { code:
   const reload = useMutation({
     mutationFn: () => reloadReport(department, incidentId),
     onMutate: Keyboard.dismiss,
-    // The toast of the rejection asks for the reload that has just happened.
+    // A toast raised before the editor opened asks for the reload that has just happened.
     onSuccess: hideToast,
     onError: (error) => showToast(describeError(error), 'danger'),
   });
@@ -95,8 +112,7 @@ function ConflictActions({ code, incidentId, authorName }: FooterProps & { code:
 
   return (
     <>
-      <Notice
-        tone="danger"
+      <RejectionNotice
         title={
           code === 'version_conflict'
             ? t('errors.codes.version_conflict')

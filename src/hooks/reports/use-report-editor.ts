@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -30,10 +31,11 @@ export function useReportEditor(
   const department = useDepartmentServices();
   const { reportDrafts } = department;
   const { hasDraft } = useDraftState(incident.id);
-  const buildServerValues = () => (report ? buildStoredValues(report) : prefilledValues);
-  const [initialValues] = useState(
-    () => reportDrafts.getDraft(incident.id)?.values ?? buildServerValues(),
-  );
+  const isFocused = useIsFocused();
+  const getLatestValues = () =>
+    reportDrafts.getDraft(incident.id)?.values ??
+    (report ? buildStoredValues(report) : prefilledValues);
+  const [initialValues] = useState(getLatestValues);
   const form = useForm({
     resolver: zodResolver(createSubmissionSchema(useTimeZone())),
     defaultValues: initialValues,
@@ -43,14 +45,15 @@ export function useReportEditor(
   const hasChanged = (values: ReportFormValues) =>
     hasChanges(pickChangedFields(lastValuesRef.current, values));
 
-  // Without a draft the form shows `report`, so that the first edit is based on what is on screen.
-  const showServerValues = useEffectEvent(() => {
-    const values = buildServerValues();
-    if (reportDrafts.getDraft(incident.id) || !hasChanged(values)) return;
+  // An edit stores the whole form, so the form must show what that edit replaces. A refetch can
+  // change `report`, and a second editor above this one can change the draft.
+  const showLatestValues = useEffectEvent(() => {
+    const values = getLatestValues();
+    if (!hasChanged(values)) return;
     lastValuesRef.current = values;
     form.reset(values);
   });
-  useLayoutEffect(() => showServerValues(), [report, hasDraft]);
+  useLayoutEffect(() => showLatestValues(), [report, hasDraft, isFocused]);
 
   function buildDraft(): ReportDraft {
     const draft = reportDrafts.getDraft(incident.id) ?? {

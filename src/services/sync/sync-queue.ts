@@ -18,9 +18,11 @@ const INITIAL_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 15_000;
 const MAX_INTERNAL_ERRORS = 5;
 
+type MutationPredicate = (mutation: QueuedMutation) => boolean;
+
 interface SyncQueueOptions {
   store: StoreApi<SyncQueueState>;
-  isReady: (mutation: QueuedMutation) => boolean;
+  isReady: MutationPredicate;
   send: (mutation: QueuedMutation) => Promise<void>;
 }
 
@@ -41,6 +43,7 @@ export function createSyncQueue({ store, isReady, send }: SyncQueueOptions) {
   let retryDelayMs = INITIAL_RETRY_DELAY_MS;
   let backoffEndsAt = 0;
   let debounce = { id: '', endsAt: 0 };
+  const toastSuppressors = new Set<MutationPredicate>();
 
   // The debounce timer would not fire in the background.
   const appStateSubscription = AppState.addEventListener('change', () => {
@@ -59,7 +62,7 @@ export function createSyncQueue({ store, isReady, send }: SyncQueueOptions) {
     );
   }
 
-  function removeMutations(predicate: (mutation: QueuedMutation) => boolean) {
+  function removeMutations(predicate: MutationPredicate) {
     updateMutations((mutations) => mutations.filter((mutation) => !predicate(mutation)));
     sendDueMutations();
   }
@@ -121,10 +124,12 @@ export function createSyncQueue({ store, isReady, send }: SyncQueueOptions) {
       sendDueMutations();
       return;
     }
-    showToast(
-      t('sync.notSentToast', { label: mutation.label, reason: describeError(error) }),
-      'danger',
-    );
+    if (!isRejection(error) || ![...toastSuppressors].some((matches) => matches(mutation))) {
+      showToast(
+        t('sync.notSentToast', { label: mutation.label, reason: describeError(error) }),
+        'danger',
+      );
+    }
     resumeSending();
   }
 
@@ -154,6 +159,12 @@ export function createSyncQueue({ store, isReady, send }: SyncQueueOptions) {
       // A debounced mutation is queued on each keystroke, which must not each cause an attempt.
       if (debounceMs > 0) sendDueMutations();
       else resumeSending();
+    },
+
+    /** For a screen that shows the rejections itself. Call the returned function to undo it. */
+    suppressRejectionToasts(matches: MutationPredicate): () => void {
+      toastSuppressors.add(matches);
+      return () => void toastSuppressors.delete(matches);
     },
 
     retryMutation(id: string) {

@@ -10,7 +10,8 @@ import {
   renderApp,
   restartApp,
 } from '@test/render-app';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { CameraPermissionError } from '@/adapters/images';
 import { fetchIncident } from '@/api/incidents';
@@ -93,16 +94,52 @@ test('a report submitted offline is submitted on reconnection', async () => {
   expect(await fetchSyncedReport()).toMatchObject({ status: 'submitted', narrative: NARRATIVE });
 });
 
-test('a version conflict is shown, and neither text is overwritten', async () => {
-  const { admin, fetchSyncedReport } = await renderEditor();
+async function typeOverNewerVersion({ admin, fetchSyncedReport }) {
   await fillField('Narrative', 'Smoke');
   const { id, version } = await fetchSyncedReport();
   await saveReport(admin.client, id, { version, narrative: 'From another phone' });
+  await fillField('Narrative', NARRATIVE);
+}
 
+test('a version conflict is shown, and neither text is overwritten', async () => {
+  const context = await renderEditor();
+
+  await typeOverNewerVersion(context);
+
+  expect(await context.fetchSyncedReport()).toMatchObject({ narrative: 'From another phone' });
+  expect(screen.getByText('Updated elsewhere — reload')).toBeVisible();
+  expect(screen.getByLabelText('Narrative')).toHaveDisplayValue(NARRATIVE);
+});
+
+test('a conflict that the editor shows raises no toast over the narrative', async () => {
+  await typeOverNewerVersion(await renderEditor());
+
+  await advanceTime(SYNC_DURATION_MS);
+
+  expect(screen.getByRole('button', { name: 'Reload' })).toBeVisible();
+  expect(screen.queryByText(/^Not sent: /)).toBeNull();
+});
+
+test('a conflict raises a toast while another screen covers the editor', async () => {
+  await typeOverNewerVersion(await renderEditor());
+
+  act(() => router.push('/unsent'));
+  await advanceTime(SYNC_DURATION_MS);
+
+  expect(screen.getByText(/^Not sent: .* Updated elsewhere/)).toBeVisible();
+});
+
+test('an editor shows the text typed in a second editor that was opened above it', async () => {
+  await renderEditor();
+  await fillField('Narrative', 'Smoke');
+  await pressControl('More actions');
+  await pressControl('View incident');
+  await pressControl(/Continue/);
   await fillField('Narrative', NARRATIVE);
 
-  expect(await fetchSyncedReport()).toMatchObject({ narrative: 'From another phone' });
-  expect(screen.getByText('Updated elsewhere — reload')).toBeVisible();
+  act(() => router.dismiss(2));
+  await advanceTime();
+
   expect(screen.getByLabelText('Narrative')).toHaveDisplayValue(NARRATIVE);
 });
 

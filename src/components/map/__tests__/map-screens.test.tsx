@@ -1,13 +1,17 @@
 import { createMember } from '@dev/api-users';
 import { openIncident, setStatus } from '@test/records';
 import { advanceTime, createTestDepartment, pressControl, renderApp } from '@test/render-app';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { createPing } from '@/api/pings';
 import { HOUR_MS, MINUTE_MS } from '@/lib/instants';
 
 const COORDINATES = { lat: 44.5236, lng: -89.5746 };
 const INCIDENT_PIN = 'Incident at 418 Alder Street';
+const DEFAULT_WINDOW = Dimensions.get('window');
+
+beforeEach(() => Dimensions.set({ window: DEFAULT_WINDOW }));
 
 async function createMapContext(coordinates: object = COORDINATES) {
   const { server, admin, phone } = await createTestDepartment();
@@ -39,6 +43,15 @@ test('the Dispatch Map shows the counts, the pins and the distance', async () =>
   ])
     expect(screen.getByLabelText(label)).toBeVisible();
   expect(screen.getByText('1.0 mi away')).toBeVisible();
+});
+
+test("a responder's pin is labeled with the abbreviated name and the age", async () => {
+  const { phone, mapUrl, sendPing } = await createMapContext();
+  await sendPing({ ageMs: 8000 });
+
+  await renderApp(phone, mapUrl);
+
+  expect(screen.getByLabelText(/^Jo Lindqvist, updated/)).toHaveTextContent('JLJ. Lindqvist · 8 s');
 });
 
 test('a three-minute-old position is stale on the pin and in the list', async () => {
@@ -146,6 +159,22 @@ test.each([
   expect(screen.getByLabelText(INCIDENT_PIN)).toBeVisible();
   expect(screen.getByLabelText('1 Responding')).toBeVisible();
   expect(screen.queryAllByLabelText(/^Jo Lindqvist, updated/)).toHaveLength(expectedCount);
+});
+
+test.each([
+  [390, 1],
+  [320, 0],
+])('at %i pt the Map tab gives each pin %i label(s)', async (width, expectedCount) => {
+  const { phone, sendPing } = await createMapContext();
+  await sendPing();
+  Dimensions.set({ window: { ...DEFAULT_WINDOW, width, fontScale: 1 } });
+
+  await renderApp(phone, '/map');
+
+  const map = within(getMapView());
+  expect(map.getByText('JL')).toBeVisible();
+  expect(map.queryAllByText('J. Lindqvist')).toHaveLength(expectedCount);
+  expect(map.queryAllByText('418 Alder Street')).toHaveLength(expectedCount);
 });
 
 test("Directions passes the address to the phone's maps app", async () => {

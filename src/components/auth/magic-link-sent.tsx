@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 
 import { Text } from '@/components/ui/text';
@@ -14,7 +15,7 @@ interface MagicLinkSentProps {
 }
 
 export function MagicLinkSent({ email, onResend, onBack }: MagicLinkSentProps) {
-  useBackHandler(true, onBack);
+  useBackHandler(useIsFocused(), onBack);
   return (
     <AuthLayout
       icon={MailCheck}

@@ -9,8 +9,11 @@ import {
 } from '@test/render-app';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { BackHandler, Platform } from 'react-native';
 
 const OTHER_SERVER_URL = 'https://other.example.org';
+
+afterEach(() => jest.restoreAllMocks());
 
 async function createConfiguredPhone() {
   const context = await createTestDepartment();
@@ -50,6 +53,22 @@ test('requesting a link needs an email and no password', async () => {
 
   expect(screen.getByText('Check your email')).toBeVisible();
   expect([...server.authApi.emailsByLinkToken.values()]).toEqual(['noor@example.org']);
+});
+
+test("Check your email releases Android's back button to a link that opens above it", async () => {
+  const { phone } = await createConfiguredPhone();
+  await renderApp(phone);
+  await fillField('Email', 'noor@example.org');
+  const remove = jest.fn();
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(BackHandler, 'addEventListener').mockReturnValue({ remove });
+  await pressControl('Email me a sign-in link');
+  expect(remove).not.toHaveBeenCalled();
+
+  act(() => router.push('/magic-link'));
+  await advanceTime();
+
+  expect(remove).toHaveBeenCalledTimes(1);
 });
 
 test('a link for another server goes to that server only, after confirmation', async () => {

@@ -27,15 +27,25 @@ export const incidentFormSchema = z.object({
 export type IncidentFormInput = z.input<typeof incidentFormSchema>;
 export type IncidentFormOutput = z.output<typeof incidentFormSchema>;
 
-export function buildIncidentFormValues(incident?: Incident): DefaultValues<IncidentFormInput> {
+export const NEW_INCIDENT_VALUES: DefaultValues<IncidentFormInput> = {
+  address: '',
+  notes: '',
+  coordinates: '',
+  externalNumber: '',
+  stationId: null,
+  openedAt: null,
+  shouldClose: false,
+};
+
+export function buildIncidentFormValues(incident: Incident): IncidentFormInput {
   return {
-    type: incident?.type,
-    address: incident?.address ?? '',
-    notes: incident?.notes ?? '',
-    coordinates: incident ? formatCoordinates(getCoordinates(incident)) : '',
-    externalNumber: incident?.externalNumber ?? '',
-    stationId: incident?.stationId ?? null,
-    openedAt: incident?.openedAt ?? null,
+    type: incident.type,
+    address: incident.address,
+    notes: incident.notes,
+    coordinates: formatCoordinates(getCoordinates(incident)),
+    externalNumber: incident.externalNumber ?? '',
+    stationId: incident.stationId,
+    openedAt: incident.openedAt,
     shouldClose: false,
   };
 }

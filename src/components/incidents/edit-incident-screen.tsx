@@ -1,6 +1,6 @@
 import type { Incident } from '@/api/schema';
-import { EditRecordScreen } from '@/components/common/edit-record-screen';
 import { navigateBack } from '@/components/common/navigation';
+import { QueryScreen } from '@/components/common/query-content';
 import { useIncidentActions } from '@/hooks/incidents/use-incident-actions';
 import { useIncident } from '@/hooks/incidents/use-incidents';
 import { hasChanges } from '@/lib/changed-fields';
@@ -22,10 +22,10 @@ export function EditIncidentScreen({ id }: { id: string }) {
   }
 
   return (
-    <EditRecordScreen title={t('incidents.edit')} query={query}>
+    <QueryScreen title={t('incidents.edit')} query={query}>
       {(original) => (
         <IncidentForm incident={original} onSubmit={(values) => saveChanges(original, values)} />
       )}
-    </EditRecordScreen>
+    </QueryScreen>
   );
 }

@@ -9,6 +9,7 @@ import { SwitchRow } from '@/components/common/switch-row';
 import { TileChoiceField } from '@/components/forms/choice-fields';
 import { DateTimeField } from '@/components/forms/date-fields';
 import { FormScreen } from '@/components/forms/form-screen';
+import { REFETCH_RESET_OPTIONS } from '@/components/forms/reset-options';
 import { TextField } from '@/components/forms/text-field';
 import { CoordinatesField } from '@/components/map/coordinates-field';
 import { OccupancySuggestions } from '@/components/occupancies/occupancy-suggestions';
@@ -23,6 +24,7 @@ import {
   type IncidentFormOutput,
   incidentFormSchema,
   isBackdated,
+  NEW_INCIDENT_VALUES,
 } from '@/lib/incident-form';
 import { findIncidentAtAddress, INCIDENT_TYPES } from '@/lib/incidents';
 import { joinDetails } from '@/lib/text';
@@ -47,7 +49,9 @@ interface IncidentFormProps {
 export function IncidentForm({ incident, onSubmit }: IncidentFormProps) {
   const form = useForm<IncidentFormInput, unknown, IncidentFormOutput>({
     resolver: zodResolver(incidentFormSchema),
-    defaultValues: buildIncidentFormValues(incident),
+    defaultValues: incident ? undefined : NEW_INCIDENT_VALUES,
+    values: incident && buildIncidentFormValues(incident),
+    resetOptions: REFETCH_RESET_OPTIONS,
   });
   const { control } = form;
   const submitForm = useFormSubmit(form, onSubmit, {

@@ -1,6 +1,6 @@
 import Link from 'lucide-react-native/icons/link';
 import { useEffect, useState } from 'react';
-import { type UseFormReturn, useWatch } from 'react-hook-form';
+import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import type { Occupancy } from '@/api/schema';
@@ -25,10 +25,14 @@ interface OccupancySuggestionsProps {
 /** Suggests occupancies for a typed address. Choosing one sets the link and the coordinates. */
 export function OccupancySuggestions({ form }: OccupancySuggestionsProps) {
   const address = useWatch({ control: form.control, name: 'address' });
-  const [initialAddress] = useState(address);
+  const { defaultValues, dirtyFields } = useFormState({ control: form.control });
   const [selected, setSelected] = useState<Occupancy | null>(null);
   const search = useDebouncedValue(address.trim());
-  const isSearching = !selected && search !== initialAddress && search.length >= MIN_SEARCH_LENGTH;
+  const isSearching =
+    !selected &&
+    Boolean(dirtyFields.address) &&
+    search !== defaultValues?.address &&
+    search.length >= MIN_SEARCH_LENGTH;
   const suggestions = useOccupancySuggestions(search, { enabled: isSearching });
 
   // An edited address may be another building, so it keeps neither the link nor its coordinates.
@@ -41,7 +45,7 @@ export function OccupancySuggestions({ form }: OccupancySuggestionsProps) {
         if (values.occupancyId !== selected.id || values.address.trim() === selected.address)
           return;
         setSelected(null);
-        form.setValue('occupancyId', undefined);
+        form.setValue('occupancyId', undefined, { shouldDirty: true });
         if (values.coordinates === formatCoordinates(getCoordinates(selected)))
           form.setValue('coordinates', '', EDIT_OPTIONS);
       },
@@ -51,7 +55,7 @@ export function OccupancySuggestions({ form }: OccupancySuggestionsProps) {
   function selectOccupancy(occupancy: Occupancy) {
     const coordinates = getCoordinates(occupancy);
     form.setValue('address', occupancy.address, EDIT_OPTIONS);
-    form.setValue('occupancyId', occupancy.id);
+    form.setValue('occupancyId', occupancy.id, { shouldDirty: true });
     if (coordinates) form.setValue('coordinates', formatCoordinates(coordinates), EDIT_OPTIONS);
     setSelected(occupancy);
   }

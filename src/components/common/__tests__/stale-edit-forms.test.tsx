@@ -3,6 +3,7 @@
 import { createApparatusDepartment } from '@test/apparatus-stubs';
 import { NERIS_CATALOG } from '@test/neris-catalog';
 import { addInspection, addOccupancy, addPrePlan } from '@test/occupancy-records';
+import { openIncident } from '@test/records';
 import {
   advanceTime,
   createTestDepartment,
@@ -14,6 +15,7 @@ import { addCertification } from '@test/training-records';
 import { screen } from '@testing-library/react-native';
 
 import { fetchApparatus, updateApparatus } from '@/api/apparatus';
+import { fetchIncident, updateIncident } from '@/api/incidents';
 import { updateInspection } from '@/api/inspections';
 import { saveNerisSettings } from '@/api/neris';
 import { fetchOccupancy } from '@/api/occupancies';
@@ -162,4 +164,24 @@ test('a pre-plan that is refetched after an edit keeps the typed text', async ()
   await changeAccessNotes('Key box');
 
   expect(screen.getByLabelText('Hazards')).toHaveDisplayValue('Truss roof');
+});
+
+test('an incident form shows refetched notes and keeps the chosen occupancy', async () => {
+  const { admin, phone } = await createTestDepartment();
+  const occupancy = await addOccupancy(admin);
+  const { id } = await openIncident(admin, { address: '9 Elm Street' });
+  await phone.signIn(admin);
+  await renderApp(phone, `/incidents/${id}/edit`);
+  await fillField('Address', '418 al');
+  await pressControl(/Alder Hardware/);
+
+  await updateIncident(admin.client, id, { notes: 'Smoke showing' });
+  await refetchRecord();
+  expect(screen.getByDisplayValue('Smoke showing')).toBeVisible();
+  await pressControl('Save changes');
+
+  expect(await fetchIncident(admin.client, id)).toMatchObject({
+    notes: 'Smoke showing',
+    occupancyId: occupancy.id,
+  });
 });

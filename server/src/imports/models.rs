@@ -146,6 +146,7 @@ pub enum ImportErrorCode {
     InvalidDate,
     MissingDate,
     MissingTime,
+    AmbiguousTime,
     NonexistentTime,
     InFuture,
     OutOfOrder,

@@ -98,7 +98,7 @@ pub async fn load_submitted_page(
     Ok(load_report_page(connection, department_id, page, keys).await?)
 }
 
-/// Lists the closed incidents that have no report, newest first.
+/// Lists the closed incidents that have no report, newest first. Imported incidents are omitted.
 #[utoipa::path(tag = "reports", params(PageQuery), responses((status = OK, body = Page<Incident>)))]
 #[get("/reports/unreported-incidents")]
 pub async fn list_unreported_incidents(

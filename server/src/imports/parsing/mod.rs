@@ -9,4 +9,4 @@ pub mod incident_type;
 #[cfg(test)]
 mod tests;
 pub mod text;
-mod time;
+pub mod time;

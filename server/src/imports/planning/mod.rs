@@ -1,5 +1,6 @@
 //! Turns a table into the records to insert, the counts and the rejected rows.
 
+mod digit_times;
 pub mod duplicates;
 mod profile;
 mod rejected_rows;
@@ -118,7 +119,7 @@ fn read_table<R: Record>(source: &Source, mut references: References) -> ApiResu
         skipped_count: parsed.repeated_row_count as u32,
         error_count: errors_by_row.len() as u32,
     };
-    let listed_errors = write_rejected_rows(source, &errors_by_row)?;
+    let listed_errors = write_rejected_rows(source, &profile, &errors_by_row)?;
     Ok(Plan { records: parsed.records, counts, profile, listed_errors })
 }
 

@@ -3,12 +3,13 @@
 use std::cmp::Reverse;
 use std::collections::{HashMap, HashSet};
 
+use super::digit_times::DigitTimeEvidence;
 use crate::http::ApiResult;
 use crate::imports::fields::ImportField::{self, *};
 use crate::imports::models::{DateOrder, ImportTypeValue};
 use crate::imports::parsing::date_order::DateOrderEvidence;
 use crate::imports::parsing::incident_type::classify_incident_type;
-use crate::imports::parsing::text::{is_digits, is_placeholder, split_words};
+use crate::imports::parsing::text::{is_placeholder, split_words};
 use crate::imports::settings::Source;
 use crate::incidents::models::IncidentType;
 
@@ -27,8 +28,6 @@ const DATE_FIELDS: [ImportField; 11] = [
     IssuedOn,
     ExpiresOn,
 ];
-const TIME_FIELDS: [ImportField; 6] =
-    [OpenedAt, DispatchedAt, EnRouteAt, OnSceneAt, ClearedAt, ClosedAt];
 
 pub struct TableProfile {
     pub row_count: u32,
@@ -38,27 +37,9 @@ pub struct TableProfile {
     pub is_opening_date_only: bool,
     /// The fields whose column name says that its times are in UTC.
     pub utc_fields: Vec<ImportField>,
-    /// The fields whose column has more `HHMMSS` times than `HHMM` times.
-    pub six_digit_time_fields: Vec<ImportField>,
+    pub digit_times: DigitTimeEvidence,
     /// The type and the row count of each value of the type column.
     type_values: HashMap<String, (IncidentType, u32)>,
-}
-
-/// Counts the values of a column that consist only of digits.
-#[derive(Default)]
-struct DigitTimeCounts {
-    four_digit_count: usize,
-    six_digit_count: usize,
-}
-
-impl DigitTimeCounts {
-    fn add_value(&mut self, text: &str) {
-        match text.len() {
-            4 if is_digits(text) => self.four_digit_count += 1,
-            6 if is_digits(text) => self.six_digit_count += 1,
-            _ => {}
-        }
-    }
 }
 
 pub fn build_profile(source: &Source) -> ApiResult<TableProfile> {
@@ -67,18 +48,13 @@ pub fn build_profile(source: &Source) -> ApiResult<TableProfile> {
     let mut evidence = DateOrderEvidence::default();
     let mut type_values = HashMap::new();
     let (mut has_midnight_opening, mut has_other_opening) = (false, false);
-    let mut time_columns =
-        Vec::from_iter(TIME_FIELDS.into_iter().filter_map(|field| {
-            Some((field, source.find_column(field)?, DigitTimeCounts::default()))
-        }));
+    let mut digit_times = DigitTimeEvidence::new(source);
     let mut row_count = 0;
     for row in source.read_data_rows()? {
         let row = row?;
         row_count += 1;
         date_columns.iter().for_each(|&index| evidence.add_value(row.get_cell(index)));
-        for (_, index, counts) in &mut time_columns {
-            counts.add_value(row.get_cell(*index));
-        }
+        digit_times.add_row(&row);
 
         let opening = source.find_column(OpenedAt).map_or("", |index| row.get_cell(index));
         if opening.ends_with(" 00:00:00") {
@@ -97,7 +73,6 @@ pub fn build_profile(source: &Source) -> ApiResult<TableProfile> {
         }
     }
 
-    time_columns.retain(|(_, _, counts)| counts.six_digit_count > counts.four_digit_count);
     let (inferred_order, is_date_order_ambiguous) = evidence.infer_order(source.time_zone.name());
     Ok(TableProfile {
         row_count,
@@ -105,7 +80,7 @@ pub fn build_profile(source: &Source) -> ApiResult<TableProfile> {
         is_date_order_ambiguous,
         is_opening_date_only: has_midnight_opening && !has_other_opening,
         utc_fields: DATE_FIELDS.into_iter().filter(|&field| is_utc_field(source, field)).collect(),
-        six_digit_time_fields: time_columns.into_iter().map(|(field, ..)| field).collect(),
+        digit_times,
         type_values,
     })
 }

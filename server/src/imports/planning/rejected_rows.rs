@@ -2,6 +2,8 @@
 
 use tempfile::NamedTempFile;
 
+use super::digit_times::DigitTime;
+use super::profile::TableProfile;
 use super::row_reader::CellError;
 use crate::csv_output::{Cell, CsvWriter};
 use crate::http::ApiResult;
@@ -17,6 +19,7 @@ const ADDED_COLUMN_NAMES: [&str; 2] = ["Original row", "What to fix"];
 /// `errors_by_row` must be in row order.
 pub fn write_rejected_rows(
     source: &Source,
+    profile: &TableProfile,
     errors_by_row: &[&[CellError]],
 ) -> ApiResult<Vec<ImportRowError>> {
     let file = NamedTempFile::new_in(&source.files.directory);
@@ -36,7 +39,8 @@ pub fn write_rejected_rows(
             let errors: Vec<_> =
                 errors.iter().map(|error| describe_error(source, &row, error)).collect();
             let messages: Vec<String> = errors.iter().map(format_message).collect();
-            let cells = row.iter_cells().map(str::to_owned);
+            let cells =
+                row.iter_cells().enumerate().map(|(index, cell)| format_cell(profile, index, cell));
             write_record(&mut writer, [row.number.to_string(), messages.join(" ")], cells)?;
             listed_errors.extend(errors.into_iter().take(MAX_LISTED_ERRORS - listed_errors.len()));
         }
@@ -52,6 +56,14 @@ pub fn write_rejected_rows(
 pub fn count_added_columns(source: &Source) -> usize {
     let names = source.header.iter().flat_map(Row::iter_cells);
     names.take_while(|name| ADDED_COLUMN_NAMES.contains(name)).count()
+}
+
+/// Gives a time its colons, because the rejected rows alone may not show its column's format.
+fn format_cell(profile: &TableProfile, column_index: usize, cell: &str) -> String {
+    match profile.digit_times.resolve_time(column_index, cell) {
+        Some(DigitTime::Resolved(time)) => time,
+        _ => cell.to_owned(),
+    }
 }
 
 /// The added cells come first, because rejected rows can have any number of cells.
@@ -82,6 +94,7 @@ fn format_message(error: &ImportRowError) -> String {
         InvalidDate => "not a real date or time; write it like 2024-03-31 14:05",
         MissingDate => "this time needs a date",
         MissingTime => "this date needs a time",
+        AmbiguousTime => "this time may have lost its leading zeros; write it like 00:15:00",
         NonexistentTime => "the clocks skipped this time for daylight saving",
         InFuture => "this is in the future",
         OutOfOrder => "this is earlier than the date or time that should come before it",

@@ -2,11 +2,11 @@
 
 use chrono::{DateTime, Days, NaiveDate, NaiveTime, Offset, TimeDelta, Utc};
 
+use super::digit_times::DigitTime;
 use super::row_reader::RowReader;
 use crate::imports::fields::ImportField;
 use crate::imports::models::ImportErrorCode;
 use crate::imports::parsing::date_time::{DateTimeParts, TimeOfDay, parse_date_time};
-use crate::imports::parsing::text::is_digits;
 
 /// A time without a date that precedes the previous time is on the next day, up to this gap. Past
 /// it, as for 14:30 after 14:34, the times are out of order.
@@ -32,16 +32,17 @@ impl RowReader<'_> {
         if DATE_PLACEHOLDERS.iter().any(|placeholder| cell.eq_ignore_ascii_case(placeholder)) {
             return None;
         }
+        let column_index = self.source.find_column(field)?;
         let order = self.profile.date_order;
-        let has_six_digit_times = self.profile.six_digit_time_fields.contains(&field);
-        let parse = |text: &str| match text.len() {
-            // A spreadsheet drops the leading zeros of 031500, which then reads as a serial date.
-            3..=5 if has_six_digit_times && is_digits(text) => {
-                parse_date_time(&format!("{text:0>6}"), order)
+        let parts = match self.profile.digit_times.resolve_time(column_index, cell) {
+            Some(DigitTime::Resolved(time)) => parse_date_time(&time, order),
+            Some(DigitTime::Ambiguous) => {
+                return self.reject_field(&[field], ImportErrorCode::AmbiguousTime);
             }
-            _ => parse_date_time(text, order),
+            None => parse_date_time(cell, order),
         };
-        let mut parts = self.parse_cell(field, ImportErrorCode::InvalidDate, parse)?;
+        let mut parts =
+            parts.or_else(|| self.reject_field(&[field], ImportErrorCode::InvalidDate))?;
         if parts.date.take_if(|date| *date == DEFAULT_DATE).is_some() && !parts.has_time_of_day() {
             return None;
         }

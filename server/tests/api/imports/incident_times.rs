@@ -29,7 +29,7 @@ async fn times_are_resolved_in_order_in_the_department_zone() {
 }
 
 #[tokio::test]
-async fn unreadable_time_is_one_error_on_its_column() {
+async fn invalid_time_is_one_error_on_its_column() {
     let (_app, admin) = TestApp::start_with_admin().await;
     for (row, column, code) in [
         ("2026-03-01,14:30,14:34,14:31,,", "Arrival", "out_of_order"),
@@ -38,12 +38,25 @@ async fn unreadable_time_is_one_error_on_its_column() {
         ("2026-02-30,10:00,10:01,,,", "Date", "invalid_date"),
         (",10:00,10:01,,,", "Date", "required"),
         ("2027-01-10,10:00,,,,", "Date", "in_future"),
+        ("2026-03-01,10:00,2062-03-01 10:02,10:09,11:00,", "En Route", "in_future"),
+        ("2026-03-01,10:00,,,11:00,2062-03-01", "Cleared Date", "in_future"),
+        ("2027-01-09,11:00,,,12:01,", "Cleared", "in_future"),
         ("2026-03-01,10:00,,2026-03-01,,", "Arrival", "missing_time"),
     ] {
         let preview = admin.preview_file("incident", format!("{HEADER}{row}")).await;
 
         assert_eq!(list_errors(&preview), json!([[2, column, code]]), "{row}");
     }
+}
+
+#[tokio::test]
+async fn closing_time_in_the_future_is_rejected() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+
+    let file = "Opened,Closed\n2026-03-01 10:00,2062-03-01 11:00";
+    let preview = admin.preview_file("incident", file).await;
+
+    assert_eq!(list_errors(&preview), json!([[2, "Closed", "in_future"]]));
 }
 
 #[tokio::test]
@@ -67,7 +80,7 @@ async fn incident_from_before_1970_is_stored() {
 }
 
 #[tokio::test]
-async fn column_of_six_digit_times_gets_its_leading_zeros_back() {
+async fn leading_zeros_are_restored_in_a_column_of_six_digit_times() {
     let (_app, admin) = TestApp::start_with_admin().await;
 
     let file = "Date,Alarm Time\n2026-03-01,1500\n2026-03-01,31500\n\
@@ -83,10 +96,60 @@ async fn column_of_six_digit_times_gets_its_leading_zeros_back() {
 async fn one_six_digit_time_does_not_change_a_column_of_four_digit_times() {
     let (_app, admin) = TestApp::start_with_admin().await;
 
-    let file = "Date,Alarm Time\n2026-03-01,1500\n2026-03-02,1600\n2026-03-03,101500";
-    let preview = admin.preview_file("incident", file).await;
+    for other_rows in ["2026-03-02,0600\n".to_owned(), "2026-03-02,1600\n".repeat(10)] {
+        let file = format!("Date,Alarm Time\n2026-03-01,1500\n{other_rows}2026-03-03,101500");
+        let preview = admin.preview_file("incident", file).await;
 
-    assert_eq!(preview["sampleRecords"][0]["values"]["openedAt"], "2026-03-01T21:00:00Z");
+        let opened_at = &preview["sampleRecords"][0]["values"]["openedAt"];
+        assert_eq!(opened_at, "2026-03-01T21:00:00Z", "{other_rows}");
+    }
+}
+
+#[tokio::test]
+async fn time_that_may_have_lost_its_leading_zeros_is_rejected() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+    for rows in [
+        "2026-03-01,31500,",
+        "2026-03-01,5,",
+        "2026-03-01,1500,101500",
+        "2026-03-01,1500,\n2026-03-02,101500,",
+    ] {
+        let preview =
+            admin.preview_file("incident", format!("Date,Alarm Time,Closed\n{rows}")).await;
+
+        assert_eq!(list_errors(&preview), json!([[2, "Alarm Time", "ambiguous_time"]]), "{rows}");
+    }
+}
+
+#[tokio::test]
+async fn five_digits_without_a_date_column_are_a_serial_date() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+
+    let preview = admin.preview_file("incident", "Type,Opened\nFire,45123").await;
+
+    assert_eq!(preview["sampleRecords"][0]["values"]["openedAt"], "2023-07-16T05:00:00Z");
+}
+
+#[tokio::test]
+async fn corrected_rejected_row_keeps_its_restored_time() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+    let file = "Date,Alarm Time\n2062-03-01,1500\n2026-03-02,101500\n2026-03-03,111500";
+    let rejected_rows = admin.get_rejected_rows(&admin.import_file("incident", file).await).await;
+
+    let preview = admin.preview_file("incident", rejected_rows.replace("2062", "2026")).await;
+
+    assert_eq!(preview["sampleRecords"][0]["values"]["openedAt"], "2026-03-01T06:15:00Z");
+}
+
+#[tokio::test]
+async fn uncorrected_ambiguous_time_is_rejected_again() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+    let file = "Date,Alarm Time\n2026-03-01,1500\n2026-03-02,101500";
+    let rejected_rows = admin.get_rejected_rows(&admin.import_file("incident", file).await).await;
+
+    let preview = admin.preview_file("incident", rejected_rows).await;
+
+    assert_eq!(list_errors(&preview), json!([[2, "Alarm Time", "ambiguous_time"]]));
 }
 
 #[tokio::test]

@@ -48,7 +48,7 @@ async fn numbers_follow_the_opening_times_and_share_the_live_sequence() {
 }
 
 #[tokio::test]
-async fn known_units_are_assigned_and_unknown_ones_stay_out_of_the_fleet() {
+async fn known_units_are_assigned_and_unknown_ones_are_not_listed() {
     let (_app, admin) = TestApp::start_with_admin().await;
     let unit = json!({"unitNumber": "E-01", "kind": "Engine"});
     let unit = admin.post("/apparatus", unit).await.expect_success();

@@ -52,7 +52,7 @@ async fn role_column_of_ranks_grants_no_permission() {
 }
 
 #[tokio::test]
-async fn email_identifies_an_account_but_not_a_family() {
+async fn shared_email_is_a_duplicate_only_of_a_member_with_an_account() {
     let (_app, admin) = TestApp::start_with_admin().await;
 
     let file = format!(

@@ -3,6 +3,8 @@ use watchdesk_server::ImportEntityType::*;
 use super::support::*;
 use crate::support::*;
 
+const ROSTER_WITH_INVALID_EMAIL: &str = "Name,Email\nAl Roy,\n=Jo Kim,jo.example.org";
+
 #[tokio::test]
 async fn preview_names_an_impossible_date_before_anything_is_written() {
     let (_app, admin) = TestApp::start_with_admin().await;
@@ -92,16 +94,24 @@ async fn invalid_settings_are_refused() {
 }
 
 #[tokio::test]
-async fn rejected_rows_download_as_text_and_import_once_corrected() {
+async fn rejected_row_has_its_number_its_cause_and_no_formula() {
     let (_app, admin) = TestApp::start_with_admin().await;
-    let import = admin.import_file("member", "Name,Email\nAl Roy,\n=Jo Kim,jo.example.org").await;
+    let import = admin.import_file("member", ROSTER_WITH_INVALID_EMAIL).await;
 
-    let response = admin.get(&format!("/imports/{}/rejected-rows", get_id(&import))).await;
+    let file = admin.get_rejected_rows(&import).await;
 
-    let file = response.expect_success().as_str().unwrap().to_owned();
     let rows = Vec::from_iter(file.lines().skip(1));
     assert_eq!(rows, ["3,Email: not an email address.,'=Jo Kim,jo.example.org"]);
+}
+
+#[tokio::test]
+async fn corrected_rejected_row_has_its_original_values() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+    let import = admin.import_file("member", ROSTER_WITH_INVALID_EMAIL).await;
+    let file = admin.get_rejected_rows(&import).await;
+
     let preview = admin.preview_file("member", file.replace("jo.", "jo@")).await;
+
     assert_eq!(preview["sampleRecords"][0]["values"]["name"], "=Jo Kim");
 }
 
@@ -122,9 +132,8 @@ async fn canonical_columns_map_to_their_own_fields() {
 async fn total_row_is_rejected_again_in_the_file_of_rejected_rows() {
     let (_app, admin) = TestApp::start_with_admin().await;
     let import = admin.import_file("member", "Name,Rank\nAl Roy,Chief\nTotal: 1").await;
-    let response = admin.get(&format!("/imports/{}/rejected-rows", get_id(&import))).await;
 
-    let preview = admin.preview_file("member", response.expect_success().as_str().unwrap()).await;
+    let preview = admin.preview_file("member", admin.get_rejected_rows(&import).await).await;
 
     assert_eq!(list_errors(&preview), json!([[2, "Name", "summary_row"]]));
 }

@@ -18,7 +18,7 @@ async fn simulate_running_task(app: &TestApp, import: &Value) {
 }
 
 #[tokio::test]
-async fn import_of_a_dead_instance_reads_as_failed_and_runs_again() {
+async fn import_of_a_crashed_instance_reads_as_failed_and_runs_again() {
     let (app, admin) = TestApp::start_with_admin().await;
     let preview = admin.preview_file("incident", build_incident_file(1..=3)).await;
     simulate_running_task(&app, &preview).await;
@@ -37,10 +37,8 @@ async fn import_that_fails_in_its_second_batch_is_finished_by_another_commit() {
     )
     .await;
     let preview = admin.preview_file("incident", build_incident_file(1..=503)).await;
-    let mut import = admin.post_import_action(&preview, "commit", json!({})).await.expect_success();
-    while import["status"] == "running" {
-        import = admin.get(&format!("/imports/{}", get_id(&import))).await.expect_success();
-    }
+    admin.post_import_action(&preview, "commit", json!({})).await.expect_success();
+    let import = admin.wait_for_import(&preview).await;
     assert_eq!((&import["status"], get_counts(&import)), (&json!("failed"), [500, 0, 0]));
     app.execute_ddl("ALTER TABLE incidents DROP CONSTRAINT injected_failure").await;
 

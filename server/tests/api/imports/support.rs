@@ -25,19 +25,30 @@ impl Client {
 
     /// Requests `commit` or `undo`, and returns the import once its task has ended.
     pub async fn run_import_action(&self, import: &Value, action: &str) -> Value {
-        let mut import = self.post_import_action(import, action, json!({})).await.expect_success();
+        self.post_import_action(import, action, json!({})).await.expect_success();
+        let import = self.wait_for_import(import).await;
+        assert_ne!(import["status"], "failed");
+        import
+    }
+
+    pub async fn wait_for_import(&self, import: &Value) -> Value {
+        let mut import = import.clone();
         wait_until(async || {
             import = self.get(&format!("/imports/{}", get_id(&import))).await.expect_success();
             import["status"] != "running" && import["status"] != "undoing"
         })
         .await;
-        assert_ne!(import["status"], "failed");
         import
     }
 
     /// Imports `content` on the proposed mapping.
     pub async fn import_file(&self, entity_type: &str, content: impl AsRef<[u8]>) -> Value {
         self.run_import_action(&self.preview_file(entity_type, content).await, "commit").await
+    }
+
+    pub async fn get_rejected_rows(&self, import: &Value) -> String {
+        let response = self.get(&format!("/imports/{}/rejected-rows", get_id(import))).await;
+        response.expect_success().as_str().unwrap().to_owned()
     }
 
     /// Returns `fields` of each record of the list at `path`.

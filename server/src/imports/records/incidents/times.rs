@@ -38,10 +38,9 @@ pub fn read_times(reader: &mut RowReader) -> Option<RowTimes> {
 
     let mut latest_unit_time = None;
     let unit_times = UNIT_TIME_FIELDS.map(|field| {
-        let mut parts = reader.read_date_time(field)?;
-        parts.date = parts.date.or(end_date.filter(|_| field == ClearedAt));
+        let end_date = end_date.filter(|_| field == ClearedAt);
         let previous = latest_unit_time.or(given_opened_at);
-        let time = Some(resolve_parts(reader, field, parts, start_date, previous)?);
+        let time = Some(read_later_time(reader, field, start_date, end_date, previous)?);
         if time < latest_unit_time {
             return reader.reject_field(&[field], ImportErrorCode::OutOfOrder);
         }
@@ -69,13 +68,31 @@ fn read_closed_at(
     end_date: Option<NaiveDate>,
     opened_at: DateTime<Utc>,
 ) -> Option<DateTime<Utc>> {
-    let mut parts = reader.read_date_time(ClosedAt)?;
-    parts.date = parts.date.or(end_date);
-    let closed_at = resolve_parts(reader, ClosedAt, parts, None, Some(opened_at))?;
+    let closed_at = read_later_time(reader, ClosedAt, None, end_date, Some(opened_at))?;
     if closed_at < opened_at {
         return reader.reject_field(&[ClosedAt], ImportErrorCode::OutOfOrder);
     }
     Some(closed_at)
+}
+
+/// Reads a unit time or the closing time. `end_date` is the date of a cell that has none.
+fn read_later_time(
+    reader: &mut RowReader,
+    field: ImportField,
+    start_date: Option<NaiveDate>,
+    end_date: Option<NaiveDate>,
+    previous: Option<DateTime<Utc>>,
+) -> Option<DateTime<Utc>> {
+    let mut parts = reader.read_date_time(field)?;
+    let date_field = if parts.date.is_none() && end_date.is_some() { EndDate } else { field };
+    parts.date = parts.date.or(end_date);
+    let time = resolve_parts(reader, field, parts, start_date, previous)?;
+    // An opening time in the future is one error, which `read_times` records.
+    let now = reader.source.now;
+    if time > now && previous.is_some_and(|previous| previous <= now) {
+        return reader.reject_field(&[date_field], ImportErrorCode::InFuture);
+    }
+    Some(time)
 }
 
 fn resolve_parts(

@@ -2,7 +2,7 @@ use reqwest::Method;
 
 use crate::support::*;
 
-async fn get_if_changed(client: &Client, path: &str, previous: &TestResponse) -> TestResponse {
+pub async fn get_if_changed(client: &Client, path: &str, previous: &TestResponse) -> TestResponse {
     let request = client.build_request(Method::GET, path);
     TestResponse::receive(request.header("If-None-Match", &previous.headers["etag"])).await
 }

@@ -1,6 +1,6 @@
 use crate::auth::sign_in;
 use crate::invites::{create_invite, join_department, redeem_code};
-use crate::members::get_member;
+use crate::members::{deactivate_member, get_member};
 use crate::support::*;
 
 async fn delete_account(user: &Client) -> TestResponse {
@@ -120,8 +120,7 @@ async fn concurrent_deletions_by_two_admins_leave_one() {
 #[tokio::test]
 async fn last_admin_can_delete_the_account_when_no_other_active_member_has_one() {
     let (_app, admin, responder) = start_with_responder().await;
-    let path = format!("/members/{}", responder.member_id);
-    admin.patch(&path, json!({"active": false})).await.expect_success();
+    deactivate_member(&admin, &responder.member_id).await;
     admin.post("/members", json!({"name": "No Account"})).await.expect_success();
 
     assert_eq!(delete_account(&admin).await.status, 204);

@@ -1,9 +1,11 @@
 use reqwest::Method;
 
 use super::*;
+use crate::certifications::create_certification;
 use crate::exports::support::create_record;
 use crate::imports::support::build_incident_file;
 use crate::media::upload_image;
+use crate::training::support::create_session;
 
 /// Creates a record of each type, and returns requests that each change one of them.
 async fn build_updates(admin: &Client) -> Vec<(Method, String, Value)> {
@@ -16,11 +18,8 @@ async fn build_updates(admin: &Client) -> Vec<(Method, String, Value)> {
     let item = create_path(&format!("{unit}/equipment"), json!({"name": "Axe"})).await;
     let body = json!({"date": "2027-01-05", "description": "Oil"});
     let maintenance = create_path(&format!("{unit}/maintenance"), body).await;
-    let body = json!({"topic": "Ladders", "date": "2027-01-05", "hours": 1, "instructor": "Dana"});
-    let session = create_path("/training", body).await;
-    let body =
-        json!({"memberId": member_id, "name": "EMT", "issuer": "State", "issuedOn": "2026-01-05"});
-    let certification = create_path("/certifications", body).await;
+    let session = create_session(admin, json!({})).await;
+    let certification = create_certification(admin, admin, json!({})).await;
     let designations = format!("/members/{member_id}/training-designations");
     let goal = json!({"responseSeconds": 540, "targetPercent": 90});
 

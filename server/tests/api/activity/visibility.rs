@@ -1,4 +1,6 @@
 use super::*;
+use crate::certifications::post_certification;
+use crate::training::support::post_session;
 
 /// Returns the distinct `entityId` values that `viewer` reads for `entity_type`, newest first. It
 /// asserts that the filtered and the unfiltered list agree, because they use different queries.
@@ -12,24 +14,13 @@ async fn list_visible_ids(viewer: &Client, entity_type: &str) -> Vec<Value> {
 }
 
 async fn record_training(admin: &Client, attendee: &Client) -> String {
-    let body = json!({
-        "topic": "Ladders",
-        "date": "2027-01-08",
-        "hours": 2,
-        "instructor": "Dana Reyes",
-        "attendeeIds": [attendee.member_id],
-    });
-    get_id(&admin.post("/training", body).await.expect_success())
+    get_id(
+        &post_session(admin, json!({"attendeeIds": [attendee.member_id]})).await.expect_success(),
+    )
 }
 
 async fn add_certification(admin: &Client, holder: &Client) -> String {
-    let body = json!({
-        "memberId": holder.member_id,
-        "name": "EMT",
-        "issuer": "State EMS Office",
-        "issuedOn": "2026-01-08",
-    });
-    get_id(&admin.post("/certifications", body).await.expect_success())
+    get_id(&post_certification(admin, holder, json!({})).await.expect_success())
 }
 
 #[tokio::test]

@@ -1,4 +1,5 @@
-use super::helpers::*;
+use super::support::*;
+use crate::reports::support::void_incident;
 use crate::support::*;
 
 const EARLIER: &str = "2027-01-09T18:01:00Z";
@@ -97,7 +98,7 @@ async fn current_incidents_omit_the_closed_and_the_cleared() {
 async fn units_of_a_voided_incident_cannot_change() {
     let (_app, admin, id) = start_with_apparatus().await;
     let incident_id = assign_to_new_incident(&admin, &id).await;
-    admin.post(&format!("/incidents/{incident_id}/void"), json!({})).await.expect_success();
+    void_incident(&admin, &incident_id).await;
     let path = format!("/incidents/{incident_id}/apparatus/{id}");
 
     admin.put(&path, json!({"clearedAt": LATER})).await.assert_problem(409, "incident_voided");

@@ -1,4 +1,5 @@
-use super::helpers::*;
+use super::support::*;
+use crate::reports::support::void_incident;
 use crate::support::*;
 
 async fn list_incident_ids(client: &Client, id: &str) -> Vec<Value> {
@@ -45,7 +46,7 @@ async fn voided_incident_is_omitted() {
     let incident_id = assign_to_new_incident(&admin, &id).await;
     add_to_report(&admin, &incident_id, &id).await;
 
-    admin.post(&format!("/incidents/{incident_id}/void"), json!({})).await.expect_success();
+    void_incident(&admin, &incident_id).await;
 
     assert!(list_incident_ids(&admin, &id).await.is_empty());
 }

@@ -1,6 +1,6 @@
 use uuid::Uuid;
 
-use super::helpers::*;
+use super::support::*;
 use crate::support::*;
 
 async fn post_entry(client: &Client, id: &str, overrides: Value) -> TestResponse {

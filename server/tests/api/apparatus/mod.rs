@@ -1,6 +1,6 @@
 mod assignments;
-pub mod helpers;
 mod incident_use;
 mod maintenance;
 mod records;
 mod removal;
+pub mod support;

@@ -1,7 +1,7 @@
 use futures_util::future::join_all;
 use uuid::Uuid;
 
-use super::helpers::*;
+use super::support::*;
 use crate::support::*;
 
 #[tokio::test]

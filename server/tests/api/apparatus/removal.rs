@@ -1,4 +1,4 @@
-use super::helpers::*;
+use super::support::*;
 use crate::equipment::{create_item, report_item};
 use crate::support::*;
 

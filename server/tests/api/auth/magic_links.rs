@@ -131,7 +131,7 @@ async fn magic_link_removes_the_password_of_an_unverified_account() {
 }
 
 #[tokio::test]
-async fn password_requests_in_progress_do_not_outlive_a_magic_link() {
+async fn password_requests_in_progress_leave_no_credential_after_a_magic_link() {
     let app = TestApp::start().await;
     let registrant = app.create_user("Test User").await;
     let email = &registrant.email;

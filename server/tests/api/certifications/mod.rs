@@ -5,4 +5,4 @@ mod reminders;
 mod renewal;
 mod support;
 
-pub use support::{create_certification, renew_certification};
+pub use support::{create_certification, post_certification, renew_certification};

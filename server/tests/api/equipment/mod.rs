@@ -2,7 +2,7 @@ mod checks;
 mod defects;
 mod items;
 
-use crate::apparatus::helpers::*;
+use crate::apparatus::support::*;
 use crate::support::*;
 
 /// Adds an item to the unit `apparatus_id` and returns the item's id.

@@ -1,5 +1,5 @@
 use super::support::{create_record, export_rows};
-use crate::apparatus::helpers::start_with_apparatus;
+use crate::apparatus::support::start_with_apparatus;
 use crate::equipment::{create_item, report_item};
 use crate::support::*;
 

@@ -2,6 +2,7 @@ use watchdesk_server::ImportEntityType;
 
 use super::support::*;
 use crate::imports::support::{get_counts, select_fields};
+use crate::members::deactivate_member;
 use crate::support::*;
 
 /// In the order that the archive's README gives.
@@ -50,11 +51,8 @@ async fn import_of_the_spreadsheets_restores_their_records() {
     let renewal = json!({"issuedOn": "2027-01-09", "expiresOn": "2029-01-09"});
     create_record(admin, &format!("/certifications/{}/renew", get_id(certification)), renewal)
         .await;
-    let namesake_id = create_record(admin, "/members", json!({"name": "Ana Peña"})).await;
-    admin
-        .patch(&format!("/members/{namesake_id}"), json!({"active": false}))
-        .await
-        .expect_success();
+    let same_name_member_id = create_record(admin, "/members", json!({"name": "Ana Peña"})).await;
+    deactivate_member(admin, &same_name_member_id).await;
     create_record(
         admin,
         "/apparatus",

@@ -9,10 +9,14 @@ use crate::occupancies::support::*;
 use crate::reports::support::Draft;
 use crate::support::*;
 
-/// Returns the response before its body is read. `path` is relative to `/exports/`.
+/// Returns the response before its body is read.
+pub async fn start_download(client: &Client, path: &str) -> Response {
+    client.build_request(Method::GET, path).send().await.unwrap().error_for_status().unwrap()
+}
+
+/// `path` is relative to `/exports/`.
 pub async fn start_export(client: &Client, path: &str) -> Response {
-    let request = client.build_request(Method::GET, &format!("/exports/{path}"));
-    request.send().await.unwrap().error_for_status().unwrap()
+    start_download(client, &format!("/exports/{path}")).await
 }
 
 pub async fn export_rows(client: &Client, path: &str) -> Value {
@@ -31,7 +35,11 @@ pub struct Archive {
 
 impl Archive {
     pub async fn download(client: &Client) -> Self {
-        let response = start_export(client, "archive").await;
+        Self::download_from(client, "/exports/archive").await
+    }
+
+    pub async fn download_from(client: &Client, path: &str) -> Self {
+        let response = start_download(client, path).await;
         let mut zip = ZipArchive::new(Cursor::new(response.bytes().await.unwrap())).unwrap();
         let files = (0..zip.len()).map(|index| {
             let (mut file, mut bytes) = (zip.by_index(index).unwrap(), Vec::new());

@@ -9,7 +9,7 @@ async fn get_calendar(client: &Client) -> Value {
 }
 
 #[tokio::test]
-async fn evening_incident_is_filed_under_its_local_date() {
+async fn evening_incident_is_grouped_by_its_local_date() {
     let (_app, admin) = TestApp::start_with_admin().await;
 
     open_incident_at(&admin, "2027-01-05T23:30:00-06:00").await;

@@ -1,3 +1,4 @@
+use crate::reports::support::{apply_report_action, submit_report};
 use crate::support::*;
 
 async fn post_action(client: &Client, incident_id: &str, action: &str) -> TestResponse {
@@ -125,14 +126,8 @@ async fn incident_with_an_approved_report_cannot_be_reopened_or_voided() {
     let (_app, admin) = TestApp::start_with_admin().await;
     let incident_id = admin.open_incident().await;
     admin.force_close_incident(&incident_id).await;
-    let report = admin.post("/reports", json!({"incidentId": incident_id})).await.expect_success();
-    let path = format!("/reports/{}", get_id(&report));
-    let draft = json!({"version": report["version"], "narrative": "Kitchen fire, out on arrival."});
-    let mut report = admin.put(&path, draft).await.expect_success();
-    for action in ["submit", "approve"] {
-        let body = json!({"version": report["version"]});
-        report = admin.post(&format!("{path}/{action}"), body).await.expect_success();
-    }
+    let report = submit_report(&admin, &incident_id, json!({})).await;
+    apply_report_action(&admin, &report, "approve").await;
 
     for action in ["reopen", "void"] {
         post_action(&admin, &incident_id, action).await.assert_problem(409, "report_approved");

@@ -1,3 +1,4 @@
+use crate::members::{deactivate_member, patch_member};
 use crate::support::*;
 
 const PREFERENCES_PATH: &str = "/notification-preferences";
@@ -97,12 +98,11 @@ async fn unverified_address_gets_no_mail() {
 #[tokio::test]
 async fn deactivated_member_gets_no_mail() {
     let (app, admin, subscriber) = start_with_subscriber().await;
-    let path = format!("/members/{}", subscriber.member_id);
-    admin.patch(&path, json!({"active": false})).await.expect_success();
+    deactivate_member(&admin, &subscriber.member_id).await;
 
     admin.open_incident().await;
 
-    admin.patch(&path, json!({"active": true})).await.expect_success();
+    patch_member(&admin, &subscriber.member_id, json!({"active": true})).await.expect_success();
     assert_eq!(count_mails(&app, &admin, &subscriber).await, 0);
 }
 

@@ -1,6 +1,7 @@
 use futures_util::future::join_all;
 use uuid::Uuid;
 
+use crate::members::deactivate_member;
 use crate::support::*;
 
 async fn post_delayed_status(
@@ -208,7 +209,7 @@ async fn arrival_that_precedes_a_force_clear_leaves_the_member_cleared() {
 }
 
 #[tokio::test]
-async fn new_arrival_is_rejected_when_only_history_says_responding() {
+async fn new_arrival_is_rejected_when_the_only_responding_entry_is_historical() {
     let (app, admin) = TestApp::start_with_admin().await;
     let responder = app.create_member(&admin, "responder").await;
     let incident_id = admin.open_incident().await;
@@ -261,7 +262,7 @@ async fn member_of_another_department_is_rejected() {
 async fn dispatcher_cannot_set_a_deactivated_member_responding() {
     let (app, admin) = TestApp::start_with_admin().await;
     let member_id = app.create_member(&admin, "responder").await.member_id;
-    admin.patch(&format!("/members/{member_id}"), json!({"active": false})).await.expect_success();
+    deactivate_member(&admin, &member_id).await;
 
     let change = json!({"state": "responding", "memberId": member_id});
     let response = admin.post_status(&admin.open_incident().await, change).await;

@@ -70,7 +70,7 @@ async fn redeem_invite_rejects_an_unknown_code() {
 }
 
 #[tokio::test]
-async fn twenty_concurrent_redemptions_admit_one_member() {
+async fn twenty_concurrent_redemptions_add_one_member() {
     let (app, admin) = TestApp::start_with_admin().await;
     let code = create_invite_code(&admin).await;
     let users = join_all((0..20).map(|_| app.create_user("New Member"))).await;

@@ -5,6 +5,7 @@ use image::{DynamicImage, ImageFormat, Rgb, RgbImage};
 use reqwest::Method;
 use reqwest::multipart::{Form, Part};
 
+use crate::exports::support::start_download;
 use crate::support::*;
 
 pub fn build_image(width: u32, height: u32) -> DynamicImage {
@@ -45,8 +46,7 @@ pub async fn get_media_status(client: &Client, key: &str) -> u16 {
 }
 
 pub async fn download_file(client: &Client, key: &str, size: &str) -> Vec<u8> {
-    let request = client.build_request(Method::GET, &format!("/media/{key}?size={size}"));
-    let response = request.send().await.unwrap().error_for_status().unwrap();
+    let response = start_download(client, &format!("/media/{key}?size={size}")).await;
     response.bytes().await.unwrap().into()
 }
 

@@ -1,3 +1,4 @@
+use crate::reports::support::void_incident;
 use crate::support::*;
 
 async fn list_responses(member: &Client) -> Value {
@@ -39,7 +40,7 @@ async fn voided_and_unattended_incidents_are_omitted() {
     let member = app.create_member(&admin, "responder").await;
     let (voided_id, unattended_id) = (admin.open_incident().await, admin.open_incident().await);
     member.set_status(&voided_id, "responding").await;
-    admin.post(&format!("/incidents/{voided_id}/void"), json!({})).await.expect_success();
+    void_incident(&admin, &voided_id).await;
     admin.set_status(&unattended_id, "responding").await;
     member.set_status(&unattended_id, "cleared").await;
 

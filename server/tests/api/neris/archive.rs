@@ -1,11 +1,8 @@
 use std::collections::BTreeMap;
-use std::io::{self, Cursor};
-
-use reqwest::Method;
-use zip::ZipArchive;
 
 use super::sections::{ROOM_FIRE, build_false_alarm, build_section};
-use super::support::{NerisDepartment, put_settings};
+use super::support::{NerisDepartment, enable_neris};
+use crate::exports::support::Archive;
 use crate::reports::support::void_incident;
 use crate::support::*;
 
@@ -13,14 +10,8 @@ const JANUARY: &str = "from=2027-01-01&to=2027-01-31";
 
 /// Returns the text of each file in the ZIP file, by name.
 async fn download_archive(admin: &Client, query: &str) -> BTreeMap<String, String> {
-    let request = admin.build_request(Method::GET, &format!("/neris/export?{query}"));
-    let response = request.send().await.unwrap().error_for_status().unwrap();
-    let mut archive = ZipArchive::new(Cursor::new(response.bytes().await.unwrap())).unwrap();
-    let files = (0..archive.len()).map(|index| {
-        let file = archive.by_index(index).unwrap();
-        (file.enclosed_name().unwrap().display().to_string(), io::read_to_string(file).unwrap())
-    });
-    files.collect()
+    let files = Archive::download_from(admin, &format!("/neris/export?{query}")).await.files;
+    files.into_iter().map(|(name, bytes)| (name, String::from_utf8(bytes).unwrap())).collect()
 }
 
 async fn get_preview(admin: &Client, query: &str) -> Value {
@@ -128,7 +119,7 @@ async fn archive_has_no_incident_of_another_department() {
     let department = NerisDepartment::start().await;
     create_mixed_incidents(&department).await;
     let other_admin = department.app.create_admin().await;
-    put_settings(&other_admin, json!({})).await.expect_success();
+    enable_neris(&other_admin).await;
 
     let files = download_archive(&other_admin, JANUARY).await;
 

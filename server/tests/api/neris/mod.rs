@@ -5,4 +5,4 @@ mod parts;
 mod payloads;
 mod sections;
 mod settings;
-mod support;
+pub mod support;

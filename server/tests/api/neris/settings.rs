@@ -1,7 +1,6 @@
-use reqwest::Method;
-
 use super::sections::build_false_alarm;
 use super::support::{NERIS_ID, put_settings, start_draft};
+use crate::http::get_if_changed;
 use crate::reports::support::Draft;
 use crate::support::*;
 
@@ -85,10 +84,6 @@ async fn catalog_returns_304_for_its_etag() {
     let (_app, admin) = TestApp::start_with_admin().await;
     let response = admin.get("/neris/catalog").await;
 
-    let request = admin
-        .build_request(Method::GET, "/neris/catalog")
-        .header("If-None-Match", &response.headers["etag"]);
-
     assert_eq!(response.body["lists"]["states"][0], json!({"code": "AL", "label": "Alabama"}));
-    assert_eq!(TestResponse::receive(request).await.status, 304);
+    assert_eq!(get_if_changed(&admin, "/neris/catalog", &response).await.status, 304);
 }

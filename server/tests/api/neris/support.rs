@@ -8,10 +8,14 @@ pub async fn put_settings(admin: &Client, overrides: Value) -> TestResponse {
     admin.put("/neris/settings", merge_json(defaults, overrides)).await
 }
 
+pub async fn enable_neris(admin: &Client) {
+    put_settings(admin, json!({})).await.expect_success();
+}
+
 /// Starts a draft in a department that has NERIS enabled.
 pub async fn start_draft() -> Draft {
     let draft = Draft::start().await;
-    put_settings(&draft.admin, json!({})).await.expect_success();
+    enable_neris(&draft.admin).await;
     draft
 }
 
@@ -42,7 +46,7 @@ pub struct NerisDepartment {
 impl NerisDepartment {
     pub async fn start() -> Self {
         let (app, admin) = TestApp::start_with_admin().await;
-        put_settings(&admin, json!({})).await.expect_success();
+        enable_neris(&admin).await;
         let apparatus_id = create_apparatus(&admin, "E1").await;
         Self { app, admin, apparatus_id }
     }

@@ -1,4 +1,5 @@
 use super::support::*;
+use crate::reports::support::void_incident;
 use crate::support::*;
 
 async fn open_incident_at(client: &Client, address: &str) -> Value {
@@ -112,8 +113,7 @@ async fn history_has_linked_incidents_and_unlinked_ones_in_the_building() {
     let linked_id = get_id(&admin.post_incident(linked).await.expect_success());
     admin.post_incident(json!({"occupancyId": other_id})).await.expect_success();
     open_incident_at(&admin, "419 Alder St").await;
-    let void_path = format!("/incidents/{}/void", admin.open_incident().await);
-    admin.post(&void_path, json!({})).await.expect_success();
+    void_incident(&admin, &admin.open_incident().await).await;
 
     let ids = list_field(&admin, &format!("/occupancies/{id}/incidents?"), "id").await;
 

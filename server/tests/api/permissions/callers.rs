@@ -1,7 +1,9 @@
 //! The callers of each operation, and the outcome that each must get.
 
 use super::table::{Access, Row};
-use super::variables::{MARKER, enable_neris};
+use super::variables::MARKER;
+use crate::members::deactivate_member;
+use crate::neris::support::enable_neris;
 use crate::support::*;
 
 #[derive(Clone, Copy, Debug, PartialEq)]
@@ -10,7 +12,7 @@ pub enum Caller {
     /// An admin, so that only the deactivation can cause a refusal.
     DeactivatedAdmin,
     /// Another department's admin, who sends this department's `X-Department-Id`.
-    ForeignAdminWithOurHeader,
+    ForeignAdminWithTargetHeader,
     /// Another department's admin, who sends their own header with this department's record ids.
     ForeignAdminWithOwnHeader,
     /// An active member, by their letter in the table.
@@ -33,8 +35,7 @@ pub async fn create_callers(app: &TestApp, founder: &Client) -> Vec<(Caller, Cli
     anonymous.email = founder.email.clone();
 
     let deactivated = app.create_member(founder, "admin").await;
-    let path = format!("/members/{}", deactivated.member_id);
-    founder.patch(&path, json!({"active": false})).await.expect_success();
+    deactivate_member(founder, &deactivated.member_id).await;
 
     // No caller is a department's last admin, who could not delete their account.
     let foreign_founder = app.create_admin().await;
@@ -46,7 +47,7 @@ pub async fn create_callers(app: &TestApp, founder: &Client) -> Vec<(Caller, Cli
     vec![
         (Caller::NoSession, anonymous),
         (Caller::DeactivatedAdmin, deactivated),
-        (Caller::ForeignAdminWithOurHeader, non_member),
+        (Caller::ForeignAdminWithTargetHeader, non_member),
         (Caller::ForeignAdminWithOwnHeader, foreign_admin),
         (Caller::Member('R'), app.create_member(founder, "responder").await),
         (Caller::Member('D'), app.create_member(founder, "dispatcher").await),
@@ -62,7 +63,7 @@ pub fn get_expected_outcome(row: &Row, caller: Caller) -> Outcome {
         (_, Caller::NoSession) => Outcome::Problem(401, "unauthenticated"),
         (Access::User, _) => Outcome::Success,
         (_, Caller::DeactivatedAdmin) => Outcome::Problem(403, "member_deactivated"),
-        (_, Caller::ForeignAdminWithOurHeader) => Outcome::Problem(403, "not_member"),
+        (_, Caller::ForeignAdminWithTargetHeader) => Outcome::Problem(403, "not_member"),
         (_, Caller::ForeignAdminWithOwnHeader) if row.path.contains('$') => {
             Outcome::Problem(404, "not_found")
         }

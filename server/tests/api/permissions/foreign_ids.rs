@@ -8,8 +8,9 @@ use watchdesk_server::openapi::build_document;
 use super::callers::Caller;
 use super::id_fields::{IdField, Location, list_id_fields};
 use super::table::{Row, parse_rows};
-use super::variables::{MARKER, Variables, enable_neris};
+use super::variables::{MARKER, Variables};
 use crate::media::{build_form, build_jpeg};
+use crate::neris::support::enable_neris;
 use crate::support::*;
 
 #[tokio::test]

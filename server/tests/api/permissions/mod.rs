@@ -12,10 +12,11 @@ use reqwest::multipart::{Form, Part};
 use watchdesk_server::openapi::build_document;
 
 use crate::media::{build_form, build_jpeg};
+use crate::neris::support::enable_neris;
 use crate::support::*;
 use callers::{Caller, create_callers, get_expected_outcome};
 use table::{Access, Row, format_operation, parse_rows};
-use variables::{MARKER, MEMBER_CSV, Variables, enable_neris};
+use variables::{MARKER, MEMBER_CSV, Variables};
 
 #[test]
 fn table_has_one_row_per_operation() {

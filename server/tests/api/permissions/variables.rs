@@ -253,11 +253,6 @@ fn build_response_times() -> Value {
     })
 }
 
-pub async fn enable_neris(admin: &Client) {
-    let settings = json!({"nerisId": "FD00000001", "defaultCity": "Elm", "defaultState": "IL"});
-    admin.put("/neris/settings", settings).await.expect_success();
-}
-
 /// A department runs one import at a time, and an earlier row may have started one.
 async fn wait_for_imports(admin: &Client) {
     let is_running = |status: &Value| status == "running" || status == "undoing";

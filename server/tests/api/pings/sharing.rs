@@ -1,7 +1,8 @@
 use futures_util::future::join_all;
-use reqwest::Method;
 
 use super::*;
+use crate::http::get_if_changed;
+use crate::members::deactivate_member;
 
 #[tokio::test]
 async fn list_has_only_the_latest_ping_of_each_member() {
@@ -45,11 +46,10 @@ async fn older_ping_does_not_replace_a_newer_one() {
 async fn unchanged_list_returns_304_with_the_current_time() {
     let (app, admin, incident_id) = start_with_ping().await;
     let path = format!("/incidents/{incident_id}/pings");
-    let etag = admin.get(&path).await.headers["etag"].clone();
+    let previous = admin.get(&path).await;
     app.clock.advance_minutes(3);
 
-    let request = admin.build_request(Method::GET, &path).header("If-None-Match", etag);
-    let response = TestResponse::receive(request).await;
+    let response = get_if_changed(&admin, &path, &previous).await;
 
     assert_eq!(response.status, 304);
     assert_eq!(Vec::from_iter(response.headers.get_all("date")), ["Sat, 09 Jan 2027 18:03:00 GMT"]);
@@ -129,8 +129,7 @@ async fn deactivated_member_leaves_the_list() {
     let responder = app.create_member(&admin, "responder").await;
     start_sharing(&responder, &incident_id).await;
 
-    let path = format!("/members/{}", responder.member_id);
-    admin.patch(&path, json!({"active": false})).await.expect_success();
+    deactivate_member(&admin, &responder.member_id).await;
 
     let pings = list_pings(&admin, &incident_id).await;
     assert_eq!(collect_field(&pings, "memberId"), [admin.member_id]);

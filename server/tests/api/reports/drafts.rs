@@ -2,6 +2,7 @@ use futures_util::future::join_all;
 use uuid::Uuid;
 
 use super::support::Draft;
+use crate::members::deactivate_member;
 use crate::support::*;
 
 #[tokio::test]
@@ -214,8 +215,7 @@ async fn reassign_rejects_a_member_of_another_department() {
 async fn reassign_rejects_a_deactivated_member() {
     let draft = Draft::start().await;
     let member_id = draft.app.create_member(&draft.admin, "responder").await.member_id;
-    let path = format!("/members/{member_id}");
-    draft.admin.patch(&path, json!({"active": false})).await.expect_success();
+    deactivate_member(&draft.admin, &member_id).await;
 
     let response =
         draft.post_action(&draft.admin, "reassign", json!({"authorId": member_id})).await;

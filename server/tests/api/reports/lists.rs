@@ -1,17 +1,10 @@
-use super::support::{COMMENT, Draft, NARRATIVE, void_incident};
+use super::support::{COMMENT, Draft, apply_report_action, save_report, void_incident};
+use crate::members::deactivate_member;
 use crate::support::*;
 
 /// Opens an incident and returns a report on it that is ready to submit.
 async fn create_report(admin: &Client) -> Value {
-    let body = json!({"incidentId": admin.open_incident().await});
-    let id = get_id(&admin.post("/reports", body).await.expect_success());
-    let content = json!({"version": 1, "narrative": NARRATIVE});
-    admin.put(&format!("/reports/{id}"), content).await.expect_success()
-}
-
-async fn submit_report(admin: &Client, report: &Value) {
-    let path = format!("/reports/{}/submit", get_id(report));
-    admin.post(&path, json!({"version": report["version"]})).await.expect_success();
+    save_report(admin, &admin.open_incident().await, json!({})).await
 }
 
 async fn create_closed_incident(admin: &Client) -> String {
@@ -58,8 +51,7 @@ async fn returned_report_is_listed_with_its_incident_and_comment() {
 async fn other_drafts_include_a_deactivated_author_and_omit_the_reviewer() {
     let Draft { app: _app, admin, author, id, .. } = Draft::start().await;
     create_report(&admin).await;
-    let member_path = format!("/members/{}", author.member_id);
-    admin.patch(&member_path, json!({"active": false})).await.expect_success();
+    deactivate_member(&admin, &author.member_id).await;
 
     assert_eq!(list_ids(&admin, "other-drafts").await, [id]);
     assert_eq!(admin.get("/reports/counts").await.expect_success()["otherDraftCount"], 1);
@@ -82,10 +74,10 @@ async fn review_queue_is_ordered_by_submission_time() {
     let first = create_report(&admin).await;
     let second = create_report(&admin).await;
     let third = create_report(&admin).await;
-    submit_report(&admin, &second).await;
-    submit_report(&admin, &third).await;
+    apply_report_action(&admin, &second, "submit").await;
+    apply_report_action(&admin, &third, "submit").await;
     app.clock.advance_minutes(1);
-    submit_report(&admin, &first).await;
+    apply_report_action(&admin, &first, "submit").await;
 
     assert_eq!(list_ids(&admin, "awaiting-review").await, [&second, &third, &first].map(get_id));
 }
@@ -139,7 +131,7 @@ async fn counts_cover_only_the_lists_of_the_requesting_member() {
 async fn voided_incidents_are_omitted() {
     let (_app, admin) = TestApp::start_with_admin().await;
     let reports = [create_report(&admin).await, create_report(&admin).await];
-    submit_report(&admin, &reports[0]).await;
+    apply_report_action(&admin, &reports[0], "submit").await;
 
     void_incident(&admin, &admin.open_incident().await).await;
     for report in reports {

@@ -79,3 +79,19 @@ impl Draft {
 pub async fn void_incident(admin: &Client, incident_id: &str) {
     admin.post(&format!("/incidents/{incident_id}/void"), json!({})).await.expect_success();
 }
+
+pub async fn save_report(admin: &Client, incident_id: &str, content: Value) -> Value {
+    let report = admin.post("/reports", json!({"incidentId": incident_id})).await.expect_success();
+    let defaults = json!({"version": 1, "narrative": NARRATIVE});
+    let path = format!("/reports/{}", get_id(&report));
+    admin.put(&path, merge_json(defaults, content)).await.expect_success()
+}
+
+pub async fn apply_report_action(admin: &Client, report: &Value, action: &str) -> Value {
+    let body = json!({"version": report["version"], "comment": COMMENT});
+    admin.post(&format!("/reports/{}/{action}", get_id(report)), body).await.expect_success()
+}
+
+pub async fn submit_report(admin: &Client, incident_id: &str, content: Value) -> Value {
+    apply_report_action(admin, &save_report(admin, incident_id, content).await, "submit").await
+}

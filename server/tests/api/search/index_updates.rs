@@ -2,6 +2,7 @@ use futures_util::future::join_all;
 use watchdesk_server::update_search_indexes;
 
 use super::{assert_lists, assert_searches, create_incident};
+use crate::reports::support::void_incident;
 use crate::support::*;
 
 async fn create_indexed_incident(app: &TestApp, admin: &Client, address: &str) -> String {
@@ -61,7 +62,7 @@ async fn voided_incident_does_not_match() {
     let (app, admin) = TestApp::start_with_admin().await;
     let id = create_indexed_incident(&app, &admin, "1 Oak").await;
 
-    admin.post(&format!("/incidents/{id}/void"), json!({})).await.expect_success();
+    void_incident(&admin, &id).await;
 
     assert_searches(&app, &admin, &[("oak", &[])]).await;
 }

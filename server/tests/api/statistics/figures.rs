@@ -4,7 +4,7 @@ use watchdesk_server::update_search_indexes;
 
 use super::fixture::{Fixture, QUARTER};
 use super::{get_statistics, select_fields};
-use crate::apparatus::helpers::post_apparatus;
+use crate::apparatus::support::post_apparatus;
 use crate::support::*;
 
 async fn get_quarter_statistics() -> Value {

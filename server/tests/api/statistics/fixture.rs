@@ -16,9 +16,10 @@
 use chrono::{DateTime, Utc};
 
 use super::{apply_report_action, save_report, submit_report};
-use crate::apparatus::helpers::put_assignment;
+use crate::apparatus::support::put_assignment;
 use crate::members::add_member;
 use crate::occupancies::support::{create_occupancy, post_inspection};
+use crate::reports::support::void_incident;
 use crate::support::*;
 
 pub const QUARTER: &str = "from=2026-10-01&to=2026-12-31";
@@ -95,7 +96,7 @@ impl Fixture {
         for time in ["2025-11-20T10:00:00-05:00", "2026-11-20T10:00:00-05:00"] {
             let id = self.open_incident(time, json!({})).await;
             self.ben.set_status(&id, "on_scene").await;
-            self.admin.post(&format!("/incidents/{id}/void"), json!({})).await.expect_success();
+            void_incident(&self.admin, &id).await;
         }
     }
 

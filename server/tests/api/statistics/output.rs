@@ -1,6 +1,6 @@
 use super::JANUARY;
 use super::fixture::{Fixture, QUARTER};
-use crate::apparatus::helpers::post_apparatus;
+use crate::apparatus::support::post_apparatus;
 use crate::members::add_member;
 use crate::support::*;
 
@@ -30,7 +30,7 @@ async fn board_report_has_the_figures_and_charts() {
 }
 
 #[tokio::test]
-async fn board_report_of_an_empty_range_says_so() {
+async fn board_report_of_an_empty_range_has_the_empty_message() {
     let (_app, admin) = TestApp::start_with_admin().await;
 
     let html = get_text(&admin, &format!("/statistics/print?{JANUARY}")).await;

@@ -1,5 +1,6 @@
 use super::{JANUARY, get_statistics, select_fields};
-use crate::apparatus::helpers::post_apparatus;
+use crate::apparatus::support::post_apparatus;
+use crate::reports::support::void_incident;
 use crate::support::*;
 
 async fn open_incidents(admin: &Client, times: &[&str]) {
@@ -83,7 +84,7 @@ async fn overview_covers_the_current_year_and_the_current_units() {
     let (app, admin) = TestApp::start_with_admin().await;
     open_incidents(&admin, &["2026-12-31T23:59:00-06:00", "2027-01-01T00:00:00-06:00"]).await;
     let (id, voided_id) = (admin.open_incident().await, admin.open_incident().await);
-    admin.post(&format!("/incidents/{voided_id}/void"), json!({})).await.expect_success();
+    void_incident(&admin, &voided_id).await;
     app.clock.advance_minutes(6);
     admin.set_status(&id, "on_scene").await;
     for status in ["in_service", "out_of_service", "retired"] {

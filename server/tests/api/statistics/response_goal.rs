@@ -16,6 +16,14 @@ async fn saved_goal_replaces_the_default_in_one_department() {
 
     assert_eq!(admin.get(PATH).await.body, build_goal(540, 90));
     assert_eq!(app.create_admin().await.get(PATH).await.body, build_goal(600, 80));
+}
+
+#[tokio::test]
+async fn saved_goal_records_an_activity_entry() {
+    let (app, admin) = TestApp::start_with_admin().await;
+
+    admin.put(PATH, build_goal(540, 90)).await.expect_success();
+
     let actions = app.list_activity_actions(&admin.department_id).await;
     assert_eq!(actions, ["department_created", "response_goal_updated"]);
 }

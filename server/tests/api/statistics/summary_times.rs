@@ -1,7 +1,7 @@
 use chrono::{DateTime, Utc};
 
 use super::{JANUARY, apply_report_action, get_statistics, save_report};
-use crate::apparatus::helpers::{put_assignment, start_with_apparatus};
+use crate::apparatus::support::{put_assignment, start_with_apparatus};
 use crate::support::*;
 
 async fn get_response_seconds(client: &Client) -> Value {

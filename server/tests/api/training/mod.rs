@@ -2,5 +2,5 @@ mod access;
 mod hours;
 mod session_list;
 mod sessions;
-mod support;
+pub mod support;
 mod transcript;

@@ -8,7 +8,8 @@ export default defineConfig<{ backend: 'fake' | 'real' }>({
   globalSetup: './e2e/support/global-setup.ts',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
-  workers: Math.max(2, availableParallelism() - 1),
+  // Tests wait for polls and retries, so two workers leave part of a two-core machine idle.
+  workers: Math.max(3, availableParallelism() - 1),
   reporter: 'list',
   timeout: 180_000,
   // Covers the app's start on a slow machine, plus one 10-second poll.

@@ -31,6 +31,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // The preset reports version 1000.0, for which the drawer library falls back to a deprecated API.
 Object.assign(Platform.constants.reactNativeVersion, ReactNativeVersion);
 
+// React's development build captures a stack trace for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 15;
+
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-01-09T20:32:00Z'), doNotFake: ['queueMicrotask'] });
   toastStore.setState({ toast: null });

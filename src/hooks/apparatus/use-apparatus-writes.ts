@@ -1,5 +1,3 @@
-import { notifyManager } from '@tanstack/react-query';
-
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { patchChangedFields } from '@/lib/changed-fields';
 import { reloadOnRejection } from '@/lib/errors';
@@ -21,8 +19,6 @@ export function useApparatusWrites(apparatusId: string) {
   async function runWrite(request: Promise<unknown>) {
     await reloadOnRejection(request, refreshQueries);
     await refreshQueries();
-    // Observers are notified in a later task. Navigating before it would reveal a stale list.
-    await new Promise<void>((resolve) => notifyManager.schedule(resolve));
   }
 
   return {

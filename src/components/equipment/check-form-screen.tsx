@@ -14,9 +14,10 @@ import { TextField } from '@/components/forms/text-field';
 import { Button } from '@/components/ui/button';
 import { useApparatus } from '@/hooks/apparatus/use-apparatus';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
+import { useDraftFormKey } from '@/hooks/common/use-draft-form-key';
 import { useFormSubmit } from '@/hooks/common/use-form-submit';
 import { useNow } from '@/hooks/common/use-now';
-import { useTimeZone } from '@/hooks/departments/use-department';
+import { useDepartmentServices, useTimeZone } from '@/hooks/departments/use-department';
 import { useEquipmentItems, useOpenDefects } from '@/hooks/equipment/use-equipment';
 import { useEquipmentCheckForm } from '@/hooks/equipment/use-equipment-check-form';
 import { useEquipmentChecks } from '@/hooks/equipment/use-equipment-checks';
@@ -31,11 +32,12 @@ import { CheckProgress } from './check-progress';
 export function CheckFormScreen({ apparatusId }: { apparatusId: string }) {
   const apparatusQuery = useApparatus(apparatusId);
   const itemsQuery = useEquipmentItems(apparatusId);
+  const formKey = useDraftFormKey(useDepartmentServices().equipmentCheckDrafts.store);
   return (
     <QueryScreen title={t('apparatus.check.title')} query={apparatusQuery}>
       {(apparatus) => (
         <QueryScreen title={t('apparatus.check.title')} query={itemsQuery}>
-          {(items) => <CheckForm apparatus={apparatus} items={items} />}
+          {(items) => <CheckForm key={formKey} apparatus={apparatus} items={items} />}
         </QueryScreen>
       )}
     </QueryScreen>

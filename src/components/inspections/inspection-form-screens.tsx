@@ -4,6 +4,7 @@ import type { Inspection } from '@/api/schema';
 import { UnavailableState } from '@/components/common/error-state';
 import { QueryScreen } from '@/components/common/query-content';
 import { Screen } from '@/components/common/screen';
+import { useDraftFormKey } from '@/hooks/common/use-draft-form-key';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { useNewInspectionDraft } from '@/hooks/inspections/use-inspection-drafts';
 import { useInspection } from '@/hooks/inspections/use-inspections';
@@ -15,30 +16,44 @@ import { t } from '@/translations';
 
 import { InspectionForm } from './inspection-form';
 
+function useInspectionFormKey(): number {
+  return useDraftFormKey(useDepartmentServices().inspectionDrafts.store);
+}
+
 export function NewInspectionScreen({ occupancyId }: { occupancyId: string }) {
   const { query, summary } = useOccupancy(occupancyId);
+  const formKey = useInspectionFormKey();
   return (
     <QueryScreen
       title={t('inspections.new')}
       query={{ data: summary, error: query.error, refetch: query.refetch }}
     >
-      {(occupancy) => <NewInspectionForm occupancy={occupancy} />}
+      {(occupancy) => <NewInspectionForm key={formKey} occupancy={occupancy} />}
     </QueryScreen>
   );
 }
 
 export function FollowUpInspectionScreen({ previousId }: { previousId: string }) {
+  const formKey = useInspectionFormKey();
   return (
     <QueryScreen title={t('inspections.followUp.title')} query={useInspection(previousId)}>
       {(previous) => (
-        <NewInspectionForm occupancy={getInspectionOccupancy(previous)} previous={previous} />
+        <NewInspectionForm
+          key={formKey}
+          occupancy={getInspectionOccupancy(previous)}
+          previous={previous}
+        />
       )}
     </QueryScreen>
   );
 }
 
-/** A stored draft opens without the server's record, which may not exist. */
 export function EditInspectionScreen({ id }: { id: string }) {
+  return <EditInspectionForm key={useInspectionFormKey()} id={id} />;
+}
+
+/** A stored draft opens without the server's record, which may not exist. */
+function EditInspectionForm({ id }: { id: string }) {
   const { inspectionDrafts } = useDepartmentServices();
   const [storedDraft] = useState(() => inspectionDrafts.getDraft(id));
   return storedDraft ? <InspectionForm baseDraft={storedDraft} /> : <SavedInspectionForm id={id} />;

@@ -2,7 +2,8 @@ import { createMember } from '@dev/api-users';
 import { createApparatusDepartment } from '@test/apparatus-stubs';
 import { getCurrentTime, throwProblem } from '@test/fake-server/responses';
 import { advanceTime, fillField, pressControl, renderApp, restartApp } from '@test/render-app';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { RefreshControl } from 'react-native';
 
 import type { CreateEquipmentCheckRequest } from '@/api/schema';
@@ -124,4 +125,17 @@ test('a rejected check stays readable after a pull to refresh', async () => {
   await advanceTime();
 
   expect(screen.getByText('Fuel at half')).toBeVisible();
+});
+
+test('a form shows the text typed in a second form that was opened above it', async () => {
+  const { detailUrl } = await renderCheckForm();
+  await fillField('Notes', 'Fuel');
+  act(() => router.push(detailUrl));
+  await pressControl('Continue truck check');
+  await fillField('Notes', 'Fuel at half');
+
+  act(() => router.dismiss(2));
+  await advanceTime();
+
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Fuel at half');
 });

@@ -8,7 +8,8 @@ import {
   renderApp,
   restartApp,
 } from '@test/render-app';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { fetchInspection, fetchInspections, updateInspection } from '@/api/inspections';
 
@@ -146,4 +147,29 @@ test('discarding an edit keeps the queued inspection recoverable after a rejecti
   await pressControl(/Inspection not sent/);
 
   expect(screen.getByLabelText('Violations')).toHaveDisplayValue(VIOLATIONS);
+});
+
+async function coverWithSecondForm() {
+  await writeFailedInspection();
+  act(() => router.push('/occupancies'));
+  await pressControl(/Unfinished inspection: Alder Hardware/);
+}
+
+test('a form shows the text typed in a second form that was opened above it', async () => {
+  await coverWithSecondForm();
+  await fillField('Violations', 'Front exit blocked');
+
+  act(() => router.dismiss(2));
+  await advanceTime();
+
+  expect(screen.getByLabelText('Violations')).toHaveDisplayValue('Front exit blocked');
+});
+
+test('a new inspection form is blank after a second form above it saved its draft', async () => {
+  await coverWithSecondForm();
+  await pressControl('Save inspection');
+
+  await pressControl('Back');
+
+  expect(screen.getByLabelText('Violations')).toHaveDisplayValue('');
 });

@@ -4,6 +4,7 @@ import { QueryScreen } from '@/components/common/query-content';
 import { useTrainingSession } from '@/hooks/training/use-training';
 import { useTrainingActions } from '@/hooks/training/use-training-actions';
 import { hasChanges } from '@/lib/changed-fields';
+import { mergeIdEdits } from '@/lib/selection';
 import {
   buildSessionChanges,
   buildSessionValues,
@@ -15,10 +16,19 @@ import { t } from '@/translations';
 import { SessionForm } from './session-form';
 
 export function EditSessionScreen({ id }: { id: string }) {
-  const { updateSession } = useTrainingActions();
+  const { fetchSession, updateSession } = useTrainingActions();
 
   async function saveChanges(original: TrainingSessionDetail, values: SessionFormOutput) {
     const changes = buildSessionChanges(original, values);
+    if (changes.attendeeIds) {
+      // PATCH replaces the whole list, which another member may have changed since `original`.
+      const latest = await fetchSession(id);
+      changes.attendeeIds = mergeIdEdits(
+        original.attendeeIds,
+        values.attendeeIds,
+        latest.attendeeIds,
+      );
+    }
     if (hasChanges(changes)) await updateSession(id, changes);
     showToast(t('common.saved'));
     navigateBack();
@@ -31,7 +41,7 @@ export function EditSessionScreen({ id }: { id: string }) {
           title={t('training.sessions.edit')}
           submitLabel={t('common.saveChanges')}
           baseValues={buildSessionValues(session)}
-          onSubmit={(values) => saveChanges(session, values)}
+          onSubmit={(values, attendeeIds) => saveChanges({ ...session, attendeeIds }, values)}
         />
       )}
     </QueryScreen>

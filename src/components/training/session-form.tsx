@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -28,7 +29,8 @@ interface SessionFormProps {
   submitLabel: string;
   /** A change replaces the fields that the user has not edited. */
   baseValues: SessionFormInput;
-  onSubmit: (values: SessionFormOutput) => Promise<void>;
+  /** `baseAttendeeIds` is the list that the user's edit of `attendeeIds` started from. */
+  onSubmit: (values: SessionFormOutput, baseAttendeeIds: string[]) => Promise<void>;
 }
 
 export function SessionForm({ baseValues, onSubmit, ...screenProps }: SessionFormProps) {
@@ -38,11 +40,15 @@ export function SessionForm({ baseValues, onSubmit, ...screenProps }: SessionFor
     resetOptions: REFETCH_RESET_OPTIONS,
   });
   const { control } = form;
-  const submitForm = useFormSubmit(form, onSubmit, {
+  const [date, attendeeIds] = useWatch({ control, name: ['date', 'attendeeIds'] });
+  const [baseAttendeeIds, setBaseAttendeeIds] = useState(baseValues.attendeeIds);
+  const isShown = (ids: string[]) => ids.join() === attendeeIds.join();
+  if (isShown(baseValues.attendeeIds) && !isShown(baseAttendeeIds)) setBaseAttendeeIds(attendeeIds);
+
+  const submitForm = useFormSubmit(form, (values) => onSubmit(values, baseAttendeeIds), {
     describeFieldError: ({ code }) =>
       code === 'unknown_reference' ? t('training.form.unknownAttendee') : undefined,
   });
-  const [date, attendeeIds] = useWatch({ control, name: ['date', 'attendeeIds'] });
   const { data: recentSessions = [] } = useRecentTrainingSessions();
   const today = useToday();
 

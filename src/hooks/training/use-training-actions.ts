@@ -9,6 +9,7 @@ import type {
 import {
   createTrainingSession,
   deleteTrainingSession,
+  fetchTrainingSession,
   updateTrainingDesignations,
   updateTrainingSession,
   updateTrainingTargets,
@@ -26,6 +27,7 @@ export function useTrainingActions() {
   const { cacheSave, cacheDeletion } = useRecordCache(trainingKeys);
 
   return {
+    fetchSession: (id: string) => fetchTrainingSession(client, id),
     createSession: (body: CreateTrainingSessionRequest) =>
       cacheSave(createTrainingSession(client, body)),
     updateSession: (id: string, body: UpdateTrainingSessionRequest) =>

@@ -10,7 +10,8 @@ import {
 import { recordSession } from '@test/training-records';
 import { screen } from '@testing-library/react-native';
 
-import { fetchTrainingSessions } from '@/api/training';
+import { fetchTrainingSession, fetchTrainingSessions, updateTrainingSession } from '@/api/training';
+import { POLL_INTERVAL_MS } from '@/hooks/common/use-polling';
 import { ISO_TRAINING_TARGETS } from '@/lib/training-forms';
 
 async function createAdminContext() {
@@ -197,4 +198,44 @@ test('saving unchanged targets sends no update', async () => {
 
   expect(handleUpdate).not.toHaveBeenCalled();
   expect(screen.queryByText('Yearly targets')).toBeNull();
+});
+
+/** Opens the form of a session that the admin attended, and then another phone adds a member. */
+async function renderStaleSessionForm() {
+  const { admin, phone } = await createAdminContext();
+  const { member } = await createMember(admin, 'responder');
+  const { id } = await recordSession(admin, { attendeeIds: [admin.member.id] });
+  await renderApp(phone, `/training/${id}/edit`);
+  await updateTrainingSession(admin.client, id, { attendeeIds: [admin.member.id, member.id] });
+  const fetchAttendeeIds = async () => (await fetchTrainingSession(admin.client, id)).attendeeIds;
+  return { addedMember: member, admin, fetchAttendeeIds };
+}
+
+async function toggleAttendee(name: string) {
+  await pressControl('Edit');
+  await pressControl(new RegExp(name), 'checkbox');
+  await pressControl(/^Done/);
+}
+
+test.each([
+  ['before', 0],
+  ['after', POLL_INTERVAL_MS],
+])('attendees saved %s a refetch keep a member added elsewhere', async (_, delayMs) => {
+  const { addedMember, admin, fetchAttendeeIds } = await renderStaleSessionForm();
+  await toggleAttendee(admin.member.name);
+  await advanceTime(delayMs);
+
+  await pressControl('Save changes');
+
+  expect(await fetchAttendeeIds()).toEqual([addedMember.id]);
+});
+
+test('an attendee that a refetch added can be removed', async () => {
+  const { addedMember, admin, fetchAttendeeIds } = await renderStaleSessionForm();
+  await advanceTime(POLL_INTERVAL_MS);
+  await toggleAttendee(addedMember.name);
+
+  await pressControl('Save changes');
+
+  expect(await fetchAttendeeIds()).toEqual([admin.member.id]);
 });

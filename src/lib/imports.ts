@@ -53,7 +53,7 @@ export function formatRecordCount(entityType: ImportEntityType, count: number): 
   return t(`imports.entityTypes.${entityType}.count`, { count });
 }
 
-/** An interrupted undo has the status `failed`, like an interrupted import. */
+/** A `failed` undo differs from a `failed` import only once it has deleted a record. */
 export function hasUndoStarted({ status, deletedCount }: Import): boolean {
   return status === 'undoing' || status === 'undone' || deletedCount > 0;
 }

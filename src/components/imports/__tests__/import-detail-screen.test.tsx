@@ -52,6 +52,13 @@ test('an interrupted undo offers only to finish the undo', async () => {
   expect(screen.getByText('4 incidents removed')).toBeVisible();
 });
 
+test('an undo that was interrupted before its first deletion can be repeated', async () => {
+  await renderImport({ status: 'failed', createdCount: 4, deletedCount: 0 });
+
+  expect(screen.getByText(/^The import or its undo was interrupted/)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Undo import' })).toBeVisible();
+});
+
 test('an interrupted import whose file has expired restarts with the same record type', async () => {
   await renderImport({ status: 'failed', entityType: 'member', fileExpiresAt: null });
 

@@ -36,14 +36,15 @@ export interface ReportRow extends IncidentReference {
   report?: ReportListItem;
 }
 
-export function toReportRow(report: ReportListItem): ReportRow {
+export function toReportRow(item: ReportListItem | Incident): ReportRow {
+  if (!('incidentId' in item)) return { ...toIncidentReference(item), status: item.reportStatus };
   return {
-    id: report.incidentId,
-    number: report.incidentNumber,
-    address: report.incidentAddress,
-    type: report.incidentType,
-    openedAt: report.incidentOpenedAt,
-    status: report.status,
-    report,
+    id: item.incidentId,
+    number: item.incidentNumber,
+    address: item.incidentAddress,
+    type: item.incidentType,
+    openedAt: item.incidentOpenedAt,
+    status: item.status,
+    report: item,
   };
 }

@@ -1,7 +1,5 @@
 import { type QueryClient, useQuery } from '@tanstack/react-query';
 
-import type { ApiClient } from '@/api/client';
-import type { Page, PageRequest } from '@/api/pagination';
 import {
   fetchDraftReports,
   fetchOtherDraftReports,
@@ -9,59 +7,48 @@ import {
   fetchReportsAwaitingReview,
   fetchUnreportedIncidents,
 } from '@/api/reports';
-import type { Incident } from '@/api/schema';
+import type { Incident, ReportListItem } from '@/api/schema';
 import { usePagedQuery } from '@/hooks/common/use-paged-query';
 import { SLOW_POLL_INTERVAL_MS, useIsStartingUp, usePolling } from '@/hooks/common/use-polling';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
-import { type ReportRow, toIncidentReference, toReportRow } from '@/lib/reports';
+import { type ReportRow, toReportRow } from '@/lib/reports';
 import { incidentKeys } from '@/services/incidents/incident-cache';
 import { reportKeys } from '@/services/reports/report-cache';
 import type { ReportDraft } from '@/stores/report-drafts';
 
 import { useDirtyDraftIncidents, useUncreatedDraftCount } from './use-report-drafts';
 
-export type ReportListName = 'review' | 'drafts' | 'unreported' | 'otherDrafts';
-
-const REPORT_FETCHERS = {
+const LIST_FETCHERS = {
   review: fetchReportsAwaitingReview,
   drafts: fetchDraftReports,
+  unreported: fetchUnreportedIncidents,
   otherDrafts: fetchOtherDraftReports,
 };
 
-async function fetchRows(
-  client: ApiClient,
-  name: ReportListName,
-  request: PageRequest,
-): Promise<Page<ReportRow>> {
-  if (name === 'unreported') {
-    const page = await fetchUnreportedIncidents(client, request);
-    return {
-      ...page,
-      items: page.items.map((incident) => ({ ...toIncidentReference(incident), status: 'none' })),
-    };
-  }
-  const page = await REPORT_FETCHERS[name](client, request);
-  return { ...page, items: page.items.map(toReportRow) };
-}
+export type ReportListName = keyof typeof LIST_FETCHERS;
 
 /** Moves each incident whose draft is only on this phone from `unreported` to the top of `drafts`. */
 export function useReportList(name: ReportListName) {
   const { client } = useDepartmentServices();
-  const query = usePagedQuery({
-    queryKey: reportKeys.rows(name),
-    fetchPage: (request) => fetchRows(client, name, request),
+  const query = usePagedQuery<ReportListItem | Incident>({
+    // As a list of incidents, `unreported` gives the editor its incident while offline.
+    queryKey: name === 'unreported' ? incidentKeys.unreported : reportKeys.rows(name),
+    fetchPage: (request) => LIST_FETCHERS[name](client, request),
   });
+  const rows = query.data?.map(toReportRow);
   const draftIncidents = useDirtyDraftIncidents();
 
   if (name === 'unreported') {
-    const data = query.data?.filter((row) => !draftIncidents.some(({ id }) => id === row.id));
+    const data = rows?.filter(
+      (row) => row.status === 'none' && !draftIncidents.some(({ id }) => id === row.id),
+    );
     return { ...query, data };
   }
   const localRows = draftIncidents
-    .filter((incident) => name === 'drafts' && !query.data?.some(({ id }) => id === incident.id))
+    .filter((incident) => name === 'drafts' && !rows?.some(({ id }) => id === incident.id))
     .map((incident): ReportRow => ({ ...incident, status: 'draft' }));
 
-  return localRows.length === 0 ? query : { ...query, data: [...localRows, ...(query.data ?? [])] };
+  return { ...query, data: localRows.length === 0 ? rows : [...localRows, ...(rows ?? [])] };
 }
 
 /** A draft's incident is not in the count while in progress, if imported, or after a rejection. */

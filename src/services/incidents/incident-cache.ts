@@ -8,6 +8,7 @@ export const incidentKeys = {
   inProgress: ['incidents', 'in-progress'],
   list: (filter: object) => ['incidents', 'list', filter],
   agenda: (filter: object) => ['incidents', 'list', { ...filter, isAgenda: true }],
+  unreported: ['incidents', 'list', { isUnreported: true }],
   calendar: (filter: object) => ['incidents', 'calendar', filter],
   detail: (id: string) => ['incidents', 'detail', id],
 };

@@ -1,7 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import type { IncidentDetail, Report } from '@/api/schema';
-import type { ReportRow } from '@/lib/reports';
+import type { Incident, IncidentDetail, Report, ReportListItem } from '@/api/schema';
 import { mapPages } from '@/services/cached-rows';
 import { incidentKeys } from '@/services/incidents/incident-cache';
 
@@ -16,12 +15,18 @@ export const reportKeys = {
   revision: (id: string, number: number) => ['reports', 'revision', id, number],
 };
 
+export function invalidateReportState(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: incidentKeys.all });
+  void queryClient.invalidateQueries({ queryKey: reportKeys.lists });
+}
+
 /** Shows an incident's new report state at once, and refreshes every list that depends on it. */
 export function cacheReportState(
   queryClient: QueryClient,
   incidentId: string,
   state: Pick<IncidentDetail, 'report' | 'reportStatus'>,
 ): void {
+  const { reportStatus } = state;
   queryClient.setQueryData<IncidentDetail>(
     incidentKeys.detail(incidentId),
     (incident) => incident && { ...incident, ...state },
@@ -29,12 +34,18 @@ export function cacheReportState(
   // The Reports tab groups its rows by status, so a row with the old one is in the wrong list.
   queryClient.setQueriesData(
     { queryKey: reportKeys.allRows },
-    mapPages<ReportRow>((rows) =>
-      rows.filter(({ id, status }) => id !== incidentId || status === state.reportStatus),
+    mapPages<ReportListItem>((rows) =>
+      rows.filter((row) => row.incidentId !== incidentId || row.status === reportStatus),
     ),
   );
-  void queryClient.invalidateQueries({ queryKey: incidentKeys.all });
-  void queryClient.invalidateQueries({ queryKey: reportKeys.lists });
+  // This row stays cached, because an open editor may have no other copy of its incident.
+  queryClient.setQueryData(
+    incidentKeys.unreported,
+    mapPages<Incident>((rows) =>
+      rows.map((row) => (row.id === incidentId ? { ...row, reportStatus } : row)),
+    ),
+  );
+  invalidateReportState(queryClient);
 }
 
 export function cacheReport(queryClient: QueryClient, report: Report): void {

@@ -1,6 +1,6 @@
 import { buildPage } from '@test/fake-server/responses';
 import { openIncident } from '@test/records';
-import { advanceTime, createTestDepartment, renderApp } from '@test/render-app';
+import { advanceTime, createTestDepartment, pressControl, renderApp } from '@test/render-app';
 import { editReport } from '@test/sync-actions';
 import { act, screen } from '@testing-library/react-native';
 
@@ -60,7 +60,9 @@ test('a list stays selected when its last row is removed', async () => {
 async function renderUnreportedOffline() {
   const { admin, phone, server } = await createTestDepartment();
   const inProgress = await openIncident(admin, { address: '72 Orchard Lane' });
-  const closed = await closeIncident(admin.client, (await openIncident(admin)).id, false);
+  // Home's agenda does not list an incident of an earlier month.
+  const { id } = await openIncident(admin, { openedAt: '2026-11-20T08:00:00Z' });
+  const closed = await closeIncident(admin.client, id, false);
   server.router.addRoute('get', '/reports/unreported-incidents', () => buildPage([closed]));
   server.router.addRoute('get', '/reports/counts', () => ({
     awaitingReviewCount: 0,
@@ -80,6 +82,14 @@ async function renderUnreportedOffline() {
   }
   return { server, phone, inProgress, closed, queueSubmission };
 }
+
+test('a No report row opens the editor offline', async () => {
+  const { closed } = await renderUnreportedOffline();
+
+  await pressControl(new RegExp(closed.address));
+
+  expect(screen.getByLabelText('Narrative')).toBeVisible();
+});
 
 test('a report queued offline moves its incident from No report to My drafts', async () => {
   const { closed, queueSubmission } = await renderUnreportedOffline();

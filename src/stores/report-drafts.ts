@@ -29,6 +29,7 @@ export interface ConflictCopy {
 export interface ReportMutationPayloads {
   reportSave: { incidentId: string; reportId: string; values: ReportFormValues };
   reportSubmit: { incidentId: string; reportId: string };
+  reportDiscard: { incidentId: string; reportId: string };
 }
 
 interface ReportDraftsState {

@@ -1,6 +1,6 @@
 import { type ApiMember, createMember } from '@dev/api-users';
 
-import { createReport, fetchReport, saveReport, submitReport } from '@/api/reports';
+import { createReport, discardReport, fetchReport, saveReport, submitReport } from '@/api/reports';
 
 import { openIncident } from '../records';
 import { expect, test } from './fixtures';
@@ -56,6 +56,17 @@ test('a submitted report is read-only', async ({ admin }) => {
     status: 409,
     code: 'report_read_only',
   });
+});
+
+test('a draft is discarded only at its current version', async ({ admin }) => {
+  const { id, version } = await createDraft(admin);
+  await expect(discardReport(admin.client, id, 1)).rejects.toMatchObject({
+    code: 'version_conflict',
+  });
+
+  await discardReport(admin.client, id, version);
+
+  await expect(fetchReport(admin.client, id)).rejects.toMatchObject({ code: 'not_found' });
 });
 
 test('a member who is not listed cannot read a report', async ({ admin }) => {

@@ -100,4 +100,11 @@ export function addReportRoutes(router: FakeRouter) {
       submittedAt: getCurrentTime(),
     });
   });
+
+  router.addRoute('post', '/reports/{id}/discard', ({ path, body }, caller) => {
+    const report = getOwnReport(caller, path.id);
+    if (!isEditable(report)) throwProblem(409, 'report_read_only');
+    if (body.version !== report.version) throwProblem(409, 'version_conflict');
+    caller.getTable(REPORTS).deleteRow(report.id);
+  });
 }

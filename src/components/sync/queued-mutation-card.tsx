@@ -23,6 +23,7 @@ const RECORD_PATH_BUILDERS: {
   apparatusTime: ({ incidentId }) => `/incidents/${incidentId}`,
   reportSave: ({ incidentId }) => `/incidents/${incidentId}/report`,
   reportSubmit: ({ incidentId }) => `/incidents/${incidentId}/report`,
+  reportDiscard: ({ incidentId }) => `/incidents/${incidentId}/report`,
   equipmentCheck: ({ apparatusId, id }) => `/apparatus/${apparatusId}/checks/${id}`,
   inspectionSave: ({ inspection }) => `/inspections/${inspection.id}/edit`,
 };

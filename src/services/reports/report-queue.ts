@@ -69,3 +69,13 @@ export function cancelSubmission({ syncQueue }: DepartmentServices, incidentId: 
     (mutation) => isReportMutation(mutation, incidentId) && mutation.kind === 'reportSubmit',
   );
 }
+
+/** Has no `recordKey`, so that the saves of the incident's next draft do not supersede it. */
+export function enqueueDiscard(department: DepartmentServices, draft: ReportDraft): void {
+  const { incident, reportId } = draft;
+  department.syncQueue.enqueueMutation(department.departmentId, {
+    kind: 'reportDiscard',
+    label: t('reports.discardLabel', { number: incident.number }),
+    payload: { incidentId: incident.id, reportId },
+  });
+}

@@ -12,8 +12,8 @@ import type { DepartmentServices } from '@/services/department';
 import { cacheIncident } from '@/services/incidents/incident-cache';
 
 import { cacheReport, cacheReportState } from './report-cache';
-import { isReportMutation, listReportMutations } from './report-queue';
-import { recordRejection } from './report-sync';
+import { enqueueDiscard, isReportMutation, listReportMutations } from './report-queue';
+import { recordRejection, resolveFalseConflict } from './report-sync';
 
 /** Returns the report's draft if it has nothing left to send. */
 function findSyncedDraft(department: DepartmentServices, reportId: string) {
@@ -76,17 +76,30 @@ export async function reloadReport(department: DepartmentServices, incidentId: s
   deleteDraftAndMutations(department, incidentId);
 }
 
-/** Deletes the draft on this phone and, when the server has it as `report`, on the server. */
+/** The member's own save, in flight or unanswered, can have incremented the version. */
+async function discardStoredReport(department: DepartmentServices, report: Report) {
+  const discardVersion = ({ id, version }: Report) => discardReport(department.client, id, version);
+  await discardVersion(report).catch((error: unknown) => {
+    const draft = department.reportDrafts.findDraftByReportId(report.id);
+    if (!draft?.base) throw error;
+    const knownValues = [buildStoredValues(draft.base), ...draft.unacknowledgedValues];
+    return resolveFalseConflict(department, error, report.id, knownValues).then(discardVersion);
+  });
+}
+
+/** Deletes the draft on this phone and on the server, which has acknowledged it as `report`. */
 export async function discardDraft(
   department: DepartmentServices,
   incidentId: string,
   report: Report | undefined,
 ) {
   if (report) {
-    await ignoreNotFound(discardReport(department.client, report.id, report.version));
+    await ignoreNotFound(discardStoredReport(department, report));
     cacheReportState(department.queryClient, incidentId, { report: null, reportStatus: 'none' });
   }
-  const photoKeys = department.reportDrafts.getDraft(incidentId)?.values.photoKeys ?? [];
+  const draft = department.reportDrafts.getDraft(incidentId);
   deleteDraftAndMutations(department, incidentId);
-  photoKeys.forEach((key) => void department.mediaUploads.cancelUpload(key));
+  // Without `report`, a create request can still be in flight, or its response can have been lost.
+  if (draft && !report) enqueueDiscard(department, draft);
+  draft?.values.photoKeys.forEach((key) => void department.mediaUploads.cancelUpload(key));
 }

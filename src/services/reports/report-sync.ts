@@ -1,8 +1,8 @@
-/** Sends a report's queued mutations. Each takes its version from the draft's `base`. */
+/** Sends a report's queued mutations. A save or submission has the version of the draft's `base`. */
 
-import { createReport, fetchReport, saveReport, submitReport } from '@/api/reports';
+import { createReport, discardReport, fetchReport, saveReport, submitReport } from '@/api/reports';
 import type { Report } from '@/api/schema';
-import { ApiError, hasErrorCode, isRejection } from '@/lib/errors';
+import { ApiError, hasErrorCode, ignoreNotFound, isRejection } from '@/lib/errors';
 import { hasSameContent } from '@/lib/report-conflicts';
 import {
   buildDraftContent,
@@ -18,7 +18,7 @@ import type { ReportDraft } from '@/stores/report-drafts';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
-import { cacheReport } from './report-cache';
+import { cacheReport, invalidateReportState } from './report-cache';
 
 const INITIAL_REPORT_VERSION = 1;
 
@@ -34,11 +34,15 @@ async function sendDraft(
   reportId: string,
   send: (draft: ReportDraft, base: Report) => Promise<void>,
 ) {
-  const draft = department.reportDrafts.findDraftByReportId(reportId);
+  // The member can also discard the draft during any of its requests.
+  const findDraft = () => department.reportDrafts.findDraftByReportId(reportId);
+  const draft = findDraft();
   if (!draft) return;
   try {
-    await send(draft, draft.base ?? (await createBase(department, draft)));
+    const base = draft.base ?? (await createBase(department, draft));
+    if (findDraft()) await send(draft, base);
   } catch (error) {
+    if (!findDraft()) return;
     if (isRejection(error)) recordRejection(department, reportId, error);
     throw error;
   }
@@ -59,7 +63,7 @@ async function createBase({ client, reportDrafts }: DepartmentServices, draft: R
  * A new status or author also increments the version. This returns the current report if `error`
  * is a version conflict and its content is one of `knownValues`, and rethrows `error` otherwise.
  */
-async function resolveFalseConflict(
+export async function resolveFalseConflict(
   { client }: DepartmentServices,
   error: unknown,
   reportId: string,
@@ -131,4 +135,12 @@ export const reportSubmitHandler: MutationHandler<'reportSubmit'> = {
       if (!reportDrafts.getDraft(incident.id)?.isDirty) reportDrafts.deleteDraft(incident.id);
       showToast(t('reports.submitted', { number: incident.number }));
     }),
+};
+
+/** Deletes the empty report that a discarded draft's create request may have left. */
+export const reportDiscardHandler: MutationHandler<'reportDiscard'> = {
+  async send({ payload }, { client, queryClient }) {
+    await ignoreNotFound(discardReport(client, payload.reportId, INITIAL_REPORT_VERSION));
+    invalidateReportState(queryClient);
+  },
 };

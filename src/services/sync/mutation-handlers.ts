@@ -3,7 +3,11 @@ import type { DepartmentServices } from '@/services/department';
 import { equipmentCheckHandler } from '@/services/equipment/equipment-checks';
 import { statusChangeHandler } from '@/services/incidents/status-changes';
 import { inspectionSaveHandler } from '@/services/inspections/inspection-sync';
-import { reportSaveHandler, reportSubmitHandler } from '@/services/reports/report-sync';
+import {
+  reportDiscardHandler,
+  reportSaveHandler,
+  reportSubmitHandler,
+} from '@/services/reports/report-sync';
 import type { MutationKind, QueuedMutation } from '@/stores/sync-queue';
 
 export interface MutationHandler<Kind extends MutationKind> {
@@ -17,6 +21,7 @@ const MUTATION_HANDLERS: { [Kind in MutationKind]: MutationHandler<Kind> } = {
   statusChange: statusChangeHandler,
   reportSave: reportSaveHandler,
   reportSubmit: reportSubmitHandler,
+  reportDiscard: reportDiscardHandler,
   apparatusTime: apparatusTimeHandler,
   equipmentCheck: equipmentCheckHandler,
   inspectionSave: inspectionSaveHandler,

@@ -1,30 +1,29 @@
-import { randomUUID } from 'node:crypto';
-
 import { REPORTS } from '@test/fake-server/incident-records';
 import { openIncident } from '@test/records';
 import { advanceTime, createTestDepartment } from '@test/render-app';
+import { editReport } from '@test/sync-actions';
 
-import { saveReport } from '@/api/reports';
-import { buildPrefilledValues } from '@/lib/report-form';
+import { createReport, saveReport } from '@/api/reports';
+import { hideToast, toastStore } from '@/stores/toasts';
 
 import { saveDraft, submitDraft } from '../report-queue';
-import { loadReport } from '../report-reconciliation';
+import { discardDraft, loadReport } from '../report-reconciliation';
 
 const NARRATIVE = 'Mattress fire in the rear bedroom.';
 const SYNC_DURATION_MS = 5000;
 
-/** Returns a phone whose draft the server has acknowledged. */
-async function createSyncedDraft() {
+async function createUnreportedIncident() {
   const { server, admin, phone } = await createTestDepartment();
   const incident = await openIncident(admin);
   const department = (await phone.signIn(admin)).getDepartment(admin.member.departmentId);
-  saveDraft(department, {
-    incident,
-    reportId: randomUUID(),
-    values: { ...buildPrefilledValues(incident, []), narrative: NARRATIVE },
-    isDirty: true,
-    unacknowledgedValues: [],
-  });
+  const listReports = () => server.router.database.departments[0].getTable(REPORTS).rows;
+  return { server, admin, phone, incident, department, listReports };
+}
+
+/** Returns a phone whose draft the server has acknowledged. */
+async function createSyncedDraft() {
+  const { server, admin, incident, department, listReports } = await createUnreportedIncident();
+  editReport(department, incident, { narrative: NARRATIVE });
   await advanceTime();
 
   const getDraft = () => department.reportDrafts.getDraft(incident.id);
@@ -33,8 +32,8 @@ async function createSyncedDraft() {
     isDirty: true,
     values: { ...getDraft().values, ...values },
   });
-  const [stored] = server.router.database.departments[0].getTable(REPORTS).rows;
-  return { server, admin, department, stored, getDraft, buildEdit };
+  const [stored] = listReports();
+  return { server, admin, department, stored, getDraft, buildEdit, listReports };
 }
 
 test('a newer version with the same content is not a conflict', async () => {
@@ -111,4 +110,72 @@ test('loading a newer version leaves a draft with pending edits in place', async
   await loadReport(department, stored.id);
 
   expect(getDraft().values.narrative).toBe('Unsent');
+});
+
+/** Discards a new draft during its create request, which takes a second to reach the server. */
+async function discardDuringCreation({ server, department, incident }) {
+  server.interceptor = async (_request, forwardRequest) => {
+    await new Promise((resolve) => setTimeout(resolve, 1000));
+    return forwardRequest();
+  };
+  editReport(department, incident, { narrative: NARRATIVE });
+  await advanceTime(500);
+  await discardDraft(department, incident.id, undefined);
+  await advanceTime(SYNC_DURATION_MS);
+}
+
+test('a draft discarded during its create request leaves no report', async () => {
+  const context = await createUnreportedIncident();
+
+  await discardDuringCreation(context);
+
+  expect(context.listReports()).toEqual([]);
+});
+
+test('a rejected create request of a discarded draft shows no error and deletes no report', async () => {
+  const context = await createUnreportedIncident();
+  const { id } = await createReport(context.admin.client, { incidentId: context.incident.id });
+  hideToast();
+
+  await discardDuringCreation(context);
+
+  expect(context.listReports()).toMatchObject([{ id }]);
+  expect(context.department.syncQueue.store.getState().mutations).toEqual([]);
+  expect(toastStore.getState().toast).toBeNull();
+});
+
+test('a new draft replaces one that was discarded offline after a lost create response', async () => {
+  const { server, phone, department, incident, listReports } = await createUnreportedIncident();
+  server.loseNextResponse('post', /^\/reports$/);
+  editReport(department, incident, { narrative: 'Discarded' });
+  await advanceTime();
+  phone.setConnected(false);
+
+  await discardDraft(department, incident.id, undefined);
+  editReport(department, incident, { narrative: NARRATIVE });
+  phone.setConnected(true);
+  await advanceTime(SYNC_DURATION_MS);
+
+  expect(listReports()).toMatchObject([{ narrative: NARRATIVE }]);
+});
+
+test('a draft can be discarded after a lost save response', async () => {
+  const { server, department, stored, getDraft, buildEdit, listReports } =
+    await createSyncedDraft();
+  server.loseNextResponse('put', /^\/reports/);
+  saveDraft(department, buildEdit({ injuries: '1' }));
+  await advanceTime();
+
+  await discardDraft(department, stored.incidentId, getDraft().base);
+
+  expect(listReports()).toEqual([]);
+});
+
+test("a discard does not delete another member's unseen edit", async () => {
+  const { admin, department, stored, getDraft } = await createSyncedDraft();
+  await saveReport(admin.client, stored.id, { version: stored.version, injuries: 3 });
+
+  await expect(discardDraft(department, stored.incidentId, getDraft().base)).rejects.toMatchObject({
+    code: 'version_conflict',
+  });
 });

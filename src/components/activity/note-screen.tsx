@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { navigateBack } from '@/components/common/navigation';
+import { useLeaveScreen } from '@/components/common/navigation';
 import { Section } from '@/components/common/section';
 import { FormScreen } from '@/components/forms/form-screen';
 import { TextField } from '@/components/forms/text-field';
@@ -12,12 +12,13 @@ import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
 export function NoteScreen() {
+  const leaveScreen = useLeaveScreen();
   const createNote = useCreateNote();
   const form = useForm({ resolver: zodResolver(noteFormSchema), defaultValues: { note: '' } });
   const submitForm = useFormSubmit(form, async (values) => {
     await createNote(values);
     showToast(t('activity.note.added'));
-    navigateBack();
+    leaveScreen();
   });
 
   return (

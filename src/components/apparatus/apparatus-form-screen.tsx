@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 
 import type { Apparatus } from '@/api/schema';
-import { navigateBack } from '@/components/common/navigation';
+import { useLeaveScreen } from '@/components/common/navigation';
 import { QueryScreen } from '@/components/common/query-content';
 import { Section } from '@/components/common/section';
 import { TileChoiceField } from '@/components/forms/choice-fields';
@@ -40,6 +40,7 @@ export function EditApparatusScreen({ id }: { id: string }) {
 }
 
 function ApparatusForm({ id, original }: { id: string; original?: Apparatus }) {
+  const leaveScreen = useLeaveScreen();
   const { saveApparatus } = useApparatusActions(id);
   const form = useForm({
     resolver: zodResolver(apparatusFormSchema),
@@ -59,8 +60,8 @@ function ApparatusForm({ id, original }: { id: string; original?: Apparatus }) {
     showToast(
       original ? t('common.saved') : t('apparatus.form.created', { unitNumber: fields.unitNumber }),
     );
-    if (original) navigateBack();
-    else router.replace(`/apparatus/${id}`);
+    if (original) leaveScreen();
+    else leaveScreen(() => router.replace(`/apparatus/${id}`));
   }
 
   const submitForm = useFormSubmit(form, saveFields, {

@@ -3,7 +3,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 
 import type { AssignedApparatus, Incident } from '@/api/schema';
 import { EditListedRecordScreen } from '@/components/common/edit-listed-record-screen';
-import { navigateBack } from '@/components/common/navigation';
+import { useLeaveScreen } from '@/components/common/navigation';
 import { Section } from '@/components/common/section';
 import { FormScreen } from '@/components/forms/form-screen';
 import { REFETCH_RESET_OPTIONS } from '@/components/forms/reset-options';
@@ -44,6 +44,7 @@ function TimesForm({
   incident: Incident;
   assignment: AssignedApparatus;
 }) {
+  const leaveScreen = useLeaveScreen();
   const { assignApparatus } = useAssignmentActions(incident.id);
   const { dispatchedAt, enRouteAt, onSceneAt, clearedAt } = assignment;
   const original = { dispatchedAt, enRouteAt, onSceneAt, clearedAt };
@@ -56,7 +57,7 @@ function TimesForm({
     const changes = pickChangedFields(original, times);
     if (hasChanges(changes)) await assignApparatus(assignment.id, changes);
     showToast(t('common.saved'));
-    navigateBack();
+    leaveScreen();
   });
 
   return (

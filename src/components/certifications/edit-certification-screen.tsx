@@ -1,5 +1,5 @@
 import type { Certification } from '@/api/schema';
-import { navigateBack } from '@/components/common/navigation';
+import { useLeaveScreen } from '@/components/common/navigation';
 import { QueryScreen } from '@/components/common/query-content';
 import { useCertificationActions } from '@/hooks/certifications/use-certification-actions';
 import { useCertification } from '@/hooks/certifications/use-certifications';
@@ -10,12 +10,13 @@ import { t } from '@/translations';
 import { CertificationForm } from './certification-form';
 
 export function EditCertificationScreen({ id }: { id: string }) {
+  const leaveScreen = useLeaveScreen();
   const { saveChanges } = useCertificationActions();
 
   async function saveCertification(original: Certification, values: CertificationFormValues) {
     await saveChanges(original, values);
     showToast(t('common.saved'));
-    navigateBack();
+    leaveScreen();
   }
 
   return (

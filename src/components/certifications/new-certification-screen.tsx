@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { navigateBack } from '@/components/common/navigation';
+import { useLeaveScreen } from '@/components/common/navigation';
 import { useCertificationActions } from '@/hooks/certifications/use-certification-actions';
 import { useToday } from '@/hooks/departments/use-department';
 import {
@@ -15,6 +15,7 @@ import { t } from '@/translations';
 import { CertificationForm } from './certification-form';
 
 export function NewCertificationScreen() {
+  const leaveScreen = useLeaveScreen();
   const { memberId } = useLocalSearchParams<{ memberId?: string }>();
   const today = useToday();
   const [{ id, baseValues }, setDraft] = useState(() => ({
@@ -40,7 +41,7 @@ export function NewCertificationScreen() {
       title={t('certifications.add')}
       submitLabel={t('certifications.form.submit')}
       baseValues={baseValues}
-      onSubmit={(values) => saveCertification(values).then(navigateBack)}
+      onSubmit={(values) => saveCertification(values).then(() => leaveScreen())}
       onSubmitAndRepeat={memberId ? undefined : saveAndRepeat}
     />
   );

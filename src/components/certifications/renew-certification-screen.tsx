@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 
+import { useLeaveScreen } from '@/components/common/navigation';
 import { Notice } from '@/components/common/notice';
 import { QueryScreen } from '@/components/common/query-content';
 import { useCertificationActions } from '@/hooks/certifications/use-certification-actions';
@@ -15,6 +16,7 @@ import { t } from '@/translations';
 import { CertificationForm } from './certification-form';
 
 export function RenewCertificationScreen({ id }: { id: string }) {
+  const leaveScreen = useLeaveScreen();
   const query = useCertification(id);
   const renewalId = useClientId();
   const [initialDate] = useState(useToday());
@@ -24,7 +26,7 @@ export function RenewCertificationScreen({ id }: { id: string }) {
     await renewCertification(id, renewalId, values);
     showToast(t('certifications.renew.done'));
     // Returns to the detail screen, which then shows the renewal in place of the superseded record.
-    router.dismissTo(`/certifications/${renewalId}`);
+    leaveScreen(() => router.dismissTo(`/certifications/${renewalId}`));
   }
 
   return (

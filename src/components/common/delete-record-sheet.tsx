@@ -1,11 +1,10 @@
-import { useNavigation } from 'expo-router';
 import type { PropsWithChildren } from 'react';
 
 import type { SheetControlProps } from '@/components/ui/sheet';
 import { showToast } from '@/stores/toasts';
 
 import { ConfirmSheet } from './confirm-sheet';
-import { navigateBack } from './navigation';
+import { useLeaveScreen } from './navigation';
 
 export interface RecordDeletion {
   label: string;
@@ -25,13 +24,12 @@ export function DeleteRecordSheet({
   onDelete,
   ...sheetProps
 }: PropsWithChildren<RecordDeletion & SheetControlProps>) {
-  const navigation = useNavigation();
+  const leaveScreen = useLeaveScreen();
 
   async function deleteRecord() {
     await onDelete();
     showToast(successMessage);
-    // The member can dismiss the sheet and leave the screen before the response arrives.
-    if (!staysOnScreen && navigation.isFocused()) navigateBack();
+    if (!staysOnScreen) leaveScreen();
   }
 
   return (

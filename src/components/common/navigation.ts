@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { createContext } from 'react';
 
 /** Opens the drawer. It is null where the drawer is a fixed sidebar, and outside a department. */
@@ -8,4 +8,20 @@ export const OpenDrawerContext = createContext<(() => void) | null>(null);
 export function navigateBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
+}
+
+/**
+ * Returns a function that leaves this screen after a request. The router acts on the top screen,
+ * which may by then be another, such as a new incident, so `navigate` waits for this one's focus.
+ */
+export function useLeaveScreen() {
+  const navigation = useNavigation();
+
+  return (navigate: () => void = navigateBack): void => {
+    if (navigation.isFocused()) return navigate();
+    const unsubscribe = navigation.addListener('focus', () => {
+      unsubscribe();
+      navigate();
+    });
+  };
 }

@@ -7,7 +7,7 @@ import { useForm } from 'react-hook-form';
 import type { EquipmentItem } from '@/api/schema';
 import { DeleteRecordButton } from '@/components/common/delete-record-button';
 import { EditListedRecordScreen } from '@/components/common/edit-listed-record-screen';
-import { navigateBack } from '@/components/common/navigation';
+import { useLeaveScreen } from '@/components/common/navigation';
 import { Section } from '@/components/common/section';
 import { FormScreen } from '@/components/forms/form-screen';
 import { REFETCH_RESET_OPTIONS } from '@/components/forms/reset-options';
@@ -52,6 +52,7 @@ interface ItemFormProps {
 }
 
 function ItemForm({ apparatusId, itemId, original, onAddAnother }: ItemFormProps) {
+  const leaveScreen = useLeaveScreen();
   const { data: apparatus } = useApparatus(apparatusId);
   const { saveItem, removeItem } = useEquipmentActions(apparatusId);
   const form = useForm({
@@ -68,7 +69,7 @@ function ItemForm({ apparatusId, itemId, original, onAddAnother }: ItemFormProps
     );
   }
 
-  const submitForm = useFormSubmit(form, (fields) => saveFields(fields).then(navigateBack));
+  const submitForm = useFormSubmit(form, (fields) => saveFields(fields).then(() => leaveScreen()));
   const submitAndAddAnother = useFormSubmit(form, (fields) =>
     saveFields(fields).then(onAddAnother),
   );

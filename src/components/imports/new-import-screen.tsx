@@ -1,7 +1,8 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
-import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 
+import { useLeaveScreen } from '@/components/common/navigation';
 import { ErrorNotice, Notice } from '@/components/common/notice';
 import { Screen, ScreenFooter } from '@/components/common/screen';
 import { UnsavedChangesGuard } from '@/components/forms/unsaved-changes-guard';
@@ -28,8 +29,10 @@ const PREVIEW_STEPS = {
 
 export function NewImportScreen() {
   const { entityType } = useLocalSearchParams<{ entityType?: string }>();
+  const leaveScreen = useLeaveScreen();
   const wizard = useImportWizard(
     IMPORT_ENTITY_TYPES.find((value) => value === entityType) ?? 'incident',
+    (id) => leaveScreen(() => router.replace(`/imports/${id}`)),
   );
   const { step, preview, isBusy, error } = wizard;
   const PreviewStep = step !== 'file' && PREVIEW_STEPS[step];

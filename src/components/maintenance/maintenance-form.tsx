@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { DeleteRecordButton } from '@/components/common/delete-record-button';
-import { navigateBack } from '@/components/common/navigation';
+import { useLeaveScreen } from '@/components/common/navigation';
 import { Section } from '@/components/common/section';
 import { DateField } from '@/components/forms/date-fields';
 import { FormScreen } from '@/components/forms/form-screen';
@@ -36,6 +36,7 @@ export function MaintenanceForm({
   onDelete,
   ...screenProps
 }: MaintenanceFormProps) {
+  const leaveScreen = useLeaveScreen();
   const { data: apparatus } = useApparatus(apparatusId);
   const today = useToday();
   const [initialDate] = useState(today);
@@ -52,7 +53,7 @@ export function MaintenanceForm({
   const submitForm = useFormSubmit(form, async (fields) => {
     await onSubmit(fields);
     showToast(successMessage);
-    navigateBack();
+    leaveScreen();
   });
 
   return (

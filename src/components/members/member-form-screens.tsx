@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import type { Member } from '@/api/schema';
-import { navigateBack } from '@/components/common/navigation';
+import { useLeaveScreen } from '@/components/common/navigation';
 import { QueryScreen } from '@/components/common/query-content';
 import { useClientId } from '@/hooks/common/use-client-id';
 import { useMember } from '@/hooks/members/use-member';
@@ -14,26 +14,28 @@ import { t } from '@/translations';
 import { MemberForm } from './member-form';
 
 export function NewMemberScreen() {
+  const leaveScreen = useLeaveScreen();
   const id = useClientId();
   const { createMember } = useMemberActions();
 
   async function addMember(fields: MemberFields) {
     await createMember(id, fields);
     showToast(t('members.add.done', { name: fields.name }));
-    router.replace(`/members/${id}`);
+    leaveScreen(() => router.replace(`/members/${id}`));
   }
 
   return <MemberForm onSubmit={addMember} />;
 }
 
 export function EditMemberScreen({ id }: { id: string }) {
+  const leaveScreen = useLeaveScreen();
   const { updateMember } = useMemberActions();
 
   async function saveChanges(original: Member, fields: MemberFields) {
     const changes = buildMemberChanges(original, fields);
     if (hasChanges(changes)) await updateMember(id, changes);
     showToast(t('common.saved'));
-    navigateBack();
+    leaveScreen();
   }
 
   return (

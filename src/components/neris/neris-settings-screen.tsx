@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import type { NerisCatalog } from '@/api/schema';
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import { RowGroup } from '@/components/common/list-row';
-import { navigateBack } from '@/components/common/navigation';
+import { useLeaveScreen } from '@/components/common/navigation';
 import { QueryScreen } from '@/components/common/query-content';
 import { Section } from '@/components/common/section';
 import { FormScreen } from '@/components/forms/form-screen';
@@ -37,6 +37,7 @@ export function NerisSettingsScreen() {
 }
 
 function SettingsForm({ catalog }: { catalog: NerisCatalog }) {
+  const leaveScreen = useLeaveScreen();
   const settings = useNerisSettings();
   const { saveSettings, deleteSettings } = useNerisSettingsActions();
   const disableSheet = useDisclosure();
@@ -53,7 +54,7 @@ function SettingsForm({ catalog }: { catalog: NerisCatalog }) {
     async (values) => {
       await saveSettings(values);
       showToast(t(settings ? 'common.saved' : 'neris.settings.enabled'));
-      navigateBack();
+      leaveScreen();
     },
     {
       describeFieldError: ({ field }) =>

@@ -1,5 +1,5 @@
 import type { Occupancy, OccupancyContent } from '@/api/schema';
-import { navigateBack } from '@/components/common/navigation';
+import { useLeaveScreen } from '@/components/common/navigation';
 import { QueryScreen } from '@/components/common/query-content';
 import { useOccupancy } from '@/hooks/occupancies/use-occupancies';
 import { useOccupancyActions } from '@/hooks/occupancies/use-occupancy-actions';
@@ -11,6 +11,7 @@ import { t } from '@/translations';
 import { OccupancyForm } from './occupancy-form';
 
 export function EditOccupancyScreen({ id }: { id: string }) {
+  const leaveScreen = useLeaveScreen();
   const { query } = useOccupancy(id);
   const { updateOccupancy } = useOccupancyActions();
 
@@ -18,7 +19,7 @@ export function EditOccupancyScreen({ id }: { id: string }) {
     const changes = buildOccupancyChanges(original, content);
     if (hasChanges(changes)) await updateOccupancy(id, changes);
     showToast(t('common.saved'));
-    navigateBack();
+    leaveScreen();
   }
 
   return (

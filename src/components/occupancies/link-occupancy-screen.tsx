@@ -6,7 +6,7 @@ import type { IncidentDetail } from '@/api/schema';
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import { EmptyState, NoResults } from '@/components/common/empty-state';
 import { RowGroup } from '@/components/common/list-row';
-import { navigateBack } from '@/components/common/navigation';
+import { useLeaveScreen } from '@/components/common/navigation';
 import { PagedList } from '@/components/common/paged-list';
 import { QueryScreen } from '@/components/common/query-content';
 import { ContentColumn, Screen } from '@/components/common/screen';
@@ -35,6 +35,7 @@ export function LinkOccupancyScreen({ incidentId }: { incidentId: string }) {
 }
 
 function OccupancyPicker({ incident }: { incident: IncidentDetail }) {
+  const leaveScreen = useLeaveScreen();
   const { updateIncident } = useIncidentActions();
   const { search, searchFieldProps } = useSearchText();
   const [candidate, setCandidate] = useState<OccupancySummary | null>(null);
@@ -48,7 +49,7 @@ function OccupancyPicker({ incident }: { incident: IncidentDetail }) {
         ? t('occupancies.link.linked', { name: occupancy.name })
         : t('occupancies.link.unlinked'),
     );
-    navigateBack();
+    leaveScreen();
   }
 
   const renderOption = (occupancy: OccupancySummary) => (

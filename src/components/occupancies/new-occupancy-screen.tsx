@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import type { OccupancyContent } from '@/api/schema';
+import { useLeaveScreen } from '@/components/common/navigation';
 import { useClientId } from '@/hooks/common/use-client-id';
 import { useOccupancyActions } from '@/hooks/occupancies/use-occupancy-actions';
 import { patchChangedFields } from '@/lib/changed-fields';
@@ -10,6 +11,7 @@ import { t } from '@/translations';
 import { OccupancyForm } from './occupancy-form';
 
 export function NewOccupancyScreen() {
+  const leaveScreen = useLeaveScreen();
   const id = useClientId();
   const { createOccupancy, updateOccupancy } = useOccupancyActions();
 
@@ -17,7 +19,7 @@ export function NewOccupancyScreen() {
     const stored = await createOccupancy({ id, ...content });
     await patchChangedFields(stored, content, (changes) => updateOccupancy(id, changes));
     showToast(t('occupancies.form.created'));
-    router.replace(`/occupancies/${id}`);
+    leaveScreen(() => router.replace(`/occupancies/${id}`));
   }
 
   return <OccupancyForm id={id} onSubmit={addOccupancy} />;

@@ -1,6 +1,6 @@
 import type { OccupancyDetail } from '@/api/schema';
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
-import { navigateBack } from '@/components/common/navigation';
+import { useLeaveScreen } from '@/components/common/navigation';
 import { QueryScreen } from '@/components/common/query-content';
 import { Section } from '@/components/common/section';
 import { FormScreen } from '@/components/forms/form-screen';
@@ -26,6 +26,7 @@ export function EditPrePlanScreen({ occupancyId }: { occupancyId: string }) {
 }
 
 function PrePlanForm({ occupancy }: { occupancy: OccupancyDetail }) {
+  const leaveScreen = useLeaveScreen();
   const conflictSheet = useDisclosure();
   const { form, base, conflictingFields, savePrePlan, reloadPrePlan } = usePrePlanEditor(
     occupancy,
@@ -35,7 +36,7 @@ function PrePlanForm({ occupancy }: { occupancy: OccupancyDetail }) {
   const submitForm = useFormSubmit(form, async (content) => {
     await savePrePlan(content);
     showToast(t('prePlans.saved'));
-    navigateBack();
+    leaveScreen();
   });
 
   return (

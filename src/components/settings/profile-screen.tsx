@@ -4,7 +4,7 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import { useForm } from 'react-hook-form';
 
 import { ListRow, RowGroup } from '@/components/common/list-row';
-import { navigateBack } from '@/components/common/navigation';
+import { useLeaveScreen } from '@/components/common/navigation';
 import { Section } from '@/components/common/section';
 import { FormScreen } from '@/components/forms/form-screen';
 import { REFETCH_RESET_OPTIONS } from '@/components/forms/reset-options';
@@ -21,6 +21,7 @@ import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
 export function ProfileScreen() {
+  const leaveScreen = useLeaveScreen();
   const { department, member } = useMembership();
   const { updateOwnProfile } = useMemberActions();
   const profile = { name: member.name, phone: member.phone };
@@ -32,7 +33,7 @@ export function ProfileScreen() {
   const submitForm = useFormSubmit(form, async (values) => {
     await updateOwnProfile(pickChangedFields(profile, values));
     showToast(t('common.saved'));
-    navigateBack();
+    leaveScreen();
   });
 
   return (

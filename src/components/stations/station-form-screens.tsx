@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 
 import type { Station } from '@/api/schema';
 import { EditListedRecordScreen } from '@/components/common/edit-listed-record-screen';
-import { navigateBack } from '@/components/common/navigation';
+import { useLeaveScreen } from '@/components/common/navigation';
 import { Section } from '@/components/common/section';
 import { FormScreen } from '@/components/forms/form-screen';
 import { REFETCH_RESET_OPTIONS } from '@/components/forms/reset-options';
@@ -26,6 +26,7 @@ export function RenameStationScreen({ id }: { id: string }) {
 
 /** Renames `station`. Without it, the form adds one. */
 export function StationFormScreen({ station }: { station?: Station }) {
+  const leaveScreen = useLeaveScreen();
   const newId = useClientId();
   const { createStation, renameStation } = useStationActions();
   const form = useForm({
@@ -37,7 +38,7 @@ export function StationFormScreen({ station }: { station?: Station }) {
     if (!station) await createStation(newId, name);
     else if (name !== station.name) await renameStation(station.id, name);
     showToast(station ? t('common.saved') : t('stations.form.added', { name }));
-    navigateBack();
+    leaveScreen();
   });
 
   return (

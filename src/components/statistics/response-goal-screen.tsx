@@ -4,7 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import type { ResponseGoal } from '@/api/schema';
-import { navigateBack } from '@/components/common/navigation';
+import { useLeaveScreen } from '@/components/common/navigation';
 import { QueryScreen } from '@/components/common/query-content';
 import { Section } from '@/components/common/section';
 import { FormScreen } from '@/components/forms/form-screen';
@@ -31,6 +31,7 @@ export function ResponseGoalScreen() {
 }
 
 function ResponseGoalForm({ goal }: { goal: ResponseGoal }) {
+  const leaveScreen = useLeaveScreen();
   const saveGoal = useSaveResponseGoal();
   const form = useForm<ResponseGoalFormInput, unknown, ResponseGoal>({
     resolver: zodResolver(responseGoalFormSchema),
@@ -49,7 +50,7 @@ function ResponseGoalForm({ goal }: { goal: ResponseGoal }) {
   const submitForm = useFormSubmit(form, async (values) => {
     if (hasChanges(pickChangedFields(goal, values))) await saveGoal(values);
     showToast(t('common.saved'));
-    navigateBack();
+    leaveScreen();
   });
 
   const renderField = (name: keyof ResponseGoalFormInput) => (

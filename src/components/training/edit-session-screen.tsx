@@ -1,5 +1,5 @@
 import type { TrainingSessionDetail } from '@/api/schema';
-import { navigateBack } from '@/components/common/navigation';
+import { useLeaveScreen } from '@/components/common/navigation';
 import { QueryScreen } from '@/components/common/query-content';
 import { useTrainingSession } from '@/hooks/training/use-training';
 import { useTrainingActions } from '@/hooks/training/use-training-actions';
@@ -16,6 +16,7 @@ import { t } from '@/translations';
 import { SessionForm } from './session-form';
 
 export function EditSessionScreen({ id }: { id: string }) {
+  const leaveScreen = useLeaveScreen();
   const { fetchSession, updateSession } = useTrainingActions();
 
   async function saveChanges(original: TrainingSessionDetail, values: SessionFormOutput) {
@@ -31,7 +32,7 @@ export function EditSessionScreen({ id }: { id: string }) {
     }
     if (hasChanges(changes)) await updateSession(id, changes);
     showToast(t('common.saved'));
-    navigateBack();
+    leaveScreen();
   }
 
   return (

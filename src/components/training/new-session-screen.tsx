@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { useLeaveScreen } from '@/components/common/navigation';
 import { useClientId } from '@/hooks/common/use-client-id';
 import { useMembership, useToday } from '@/hooks/departments/use-department';
 import { useTrainingActions } from '@/hooks/training/use-training-actions';
@@ -16,6 +17,7 @@ import { t } from '@/translations';
 import { SessionForm } from './session-form';
 
 export function NewSessionScreen() {
+  const leaveScreen = useLeaveScreen();
   const id = useClientId();
   const [initialDate] = useState(useToday());
   const { member } = useMembership();
@@ -26,7 +28,7 @@ export function NewSessionScreen() {
     const changes = buildSessionChanges(await createSession({ id, ...values }), values);
     if (hasChanges(changes)) await updateSession(id, changes);
     showToast(t('training.form.created'));
-    router.replace(`/training/${id}`);
+    leaveScreen(() => router.replace(`/training/${id}`));
   }
 
   return (

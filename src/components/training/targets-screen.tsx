@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
 import type { TrainingCategory, TrainingTargets } from '@/api/schema';
-import { navigateBack } from '@/components/common/navigation';
+import { useLeaveScreen } from '@/components/common/navigation';
 import { QueryScreen } from '@/components/common/query-content';
 import { Section } from '@/components/common/section';
 import { FormScreen } from '@/components/forms/form-screen';
@@ -40,6 +40,7 @@ export function TargetsScreen() {
 }
 
 function TargetsForm({ targets }: { targets: TrainingTargets }) {
+  const leaveScreen = useLeaveScreen();
   const { updateTargets } = useTrainingActions();
   const form = useForm<TargetsFormInput, unknown, TrainingTargets>({
     resolver: zodResolver(targetsFormSchema),
@@ -51,7 +52,7 @@ function TargetsForm({ targets }: { targets: TrainingTargets }) {
     const changes = pickChangedFields(targets, values);
     if (hasChanges(changes)) await updateTargets(changes);
     showToast(t('common.saved'));
-    navigateBack();
+    leaveScreen();
   });
 
   function fillIsoTargets() {

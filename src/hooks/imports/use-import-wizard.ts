@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { previewImport } from '@/api/imports';
@@ -25,7 +24,10 @@ const INITIAL_STATE: WizardState = { step: 'file' };
 export type ImportWizard = ReturnType<typeof useImportWizard>;
 
 /** Takes an import from the choice of a file to its commit, one request at a time. */
-export function useImportWizard(initialEntityType: ImportEntityType) {
+export function useImportWizard(
+  initialEntityType: ImportEntityType,
+  onCommitted: (id: string) => void,
+) {
   const { client } = useDepartmentServices();
   const { commitImport } = useImportActions();
   const { file, uploadFraction, pickFile, uploadFile } = useSpreadsheetFile();
@@ -105,7 +107,7 @@ export function useImportWizard(initialEntityType: ImportEntityType) {
       task.mutate(() => commitImport(id), {
         onSuccess() {
           updateState({ isCommitted: true });
-          router.replace(`/imports/${id}`);
+          onCommitted(id);
         },
       }),
   };

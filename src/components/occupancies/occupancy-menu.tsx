@@ -8,6 +8,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { OccupancyDetail } from '@/api/schema';
 import { ActionMenu } from '@/components/common/action-menu';
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
+import { DeleteRecordSheet } from '@/components/common/delete-record-sheet';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
 import { usePermission } from '@/hooks/departments/use-department';
 import { useOccupancyActions } from '@/hooks/occupancies/use-occupancy-actions';
@@ -65,14 +66,13 @@ export function OccupancyMenu({ occupancy }: { occupancy: OccupancyDetail }) {
               ]
         }
       />
-      <ConfirmSheet
-        isDestructive
+      <DeleteRecordSheet
+        staysOnScreen
         title={t('occupancies.remove.title', { name })}
         message={t('occupancies.remove.message')}
-        confirmLabel={t('occupancies.remove.action')}
-        onConfirm={() =>
-          removeOccupancy(occupancy).then(() => showToast(t('occupancies.remove.done')))
-        }
+        label={t('occupancies.remove.action')}
+        successMessage={t('occupancies.remove.done')}
+        onDelete={() => removeOccupancy(occupancy)}
         {...removeSheet.props}
       />
       <ConfirmSheet
@@ -83,14 +83,13 @@ export function OccupancyMenu({ occupancy }: { occupancy: OccupancyDetail }) {
         {...restoreSheet.props}
       />
       {prePlan && (
-        <ConfirmSheet
-          isDestructive
+        <DeleteRecordSheet
+          staysOnScreen
           title={t('prePlans.delete.title')}
           message={t('prePlans.delete.message')}
-          confirmLabel={t('prePlans.delete.action')}
-          onConfirm={() =>
-            deletePrePlan(occupancy, prePlan).then(() => showToast(t('prePlans.delete.done')))
-          }
+          label={t('prePlans.delete.action')}
+          successMessage={t('prePlans.delete.done')}
+          onDelete={() => deletePrePlan(occupancy, prePlan)}
           {...deleteSheet.props}
         />
       )}

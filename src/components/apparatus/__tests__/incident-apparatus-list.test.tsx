@@ -3,7 +3,7 @@ import { addApparatus } from '@test/apparatus-records';
 import { createApparatusDepartment } from '@test/apparatus-stubs';
 import { openIncident } from '@test/records';
 import { advanceTime, pickDate, pressControl, renderApp, restartApp } from '@test/render-app';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   assignApparatus,
@@ -115,14 +115,15 @@ describe('a time recorded offline', () => {
     await pressControl('Apparatus', 'tab');
     expect(screen.getByLabelText('E1, En route, 14:32')).toBeVisible();
     phone.setConnected(true);
-    await advanceTime();
 
-    expect(await fetchAssignments()).toMatchObject([
-      {
-        enRouteAt: expect.stringContaining('T20:32'),
-        onSceneAt: expect.stringContaining('T20:33'),
-      },
-    ]);
+    await waitFor(async () =>
+      expect(await fetchAssignments()).toMatchObject([
+        {
+          enRouteAt: expect.stringContaining('T20:32'),
+          onSceneAt: expect.stringContaining('T20:33'),
+        },
+      ]),
+    );
   });
 
   test('does not overwrite the time that another dispatcher has stored', async () => {

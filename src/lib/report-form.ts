@@ -1,16 +1,11 @@
 import { z } from 'zod';
 
-import type {
-  Incident,
-  NerisSection,
-  Report,
-  ResponderStatus,
-  SaveReportRequest,
-} from '@/api/schema';
+import type { NerisSection, Report, ResponderStatus, SaveReportRequest } from '@/api/schema';
 import { t } from '@/translations';
 
 import { MAX_PHOTO_COUNT } from './media';
 import { formatMoneyInput } from './money';
+import type { ReportedIncident } from './reports';
 import {
   deriveTimesFromTimeline,
   findTimeOrderErrors,
@@ -79,7 +74,7 @@ export const reviewCommentSchema = z.object({
 });
 
 export function buildPrefilledValues(
-  incident: Incident,
+  incident: ReportedIncident,
   timeline: ResponderStatus[],
 ): ReportFormValues {
   // A member whose only entry is Cleared never attended.

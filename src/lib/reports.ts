@@ -23,11 +23,17 @@ export function canEditReport(
 }
 
 /** What a list of reports shows of an incident. */
-export type IncidentReference = Pick<Incident, 'id' | 'number' | 'address' | 'type' | 'openedAt'>;
+type IncidentReference = Pick<Incident, 'id' | 'number' | 'address' | 'type' | 'openedAt'>;
 
-export function toIncidentReference(incident: IncidentReference): IncidentReference {
+/** What the report screens use of an incident, and so what a draft stores of it. */
+export type ReportedIncident = IncidentReference &
+  Pick<Incident, 'status' | 'isImported' | 'voidedAt' | 'apparatus' | 'responderCount'>;
+
+export function toReportedIncident(incident: ReportedIncident): ReportedIncident {
   const { id, number, address, type, openedAt } = incident;
-  return { id, number, address, type, openedAt };
+  const { status, isImported, voidedAt, apparatus, responderCount } = incident;
+  const reference = { id, number, address, type, openedAt };
+  return { ...reference, status, isImported, voidedAt, apparatus, responderCount };
 }
 
 /** A row of the Reports tab. `id` is the incident's, because the report may not exist yet. */
@@ -37,7 +43,7 @@ export interface ReportRow extends IncidentReference {
 }
 
 export function toReportRow(item: ReportListItem | Incident): ReportRow {
-  if (!('incidentId' in item)) return { ...toIncidentReference(item), status: item.reportStatus };
+  if (!('incidentId' in item)) return { ...item, status: item.reportStatus };
   return {
     id: item.incidentId,
     number: item.incidentNumber,

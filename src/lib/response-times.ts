@@ -51,7 +51,7 @@ export function alignPickedTime(times: ResponseTimes, field: TimeField, picked: 
  * arrival and, once no responder remains, the last clearing.
  */
 export function deriveTimesFromTimeline(
-  incident: Incident,
+  incident: Pick<Incident, 'openedAt' | 'apparatus' | 'responderCount'>,
   timeline: ResponderStatus[],
 ): ResponseTimes {
   // A member's own Cleared that synced after a force-clear has the real time.

@@ -1,4 +1,4 @@
-import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient, QueryFilters, QueryKey } from '@tanstack/react-query';
 
 import type { Page } from '@/api/pagination';
 
@@ -23,4 +23,15 @@ export function mapPages<Row>(updateRows: (rows: Row[], pageIndex: number) => Ro
       ...data,
       pages: data.pages.map((page, index) => ({ ...page, items: updateRows(page.items, index) })),
     };
+}
+
+/** Edits the queries that match `filters`. Keeps `dataUpdatedAt`, the age of their other rows. */
+export function updateQueries<Data>(
+  queryClient: QueryClient,
+  filters: QueryFilters,
+  updateData: (data: Data | undefined) => Data | undefined,
+): void {
+  for (const { queryKey, state } of queryClient.getQueryCache().findAll(filters)) {
+    queryClient.setQueryData(queryKey, updateData, { updatedAt: state.dataUpdatedAt });
+  }
 }

@@ -1,12 +1,13 @@
 import type { KeyValueStorage } from '@/adapters/storage';
 import type { ErrorCode, FieldError, Report } from '@/api/schema';
 import type { ReportFormValues } from '@/lib/report-form';
-import type { IncidentReference } from '@/lib/reports';
+import type { ReportedIncident } from '@/lib/reports';
 
 import { createPersistedStore } from './persisted-store';
 
 export interface ReportDraft {
-  incident: IncidentReference;
+  /** As of the first edit. The editor uses it when no cached query has the incident. */
+  incident: ReportedIncident;
   reportId: string;
   /** The server's report that `values` is based on. Undefined until the server has created it. */
   base: Report | undefined;
@@ -37,10 +38,32 @@ interface ReportDraftsState {
   conflictCopies: ConflictCopy[];
 }
 
+/** A draft of version 1 lacks these fields of its incident. */
+const VERSION_1_INCIDENT_DEFAULTS = {
+  status: 'closed',
+  isImported: false,
+  voidedAt: null,
+  apparatus: [],
+  responderCount: 0,
+} satisfies Partial<ReportedIncident>;
+
+function migrateFromVersion1(storedState: unknown): ReportDraftsState {
+  const state = storedState as ReportDraftsState;
+  const entries = Object.entries(state.byIncidentId).map(
+    ([incidentId, draft]) =>
+      [
+        incidentId,
+        draft && { ...draft, incident: { ...VERSION_1_INCIDENT_DEFAULTS, ...draft.incident } },
+      ] as const,
+  );
+  return { ...state, byIncidentId: Object.fromEntries(entries) };
+}
+
 export function createReportDrafts(storage: KeyValueStorage) {
   const store = createPersistedStore<ReportDraftsState>(storage, {
     name: 'report-drafts',
-    version: 1,
+    version: 2,
+    migrate: migrateFromVersion1,
     initialState: { byIncidentId: {}, conflictCopies: [] },
   });
 

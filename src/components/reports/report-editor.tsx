@@ -1,6 +1,6 @@
 import { FormProvider } from 'react-hook-form';
 
-import type { Incident, IncidentDetail, Report } from '@/api/schema';
+import type { IncidentDetail, Report } from '@/api/schema';
 import { ApparatusSectionField } from '@/components/apparatus/apparatus-section-field';
 import { Screen } from '@/components/common/screen';
 import { GroupHeading, Section } from '@/components/common/section';
@@ -17,6 +17,7 @@ import { useDraftState } from '@/hooks/reports/use-report-drafts';
 import { useReportEditor } from '@/hooks/reports/use-report-editor';
 import { usePendingPayloads } from '@/hooks/sync/use-queued-mutations';
 import { buildPrefilledValues } from '@/lib/report-form';
+import type { ReportedIncident } from '@/lib/reports';
 import { t } from '@/translations';
 
 import { ConflictCopies } from './conflict-copies';
@@ -26,7 +27,7 @@ import { ReviewNotices } from './review-notices';
 import { AttendanceSuggestion, TimesSuggestion } from './timeline-suggestions';
 
 interface ReportEditorProps {
-  incident: Incident;
+  incident: ReportedIncident;
   detail: IncidentDetail | undefined;
   report: Report | undefined;
 }

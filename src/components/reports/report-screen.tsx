@@ -1,6 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 
-import type { Incident, IncidentDetail } from '@/api/schema';
+import type { IncidentDetail } from '@/api/schema';
 import { EmptyState } from '@/components/common/empty-state';
 import {
   getVisibleData,
@@ -15,7 +15,7 @@ import { useDepartmentServices, useMembership } from '@/hooks/departments/use-de
 import { useIncident } from '@/hooks/incidents/use-incidents';
 import { useIncidentReport } from '@/hooks/reports/use-report';
 import { useDraftState } from '@/hooks/reports/use-report-drafts';
-import { canEditReport } from '@/lib/reports';
+import { canEditReport, type ReportedIncident } from '@/lib/reports';
 import { t } from '@/translations';
 
 import { ConflictCopies } from './conflict-copies';
@@ -25,24 +25,30 @@ import { ReportView } from './report-view';
 
 export function ReportScreen({ incidentId }: { incidentId: string }) {
   const { query, summary } = useIncident(incidentId);
+  const { draftIncident } = useDraftState(incidentId);
+  const isUnstarted = summary?.reportStatus === 'none' && !summary.voidedAt;
   return (
     <QueryScreen
       title={t('reports.title')}
-      query={{ data: summary, error: query.error, refetch: query.refetch }}
+      query={{ data: summary ?? draftIncident, error: query.error, refetch: query.refetch }}
     >
-      {(incident) => <IncidentReport incident={incident} detailQuery={query} />}
+      {(incident) => (
+        <IncidentReport incident={incident} isUnstarted={isUnstarted} detailQuery={query} />
+      )}
     </QueryScreen>
   );
 }
 
 interface IncidentReportProps {
-  incident: Incident;
-  /** It has no data for an incident that this phone has seen only in a list. */
+  incident: ReportedIncident;
+  /** Whether the incident has no report and can get one. */
+  isUnstarted: boolean;
+  /** It has no data for an incident that this phone has only in a list or a draft. */
   detailQuery: QueryState<IncidentDetail>;
 }
 
 /** Shows the editor or the readable view, by the state of the report and of this phone's draft. */
-function IncidentReport({ incident, detailQuery }: IncidentReportProps) {
+function IncidentReport({ incident, isUnstarted, detailQuery }: IncidentReportProps) {
   const membership = useMembership();
   const { reportDrafts } = useDepartmentServices();
   const { hasDraft, base, isDirty, isSubmitQueued } = useDraftState(incident.id);
@@ -56,7 +62,6 @@ function IncidentReport({ incident, detailQuery }: IncidentReportProps) {
   const queuedDraft = isSubmitQueued && reportDrafts.getDraft(incident.id);
   if (queuedDraft) return <QueuedReportView draft={queuedDraft} />;
 
-  const isUnstarted = incident.reportStatus === 'none' && !incident.voidedAt;
   if (isDirty || (report ? canEditReport(membership, report) : isUnstarted)) {
     return <ReportEditor incident={incident} detail={detail} report={report} />;
   }

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { View } from 'react-native';
 
-import type { Incident, Report } from '@/api/schema';
+import type { Report } from '@/api/schema';
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import { Notice } from '@/components/common/notice';
 import { Screen, ScreenFooter } from '@/components/common/screen';
@@ -12,6 +12,7 @@ import { Button } from '@/components/ui/button';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
 import { usePermission } from '@/hooks/departments/use-department';
 import { useReportActions } from '@/hooks/reports/use-report-actions';
+import type { ReportedIncident } from '@/lib/reports';
 import { joinDetails } from '@/lib/text';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
@@ -21,7 +22,7 @@ import { ReportDocument } from './report-document';
 import { ReportMenu } from './report-menu';
 
 interface ReportProps {
-  incident: Incident;
+  incident: ReportedIncident;
   report: Report;
 }
 

@@ -4,19 +4,19 @@ import Clock from 'lucide-react-native/icons/clock';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useWatch } from 'react-hook-form';
 
-import type { Incident } from '@/api/schema';
 import { Notice } from '@/components/common/notice';
 import { useTimeZone } from '@/hooks/departments/use-department';
 import type { ReportEditorState } from '@/hooks/reports/use-report-editor';
 import { useReportReferences } from '@/hooks/reports/use-report-references';
 import { formatTimeRelativeTo } from '@/lib/instants';
 import { getFieldLabel, pickFields, type ReportFormValues } from '@/lib/report-form';
+import type { ReportedIncident } from '@/lib/reports';
 import { TIME_FIELDS } from '@/lib/response-times';
 import { joinDetails } from '@/lib/text';
 import { t } from '@/translations';
 
 interface SuggestionProps {
-  incident: Incident;
+  incident: ReportedIncident;
   editor: ReportEditorState;
   /** The values that a report started now would have. */
   prefilledValues: ReportFormValues;

@@ -1,18 +1,19 @@
 import { createContext, useState } from 'react';
 import { useController } from 'react-hook-form';
 
-import type { Incident, NerisCatalog, NerisPrefill, Report } from '@/api/schema';
+import type { NerisCatalog, NerisPrefill, Report } from '@/api/schema';
 import { useRequiredContext } from '@/hooks/common/use-required-context';
 import type { ReportEditorState } from '@/hooks/reports/use-report-editor';
 import { applyDefaults, hasSameAnswer, serializeAnswer, setAnswer } from '@/lib/neris/answers';
 import { buildChecklistRows } from '@/lib/neris/checklist';
 import { buildGroups, isAddressField } from '@/lib/neris/groups';
+import type { ReportedIncident } from '@/lib/reports';
 
 import { useNerisSettings } from './use-neris';
 
 export interface NerisEditorOptions {
   form: ReportEditorState['form'];
-  incident: Incident;
+  incident: ReportedIncident;
   /** The server's last version. Undefined until the draft has reached the server. */
   report: Report | undefined;
 }

@@ -14,6 +14,7 @@ export function useDraftState(incidentId: string) {
       const draft = byIncidentId[incidentId];
       return {
         hasDraft: draft !== undefined,
+        draftIncident: draft?.incident,
         isDirty: draft?.isDirty ?? false,
         base: draft?.base,
         rejection: draft?.rejection,
@@ -31,25 +32,15 @@ export function useDraftState(incidentId: string) {
   return { ...draftState, isSubmitQueued };
 }
 
-/** Returns the incidents whose drafts have edits that are only on this phone. */
-export function useDirtyDraftIncidents() {
+/** Returns the incidents of the drafts that match `predicate`. */
+export function useDraftIncidents(predicate: (draft: ReportDraft) => boolean) {
   return useStore(
     useDepartmentServices().reportDrafts.store,
     useShallow(({ byIncidentId }) =>
-      Object.values(byIncidentId).flatMap((draft) => (draft?.isDirty ? [draft.incident] : [])),
+      Object.values(byIncidentId).flatMap((draft) =>
+        draft && predicate(draft) ? [draft.incident] : [],
+      ),
     ),
-  );
-}
-
-/** Counts the drafts that match `predicate` and whose reports the server has yet to create. */
-export function useUncreatedDraftCount(
-  predicate: (draft: ReportDraft) => boolean = () => true,
-): number {
-  return useStore(
-    useDepartmentServices().reportDrafts.store,
-    ({ byIncidentId }) =>
-      Object.values(byIncidentId).filter((draft) => draft && !draft.base && predicate(draft))
-        .length,
   );
 }
 

@@ -4,7 +4,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import type { Incident, Report } from '@/api/schema';
+import type { Report } from '@/api/schema';
 import { useDepartmentServices, useTimeZone } from '@/hooks/departments/use-department';
 import { hasChanges, pickChangedFields } from '@/lib/changed-fields';
 import { mergeValues } from '@/lib/report-conflicts';
@@ -14,7 +14,7 @@ import {
   REPORT_FIELDS,
   type ReportFormValues,
 } from '@/lib/report-form';
-import { toIncidentReference } from '@/lib/reports';
+import { type ReportedIncident, toReportedIncident } from '@/lib/reports';
 import { autosaveDraft, saveDraft, submitDraft } from '@/services/reports/report-queue';
 import type { ReportDraft } from '@/stores/report-drafts';
 
@@ -24,7 +24,7 @@ export type ReportEditorState = ReturnType<typeof useReportEditor>;
 
 /** Holds the report form, and stores each edit on the phone before it queues a save. */
 export function useReportEditor(
-  incident: Incident,
+  incident: ReportedIncident,
   report: Report | undefined,
   prefilledValues: ReportFormValues,
 ) {
@@ -57,7 +57,7 @@ export function useReportEditor(
 
   function buildDraft(): ReportDraft {
     const draft = reportDrafts.getDraft(incident.id) ?? {
-      incident: toIncidentReference(incident),
+      incident: toReportedIncident(incident),
       reportId: report?.id ?? randomUUID(),
       base: report,
       unacknowledgedValues: [],

@@ -10,13 +10,15 @@ import {
 import type { Incident, ReportListItem } from '@/api/schema';
 import { usePagedQuery } from '@/hooks/common/use-paged-query';
 import { SLOW_POLL_INTERVAL_MS, useIsStartingUp, usePolling } from '@/hooks/common/use-polling';
-import { useDepartmentServices } from '@/hooks/departments/use-department';
+import { useIsOffline } from '@/hooks/common/use-services';
+import { useDepartmentServices, useMembership } from '@/hooks/departments/use-department';
+import { toEpochMs } from '@/lib/instants';
 import { type ReportRow, toReportRow } from '@/lib/reports';
 import { incidentKeys } from '@/services/incidents/incident-cache';
 import { reportKeys } from '@/services/reports/report-cache';
 import type { ReportDraft } from '@/stores/report-drafts';
 
-import { useDirtyDraftIncidents, useUncreatedDraftCount } from './use-report-drafts';
+import { useDraftIncidents } from './use-report-drafts';
 
 const LIST_FETCHERS = {
   review: fetchReportsAwaitingReview,
@@ -27,7 +29,21 @@ const LIST_FETCHERS = {
 
 export type ReportListName = keyof typeof LIST_FETCHERS;
 
-/** Moves each incident whose draft is only on this phone from `unreported` to the top of `drafts`. */
+/** Returns the incidents of this phone's drafts that the server's cached lists may not reflect. */
+function useLocalDraftIncidents() {
+  const { queryClient } = useDepartmentServices();
+  const { member } = useMembership();
+  const isOffline = useIsOffline();
+  return useDraftIncidents(({ isDirty, base }) => {
+    if (isDirty) return true;
+    if (!isOffline || base?.authorId !== member.id) return false;
+    // A list that was loaded after the last save omits a report only if it is no longer a draft.
+    const listUpdatedAt = queryClient.getQueryState(reportKeys.rows('drafts'))?.dataUpdatedAt ?? 0;
+    return toEpochMs(base.updatedAt) > listUpdatedAt;
+  });
+}
+
+/** Moves each incident that has a local draft from `unreported` to the top of `drafts`. */
 export function useReportList(name: ReportListName) {
   const { client } = useDepartmentServices();
   const query = usePagedQuery<ReportListItem | Incident>({
@@ -36,7 +52,7 @@ export function useReportList(name: ReportListName) {
     fetchPage: (request) => LIST_FETCHERS[name](client, request),
   });
   const rows = query.data?.map(toReportRow);
-  const draftIncidents = useDirtyDraftIncidents();
+  const draftIncidents = useLocalDraftIncidents();
 
   if (name === 'unreported') {
     const data = rows?.filter(
@@ -51,12 +67,12 @@ export function useReportList(name: ReportListName) {
   return { ...query, data: localRows.length === 0 ? rows : [...localRows, ...(rows ?? [])] };
 }
 
-/** A draft's incident is not in the count while in progress, if imported, or after a rejection. */
-function isCountedAsUnreported(queryClient: QueryClient, draft: ReportDraft): boolean {
-  const { id } = draft.incident;
+/** The server counts the closed incidents that have no report and are not voided or imported. */
+function isCountedAsUnreported(queryClient: QueryClient, { incident, rejection }: ReportDraft) {
+  // The incident can have been closed since the draft stored it.
   const inProgress = queryClient.getQueryData<Incident[]>(incidentKeys.inProgress) ?? [];
-  const detail = queryClient.getQueryData<Incident>(incidentKeys.detail(id));
-  return !draft.rejection && !detail?.isImported && !inProgress.some((other) => other.id === id);
+  const isClosed = !inProgress.some(({ id }) => id === incident.id);
+  return isClosed && !rejection && !incident.voidedAt && !incident.isImported;
 }
 
 export function useReportCounts(pollIntervalMs?: number): Record<ReportListName, number> {
@@ -67,10 +83,13 @@ export function useReportCounts(pollIntervalMs?: number): Record<ReportListName,
     enabled: !useIsStartingUp(),
     ...usePolling(pollIntervalMs),
   });
-  const startedCount = useUncreatedDraftCount((draft) => isCountedAsUnreported(queryClient, draft));
+  const uncreatedCount = useDraftIncidents(({ base }) => !base).length;
+  const startedCount = useDraftIncidents(
+    (draft) => !draft.base && isCountedAsUnreported(queryClient, draft),
+  ).length;
   return {
     review: data?.awaitingReviewCount ?? 0,
-    drafts: (data?.draftCount ?? 0) + useUncreatedDraftCount(),
+    drafts: (data?.draftCount ?? 0) + uncreatedCount,
     unreported: Math.max(0, (data?.unreportedIncidentCount ?? 0) - startedCount),
     otherDrafts: data?.otherDraftCount ?? 0,
   };

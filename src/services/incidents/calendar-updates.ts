@@ -1,8 +1,8 @@
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { Query, QueryClient } from '@tanstack/react-query';
 
 import type { Calendar, Incident } from '@/api/schema';
 import { HOUR_MS, toEpochMs } from '@/lib/instants';
-import { mapPages } from '@/services/cached-rows';
+import { mapPages, updateQueries } from '@/services/cached-rows';
 import { addQueryDataListener } from '@/services/query-listeners';
 
 import { incidentKeys } from './incident-cache';
@@ -22,16 +22,8 @@ function isRecentIncident({ openedAt }: Incident): boolean {
   return Date.now() - toEpochMs(openedAt) < 23 * HOUR_MS;
 }
 
-/** Keeps `dataUpdatedAt`, which says how old the query's other rows are. */
-function updateQueries<Data>(
-  queryClient: QueryClient,
-  queryKey: QueryKey,
-  updateData: (data: Data | undefined) => Data | undefined,
-) {
-  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
-    if (query.getObserversCount() === 0) continue;
-    queryClient.setQueryData(query.queryKey, updateData, { updatedAt: query.state.dataUpdatedAt });
-  }
+function isObserved(query: Query): boolean {
+  return query.getObserversCount() > 0;
 }
 
 /**
@@ -49,10 +41,14 @@ export function watchIncidentsInProgress(queryClient: QueryClient): void {
       const incidentsById = new Map(incidents.map((incident) => [incident.id, incident]));
       const updateRows = (rows: Incident[]) => rows.map((row) => incidentsById.get(row.id) ?? row);
 
-      updateQueries(queryClient, agendaKey, mapPages(updateRows));
+      updateQueries(
+        queryClient,
+        { queryKey: agendaKey, predicate: isObserved },
+        mapPages(updateRows),
+      );
       updateQueries<Calendar>(
         queryClient,
-        calendarKey,
+        { queryKey: calendarKey, predicate: isObserved },
         (calendar) =>
           calendar && {
             ...calendar,

@@ -1,14 +1,14 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { Incident, IncidentDetail, Report, ReportListItem } from '@/api/schema';
-import { mapPages } from '@/services/cached-rows';
+import { mapPages, updateQueries } from '@/services/cached-rows';
 import { incidentKeys } from '@/services/incidents/incident-cache';
 
 export const reportKeys = {
   lists: ['reports', 'lists'],
   list: (name: string) => ['reports', 'lists', name],
-  allRows: ['reports', 'lists', 'rows'],
-  rows: (listName: string) => ['reports', 'lists', 'rows', listName],
+  allRows: ['reports', 'lists', 'items'],
+  rows: (listName: string) => ['reports', 'lists', 'items', listName],
   counts: ['reports', 'lists', 'counts'],
   detail: (id: string | undefined) => ['reports', 'detail', id],
   revisions: (id: string) => ['reports', 'lists', 'revisions', id],
@@ -32,7 +32,8 @@ export function cacheReportState(
     (incident) => incident && { ...incident, ...state },
   );
   // The Reports tab groups its rows by status, so a row with the old one is in the wrong list.
-  queryClient.setQueriesData(
+  updateQueries(
+    queryClient,
     { queryKey: reportKeys.allRows },
     mapPages<ReportListItem>((rows) =>
       rows.filter((row) => row.incidentId !== incidentId || row.status === reportStatus),

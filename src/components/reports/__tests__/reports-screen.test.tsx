@@ -1,12 +1,21 @@
 import { buildPage } from '@test/fake-server/responses';
 import { openIncident } from '@test/records';
-import { advanceTime, createTestDepartment, pressControl, renderApp } from '@test/render-app';
+import {
+  advanceTime,
+  createTestDepartment,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '@test/render-app';
 import { editReport } from '@test/sync-actions';
 import { act, screen } from '@testing-library/react-native';
 
 import { closeIncident } from '@/api/incidents';
 import { POLL_INTERVAL_MS } from '@/hooks/common/use-polling';
 import { submitDraft } from '@/services/reports/report-queue';
+import { deleteStoredQueries } from '@/stores/stored-queries';
+
+const NARRATIVE = 'Mattress fire in the rear bedroom.';
 
 const OTHER_DRAFT = {
   id: 'report-1',
@@ -76,11 +85,10 @@ async function renderUnreportedOffline() {
   phone.setConnected(false);
 
   async function queueSubmission(incident) {
-    const narrative = 'Mattress fire in the rear bedroom.';
-    act(() => editReport(department, incident, { narrative }, submitDraft));
+    act(() => editReport(department, incident, { narrative: NARRATIVE }, submitDraft));
     await advanceTime();
   }
-  return { server, phone, inProgress, closed, queueSubmission };
+  return { server, phone, department, inProgress, closed, queueSubmission };
 }
 
 test('a No report row opens the editor offline', async () => {
@@ -109,6 +117,14 @@ test('a report queued for an incident in progress does not lower the No report c
   expect(screen.getByRole('tab', { name: /^No report/ })).toHaveTextContent(/1$/);
 });
 
+test('a report queued for an imported incident does not lower the No report count', async () => {
+  const { closed, queueSubmission } = await renderUnreportedOffline();
+
+  await queueSubmission({ ...closed, id: 'imported', isImported: true });
+
+  expect(screen.getByRole('tab', { name: /^No report/ })).toHaveTextContent(/1$/);
+});
+
 test('a sent report does not return to a list that has yet to reload', async () => {
   const { server, phone, closed, queueSubmission } = await renderUnreportedOffline();
   await queueSubmission(closed);
@@ -118,4 +134,34 @@ test('a sent report does not return to a list that has yet to reload', async () 
   await screen.findByText(/submitted$/);
 
   expect(screen.getByText('All caught up')).toBeVisible();
+});
+
+test('a draft that synced after My drafts was loaded opens from that list offline', async () => {
+  const { server, phone, department, closed } = await renderUnreportedOffline();
+  phone.setConnected(true);
+  await pressControl(/^My drafts/, 'tab');
+  await pressControl(/^No report/, 'tab');
+  server.router.addRoute('get', '/reports/unreported-incidents', () => buildPage([]));
+  act(() => editReport(department, closed, { narrative: NARRATIVE }));
+  await advanceTime(POLL_INTERVAL_MS);
+  phone.setConnected(false);
+
+  await pressControl(/^My drafts/, 'tab');
+  await pressControl(new RegExp(closed.address));
+
+  expect(screen.getByLabelText('Narrative')).toHaveDisplayValue(NARRATIVE);
+});
+
+test('a draft of store version 1 opens offline without a cached incident', async () => {
+  const { phone, department, closed } = await renderUnreportedOffline();
+  const { id, number, address, type, openedAt } = closed;
+  act(() => editReport(department, closed, { narrative: NARRATIVE }));
+  const { state } = JSON.parse(department.storage.getItem('report-drafts'));
+  state.byIncidentId[id].incident = { id, number, address, type, openedAt };
+  department.storage.setItem('report-drafts', JSON.stringify({ state, version: 1 }));
+  deleteStoredQueries(department.storage);
+
+  await restartApp(phone, `/incidents/${id}/report`);
+
+  expect(screen.getByLabelText('Narrative')).toHaveDisplayValue(NARRATIVE);
 });

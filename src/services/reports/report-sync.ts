@@ -99,6 +99,8 @@ export const reportSaveHandler: MutationHandler<'reportSave'> = {
           saveOver,
         ),
       );
+      // A discard during the request has deleted the report that this response describes.
+      if (!reportDrafts.findDraftByReportId(base.id)) return;
 
       reportDrafts.updateDraft(base.id, (latest) => ({
         base: report,

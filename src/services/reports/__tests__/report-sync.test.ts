@@ -6,6 +6,7 @@ import { editReport } from '@test/sync-actions';
 import { createReport, saveReport } from '@/api/reports';
 import { hideToast, toastStore } from '@/stores/toasts';
 
+import { reportKeys } from '../report-cache';
 import { saveDraft, submitDraft } from '../report-queue';
 import { discardDraft, loadReport } from '../report-reconciliation';
 
@@ -178,4 +179,21 @@ test("a discard does not delete another member's unseen edit", async () => {
   await expect(discardDraft(department, stored.incidentId, getDraft().base)).rejects.toMatchObject({
     code: 'version_conflict',
   });
+});
+
+test('a save response that arrives after the discard is not cached', async () => {
+  const { server, department, stored, getDraft, buildEdit } = await createSyncedDraft();
+  server.interceptor = async (_request, forwardRequest) => {
+    server.interceptor = (_laterRequest, forwardLaterRequest) => forwardLaterRequest();
+    const response = await forwardRequest();
+    await new Promise((resolve) => setTimeout(resolve, 1000));
+    return response;
+  };
+  saveDraft(department, buildEdit({ injuries: '1' }));
+  await advanceTime();
+
+  await discardDraft(department, stored.incidentId, getDraft().base);
+  await advanceTime(SYNC_DURATION_MS);
+
+  expect(department.queryClient.getQueryData(reportKeys.detail(stored.id)).injuries).toBe(0);
 });

@@ -9,6 +9,7 @@ export const inspectionKeys = {
   all: ['inspections'],
   lists: ['inspections', 'list'],
   history: (occupancyId: string) => ['inspections', 'list', 'history', occupancyId],
+  allFollowUps: ['inspections', 'list', 'follow-ups'],
   followUps: (stationId?: string) => ['inspections', 'list', 'follow-ups', { stationId }],
   detail: (id: string | null) => ['inspections', 'detail', id],
 };
@@ -19,6 +20,13 @@ function updateCachedLists(
   occupancyId: string,
   updateItems: (items: Inspection[]) => Inspection[],
 ) {
+  // An inspection does not name its station, so a station's list gains no rows.
+  queryClient.setQueriesData(
+    { queryKey: inspectionKeys.allFollowUps },
+    mapPages<Inspection>((items) =>
+      updateItems(items).filter(({ id }) => items.some((other) => other.id === id)),
+    ),
+  );
   for (const queryKey of [inspectionKeys.history(occupancyId), inspectionKeys.followUps()]) {
     queryClient.setQueryData(queryKey, mapPages(updateItems));
   }

@@ -63,12 +63,17 @@ export function discardInspectionDraft(department: DepartmentServices, inspectio
   const { inspectionDrafts, mediaUploads } = department;
   removeUnsendableSaves(department, inspectionId);
   const draft = inspectionDrafts.getDraft(inspectionId);
-  const pendingSave = listQueuedSaves(department, inspectionId).at(-1);
+  const pendingSaves = listQueuedSaves(department, inspectionId);
+  const queuedKeys = pendingSaves.flatMap(({ payload }) => payload.inspection.photoKeys);
+  for (const key of draft?.values.photoKeys ?? []) {
+    if (!queuedKeys.includes(key)) void mediaUploads.cancelUpload(key);
+  }
+
+  const pendingSave = pendingSaves.at(-1);
   if (draft && pendingSave) {
     const values = pickInspectionContent(pendingSave.payload.inspection);
     inspectionDrafts.setDraft({ ...draft, values, hasUnsavedEdits: false });
   } else {
-    draft?.values.photoKeys.forEach((key) => void mediaUploads.cancelUpload(key));
     inspectionDrafts.deleteDraft(inspectionId);
   }
 }
@@ -86,17 +91,8 @@ async function sendNewInspection(client: ApiClient, inspection: Inspection): Pro
 }
 
 export const inspectionSaveHandler: MutationHandler<'inspectionSave'> = {
-  isReady({ payload: { inspection } }, department) {
-    const { photoKeys, previousInspectionId } = inspection;
-    // The server refuses a follow-up that arrives before the inspection that it follows.
-    const previousSaves = previousInspectionId
-      ? listQueuedSaves(department, previousInspectionId)
-      : [];
-    return (
-      department.mediaUploads.areUploaded(photoKeys) &&
-      previousSaves.every(({ status }) => status === 'rejected')
-    );
-  },
+  isReady: ({ payload }, { mediaUploads }) =>
+    mediaUploads.areUploaded(payload.inspection.photoKeys),
 
   async send({ payload: { inspection, changes } }, department) {
     const { client, queryClient, inspectionDrafts } = department;

@@ -1,10 +1,29 @@
 /** The ordering rules of the sync queue, as pure functions. */
 
 import type { ErrorCode } from '@/api/schema';
-import type { QueuedMutation } from '@/stores/sync-queue';
+import { isMutationOfKind, type QueuedMutation } from '@/stores/sync-queue';
 
 function isSameRecord(first: QueuedMutation, second: QueuedMutation): boolean {
   return first.recordKey !== undefined && first.recordKey === second.recordKey;
+}
+
+/** The server refuses a follow-up that arrives before the inspection that it follows. */
+function isFollowUpOf(followUp: QueuedMutation, previous: QueuedMutation): boolean {
+  return (
+    isMutationOfKind(followUp, 'inspectionSave') &&
+    isMutationOfKind(previous, 'inspectionSave') &&
+    followUp.payload.inspection.previousInspectionId === previous.payload.inspection.id
+  );
+}
+
+/** Returns the mutations that must be sent before `mutation`. */
+function listPrerequisites(mutations: QueuedMutation[], mutation: QueuedMutation) {
+  const mutationIndex = mutations.indexOf(mutation);
+  return mutations.filter(
+    (other, index) =>
+      other.status !== 'rejected' &&
+      ((index < mutationIndex && isSameRecord(other, mutation)) || isFollowUpOf(mutation, other)),
+  );
 }
 
 export function appendMutation(
@@ -20,16 +39,15 @@ export function appendMutation(
   ];
 }
 
-/** Returns the oldest pending mutation that is ready and follows no queued one of its record. */
+/** Returns the oldest pending mutation that is ready and has no queued prerequisite. */
 export function findNextMutation(
   mutations: QueuedMutation[],
   isReady: (mutation: QueuedMutation) => boolean,
 ): QueuedMutation | undefined {
-  const queuedMutations = mutations.filter(({ status }) => status !== 'rejected');
-  return queuedMutations.find(
-    (mutation, index) =>
+  return mutations.find(
+    (mutation) =>
       mutation.status === 'pending' &&
-      !queuedMutations.slice(0, index).some((earlier) => isSameRecord(earlier, mutation)) &&
+      listPrerequisites(mutations, mutation).length === 0 &&
       isReady(mutation),
   );
 }
@@ -48,11 +66,9 @@ export function rejectMutation(
   });
 }
 
-/** Returns whether a failed mutation of the same record precedes `mutation`. */
+/** Returns whether `mutation` waits for a failed mutation. */
 export function isBlockedByFailure(mutations: QueuedMutation[], mutation: QueuedMutation): boolean {
-  return mutations
-    .slice(0, mutations.indexOf(mutation))
-    .some((earlier) => earlier.status === 'failed' && isSameRecord(earlier, mutation));
+  return listPrerequisites(mutations, mutation).some(({ status }) => status === 'failed');
 }
 
 /** Returns `discarded` and, unless it is rejected, the later mutations that depend on it. */

@@ -1,5 +1,5 @@
 import type { Incident } from '@/api/schema';
-import { navigateBack } from '@/components/common/navigation';
+import { useLeaveScreen } from '@/components/common/navigation';
 import { QueryScreen } from '@/components/common/query-content';
 import { useIncidentActions } from '@/hooks/incidents/use-incident-actions';
 import { useIncident } from '@/hooks/incidents/use-incidents';
@@ -11,6 +11,7 @@ import { t } from '@/translations';
 import { IncidentForm } from './incident-form';
 
 export function EditIncidentScreen({ id }: { id: string }) {
+  const leaveScreen = useLeaveScreen();
   const { query } = useIncident(id);
   const { updateIncident } = useIncidentActions();
 
@@ -18,7 +19,7 @@ export function EditIncidentScreen({ id }: { id: string }) {
     const changes = buildIncidentChanges(original, values);
     if (hasChanges(changes)) await updateIncident(id, changes);
     showToast(t('common.saved'));
-    navigateBack();
+    leaveScreen();
   }
 
   return (

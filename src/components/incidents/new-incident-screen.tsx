@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useRef } from 'react';
 
+import { useLeaveScreen } from '@/components/common/navigation';
 import { useClientId } from '@/hooks/common/use-client-id';
 import { useIncidentActions } from '@/hooks/incidents/use-incident-actions';
 import { hasChanges } from '@/lib/changed-fields';
@@ -16,6 +17,7 @@ import { t } from '@/translations';
 import { IncidentForm } from './incident-form';
 
 export function NewIncidentScreen() {
+  const leaveScreen = useLeaveScreen();
   const id = useClientId();
   const attemptCountRef = useRef(0);
   const { createIncident, updateIncident, closeIncident } = useIncidentActions();
@@ -33,7 +35,7 @@ export function NewIncidentScreen() {
 
     if (values.shouldClose && isBackdated(values.openedAt, Date.now())) await closeIncident(id);
     showToast(t('incidents.form.created', { number: incident.number }));
-    router.replace(`/incidents/${id}`);
+    leaveScreen(() => router.replace(`/incidents/${id}`));
   }
 
   return <IncidentForm onSubmit={openIncident} />;

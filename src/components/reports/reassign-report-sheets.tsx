@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { Member, Report } from '@/api/schema';
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
-import { navigateBack } from '@/components/common/navigation';
+import { useLeaveScreen } from '@/components/common/navigation';
 import { SingleMemberPicker } from '@/components/members/member-picker';
 import type { SheetControlProps } from '@/components/ui/sheet';
 import { useReportActions } from '@/hooks/reports/use-report-actions';
@@ -15,6 +15,7 @@ export function ReassignReportSheets({
   report,
   ...pickerProps
 }: SheetControlProps & { report: Report }) {
+  const leaveScreen = useLeaveScreen();
   const { reassignReport } = useReportActions();
   const { isDirty } = useDraftState(report.incidentId);
   const [newAuthor, setNewAuthor] = useState<Member>();
@@ -24,7 +25,7 @@ export function ReassignReportSheets({
     if (isDirty) return showToast(t('reports.reassign.hasPendingEdits'), 'danger');
     await reassignReport(report, id);
     showToast(t('reports.reassign.done', { name }));
-    navigateBack();
+    leaveScreen();
   }
 
   return (

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 
 import type { Report } from '@/api/schema';
-import { navigateBack } from '@/components/common/navigation';
+import { useLeaveScreen } from '@/components/common/navigation';
 import { QueryScreen } from '@/components/common/query-content';
 import { Section } from '@/components/common/section';
 import { FormScreen } from '@/components/forms/form-screen';
@@ -28,6 +28,7 @@ export function ReportCommentScreen({ id, action }: { id: string; action: Commen
 }
 
 function CommentForm({ report, action }: { report: Report; action: CommentAction }) {
+  const leaveScreen = useLeaveScreen();
   const { returnReport, amendReport } = useReportActions();
   const form = useForm({
     resolver: zodResolver(reviewCommentSchema),
@@ -39,8 +40,8 @@ function CommentForm({ report, action }: { report: Report; action: CommentAction
     await (action === 'return' ? returnReport : amendReport)(report, comment);
     showToast(t(`reports.${action}.done`, { name }));
     // The report's screen would show a returned report in its author's editor.
-    if (action === 'return') router.dismiss(2);
-    else navigateBack();
+    if (action === 'return') leaveScreen(() => router.dismiss(2));
+    else leaveScreen();
   });
 
   return (

@@ -10,7 +10,7 @@ import UserPen from 'lucide-react-native/icons/user-pen';
 import type { Report } from '@/api/schema';
 import { ActionMenu } from '@/components/common/action-menu';
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
-import { navigateBack } from '@/components/common/navigation';
+import { useLeaveScreen } from '@/components/common/navigation';
 import { IconButton } from '@/components/ui/icon-button';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
 import { useMembership, usePermission } from '@/hooks/departments/use-department';
@@ -34,6 +34,7 @@ interface ReportMenuProps {
 
 /** The header actions of the editor and of the readable view. */
 export function ReportMenu({ incidentId, report }: ReportMenuProps) {
+  const leaveScreen = useLeaveScreen();
   const membership = useMembership();
   const canReview = usePermission('review_reports');
   const { hasDraft, rejection } = useDraftState(incidentId);
@@ -52,7 +53,7 @@ export function ReportMenu({ incidentId, report }: ReportMenuProps) {
   async function confirmDiscard() {
     await discardDraft(incidentId, report);
     showToast(t('reports.discard.done'));
-    navigateBack();
+    leaveScreen();
   }
 
   return (

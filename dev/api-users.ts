@@ -22,9 +22,14 @@ export interface ApiMember extends ApiUser {
   member: Member;
 }
 
-function createSessionClient(server: ApiServer, session: Session, departmentId?: string) {
+export function createSessionClient(server: ApiServer, session: Session, departmentId?: string) {
   const credentials = { getAccessToken: () => session.accessToken, refreshTokens: async () => {} };
   return createApiClient({ ...server, credentials, departmentId });
+}
+
+/** Replaces the tokens of `session` in place, for a run that outlasts an access token. */
+export async function refreshSession({ server, session }: Pick<ApiUser, 'server' | 'session'>) {
+  Object.assign(session, await createAuthApi(server).refreshSession(session.refreshToken));
 }
 
 function attachMember(user: ApiUser, member: Member): ApiMember {

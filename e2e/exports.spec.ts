@@ -22,8 +22,8 @@ async function seedLists(admin: ApiMember) {
   await seedRecords(admin, user);
   await createDraft(admin, admin, '1 Ash Court');
   await createDraft(admin, user, '2 Elm Court');
-  const unitPath = `/apparatus/${(await fetchFleet(admin.client))[0].id}`;
-  const occupancyPath = `/occupancies/${(await fetchOccupancies(admin.client, {})).items[0].id}`;
+  const unitPath = `/apparatus/${(await fetchFleet(admin.client))[0]!.id}`;
+  const occupancyPath = `/occupancies/${(await fetchOccupancies(admin.client, {})).items[0]!.id}`;
 
   return [
     { path: '/reports', tab: 'Review', expected: '230 Birch Way' },

@@ -5,6 +5,7 @@ import { fetchInvites } from '@/api/invites';
 
 import { getButton, getText, openDepartmentRow, pressSheetButton } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { chooseCsvFile, openNextStep } from './support/imports';
 import { readSharedFile } from './support/media';
 
 /** Every valid date reads as month-first and as day-first. Row 4 is dated 30 February. */
@@ -23,16 +24,8 @@ async function uploadFile(page: Page, entityLabel: RegExp, content: string) {
   await openDepartmentRow(page, /^Import & Export/);
   await getButton(page, /^Import a spreadsheet/).click();
   await page.getByRole('radio', { name: entityLabel }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose file').click();
-  const file = { name: 'Old records.csv', mimeType: 'text/csv', buffer: Buffer.from(content) };
-  await (await fileChooser).setFiles(file);
+  await chooseCsvFile(page, 'Old records.csv', content);
   await openNextStep(page, 'Match the columns');
-}
-
-async function openNextStep(page: Page, heading: string) {
-  await getButton(page, 'Next').click();
-  await page.getByRole('heading', { name: heading }).waitFor();
 }
 
 async function selectOption(page: Page, rowName: RegExp, optionName: RegExp) {

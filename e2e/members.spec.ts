@@ -7,6 +7,7 @@ import { fetchMember, fetchRoster } from '@/api/members';
 
 import {
   chooseMenuAction,
+  enterInviteCode,
   getButton,
   getField,
   getText,
@@ -37,9 +38,7 @@ test('a mailed invite links an account to a member who had none', async ({
   const { id: memberId } = (await fetchRoster(admin.client)).find((member) => !member.userId)!;
 
   const page = await openApp(invitee);
-  await getButton(page, 'Enter invite code').click();
-  await getField(page, 'Invite code').fill(code);
-  await getButton(page, 'Join department').click();
+  await enterInviteCode(page, code);
 
   await expect(page.getByRole('heading', { name: 'Test Fire' })).toBeVisible();
   expect(await fetchMember(admin.client, memberId)).toMatchObject({ userId });

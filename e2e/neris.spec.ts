@@ -2,9 +2,10 @@ import { type ApiMember, createMember } from '@dev/api-users';
 import { buildNerisSection, enableNeris } from '@dev/seed/neris';
 import type { Page } from '@playwright/test';
 import { openIncident } from '@test/records';
+import { addSubmittedReport, NARRATIVE } from '@test/report-records';
 
 import { closeIncident } from '@/api/incidents';
-import { approveReport, createReport, saveReport, submitReport } from '@/api/reports';
+import { approveReport } from '@/api/reports';
 
 import {
   chooseMenuAction,
@@ -20,7 +21,6 @@ import { readSharedFile } from './support/media';
 import { restartApp } from './support/navigation';
 import { waitForReportStatus } from './support/reports';
 
-const NARRATIVE = 'Mattress fire in the basement bedroom, put out with one line.';
 const MAX_EXTRA_TAPS = 8;
 
 function getCheckbox(page: Page, name: string | RegExp) {
@@ -40,13 +40,9 @@ async function selectOption(page: Page, label: string, name: string) {
 
 /** The section is complete only for an `address` that the demo has answers for. */
 async function createSubmittedReport(admin: ApiMember, address: string) {
-  const { client } = admin;
   const incident = await openIncident(admin, { address, openedAt: '2026-03-02T14:28:00-06:00' });
-  await closeIncident(client, incident.id, false);
-  const { id, version } = await createReport(client, { incidentId: incident.id });
-  const neris = buildNerisSection(incident);
-  const draft = await saveReport(client, id, { version, narrative: NARRATIVE, neris });
-  return submitReport(client, id, draft.version);
+  await closeIncident(admin.client, incident.id, false);
+  return addSubmittedReport(admin, incident.id, { neris: buildNerisSection(incident) });
 }
 
 test('an admin turns NERIS on and off', async ({ openApp, admin }) => {

@@ -1,5 +1,6 @@
 import { createMember } from '@dev/api-users';
 import { openIncident, setStatus } from '@test/records';
+import { NARRATIVE } from '@test/report-records';
 
 import { closeIncident, fetchIncident } from '@/api/incidents';
 import { fetchReport } from '@/api/reports';
@@ -7,8 +8,6 @@ import { fetchReport } from '@/api/reports';
 import { getButton, getField, getText, pressSheetButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { restartApp } from './support/navigation';
-
-const NARRATIVE = 'Mattress fire in the rear bedroom, put out with one line.';
 
 test('acceptance check 8: offline draft', async ({ openApp, admin }) => {
   const responder = await createMember(admin, 'responder');

@@ -1,17 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { createUser, TEST_PASSWORD } from '@dev/api-users';
-import type { Page } from '@playwright/test';
 
-import { getButton, getField, getText, signIn } from './support/actions';
+import { enterInviteCode, getButton, getField, getText, signIn } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { restartApp } from './support/navigation';
-
-async function enterInviteCode(page: Page, code: string) {
-  await getButton(page, 'Enter invite code').click();
-  await getField(page, 'Invite code').fill(code);
-  await getButton(page, 'Join department').click();
-}
 
 test('acceptance check 1: create department', async ({ openApp }) => {
   const page = await openApp();

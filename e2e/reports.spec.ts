@@ -1,10 +1,11 @@
-import { type ApiMember, createMember } from '@dev/api-users';
+import { createMember } from '@dev/api-users';
 import { drawPng } from '@dev/images';
 import type { Page } from '@playwright/test';
 import { openIncident, setStatus } from '@test/records';
+import { addDraftReport, NARRATIVE } from '@test/report-records';
 
 import { closeIncident, fetchIncident } from '@/api/incidents';
-import { createReport, fetchReport, saveReport } from '@/api/reports';
+import { fetchReport } from '@/api/reports';
 
 import {
   chooseMenuAction,
@@ -18,13 +19,6 @@ import { expect, test } from './support/fixtures';
 import { choosePhotos, readSharedFile } from './support/media';
 import { restartApp } from './support/navigation';
 import { waitForReportStatus } from './support/reports';
-
-const NARRATIVE = 'Mattress fire in the rear bedroom, put out with one line.';
-
-async function createDraft(author: ApiMember, incidentId: string) {
-  const { id, version } = await createReport(author.client, { incidentId });
-  return saveReport(author.client, id, { version, narrative: NARRATIVE });
-}
 
 /** Opens the only row of the list named `listName` on the Reports tab. */
 async function openListedReport(page: Page, listName: string) {
@@ -140,7 +134,7 @@ test('a report is written, submitted, returned, fixed, approved, amended and pri
 
 test('a conflict between two phones loses neither text', async ({ openApp, admin }) => {
   const responder = await createMember(admin, 'responder');
-  const { id, incidentId } = await createDraft(responder, (await openIncident(admin)).id);
+  const { id, incidentId } = await addDraftReport(responder, (await openIncident(admin)).id);
   const fetchNarrative = async () => (await fetchReport(admin.client, id)).narrative;
   const path = `/incidents/${incidentId}/report`;
   const first = await openApp(admin, { path });
@@ -168,7 +162,10 @@ test('an EMS report prints without its narrative unless it is switched on', asyn
   openApp,
   admin,
 }) => {
-  const { incidentId } = await createDraft(admin, (await openIncident(admin, { type: 'ems' })).id);
+  const { incidentId } = await addDraftReport(
+    admin,
+    (await openIncident(admin, { type: 'ems' })).id,
+  );
   const page = await openApp(admin, { path: `/incidents/${incidentId}/report` });
   const createPdf = () => pressSheetButton(page, 'Print or share', 'Create PDF');
 
@@ -182,7 +179,7 @@ test('an EMS report prints without its narrative unless it is switched on', asyn
 
 test('a draft is reassigned, and its new author discards it', async ({ openApp, admin }) => {
   const responder = await createMember(admin, 'responder');
-  const { incidentId } = await createDraft(responder, (await openIncident(admin)).id);
+  const { incidentId } = await addDraftReport(responder, (await openIncident(admin)).id);
   const formerAuthor = await openApp(responder, { path: '/reports' });
   await openListedReport(formerAuthor, 'My drafts');
 
@@ -200,7 +197,7 @@ test('a draft is reassigned, and its new author discards it', async ({ openApp, 
 });
 
 test('an unsent photo survives a restart, and uploads at 1600 px', async ({ openApp, admin }) => {
-  const { id, incidentId } = await createDraft(admin, (await openIncident(admin)).id);
+  const { id, incidentId } = await addDraftReport(admin, (await openIncident(admin)).id);
   let page = await openApp(admin, { path: `/incidents/${incidentId}/report` });
   await page.context().route('**/media', (route) => route.abort());
   await choosePhotos(page, [drawPng(2000, 1000)]);
@@ -218,7 +215,7 @@ test('a file that is not an image blocks Submit until it is removed', async ({
   openApp,
   admin,
 }) => {
-  const { incidentId, incident } = await createDraft(admin, (await openIncident(admin)).id);
+  const { incidentId, incident } = await addDraftReport(admin, (await openIncident(admin)).id);
   const page = await openApp(admin, { path: `/incidents/${incidentId}/report` });
 
   await choosePhotos(page, [Buffer.from('not an image')]);

@@ -1,8 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import type { ApiMember, ApiServer } from '@dev/api-users';
+import { type ApiMember, type ApiServer, refreshSession } from '@dev/api-users';
 
-import { createAuthApi } from '@/api/auth';
 import { type ApiClient, createApiClient } from '@/api/client';
 import { hasErrorCode, NetworkError } from '@/lib/errors';
 
@@ -19,9 +18,7 @@ export interface RetryCounts {
 export function connectMember({ session, member }: ApiMember, server: ApiServer): ApiClient {
   const credentials = {
     getAccessToken: () => session.accessToken,
-    async refreshTokens() {
-      Object.assign(session, await createAuthApi(server).refreshSession(session.refreshToken));
-    },
+    refreshTokens: () => refreshSession({ server, session }),
   };
   return createApiClient({ ...server, credentials, departmentId: member.departmentId });
 }

@@ -1,8 +1,5 @@
 import type { ApiClient } from '@/api/client';
-import { fetchImport, uploadSpreadsheet } from '@/api/imports';
-import type { Import } from '@/api/schema';
-
-import { waitUntil } from '../support/processes';
+import { uploadSpreadsheet } from '@/api/imports';
 
 /** Uploads a file of `rowCount` past incidents, and returns its preview. */
 export function uploadIncidentFile(client: ApiClient, rowCount: number) {
@@ -12,11 +9,4 @@ export function uploadIncidentFile(client: ApiClient, rowCount: number) {
   );
   const file = new File([`Run #,Alarm Time,Address,Unit\n${rows.join('')}`], 'incidents.csv');
   return uploadSpreadsheet(client, { entityType: 'incident', file });
-}
-
-export async function waitForImport(client: ApiClient, id: string): Promise<Import> {
-  const hasEnded = async () =>
-    !['running', 'undoing'].includes((await fetchImport(client, id)).status);
-  await waitUntil(`import ${id} has ended`, hasEnded);
-  return fetchImport(client, id);
 }

@@ -2,15 +2,15 @@ import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 
+import { LOOPBACK_HOST } from '@dev/scripts/ports';
 import { getAdapter } from 'axios';
 
 import type { Instance } from '../support/deployment';
-import { LOOPBACK_HOST } from '../support/processes';
 
 const RESET_PROBABILITY = 0.02;
 const MAX_RESET_DELAY_MS = 50;
 
-async function connectTo({ options }: Instance): Promise<Socket> {
+async function connectToInstance({ options }: Instance): Promise<Socket> {
   const socket = connect({
     host: LOOPBACK_HOST,
     port: Number(options.publicUrl.port),
@@ -29,8 +29,8 @@ export async function startLoadBalancer(instances: [Instance, Instance]) {
   function connectUpstream(): Promise<Socket | undefined> {
     const [first, second] = instances;
     const [preferred, other] = connectionCount++ % 2 === 0 ? [first, second] : [second, first];
-    return connectTo(preferred)
-      .catch(() => connectTo(other))
+    return connectToInstance(preferred)
+      .catch(() => connectToInstance(other))
       .catch(() => undefined);
   }
 

@@ -1,11 +1,11 @@
 /** Observes the server's connection pools from MySQL's side. */
 
 import type { ApiMember } from '@dev/api-users';
+import { waitUntil } from '@dev/scripts/wait-until';
 
 import { createIncident } from '@/api/incidents';
 
 import { type Instance, WORKER_COUNT } from '../support/deployment';
-import { waitUntil } from '../support/processes';
 import { queryNumber, withConnection } from '../support/sql';
 import { connectMember, withRetries } from './clients';
 

@@ -14,7 +14,7 @@ import type { Ledger } from './ledger';
 
 export const STREET_NAME = 'Alder';
 
-/** How often a write is sent twice at once, as when a retry overtakes a slow first attempt. */
+/** How often a write is sent twice at once, as when a retry races with a slow first attempt. */
 const DUPLICATE_PROBABILITY = 0.05;
 const SAVES_PER_REPORT = 2;
 const PHOTO_FILE = new File([drawPng(64, 48)], 'photo.png', { type: 'image/png' });

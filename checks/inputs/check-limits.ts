@@ -4,10 +4,10 @@
  */
 
 import { execFileSync } from 'node:child_process';
-import { readFile, writeFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 
 import { createAdmin } from '@dev/api-users';
+import { readPeakMemoryBytes, resetPeakMemory } from '@dev/scripts/process-usage';
 import { runScript } from '@dev/scripts/run-script';
 
 import type { LimitCase } from './limits/cases';
@@ -28,14 +28,6 @@ const { values: options } = parseArgs({
   options: { binary: { type: 'string' }, filter: { type: 'string', default: '' } },
 });
 
-/** See `clear_refs` in proc(5). */
-const resetPeakMemory = (pid: number) => writeFile(`/proc/${pid}/clear_refs`, '5');
-
-async function readPeakMemoryMib(pid: number): Promise<number> {
-  const status = await readFile(`/proc/${pid}/status`, 'utf8');
-  return Math.round(Number(/VmHWM:\s+(\d+) kB/.exec(status)?.[1]) / 1024);
-}
-
 /** Prints one line, and returns whether the response is the expected one. */
 async function runCase(server: CheckedServer, { name, expected, sendRequest }: LimitCase) {
   const admin = await createAdmin(server);
@@ -44,7 +36,7 @@ async function runCase(server: CheckedServer, { name, expected, sendRequest }: L
     for await (const line of server.readLogLines()) console.error(line);
     throw new Error(`${name}: ${error.message}`);
   });
-  const peakMib = await readPeakMemoryMib(server.pid);
+  const peakMib = Math.round((await readPeakMemoryBytes(server.pid)) / MIB);
   console.log(
     `${status} ${`${durationMs} ms`.padStart(9)} ${`${peakMib} MiB`.padStart(8)}  ${name}`,
   );

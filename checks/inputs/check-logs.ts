@@ -7,11 +7,11 @@ import { parseArgs } from 'node:util';
 
 import { type ApiMember, createAdmin, TEST_PASSWORD } from '@dev/api-users';
 import { runScript } from '@dev/scripts/run-script';
+import { waitUntil } from '@dev/scripts/wait-until';
 import { type Connection, createConnection } from 'mysql2/promise';
 
 import { hasErrorCode } from '@/lib/errors';
 
-import { waitUntil } from '../support/processes';
 import { buildCredentialHeaders } from './credentials';
 import { findLogLeaks } from './log-leaks';
 import { HOSTILE_TEXT, POSITION } from './markers';

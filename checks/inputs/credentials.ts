@@ -7,9 +7,3 @@ export function buildCredentialHeaders(user: ApiUser | ApiMember): Record<string
     ...('member' in user && { 'X-Department-Id': user.member.departmentId }),
   };
 }
-
-/** An access token lasts 15 minutes, and a check can run longer. */
-export async function refreshSession({ client, session }: ApiUser): Promise<void> {
-  const body = { refreshToken: session.refreshToken };
-  Object.assign(session, await client.request('post', '/auth/refresh', { body }));
-}

@@ -9,10 +9,11 @@ import { createInterface } from 'node:readline';
 import type { ApiServer } from '@dev/api-users';
 import { unpooledHttpAdapter } from '@dev/http-adapter';
 import { createDatabase, dropDatabase, getDatabaseUrl } from '@dev/scripts/database';
-import { findFreePort } from '@dev/scripts/ports';
+import { findFreePort, LOOPBACK_HOST } from '@dev/scripts/ports';
+import { isRunning } from '@dev/scripts/process-readiness';
 import { startServerProcess } from '@dev/scripts/server-process';
 
-import { isRunning, killProcess, LOOPBACK_HOST, trackProcess } from '../support/processes';
+import { killProcess, trackProcess } from '../support/processes';
 import { type SmtpServer, startSmtpServer } from './smtp-server';
 
 export interface CheckedServer extends ApiServer {

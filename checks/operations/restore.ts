@@ -21,8 +21,8 @@ import {
   startInstance,
 } from '../support/deployment';
 import { type Environment, withEnvironment } from '../support/environment';
-import { killProcess, waitUntil } from '../support/processes';
-import { queryLines, queryNumber, withConnection } from '../support/sql';
+import { killProcess } from '../support/processes';
+import { queryLines, withConnection } from '../support/sql';
 import { readCodeBlock } from './documented-commands';
 import { readSnapshot } from './snapshot';
 
@@ -137,9 +137,6 @@ runScript(async () => {
     const workload = await createWorkload(instance, { groupCount: 2 });
     const notes = `Quotes ' ", a backslash \\, a NUL \0 and 🚒`;
     await createIncident(workload.admin.client, { type: 'fire', address: 'Größe 1', notes });
-    const sql = "SELECT COUNT(*) FROM imports WHERE status = 'running'";
-    const isIdle = async () => (await queryNumber(instance.options.databaseUrl, sql)) === 0;
-    await waitUntil('the demo import has ended', isIdle);
 
     const runSection = await createScriptRunner(environment, instance);
     console.log(

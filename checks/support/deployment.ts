@@ -5,13 +5,13 @@ import path from 'node:path';
 
 import type { ApiServer } from '@dev/api-users';
 import { createDatabase } from '@dev/scripts/database';
-import { findFreePort } from '@dev/scripts/ports';
+import { findFreePort, LOOPBACK_HOST } from '@dev/scripts/ports';
 import { waitUntilReady } from '@dev/scripts/process-readiness';
 import { type ServerOptions, spawnServerProcess } from '@dev/scripts/server-process';
 import { getAdapter } from 'axios';
 
 import type { Environment } from './environment';
-import { LOOPBACK_HOST, trackProcess } from './processes';
+import { trackProcess } from './processes';
 
 export const WORKER_COUNT = 2;
 

@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { startMailCatcher } from '@dev/scripts/mail-catcher';
 import { findFreePort } from '@dev/scripts/ports';
+import { DEBUG_BINARY_PATH } from '@dev/scripts/server-process';
 
 import { type MySqlServer, startMySqlServer } from './mysql-server';
 import { killProcess, trackProcess } from './processes';
@@ -20,7 +21,7 @@ export interface Environment {
 
 export async function withEnvironment(
   runCheck: (environment: Environment) => Promise<void>,
-  binaryPath = 'server/target/debug/watchdesk-server',
+  binaryPath = DEBUG_BINARY_PATH,
 ) {
   const directory = await mkdtemp(path.join(tmpdir(), 'watchdesk-check-'));
   console.log(`Data and logs are in ${directory} until the check passes.`);

@@ -4,10 +4,12 @@ import { type ChildProcess, execFileSync, spawn } from 'node:child_process';
 import { userInfo } from 'node:os';
 import path from 'node:path';
 
-import { findFreePort } from '@dev/scripts/ports';
+import { findFreePort, LOOPBACK_HOST } from '@dev/scripts/ports';
+import { isRunning } from '@dev/scripts/process-readiness';
+import { waitUntil } from '@dev/scripts/wait-until';
 import which from 'which';
 
-import { isRunning, LOOPBACK_HOST, trackProcess, waitUntil } from './processes';
+import { trackProcess } from './processes';
 import { queryLines } from './sql';
 
 export interface MySqlServer {

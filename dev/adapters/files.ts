@@ -7,11 +7,13 @@ import {
   type StoredFile,
 } from '@/adapters/files';
 
+import { pickBrowserFiles } from './file-input';
+
 export function downloadFile({ name, uri }: Pick<StoredFile, 'name' | 'uri'>): void {
   Object.assign(document.createElement('a'), { href: uri, download: name }).click();
 }
 
-async function readBlob(uri: string): Promise<Blob> {
+export async function readBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
 }
 
@@ -85,18 +87,8 @@ export const browserFiles: FilesAdapter = {
   createFormPart: async ({ uri, name }, type) => new File([await readBlob(uri)], name, { type }),
   shareFile: async (file) => downloadFile(file),
 
-  pickFile(mimeTypes) {
-    return new Promise((resolve) => {
-      const input = Object.assign(document.createElement('input'), {
-        type: 'file',
-        accept: mimeTypes.join(),
-      });
-      input.onchange = () => {
-        const file = input.files?.[0];
-        resolve(file ? { name: file.name, uri: URL.createObjectURL(file) } : null);
-      };
-      input.oncancel = () => resolve(null);
-      input.click();
-    });
+  async pickFile(mimeTypes) {
+    const [file] = await pickBrowserFiles({ accept: mimeTypes.join() });
+    return file ? { name: file.name, uri: URL.createObjectURL(file) } : null;
   },
 };

@@ -1,23 +1,19 @@
 import type { ImagesAdapter } from '@/adapters/images';
 
+import { pickBrowserFiles } from './file-input';
+import { readBlob } from './files';
+
 export const browserImages: ImagesAdapter = {
-  pickImages(source, maxCount) {
-    return new Promise((resolve) => {
-      const input = Object.assign(document.createElement('input'), {
-        type: 'file',
-        accept: 'image/*',
-        multiple: source === 'library' && maxCount > 1,
-      });
-      input.onchange = () => resolve(Array.from(input.files ?? [], URL.createObjectURL));
-      input.oncancel = () => resolve([]);
-      input.click();
-    });
+  async pickImages(source, maxCount) {
+    const multiple = source === 'library' && maxCount > 1;
+    const files = await pickBrowserFiles({ accept: 'image/*', multiple });
+    return files.map((file) => URL.createObjectURL(file));
   },
 
   recoverImages: async () => [],
 
   async resizeImage(uri, maxEdgePx) {
-    const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
+    const bitmap = await createImageBitmap(await readBlob(uri));
     const scale = Math.min(1, maxEdgePx / Math.max(bitmap.width, bitmap.height));
     const canvas = new OffscreenCanvas(
       Math.round(bitmap.width * scale),

@@ -4,6 +4,8 @@ import { readFileSync, statSync } from 'node:fs';
 
 import { runScript } from './run-script';
 
+const TOOLING_PATH = /^\/(bench|checks|dev|e2e|test)\//;
+
 interface ExportMetadata {
   fileMetadata: Record<'ios' | 'android', { bundle: string }>;
 }
@@ -24,11 +26,11 @@ runScript(async () => {
       );
     }
 
-    const forbiddenSources = sources.filter((source) => /^\/(dev|test|e2e|bench)\//.test(source));
+    const forbiddenSources = sources.filter((source) => TOOLING_PATH.test(source));
     if (forbiddenSources.length > 0) {
       throw new Error(`the ${platform} bundle contains ${forbiddenSources.join(', ')}`);
     }
     const megabytes = (statSync(bundlePath).size / 1e6).toFixed(2);
-    console.log(`${platform}: ${megabytes} MB, ${sources.length} modules, none from dev/ or test/`);
+    console.log(`${platform}: ${megabytes} MB, ${sources.length} modules, none of them tooling`);
   }
 });

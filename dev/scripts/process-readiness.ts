@@ -3,17 +3,20 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 const POLL_INTERVAL_MS = 200;
 
+export const isRunning = (child: ChildProcess) =>
+  child.exitCode === null && child.signalCode === null;
+
 /** Resolves with `child` once `healthUrl` answers, and rejects if `child` exits first. */
 export async function waitUntilReady(
   child: ChildProcess,
   healthUrl: string,
 ): Promise<ChildProcess> {
-  while (child.exitCode === null && child.signalCode === null) {
+  while (isRunning(child)) {
     await sleep(POLL_INTERVAL_MS);
     const response = await fetch(healthUrl).catch(() => undefined);
-    if (response?.ok && child.exitCode === null) return child;
+    if (response?.ok && isRunning(child)) return child;
   }
   throw new Error(
-    `${child.spawnargs.join(' ')} exited with code ${child.exitCode} during start-up`,
+    `${child.spawnargs.join(' ')} exited with ${child.exitCode ?? child.signalCode} during start-up`,
   );
 }

@@ -2,7 +2,7 @@ import { type ChildProcess, spawn } from 'node:child_process';
 
 import { waitUntilReady } from './process-readiness';
 
-const DEBUG_BINARY_PATH = 'server/target/debug/watchdesk-server';
+export const DEBUG_BINARY_PATH = 'server/target/debug/watchdesk-server';
 
 export interface ServerOptions {
   /** Defaults to the debug build. */

@@ -1,5 +1,6 @@
 import { commitImport, uploadSpreadsheet } from '@/api/imports';
 
+import { waitForImport } from '../imports';
 import type { DemoDepartment } from './department';
 
 const ROSTER_CSV = `First Name,Last Name,Rank,Email,Phone,Joined
@@ -14,4 +15,5 @@ export async function seedImports({ admin: { client } }: DemoDepartment) {
   const file = new File([ROSTER_CSV], 'Auxiliary roster.csv');
   const { id } = await uploadSpreadsheet(client, { entityType: 'member', file });
   await commitImport(client, id);
+  await waitForImport(client, id);
 }

@@ -1,14 +1,14 @@
 /** Two years of incidents, imported as one file. Creating each through the API would take minutes. */
 
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import type { ApiClient } from '@/api/client';
+import { uploadSpreadsheet } from '@/api/imports';
 import type { Import, ImportField, IncidentType } from '@/api/schema';
 import { addDaysToDate, addMonthsToDate, listDates } from '@/lib/dates';
 import { INCIDENT_TYPES } from '@/lib/incidents';
 import { HOUR_MS, MINUTE_MS, toEpochMs, toZonedDate } from '@/lib/instants';
 import { selectCalendarRange } from '@/lib/statistics-ranges';
 
+import { waitForImport } from '../imports';
 import type { DemoFleet } from './apparatus';
 import { DEMO_TIME_ZONE, type DemoDepartment } from './department';
 import { RECENT_INCIDENTS_SPAN_MS } from './incidents';
@@ -17,7 +17,6 @@ import { createRandom, type Random } from './random';
 /** Fixed, so that the history is reproducible. */
 const RANDOM_SEED = 20_240_611;
 const HISTORY_MONTH_COUNT = 24;
-const POLL_INTERVAL_MS = 100;
 const MAX_INCIDENTS_PER_DAY = 4;
 const DAILY_GROWTH = 0.07 / 365;
 const MISSING_TIMES_PROBABILITY = 0.04;
@@ -127,21 +126,15 @@ function generateHistoryRows(fleet: DemoFleet): string[][] {
 
 async function importRows(client: ApiClient, rows: string[][]): Promise<Import> {
   const csv = [COLUMNS, ...rows].map((row) => `"${row.join('","')}"\n`);
-  const body = new FormData();
-  body.append('entityType', 'incident');
-  body.append('file', new File(csv, 'county-dispatch-history.csv', { type: 'text/csv' }));
-  const { id } = await client.request('post', '/imports', { body });
+  const file = new File(csv, 'county-dispatch-history.csv', { type: 'text/csv' });
+  const { id } = await uploadSpreadsheet(client, { entityType: 'incident', file });
 
   const mapping = Object.fromEntries(COLUMNS.map((field, index) => [field, index]));
-  let result = await client.request('post', '/imports/{id}/commit', {
+  await client.request('post', '/imports/{id}/commit', {
     path: { id },
     body: { headerRow: 1, mapping },
   });
-  while (result.status === 'running') {
-    await sleep(POLL_INTERVAL_MS);
-    result = await client.request('get', '/imports/{id}', { path: { id } });
-  }
-  return result;
+  return waitForImport(client, id);
 }
 
 export async function seedIncidentHistory({ admin }: DemoDepartment, fleet: DemoFleet) {

@@ -17,7 +17,7 @@ test('every screen passes the accessibility check', async ({ scenePage: page }) 
 
   for (const user of new Set(scenes.map((scene) => scene.user))) {
     const userScenes = scenes.filter((scene) => scene.user === user);
-    const app = await openScene(page, { ...userScenes[0], act: undefined });
+    const app = await openScene(page, { ...userScenes[0]!, act: undefined });
 
     for (const [index, scene] of userScenes.entries()) {
       await page.emulateMedia({ colorScheme: index < userScenes.length / 2 ? 'light' : 'dark' });

@@ -21,6 +21,12 @@ export async function signIn(page: Page, email: string, password: string) {
   await getButton(page, 'Sign in').click();
 }
 
+export async function enterInviteCode(page: Page, code: string) {
+  await getButton(page, 'Enter invite code').click();
+  await getField(page, 'Invite code').fill(code);
+  await getButton(page, 'Join department').click();
+}
+
 /** Presses a button in the sheet titled `title`, and waits until that sheet has closed. */
 export async function pressSheetButton(page: Page, title: string | RegExp, name: string | RegExp) {
   const sheet = page.getByRole('dialog', { name: title });

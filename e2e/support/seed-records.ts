@@ -3,6 +3,7 @@ import { enableNeris } from '@dev/seed/neris';
 import { addApparatus } from '@test/apparatus-records';
 import { addInspection, addOccupancy } from '@test/occupancy-records';
 import { openIncident, setStatus } from '@test/records';
+import { addSubmittedReport } from '@test/report-records';
 import { addCertification, getDateFromToday, recordSession } from '@test/training-records';
 
 import { assignApparatus } from '@/api/apparatus';
@@ -12,21 +13,16 @@ import { closeIncident } from '@/api/incidents';
 import { createInvite } from '@/api/invites';
 import { createMaintenanceEntry } from '@/api/maintenance';
 import { createMember } from '@/api/members';
-import { approveReport, createReport, saveReport, submitReport } from '@/api/reports';
+import { approveReport } from '@/api/reports';
 import { createStation } from '@/api/stations';
 
 /** Member Detail links to the full list only when it has more responses than it shows. */
 const RESPONSE_COUNT = 6;
 
-async function createSubmittedReport(admin: ApiMember, { client }: ApiMember, address: string) {
+async function createSubmittedReport(admin: ApiMember, author: ApiMember, address: string) {
   const { id: incidentId } = await openIncident(admin, { address });
   await closeIncident(admin.client, incidentId, false);
-  const { id, version } = await createReport(client, { incidentId });
-  const draft = await saveReport(client, id, {
-    version,
-    narrative: 'Mattress fire, put out with one line.',
-  });
-  return submitReport(client, id, draft.version);
+  return addSubmittedReport(author, incidentId);
 }
 
 async function seedIncidents(admin: ApiMember, user: ApiMember) {

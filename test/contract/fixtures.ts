@@ -12,7 +12,7 @@ export { expect } from '@playwright/test';
 
 const MIDNIGHT_MARGIN_MS = 3 * MINUTE_MS;
 
-/** Waits out the last minutes of the department's day, so that its date is constant in a test. */
+/** Sleeps past the department's midnight if it is near, so that the date is constant in a test. */
 async function waitUntilDateIsStable() {
   const getDateAfter = (delayMs: number) => toZonedDate(Date.now() + delayMs, 'America/Chicago');
   while (getDateAfter(0) !== getDateAfter(MIDNIGHT_MARGIN_MS)) await sleep(SECOND_MS);

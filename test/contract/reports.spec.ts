@@ -3,15 +3,11 @@ import { type ApiMember, createMember } from '@dev/api-users';
 import { createReport, discardReport, fetchReport, saveReport, submitReport } from '@/api/reports';
 
 import { openIncident } from '../records';
+import { addDraftReport, NARRATIVE } from '../report-records';
 import { expect, test } from './fixtures';
 
-const NARRATIVE = 'Mattress fire in the rear bedroom.';
-
 async function createDraft(author: ApiMember, narrative = NARRATIVE) {
-  const { id, version } = await createReport(author.client, {
-    incidentId: (await openIncident(author)).id,
-  });
-  return saveReport(author.client, id, { version, narrative });
+  return addDraftReport(author, (await openIncident(author)).id, { narrative });
 }
 
 test('an incident has one report', async ({ admin }) => {

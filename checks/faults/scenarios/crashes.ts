@@ -7,6 +7,7 @@ import type { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { waitUntil } from '@dev/scripts/wait-until';
 import { type AxiosAdapter, getAdapter } from 'axios';
 
 import type { ApiClient } from '@/api/client';
@@ -21,7 +22,7 @@ import {
 } from '../../support/deployment';
 import type { Environment } from '../../support/environment';
 import type { MySqlServer } from '../../support/mysql-server';
-import { killProcess, waitUntil } from '../../support/processes';
+import { killProcess } from '../../support/processes';
 import { connectMember, withRetries } from '../clients';
 import { verifyInvariants } from '../invariants';
 import type { Ledger } from '../ledger';

@@ -3,13 +3,14 @@
 import assert from 'node:assert/strict';
 
 import { createAdmin } from '@dev/api-users';
+import { waitUntil } from '@dev/scripts/wait-until';
 
 import type { ApiClient } from '@/api/client';
 import { createIncident, fetchIncidents } from '@/api/incidents';
 
 import { createDeployment, isHealthy, startInstance } from '../../support/deployment';
 import type { Environment } from '../../support/environment';
-import { killProcess, waitUntil } from '../../support/processes';
+import { killProcess } from '../../support/processes';
 import { verifyIncidentNumbers } from '../invariants';
 import { verifyPools } from '../pools';
 

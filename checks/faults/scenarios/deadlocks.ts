@@ -3,6 +3,7 @@
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { waitForImport } from '@dev/imports';
 import type { Connection } from 'mysql2/promise';
 
 import type { ApiClient } from '@/api/client';
@@ -12,7 +13,7 @@ import { createDeployment, startInstance } from '../../support/deployment';
 import type { Environment } from '../../support/environment';
 import { killProcess } from '../../support/processes';
 import { queryNumber, withConnection } from '../../support/sql';
-import { uploadIncidentFile, waitForImport } from '../imports';
+import { uploadIncidentFile } from '../imports';
 import { verifyInvariants } from '../invariants';
 import { verifyPools } from '../pools';
 import { createWorkload } from '../workload';
@@ -54,7 +55,7 @@ export async function checkDeadlocks(environment: Environment) {
     for (let index = 0; progress.isImporting || !isFinished(); index++) {
       await lockInReverseOrder(connection);
       progress.deadlockCount = (await queryNumber(databaseUrl, sql)) - initialCount;
-      // Without some long pauses, an import batch would lose every attempt on a slow machine.
+      // Without some long pauses, an import batch would deadlock on every attempt on a slow machine.
       await sleep(LOCK_DURATION_MS * 2 ** (index % PAUSE_STEP_COUNT));
     }
   }

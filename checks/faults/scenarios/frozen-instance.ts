@@ -4,12 +4,13 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 
 import { createAdmin } from '@dev/api-users';
+import { waitUntil } from '@dev/scripts/wait-until';
 
 import { createIncident } from '@/api/incidents';
 
 import { createDeployment, startInstance } from '../../support/deployment';
 import type { Environment } from '../../support/environment';
-import { killProcess, waitUntil } from '../../support/processes';
+import { killProcess } from '../../support/processes';
 import { queryNumber } from '../../support/sql';
 import { connectMember, withRetries } from '../clients';
 import { verifyIncidentNumbers } from '../invariants';

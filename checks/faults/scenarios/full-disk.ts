@@ -6,6 +6,7 @@ import { rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { drawPng, uploadPng } from '@dev/images';
+import { waitForImport } from '@dev/imports';
 import { enableNeris } from '@dev/seed/neris';
 
 import { downloadArchive, downloadList, EXPORT_LISTS } from '@/api/exports';
@@ -16,7 +17,7 @@ import { downloadNerisArchive } from '@/api/neris';
 import { createDeployment, type Deployment, startInstance } from '../../support/deployment';
 import type { Environment } from '../../support/environment';
 import { killProcess } from '../../support/processes';
-import { uploadIncidentFile, waitForImport } from '../imports';
+import { uploadIncidentFile } from '../imports';
 import { verifyInvariants } from '../invariants';
 import { createWorkload } from '../workload';
 import { Writer } from '../writer';

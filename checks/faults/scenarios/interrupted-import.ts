@@ -3,15 +3,17 @@
 import assert from 'node:assert/strict';
 
 import { createAdmin } from '@dev/api-users';
+import { waitForImport } from '@dev/imports';
+import { waitUntil } from '@dev/scripts/wait-until';
 
 import { commitImport } from '@/api/imports';
 
 import { createDeployment, startInstance } from '../../support/deployment';
 import type { Environment } from '../../support/environment';
-import { killProcess, waitUntil } from '../../support/processes';
+import { killProcess } from '../../support/processes';
 import { queryNumber } from '../../support/sql';
 import { connectMember, withRetries } from '../clients';
-import { uploadIncidentFile, waitForImport } from '../imports';
+import { uploadIncidentFile } from '../imports';
 import { verifyIncidentNumbers } from '../invariants';
 
 const ROW_COUNT = 10_000;

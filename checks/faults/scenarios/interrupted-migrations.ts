@@ -1,12 +1,13 @@
-/** Kills instances and MySQL during migrations, and compares the schema with an undisturbed one. */
+/** Kills instances and MySQL during migrations, and compares the schema with a reference one. */
 
 import assert from 'node:assert/strict';
 
 import { createAdmin } from '@dev/api-users';
+import { waitUntil } from '@dev/scripts/wait-until';
 
 import { createDeployment, spawnInstance, startInstance } from '../../support/deployment';
 import type { Environment } from '../../support/environment';
-import { killProcess, waitUntil } from '../../support/processes';
+import { killProcess } from '../../support/processes';
 import { queryLines, queryNumber, readSchema } from '../../support/sql';
 
 const KILL_COUNT = 6;

@@ -4,13 +4,14 @@ import { once } from 'node:events';
 import { createServer, type Socket } from 'node:net';
 
 import { startMailCatcher } from '@dev/scripts/mail-catcher';
-import { findFreePort } from '@dev/scripts/ports';
+import { findFreePort, LOOPBACK_HOST } from '@dev/scripts/ports';
+import { waitUntil } from '@dev/scripts/wait-until';
 
 import { createAuthApi } from '@/api/auth';
 
 import { createDeployment, startInstance } from '../../support/deployment';
 import type { Environment } from '../../support/environment';
-import { killProcess, LOOPBACK_HOST, trackProcess, waitUntil } from '../../support/processes';
+import { killProcess, trackProcess } from '../../support/processes';
 import { withConnection } from '../../support/sql';
 import { verifyInvariants } from '../invariants';
 import { createWorkload } from '../workload';

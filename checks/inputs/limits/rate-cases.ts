@@ -60,7 +60,7 @@ function sendAttempt(
 
 let nextHostNumber = 1;
 
-/** Uses up the limit, with a new user after each `attemptsPerUser`, and then exceeds it. */
+/** Reaches the limit, with a new user after each `attemptsPerUser`, and then exceeds it. */
 function buildCase(attempt: Attempt, maxCount: number, attemptsPerUser: number): LimitCase {
   const forwardedFor = `192.0.2.${nextHostNumber++}`;
   async function exceedLimit(admin: ApiMember) {

@@ -1,9 +1,8 @@
 /** Sends rounds of generated requests to every operation, in one department. */
 
-import { type ApiMember, createAdmin, createMember } from '@dev/api-users';
+import { type ApiMember, createAdmin, createMember, refreshSession } from '@dev/api-users';
 import fc from 'fast-check';
 
-import { refreshSession } from '../credentials';
 import { HOSTILE_TEXT } from '../markers';
 import type { CheckedServer } from '../server';
 import { buildRecordFixture, createFixture, type Fixture } from './fixtures';
@@ -26,7 +25,7 @@ const REFERENCED_RECORDS = {
   '/stations': records.createStation,
 };
 
-/** The operations that take a record's generated values further, in order, after a success. */
+/** The operations that process a record's generated values, in order, after a success. */
 const FOLLOW_UPS: Partial<Record<OperationId, OperationId[]>> = {
   create_import: ['commit_import', 'get_rejected_rows'],
   save_report: ['submit_report', 'approve_report', 'print_report', 'export_neris_report'],
@@ -109,7 +108,7 @@ export class Fuzzer {
         variant,
         this.adaptFixture(operation, variant, fixture),
       );
-      // A write may have used up the fixture's state.
+      // A write may have invalidated the fixture.
       if (isSuccess && operation.method !== 'GET') fixture = undefined;
     }
   }

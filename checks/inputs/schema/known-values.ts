@@ -5,7 +5,7 @@ import type { NerisCatalog } from '@/api/schema';
 import type { Operation, OperationId } from './openapi';
 import { isObject } from './requests';
 
-/** Older records are dropped, so that several requests meet each record. */
+/** Older records are dropped, so that several requests target each record. */
 const MAX_RECORDS_PER_COLLECTION = 30;
 
 export interface KnownRecord {

@@ -1,11 +1,12 @@
 /** Creates records in each state that an operation needs, with hostile text in their fields. */
 
 import { uploadPng } from '@dev/images';
+import { waitUntil } from '@dev/scripts/wait-until';
 
 import type { ApiClient } from '@/api/client';
 import { uploadSpreadsheet } from '@/api/imports';
+import { isImportInProgress } from '@/lib/imports';
 
-import { waitUntil } from '../../support/processes';
 import { HOSTILE_TEXT as TEXT, POSITION, TEXT_MARKER } from '../markers';
 import { buildSpreadsheet } from './spreadsheets';
 
@@ -187,7 +188,7 @@ export const enableNeris = (client: ApiClient) =>
 export function waitForImports(client: ApiClient) {
   return waitUntil('no import is running', async () => {
     const { items } = await client.request('get', '/imports', {});
-    return items.every(({ status }) => status !== 'running' && status !== 'undoing');
+    return !items.some(isImportInProgress);
   });
 }
 

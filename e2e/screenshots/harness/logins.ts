@@ -1,10 +1,9 @@
-import { createAdmin, createUser } from '@dev/api-users';
+import { createAdmin, createSessionClient, createUser } from '@dev/api-users';
 import { unpooledHttpAdapter } from '@dev/http-adapter';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '@dev/seed/logins';
 import { test } from '@playwright/test';
 
 import { createAuthApi } from '@/api/auth';
-import { createApiClient } from '@/api/client';
 import { fetchMemberships } from '@/api/departments';
 import type { Session } from '@/api/schema';
 import { MINUTE_MS } from '@/lib/instants';
@@ -41,10 +40,8 @@ async function createSession(user: SignedInUser): Promise<Session> {
 
 async function createLogin(user: SignedInUser) {
   const session = await createSession(user);
-  const credentials = { getAccessToken: () => session.accessToken, refreshTokens: async () => {} };
-  const [membership] = await fetchMemberships(createApiClient({ ...getServer(), credentials }));
-  const departmentId = membership?.department.id;
-  const client = createApiClient({ ...getServer(), credentials, departmentId });
+  const [membership] = await fetchMemberships(createSessionClient(getServer(), session));
+  const client = createSessionClient(getServer(), session, membership?.department.id);
   return { session, membership, client, expiresAt: Date.now() + LOGIN_MAX_AGE_MS };
 }
 

@@ -34,7 +34,10 @@ async function sendRevivedResponse(route: Route, reviver: SceneOptions['reviveRe
   const body = isJson ? JSON.stringify(JSON.parse(String(response.data), reviver)) : response.data;
   await route.fulfill({
     status: response.status,
-    headers: { ...response.headers, 'content-length': String(Buffer.byteLength(body)) },
+    headers: {
+      ...(response.headers as Record<string, string>),
+      'content-length': String(Buffer.byteLength(body)),
+    },
     body,
   });
 }

@@ -22,9 +22,9 @@ async function clearTextFields(page: Page) {
 
 function getFormActions({ route, form }: ScreenDeclaration) {
   if (!form) throw new Error(`the screen ${route} lists a form state but declares no form`);
-  const fill: PageAction = async (page) => form.fill?.(page);
-  const submit: PageAction = (page) => getButton(page, form.submitLabel).click();
-  return { fill, submit };
+  const fillForm: PageAction = async (page) => form.fill?.(page);
+  const submitForm: PageAction = (page) => getButton(page, form.submitLabel).click();
+  return { fillForm, submitForm };
 }
 
 /** Returns an action that runs the screen's own `act`, then `actions`. */
@@ -61,18 +61,18 @@ export const STATES: Record<StateName, (screen: ScreenDeclaration) => SceneOptio
   }),
 
   invalid: (screen) => ({
-    act: appendActions(screen, clearTextFields, getFormActions(screen).submit),
+    act: appendActions(screen, clearTextFields, getFormActions(screen).submitForm),
   }),
 
   saving(screen) {
-    const { fill, submit } = getFormActions(screen);
-    return { writes: 'pending', act: appendActions(screen, fill, submit) };
+    const { fillForm, submitForm } = getFormActions(screen);
+    return { writes: 'pending', act: appendActions(screen, fillForm, submitForm) };
   },
 
   'save-failed': (screen) => ({ ...STATES.saving(screen), writes: 'error' }),
 
   unsaved: (screen) => ({
-    act: appendActions(screen, getFormActions(screen).fill, (page) =>
+    act: appendActions(screen, getFormActions(screen).fillForm, (page) =>
       getButton(page, 'Back').click(),
     ),
   }),

@@ -13,11 +13,11 @@ export async function readCpuMs(processId: number): Promise<number> {
 }
 
 /** Returns the largest resident set since the process started or `resetPeakMemory` ran. */
-export async function readPeakMegabytes(processId: number): Promise<number> {
+export async function readPeakMemoryBytes(processId: number): Promise<number> {
   const status = await readFile(`/proc/${processId}/status`, 'utf8');
-  return (Number(/VmHWM:\s+(\d+) kB/.exec(status)?.[1]) * 1024) / 1e6;
+  return Number(/VmHWM:\s+(\d+) kB/.exec(status)?.[1]) * 1024;
 }
 
-/** Sets the peak to the current resident set. */
+/** Sets the peak to the current resident set. See `clear_refs` in proc(5). */
 export const resetPeakMemory = (processId: number) =>
   writeFile(`/proc/${processId}/clear_refs`, '5');

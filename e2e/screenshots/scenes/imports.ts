@@ -4,6 +4,7 @@ import { fetchImports } from '@/api/imports';
 import type { Import } from '@/api/schema';
 
 import { getButton } from '../../support/actions';
+import { chooseCsvFile, openNextStep } from '../../support/imports';
 import type { SceneOptions, ScreenDeclaration } from '../harness/scene';
 
 /** Every valid date reads as month-first and as day-first. The last row is dated 30 February. */
@@ -20,21 +21,12 @@ const STEP_HEADINGS = [
   'Check and import',
 ];
 
-async function chooseFile(page: Page) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose file').click();
-  const name = 'County dispatch export 2025 (final).csv';
-  await (
-    await fileChooser
-  ).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(INCIDENTS_CSV) });
-}
+const chooseFile = (page: Page) =>
+  chooseCsvFile(page, 'County dispatch export 2025 (final).csv', INCIDENTS_CSV);
 
 async function advanceSteps(page: Page, stepCount: number) {
   await chooseFile(page);
-  for (const name of STEP_HEADINGS.slice(0, stepCount)) {
-    await getButton(page, 'Next').click();
-    await page.getByRole('heading', { name }).waitFor();
-  }
+  for (const heading of STEP_HEADINGS.slice(0, stepCount)) await openNextStep(page, heading);
 }
 
 function overrideImport(overrides: Partial<Import>): SceneOptions {
@@ -72,6 +64,13 @@ export const screens: ScreenDeclaration[] = [
     scenes: {
       running: overrideImport({ status: 'running', plannedCount: 12_480, createdCount: 8000 }),
       interrupted: overrideImport({ status: 'failed', createdCount: 1 }),
+      'interrupted-file-expired': overrideImport({
+        status: 'failed',
+        createdCount: 1,
+        fileExpiresAt: null,
+      }),
+      undoing: overrideImport({ status: 'undoing', deletedCount: 1 }),
+      'undo-interrupted': overrideImport({ status: 'failed', deletedCount: 1 }),
       undone: overrideImport({ status: 'undone', deletedCount: 2 }),
       'confirm-undo': { act: (page) => getButton(page, 'Undo import').click() },
     },

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { NARRATIVE } from '@test/report-records';
 
 import type { ApiClient } from '@/api/client';
 import { fetchIncident } from '@/api/incidents';
@@ -8,7 +9,13 @@ import {
   fetchUnreportedIncidents,
 } from '@/api/reports';
 
-import { chooseMenuAction, getButton, getField, getText } from '../../support/actions';
+import {
+  chooseMenuAction,
+  getButton,
+  getField,
+  getText,
+  pressSheetButton,
+} from '../../support/actions';
 import { choosePhotos } from '../../support/media';
 import { findIncident } from '../harness/demo-records';
 import { getLogin } from '../harness/logins';
@@ -40,17 +47,29 @@ async function findReturnedIncident() {
   return { id: items.find(({ status }) => status === 'returned')!.incidentId };
 }
 
-const fillNarrative = (page: Page) =>
-  getField(page, 'Narrative').fill('Mattress fire in the rear bedroom, put out with one line.');
+const fillNarrative = (page: Page) => getField(page, 'Narrative').fill(NARRATIVE);
 
-async function submitOffline(page: Page) {
+async function startReportOffline(page: Page) {
   await selectTab(/^No report/)(page);
   await getButton(page, /\d{4}-\d{4}/)
     .first()
     .click();
   await fillNarrative(page);
   await page.context().setOffline(true);
+}
+
+async function submitOffline(page: Page) {
+  await startReportOffline(page);
   await getButton(page, 'Submit').click();
+  await selectTab(/^My drafts/)(page);
+}
+
+async function discardOffline(page: Page) {
+  await startReportOffline(page);
+  await chooseMenuAction(page, 'Discard draft');
+  await pressSheetButton(page, 'Discard this draft?', 'Discard draft');
+  await getButton(page, /waiting to send$/).click();
+  await getText(page, /^Removal of draft report/).waitFor();
 }
 
 export const screens: ScreenDeclaration[] = [
@@ -63,6 +82,7 @@ export const screens: ScreenDeclaration[] = [
       unreported: { act: selectTab(/^No report/) },
       'other-drafts': { act: selectTab(/^Others/) },
       pending: { writes: 'aborted', act: submitOffline },
+      'queued-discard': { writes: 'aborted', act: discardOffline },
       'queued-report': {
         writes: 'aborted',
         async act(page) {
@@ -99,6 +119,15 @@ export const screens: ScreenDeclaration[] = [
         writes: 'conflict',
         maxHeight: 0,
         act: (page) => fillNarrative(page).then(() => getButton(page, 'Reload').click()),
+      },
+      rejected: {
+        getParams: findReturnedIncident,
+        writes: 'rejected',
+        maxHeight: 0,
+        act: (page) =>
+          fillNarrative(page).then(() =>
+            getText(page, 'Your text is kept on this phone.').waitFor(),
+          ),
       },
       'photo-pending': { writes: 'aborted', act: choosePhotos },
       'photo-failed': { writes: 'error', act: choosePhotos },

@@ -42,6 +42,15 @@ export const screens: ScreenDeclaration[] = [
         reviveResponse: overrideValues({ attendees: [] }),
       },
       'confirm-delete': { act: (page) => chooseMenuAction(page, 'Delete session') },
+      deleting: {
+        async act(page) {
+          await chooseMenuAction(page, 'Delete session');
+          await getButton(
+            page.getByRole('dialog', { name: 'Delete this session?' }),
+            'Delete session',
+          ).click();
+        },
+      },
     },
   },
   {

@@ -10,7 +10,7 @@ import { EditListedRecordScreen } from '@/components/common/edit-listed-record-s
 import { useLeaveScreen } from '@/components/common/navigation';
 import { Section } from '@/components/common/section';
 import { FormScreen } from '@/components/forms/form-screen';
-import { REFETCH_RESET_OPTIONS } from '@/components/forms/reset-options';
+import { discardEdits, REFETCH_RESET_OPTIONS } from '@/components/forms/reset-options';
 import { TextField } from '@/components/forms/text-field';
 import { Button } from '@/components/ui/button';
 import { useApparatus } from '@/hooks/apparatus/use-apparatus';
@@ -88,7 +88,7 @@ function ItemForm({ apparatusId, itemId, original, onAddAnother }: ItemFormProps
             title={t('apparatus.equipment.removeTitle', { name: original.name })}
             message={t('apparatus.equipment.removeMessage')}
             successMessage={t('apparatus.equipment.removed')}
-            onDelete={() => removeItem(itemId).then(() => form.reset())}
+            onDelete={() => removeItem(itemId).then(() => discardEdits(form))}
           />
         )
       }

@@ -1,4 +1,4 @@
-import type { KeepStateOptions } from 'react-hook-form';
+import type { FieldValues, KeepStateOptions, UseFormReset } from 'react-hook-form';
 
 /**
  * The `resetOptions` of a form whose `values` can be refetched while it is open. Only the unedited
@@ -10,3 +10,8 @@ export const REFETCH_RESET_OPTIONS: KeepStateOptions = {
   keepIsSubmitted: true,
   keepIsSubmitSuccessful: true,
 };
+
+/** A plain `reset()` inherits `REFETCH_RESET_OPTIONS`, and so keeps the edited fields. */
+export function discardEdits<Values extends FieldValues>(form: { reset: UseFormReset<Values> }) {
+  form.reset(undefined, { keepDirtyValues: false });
+}

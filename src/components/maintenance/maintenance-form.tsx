@@ -7,7 +7,7 @@ import { useLeaveScreen } from '@/components/common/navigation';
 import { Section } from '@/components/common/section';
 import { DateField } from '@/components/forms/date-fields';
 import { FormScreen } from '@/components/forms/form-screen';
-import { REFETCH_RESET_OPTIONS } from '@/components/forms/reset-options';
+import { discardEdits, REFETCH_RESET_OPTIONS } from '@/components/forms/reset-options';
 import { TextField } from '@/components/forms/text-field';
 import { MoneyField } from '@/components/forms/typed-text-fields';
 import { useApparatus } from '@/hooks/apparatus/use-apparatus';
@@ -69,7 +69,7 @@ export function MaintenanceForm({
             title={t('apparatus.maintenance.deleteTitle')}
             message={t('apparatus.maintenance.deleteMessage')}
             successMessage={t('apparatus.maintenance.deleted')}
-            onDelete={() => onDelete().then(() => form.reset())}
+            onDelete={() => onDelete().then(() => discardEdits(form))}
           />
         )
       }

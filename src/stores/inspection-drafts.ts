@@ -17,6 +17,8 @@ export interface InspectionDraft {
     base: InspectionContent;
     /** The changes of earlier saves, which `base` includes and the server may lack. */
     changes: UpdateInspectionRequest;
+    /** The `basePhotoKeys` of the last save. */
+    basePhotoKeys?: string[];
   } | null;
 }
 
@@ -26,6 +28,11 @@ export interface InspectionMutationPayloads {
     inspection: Inspection;
     /** Null creates the inspection. */
     changes: UpdateInspectionRequest | null;
+    /**
+     * What `changes.photoKeys` is compared with to find the added and removed photos. A save that
+     * an earlier app version stored lacks it, and replaces the server's list.
+     */
+    basePhotoKeys?: string[];
   };
 }
 

@@ -1,8 +1,9 @@
 import type { ApiClient } from '@/api/client';
-import { createInspection, updateInspection } from '@/api/inspections';
-import type { Inspection, InspectionContent } from '@/api/schema';
+import { createInspection, fetchInspection, updateInspection } from '@/api/inspections';
+import type { Inspection, InspectionContent, UpdateInspectionRequest } from '@/api/schema';
 import { patchChangedFields, pickChangedFields } from '@/lib/changed-fields';
 import { pickInspectionContent } from '@/lib/inspection-form';
+import { mergeIdEdits } from '@/lib/selection';
 import type { DepartmentServices } from '@/services/department';
 import type { MutationHandler } from '@/services/sync/mutation-handlers';
 import type { InspectionDraft } from '@/stores/inspection-drafts';
@@ -29,6 +30,13 @@ function removeUnsendableSaves({ syncQueue }: DepartmentServices, inspectionId: 
   );
 }
 
+/** Returns the keys from before the first save, and those that one save added and a later removed. */
+function listBasePhotoKeys(edit: NonNullable<InspectionDraft['edit']>, photoKeys: string[]) {
+  const baseKeys = edit.changes.photoKeys ? edit.basePhotoKeys : edit.base.photoKeys;
+  const removedKeys = edit.base.photoKeys.filter((key) => !photoKeys.includes(key));
+  return baseKeys && [...new Set([...baseKeys, ...removedKeys])];
+}
+
 /** Queues `content`, the validated form of `draft.values`. Each save includes the earlier ones. */
 export function enqueueInspectionSave(
   department: DepartmentServices,
@@ -40,10 +48,11 @@ export function enqueueInspectionSave(
     ...draft.edit.changes,
     ...pickChangedFields(draft.edit.base, content),
   };
+  const basePhotoKeys = draft.edit ? listBasePhotoKeys(draft.edit, content.photoKeys) : undefined;
   department.inspectionDrafts.setDraft({
     ...draft,
     hasUnsavedEdits: false,
-    edit: changes && { base: content, changes },
+    edit: changes && { base: content, changes, basePhotoKeys },
   });
   removeUnsendableSaves(department, record.id);
   department.syncQueue.enqueueMutation(
@@ -52,7 +61,7 @@ export function enqueueInspectionSave(
       kind: 'inspectionSave',
       label: t('inspections.saveLabel', { name: record.occupancyName }),
       recordKey: getInspectionRecordKey(record.id),
-      payload: { inspection: { ...record, ...content }, changes },
+      payload: { inspection: { ...record, ...content }, changes, basePhotoKeys },
     },
     { replacesPrevious: true },
   );
@@ -90,20 +99,36 @@ async function sendNewInspection(client: ApiClient, inspection: Inspection): Pro
   return patchChangedFields(stored, content, (changes) => updateInspection(client, id, changes));
 }
 
+async function sendChanges(
+  client: ApiClient,
+  id: string,
+  changes: UpdateInspectionRequest,
+  basePhotoKeys: string[] | undefined,
+): Promise<Inspection> {
+  if (!changes.photoKeys || !basePhotoKeys) return updateInspection(client, id, changes);
+  // PATCH replaces the whole list, which another member may have changed since `basePhotoKeys`.
+  const latest = await fetchInspection(client, id);
+  const photoKeys = mergeIdEdits(basePhotoKeys, changes.photoKeys, latest.photoKeys);
+  return updateInspection(client, id, { ...changes, photoKeys });
+}
+
 export const inspectionSaveHandler: MutationHandler<'inspectionSave'> = {
   isReady: ({ payload }, { mediaUploads }) =>
     mediaUploads.areUploaded(payload.inspection.photoKeys),
 
-  async send({ payload: { inspection, changes } }, department) {
+  async send({ payload: { inspection, changes, basePhotoKeys } }, department) {
     const { client, queryClient, inspectionDrafts } = department;
     const { id } = inspection;
     const saved = await (changes
-      ? updateInspection(client, id, changes)
+      ? sendChanges(client, id, changes, basePhotoKeys)
       : sendNewInspection(client, inspection));
     cacheInspection(queryClient, saved);
 
-    const hasLaterInput =
-      inspectionDrafts.getDraft(id)?.hasUnsavedEdits || listQueuedSaves(department, id).length > 1;
-    if (!hasLaterInput) inspectionDrafts.deleteDraft(id);
+    if (listQueuedSaves(department, id).length > 1) return;
+    const draft = inspectionDrafts.getDraft(id);
+    if (!draft?.hasUnsavedEdits) return inspectionDrafts.deleteDraft(id);
+    // Repeating this save with the next one would overwrite other members' changes in between.
+    const edit = { base: pickInspectionContent(inspection), changes: {} };
+    inspectionDrafts.setDraft({ ...draft, edit });
   },
 };

@@ -1,4 +1,4 @@
-import { type QueryClient, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import {
   fetchDraftReports,
@@ -15,8 +15,7 @@ import { useDepartmentServices, useMembership } from '@/hooks/departments/use-de
 import { toEpochMs } from '@/lib/instants';
 import { type ReportRow, toReportRow } from '@/lib/reports';
 import { incidentKeys } from '@/services/incidents/incident-cache';
-import { reportKeys } from '@/services/reports/report-cache';
-import type { ReportDraft } from '@/stores/report-drafts';
+import { isCountedAsUnreported, reportKeys } from '@/services/reports/report-cache';
 
 import { useDraftIncidents } from './use-report-drafts';
 
@@ -65,14 +64,6 @@ export function useReportList(name: ReportListName) {
     .map((incident): ReportRow => ({ ...incident, status: 'draft' }));
 
   return { ...query, data: localRows.length === 0 ? rows : [...localRows, ...(rows ?? [])] };
-}
-
-/** The server counts the closed incidents that have no report and are not voided or imported. */
-function isCountedAsUnreported(queryClient: QueryClient, { incident, rejection }: ReportDraft) {
-  // The incident can have been closed since the draft stored it.
-  const inProgress = queryClient.getQueryData<Incident[]>(incidentKeys.inProgress) ?? [];
-  const isClosed = !inProgress.some(({ id }) => id === incident.id);
-  return isClosed && !rejection && !incident.voidedAt && !incident.isImported;
 }
 
 export function useReportCounts(pollIntervalMs?: number): Record<ReportListName, number> {

@@ -1,8 +1,9 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import type { Incident, IncidentDetail, Report, ReportListItem } from '@/api/schema';
+import type { Incident, IncidentDetail, Report, ReportCounts, ReportListItem } from '@/api/schema';
 import { mapPages, updateQueries } from '@/services/cached-rows';
 import { incidentKeys } from '@/services/incidents/incident-cache';
+import type { ReportDraft } from '@/stores/report-drafts';
 
 export const reportKeys = {
   lists: ['reports', 'lists'],
@@ -18,6 +19,33 @@ export const reportKeys = {
 export function invalidateReportState(queryClient: QueryClient): void {
   void queryClient.invalidateQueries({ queryKey: incidentKeys.all });
   void queryClient.invalidateQueries({ queryKey: reportKeys.lists });
+}
+
+/** The server counts the closed incidents that have no report and are not voided or imported. */
+export function isCountedAsUnreported(
+  queryClient: QueryClient,
+  { incident, rejection }: ReportDraft,
+) {
+  // The incident can have been closed since the draft stored it.
+  const inProgress = queryClient.getQueryData<Incident[]>(incidentKeys.inProgress) ?? [];
+  const isClosed = !inProgress.some(({ id }) => id === incident.id);
+  return isClosed && !rejection && !incident.voidedAt && !incident.isImported;
+}
+
+/** Adds the report just created for `draft` to the cached counts, whose refetch can fail. */
+export function countCreatedReport(queryClient: QueryClient, draft: ReportDraft): void {
+  const startedCount = isCountedAsUnreported(queryClient, draft) ? 1 : 0;
+  updateQueries<ReportCounts>(
+    queryClient,
+    { queryKey: reportKeys.counts },
+    (counts) =>
+      counts && {
+        ...counts,
+        draftCount: counts.draftCount + 1,
+        unreportedIncidentCount: Math.max(0, counts.unreportedIncidentCount - startedCount),
+      },
+  );
+  void queryClient.invalidateQueries({ queryKey: reportKeys.counts });
 }
 
 /** Shows an incident's new report state at once, and refreshes every list that depends on it. */

@@ -18,7 +18,7 @@ import type { ReportDraft } from '@/stores/report-drafts';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
-import { cacheReport, invalidateReportState } from './report-cache';
+import { cacheReport, countCreatedReport, invalidateReportState } from './report-cache';
 
 const INITIAL_REPORT_VERSION = 1;
 
@@ -48,13 +48,15 @@ async function sendDraft(
   }
 }
 
-async function createBase({ client, reportDrafts }: DepartmentServices, draft: ReportDraft) {
+async function createBase(department: DepartmentServices, draft: ReportDraft) {
+  const { client, queryClient, reportDrafts } = department;
   const base = await createReport(client, { id: draft.reportId, incidentId: draft.incident.id });
   // A repeated request returns the stored report, which an admin may have edited since.
   if (base.version !== INITIAL_REPORT_VERSION) {
     const detail = `report ${base.id} reached version ${base.version} before its first save`;
     throw new ApiError({ status: 409, code: 'version_conflict', detail });
   }
+  if (reportDrafts.findDraftByReportId(base.id)) countCreatedReport(queryClient, draft);
   reportDrafts.updateDraft(base.id, () => ({ base }));
   return base;
 }

@@ -8,7 +8,7 @@ import {
   restartApp,
 } from '@test/render-app';
 import { editReport } from '@test/sync-actions';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { closeIncident } from '@/api/incidents';
 import { POLL_INTERVAL_MS } from '@/hooks/common/use-polling';
@@ -150,6 +150,20 @@ test('a draft that synced after My drafts was loaded opens from that list offlin
   await pressControl(new RegExp(closed.address));
 
   expect(screen.getByLabelText('Narrative')).toHaveDisplayValue(NARRATIVE);
+});
+
+test('a draft that synced after the counts were loaded is counted offline', async () => {
+  const { server, phone, department, closed } = await renderUnreportedOffline();
+  server.router.addRoute('get', '/reports/counts', () => new Promise(() => {}));
+  phone.setConnected(true);
+  act(() => editReport(department, closed, { narrative: NARRATIVE }));
+  await waitFor(() => expect(department.reportDrafts.getDraft(closed.id).isDirty).toBe(false));
+
+  phone.setConnected(false);
+  await advanceTime();
+
+  expect(screen.getByRole('tab', { name: /^My drafts/ })).toHaveTextContent(/1$/);
+  expect(screen.getByRole('tab', { name: /^No report/ })).not.toHaveTextContent(/\d/);
 });
 
 test('a draft of store version 1 opens offline without a cached incident', async () => {

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { navigateBack } from '@/components/common/navigation';
+import { useLeaveScreen } from '@/components/common/navigation';
 import { Section } from '@/components/common/section';
 import { FormScreen } from '@/components/forms/form-screen';
 import { EmailField } from '@/components/forms/typed-text-fields';
@@ -15,6 +15,7 @@ import { t } from '@/translations';
 import { CurrentPasswordField } from './password-fields';
 
 export function CorrectEmailScreen() {
+  const leaveScreen = useLeaveScreen();
   const user = useUser();
   const { correctEmail } = useAccountActions();
   const form = useForm({
@@ -26,7 +27,7 @@ export function CorrectEmailScreen() {
     async (request) => {
       await correctEmail(request);
       showToast(t('auth.link.sent'));
-      navigateBack();
+      leaveScreen();
     },
     { fieldsByErrorCode: { email_taken: 'email' } },
   );

@@ -1,4 +1,4 @@
-import { navigateBack } from '@/components/common/navigation';
+import { useLeaveScreen } from '@/components/common/navigation';
 import { Section } from '@/components/common/section';
 import { FormScreen } from '@/components/forms/form-screen';
 import { Text } from '@/components/ui/text';
@@ -10,8 +10,9 @@ import { ForgotPasswordSection } from './forgot-password-section';
 import { CurrentPasswordField, NewPasswordField } from './password-fields';
 
 export function PasswordScreen() {
+  const leaveScreen = useLeaveScreen();
   const { email, hasPassword } = useUser();
-  const { control, submitForm } = usePasswordForm(navigateBack);
+  const { control, submitForm } = usePasswordForm(() => leaveScreen());
 
   return (
     <FormScreen

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 
 import { createApiClient } from '@/api/client';
 import { checkHealth } from '@/api/health';
-import { navigateBack } from '@/components/common/navigation';
+import { useLeaveScreen } from '@/components/common/navigation';
 import { Section } from '@/components/common/section';
 import { FormScreen } from '@/components/forms/form-screen';
 import { TextField } from '@/components/forms/text-field';
@@ -15,6 +15,7 @@ import { formatServerUrl } from '@/lib/server-url';
 import { t } from '@/translations';
 
 export function ServerAddressScreen() {
+  const leaveScreen = useLeaveScreen();
   const { adapters, preferences } = useServices();
   const form = useForm({
     resolver: zodResolver(buildServerAddressSchema(adapters.serverPolicy)),
@@ -29,7 +30,7 @@ export function ServerAddressScreen() {
       return;
     }
     preferences.setState({ customServerUrl: address });
-    navigateBack();
+    leaveScreen();
   });
 
   return (

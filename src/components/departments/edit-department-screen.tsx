@@ -1,5 +1,5 @@
 import type { CreateDepartmentRequest } from '@/api/schema';
-import { navigateBack } from '@/components/common/navigation';
+import { useLeaveScreen } from '@/components/common/navigation';
 import { useMembership } from '@/hooks/departments/use-department';
 import { useDepartmentActions } from '@/hooks/departments/use-memberships';
 import { pickChangedFields } from '@/lib/changed-fields';
@@ -9,6 +9,7 @@ import { t } from '@/translations';
 import { DepartmentForm } from './department-form';
 
 export function EditDepartmentScreen() {
+  const leaveScreen = useLeaveScreen();
   const { id, name, type, timeZone } = useMembership().department;
   const { updateDepartment } = useDepartmentActions();
   const profile = { name, type, timeZone };
@@ -16,7 +17,7 @@ export function EditDepartmentScreen() {
   async function saveDepartment(values: CreateDepartmentRequest) {
     await updateDepartment(id, pickChangedFields(profile, values));
     showToast(t('common.saved'));
-    navigateBack();
+    leaveScreen();
   }
 
   return (

@@ -35,6 +35,24 @@ test('a save that ends under another screen leaves that screen open', async () =
   expect(screen.getByRole('button', { name: 'On Scene' })).toBeVisible();
 });
 
+test('a department save that ends under another screen leaves that screen open', async () => {
+  const { server, admin, phone } = await createTestDepartment();
+  const incident = await openIncident(admin);
+  server.router.addRoute('patch', '/departments/{id}', () =>
+    new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS)).then(() => ({})),
+  );
+  await phone.signIn(admin);
+  await renderApp(phone, '/');
+  act(() => router.push('/settings/department'));
+  await advanceTime();
+  await pressControl('Save changes');
+
+  act(() => router.push(`/incidents/${incident.id}`));
+  await advanceTime(RESPONSE_DELAY_MS);
+
+  expect(screen.getByRole('button', { name: 'On Scene' })).toBeVisible();
+});
+
 test('a form that was saved under another screen closes on return', async () => {
   await coverSavingForm();
 

@@ -9,8 +9,7 @@ import UserPen from 'lucide-react-native/icons/user-pen';
 
 import type { Report } from '@/api/schema';
 import { ActionMenu } from '@/components/common/action-menu';
-import { ConfirmSheet } from '@/components/common/confirm-sheet';
-import { useLeaveScreen } from '@/components/common/navigation';
+import { DeleteRecordSheet } from '@/components/common/delete-record-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
 import { useMembership, usePermission } from '@/hooks/departments/use-department';
@@ -20,7 +19,6 @@ import { useReportActions } from '@/hooks/reports/use-report-actions';
 import { useDraftState } from '@/hooks/reports/use-report-drafts';
 import { findConflictCode } from '@/lib/report-conflicts';
 import { canEditReport } from '@/lib/reports';
-import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
 import { PrintReportSheet } from './print-report-sheet';
@@ -34,7 +32,6 @@ interface ReportMenuProps {
 
 /** The header actions of the editor and of the readable view. */
 export function ReportMenu({ incidentId, report }: ReportMenuProps) {
-  const leaveScreen = useLeaveScreen();
   const membership = useMembership();
   const canReview = usePermission('review_reports');
   const { hasDraft, rejection } = useDraftState(incidentId);
@@ -49,12 +46,6 @@ export function ReportMenu({ incidentId, report }: ReportMenuProps) {
   if (findConflictCode(rejection?.code)) return null;
   const canEdit = report ? canEditReport(membership, report) : hasDraft;
   const wasApproved = (report?.revisionCount ?? 0) > 0;
-
-  async function confirmDiscard() {
-    await discardDraft(incidentId, report);
-    showToast(t('reports.discard.done'));
-    leaveScreen();
-  }
 
   return (
     <>
@@ -110,12 +101,12 @@ export function ReportMenu({ incidentId, report }: ReportMenuProps) {
       />
       {report && <PrintReportSheet report={report} {...printSheet.props} />}
       {report && <ReassignReportSheets report={report} {...reassignSheet.props} />}
-      <ConfirmSheet
-        isDestructive
+      <DeleteRecordSheet
         title={t('reports.discard.title')}
         message={t('reports.discard.message')}
-        confirmLabel={t('reports.discard.action')}
-        onConfirm={confirmDiscard}
+        label={t('reports.discard.action')}
+        successMessage={t('reports.discard.done')}
+        onDelete={() => discardDraft(incidentId, report)}
         {...discardSheet.props}
       />
     </>

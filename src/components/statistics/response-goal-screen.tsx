@@ -48,7 +48,8 @@ function ResponseGoalForm({ goal }: { goal: ResponseGoal }) {
   }, [seconds, isSubmitted, trigger]);
 
   const submitForm = useFormSubmit(form, async (values) => {
-    if (hasChanges(pickChangedFields(goal, values))) await saveGoal(values);
+    const changes = pickChangedFields(goal, values);
+    if (hasChanges(changes)) await saveGoal(changes);
     showToast(t('common.saved'));
     leaveScreen();
   });

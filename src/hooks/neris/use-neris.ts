@@ -1,9 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { fetchMemberships } from '@/api/departments';
 import { deleteNerisSettings, fetchNerisCatalog, saveNerisSettings } from '@/api/neris';
 import type { SaveNerisSettingsRequest } from '@/api/schema';
 import { useDepartmentServices, useMembership } from '@/hooks/departments/use-department';
 import { useRefreshMemberships } from '@/hooks/departments/use-memberships';
+import { useAccount } from '@/hooks/session/use-account';
+import { pickChangedFields } from '@/lib/changed-fields';
 import { HOUR_MS } from '@/lib/instants';
 
 /** Returns null while NERIS is disabled. */
@@ -28,11 +31,19 @@ export function useNerisCatalogPrefetch(): void {
 }
 
 export function useNerisSettingsActions() {
-  const { client } = useDepartmentServices();
+  const { client, departmentId } = useDepartmentServices();
+  const account = useAccount();
+  const original = useNerisSettings();
   const refreshMemberships = useRefreshMemberships();
   return {
-    saveSettings: (settings: SaveNerisSettingsRequest) =>
-      saveNerisSettings(client, settings).then(refreshMemberships),
+    async saveSettings(settings: SaveNerisSettingsRequest) {
+      // PUT replaces every field, and another admin may have changed one since `original`.
+      const memberships = await fetchMemberships(account.client);
+      const latest = memberships.find(({ department }) => department.id === departmentId);
+      const changes = original ? pickChangedFields(original, settings) : settings;
+      await saveNerisSettings(client, { ...(latest?.department.neris ?? settings), ...changes });
+      await refreshMemberships();
+    },
     deleteSettings: () => deleteNerisSettings(client).then(refreshMemberships),
   };
 }

@@ -55,7 +55,9 @@ export function useResponseGoal() {
 
 export function useSaveResponseGoal() {
   const { client, queryClient } = useDepartmentServices();
-  return async (goal: ResponseGoal) => {
+  return async (changes: Partial<ResponseGoal>) => {
+    // PUT replaces both fields, and another admin may have changed the one that `changes` lacks.
+    const goal = { ...(await fetchResponseGoal(client)), ...changes };
     queryClient.setQueryData(statisticsKeys.responseGoal, await saveResponseGoal(client, goal));
     void queryClient.invalidateQueries({ queryKey: statisticsKeys.all });
     // The `responseTime` filter of a search compares with the goal.

@@ -15,6 +15,7 @@ import { addCertification } from '@test/training-records';
 import { screen } from '@testing-library/react-native';
 
 import { fetchApparatus, updateApparatus } from '@/api/apparatus';
+import { fetchMemberships } from '@/api/departments';
 import { fetchIncident, updateIncident } from '@/api/incidents';
 import { updateInspection } from '@/api/inspections';
 import { saveNerisSettings } from '@/api/neris';
@@ -116,7 +117,7 @@ test('an untouched inspection form shows the refetched text and stores no draft'
   expect(screen.queryByRole('button', { name: 'Discard draft' })).toBeNull();
 });
 
-test('the NERIS settings show a refetched value', async () => {
+async function openNerisSettingsDuringChange() {
   const { server, admin, phone } = await createTestDepartment();
   const settings = { nerisId: 'FD00000000', defaultCity: 'Larch Hollow', defaultState: 'WI' };
   server.router.addRoute('get', '/neris/catalog', () => NERIS_CATALOG);
@@ -128,9 +129,41 @@ test('the NERIS settings show a refetched value', async () => {
   await renderApp(phone, '/neris');
 
   await saveNerisSettings(admin.client, { ...settings, defaultCity: 'Pine Ridge' });
+  return admin;
+}
+
+test('the NERIS settings show a refetched value', async () => {
+  await openNerisSettingsDuringChange();
+
   await advanceTime(MINUTE_MS);
 
   expect(screen.getByLabelText('Default city')).toHaveDisplayValue('Pine Ridge');
+});
+
+test('a save of the NERIS settings overwrites only the typed field', async () => {
+  const admin = await openNerisSettingsDuringChange();
+  await fillField('Department NERIS ID', 'FD11111111');
+
+  await pressControl('Save changes');
+
+  expect(await fetchMemberships(admin.client)).toMatchObject([
+    { department: { neris: { nerisId: 'FD11111111', defaultCity: 'Pine Ridge' } } },
+  ]);
+});
+
+test('a save of the response goal overwrites only the typed field', async () => {
+  const { server, admin, phone } = await createTestDepartment();
+  let goal = { responseSeconds: 600, targetPercent: 80 };
+  server.router.addRoute('get', '/statistics/response-goal', () => goal);
+  server.router.addRoute('put', '/statistics/response-goal', ({ body }) => (goal = body));
+  await phone.signIn(admin);
+  await renderApp(phone, '/statistics/response-goal');
+  await fillField('Minutes', '8');
+  goal = { ...goal, targetPercent: 90 };
+
+  await pressControl('Save changes');
+
+  expect(goal).toEqual({ responseSeconds: 480, targetPercent: 90 });
 });
 
 async function openPrePlanForm() {

@@ -47,6 +47,15 @@ function mergePermissions(manifests: AndroidConfig.Manifest.AndroidManifest[]): 
     .sort();
 }
 
+async function checkMainActivity(projectDirectory: string) {
+  const { contents } = await AndroidConfig.Paths.getMainActivityAsync(projectDirectory);
+  assert.match(
+    contents,
+    /intent\.data = null[^}]*super\.onCreate\(/,
+    'MainActivity must clear the link of a restored intent before super.onCreate',
+  );
+}
+
 export async function checkAndroidProject(projectDirectory: string): Promise<void> {
   const appManifest = await readAndroidManifestAsync(
     await AndroidConfig.Paths.getAndroidManifestAsync(projectDirectory),
@@ -63,5 +72,6 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
     },
     { permissions: EXPECTED_PERMISSIONS, allowBackup: 'false', usesCleartextTraffic: 'false' },
   );
+  await checkMainActivity(projectDirectory);
   console.log(`android, with ${libraryManifests.length} libraries: ${permissions.join(', ')}`);
 }

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
 
 import type { DatePickerProps } from '@/adapters/date-picker';
+import { resolveSupportedTimeZone } from '@/lib/time-zones';
 
 /** iOS has no 24-hour option; the picker follows its locale. */
 const LOCALE_WITH_24_HOUR_CLOCK = 'en-GB';
@@ -48,4 +49,9 @@ function AndroidDatePicker({ mode, initialValue, timeZone, onConfirm, onCancel }
   return null;
 }
 
-export const NativeDatePicker = Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker;
+const PlatformDatePicker = Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker;
+
+/** Given a zone name that the system lacks, either picker falls back to the phone's own zone. */
+export function NativeDatePicker(props: DatePickerProps) {
+  return <PlatformDatePicker {...props} timeZone={resolveSupportedTimeZone(props.timeZone)} />;
+}

@@ -13,7 +13,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 const PICKED_DATE = new Date('2027-01-08T20:32:00Z');
 const PICKED_DATE_TIME = new Date('2027-01-08T09:15:00Z');
 
-function renderPicker() {
+function renderPicker(timeZone = 'America/Chicago') {
   const props = {
     onConfirm: jest.fn(),
     onCancel: jest.fn(),
@@ -23,7 +23,7 @@ function renderPicker() {
     <NativeDatePicker
       mode="datetime"
       initialValue={new Date()}
-      timeZone="America/Chicago"
+      timeZone={timeZone}
       colorScheme="dark"
       {...props}
     />,
@@ -38,6 +38,21 @@ test('the system picker uses the department time zone', () => {
   renderPicker();
 
   expect(getSystemPickerProps().timeZoneName).toBe('America/Chicago');
+});
+
+test('the system picker gets an equivalent of a time zone name that the system lacks', () => {
+  const { DateTimeFormat } = Intl;
+  const constructorSpy = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation((locale, options) => {
+      if (options?.timeZone === 'Asia/Yangon') throw new RangeError('invalid timeZone');
+      return new DateTimeFormat(locale, options);
+    });
+
+  renderPicker('Asia/Yangon');
+  constructorSpy.mockRestore();
+
+  expect(getSystemPickerProps().timeZoneName).toBe('Asia/Rangoon');
 });
 
 test('picking a date and then a time confirms once, with both', () => {

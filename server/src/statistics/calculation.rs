@@ -2,7 +2,7 @@
 
 use std::cmp::Reverse;
 
-use chrono::{DateTime, Days, Utc};
+use chrono::{Days, NaiveDate};
 use sqlx::{MySqlConnection, MySqlPool};
 
 use super::distribution::calculate_percent;
@@ -39,12 +39,13 @@ struct PreviousCounts {
 }
 
 pub async fn calculate_statistics(state: &AppState, scope: Scope<'_>) -> ApiResult<Statistics> {
+    let today = scope.viewer.time_zone.to_local_date(state.clock.now());
     // Not `try_join!`: it would cancel the other queries, and the MySQL driver is not cancel-safe.
     let (totals, previous_counts, related, members) = tokio::join!(
         sum_incidents(&state.pool, scope),
-        load_previous_counts(&state.pool, scope, state.clock.now()),
-        load_related_records(&state.pool, scope),
-        queries::list_members(&state.pool, scope),
+        load_previous_counts(&state.pool, scope, today),
+        load_related_records(&state.pool, scope, today),
+        queries::list_members(&state.pool, scope, today),
     );
     let (totals, related) = (totals?, related?);
     let PreviousCounts { year_to_date: previous_year, periods } = previous_counts?;
@@ -82,7 +83,7 @@ pub async fn calculate_statistics(state: &AppState, scope: Scope<'_>) -> ApiResu
 async fn load_previous_counts(
     pool: &MySqlPool,
     scope: Scope<'_>,
-    now: DateTime<Utc>,
+    today: NaiveDate,
 ) -> sqlx::Result<PreviousCounts> {
     let connection = &mut *pool.acquire().await?;
     let mut periods = Vec::new();
@@ -91,7 +92,7 @@ async fn load_previous_counts(
     }
 
     let known_counts = periods.iter().filter_map(|(_, count)| count.as_ref());
-    let year_to_date = match scope.dates.truncate_after(scope.viewer.time_zone.to_local_date(now)) {
+    let year_to_date = match scope.dates.truncate_after(today) {
         Some(dates) => {
             count_previous_year(connection, Scope { dates, ..scope }, known_counts).await?
         }
@@ -100,14 +101,18 @@ async fn load_previous_counts(
     Ok(PreviousCounts { year_to_date, periods })
 }
 
-async fn load_related_records(pool: &MySqlPool, scope: Scope<'_>) -> ApiResult<RelatedRecords> {
+async fn load_related_records(
+    pool: &MySqlPool,
+    scope: Scope<'_>,
+    today: NaiveDate,
+) -> ApiResult<RelatedRecords> {
     let connection = &mut *pool.acquire().await?;
     let station_name = queries::get_station_name(connection, scope).await?;
     Ok(RelatedRecords {
         station_name,
         goal: get_goal(connection, scope.viewer.department_id).await?,
         apparatus: queries::list_apparatus(connection, scope.viewer.department_id).await?,
-        training: queries::sum_training(connection, scope).await?,
+        training: queries::sum_training(connection, scope, today).await?,
         inspections: queries::count_inspections(connection, scope).await?,
     })
 }

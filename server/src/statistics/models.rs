@@ -1,4 +1,4 @@
-//! Every percentage is from 0 to 100 with one decimal place, and `null` when its base is 0.
+//! Every percentage has one decimal place, and is `null` when its base is 0.
 
 use chrono::NaiveDate;
 use rust_decimal::Decimal;

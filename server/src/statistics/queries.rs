@@ -1,3 +1,4 @@
+use chrono::NaiveDate;
 use rust_decimal::Decimal;
 use sqlx::{MySqlConnection, MySqlPool};
 use uuid::Uuid;
@@ -46,8 +47,12 @@ pub async fn get_station_name(
     Ok(name)
 }
 
-/// Returns every member of the department, by name.
-pub async fn list_members(pool: &MySqlPool, scope: Scope<'_>) -> sqlx::Result<Vec<MemberRow>> {
+/// Returns every member of the department, by name, with their training hours up to `today`.
+pub async fn list_members(
+    pool: &MySqlPool,
+    scope: Scope<'_>,
+    today: NaiveDate,
+) -> sqlx::Result<Vec<MemberRow>> {
     sqlx::query_as!(
         MemberRow,
         "SELECT id, name, rank_title, active, station_id, training_hours
@@ -64,7 +69,7 @@ pub async fn list_members(pool: &MySqlPool, scope: Scope<'_>) -> sqlx::Result<Ve
          ORDER BY name, id",
         scope.viewer.department_id,
         scope.dates.from,
-        scope.dates.to,
+        scope.dates.to.min(today),
         scope.viewer.department_id,
     )
     .fetch_all(pool)
@@ -93,9 +98,11 @@ impl ApparatusRow {
     }
 }
 
+/// Omits the sessions after `today`.
 pub async fn sum_training(
     connection: &mut MySqlConnection,
     scope: Scope<'_>,
+    today: NaiveDate,
 ) -> sqlx::Result<TrainingStatistics> {
     let by_category = sqlx::query!(
         "SELECT category AS `category!: TrainingCategory`, COUNT(*) AS session_count,
@@ -116,7 +123,7 @@ pub async fn sum_training(
         scope.station_id,
         scope.viewer.department_id,
         scope.dates.from,
-        scope.dates.to,
+        scope.dates.to.min(today),
         scope.station_id,
     )
     .map(|row| TrainingCategoryStatistics {

@@ -48,3 +48,23 @@ async fn all_of_70_attendees_are_counted() {
 
     assert_eq!(collect_field(&statistics["attendance"]["members"], "incidentCount"), [1; 70]);
 }
+
+#[tokio::test]
+async fn training_session_counts_from_its_date() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+    for (date, hours) in [("2027-01-09", 1.5), ("2027-01-10", 8.0)] {
+        let body = json!({
+            "topic": "Drill",
+            "instructor": "Lee",
+            "date": date,
+            "hours": hours,
+            "attendeeIds": [admin.member_id],
+        });
+        admin.post("/training", body).await.expect_success();
+    }
+
+    let statistics = get_statistics(&admin, JANUARY).await;
+
+    assert_eq!(statistics["training"]["memberHours"], 1.5);
+    assert_eq!(statistics["attendance"]["members"][0]["trainingHours"], 1.5);
+}

@@ -169,7 +169,7 @@ async fn list_report_apparatus(
            ON assigned.department_id = listed.department_id AND assigned.incident_id = ?
           AND assigned.apparatus_id = listed.apparatus_id
          WHERE listed.department_id = ? AND report_id = ?
-         ORDER BY unit_number, id",
+         ORDER BY sort_key, id",
         incident_id,
         department_id,
         report_id,

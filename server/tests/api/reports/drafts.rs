@@ -222,3 +222,14 @@ async fn reassign_rejects_a_deactivated_member() {
 
     response.assert_field_error("authorId", "invalid_value");
 }
+
+#[tokio::test]
+async fn units_are_in_the_numeric_order_of_their_unit_numbers() {
+    let draft = Draft::start().await;
+    let ids =
+        [create_apparatus(&draft.admin, "E10").await, create_apparatus(&draft.admin, "E2").await];
+
+    let saved = draft.save_content(json!({"apparatusIds": ids})).await.expect_success();
+
+    assert_eq!(collect_field(&saved["apparatus"], "unitNumber"), ["E2", "E10"]);
+}

@@ -33,6 +33,7 @@ pub async fn list_stored_members(
          LEFT JOIN users ON users.id = members.user_id
          LEFT JOIN stations
            ON stations.department_id = members.department_id AND stations.id = members.station_id
+          AND stations.removed_at IS NULL
          LEFT JOIN imported_records
            ON imported_records.department_id = members.department_id AND record_id = members.id
          WHERE members.department_id = ?",

@@ -104,3 +104,17 @@ async fn members_past_the_daily_invite_limit_are_counted() {
 
     assert_eq!(counts, json!({"invitedCount": 1, "remainingCount": 1}));
 }
+
+#[tokio::test]
+async fn exported_member_of_a_removed_station_is_a_duplicate() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+    let station_id = create_station(&admin, "North").await;
+    let member = json!({"name": "Bo Lund", "stationId": station_id});
+    admin.post("/members", member).await.expect_success();
+    admin.delete(&format!("/stations/{station_id}")).await.expect_success();
+    let file = admin.get("/exports/members").await.expect_success();
+
+    let import = admin.import_file("member", file.as_str().unwrap()).await;
+
+    assert_eq!(get_counts(&import), [0, 2, 0]);
+}

@@ -10,7 +10,7 @@ use uuid::Uuid;
 use super::list_queries::{CalendarKey, has_incidents, list_calendar_keys};
 use super::models::Incident;
 use super::queries::list_incidents_by_id;
-use crate::http::{ApiResult, ETagJson, FieldError, FieldErrorCode, Query};
+use crate::http::{ApiResult, ETagJson, Query};
 use crate::members::CurrentMember;
 use crate::state::AppState;
 use crate::values::DateRangeQuery;
@@ -55,11 +55,7 @@ pub async fn get_calendar(
     Query(dates): Query<DateRangeQuery>,
     Query(filter): Query<CalendarFilter>,
 ) -> ApiResult<ETagJson<Calendar>> {
-    let (from, to) = dates.resolve_bounds()?;
-    if (to - from).num_days() >= MAX_CALENDAR_DAYS {
-        let message = format!("({to}) must be within {MAX_CALENDAR_DAYS} days of from ({from})");
-        return Err(FieldError::new("to", FieldErrorCode::InvalidValue, message).into());
-    }
+    let (from, to) = dates.resolve_limited_bounds(MAX_CALENDAR_DAYS)?;
 
     let mut connection = state.pool.acquire().await?;
     let dates = from.iter_days().take_while(|date| *date <= to);

@@ -2,7 +2,6 @@ use actix_web::web::Data;
 use actix_web::{HttpRequest, get};
 use sqlx::MySqlConnection;
 use utoipa_actix_web::service_config::ServiceConfig;
-use uuid::Uuid;
 
 use super::criteria::{Criteria, IncidentFilter};
 use super::direct_list::list_keys_directly;
@@ -12,7 +11,7 @@ use super::shared_page::SharedPage;
 use super::sort_key::SortKey;
 use crate::http::{ApiResult, ETagJson, Page, PageQuery, Query};
 use crate::incidents::models::Incident;
-use crate::incidents::queries::list_incidents_by_id;
+use crate::incidents::queries::load_incident_page;
 use crate::members::CurrentMember;
 use crate::state::AppState;
 use crate::statistics::response_goal::get_goal;
@@ -46,7 +45,7 @@ async fn list_incidents(
     let key = (member.department_id, request.query_string().to_owned());
     let read_page = async |member_ids| -> ApiResult<SharedPage> {
         let connection = &mut *state.pool.acquire().await?;
-        let page = load_incident_page(connection, &member, &dates, filter, &page).await?;
+        let page = search_incidents(connection, &member, &dates, filter, &page).await?;
         Ok(SharedPage::load_states(connection, page, &member, member_ids).await?)
     };
     let shared_page = state.page_batcher.read_in_batch(key, member.id, read_page).await?;
@@ -54,7 +53,7 @@ async fn list_incidents(
 }
 
 /// The caller must have checked the permission for `filter.member_id`.
-pub async fn load_incident_page(
+pub async fn search_incidents(
     connection: &mut MySqlConnection,
     member: &CurrentMember,
     dates: &DateRangeQuery,
@@ -82,8 +81,5 @@ pub async fn load_incident_page(
     } else {
         list_matching_keys(connection, &criteria, row_count).await?
     };
-    let keys = page.build_page(keys, |key| (key.opened_at, key.number_sequence));
-    let ids: Vec<Uuid> = keys.items.iter().map(|key| key.id).collect();
-    let items = list_incidents_by_id(connection, member, &ids).await?;
-    Ok(Page { items, next_cursor: keys.next_cursor })
+    load_incident_page(connection, member, keys, page).await
 }

@@ -92,6 +92,20 @@ impl DateRangeQuery {
         }
         Ok((from, to))
     }
+
+    /// As `resolve_bounds`, for a range that must have at most `max_day_count` dates.
+    pub fn resolve_limited_bounds(
+        &self,
+        max_day_count: i64,
+    ) -> Result<(NaiveDate, NaiveDate), FieldError> {
+        let (from, to) = self.resolve_bounds()?;
+        if (to - from).num_days() >= max_day_count {
+            let message =
+                format!("({to}) must be less than {max_day_count} days after from ({from})");
+            return Err(FieldError::new("to", FieldErrorCode::InvalidValue, message));
+        }
+        Ok((from, to))
+    }
 }
 
 fn validate_year(year: i32) -> Result<(), String> {

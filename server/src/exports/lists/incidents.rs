@@ -18,7 +18,7 @@ use crate::imports::fields::ImportField as Field;
 use crate::incidents::models::Incident;
 use crate::members::CurrentMember;
 use crate::search::criteria::IncidentFilter;
-use crate::search::routes::load_incident_page;
+use crate::search::routes::search_incidents;
 use crate::state::AppState;
 use crate::values::DateRangeQuery;
 
@@ -75,7 +75,7 @@ impl ExportList for IncidentList {
         page: &PageQuery,
     ) -> ApiResult<Page<Self::Row>> {
         let (member, filter) = (&context.member, self.filter.clone());
-        let incidents = load_incident_page(connection, member, &self.dates, filter, page).await?;
+        let incidents = search_incidents(connection, member, &self.dates, filter, page).await?;
         load_incident_rows(connection, context, incidents, self.layout).await
     }
 }

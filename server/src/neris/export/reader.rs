@@ -6,7 +6,7 @@ use sqlx::MySqlPool;
 use sqlx::types::Json;
 use uuid::Uuid;
 
-use crate::http::{ApiResult, FieldError, FieldErrorCode};
+use crate::http::ApiResult;
 use crate::incidents::numbering::IncidentNumber;
 use crate::members::CurrentMember;
 use crate::neris::models::{NerisOmission, NerisOmissionReason as Reason, NerisSettings};
@@ -15,8 +15,6 @@ use crate::neris::settings::require_settings;
 use crate::reports::models::Report;
 
 const BATCH_SIZE: u32 = 100;
-/// Bounds the duration of an export, and its ZIP directory, which is held in memory.
-const MAX_DAY_COUNT: i64 = 366;
 
 pub enum ExportEntry {
     Payload { incident_number: String, payload: Value },
@@ -50,11 +48,6 @@ impl<'a> ExportReader<'a> {
         member: &CurrentMember,
         (from, to): (NaiveDate, NaiveDate),
     ) -> ApiResult<Self> {
-        if (to - from).num_days() >= MAX_DAY_COUNT {
-            let message =
-                format!("({to}) must be less than {MAX_DAY_COUNT} days after from ({from})");
-            return Err(FieldError::new("to", FieldErrorCode::InvalidValue, message).into());
-        }
         let range = member.time_zone.to_instant_range(from, to);
         Ok(Self {
             pool,

@@ -20,6 +20,8 @@ use crate::reports::queries::get_readable_report;
 use crate::state::AppState;
 use crate::values::DateRangeQuery;
 
+/// Bounds the duration of an export, and its ZIP directory, which is held in memory.
+const MAX_DAY_COUNT: i64 = 366;
 const MAX_PREVIEW_OMISSIONS: usize = 100;
 
 /// Returns an approved report in the NERIS incident format, as the file `neris-<number>.json`, to
@@ -64,7 +66,7 @@ pub async fn export_neris_archive(
     Query(dates): Query<DateRangeQuery>,
 ) -> ApiResult<HttpResponse> {
     member.require_permission(Permission::ManageDepartment)?;
-    let (from, to) = dates.resolve_bounds()?;
+    let (from, to) = dates.resolve_limited_bounds(MAX_DAY_COUNT)?;
     let reader = ExportReader::open(&state.pool, &member, (from, to)).await?;
     let file = write_archive(reader, member.time_zone.clone()).await?;
     let byte_count = file.metadata().await.map_err(convert_storage_error)?.len();
@@ -95,7 +97,9 @@ pub async fn preview_neris_export(
     Query(dates): Query<DateRangeQuery>,
 ) -> ApiResult<Json<NerisExportPreview>> {
     member.require_permission(Permission::ManageDepartment)?;
-    let mut reader = ExportReader::open(&state.pool, &member, dates.resolve_bounds()?).await?;
+    let mut reader =
+        ExportReader::open(&state.pool, &member, dates.resolve_limited_bounds(MAX_DAY_COUNT)?)
+            .await?;
     let mut preview = NerisExportPreview::default();
     while let Some(entries) = reader.read_batch().await? {
         for entry in entries {

@@ -4,6 +4,24 @@ import type { InspectionFormValues } from '@/lib/inspection-form';
 
 import { createPersistedStore } from './persisted-store';
 
+/**
+ * What a save's `changes` are compared with to find the added and removed entries. A save that an
+ * earlier app version stored lacks them, and replaces the server's value.
+ */
+export interface InspectionMergeBases {
+  basePhotoKeys?: string[];
+  /** The `listLineKeys` of the violations. */
+  baseViolationKeys?: string[];
+}
+
+/** The bases are those of the last save. */
+export interface InspectionEdit extends InspectionMergeBases {
+  /** The content that `values` started from. */
+  base: InspectionContent;
+  /** The changes of earlier saves, which `base` includes and the server may lack. */
+  changes: UpdateInspectionRequest;
+}
+
 /** A form's input. It is kept from the first edit until the server has acknowledged it. */
 export interface InspectionDraft {
   /** The fields that the form does not edit. */
@@ -12,27 +30,15 @@ export interface InspectionDraft {
   /** Whether `values` was edited after the last save. */
   hasUnsavedEdits: boolean;
   /** Null for an inspection that the server may not have yet. */
-  edit: {
-    /** The content that `values` started from. */
-    base: InspectionContent;
-    /** The changes of earlier saves, which `base` includes and the server may lack. */
-    changes: UpdateInspectionRequest;
-    /** The `basePhotoKeys` of the last save. */
-    basePhotoKeys?: string[];
-  } | null;
+  edit: InspectionEdit | null;
 }
 
 export interface InspectionMutationPayloads {
-  inspectionSave: {
+  inspectionSave: InspectionMergeBases & {
     /** The inspection as the phone shows it until the server has stored it. */
     inspection: Inspection;
     /** Null creates the inspection. */
     changes: UpdateInspectionRequest | null;
-    /**
-     * What `changes.photoKeys` is compared with to find the added and removed photos. A save that
-     * an earlier app version stored lacks it, and replaces the server's list.
-     */
-    basePhotoKeys?: string[];
   };
 }
 

@@ -3,11 +3,17 @@ import { createInspection, fetchInspection, updateInspection } from '@/api/inspe
 import type { Inspection, InspectionContent, UpdateInspectionRequest } from '@/api/schema';
 import { patchChangedFields, pickChangedFields } from '@/lib/changed-fields';
 import { pickInspectionContent } from '@/lib/inspection-form';
+import { listLineKeys, mergeLineEdits } from '@/lib/line-merge';
 import { mergeIdEdits } from '@/lib/selection';
 import type { DepartmentServices } from '@/services/department';
 import type { MutationHandler } from '@/services/sync/mutation-handlers';
-import type { InspectionDraft } from '@/stores/inspection-drafts';
+import type {
+  InspectionDraft,
+  InspectionEdit,
+  InspectionMergeBases,
+} from '@/stores/inspection-drafts';
 import { isMutationOfKind } from '@/stores/sync-queue';
+import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
 import { cacheInspection } from './inspection-cache';
@@ -30,11 +36,29 @@ function removeUnsendableSaves({ syncQueue }: DepartmentServices, inspectionId: 
   );
 }
 
-/** Returns the keys from before the first save, and those that one save added and a later removed. */
-function listBasePhotoKeys(edit: NonNullable<InspectionDraft['edit']>, photoKeys: string[]) {
-  const baseKeys = edit.changes.photoKeys ? edit.basePhotoKeys : edit.base.photoKeys;
-  const removedKeys = edit.base.photoKeys.filter((key) => !photoKeys.includes(key));
-  return baseKeys && [...new Set([...baseKeys, ...removedKeys])];
+/**
+ * Returns the merge base of a save that turns `previousKeys` into `keys`. The server may have any
+ * earlier save, so the keys that this one removes join `baseKeys`, and those that it adds leave it.
+ */
+function updateBaseKeys(baseKeys: string[] | undefined, previousKeys: string[], keys: string[]) {
+  return baseKeys && mergeIdEdits(keys, previousKeys, baseKeys);
+}
+
+function buildMergeBases(edit: InspectionEdit, content: InspectionContent): InspectionMergeBases {
+  const { base, changes } = edit;
+  const violationKeys = listLineKeys(base.violations);
+  return {
+    basePhotoKeys: updateBaseKeys(
+      'photoKeys' in changes ? edit.basePhotoKeys : base.photoKeys,
+      base.photoKeys,
+      content.photoKeys,
+    ),
+    baseViolationKeys: updateBaseKeys(
+      'violations' in changes ? edit.baseViolationKeys : violationKeys,
+      violationKeys,
+      listLineKeys(content.violations),
+    ),
+  };
 }
 
 /** Queues `content`, the validated form of `draft.values`. Each save includes the earlier ones. */
@@ -48,11 +72,11 @@ export function enqueueInspectionSave(
     ...draft.edit.changes,
     ...pickChangedFields(draft.edit.base, content),
   };
-  const basePhotoKeys = draft.edit ? listBasePhotoKeys(draft.edit, content.photoKeys) : undefined;
+  const bases = draft.edit && buildMergeBases(draft.edit, content);
   department.inspectionDrafts.setDraft({
     ...draft,
     hasUnsavedEdits: false,
-    edit: changes && { base: content, changes, basePhotoKeys },
+    edit: changes && { base: content, changes, ...bases },
   });
   removeUnsendableSaves(department, record.id);
   department.syncQueue.enqueueMutation(
@@ -61,7 +85,7 @@ export function enqueueInspectionSave(
       kind: 'inspectionSave',
       label: t('inspections.saveLabel', { name: record.occupancyName }),
       recordKey: getInspectionRecordKey(record.id),
-      payload: { inspection: { ...record, ...content }, changes, basePhotoKeys },
+      payload: { inspection: { ...record, ...content }, changes, ...bases },
     },
     { replacesPrevious: true },
   );
@@ -99,28 +123,41 @@ async function sendNewInspection(client: ApiClient, inspection: Inspection): Pro
   return patchChangedFields(stored, content, (changes) => updateInspection(client, id, changes));
 }
 
+/** PATCH replaces the photos and the violations, which another member may have changed since. */
 async function sendChanges(
   client: ApiClient,
   id: string,
   changes: UpdateInspectionRequest,
-  basePhotoKeys: string[] | undefined,
+  { basePhotoKeys, baseViolationKeys }: InspectionMergeBases,
 ): Promise<Inspection> {
-  if (!changes.photoKeys || !basePhotoKeys) return updateInspection(client, id, changes);
-  // PATCH replaces the whole list, which another member may have changed since `basePhotoKeys`.
+  const { photoKeys, violations } = changes;
+  const hasViolations = typeof violations === 'string';
+  if (!photoKeys && !hasViolations) return updateInspection(client, id, changes);
+
   const latest = await fetchInspection(client, id);
-  const photoKeys = mergeIdEdits(basePhotoKeys, changes.photoKeys, latest.photoKeys);
-  return updateInspection(client, id, { ...changes, photoKeys });
+  const merged = { ...changes };
+  if (photoKeys && basePhotoKeys) {
+    merged.photoKeys = mergeIdEdits(basePhotoKeys, photoKeys, latest.photoKeys);
+  }
+  if (hasViolations && baseViolationKeys) {
+    merged.violations = mergeLineEdits(baseViolationKeys, violations, latest.violations);
+  }
+  const saved = await updateInspection(client, id, merged);
+  if (merged.violations !== violations) {
+    showToast(t('inspections.violationsMerged', { name: saved.occupancyName }));
+  }
+  return saved;
 }
 
 export const inspectionSaveHandler: MutationHandler<'inspectionSave'> = {
   isReady: ({ payload }, { mediaUploads }) =>
     mediaUploads.areUploaded(payload.inspection.photoKeys),
 
-  async send({ payload: { inspection, changes, basePhotoKeys } }, department) {
+  async send({ payload: { inspection, changes, ...bases } }, department) {
     const { client, queryClient, inspectionDrafts } = department;
     const { id } = inspection;
     const saved = await (changes
-      ? sendChanges(client, id, changes, basePhotoKeys)
+      ? sendChanges(client, id, changes, bases)
       : sendNewInspection(client, inspection));
     cacheInspection(queryClient, saved);
 

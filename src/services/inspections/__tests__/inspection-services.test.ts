@@ -5,6 +5,7 @@ import { advanceTime, createTestDepartment } from '@test/render-app';
 
 import { fetchInspection, updateInspection } from '@/api/inspections';
 import { buildNewInspectionValues, pickInspectionContent } from '@/lib/inspection-form';
+import { hideToast, toastStore } from '@/stores/toasts';
 
 import { cacheInspection, inspectionKeys } from '../inspection-cache';
 import { discardInspectionDraft, enqueueInspectionSave } from '../inspection-sync';
@@ -41,93 +42,150 @@ test('discarding edits cancels only the uploads that no queued save refers to', 
   expect(mediaUploads.store.getState().uploads).toEqual([{ key: 'queued' }]);
 });
 
+const RETRY_DELAY_MS = 5000;
+
+/** Stores an inspection whose `field` is `initialValue`, and a draft that edits it. */
+async function createEditDraft(field: 'photoKeys' | 'violations', initialValue: unknown) {
+  const { server, admin, phone } = await createTestDepartment();
+  const { id } = await addInspection(admin, (await addOccupancy(admin)).id);
+  const setStoredValue = (value: unknown) => updateInspection(admin.client, id, { [field]: value });
+  const record = await setStoredValue(initialValue);
+  const department = (await phone.signIn(admin)).getDepartment(admin.member.departmentId);
+  const { inspectionDrafts } = department;
+  const values = pickInspectionContent(record);
+  inspectionDrafts.setDraft({ record, values, edit: { base: values, changes: {} } });
+
+  return {
+    server,
+    setStoredValue,
+    updateDraft: (fields: object) =>
+      inspectionDrafts.setDraft({ ...inspectionDrafts.getDraft(id), ...fields }),
+    enqueueValue: (value: unknown) =>
+      enqueueInspectionSave(department, inspectionDrafts.getDraft(id), {
+        ...values,
+        [field]: value,
+      }),
+    async fetchSyncedValue() {
+      await advanceTime(RETRY_DELAY_MS);
+      return (await fetchInspection(admin.client, id))[field];
+    },
+  };
+}
+
 describe('photo edits', () => {
-  const RETRY_DELAY_MS = 5000;
-
-  /** Stores an inspection with the photo `first`, and a draft that edits it. */
-  async function createEditDraft() {
-    const { server, admin, phone } = await createTestDepartment();
-    const { id } = await addInspection(admin, (await addOccupancy(admin)).id);
-    const setStoredKeys = (photoKeys: string[]) =>
-      updateInspection(admin.client, id, { photoKeys });
-    const record = await setStoredKeys(['first']);
-    const department = (await phone.signIn(admin)).getDepartment(admin.member.departmentId);
-    const { inspectionDrafts } = department;
-    const values = pickInspectionContent(record);
-    inspectionDrafts.setDraft({ record, values, edit: { base: values, changes: {} } });
-
-    return {
-      server,
-      setStoredKeys,
-      updateDraft: (fields: object) =>
-        inspectionDrafts.setDraft({ ...inspectionDrafts.getDraft(id), ...fields }),
-      enqueueKeys: (photoKeys: string[]) =>
-        enqueueInspectionSave(department, inspectionDrafts.getDraft(id), { ...values, photoKeys }),
-      async fetchSyncedKeys() {
-        await advanceTime(RETRY_DELAY_MS);
-        return (await fetchInspection(admin.client, id)).photoKeys;
-      },
-    };
-  }
+  const createPhotoDraft = () => createEditDraft('photoKeys', ['first']);
 
   test("a save keeps another member's added photo", async () => {
-    const { setStoredKeys, enqueueKeys, fetchSyncedKeys } = await createEditDraft();
-    await setStoredKeys(['first', 'other']);
+    const { setStoredValue, enqueueValue, fetchSyncedValue } = await createPhotoDraft();
+    await setStoredValue(['first', 'other']);
 
-    enqueueKeys(['own']);
+    enqueueValue(['own']);
 
-    expect(await fetchSyncedKeys()).toEqual(['other', 'own']);
+    expect(await fetchSyncedValue()).toEqual(['other', 'own']);
   });
 
   test('a save does not restore a photo that another member removed', async () => {
-    const { setStoredKeys, enqueueKeys, fetchSyncedKeys } = await createEditDraft();
-    await setStoredKeys([]);
+    const { setStoredValue, enqueueValue, fetchSyncedValue } = await createPhotoDraft();
+    await setStoredValue([]);
 
-    enqueueKeys(['first', 'own']);
+    enqueueValue(['first', 'own']);
 
-    expect(await fetchSyncedKeys()).toEqual(['own']);
+    expect(await fetchSyncedValue()).toEqual(['own']);
   });
 
   test('a save includes the photo edits of the save that it replaces', async () => {
-    const { enqueueKeys, fetchSyncedKeys } = await createEditDraft();
+    const { enqueueValue, fetchSyncedValue } = await createPhotoDraft();
 
-    enqueueKeys(['own']);
-    enqueueKeys(['own', 'later']);
+    enqueueValue(['own']);
+    enqueueValue(['own', 'later']);
 
-    expect(await fetchSyncedKeys()).toEqual(['own', 'later']);
+    expect(await fetchSyncedValue()).toEqual(['own', 'later']);
   });
 
   test('a save removes a photo that an unacknowledged save added', async () => {
-    const { server, enqueueKeys, fetchSyncedKeys } = await createEditDraft();
+    const { server, enqueueValue, fetchSyncedValue } = await createPhotoDraft();
     server.loseNextResponse('patch', /inspections/);
-    enqueueKeys(['first', 'own']);
+    enqueueValue(['first', 'own']);
     await advanceTime();
 
-    enqueueKeys(['first']);
+    enqueueValue(['first']);
 
-    expect(await fetchSyncedKeys()).toEqual(['first']);
+    expect(await fetchSyncedValue()).toEqual(['first']);
   });
 
   test("a draft that outlasts its create keeps another member's added photo", async () => {
-    const { setStoredKeys, updateDraft, enqueueKeys, fetchSyncedKeys } = await createEditDraft();
+    const { setStoredValue, updateDraft, enqueueValue, fetchSyncedValue } =
+      await createPhotoDraft();
     updateDraft({ edit: null });
-    enqueueKeys(['first']);
+    enqueueValue(['first']);
     updateDraft({ hasUnsavedEdits: true });
     await advanceTime();
-    await setStoredKeys(['first', 'other']);
+    await setStoredValue(['first', 'other']);
 
-    enqueueKeys(['first', 'own']);
+    enqueueValue(['first', 'own']);
 
-    expect(await fetchSyncedKeys()).toEqual(['first', 'other', 'own']);
+    expect(await fetchSyncedValue()).toEqual(['first', 'other', 'own']);
   });
 
   test('a draft stored without basePhotoKeys sends the photos of its earlier save', async () => {
-    const { updateDraft, enqueueKeys, fetchSyncedKeys } = await createEditDraft();
+    const { updateDraft, enqueueValue, fetchSyncedValue } = await createPhotoDraft();
     const changes = { photoKeys: ['own'] };
-    updateDraft({ edit: { base: changes, changes } });
+    updateDraft({ edit: { base: { ...changes, violations: '' }, changes } });
 
-    enqueueKeys(['own', 'later']);
+    enqueueValue(['own', 'later']);
 
-    expect(await fetchSyncedKeys()).toEqual(['own', 'later']);
+    expect(await fetchSyncedValue()).toEqual(['own', 'later']);
+  });
+});
+
+describe('violation edits', () => {
+  const createViolationsDraft = () => createEditDraft('violations', 'Exit\nAlarm');
+
+  test.each([
+    ['both added lines', 'Exit\nAlarm\nOther', 'Exit\nAlarm\nOwn', 'Exit\nAlarm\nOther\nOwn'],
+    ['both edits of one line', 'Exit\nAlarm A', 'Exit\nAlarm B', 'Exit\nAlarm A\nAlarm B'],
+    ["another member's removal", 'Alarm', 'Exit\nAlarm\nOwn', 'Alarm\nOwn'],
+    ['a repeated line', 'Exit\nAlarm\nB\nAlarm', 'Alarm\nOwn', 'Alarm\nB\nAlarm\nOwn'],
+    ['its own text if the merge is empty', 'Exit', 'Alarm', 'Alarm'],
+    ['its line order without another edit', 'Exit\nAlarm', 'Own\nAlarm\nExit', 'Own\nAlarm\nExit'],
+  ])('a save keeps %s', async (_name, other, own, expected) => {
+    const { setStoredValue, enqueueValue, fetchSyncedValue } = await createViolationsDraft();
+    await setStoredValue(other);
+
+    enqueueValue(own);
+
+    expect(await fetchSyncedValue()).toBe(expected);
+  });
+
+  test('a merge is announced', async () => {
+    const { setStoredValue, enqueueValue } = await createViolationsDraft();
+    await setStoredValue('Other');
+    hideToast();
+
+    enqueueValue('Own');
+    await advanceTime();
+
+    expect(toastStore.getState().toast?.message).toMatch(/Both edits were kept/);
+  });
+
+  test('a save reverts the edit of an unacknowledged save', async () => {
+    const { server, enqueueValue, fetchSyncedValue } = await createViolationsDraft();
+    server.loseNextResponse('patch', /inspections/);
+    enqueueValue('Exit\nOwn');
+    await advanceTime();
+
+    enqueueValue('Exit\nAlarm');
+
+    expect(await fetchSyncedValue()).toBe('Exit\nAlarm');
+  });
+
+  test('a draft stored without baseViolationKeys sends the text of its earlier save', async () => {
+    const { updateDraft, enqueueValue, fetchSyncedValue } = await createViolationsDraft();
+    const changes = { violations: 'Own' };
+    updateDraft({ edit: { base: { ...changes, photoKeys: [] }, changes } });
+
+    enqueueValue('Own\nLater');
+
+    expect(await fetchSyncedValue()).toBe('Own\nLater');
   });
 });

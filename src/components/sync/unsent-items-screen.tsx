@@ -7,7 +7,11 @@ import { PagedList } from '@/components/common/paged-list';
 import { Screen } from '@/components/common/screen';
 import { useAccount } from '@/hooks/session/use-account';
 import { useSyncQueue } from '@/hooks/sync/use-queued-mutations';
-import { isBlockedByFailure, listMutationsToDiscard } from '@/services/sync/queue-order';
+import {
+  isBlockedByFailure,
+  listMutationsToDiscard,
+  listVisibleMutations,
+} from '@/services/sync/queue-order';
 import type { QueuedMutation } from '@/stores/sync-queue';
 import { t } from '@/translations';
 
@@ -25,7 +29,11 @@ export function UnsentItemsScreen() {
       <Screen title={t('sync.list.title')}>
         <PagedList
           layout="cards"
-          query={{ data: mutations, error: null, refetch: async () => syncQueue.resumeSending() }}
+          query={{
+            data: listVisibleMutations(mutations),
+            error: null,
+            refetch: async () => syncQueue.resumeSending(),
+          }}
           renderItem={(mutation) => (
             <QueuedMutationCard
               mutation={mutation}
@@ -48,7 +56,9 @@ export function UnsentItemsScreen() {
           isOpen={mutationsToDiscard.length > 0}
           title={t('sync.list.discardTitle')}
           message={t('sync.list.discardMessage', {
-            labels: mutationsToDiscard.map(({ label }) => label).join(', '),
+            labels: listVisibleMutations(mutationsToDiscard)
+              .map(({ label }) => label)
+              .join(', '),
           })}
           confirmLabel={t('sync.list.discard')}
           onConfirm={() =>

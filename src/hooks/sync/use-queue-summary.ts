@@ -1,9 +1,12 @@
+import { listVisibleMutations } from '@/services/sync/queue-order';
+
 import { useSyncQueue } from './use-queued-mutations';
 import { useUploadFailureCount } from './use-upload-states';
 
 export function useQueueSummary() {
   const uploadFailureCount = useUploadFailureCount();
-  return useSyncQueue((mutations) => {
+  return useSyncQueue((queued) => {
+    const mutations = listVisibleMutations(queued);
     const pending = mutations.filter(({ status }) => status === 'pending');
     const pendingCount = pending.length - uploadFailureCount;
     return {

@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { useAccount } from '@/hooks/session/use-account';
+import { listVisibleMutations } from '@/services/sync/queue-order';
 import {
   isMutationOfKind,
   type MutationKind,
@@ -26,7 +27,8 @@ export function useSyncQueue<Result>(select: (mutations: QueuedMutation[]) => Re
 
 export function usePendingCount(): number {
   return useSyncQueue(
-    (mutations) => mutations.filter(({ status }) => status !== 'rejected').length,
+    (mutations) =>
+      listVisibleMutations(mutations).filter(({ status }) => status !== 'rejected').length,
   );
 }
 

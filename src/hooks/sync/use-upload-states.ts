@@ -5,6 +5,7 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { useAccount } from '@/hooks/session/use-account';
 import type { UploadFailure } from '@/lib/media';
 import type { AccountServices } from '@/services/account';
+import { listVisibleMutations } from '@/services/sync/queue-order';
 import { isMutationOfKind, type QueuedMutation } from '@/stores/sync-queue';
 
 import { useSyncQueue } from './use-queued-mutations';
@@ -62,9 +63,8 @@ export function useUploadState(mutation: QueuedMutation): UploadState | undefine
 export function useUploadFailureCount(): number {
   return useUploadSnapshot(
     (account) =>
-      account.syncQueue.store
-        .getState()
-        .mutations.map((mutation) => getUploadState(account, mutation))
+      listVisibleMutations(account.syncQueue.store.getState().mutations)
+        .map((mutation) => getUploadState(account, mutation))
         .filter((state) => state !== undefined && state !== 'uploading').length,
   );
 }

@@ -1,6 +1,7 @@
+import { hasSameContent } from '@/lib/report-conflicts';
 import type { DepartmentServices } from '@/services/department';
 import type { ReportDraft } from '@/stores/report-drafts';
-import type { QueuedMutation } from '@/stores/sync-queue';
+import { isMutationOfKind, type QueuedMutation } from '@/stores/sync-queue';
 import { t } from '@/translations';
 
 const AUTOSAVE_DEBOUNCE_MS = 2000;
@@ -33,6 +34,17 @@ function enqueueSave(department: DepartmentServices, draft: ReportDraft, debounc
   );
 }
 
+/** Returns whether the report's last queued mutation is a save with the content of `draft`. */
+function isLastQueuedSave(department: DepartmentServices, draft: ReportDraft): boolean {
+  const last = listReportMutations(department, draft.incident.id).at(-1);
+  return (
+    last !== undefined &&
+    isMutationOfKind(last, 'reportSave') &&
+    last.payload.reportId === draft.reportId &&
+    hasSameContent(last.payload.values, draft.values)
+  );
+}
+
 /** Stores an edit on the phone, and sends it once the member stops typing. */
 export function autosaveDraft(department: DepartmentServices, draft: ReportDraft): void {
   department.reportDrafts.setDraft(draft.incident.id, draft);
@@ -49,7 +61,8 @@ export function saveDraft(department: DepartmentServices, draft: ReportDraft): v
       // The new save supersedes them all, but an attempted one may be in flight.
       (mutation.status !== 'pending' || !mutation.wasAttempted),
   );
-  enqueueSave(department, draft, 0);
+  if (isLastQueuedSave(department, draft)) department.syncQueue.resumeSending();
+  else enqueueSave(department, draft, 0);
 }
 
 export function submitDraft(department: DepartmentServices, draft: ReportDraft): void {

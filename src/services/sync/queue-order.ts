@@ -7,6 +7,16 @@ function isSameRecord(first: QueuedMutation, second: QueuedMutation): boolean {
   return first.recordKey !== undefined && first.recordKey === second.recordKey;
 }
 
+/** An attempted save cannot be replaced, so one draft can have several. */
+function isSaveOfSameDraft(first: QueuedMutation, second: QueuedMutation): boolean {
+  return (
+    (first.kind === 'reportSave' || first.kind === 'inspectionSave') &&
+    first.kind === second.kind &&
+    isSameRecord(first, second) &&
+    (first.status === 'rejected') === (second.status === 'rejected')
+  );
+}
+
 /** The server refuses a follow-up that arrives before the inspection that it follows. */
 function isFollowUpOf(followUp: QueuedMutation, previous: QueuedMutation): boolean {
   return (
@@ -71,13 +81,25 @@ export function isBlockedByFailure(mutations: QueuedMutation[], mutation: Queued
   return listPrerequisites(mutations, mutation).some(({ status }) => status === 'failed');
 }
 
-/** Returns `discarded` and, unless it is rejected, the later mutations that depend on it. */
+/** Returns the mutations that the member sees. A draft's oldest save represents its later ones. */
+export function listVisibleMutations(mutations: QueuedMutation[]): QueuedMutation[] {
+  return mutations.filter(
+    (mutation, index) =>
+      !mutations.slice(0, index).some((earlier) => isSaveOfSameDraft(earlier, mutation)),
+  );
+}
+
+/** Returns `discarded`, the saves that it represents and, unless it is rejected, its dependents. */
 export function listMutationsToDiscard(
   mutations: QueuedMutation[],
   discarded: QueuedMutation,
 ): QueuedMutation[] {
   const dependents = mutations
     .slice(mutations.indexOf(discarded) + 1)
-    .filter((later) => discarded.status !== 'rejected' && isSameRecord(discarded, later));
+    .filter((later) =>
+      discarded.status === 'rejected'
+        ? isSaveOfSameDraft(discarded, later)
+        : isSameRecord(discarded, later),
+    );
   return [discarded, ...dependents];
 }

@@ -94,3 +94,35 @@ test('a draft that a missing photo holds back is reported as not sent', async ()
 
   expect(screen.getByText(t('media.failures.missingFile'))).toBeVisible();
 });
+
+async function queueTwoDraftSaves() {
+  const { server, admin, phone } = await createTestDepartment();
+  const incident = await openIncident(admin);
+  const department = (await phone.signIn(admin)).getDepartment(admin.member.departmentId);
+  server.router.addRoute('post', '/reports', () => throwProblem(429, 'rate_limited'));
+  editReport(department, incident, { narrative: 'First' });
+  await advanceTime();
+  editReport(department, incident, { narrative: 'Second' });
+  await renderApp(phone);
+  return server;
+}
+
+test('two saves of one draft are counted and listed once', async () => {
+  await queueTwoDraftSaves();
+
+  await pressControl(/1 waiting to send/);
+
+  expect(screen.getAllByText(/^Draft of report/)).toHaveLength(1);
+});
+
+test('two rejected saves of one draft are discarded together', async () => {
+  const server = await queueTwoDraftSaves();
+  server.router.addRoute('post', '/reports', () => throwProblem(409, 'incident_voided'));
+  await advanceTime(MINUTE_MS);
+  await pressControl(/1 item was not sent/);
+
+  await pressControl('Discard');
+  await pressControl('Discard');
+
+  expect(screen.getByRole('heading', { name: 'Everything is sent' })).toBeVisible();
+});

@@ -197,3 +197,15 @@ test('a save response that arrives after the discard is not cached', async () =>
 
   expect(department.queryClient.getQueryData(reportKeys.detail(stored.id)).injuries).toBe(0);
 });
+
+test('a save that equals the attempted one is not queued', async () => {
+  const { phone, incident, department } = await createUnreportedIncident();
+  phone.setConnected(false);
+  editReport(department, incident, { narrative: NARRATIVE });
+  await advanceTime();
+
+  editReport(department, incident, { narrative: NARRATIVE }, submitDraft);
+
+  const { mutations } = department.syncQueue.store.getState();
+  expect(mutations.map(({ kind }) => kind)).toEqual(['reportSave', 'reportSubmit']);
+});

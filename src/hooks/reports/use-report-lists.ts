@@ -72,6 +72,8 @@ export function useReportCounts(pollIntervalMs?: number): Record<ReportListName,
     queryKey: reportKeys.counts,
     queryFn: () => fetchReportCounts(client),
     enabled: !useIsStartingUp(),
+    // The badge keeps this query fresh, but it can be older than the list that loads beside it.
+    refetchOnMount: 'always',
     ...usePolling(pollIntervalMs),
   });
   const uncreatedCount = useDraftIncidents(({ base }) => !base).length;

@@ -9,6 +9,7 @@ import {
 } from '@test/render-app';
 import { editReport } from '@test/sync-actions';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { closeIncident } from '@/api/incidents';
 import { POLL_INTERVAL_MS } from '@/hooks/common/use-polling';
@@ -178,4 +179,19 @@ test('a draft of store version 1 opens offline without a cached incident', async
   await restartApp(phone, `/incidents/${id}/report`);
 
   expect(screen.getByLabelText('Narrative')).toHaveDisplayValue(NARRATIVE);
+});
+
+test('opening Reports refetches the counts that the badge has just loaded', async () => {
+  const { admin, phone, server } = await createTestDepartment();
+  let unreportedIncidentCount = 1;
+  server.router.addRoute('get', '/reports/counts', () => ({ unreportedIncidentCount }));
+  await phone.signIn(admin);
+  await renderApp(phone);
+  await advanceTime();
+  unreportedIncidentCount = 2;
+
+  act(() => router.navigate('/reports'));
+  await advanceTime();
+
+  expect(screen.getByRole('tab', { name: /^No report/ })).toHaveTextContent(/2$/);
 });

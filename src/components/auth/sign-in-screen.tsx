@@ -2,11 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { ErrorNotice, Notice } from '@/components/common/notice';
 import { SubmitButton } from '@/components/forms/form-screen';
 import { EmailField, PasswordField } from '@/components/forms/typed-text-fields';
 import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
 import { useFormSubmit } from '@/hooks/common/use-form-submit';
 import { useSessionState } from '@/hooks/session/use-account';
 import { useAuthRequest } from '@/hooks/session/use-auth-request';
@@ -57,15 +59,18 @@ export function SignInScreen() {
         onChange={() => form.clearErrors('email')}
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <PasswordField
-        control={form.control}
-        name="password"
-        label={t('auth.password')}
-        hint={t('auth.forgotPassword')}
-        autoComplete="current-password"
-        enterKeyHint="go"
-        onSubmitEditing={submitForm}
-      />
+      <View className="gap-1.5">
+        <PasswordField
+          control={form.control}
+          name="password"
+          label={t('auth.password')}
+          autoComplete="current-password"
+          enterKeyHint="go"
+          onSubmitEditing={submitForm}
+        />
+        {/* Not the field's `hint`, which an error replaces. */}
+        <Text variant="secondary">{t('auth.forgotPassword')}</Text>
+      </View>
       <SubmitButton control={form.control} submitLabel={t('auth.signIn')} onSubmit={submitForm} />
       <Button
         variant="outline"

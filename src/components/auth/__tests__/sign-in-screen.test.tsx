@@ -33,6 +33,14 @@ test('an incorrect password shows the error and keeps the input', async () => {
   expect(screen.getByLabelText('Password')).toHaveDisplayValue('incorrect');
 });
 
+test('an incorrect password keeps the hint about the sign-in link', async () => {
+  await renderSignIn();
+
+  await submitPassword('incorrect');
+
+  expect(screen.getByText(/^Forgot it/)).toBeVisible();
+});
+
 test('an unreachable server shows Offline', async () => {
   const { phone } = await renderSignIn();
   phone.setConnected(false);

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import type { Apparatus } from '@/api/schema';
 import { useLeaveScreen } from '@/components/common/navigation';
-import { QueryScreen } from '@/components/common/query-content';
+import { QueryFormScreen } from '@/components/common/query-content';
 import { Section } from '@/components/common/section';
 import { TileChoiceField } from '@/components/forms/choice-fields';
 import { FormScreen } from '@/components/forms/form-screen';
@@ -33,9 +33,9 @@ export function NewApparatusScreen() {
 
 export function EditApparatusScreen({ id }: { id: string }) {
   return (
-    <QueryScreen title={t('apparatus.edit')} query={useApparatus(id)}>
+    <QueryFormScreen title={t('apparatus.edit')} query={useApparatus(id)}>
       {(apparatus) => <ApparatusForm id={id} original={apparatus} />}
-    </QueryScreen>
+    </QueryFormScreen>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { Certification } from '@/api/schema';
 import { useLeaveScreen } from '@/components/common/navigation';
-import { QueryScreen } from '@/components/common/query-content';
+import { QueryFormScreen } from '@/components/common/query-content';
 import { useCertificationActions } from '@/hooks/certifications/use-certification-actions';
 import { useCertification } from '@/hooks/certifications/use-certifications';
 import { buildCertificationValues, type CertificationFormValues } from '@/lib/certification-form';
@@ -20,7 +20,7 @@ export function EditCertificationScreen({ id }: { id: string }) {
   }
 
   return (
-    <QueryScreen title={t('certifications.edit')} query={useCertification(id)}>
+    <QueryFormScreen title={t('certifications.edit')} query={useCertification(id)}>
       {(certification) => (
         <CertificationForm
           title={t('certifications.edit')}
@@ -30,6 +30,6 @@ export function EditCertificationScreen({ id }: { id: string }) {
           onSubmit={(values) => saveCertification(certification, values)}
         />
       )}
-    </QueryScreen>
+    </QueryFormScreen>
   );
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { useLeaveScreen } from '@/components/common/navigation';
 import { Notice } from '@/components/common/notice';
-import { QueryScreen } from '@/components/common/query-content';
+import { QueryFormScreen } from '@/components/common/query-content';
 import { useCertificationActions } from '@/hooks/certifications/use-certification-actions';
 import { useCertification } from '@/hooks/certifications/use-certifications';
 import { useClientId } from '@/hooks/common/use-client-id';
@@ -30,7 +30,7 @@ export function RenewCertificationScreen({ id }: { id: string }) {
   }
 
   return (
-    <QueryScreen title={t('certifications.renew.title')} query={query}>
+    <QueryFormScreen title={t('certifications.renew.title')} query={query}>
       {(previous) => (
         <CertificationForm
           title={t('certifications.renew.title')}
@@ -48,6 +48,6 @@ export function RenewCertificationScreen({ id }: { id: string }) {
           onSubmit={saveRenewal}
         />
       )}
-    </QueryScreen>
+    </QueryFormScreen>
   );
 }

@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { useIsOffline } from '@/hooks/common/use-services';
-import { isRejection, NetworkError } from '@/lib/errors';
+import { hasErrorCode, isRejection, NetworkError } from '@/lib/errors';
 
 import { ErrorState } from './error-state';
 import { Screen } from './screen';
@@ -73,4 +73,18 @@ export function QueryScreen<Data>({ query, title, children }: QueryScreenProps<D
       </ScrollContent>
     </Screen>
   );
+}
+
+/**
+ * A `QueryScreen` whose `children` is a form. If the record is deleted, an open form stays, with
+ * its input and the last loaded version, and its save reports the deletion.
+ */
+export function QueryFormScreen<Data>({ query, ...props }: QueryScreenProps<Data>) {
+  const data = getVisibleData(query);
+  const [lastData, setLastData] = useState(data);
+  if (data !== undefined && data !== lastData) setLastData(data);
+
+  const isDeleted = lastData !== undefined && hasErrorCode(query.error, 'not_found');
+  const lastLoadedQuery = { data: lastData, error: null, refetch: query.refetch };
+  return <QueryScreen {...props} query={isDeleted ? lastLoadedQuery : query} />;
 }

@@ -1,6 +1,6 @@
 import type { Incident } from '@/api/schema';
 import { useLeaveScreen } from '@/components/common/navigation';
-import { QueryScreen } from '@/components/common/query-content';
+import { QueryFormScreen } from '@/components/common/query-content';
 import { useIncidentActions } from '@/hooks/incidents/use-incident-actions';
 import { useIncident } from '@/hooks/incidents/use-incidents';
 import { hasChanges } from '@/lib/changed-fields';
@@ -23,10 +23,10 @@ export function EditIncidentScreen({ id }: { id: string }) {
   }
 
   return (
-    <QueryScreen title={t('incidents.edit')} query={query}>
+    <QueryFormScreen title={t('incidents.edit')} query={query}>
       {(original) => (
         <IncidentForm incident={original} onSubmit={(values) => saveChanges(original, values)} />
       )}
-    </QueryScreen>
+    </QueryFormScreen>
   );
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { Inspection } from '@/api/schema';
 import { UnavailableState } from '@/components/common/error-state';
-import { QueryScreen } from '@/components/common/query-content';
+import { QueryFormScreen } from '@/components/common/query-content';
 import { Screen } from '@/components/common/screen';
 import { useDraftFormKey } from '@/hooks/common/use-draft-form-key';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
@@ -24,19 +24,19 @@ export function NewInspectionScreen({ occupancyId }: { occupancyId: string }) {
   const { query, summary } = useOccupancy(occupancyId);
   const formKey = useInspectionFormKey();
   return (
-    <QueryScreen
+    <QueryFormScreen
       title={t('inspections.new')}
       query={{ data: summary, error: query.error, refetch: query.refetch }}
     >
       {(occupancy) => <NewInspectionForm key={formKey} occupancy={occupancy} />}
-    </QueryScreen>
+    </QueryFormScreen>
   );
 }
 
 export function FollowUpInspectionScreen({ previousId }: { previousId: string }) {
   const formKey = useInspectionFormKey();
   return (
-    <QueryScreen title={t('inspections.followUp.title')} query={useInspection(previousId)}>
+    <QueryFormScreen title={t('inspections.followUp.title')} query={useInspection(previousId)}>
       {(previous) => (
         <NewInspectionForm
           key={formKey}
@@ -44,7 +44,7 @@ export function FollowUpInspectionScreen({ previousId }: { previousId: string })
           previous={previous}
         />
       )}
-    </QueryScreen>
+    </QueryFormScreen>
   );
 }
 
@@ -71,7 +71,7 @@ function NewInspectionForm({
 
 function SavedInspectionForm({ id }: { id: string }) {
   return (
-    <QueryScreen title={t('inspections.edit')} query={useInspection(id)}>
+    <QueryFormScreen title={t('inspections.edit')} query={useInspection(id)}>
       {(inspection) =>
         inspection.canEdit ? (
           <InspectionForm baseDraft={buildEditDraft(inspection)} />
@@ -81,7 +81,7 @@ function SavedInspectionForm({ id }: { id: string }) {
           </Screen>
         )
       }
-    </QueryScreen>
+    </QueryFormScreen>
   );
 }
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import type { Member } from '@/api/schema';
 import { useLeaveScreen } from '@/components/common/navigation';
-import { QueryScreen } from '@/components/common/query-content';
+import { QueryFormScreen } from '@/components/common/query-content';
 import { useClientId } from '@/hooks/common/use-client-id';
 import { useMember } from '@/hooks/members/use-member';
 import { useMemberActions } from '@/hooks/members/use-member-actions';
@@ -39,10 +39,10 @@ export function EditMemberScreen({ id }: { id: string }) {
   }
 
   return (
-    <QueryScreen title={t('members.edit')} query={useMember(id)}>
+    <QueryFormScreen title={t('members.edit')} query={useMember(id)}>
       {(member) => (
         <MemberForm member={member} onSubmit={(fields) => saveChanges(member, fields)} />
       )}
-    </QueryScreen>
+    </QueryFormScreen>
   );
 }

@@ -1,6 +1,6 @@
 import type { Occupancy, OccupancyContent } from '@/api/schema';
 import { useLeaveScreen } from '@/components/common/navigation';
-import { QueryScreen } from '@/components/common/query-content';
+import { QueryFormScreen } from '@/components/common/query-content';
 import { useOccupancy } from '@/hooks/occupancies/use-occupancies';
 import { useOccupancyActions } from '@/hooks/occupancies/use-occupancy-actions';
 import { hasChanges } from '@/lib/changed-fields';
@@ -23,7 +23,7 @@ export function EditOccupancyScreen({ id }: { id: string }) {
   }
 
   return (
-    <QueryScreen title={t('occupancies.edit')} query={query}>
+    <QueryFormScreen title={t('occupancies.edit')} query={query}>
       {(occupancy) => (
         <OccupancyForm
           id={id}
@@ -31,6 +31,6 @@ export function EditOccupancyScreen({ id }: { id: string }) {
           onSubmit={(content) => saveChanges(occupancy, content)}
         />
       )}
-    </QueryScreen>
+    </QueryFormScreen>
   );
 }

@@ -1,7 +1,7 @@
 import type { OccupancyDetail } from '@/api/schema';
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import { useLeaveScreen } from '@/components/common/navigation';
-import { QueryScreen } from '@/components/common/query-content';
+import { QueryFormScreen } from '@/components/common/query-content';
 import { Section } from '@/components/common/section';
 import { FormScreen } from '@/components/forms/form-screen';
 import { TextField } from '@/components/forms/text-field';
@@ -19,9 +19,9 @@ import { NfpaField } from './nfpa-field';
 export function EditPrePlanScreen({ occupancyId }: { occupancyId: string }) {
   const { query } = useOccupancy(occupancyId);
   return (
-    <QueryScreen title={t('prePlans.title')} query={query}>
+    <QueryFormScreen title={t('prePlans.title')} query={query}>
       {(occupancy) => <PrePlanForm occupancy={occupancy} />}
-    </QueryScreen>
+    </QueryFormScreen>
   );
 }
 

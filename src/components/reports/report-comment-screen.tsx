@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import type { Report } from '@/api/schema';
 import { useLeaveScreen } from '@/components/common/navigation';
-import { QueryScreen } from '@/components/common/query-content';
+import { QueryFormScreen } from '@/components/common/query-content';
 import { Section } from '@/components/common/section';
 import { FormScreen } from '@/components/forms/form-screen';
 import { TextField } from '@/components/forms/text-field';
@@ -21,9 +21,9 @@ type CommentAction = 'return' | 'amend';
 /** Takes the comment that returning a report, or amending an approved one, requires. */
 export function ReportCommentScreen({ id, action }: { id: string; action: CommentAction }) {
   return (
-    <QueryScreen title={t(`reports.${action}.title`)} query={useReport(id)}>
+    <QueryFormScreen title={t(`reports.${action}.title`)} query={useReport(id)}>
       {(report) => <CommentForm report={report} action={action} />}
-    </QueryScreen>
+    </QueryFormScreen>
   );
 }
 

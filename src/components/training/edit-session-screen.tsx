@@ -1,6 +1,6 @@
 import type { TrainingSessionDetail } from '@/api/schema';
 import { useLeaveScreen } from '@/components/common/navigation';
-import { QueryScreen } from '@/components/common/query-content';
+import { QueryFormScreen } from '@/components/common/query-content';
 import { useTrainingSession } from '@/hooks/training/use-training';
 import { useTrainingActions } from '@/hooks/training/use-training-actions';
 import { hasChanges } from '@/lib/changed-fields';
@@ -36,7 +36,7 @@ export function EditSessionScreen({ id }: { id: string }) {
   }
 
   return (
-    <QueryScreen title={t('training.sessions.edit')} query={useTrainingSession(id)}>
+    <QueryFormScreen title={t('training.sessions.edit')} query={useTrainingSession(id)}>
       {(session) => (
         <SessionForm
           title={t('training.sessions.edit')}
@@ -45,6 +45,6 @@ export function EditSessionScreen({ id }: { id: string }) {
           onSubmit={(values, attendeeIds) => saveChanges({ ...session, attendeeIds }, values)}
         />
       )}
-    </QueryScreen>
+    </QueryFormScreen>
   );
 }

@@ -11,7 +11,7 @@ import {
   pressControl,
   renderApp,
 } from '@test/render-app';
-import { addCertification } from '@test/training-records';
+import { addCertification, recordSession } from '@test/training-records';
 import { screen } from '@testing-library/react-native';
 
 import { fetchApparatus, updateApparatus } from '@/api/apparatus';
@@ -21,6 +21,7 @@ import { updateInspection } from '@/api/inspections';
 import { saveNerisSettings } from '@/api/neris';
 import { fetchOccupancy } from '@/api/occupancies';
 import { updatePrePlan } from '@/api/pre-plans';
+import { deleteTrainingSession } from '@/api/training';
 import { POLL_INTERVAL_MS } from '@/hooks/common/use-polling';
 import { MINUTE_MS } from '@/lib/instants';
 
@@ -217,4 +218,19 @@ test('an incident form shows refetched notes and keeps the chosen occupancy', as
     notes: 'Smoke showing',
     occupancyId: occupancy.id,
   });
+});
+
+test('the form of a deleted record keeps its text and reports the deletion on save', async () => {
+  const { admin, phone } = await createTestDepartment();
+  const { id } = await recordSession(admin);
+  await phone.signIn(admin);
+  await renderApp(phone, `/training/${id}/edit`);
+  await fillField('Topic', 'Aerial ladders');
+  await deleteTrainingSession(admin.client, id);
+  await refetchRecord();
+
+  await pressControl('Save changes');
+
+  expect(screen.getByText('This record no longer exists.')).toBeVisible();
+  expect(screen.getByLabelText('Topic')).toHaveDisplayValue('Aerial ladders');
 });

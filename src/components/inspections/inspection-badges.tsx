@@ -7,7 +7,7 @@ import type { InspectionResult } from '@/api/schema';
 import { PendingMarker } from '@/components/sync/pending-marker';
 import { Badge } from '@/components/ui/badge';
 import { describeFollowUp, INSPECTION_RESULT_TONES } from '@/lib/inspections';
-import { getInspectionRecordKey } from '@/services/inspections/inspection-sync';
+import { getInspectionRecordKey } from '@/services/inspections/inspection-queue';
 import { t } from '@/translations';
 
 const INSPECTION_RESULT_ICONS = { pass: CircleCheck, fail: CircleX, reinspect: RotateCw };

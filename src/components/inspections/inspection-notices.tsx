@@ -8,7 +8,7 @@ import { useToday } from '@/hooks/departments/use-department';
 import { useSyncQueue } from '@/hooks/sync/use-queued-mutations';
 import { describeErrorCode } from '@/lib/errors';
 import { describeFollowUp } from '@/lib/inspections';
-import { getInspectionRecordKey } from '@/services/inspections/inspection-sync';
+import { getInspectionRecordKey } from '@/services/inspections/inspection-queue';
 import type { InspectionDraft } from '@/stores/inspection-drafts';
 import { t } from '@/translations';
 

@@ -14,7 +14,7 @@ import {
 import {
   discardInspectionDraft,
   enqueueInspectionSave,
-} from '@/services/inspections/inspection-sync';
+} from '@/services/inspections/inspection-queue';
 import type { InspectionDraft } from '@/stores/inspection-drafts';
 
 import { useUnfinishedInspections } from './use-inspection-drafts';
@@ -46,7 +46,7 @@ export function useInspectionEditor(baseDraft: InspectionDraft) {
       form.setValue('violations', reconcileViolations(form.getValues(), previous.data.violations));
     }
     department.inspectionDrafts.setDraft({
-      ...draft,
+      ...department.inspectionDrafts.getLatestDraft(draft),
       values: form.getValues(),
       hasUnsavedEdits: true,
     });
@@ -86,7 +86,11 @@ export function useInspectionEditor(baseDraft: InspectionDraft) {
       };
       enqueueInspectionSave(
         department,
-        { ...draft, record: savedRecord, values: form.getValues() },
+        {
+          ...department.inspectionDrafts.getLatestDraft(draft),
+          record: savedRecord,
+          values: form.getValues(),
+        },
         content,
       );
     },

@@ -19,7 +19,7 @@ import {
 } from '@/lib/inspections';
 import { listCachedRows } from '@/services/cached-rows';
 import { evictInspection, inspectionKeys } from '@/services/inspections/inspection-cache';
-import { discardInspectionDraft } from '@/services/inspections/inspection-sync';
+import { discardInspectionDraft } from '@/services/inspections/inspection-queue';
 
 export function usePendingInspections(): Inspection[] {
   return usePendingPayloads('inspectionSave').map(({ inspection }) => inspection);

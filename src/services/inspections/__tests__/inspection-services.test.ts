@@ -2,13 +2,14 @@ import { QueryClient } from '@tanstack/react-query';
 import { buildPage } from '@test/fake-server/responses';
 import { addInspection, addOccupancy } from '@test/occupancy-records';
 import { advanceTime, createTestDepartment } from '@test/render-app';
+import { randomUUID } from 'expo-crypto';
 
 import { fetchInspection, updateInspection } from '@/api/inspections';
 import { buildNewInspectionValues, pickInspectionContent } from '@/lib/inspection-form';
 import { hideToast, toastStore } from '@/stores/toasts';
 
 import { cacheInspection, inspectionKeys } from '../inspection-cache';
-import { discardInspectionDraft, enqueueInspectionSave } from '../inspection-sync';
+import { discardInspectionDraft, enqueueInspectionSave } from '../inspection-queue';
 
 test("a stored follow-up closes the row in a station's cached list, and adds none", () => {
   const queryClient = new QueryClient();
@@ -187,5 +188,113 @@ describe('violation edits', () => {
     enqueueValue('Own\nLater');
 
     expect(await fetchSyncedValue()).toBe('Own\nLater');
+  });
+});
+
+describe('saves of a new inspection', () => {
+  async function createNewDraft() {
+    const { server, admin, phone } = await createTestDepartment();
+    const id = randomUUID();
+    const occupancyId = (await addOccupancy(admin)).id;
+    const department = (await phone.signIn(admin)).getDepartment(admin.member.departmentId);
+    const { inspectionDrafts } = department;
+    const values = {
+      ...buildNewInspectionValues('2026-03-02', admin.member.id, 'Exit'),
+      result: 'fail',
+    };
+    inspectionDrafts.setDraft({ record: { id, occupancyId }, values, edit: null });
+
+    return {
+      server,
+      queueStore: department.syncQueue.store,
+      getDraft: () => inspectionDrafts.getDraft(id),
+      updateStoredFields: (fields: object) => updateInspection(admin.client, id, fields),
+      enqueueFields(fields: object, opened = inspectionDrafts.getDraft(id)) {
+        const draft = inspectionDrafts.getLatestDraft(opened);
+        enqueueInspectionSave(department, draft, { ...values, ...fields });
+      },
+      async fetchSyncedInspection() {
+        await advanceTime(RETRY_DELAY_MS);
+        return fetchInspection(admin.client, id);
+      },
+    };
+  }
+
+  const OTHER_EDIT = { result: 'reinspect', violations: 'Exit\nOther' };
+
+  test.each([
+    ['one save', [{}]],
+    ['a save that replaced an unsent one', [{ result: 'reinspect' }, {}]],
+  ])("a retry keeps another member's edit after the lost response to %s", async (_name, saves) => {
+    const { server, enqueueFields, updateStoredFields, fetchSyncedInspection } =
+      await createNewDraft();
+    server.loseNextResponse('post', /inspections/);
+    saves.forEach((fields) => enqueueFields(fields));
+    await advanceTime();
+
+    await updateStoredFields(OTHER_EDIT);
+
+    expect(await fetchSyncedInspection()).toMatchObject(OTHER_EDIT);
+  });
+
+  test('a second save sends only the changes since the unacknowledged save', async () => {
+    const { server, enqueueFields, updateStoredFields, fetchSyncedInspection } =
+      await createNewDraft();
+    server.loseNextResponse('post', /inspections/);
+    enqueueFields({});
+    await advanceTime();
+    await updateStoredFields(OTHER_EDIT);
+
+    enqueueFields({ violations: 'Exit\nOwn' });
+
+    expect(await fetchSyncedInspection()).toMatchObject({
+      result: 'reinspect',
+      violations: 'Exit\nOther\nOwn',
+    });
+  });
+
+  test('a create stored without createChanges sends every field', async () => {
+    const { server, queueStore, enqueueFields, updateStoredFields, fetchSyncedInspection } =
+      await createNewDraft();
+    server.loseNextResponse('post', /inspections/);
+    enqueueFields({});
+    await advanceTime();
+    await updateStoredFields(OTHER_EDIT);
+
+    delete queueStore.getState().mutations[0].payload.createChanges;
+
+    expect(await fetchSyncedInspection()).toMatchObject({ result: 'fail', violations: 'Exit' });
+  });
+
+  test('a form opened before the acknowledgement sends only its own changes', async () => {
+    const { getDraft, enqueueFields, updateStoredFields, fetchSyncedInspection } =
+      await createNewDraft();
+    enqueueFields({});
+    const opened = getDraft();
+    await advanceTime();
+    await updateStoredFields(OTHER_EDIT);
+
+    enqueueFields({ date: '2026-03-01' }, opened);
+
+    expect(await fetchSyncedInspection()).toMatchObject({ ...OTHER_EDIT, date: '2026-03-01' });
+  });
+
+  test('an open form does not repeat an edit that the server has acknowledged', async () => {
+    const { getDraft, enqueueFields, updateStoredFields, fetchSyncedInspection } =
+      await createNewDraft();
+    enqueueFields({});
+    const created = getDraft();
+    await advanceTime();
+    enqueueFields({ date: '2026-03-01' }, created);
+    const opened = getDraft();
+    await advanceTime();
+    await updateStoredFields({ date: '2026-02-28' });
+
+    enqueueFields({ date: '2026-03-01', result: 'reinspect' }, opened);
+
+    expect(await fetchSyncedInspection()).toMatchObject({
+      date: '2026-02-28',
+      result: 'reinspect',
+    });
   });
 });

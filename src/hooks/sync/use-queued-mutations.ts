@@ -32,7 +32,7 @@ export function usePendingCount(): number {
   );
 }
 
-/** Returns the payloads of the open department's pending mutations of one kind, oldest first. */
+/** Returns the open department's pending and failed payloads of one `kind`, oldest first. */
 export function usePendingPayloads<Kind extends MutationKind>(
   kind: Kind,
   predicate: (payload: MutationPayloads[Kind]) => boolean = () => true,

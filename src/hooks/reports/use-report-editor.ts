@@ -35,7 +35,11 @@ export function useReportEditor(
   const getLatestValues = () =>
     reportDrafts.getDraft(incident.id)?.values ??
     (report ? buildStoredValues(report) : prefilledValues);
-  const [initialValues] = useState(getLatestValues);
+  const [initialValues, setInitialValues] = useState(getLatestValues);
+  // The editor can open before the timeline has loaded, so it follows the prefill until an edit.
+  if (!hasDraft && !report && hasChanges(pickChangedFields(initialValues, prefilledValues))) {
+    setInitialValues(prefilledValues);
+  }
   const form = useForm({
     resolver: zodResolver(createSubmissionSchema(useTimeZone())),
     defaultValues: initialValues,
@@ -53,7 +57,7 @@ export function useReportEditor(
     lastValuesRef.current = values;
     form.reset(values);
   });
-  useLayoutEffect(() => showLatestValues(), [report, hasDraft, isFocused]);
+  useLayoutEffect(() => showLatestValues(), [report, hasDraft, isFocused, initialValues]);
 
   function buildDraft(): ReportDraft {
     const draft = reportDrafts.getDraft(incident.id) ?? {

@@ -1,5 +1,5 @@
 import { buildPage } from '@test/fake-server/responses';
-import { openIncident } from '@test/records';
+import { openIncident, setStatus } from '@test/records';
 import {
   advanceTime,
   createTestDepartment,
@@ -98,6 +98,39 @@ test('a No report row opens the editor offline', async () => {
   await pressControl(new RegExp(closed.address));
 
   expect(screen.getByLabelText('Narrative')).toBeVisible();
+});
+
+/** Opens the editor from the No report row of an incident that the admin attended. */
+async function startReportFromList() {
+  const { admin, phone, server } = await createTestDepartment();
+  const { id } = await openIncident(admin, { openedAt: '2026-11-20T08:00:00Z' });
+  await setStatus(admin, id, 'on_scene');
+  const closed = await closeIncident(admin.client, id, true);
+  server.router.addRoute('get', '/reports/unreported-incidents', () => buildPage([closed]));
+  await phone.signIn(admin);
+  await renderApp(phone, '/reports');
+  await pressControl(/^No report/, 'tab');
+  await pressControl(new RegExp(closed.address));
+  await advanceTime();
+  return admin.member;
+}
+
+test('a report started from a No report row is prefilled from the timeline', async () => {
+  await startReportFromList();
+
+  expect(screen.getByText('1 member')).toBeVisible();
+  expect(screen.queryByText('Add times from the timeline')).toBeNull();
+});
+
+test('a member removed from the prefilled personnel is not suggested again', async () => {
+  const { name } = await startReportFromList();
+
+  await pressControl('Edit');
+  await pressControl(new RegExp(name), 'checkbox');
+  await pressControl(/^Done/);
+
+  expect(screen.getByText('Nobody selected')).toBeVisible();
+  expect(screen.queryByText('Add others who were on the call')).toBeNull();
 });
 
 test('a report queued offline moves its incident from No report to My drafts', async () => {

@@ -20,6 +20,7 @@ export const ROUTE_HANDLERS: Record<RequestOutcome, (route: Route) => Promise<vo
   aborted: (route) => route.abort(),
   error: (route) => sendProblem(route, 500, 'internal_error'),
   rejected: (route) => sendProblem(route, 409, 'incident_closed'),
+  invalid: (route) => sendProblem(route, 422, 'validation_failed'),
   conflict: (route) => sendProblem(route, 409, 'version_conflict'),
 };
 

@@ -13,9 +13,11 @@ export type SceneUser = Role | 'new_admin' | 'new_user' | 'signed_out';
 
 /**
  * `served` reaches the server, `pending` never gets a response, `aborted` fails as with no signal,
- * `error` gets a 500, `rejected` gets `incident_closed` and `conflict` gets `version_conflict`.
+ * `error` gets a 500, `rejected` gets `incident_closed`, `invalid` gets `validation_failed` and
+ * `conflict` gets `version_conflict`.
  */
-export type RequestOutcome = 'served' | 'pending' | 'aborted' | 'error' | 'rejected' | 'conflict';
+export type RequestOutcome =
+  'served' | 'pending' | 'aborted' | 'error' | 'rejected' | 'invalid' | 'conflict';
 
 export type PageAction = (page: Page) => Promise<unknown>;
 

@@ -54,6 +54,8 @@ async function startReportOffline(page: Page) {
   await getButton(page, /\d{4}-\d{4}/)
     .first()
     .click();
+  // The personnel are prefilled when the incident's timeline arrives.
+  await getText(page, /^[1-9]\d* members?$/).waitFor();
   await fillNarrative(page);
   await page.context().setOffline(true);
 }
@@ -122,7 +124,7 @@ export const screens: ScreenDeclaration[] = [
       },
       rejected: {
         getParams: findReturnedIncident,
-        writes: 'rejected',
+        writes: 'invalid',
         maxHeight: 0,
         act: (page) =>
           fillNarrative(page).then(() =>

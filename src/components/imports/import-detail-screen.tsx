@@ -89,17 +89,18 @@ function ImportResult({ record }: { record: Import }) {
   }
   if (!hasUndoStarted(record)) return <ImportCounts record={record} />;
 
-  const keptCount = countRemainingRecords(record);
+  const remainingCount = countRemainingRecords(record);
+  const isUndone = record.status === 'undone';
   return (
     <RowGroup>
       <ListRow title={describeImportResult(record)} leading={<IconTile icon={Trash} />} />
-      {keptCount > 0 && (
+      {remainingCount > 0 && (
         <ListRow
-          title={t('imports.counts.kept', {
-            records: formatRecordCount(record.entityType, keptCount),
+          title={t(isUndone ? 'imports.counts.kept' : 'imports.counts.remaining', {
+            records: formatRecordCount(record.entityType, remainingCount),
           })}
-          subtitle={record.status === 'undone' ? t('imports.counts.keptDetail') : undefined}
-          leading={<IconTile icon={Link} tone="primary" />}
+          subtitle={isUndone ? t('imports.counts.keptDetail') : undefined}
+          leading={<IconTile icon={isUndone ? Link : Undo} tone="primary" />}
         />
       )}
     </RowGroup>

@@ -52,6 +52,12 @@ test('an interrupted undo offers only to finish the undo', async () => {
   expect(screen.getByText('4 incidents removed')).toBeVisible();
 });
 
+test('an interrupted undo counts the records that it has yet to remove', async () => {
+  await renderImport({ status: 'failed', createdCount: 4, deletedCount: 1 });
+
+  expect(screen.getByText('3 incidents not removed yet')).toBeVisible();
+});
+
 test('an undo that was interrupted before its first deletion can be repeated', async () => {
   await renderImport({ status: 'failed', createdCount: 4, deletedCount: 0 });
 

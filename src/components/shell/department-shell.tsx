@@ -1,3 +1,4 @@
+import { useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback, useState } from 'react';
 import { Drawer } from 'react-native-drawer-layout';
 
@@ -9,6 +10,7 @@ import { useIsWideLayout, useTheme } from '@/hooks/common/use-theme';
 import { t } from '@/translations';
 
 import { DrawerContent } from './drawer-content';
+import { sidebarStore } from './sidebar-store';
 
 const DRAWER_WIDTH = 288;
 
@@ -20,6 +22,13 @@ export function DepartmentShell({ children }: { children: ReactNode }) {
   const openDrawer = useCallback(() => setIsOpen(true), []);
   const closeDrawer = useCallback(() => setIsOpen(false), []);
   useBackHandler(isOpen && !isWide, closeDrawer);
+  useFocusEffect(
+    useCallback(() => {
+      if (!isWide) return;
+      sidebarStore.setState({ width: DRAWER_WIDTH });
+      return () => sidebarStore.setState({ width: 0 });
+    }, [isWide]),
+  );
 
   return (
     <BackgroundQueries>

@@ -12,6 +12,8 @@ import { Text } from '@/components/ui/text';
 import { FLOATING_SHADOW, TONE_CLASSES } from '@/lib/theme';
 import { hideToast, toastStore } from '@/stores/toasts';
 
+import { sidebarStore } from './sidebar-store';
+
 const DURATIONS_MS = { success: 2500, danger: 7000 };
 /** Clears a screen's footer, and the floating button above the tab bar. */
 const BOTTOM_OFFSET = 172;
@@ -19,6 +21,7 @@ const BOTTOM_OFFSET = 172;
 /** Shows the current toast near the thumb, above the keyboard. It never takes a touch. */
 export function ToastHost() {
   const { toast } = useStore(toastStore);
+  const { width: sidebarWidth } = useStore(sidebarStore);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
 
@@ -35,6 +38,7 @@ export function ToastHost() {
       className="absolute inset-x-4 items-center"
       style={{
         bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET,
+        paddingLeft: sidebarWidth,
         pointerEvents: 'none',
       }}
     >

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
-import { getInputFrameClasses } from '@/components/ui/input';
+import { InputFrame } from '@/components/ui/input';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { t } from '@/translations';
@@ -35,7 +35,7 @@ export function PickerButton({
 }: PickerButtonProps) {
   const isClearable = onClear !== undefined && text !== undefined;
   return (
-    <View className={getInputFrameClasses({ isInvalid })}>
+    <InputFrame isInvalid={isInvalid}>
       <Pressable
         aria-label={[label, text ?? placeholder, detail].filter(Boolean).join(', ')}
         onPress={() => onPress()}
@@ -57,6 +57,6 @@ export function PickerButton({
           onPress={onClear}
         />
       )}
-    </View>
+    </InputFrame>
   );
 }

@@ -1,16 +1,35 @@
-import { cn, tva } from '@gluestack-ui/utils/nativewind-utils';
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { useTheme } from '@/hooks/common/use-theme';
 
-export const getInputFrameClasses = tva({
-  base: 'min-h-12 flex-row items-center rounded-lg border border-input-border bg-surface',
-  variants: {
-    isFocused: { true: 'border-primary' },
-    isInvalid: { true: 'border-2 border-danger' },
-  },
-});
+interface InputFrameProps {
+  isFocused?: boolean;
+  isInvalid?: boolean;
+  children: ReactNode;
+}
+
+export function InputFrame({ isFocused, isInvalid, children }: InputFrameProps) {
+  const validBorderClass = isFocused ? 'border-primary' : 'border-input-border';
+  return (
+    <View
+      className={cn(
+        'min-h-12 flex-row items-center rounded-lg border bg-surface',
+        isInvalid ? 'border-danger' : validBorderClass,
+      )}
+    >
+      {/* A wider border on the frame itself would change the field's height. */}
+      {isInvalid && (
+        <View
+          className="absolute -inset-px rounded-lg border-2 border-danger"
+          style={{ pointerEvents: 'none' }}
+        />
+      )}
+      {children}
+    </View>
+  );
+}
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -24,7 +43,7 @@ export function Input({ isInvalid, leading, trailing, className, onBlur, ...prop
   const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <View className={getInputFrameClasses({ isFocused, isInvalid })}>
+    <InputFrame isFocused={isFocused} isInvalid={isInvalid}>
       {leading && <View className="pl-3">{leading}</View>}
       <TextInput
         placeholderTextColor={colors.muted}
@@ -45,6 +64,6 @@ export function Input({ isInvalid, leading, trailing, className, onBlur, ...prop
         {...props}
       />
       {trailing}
-    </View>
+    </InputFrame>
   );
 }

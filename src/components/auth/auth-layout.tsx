@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { preventWrapping } from '@/lib/text';
 import { type Tone, TONE_CLASSES } from '@/lib/theme';
 
 /** Keeps the submit button, which follows the last field, above the keyboard. */
@@ -77,7 +78,7 @@ export function AuthLink({ prompt, label, onPress }: AuthLinkProps) {
       <Text variant="secondary" className="text-center">
         {prompt}{' '}
         <Text variant="label" className="text-primary">
-          {label}
+          {preventWrapping(label)}
         </Text>
       </Text>
     </Pressable>

@@ -56,7 +56,7 @@ export function CheckDetailScreen({
               <ListRow
                 title={name}
                 subtitle={serial ?? undefined}
-                trailing={<CheckResultBadge result={result} />}
+                status={<CheckResultBadge result={result} />}
               >
                 {note !== '' && (
                   <Text selectable className="text-sm">

@@ -1,9 +1,9 @@
 import type { EquipmentCheck } from '@/api/schema';
 import { ListRow } from '@/components/common/list-row';
 import { Avatar } from '@/components/ui/avatar';
+import { Text } from '@/components/ui/text';
 import { useTimeZone } from '@/hooks/departments/use-department';
 import { formatDateTime } from '@/lib/instants';
-import { joinDetails } from '@/lib/text';
 import { t } from '@/translations';
 
 import { CheckResultCounts } from './check-badges';
@@ -19,14 +19,14 @@ export function CheckSummaryRow({
   return (
     <ListRow
       title={formatDateTime(checkedAt, useTimeZone())}
-      subtitle={joinDetails(
-        checkedByName,
-        odometer !== null && t('apparatus.check.odometerDetail', { odometer }),
-      )}
+      subtitle={checkedByName}
       leading={<Avatar name={checkedByName} />}
       hasChevron={onPress !== undefined}
       onPress={onPress}
     >
+      {odometer !== null && (
+        <Text variant="secondary">{t('apparatus.check.odometerDetail', { odometer })}</Text>
+      )}
       <CheckResultCounts check={check} />
     </ListRow>
   );

@@ -38,7 +38,7 @@ function MetricText({ label, value, unit }: MetricProps) {
   const isNarrow = useIsNarrowLayout();
   return (
     <>
-      <View className="flex-row flex-wrap items-baseline gap-x-1">
+      <View className={cn('flex-row flex-wrap items-baseline', isNarrow ? 'gap-x-0.5' : 'gap-x-1')}>
         <Text
           variant={isNarrow ? 'heading' : 'title'}
           numberOfLines={1}
@@ -70,7 +70,7 @@ export function Metric(props: MetricProps) {
 /** A metric that is its own card. */
 export function MetricTile({ onPress, ...props }: MetricProps & { onPress?: () => void }) {
   const { width, fontScale } = useWindowDimensions();
-  const paddingClasses = width / fontScale < FULL_PADDING_MIN_WIDTH ? 'px-2' : 'pl-3 pr-2';
+  const paddingClasses = width / fontScale < FULL_PADDING_MIN_WIDTH ? 'pl-2 pr-1' : 'pl-3 pr-2';
   const Container = onPress ? Pressable : View;
   return (
     <Container

@@ -36,13 +36,11 @@ export function OverviewTiles() {
       />
       <MetricTile
         label={t('statistics.tiles.inService')}
-        value={
+        value={data?.apparatusCount ? formatNumber(data.inServiceApparatusCount) : noValue}
+        unit={
           data?.apparatusCount
-            ? t('statistics.tiles.fraction', {
-                part: data.inServiceApparatusCount,
-                total: data.apparatusCount,
-              })
-            : noValue
+            ? t('statistics.tiles.ofTotal', { total: data.apparatusCount })
+            : undefined
         }
         onPress={() => router.navigate('/apparatus')}
       />

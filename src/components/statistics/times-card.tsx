@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import type { DurationStatistics, Statistics } from '@/api/schema';
 import { Section } from '@/components/common/section';
+import { useIsNarrowLayout } from '@/components/common/use-narrow-layout';
 import { Text } from '@/components/ui/text';
 import { describeSeconds, formatSeconds } from '@/lib/statistics';
 import { t } from '@/translations';
@@ -33,6 +34,7 @@ interface DurationRowProps {
 }
 
 function DurationRow({ name, duration }: DurationRowProps) {
+  const isNarrow = useIsNarrowLayout();
   const title = t(`statistics.times.${name}.title`);
   const missing = t('statistics.times.missingCount', { count: duration.missingCount });
   const median = describeSeconds(duration.medianSeconds);
@@ -52,7 +54,7 @@ function DurationRow({ name, duration }: DurationRowProps) {
         <Cell variant="strong">{formatSeconds(duration.medianSeconds)}</Cell>
         <Cell variant="strong">{formatSeconds(duration.p90Seconds)}</Cell>
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-3">
+      <View className={isNarrow ? undefined : 'flex-row flex-wrap justify-between gap-x-3'}>
         <Text variant="caption">{t(`statistics.times.${name}.definition`)}</Text>
         <Text variant="caption">{missing}</Text>
       </View>

@@ -62,7 +62,7 @@ function OpenSheet({ title, headerAction, isTall = false, onClose, children }: S
       style={{ paddingBottom: isTall ? 0 : insets.bottom + 16 }}
     >
       <View className="min-h-12 flex-row items-center gap-3 px-4 pb-1">
-        <Text variant="heading" role="heading" className="flex-1">
+        <Text variant="heading" role="heading" className="flex-1 py-2.5">
           {title}
         </Text>
         {headerAction}

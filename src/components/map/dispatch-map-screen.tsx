@@ -79,7 +79,7 @@ export function DispatchMapScreen({ id }: { id: string }) {
               )
             }
             incidents={[incident]}
-            markers={[...buildIncidentMarkers(incident), ...responderMarkers]}
+            markers={[...responderMarkers, ...buildIncidentMarkers(incident)]}
             query={{ data: responders, error, refetch }}
             renderItem={renderResponder}
             mapNotice={renderMissingPinNotice(incident)}

@@ -55,7 +55,7 @@ export function MapListScreen<Item extends { id: string }>({
   const map = useMapAvailability();
   const recentCoordinates = useRecentCoordinates();
   const [isListPreferred, setIsListPreferred] = useState(false);
-  const listMaxHeight = useIsNarrowLayout() ? '28%' : '42%';
+  const listMaxHeight = useIsNarrowLayout() ? '34%' : '42%';
   const items = getVisibleData(query);
 
   const viewToggle = map.isAvailable && (

@@ -6,6 +6,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { fetchInspection, updateInspection } from '@/api/inspections';
 import { buildNewInspectionValues, pickInspectionContent } from '@/lib/inspection-form';
+import { createInspectionDrafts, type InspectionDraft } from '@/stores/inspection-drafts';
 import { hideToast, toastStore } from '@/stores/toasts';
 
 import { cacheInspection, inspectionKeys } from '../inspection-cache';
@@ -191,6 +192,25 @@ describe('violation edits', () => {
   });
 });
 
+/** Returns `draft` as the store reads it from the storage of version 1. */
+function migrateVersion1Draft(draft: InspectionDraft) {
+  const storedValue = JSON.stringify({ version: 1, state: { drafts: [draft] } });
+  const storage = { getItem: () => storedValue, setItem: jest.fn() };
+  return createInspectionDrafts(storage).getDraft(draft.record.id);
+}
+
+test('the version 1 draft of a stored inspection migrates unchanged', () => {
+  const base = buildNewInspectionValues('2026-03-02', 'inspector-1', 'Exit');
+  const draft = {
+    record: { id: 'first' },
+    values: { ...base, violations: 'Exit\nOwn' },
+    hasUnsavedEdits: true,
+    edit: { base, changes: { result: 'fail' } },
+  };
+
+  expect(migrateVersion1Draft(draft)).toEqual(draft);
+});
+
 describe('saves of a new inspection', () => {
   async function createNewDraft() {
     const { server, admin, phone } = await createTestDepartment();
@@ -208,6 +228,7 @@ describe('saves of a new inspection', () => {
       server,
       queueStore: department.syncQueue.store,
       getDraft: () => inspectionDrafts.getDraft(id),
+      setDraft: inspectionDrafts.setDraft,
       updateStoredFields: (fields: object) => updateInspection(admin.client, id, fields),
       enqueueFields(fields: object, opened = inspectionDrafts.getDraft(id)) {
         const draft = inspectionDrafts.getLatestDraft(opened);
@@ -264,6 +285,23 @@ describe('saves of a new inspection', () => {
     delete queueStore.getState().mutations[0].payload.createChanges;
 
     expect(await fetchSyncedInspection()).toMatchObject({ result: 'fail', violations: 'Exit' });
+  });
+
+  test('the next save of a migrated version 1 draft sends every field', async () => {
+    const { server, getDraft, setDraft, enqueueFields, updateStoredFields, fetchSyncedInspection } =
+      await createNewDraft();
+    server.loseNextResponse('post', /inspections/);
+    enqueueFields({});
+    await advanceTime();
+    await updateStoredFields(OTHER_EDIT);
+    setDraft(migrateVersion1Draft({ ...getDraft(), createEdit: undefined }));
+
+    enqueueFields({ violations: 'Exit\nOwn' });
+
+    expect(await fetchSyncedInspection()).toMatchObject({
+      result: 'fail',
+      violations: 'Exit\nOwn',
+    });
   });
 
   test('a form opened before the acknowledgement sends only its own changes', async () => {

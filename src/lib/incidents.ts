@@ -1,4 +1,5 @@
 import type { Incident, IncidentStatus, IncidentType, ResponderState } from '@/api/schema';
+import { t } from '@/translations';
 
 import { splitIntoWords } from './text';
 import type { Tone } from './theme';
@@ -12,6 +13,11 @@ export const INCIDENT_TYPES = [
   'service',
   'other',
 ] as const satisfies IncidentType[];
+
+export const INCIDENT_TYPE_OPTIONS = INCIDENT_TYPES.map((value) => ({
+  value,
+  label: t(`incidents.types.${value}`),
+}));
 
 export type DisplayStatus = IncidentStatus | 'reported' | 'voided';
 

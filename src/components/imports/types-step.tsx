@@ -9,18 +9,13 @@ import { ContentColumn } from '@/components/common/screen';
 import { SearchField } from '@/components/common/search-field';
 import { INCIDENT_TYPE_ICONS } from '@/components/incidents/icons';
 import { Badge } from '@/components/ui/badge';
-import { INCIDENT_TYPES } from '@/lib/incidents';
+import { INCIDENT_TYPE_OPTIONS } from '@/lib/incidents';
 import { filterBySearch } from '@/lib/text';
 import { t } from '@/translations';
 
 import { type PreviewStepProps, StepHeading } from './step-layout';
 
 const MAX_VALUES_WITHOUT_SEARCH = 9;
-
-const TYPE_OPTIONS = INCIDENT_TYPES.map((value) => ({
-  value,
-  label: t(`incidents.types.${value}`),
-}));
 
 export function TypesStep({ wizard, preview }: PreviewStepProps) {
   const [search, setSearch] = useState('');
@@ -71,7 +66,7 @@ export function TypesStep({ wizard, preview }: PreviewStepProps) {
         <OptionSheet
           isOpen
           title={editedRow.value}
-          options={TYPE_OPTIONS}
+          options={INCIDENT_TYPE_OPTIONS}
           value={editedRow.type}
           onChange={(type) => selectType(editedRow.value, type)}
           onClose={() => setEditedRow(undefined)}

@@ -26,16 +26,15 @@ import {
   isBackdated,
   NEW_INCIDENT_VALUES,
 } from '@/lib/incident-form';
-import { findIncidentAtAddress, INCIDENT_TYPES } from '@/lib/incidents';
+import { findIncidentAtAddress, INCIDENT_TYPE_OPTIONS } from '@/lib/incidents';
 import { joinDetails } from '@/lib/text';
 import { t } from '@/translations';
 
 import { INCIDENT_TYPE_ICONS } from './icons';
 
-const TYPE_OPTIONS = INCIDENT_TYPES.map((value) => ({
-  value,
-  label: t(`incidents.types.${value}`),
-  icon: INCIDENT_TYPE_ICONS[value],
+const TYPE_OPTIONS = INCIDENT_TYPE_OPTIONS.map((option) => ({
+  ...option,
+  icon: INCIDENT_TYPE_ICONS[option.value],
 }));
 
 type IncidentControl = Control<IncidentFormInput, unknown, IncidentFormOutput>;

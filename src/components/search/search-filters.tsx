@@ -6,16 +6,12 @@ import { FilterBar, FilterMenu } from '@/components/common/filter-bar';
 import { StationFilter } from '@/components/stations/station-filter';
 import { Chip } from '@/components/ui/chip';
 import { INCIDENT_STATUSES, isRangeReversed } from '@/lib/incident-search';
-import { INCIDENT_TYPES } from '@/lib/incidents';
+import { INCIDENT_TYPE_OPTIONS } from '@/lib/incidents';
 import { t } from '@/translations';
 
 import { AppliedFilters, type SearchFilterProps } from './applied-filters';
 import { DateRangeFields } from './date-range-fields';
 
-const TYPE_OPTIONS = INCIDENT_TYPES.map((value) => ({
-  value,
-  label: t(`incidents.types.${value}`),
-}));
 const STATUS_OPTIONS = INCIDENT_STATUSES.map((value) => ({
   value,
   label: t(`incidents.statuses.${value}`),
@@ -39,7 +35,7 @@ export function SearchFilters({ filter, onChange }: SearchFilterProps) {
         {!filter.type && (
           <FilterMenu
             label={t('search.type')}
-            options={TYPE_OPTIONS}
+            options={INCIDENT_TYPE_OPTIONS}
             value={null}
             onChange={(type) => onChange({ type: type ?? undefined })}
           />

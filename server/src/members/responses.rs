@@ -16,7 +16,8 @@ pub async fn list_responses(
     page: &PageQuery,
 ) -> ApiResult<Page<MemberResponse>> {
     let (before_time, before_id) = page.decode_cursor::<(Timestamp, Uuid)>()?.unzip();
-    // The subquery keeps one entry per incident: the member's first that is not `cleared`.
+    // The subquery keeps one entry per incident: the member's earliest that is not `cleared`.
+    // A queued entry can follow a later one in the timeline, so it orders by `occurred_at`.
     let rows = sqlx::query!(
         "SELECT entry.incident_id, entry.occurred_at
          FROM responder_statuses AS entry FORCE INDEX (responder_statuses_by_member)
@@ -26,11 +27,12 @@ pub async fn list_responses(
            AND (? IS NULL OR entry.occurred_at < ?
                 OR (entry.occurred_at = ? AND entry.incident_id < ?))
            AND entry.timeline_index =
-             (SELECT MIN(other.timeline_index)
+             (SELECT other.timeline_index
               FROM responder_statuses AS other FORCE INDEX (PRIMARY)
               WHERE other.department_id = entry.department_id
                 AND other.incident_id = entry.incident_id
-                AND other.member_id = entry.member_id AND other.state <> 'cleared')
+                AND other.member_id = entry.member_id AND other.state <> 'cleared'
+              ORDER BY other.occurred_at, other.timeline_index LIMIT 1)
          ORDER BY entry.occurred_at DESC, entry.incident_id DESC LIMIT ?",
         viewer.department_id,
         member_id,

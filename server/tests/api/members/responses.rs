@@ -35,6 +35,22 @@ async fn incident_is_listed_once_at_the_time_of_the_first_response() {
 }
 
 #[tokio::test]
+async fn queued_response_that_precedes_an_entry_by_a_dispatcher_sets_the_time() {
+    let (app, admin) = TestApp::start_with_admin().await;
+    let responder = app.create_member(&admin, "responder").await;
+    let incident_id = admin.open_incident().await;
+    app.clock.advance_minutes(7);
+    let arrival = json!({"state": "on_scene", "memberId": responder.member_id});
+    admin.post_status(&incident_id, arrival).await.expect_success();
+    let queued_change = json!({"state": "responding", "ageMs": 5 * 60_000});
+    responder.post_status(&incident_id, queued_change).await.expect_success();
+
+    let responses = list_responses(&responder).await;
+
+    assert_eq!(collect_field(&responses, "respondedAt"), ["2027-01-09T18:02:00Z"]);
+}
+
+#[tokio::test]
 async fn voided_and_unattended_incidents_are_omitted() {
     let (app, admin) = TestApp::start_with_admin().await;
     let member = app.create_member(&admin, "responder").await;

@@ -146,6 +146,7 @@ describe('violation edits', () => {
   test.each([
     ['both added lines', 'Exit\nAlarm\nOther', 'Exit\nAlarm\nOwn', 'Exit\nAlarm\nOther\nOwn'],
     ['both edits of one line', 'Exit\nAlarm A', 'Exit\nAlarm B', 'Exit\nAlarm A\nAlarm B'],
+    ['the index of an edited line', 'Exit\nAlarm\nOther', 'Exit B\nAlarm', 'Exit B\nAlarm\nOther'],
     ["another member's removal", 'Alarm', 'Exit\nAlarm\nOwn', 'Alarm\nOwn'],
     ['a repeated line', 'Exit\nAlarm\nB\nAlarm', 'Alarm\nOwn', 'Alarm\nB\nAlarm\nOwn'],
     ['its own text if the merge is empty', 'Exit', 'Alarm', 'Alarm'],

@@ -7,7 +7,7 @@ import { SelectableRow } from '@/components/common/selectable-row';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
-import { useRoster } from '@/hooks/members/use-roster';
+import { useReloadedRoster } from '@/hooks/members/use-roster';
 import { toggleId } from '@/lib/selection';
 import { joinDetails } from '@/lib/text';
 import { t } from '@/translations';
@@ -98,7 +98,7 @@ function MemberOptions({
   onPress,
   toolbar,
 }: MemberOptionsProps) {
-  const roster = useRoster();
+  const roster = useReloadedRoster();
   // Those selected on opening come first, active or not. A row does not move when it is pressed.
   const [initialIds] = useState(() => new Set(selectedIds));
   const orderMembers = (members: Member[]) => [

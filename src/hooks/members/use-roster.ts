@@ -23,6 +23,11 @@ export function useRoster() {
   return useQuery({ ...useRosterQuery(), staleTime: MINUTE_MS });
 }
 
+/** Reloads the roster on mount, so that a picker lists a member who has just joined. */
+export function useReloadedRoster() {
+  return useQuery({ ...useRosterQuery(), refetchOnMount: 'always' });
+}
+
 /** Reloads the roster on mount and, at one page per poll interval, while the screen is focused. */
 export function useLiveRoster() {
   const { refetchInterval } = usePolling();

@@ -20,6 +20,16 @@ async function createAdminContext() {
   return context;
 }
 
+test('the attendee picker lists a member who joined after the form opened', async () => {
+  const { admin, phone } = await createAdminContext();
+  await renderApp(phone, '/training/new');
+  await createMember(admin, 'responder', { name: 'Jo Lindqvist' });
+
+  await pressControl('Add');
+
+  expect(await screen.findByRole('checkbox', { name: /Jo Lindqvist/ })).toBeOnTheScreen();
+});
+
 test('a session needs only a topic and its attendees', async () => {
   const { admin, phone } = await createAdminContext();
   await renderApp(phone, '/training/new');

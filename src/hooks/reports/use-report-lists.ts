@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import {
   fetchDraftReports,
@@ -44,12 +45,16 @@ function useLocalDraftIncidents() {
 
 /** Moves each incident that has a local draft from `unreported` to the top of `drafts`. */
 export function useReportList(name: ReportListName) {
-  const { client } = useDepartmentServices();
+  const { client, queryClient } = useDepartmentServices();
   const query = usePagedQuery<ReportListItem | Incident>({
     // As a list of incidents, `unreported` gives the editor its incident while offline.
     queryKey: name === 'unreported' ? incidentKeys.unreported : reportKeys.rows(name),
     fetchPage: (request) => LIST_FETCHERS[name](client, request),
   });
+  // The counts are polled separately, and must not lag behind the rows that are shown beside them.
+  useEffect(() => {
+    void queryClient.invalidateQueries({ queryKey: reportKeys.counts });
+  }, [name, query.data, queryClient]);
   const rows = query.data?.map(toReportRow);
   const draftIncidents = useLocalDraftIncidents();
 
@@ -72,8 +77,6 @@ export function useReportCounts(pollIntervalMs?: number): Record<ReportListName,
     queryKey: reportKeys.counts,
     queryFn: () => fetchReportCounts(client),
     enabled: !useIsStartingUp(),
-    // The badge keeps this query fresh, but it can be older than the list that loads beside it.
-    refetchOnMount: 'always',
     ...usePolling(pollIntervalMs),
   });
   const uncreatedCount = useDraftIncidents(({ base }) => !base).length;

@@ -228,3 +228,18 @@ test('opening Reports refetches the counts that the badge has just loaded', asyn
 
   expect(screen.getByRole('tab', { name: /^No report/ })).toHaveTextContent(/2$/);
 });
+
+test('selecting a list refetches the counts', async () => {
+  const { admin, phone, server } = await createTestDepartment();
+  let unreportedIncidentCount = 0;
+  server.router.addRoute('get', '/reports/counts', () => ({ unreportedIncidentCount }));
+  await phone.signIn(admin);
+  await renderApp(phone, '/reports');
+  await advanceTime();
+  unreportedIncidentCount = 2;
+
+  await pressControl(/^No report/, 'tab');
+  await advanceTime();
+
+  expect(screen.getByRole('tab', { name: /^No report/ })).toHaveTextContent(/2$/);
+});

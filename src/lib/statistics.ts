@@ -42,11 +42,12 @@ export function formatIncidentCount(count: number): string {
 }
 
 /** The server has rounded `changePercent` to a tenth. Rounding again would turn 8.49 into 9. */
-export function describeChange(changePercent: number | null): string {
-  if (changePercent === null) return t('statistics.change.unknown');
+export function describeChange(incidentCount: number, changePercent: number | null): string {
+  const noun = t('statistics.change.noun', { count: incidentCount });
+  if (changePercent === null) return noun;
   const percent = Math.abs(changePercent);
-  if (percent === 0) return t('statistics.change.none');
-  return t(`statistics.change.${changePercent > 0 ? 'increase' : 'decrease'}`, { percent });
+  if (percent === 0) return t('statistics.change.none', { noun });
+  return t(`statistics.change.${changePercent > 0 ? 'increase' : 'decrease'}`, { noun, percent });
 }
 
 /** `weekday` 0 is Sunday. */

@@ -62,7 +62,7 @@ function SummaryTiles({ statistics, onOpenIncidents }: StatisticsCardProps) {
     <>
       <MetricRow>
         <MetricTile
-          label={describeChange(changePercent)}
+          label={describeChange(incidentCount, changePercent)}
           value={formatNumber(incidentCount)}
           onPress={() => onOpenIncidents({})}
         />

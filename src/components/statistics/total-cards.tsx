@@ -58,7 +58,10 @@ export function TrainingCard({ training }: { training: TrainingStatistics }) {
   return (
     <Section title={t('statistics.training.title')}>
       <MetricRow>
-        <Metric label={t('statistics.training.sessions')} value={formatNumber(sessionCount)} />
+        <Metric
+          label={t('statistics.training.sessions', { count: sessionCount })}
+          value={formatNumber(sessionCount)}
+        />
         <Metric label={t('statistics.training.sessionHours')} value={formatNumber(sessionHours)} />
         <Metric label={t('statistics.training.memberHours')} value={formatNumber(memberHours)} />
       </MetricRow>

@@ -34,8 +34,12 @@ test.each([
   [-12.5, 'Calls, down 12.5%'],
   [0, 'Calls, level'],
   [null, 'Calls'],
-])('describeChange(%s) is "%s"', (percent, expected) => {
-  expect(describeChange(percent)).toBe(expected);
+])('describeChange(2, %s) is "%s"', (percent, expected) => {
+  expect(describeChange(2, percent)).toBe(expected);
+});
+
+test('describeChange uses the singular for one incident', () => {
+  expect(describeChange(1, -50)).toBe('Call, down 50%');
 });
 
 describe('responseGoalFormSchema', () => {

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { createNote, fetchActivity } from '@/api/activity';
-import { useClientIdByContent } from '@/hooks/common/use-client-id';
+import { useIdempotentCreate } from '@/hooks/common/use-client-id';
 import { usePagedQuery } from '@/hooks/common/use-paged-query';
 import { usePolling } from '@/hooks/common/use-polling';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
@@ -32,10 +32,8 @@ export function useRecentActivity(query: { limit: number; memberId?: string }) {
 
 export function useCreateNote() {
   const { client, queryClient } = useDepartmentServices();
-  const getClientId = useClientIdByContent();
-
-  return async (content: { note: string }) => {
-    await createNote(client, { id: getClientId(content), ...content });
+  return useIdempotentCreate(async (body: { note: string }) => {
+    await createNote(client, body);
     void queryClient.invalidateQueries({ queryKey: activityKeys.all });
-  };
+  });
 }

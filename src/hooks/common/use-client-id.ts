@@ -8,16 +8,21 @@ export function useClientId(): string {
 }
 
 /**
- * Returns a function that gives equal content the same id, for a record that cannot be updated.
- * With one id for the form, an edit made after a lost response would be ignored.
+ * Returns a function that creates a record that cannot be updated. Equal content gets the same id
+ * until a create succeeds. With one id for the form, an edit made after a lost response would be
+ * ignored.
  */
-export function useClientIdByContent() {
+export function useIdempotentCreate<Content extends object, Created>(
+  createRecord: (body: Content & { id: string }) => Promise<Created>,
+) {
   const [idsByContent] = useState(() => new Map<string, string>());
 
-  return (content: object): string => {
+  return async (content: Content): Promise<Created> => {
     const key = JSON.stringify(content);
     const id = idsByContent.get(key) ?? randomUUID();
     idsByContent.set(key, id);
-    return id;
+    const created = await createRecord({ ...content, id });
+    idsByContent.clear();
+    return created;
   };
 }

@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { createInvite, fetchInvites, resendInvite, revokeInvite } from '@/api/invites';
 import type { CreateInviteRequest, Invite } from '@/api/schema';
-import { useClientIdByContent } from '@/hooks/common/use-client-id';
+import { useIdempotentCreate } from '@/hooks/common/use-client-id';
 import { usePolling } from '@/hooks/common/use-polling';
 import { useDepartmentServices, usePermission } from '@/hooks/departments/use-department';
 import { ignoreNotFound } from '@/lib/errors';
@@ -32,10 +32,8 @@ function useUpdateInviteCache() {
 export function useCreateInvite() {
   const { client } = useDepartmentServices();
   const updateCache = useUpdateInviteCache();
-  const getClientId = useClientIdByContent();
   return useMutation({
-    mutationFn: (request: CreateInviteRequest) =>
-      createInvite(client, { id: getClientId(request), ...request }),
+    mutationFn: useIdempotentCreate((body: CreateInviteRequest) => createInvite(client, body)),
     onSuccess: (invite) =>
       updateCache((invites) => [invite, ...invites.filter(({ id }) => id !== invite.id)]),
   });

@@ -23,6 +23,8 @@ export function useRecordCache(keys: RecordKeys) {
   return {
     async cacheSave<Saved extends { id: string }>(request: Promise<Saved>) {
       const record = await request;
+      // Cancels polls that started before the write, whose responses would undo it on screen.
+      void queryClient.cancelQueries({ queryKey: keys.all });
       queryClient.setQueryData(keys.detail(record.id), record);
       invalidateOtherQueries(record.id);
       return record;

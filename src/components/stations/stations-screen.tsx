@@ -10,6 +10,7 @@ import { Screen } from '@/components/common/screen';
 import { ExportButton } from '@/components/exports/export-button';
 import { Button } from '@/components/ui/button';
 import { IconTile } from '@/components/ui/icon-tile';
+import { usePolling } from '@/hooks/common/use-polling';
 import { useStations } from '@/hooks/stations/use-stations';
 import { t } from '@/translations';
 
@@ -18,7 +19,7 @@ import { StationMenu } from './station-menu';
 const openStationForm = () => router.navigate('/stations/new');
 
 export function StationsScreen() {
-  const query = useStations();
+  const query = useStations(usePolling());
   const hasStations = Boolean(query.data?.length);
   return (
     <Screen title={t('stations.title')} actions={hasStations && <ExportButton list="stations" />}>

@@ -8,13 +8,14 @@ import { MINUTE_MS } from '@/lib/instants';
 const STATIONS_QUERY_KEY = ['stations'];
 
 /** Queries every station. An empty list means that the department does not use stations. */
-export function useStations() {
+export function useStations({ refetchInterval }: { refetchInterval?: number | false } = {}) {
   const { client } = useDepartmentServices();
   return useQuery({
     queryKey: STATIONS_QUERY_KEY,
     queryFn: () => fetchStations(client),
     staleTime: MINUTE_MS,
     enabled: !useIsStartingUp(),
+    refetchInterval,
   });
 }
 

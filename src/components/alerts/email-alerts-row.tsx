@@ -1,5 +1,6 @@
 import Mail from 'lucide-react-native/icons/mail';
 
+import { ListRow } from '@/components/common/list-row';
 import { SwitchRow } from '@/components/common/switch-row';
 import { IconTile } from '@/components/ui/icon-tile';
 import { useEmailAlerts } from '@/hooks/alerts/use-email-alerts';
@@ -8,7 +9,19 @@ import { t } from '@/translations';
 
 export function EmailAlertsRow() {
   const { emailVerified } = useUser();
-  const { isEnabled, setEnabled } = useEmailAlerts();
+  const { isEnabled, setEnabled, hasLoadFailed, refetch } = useEmailAlerts();
+
+  if (isEnabled === undefined) {
+    return (
+      <ListRow
+        title={t('alerts.email.title')}
+        subtitle={t(hasLoadFailed ? 'alerts.email.loadFailed' : 'alerts.email.hint')}
+        leading={<IconTile icon={Mail} tone="neutral" />}
+        onPress={hasLoadFailed ? refetch : undefined}
+      />
+    );
+  }
+
   const needsVerification = isEnabled && !emailVerified;
   return (
     <SwitchRow

@@ -27,7 +27,10 @@ export function useEmailAlerts() {
   });
 
   return {
-    isEnabled: mutation.isPending ? mutation.variables : (query.data?.emailOnNewIncident ?? false),
+    /** Undefined until the preference has loaded. */
+    isEnabled: mutation.isPending ? mutation.variables : query.data?.emailOnNewIncident,
+    hasLoadFailed: query.isLoadingError,
+    refetch: query.refetch,
     setEnabled: (isEnabled: boolean) => mutation.mutate(isEnabled),
   };
 }

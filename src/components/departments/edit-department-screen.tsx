@@ -2,7 +2,7 @@ import type { CreateDepartmentRequest } from '@/api/schema';
 import { useLeaveScreen } from '@/components/common/navigation';
 import { useMembership } from '@/hooks/departments/use-department';
 import { useDepartmentActions } from '@/hooks/departments/use-memberships';
-import { pickChangedFields } from '@/lib/changed-fields';
+import { hasChanges, pickChangedFields } from '@/lib/changed-fields';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
@@ -15,7 +15,8 @@ export function EditDepartmentScreen() {
   const profile = { name, type, timeZone };
 
   async function saveDepartment(values: CreateDepartmentRequest) {
-    await updateDepartment(id, pickChangedFields(profile, values));
+    const changes = pickChangedFields(profile, values);
+    if (hasChanges(changes)) await updateDepartment(id, changes);
     showToast(t('common.saved'));
     leaveScreen();
   }

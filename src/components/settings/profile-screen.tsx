@@ -15,7 +15,7 @@ import { useFormSubmit } from '@/hooks/common/use-form-submit';
 import { useMembership } from '@/hooks/departments/use-department';
 import { useMemberActions } from '@/hooks/members/use-member-actions';
 import { profileSchema } from '@/lib/account-forms';
-import { pickChangedFields } from '@/lib/changed-fields';
+import { hasChanges, pickChangedFields } from '@/lib/changed-fields';
 import { describeMember } from '@/lib/members';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
@@ -31,7 +31,8 @@ export function ProfileScreen() {
     resetOptions: REFETCH_RESET_OPTIONS,
   });
   const submitForm = useFormSubmit(form, async (values) => {
-    await updateOwnProfile(pickChangedFields(profile, values));
+    const changes = pickChangedFields(profile, values);
+    if (hasChanges(changes)) await updateOwnProfile(changes);
     showToast(t('common.saved'));
     leaveScreen();
   });

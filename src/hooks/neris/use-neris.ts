@@ -6,7 +6,7 @@ import type { SaveNerisSettingsRequest } from '@/api/schema';
 import { useDepartmentServices, useMembership } from '@/hooks/departments/use-department';
 import { useRefreshMemberships } from '@/hooks/departments/use-memberships';
 import { useAccount } from '@/hooks/session/use-account';
-import { pickChangedFields } from '@/lib/changed-fields';
+import { hasChanges, pickChangedFields } from '@/lib/changed-fields';
 import { HOUR_MS } from '@/lib/instants';
 
 /** Returns null while NERIS is disabled. */
@@ -37,10 +37,12 @@ export function useNerisSettingsActions() {
   const refreshMemberships = useRefreshMemberships();
   return {
     async saveSettings(settings: SaveNerisSettingsRequest) {
+      const changes = original ? pickChangedFields(original, settings) : settings;
+      if (!hasChanges(changes)) return;
+
       // PUT replaces every field, and another admin may have changed one since `original`.
       const memberships = await fetchMemberships(account.client);
       const latest = memberships.find(({ department }) => department.id === departmentId);
-      const changes = original ? pickChangedFields(original, settings) : settings;
       await saveNerisSettings(client, { ...(latest?.department.neris ?? settings), ...changes });
       await refreshMemberships();
     },

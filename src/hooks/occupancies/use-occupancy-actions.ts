@@ -14,7 +14,7 @@ import type {
   UpdateOccupancyRequest,
 } from '@/api/schema';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
-import { pickChangedFields } from '@/lib/changed-fields';
+import { hasChanges, pickChangedFields } from '@/lib/changed-fields';
 import { ignoreNotFound } from '@/lib/errors';
 import { incidentKeys } from '@/services/incidents/incident-cache';
 import { inspectionKeys } from '@/services/inspections/inspection-cache';
@@ -57,7 +57,10 @@ export function useOccupancyActions() {
     },
 
     async updatePrePlan(occupancy: OccupancyDetail, base: PrePlan, content: PrePlanContent) {
-      const body = { ...pickChangedFields<PrePlanContent>(base, content), version: base.version };
+      const changes = pickChangedFields<PrePlanContent>(base, content);
+      if (!hasChanges(changes)) return;
+
+      const body = { ...changes, version: base.version };
       applyPrePlan(occupancy, await updatePrePlan(client, base.id, body));
     },
 

@@ -44,7 +44,7 @@ test('a department save that ends under another screen leaves that screen open',
   await phone.signIn(admin);
   await renderApp(phone, '/');
   act(() => router.push('/settings/department'));
-  await advanceTime();
+  await fillField('Department name', 'Oak Hill Fire');
   await pressControl('Save changes');
 
   act(() => router.push(`/incidents/${incident.id}`));

@@ -63,3 +63,13 @@ test('Settings shows the size and the age of the stored pre-plans', async () => 
   expect(screen.getByText('1 pre-plan · 1 KB')).toBeVisible();
   expect(screen.getByText('Updated just now')).toBeVisible();
 });
+
+test('saving an unchanged pre-plan succeeds offline', async () => {
+  const { phone, prePlan } = await createDepartmentWithPrePlan();
+  await renderApp(phone, `/occupancies/${prePlan.occupancyId}/pre-plan`);
+  phone.setConnected(false);
+
+  await pressControl('Save pre-plan');
+
+  expect(screen.getByText('Pre-plan saved')).toBeVisible();
+});

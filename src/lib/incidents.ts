@@ -63,7 +63,7 @@ export function getCardCount(incident: Incident): number {
   return incident.status === 'closed' ? incident.totalResponded : incident.responderCount;
 }
 
-/** Moves the incidents that the member is on to the front, and keeps the order otherwise. */
+/** Moves the incidents that the member is on to the start, and keeps the order otherwise. */
 export function sortOwnIncidentsFirst(incidents: Incident[]): Incident[] {
   return [
     ...incidents.filter(({ ownState }) => isActiveState(ownState)),

@@ -65,7 +65,7 @@ export function mergePrePlanEdits(
   latest: PrePlanContent | null,
 ) {
   if (!latest) {
-    // A deleted pre-plan's image is deleted with it.
+    // The deletion removed the reference to the image, which only its uploader can attach again.
     const floorPlanKey = edited.floorPlanKey === base?.floorPlanKey ? null : edited.floorPlanKey;
     return { values: { ...edited, floorPlanKey }, conflictingFields: [] };
   }

@@ -40,7 +40,7 @@ export function createConnectivity(network: NetworkAdapter) {
       notifyRetryListeners();
     },
 
-    /** Calls `listener` when a network appears, the app comes to the front or the server is back. */
+    /** Calls `listener` on a new network, on return to the foreground or when the server is back. */
     addRetryListener(listener: () => void) {
       retryListeners.add(listener);
       return () => void retryListeners.delete(listener);

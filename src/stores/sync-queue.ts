@@ -21,7 +21,7 @@ export interface NewMutation<Kind extends MutationKind = MutationKind> {
   payload: MutationPayloads[Kind];
   /** Says what the mutation does, in the member's words. */
   label: string;
-  /** Mutations of one record share a key. One that cannot be sent holds back those after it. */
+  /** Mutations of one record share a key. One that cannot be sent blocks those after it. */
   recordKey?: string;
 }
 

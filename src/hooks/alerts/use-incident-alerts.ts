@@ -13,7 +13,7 @@ export function useIncidentAlerts() {
   const { incidentIds } = useStore(alerts.store);
 
   useEffect(() => {
-    // The baseline is the first fetched list, so an incident opened before launch raises no alert.
+    // The baseline is the list after the first request settles: the cached one, if it failed.
     if (incidents && !isFetching) alerts.recordIncidents(incidents);
   }, [alerts, incidents, isFetching]);
 

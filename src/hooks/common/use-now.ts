@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 const DEFAULT_INTERVAL_MS = 30_000;
 
-/** Calls `listener` every `intervalMs`, and on return to the front. */
+/** Calls `listener` every `intervalMs`, and on return to the foreground. */
 function addClockListener(listener: () => void, intervalMs = DEFAULT_INTERVAL_MS) {
   const timer = setInterval(listener, intervalMs);
   const subscription = AppState.addEventListener('change', listener);
@@ -13,7 +13,7 @@ function addClockListener(listener: () => void, intervalMs = DEFAULT_INTERVAL_MS
   };
 }
 
-/** Returns the current time, and renders again every `intervalMs` and on return to the front. */
+/** Returns the current time, updated every `intervalMs` and on return to the foreground. */
 export function useNow(intervalMs?: number): number {
   const [now, setNow] = useState(Date.now);
   useEffect(() => addClockListener(() => setNow(Date.now()), intervalMs), [intervalMs]);

@@ -11,7 +11,7 @@ export const SLOW_POLL_INTERVAL_MS = MINUTE_MS;
 /** True from the opening of a department until its incidents in progress have loaded or failed. */
 export const IsStartingUpContext = createContext(false);
 
-/** Returns the query options that poll while the screen is focused and the app is in front. */
+/** Returns query options that poll while the screen is focused and the app is in the foreground. */
 export function usePolling(intervalMs = POLL_INTERVAL_MS) {
   return { refetchInterval: useIsFocused() && intervalMs } as const;
 }

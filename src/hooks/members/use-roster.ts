@@ -28,7 +28,7 @@ export function useReloadedRoster() {
   return useQuery({ ...useRosterQuery(), refetchOnMount: 'always' });
 }
 
-/** Reloads the roster on mount and, at one page per poll interval, while the screen is focused. */
+/** Reloads a stale roster on mount, and polls one page per interval while the screen is focused. */
 export function useLiveRoster() {
   const { refetchInterval } = usePolling();
   return useQuery({

@@ -24,7 +24,7 @@ import { useAccount } from './use-account';
 
 const USER_QUERY_KEY = ['user'];
 
-/** Reloads the stored user on mount, on return to the front and when the server is back. */
+/** Reloads the stored user on mount, on return to the foreground and when the server is back. */
 export function useUserRefresh(): void {
   const { client, credentials, queryClient } = useAccount();
 

@@ -11,7 +11,7 @@ export function useQueueSummary() {
     const pendingCount = pending.length - uploadFailureCount;
     return {
       pendingCount,
-      /** The mutations that are failed, rejected or held back by a failed upload. */
+      /** The mutations that are failed, rejected or blocked by a failed upload. */
       failedCount: mutations.length - pendingCount,
       isRetrying: pending.some(({ retryCause }) => retryCause !== undefined),
     };

@@ -1,4 +1,4 @@
-/** Photos upload beside the queue, and hold back the mutations that refer to them. */
+/** Photos upload beside the queue, and block the mutations that refer to them. */
 
 import { useCallback, useSyncExternalStore } from 'react';
 
@@ -59,7 +59,7 @@ export function useUploadState(mutation: QueuedMutation): UploadState | undefine
   return useUploadSnapshot((account) => getUploadState(account, mutation));
 }
 
-/** Counts the pending mutations that a failed upload holds back. */
+/** Counts the pending mutations that a failed upload blocks. */
 export function useUploadFailureCount(): number {
   return useUploadSnapshot(
     (account) =>

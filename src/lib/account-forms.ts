@@ -4,11 +4,10 @@ import type { User } from '@/api/schema';
 import { t } from '@/translations';
 
 import { newPasswordSchema, userNameSchema } from './auth-forms';
-import { phoneSchema } from './member-form';
-import { emailSchema } from './validation';
+import { emailSchema, optionalTextSchema } from './validation';
 
 export const nameSchema = z.object({ name: userNameSchema });
-export const profileSchema = nameSchema.extend({ phone: phoneSchema });
+export const profileSchema = nameSchema.extend({ phone: optionalTextSchema });
 
 export function buildCurrentPasswordSchema({ currentPasswordRequired }: User) {
   return z.object({

@@ -4,9 +4,7 @@ import { t } from '@/translations';
 
 import { APPARATUS_STATUSES } from './apparatus';
 import { findTimeOrderErrors, TIME_FIELDS } from './response-times';
-import { longTextSchema, moneySchema, shortTextSchema } from './validation';
-
-const optionalTextSchema = shortTextSchema.transform((text) => text || null);
+import { longTextSchema, moneySchema, optionalTextSchema, shortTextSchema } from './validation';
 
 export const apparatusFormSchema = z.object({
   unitNumber: shortTextSchema.min(1, t('apparatus.form.unitNumberRequired')),

@@ -5,16 +5,19 @@ import { t } from '@/translations';
 
 import { pickChangedFields } from './changed-fields';
 import { ROLES } from './department-forms';
-import { createOptionalParsedSchema, emailSchema, shortTextSchema } from './validation';
-
-export const phoneSchema = shortTextSchema.transform((phone) => phone || null);
+import {
+  createOptionalParsedSchema,
+  emailSchema,
+  optionalTextSchema,
+  shortTextSchema,
+} from './validation';
 
 export const memberFormSchema = z.object({
   name: shortTextSchema.min(1, t('members.form.nameRequired')),
   rank: shortTextSchema,
   role: z.enum(ROLES),
   stationId: z.string().nullable(),
-  phone: phoneSchema,
+  phone: optionalTextSchema,
   email: createOptionalParsedSchema(
     (text) => emailSchema.safeParse(text).data?.toLowerCase(),
     t('forms.invalidEmail'),

@@ -1,15 +1,14 @@
+import { parseDecimal } from './decimals';
+
 const MONEY_LIMIT = 1e12;
 
-const PLAIN_AMOUNT = /^(\d+([.,]\d{0,2})?|[.,]\d{1,2})$/;
 const GROUPED_AMOUNT = /^[1-9]\d{0,2}(,\d{3})+(\.\d{0,2})?$/;
 
 /** Reads `1500`, `$1,500.50` or `1500,50`. Returns undefined for any other text. */
 export function parseMoney(text: string): number | undefined {
   const digits = text.replace(/[$\s]/g, '');
-  let amount = NaN;
-  if (PLAIN_AMOUNT.test(digits)) amount = Number(digits.replace(',', '.'));
-  if (GROUPED_AMOUNT.test(digits)) amount = Number(digits.replaceAll(',', ''));
-  return amount < MONEY_LIMIT ? amount : undefined;
+  const amount = parseDecimal(GROUPED_AMOUNT.test(digits) ? digits.replaceAll(',', '') : digits);
+  return amount !== undefined && amount < MONEY_LIMIT ? amount : undefined;
 }
 
 /** Returns the text that a money field starts with. */

@@ -8,15 +8,13 @@ import type {
 import { t } from '@/translations';
 
 import { pickChangedFields } from './changed-fields';
+import { parseDecimal } from './decimals';
 import { mapCategories, TRAINING_CATEGORIES } from './training';
-import { shortTextSchema } from './validation';
+import { createOptionalParsedSchema, shortTextSchema } from './validation';
 
 const MAX_SESSION_HOURS = 24;
 const MAX_TARGET_HOURS = 8760;
 const DEFAULT_SESSION_HOURS = '2';
-
-/** Blank, or a number with at most two decimal places. Some keypads have only a decimal comma. */
-const HOURS_PATTERN = /^(\d+([.,]\d{0,2})?|[.,]\d{1,2})?$/;
 
 /** The hours that earn full credit in the ISO Fire Suppression Rating Schedule. */
 export const ISO_TRAINING_TARGETS: TrainingTargets = {
@@ -30,11 +28,10 @@ export const ISO_TRAINING_TARGETS: TrainingTargets = {
 };
 
 /** Blank gives 0. */
-const hoursSchema = z
-  .string()
-  .trim()
-  .regex(HOURS_PATTERN, t('training.form.hoursInvalid'))
-  .transform((text) => Number(text.replace(',', '.')));
+const hoursSchema = createOptionalParsedSchema(
+  parseDecimal,
+  t('training.form.hoursInvalid'),
+).transform((hours) => hours ?? 0);
 
 export const sessionFormSchema = z.object({
   topic: shortTextSchema.min(1, t('training.form.topicRequired')),

@@ -31,6 +31,7 @@ export function createOptionalParsedSchema<Value>(
 }
 
 export const shortTextSchema = createTextSchema(MAX_SHORT_TEXT_LENGTH);
+export const optionalTextSchema = shortTextSchema.transform((text) => text || null);
 export const longTextSchema = createTextSchema(MAX_LONG_TEXT_LENGTH);
 export const emailSchema = z.string().trim().regex(z.regexes.unicodeEmail, t('forms.invalidEmail'));
 export const moneySchema = createOptionalParsedSchema(parseMoney, t('forms.invalidMoney'));

@@ -3,6 +3,7 @@
 //! An upload is converted once (`reading`) to a stored `table`. A preview and a run both apply the
 //! `settings` to that table and get a plan (`planning`), whose `records` a run inserts in batches.
 
+mod added_columns;
 mod aliases;
 mod commit;
 pub mod fields;

@@ -7,6 +7,7 @@ use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
+use super::added_columns::count_added_columns;
 use super::fields::{ImportEntityType, ImportField};
 use super::models::{DateOrder, Import, ImportSettingsRequest};
 use super::proposal::{find_header_row, propose_mapping};
@@ -111,11 +112,14 @@ fn extract_header(rows: &mut Vec<Row>, number: u32) -> Result<Row, FieldError> {
 }
 
 /// A column past the header counts only if most rows have it. In a few rows, it is the result of
-/// an unquoted separator.
+/// an unquoted separator. The header of a file of rejected rows names every column.
 fn count_columns(header: Option<&Row>, rows: &[Row]) -> usize {
     let mut cell_counts: Vec<usize> = rows.iter().map(Row::cell_count).collect();
     cell_counts.sort_unstable();
     let Some(header) = header else { return cell_counts.pop().unwrap_or_default() };
+    if count_added_columns(Some(header)) > 0 {
+        return header.cell_count();
+    }
     let median = cell_counts.get(cell_counts.len().saturating_sub(1) / 2);
     header.cell_count().max(median.copied().unwrap_or_default())
 }

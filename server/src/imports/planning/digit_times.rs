@@ -1,7 +1,7 @@
 //! Times without separators, whose leading zeros a spreadsheet drops: `1500` is 15:00 in a column
 //! of `HHMM` times, and 00:15:00 in a column of `HHMMSS` times.
 
-use super::rejected_rows::count_added_columns;
+use crate::imports::added_columns::count_added_columns;
 use crate::imports::fields::ImportField::*;
 use crate::imports::parsing::text::is_digits;
 use crate::imports::parsing::time::parse_time;
@@ -45,7 +45,7 @@ impl DigitTimeEvidence {
             fields.into_iter().chain(opening_field).filter_map(|field| source.find_column(field));
         Self {
             columns: indexes.map(|index| ColumnEvidence { index, ..Default::default() }).collect(),
-            is_rejected_rows_file: count_added_columns(source) > 0,
+            is_rejected_rows_file: count_added_columns(source.header.as_ref()) > 0,
             has_long_time: false,
         }
     }

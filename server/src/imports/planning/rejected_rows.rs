@@ -7,13 +7,13 @@ use super::profile::TableProfile;
 use super::row_reader::CellError;
 use crate::csv_output::{Cell, CsvWriter};
 use crate::http::ApiResult;
+use crate::imports::added_columns::ADDED_COLUMN_NAMES;
 use crate::imports::models::{ImportErrorCode, ImportRowError};
 use crate::imports::settings::Source;
 use crate::imports::storage::convert_file_error;
 use crate::imports::table::Row;
 
 const MAX_LISTED_ERRORS: usize = 100;
-const ADDED_COLUMN_NAMES: [&str; 2] = ["Original row", "What to fix"];
 
 /// Replaces the import's file of rejected rows, and returns the first errors with their values.
 /// `errors_by_row` must be in row order.
@@ -50,12 +50,6 @@ pub fn write_rejected_rows(
     file.persist(source.files.rejected_rows_path())
         .map_err(|error| convert_file_error(error.error))?;
     Ok(listed_errors)
-}
-
-/// Counts the leading columns of `source` that `write_rejected_rows` added for earlier imports.
-pub fn count_added_columns(source: &Source) -> usize {
-    let names = source.header.iter().flat_map(Row::iter_cells);
-    names.take_while(|name| ADDED_COLUMN_NAMES.contains(name)).count()
 }
 
 /// Gives a time its colons, because the rejected rows alone may not show its column's format.

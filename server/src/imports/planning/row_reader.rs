@@ -4,7 +4,7 @@
 use std::sync::Arc;
 
 use super::profile::TableProfile;
-use super::rejected_rows::count_added_columns;
+use crate::imports::added_columns::count_added_columns;
 use crate::imports::fields::ImportField;
 use crate::imports::models::ImportErrorCode;
 use crate::imports::parsing::coordinates::{parse_degrees, parse_point};
@@ -49,7 +49,7 @@ impl<'a> RowReader<'a> {
         if self.source.header.is_some() && self.row.cell_count() > self.source.column_count {
             return self.reject_column(self.row.cell_count() - 1, ImportErrorCode::ExtraCells);
         }
-        let added_count = count_added_columns(self.source);
+        let added_count = count_added_columns(self.source.header.as_ref());
         let cells = self.row.iter_cells().skip(added_count);
         let column_index = added_count + cells.take_while(|cell| cell.is_empty()).count();
         let first_cell = self.row.get_cell(column_index);

@@ -139,6 +139,16 @@ async fn total_row_is_rejected_again_in_the_file_of_rejected_rows() {
 }
 
 #[tokio::test]
+async fn row_with_extra_cells_is_rejected_again_in_the_file_of_rejected_rows() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+    let import = admin.import_file("member", "Name,Rank\nRoy, Al,Chief\nJo Kim,Captain").await;
+
+    let preview = admin.preview_file("member", admin.get_rejected_rows(&import).await).await;
+
+    assert_eq!(list_errors(&preview), json!([[2, "E", "extra_cells"]]));
+}
+
+#[tokio::test]
 async fn number_sign_before_a_parenthesis_is_part_of_the_column_name() {
     let (_app, admin) = TestApp::start_with_admin().await;
 

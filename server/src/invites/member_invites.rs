@@ -58,7 +58,7 @@ pub async fn update_member_invite_role(
 }
 
 /// Erases the member's address from the department's invites and revokes the unused ones. Their
-/// activity entries get the member's name in its place, which is the only edit of a stored entry.
+/// activity entries get the invited member's name instead, which is the only edit of a stored entry.
 pub async fn redact_member_invites(
     connection: &mut MySqlConnection,
     member: &Member,
@@ -69,7 +69,9 @@ pub async fn redact_member_invites(
          STRAIGHT_JOIN activity_entries AS entry FORCE INDEX (activity_by_entity)
            ON entry.department_id = invites.department_id AND entry.entity_id = invites.id
              AND entry.entity_type = 'invite'
-         SET entry.entity_label = ?
+         LEFT JOIN members AS invited
+           ON invited.department_id = invites.department_id AND invited.id = invites.member_id
+         SET entry.entity_label = COALESCE(invited.name, ?)
          WHERE invites.department_id = ? AND (invites.member_id = ? OR invites.email = ?)",
         member.name,
         member.department_id,

@@ -1,6 +1,6 @@
 use crate::auth::sign_in;
 use crate::invites::{create_invite, join_department, redeem_code};
-use crate::members::{deactivate_member, get_member};
+use crate::members::{add_member, deactivate_member, get_member};
 use crate::support::*;
 
 async fn delete_account(user: &Client) -> TestResponse {
@@ -52,6 +52,22 @@ async fn deletion_erases_the_address_from_every_table() {
     .unwrap();
     assert!(addresses.contains(&admin.email));
     assert!(!addresses.contains(&responder.email));
+}
+
+#[tokio::test]
+async fn deletion_labels_an_invite_to_a_shared_address_with_its_own_member() {
+    let (app, admin, responder) = start_with_responder().await;
+    let member_id = add_member(&admin, json!({"name": "Bob Roy"})).await;
+    let invite =
+        create_invite(&admin, json!({"email": responder.email, "memberId": member_id})).await;
+
+    delete_account(&responder).await.expect_success();
+
+    let query = sqlx::query_scalar::<_, String>(
+        "SELECT entity_label FROM activity_entries WHERE entity_id = ?",
+    );
+    let invite_id = uuid::Uuid::parse_str(&get_id(&invite)).unwrap();
+    assert_eq!(query.bind(invite_id).fetch_one(&app.state.pool).await.unwrap(), "Bob Roy");
 }
 
 #[tokio::test]

@@ -67,6 +67,7 @@ pub async fn get_department(
 
 /// Locks the department. Every transaction that writes its profile, members or invites starts here,
 /// after any lock on a user, so the rules that span several of those rows hold under concurrency.
+/// An import's batches and their undo do not.
 pub async fn lock_department(
     connection: &mut MySqlConnection,
     id: Uuid,

@@ -1,7 +1,7 @@
 //! Lists as CSV, and the whole department as a ZIP archive.
 
 mod archive;
-mod context;
+pub mod context;
 mod csv_pages;
 mod lists;
 pub mod routes;

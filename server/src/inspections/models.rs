@@ -144,7 +144,7 @@ impl CreateInspectionRequest {
 }
 
 impl UpdateInspectionRequest {
-    pub fn apply_to(self, mut content: InspectionContent) -> InspectionContent {
+    pub fn apply_to_content(self, mut content: InspectionContent) -> InspectionContent {
         if self.result == Some(InspectionResult::Pass) {
             content.follow_up_date = None;
         }

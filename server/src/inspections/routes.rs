@@ -19,7 +19,9 @@ use crate::conflicts::require_unique;
 use crate::http::{
     ApiError, ApiResult, Created, ETagJson, ErrorCode, Json, Page, PageQuery, Query,
 };
-use crate::media::references::{MediaOwner, MediaOwnerType, replace_media_references};
+use crate::media::references::{
+    MediaOwner, MediaOwnerType, delete_media_references, replace_media_references,
+};
 use crate::members::CurrentMember;
 use crate::occupancies::lock::lock_referenced_occupancy;
 use crate::state::AppState;
@@ -137,7 +139,7 @@ async fn update_inspection(
         date.validate_not_future("date", member.time_zone.to_local_date(now))?;
     }
 
-    let content = request.apply_to(stored.content.clone());
+    let content = request.apply_to_content(stored.content.clone());
     if content == stored.content {
         return Ok(Json(stored));
     }
@@ -171,7 +173,8 @@ async fn delete_inspection(
         return Err(ApiError::new(ErrorCode::RecordInUse, detail));
     }
 
-    replace_photos(&mut transaction, &member, *id, &[], now).await?;
+    let owner = MediaOwner::new(MediaOwnerType::Inspection, *id);
+    delete_media_references(&mut transaction, member.department_id, owner, now).await?;
     queries::delete_inspection(&mut transaction, member.department_id, *id).await?;
     update_open_follow_ups(&mut transaction, &occupancy).await?;
     let activity = NewActivity::new(ActivityAction::InspectionDeleted, *id, &occupancy.name);

@@ -166,14 +166,14 @@ pub fn list_needed_parts(section: &NerisSection) -> BTreeSet<NerisPart> {
             parts.remove(&replacement.part);
         }
     }
-    if rules.aid_waiver.applies_to(&section.aids) {
+    if rules.aid_waiver.applies_to_aids(&section.aids) {
         parts.retain(|part| !rules.aid_waiver.parts.contains(part));
     }
     parts
 }
 
 impl NerisAidWaiver {
-    fn applies_to(&self, aids: &[NerisAid]) -> bool {
+    fn applies_to_aids(&self, aids: &[NerisAid]) -> bool {
         !aids.is_empty()
             && aids.iter().all(|aid| {
                 aid.direction.as_ref() == Some(&self.direction)

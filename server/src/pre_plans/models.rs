@@ -108,7 +108,7 @@ impl CreatePrePlanRequest {
 }
 
 impl UpdatePrePlanRequest {
-    pub fn apply_to(self, mut content: PrePlanContent) -> PrePlanContent {
+    pub fn apply_to_content(self, mut content: PrePlanContent) -> PrePlanContent {
         apply_change(&mut content.hazards, self.hazards.map(Option::unwrap_or_default));
         apply_change(&mut content.hydrant_note, self.hydrant_note.map(Option::unwrap_or_default));
         apply_change(&mut content.access_notes, self.access_notes.map(Option::unwrap_or_default));

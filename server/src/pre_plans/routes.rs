@@ -120,7 +120,7 @@ async fn update_pre_plan(
     occupancy.require_not_removed()?;
 
     let version = request.version;
-    let content = request.apply_to(stored.content.clone());
+    let content = request.apply_to_content(stored.content.clone());
     if content == stored.content {
         return Ok(Json(stored));
     }

@@ -90,7 +90,7 @@ pub struct DiscardReportRequest {
 }
 
 impl SaveReportRequest {
-    pub fn apply_to(self, mut content: ReportContent) -> ReportContent {
+    pub fn apply_to_content(self, mut content: ReportContent) -> ReportContent {
         apply_change(&mut content.narrative, self.narrative.map(Option::unwrap_or_default));
         apply_change(&mut content.actions_taken, self.actions_taken.map(Option::unwrap_or_default));
         apply_nullable_change(&mut content.dispatched_at, self.dispatched_at);

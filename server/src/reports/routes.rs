@@ -113,7 +113,7 @@ async fn save_report(
     report.require_editor(&member)?;
 
     let version = request.version;
-    let content = request.apply_to(report.content.clone());
+    let content = request.apply_to_content(report.content.clone());
     if content == report.content {
         return Ok(Json(report));
     }

@@ -8,7 +8,7 @@ use uuid::Uuid;
 use super::archive::{build_payload_file_name, write_archive};
 use super::reader::{ExportEntry, ExportReader};
 use crate::activity::{ActivityAction, NewActivity, record_activity};
-use crate::departments::queries::get_department;
+use crate::exports::context::ExportContext;
 use crate::http::{ApiError, ApiResult, ErrorCode, Json, Query};
 use crate::media::storage::convert_storage_error;
 use crate::members::{CurrentMember, Permission};
@@ -65,18 +65,12 @@ pub async fn export_neris_archive(
     member: CurrentMember,
     Query(dates): Query<DateRangeQuery>,
 ) -> ApiResult<HttpResponse> {
-    member.require_permission(Permission::ManageDepartment)?;
+    let context = ExportContext::authorize_member(state, member)?;
     let (from, to) = dates.resolve_limited_bounds(MAX_DAY_COUNT)?;
-    let reader = ExportReader::open(&state.pool, &member, (from, to)).await?;
-    let file = write_archive(reader, member.time_zone.clone()).await?;
+    let reader = ExportReader::open(&context.state.pool, &context.member, (from, to)).await?;
+    let file = write_archive(reader, context.member.time_zone.clone()).await?;
     let byte_count = file.metadata().await.map_err(convert_storage_error)?.len();
-
-    let mut connection = state.pool.acquire().await?;
-    let department = get_department(&mut connection, member.department_id).await?;
-    let activity =
-        NewActivity::new(ActivityAction::RecordsExported, department.id, department.name)
-            .with_subject(format!("NERIS, {from} to {to}"));
-    record_activity(&mut connection, member.as_actor(), activity, state.clock.now()).await?;
+    context.record_export(&format!("NERIS, {from} to {to}")).await?;
 
     Ok(HttpResponse::Ok()
         .content_type("application/zip")

@@ -8,8 +8,8 @@ import { createTestDepartment } from './render-app';
 
 /** Creates a department with the apparatus `E1`, and fixed responses for its logs. */
 export async function createApparatusDepartment({ itemCount = 0 } = {}) {
-  const department = await createTestDepartment();
-  const apparatus = await addApparatus(department.admin);
+  const context = await createTestDepartment();
+  const apparatus = await addApparatus(context.admin);
   const items = Array.from({ length: itemCount }, (_, index): EquipmentItem => ({
     id: randomUUID(),
     apparatusId: apparatus.id,
@@ -19,7 +19,7 @@ export async function createApparatusDepartment({ itemCount = 0 } = {}) {
     createdAt: getCurrentTime(),
   }));
 
-  const { router } = department.server;
+  const { router } = context.server;
   router.addRoute('get', '/apparatus/{id}/equipment', ({ query }) => buildPage(items, query));
   router.addRoute('get', '/apparatus/{id}/defects', () => buildPage([]));
   router.addRoute('get', '/apparatus/{id}/checks', () => buildPage([]));
@@ -35,5 +35,5 @@ export async function createApparatusDepartment({ itemCount = 0 } = {}) {
     equipmentCheckCount: 0,
     maintenanceEntryCount: 0,
   }));
-  return { ...department, apparatus, items };
+  return { ...context, apparatus, items };
 }

@@ -23,8 +23,6 @@ export class FakePhone {
   readonly printing = { sharePdf: jest.fn(async () => {}) };
   readonly location = new FakeLocation();
   readonly map = createFakeMap();
-  /** That of a release build, unless a test changes it. */
-  readonly serverPolicy = { allowsPlainHttp: false };
   adapters: Adapters;
   private isConnected = true;
   private connectionListeners: ((isConnected: boolean) => void)[] = [];
@@ -51,6 +49,11 @@ export class FakePhone {
     if ('member' in user)
       account.departmentSelection.setState({ departmentId: user.member.departmentId });
     return account;
+  }
+
+  /** Signs in as `signIn` does, and returns the services of the member's department. */
+  async signInToDepartment(user: ApiMember) {
+    return (await this.signIn(user)).getDepartment(user.member.departmentId);
   }
 
   async getAccount() {
@@ -80,7 +83,8 @@ export class FakePhone {
         if (!this.isConnected) throw new Error('the phone has no connection');
         return this.server.httpAdapter(request).finally(suspendIfKilled);
       },
-      serverPolicy: this.serverPolicy,
+      // That of a release build.
+      serverPolicy: { allowsPlainHttp: false },
       secureStorage: {
         getItem: async (key) => this.secureItems.get(key) ?? null,
         setItem: async (key, value) => void (isRunning() && this.secureItems.set(key, value)),

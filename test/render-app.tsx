@@ -14,6 +14,12 @@ export async function createTestDepartment() {
   return { server, admin: await createAdmin(server), phone: new FakePhone(server) };
 }
 
+/** Creates a test department whose admin is signed in on the phone. */
+export async function createAdminContext() {
+  const context = await createTestDepartment();
+  return { ...context, account: await context.phone.signIn(context.admin) };
+}
+
 /** Runs the timers that are due within `durationMs`, and the requests that they start. */
 export async function advanceTime(durationMs = 50) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));

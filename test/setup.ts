@@ -4,7 +4,7 @@ import { Platform, ReactNativeVersion } from 'react-native';
 
 import { toastStore } from '@/stores/toasts';
 
-// Only libraries with native code are mocked. The app's own modules never are.
+// Only libraries with native code or layout are mocked. The app's own modules never are.
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock('react-native-keyboard-controller', () =>

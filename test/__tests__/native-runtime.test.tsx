@@ -93,7 +93,7 @@ test("a text input's alignment class becomes its prop", async () => {
 });
 
 // NativeWind logs each view that it remounts, and loses the state of, for a class added later.
-test('no class change remounts a view on the way through a response', async () => {
+test('no class change remounts a view during status changes and report validation', async () => {
   const log = jest.spyOn(console, 'log');
   const { incident } = await openRoute('/incidents/{id}');
 

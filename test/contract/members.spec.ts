@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { createMember as createMemberWithAccount } from '@dev/api-users';
 
-import { createNote, fetchActivity } from '@/api/activity';
 import { createMember, fetchRoster, updateMember } from '@/api/members';
 
 import { expect, test } from './fixtures';
@@ -33,13 +32,11 @@ test('the last admin cannot be demoted', async ({ admin }) => {
   await expect(request).rejects.toMatchObject({ status: 409, code: 'last_admin' });
 });
 
-test('notes are listed newest first, once for each id', async ({ admin: { client } }) => {
-  const id = randomUUID();
-  await createNote(client, { id, note: 'First' });
-  await createNote(client, { id, note: 'Repeated' });
-  await createNote(client, { note: 'Second' });
+test('members are listed by name', async ({ admin }) => {
+  await createMemberWithAccount(admin, 'responder', { name: 'Ana Silva' });
 
-  const { items } = await fetchActivity(client, { entityType: 'note' });
-
-  expect(items).toMatchObject([{ note: 'Second' }, { note: 'First', actorName: 'Test Admin' }]);
+  expect(await fetchRoster(admin.client)).toMatchObject([
+    { name: 'Ana Silva' },
+    { name: 'Test Admin' },
+  ]);
 });

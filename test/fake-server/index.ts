@@ -67,6 +67,15 @@ export class FakeServer {
     };
   }
 
+  /** Makes each later request take `delayMs` to reach the server. */
+  delayRequests(delayMs: number) {
+    const previous = this.interceptor;
+    this.interceptor = async (request, forwardRequest) => {
+      await new Promise((resolve) => setTimeout(resolve, delayMs));
+      return previous(request, forwardRequest);
+    };
+  }
+
   private async handleRequest(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
     const buildResponse = (status: number, contentType: string, data: unknown) => ({
       config,

@@ -4,14 +4,14 @@ import { buildPrePlan } from '@test/pre-plan-builders';
 import { listIncidentPrePlans } from '../pre-plans';
 
 describe('listIncidentPrePlans', () => {
-  const store = buildPrePlan({ buildingKey: '418 alder st' });
+  const shop = buildPrePlan({ buildingKey: '418 alder st' });
   const apartment = buildPrePlan({ buildingKey: '418 alder st' });
   const neighbor = buildPrePlan({ buildingKey: '418 n alder st' });
-  const prePlans = [store, apartment, neighbor, buildPrePlan({ buildingKey: '' })];
+  const prePlans = [shop, apartment, neighbor, buildPrePlan({ buildingKey: '' })];
 
   test('without a link, returns every pre-plan in the building', () => {
     expect(listIncidentPrePlans(prePlans, buildIncident({ buildingKey: '418 alder st' }))).toEqual([
-      store,
+      shop,
       apartment,
     ]);
   });
@@ -22,7 +22,7 @@ describe('listIncidentPrePlans', () => {
       occupancyId: apartment.occupancyId,
     });
 
-    expect(listIncidentPrePlans(prePlans, incident)).toEqual([apartment, store]);
+    expect(listIncidentPrePlans(prePlans, incident)).toEqual([apartment, shop]);
   });
 
   test('an empty building key matches nothing', () => {

@@ -1,15 +1,10 @@
 import { createMember } from '@dev/api-users';
-import { createTestDepartment } from '@test/render-app';
+import { createAdminContext } from '@test/render-app';
 
 import { fetchMemberships } from '@/api/departments';
 
-async function createSignedInPhone() {
-  const context = await createTestDepartment();
-  return { ...context, account: await context.phone.signIn(context.admin) };
-}
-
 test('the session is restored after a restart', async () => {
-  const { phone, admin } = await createSignedInPhone();
+  const { phone, admin } = await createAdminContext();
 
   phone.killApp();
 
@@ -17,7 +12,7 @@ test('the session is restored after a restart', async () => {
 });
 
 test('concurrent requests with an expired token share one refresh', async () => {
-  const { server, account } = await createSignedInPhone();
+  const { server, account } = await createAdminContext();
   const refreshSession = jest.spyOn(server.authApi, 'refreshSession');
   server.authApi.expireAccessTokens();
 
@@ -27,7 +22,7 @@ test('concurrent requests with an expired token share one refresh', async () => 
 });
 
 test('a revoked session signs the phone out', async () => {
-  const { server, phone, account } = await createSignedInPhone();
+  const { server, phone, account } = await createAdminContext();
   await server.authApi.revokeSession(account.credentials.store.getState());
 
   await expect(fetchMemberships(account.client)).rejects.toMatchObject({ status: 401 });
@@ -39,7 +34,7 @@ test('a revoked session signs the phone out', async () => {
 });
 
 test('a read error in secure storage keeps the session', async () => {
-  const { phone, admin } = await createSignedInPhone();
+  const { phone, admin } = await createAdminContext();
   phone.killApp();
   jest.spyOn(phone.adapters.secureStorage, 'getItem').mockRejectedValueOnce(new Error('locked'));
 
@@ -49,7 +44,7 @@ test('a read error in secure storage keeps the session', async () => {
 });
 
 test('signing out deletes the tokens and the cached records', async () => {
-  const { phone } = await createSignedInPhone();
+  const { phone } = await createAdminContext();
 
   await (await phone.loadServices()).session.signOut();
 
@@ -58,7 +53,7 @@ test('signing out deletes the tokens and the cached records', async () => {
 });
 
 test("a refresh that fails after sign-out leaves the next user's session intact", async () => {
-  const { phone, admin, account } = await createSignedInPhone();
+  const { phone, admin, account } = await createAdminContext();
   const responder = await createMember(admin, 'responder');
   await (await phone.loadServices()).session.signOut();
   await phone.signIn(responder);
@@ -69,7 +64,7 @@ test("a refresh that fails after sign-out leaves the next user's session intact"
 });
 
 test('a slow write of the user does not overwrite newer tokens', async () => {
-  const { phone, admin, account } = await createSignedInPhone();
+  const { phone, admin, account } = await createAdminContext();
   jest.spyOn(phone.adapters.secureStorage, 'setItem').mockImplementationOnce(async (key, value) => {
     await new Promise((resolve) => setTimeout(resolve, 100));
     phone.secureItems.set(key, value);

@@ -57,7 +57,7 @@ test('deleting the account deletes the files of pending photos', async () => {
   const { phone, server, admin } = await createTestDepartment();
   server.router.addRoute('post', '/account/delete', () => {});
   server.router.addRoute('post', '/media', () => throwProblem(507, 'storage_full'));
-  const { mediaUploads } = (await phone.signIn(admin)).getDepartment(admin.member.departmentId);
+  const { mediaUploads } = await phone.signInToDepartment(admin);
   const { uri } = await phone.files.cache.writeFile('photo.jpg', new ArrayBuffer(64));
   const path = getUploadPath(mediaUploads.addUpload(uri));
   await renderApp(phone, '/account/delete');

@@ -1,4 +1,5 @@
 import { createMember } from '@dev/api-users';
+import { throwProblem } from '@test/fake-server/responses';
 import { openIncident } from '@test/records';
 import { advanceTime, createTestDepartment, pressControl, renderApp } from '@test/render-app';
 import { screen } from '@testing-library/react-native';
@@ -18,7 +19,7 @@ async function renderSettings() {
   await phone.signIn(dispatcher);
   const vibrate = jest.spyOn(Vibration, 'vibrate').mockClear();
   const view = await renderApp(phone, '/settings');
-  return { admin, dispatcher, phone, vibrate, view };
+  return { admin, dispatcher, vibrate, view };
 }
 
 test('a new incident raises a banner that opens it', async () => {
@@ -66,12 +67,17 @@ test("earlier, backdated and the member's own incidents raise no alert", async (
   expect(vibrate).not.toHaveBeenCalled();
 });
 
-test('an email opt-in that cannot be saved stays off and says why', async () => {
-  const { phone } = await renderSettings();
-  phone.setConnected(false);
+test('the email setting has no switch until a retry loads its value', async () => {
+  const { server, admin, phone } = await createTestDepartment();
+  server.router.addRoute('get', '/notification-preferences', () =>
+    throwProblem(500, 'internal_error'),
+  );
+  await phone.signIn(admin);
+  await renderApp(phone, '/settings');
+  expect(screen.queryByRole('switch', { name: /Email me new calls/ })).toBeNull();
 
-  await pressControl(/Email me new calls/, 'switch');
+  server.router.addRoute('get', '/notification-preferences', () => ({ emailOnNewIncident: true }));
+  await pressControl(/Tap to try again/);
 
-  expect(screen.getByRole('switch', { name: /Email me new calls/ })).not.toBeChecked();
-  expect(screen.getByText(/^Offline\. /)).toBeVisible();
+  expect(screen.getByRole('switch', { name: /Email me new calls/ })).toBeChecked();
 });

@@ -1,5 +1,7 @@
 import { createMember } from '@dev/api-users';
 import {
+  advanceTime,
+  createAdminContext,
   createTestDepartment,
   fillField,
   pickDate,
@@ -11,16 +13,16 @@ import { addCertification } from '@test/training-records';
 import { screen, within } from '@testing-library/react-native';
 
 import { fetchCertifications } from '@/api/certifications';
+import { POLL_INTERVAL_MS } from '@/hooks/common/use-polling';
 
 const LIST_URL = '/training?tab=certifications';
 
-async function createAdminContext() {
-  const context = await createTestDepartment();
+async function createCertificationContext() {
+  const context = await createAdminContext();
   context.server.router.addRoute('get', '/certifications/suggestions', () => ({
     names: ['EMT Basic', 'Firefighter II'],
     issuers: ['National Registry'],
   }));
-  await context.phone.signIn(context.admin);
   return context;
 }
 
@@ -47,7 +49,7 @@ test.each([
   [null, 'No expiry'],
 ])('on January 9 in Chicago and January 10 in UTC, %s shows "%s"', async (expiresOn, expected) => {
   jest.setSystemTime(new Date('2027-01-10T05:30:00Z'));
-  const { admin, phone } = await createAdminContext();
+  const { admin, phone } = await createCertificationContext();
   await addCertification(admin, { expiresOn });
 
   await renderApp(phone, LIST_URL);
@@ -56,7 +58,7 @@ test.each([
 });
 
 test('a cached certification expires while the phone is offline', async () => {
-  const { admin, phone } = await createAdminContext();
+  const { admin, phone } = await createCertificationContext();
   await addCertification(admin, { expiresOn: '2027-01-10' });
   await renderApp(phone, LIST_URL);
   await screen.findByText('1 day');
@@ -69,7 +71,7 @@ test('a cached certification expires while the phone is offline', async () => {
 });
 
 test('a listed certification opens offline', async () => {
-  const { admin, phone } = await createAdminContext();
+  const { admin, phone } = await createCertificationContext();
   await addCertification(admin);
   await renderApp(phone, LIST_URL);
   await findRow();
@@ -81,7 +83,7 @@ test('a listed certification opens offline', async () => {
 });
 
 test('typing narrows the suggested names', async () => {
-  await renderApp((await createAdminContext()).phone, '/certifications/new');
+  await renderApp((await createCertificationContext()).phone, '/certifications/new');
 
   await fillField('Certification', 'fire');
 
@@ -90,7 +92,7 @@ test('typing narrows the suggested names', async () => {
 });
 
 test('an expiry before the issue date blocks the save with a field error', async () => {
-  const { admin, phone } = await createAdminContext();
+  const { admin, phone } = await createCertificationContext();
   await renderApp(phone, '/certifications/new');
   await fillRequiredFields();
 
@@ -102,7 +104,7 @@ test('an expiry before the issue date blocks the save with a field error', async
 });
 
 test('the expiry of a selected term moves with the issue date', async () => {
-  await renderApp((await createAdminContext()).phone, '/certifications/new');
+  await renderApp((await createCertificationContext()).phone, '/certifications/new');
   await pressControl('2 years', 'radio');
 
   await pickDate('Issued', '2026-11-20');
@@ -111,7 +113,7 @@ test('the expiry of a selected term moves with the issue date', async () => {
 });
 
 test('changing the holder after a lost response gives one certification', async () => {
-  const { server, admin, phone } = await createAdminContext();
+  const { server, admin, phone } = await createCertificationContext();
   const { member } = await createMember(admin, 'responder');
   await renderApp(phone, '/certifications/new');
   await fillRequiredFields();
@@ -127,7 +129,7 @@ test('changing the holder after a lost response gives one certification', async 
 });
 
 test('a certification that is repeated for another member needs only the new holder', async () => {
-  const { admin, phone } = await createAdminContext();
+  const { admin, phone } = await createCertificationContext();
   const { member } = await createMember(admin, 'responder');
   await renderApp(phone, '/certifications/new');
   await fillRequiredFields();
@@ -154,4 +156,30 @@ test('a holder without the permission cannot renew, edit or delete', async () =>
 
   expect(await screen.findByText('National Registry')).toBeVisible();
   expect(screen.queryByRole('button', { name: /Renew|More actions/ })).toBeNull();
+});
+
+test('a poll that started before a save does not undo it on screen', async () => {
+  const { server, admin, phone } = await createCertificationContext();
+  const stored = await addCertification(admin);
+  server.router.addRoute('get', '/certifications/{id}', () => stored);
+  server.router.addRoute('patch', '/certifications/{id}', ({ body }) =>
+    Object.assign(stored, body),
+  );
+  await renderApp(phone, `/certifications/${stored.id}`);
+  await pressControl('More actions');
+  await pressControl('Edit certification');
+  await fillField('Certification', 'Paramedic');
+  const responseDelayMs = 3000;
+  server.interceptor = async (request, forwardRequest) => {
+    const response = await forwardRequest();
+    if (request.method === 'get')
+      await new Promise((resolve) => setTimeout(resolve, responseDelayMs));
+    return response;
+  };
+  await advanceTime(POLL_INTERVAL_MS);
+
+  await pressControl('Save changes');
+  await advanceTime(responseDelayMs);
+
+  expect(screen.getByText('Paramedic')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 /** An edit form opens on the cached record, and another member has changed that record since. */
 
 import { createApparatusDepartment } from '@test/apparatus-stubs';
-import { NERIS_CATALOG } from '@test/neris-catalog';
+import { addNerisRoutes, NERIS_SETTINGS } from '@test/neris-stubs';
 import { addInspection, addOccupancy, addPrePlan } from '@test/occupancy-records';
 import { openIncident } from '@test/records';
 import {
@@ -60,7 +60,7 @@ test('a save after a refetch overwrites only the typed field', async () => {
   });
 });
 
-test('a save whose text the form trims closes the form without a question', async () => {
+test('a save whose text the form trims closes the form without a discard prompt', async () => {
   await editApparatusDuringChange();
   await fillField('Kind', 'Pumper ');
 
@@ -120,16 +120,12 @@ test('an untouched inspection form shows the refetched text and stores no draft'
 
 async function openNerisSettingsDuringChange() {
   const { server, admin, phone } = await createTestDepartment();
-  const settings = { nerisId: 'FD00000000', defaultCity: 'Larch Hollow', defaultState: 'WI' };
-  server.router.addRoute('get', '/neris/catalog', () => NERIS_CATALOG);
-  server.router.addRoute('put', '/neris/settings', ({ body }, { department }) =>
-    Object.assign(department, { neris: body }),
-  );
-  await saveNerisSettings(admin.client, settings);
+  addNerisRoutes(server.router);
+  await saveNerisSettings(admin.client, NERIS_SETTINGS);
   await phone.signIn(admin);
   await renderApp(phone, '/neris');
 
-  await saveNerisSettings(admin.client, { ...settings, defaultCity: 'Pine Ridge' });
+  await saveNerisSettings(admin.client, { ...NERIS_SETTINGS, defaultCity: 'Pine Ridge' });
   return admin;
 }
 

@@ -1,6 +1,6 @@
-import type { FakeServer } from '@test/fake-server';
 import { throwProblem } from '@test/fake-server/responses';
-import { NERIS_CATALOG } from '@test/neris-catalog';
+import { addNerisRoutes, NERIS_SETTINGS } from '@test/neris-stubs';
+import { addOccupancy } from '@test/occupancy-records';
 import { openIncident } from '@test/records';
 import {
   advanceTime,
@@ -14,14 +14,7 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { saveNerisSettings } from '@/api/neris';
 
-const RESPONSE_DELAY_MS = 2000;
-
-function delayResponses(server: FakeServer) {
-  server.interceptor = async (_request, forwardRequest) => {
-    await new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS));
-    return forwardRequest();
-  };
-}
+const REQUEST_DELAY_MS = 2000;
 
 /** Opens an incident's form from its detail screen, with a server that is slow from then on. */
 async function openEditForm() {
@@ -31,7 +24,7 @@ async function openEditForm() {
   await renderApp(phone, detailPath);
   await pressControl('More actions');
   await pressControl('Edit incident');
-  delayResponses(server);
+  server.delayRequests(REQUEST_DELAY_MS);
   return { server, detailPath };
 }
 
@@ -42,28 +35,38 @@ test('going back during a save offers no Discard, and goes back one screen once 
 
   await pressControl('Back');
   expect(screen.queryByRole('button', { name: /^Discard/ })).toBeNull();
-  await advanceTime(3 * RESPONSE_DELAY_MS);
+  await advanceTime(3 * REQUEST_DELAY_MS);
 
   expect(screen).toHavePathname(detailPath);
 });
 
 test('going back during the save of an unchanged form goes back one screen', async () => {
   const { server, admin, phone } = await createTestDepartment();
-  const settings = { nerisId: 'FD00000000', defaultCity: 'Larch Hollow', defaultState: 'WI' };
-  server.router.addRoute('get', '/neris/catalog', () => NERIS_CATALOG);
-  server.router.addRoute('put', '/neris/settings', ({ body }, { department }) =>
-    Object.assign(department, { neris: body }),
-  );
-  await saveNerisSettings(admin.client, settings);
+  const occupancy = await addOccupancy(admin);
+  await phone.signIn(admin);
+  await renderApp(phone, '/members');
+  act(() => router.navigate(`/occupancies/${occupancy.id}/pre-plan`));
+  await advanceTime();
+  server.delayRequests(REQUEST_DELAY_MS);
+  await pressControl('Save pre-plan');
+
+  await pressControl('Back');
+  await advanceTime(3 * REQUEST_DELAY_MS);
+
+  expect(screen).toHavePathname('/members');
+});
+
+test('saving unchanged NERIS settings goes back without a request', async () => {
+  const { server, admin, phone } = await createTestDepartment();
+  addNerisRoutes(server.router);
+  await saveNerisSettings(admin.client, NERIS_SETTINGS);
   await phone.signIn(admin);
   await renderApp(phone, '/members');
   act(() => router.navigate('/neris'));
   await advanceTime();
-  delayResponses(server);
-  await pressControl('Save changes');
+  server.delayRequests(REQUEST_DELAY_MS);
 
-  await pressControl('Back');
-  await advanceTime(3 * RESPONSE_DELAY_MS);
+  await pressControl('Save changes');
 
   expect(screen).toHavePathname('/members');
 });
@@ -83,7 +86,7 @@ test('going back during a save that then fails asks before it discards the input
   await pressControl('Save changes');
 
   await pressControl('Back');
-  await advanceTime(RESPONSE_DELAY_MS);
+  await advanceTime(REQUEST_DELAY_MS);
   await pressControl('Keep editing');
 
   expect(screen.getByLabelText('Address')).toHaveDisplayValue('420 Alder Street');

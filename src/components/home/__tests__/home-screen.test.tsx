@@ -115,7 +115,7 @@ test('after an offline cold start, an incident that was never opened takes a sta
 test("a status queued for another member does not mark the dispatcher's own as pending", async () => {
   const { admin, responder, phone, incident } = await createResponderContext();
   await setStatus(admin, incident.id, 'on_scene');
-  const department = (await phone.signIn(admin)).getDepartment(admin.member.departmentId);
+  const department = await phone.signInToDepartment(admin);
   await renderApp(phone);
   phone.setConnected(false);
 

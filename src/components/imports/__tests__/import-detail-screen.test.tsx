@@ -58,7 +58,7 @@ test('an interrupted undo counts the records that it has yet to remove', async (
   expect(screen.getByText('3 incidents not removed yet')).toBeVisible();
 });
 
-test('an undo that was interrupted before its first deletion can be repeated', async () => {
+test('an undo that was interrupted before its first deletion is offered again', async () => {
   await renderImport({ status: 'failed', createdCount: 4, deletedCount: 0 });
 
   expect(screen.getByText(/^The import or its undo was interrupted/)).toBeVisible();

@@ -1,16 +1,16 @@
 import { createMember } from '@dev/api-users';
 import { throwFieldError } from '@test/fake-server/responses';
 import { openIncident } from '@test/records';
-import { createTestDepartment, fillField, pressControl, renderApp } from '@test/render-app';
+import {
+  createAdminContext,
+  createTestDepartment,
+  fillField,
+  pressControl,
+  renderApp,
+} from '@test/render-app';
 import { screen } from '@testing-library/react-native';
 
 import { fetchIncidentsInProgress, updateIncident } from '@/api/incidents';
-
-async function createAdminContext() {
-  const context = await createTestDepartment();
-  await context.phone.signIn(context.admin);
-  return context;
-}
 
 async function fillNewIncident(phone, address = '418 Alder Street') {
   await renderApp(phone, '/incidents/new');

@@ -15,7 +15,7 @@ import { fetchInspection, fetchInspections, updateInspection } from '@/api/inspe
 
 const RETRY_DELAY_MS = 5000;
 
-async function writeFailedInspection({ isConnected = true } = {}) {
+async function fillInspectionForm({ isConnected = true } = {}) {
   const { server, admin, phone } = await createTestDepartment();
   const { id: occupancyId } = await addOccupancy(admin);
   await phone.signIn(admin);
@@ -38,7 +38,7 @@ async function editViolations(violations: string) {
 }
 
 test('an unfinished inspection survives the app being killed', async () => {
-  const { phone } = await writeFailedInspection({ isConnected: false });
+  const { phone } = await fillInspectionForm({ isConnected: false });
 
   await restartApp(phone, '/occupancies');
   await pressControl(/Unfinished inspection: Alder Hardware/);
@@ -48,7 +48,7 @@ test('an unfinished inspection survives the app being killed', async () => {
 });
 
 test('an offline inspection with a photo is stored once after a restart and a lost response', async () => {
-  const { server, phone, listStoredInspections } = await writeFailedInspection({
+  const { server, phone, listStoredInspections } = await fillInspectionForm({
     isConnected: false,
   });
   await pressControl('Library');
@@ -67,7 +67,7 @@ test('an offline inspection with a photo is stored once after a restart and a lo
 });
 
 test('an offline follow-up waits for the photo of the inspection that it follows', async () => {
-  const { phone, listStoredInspections } = await writeFailedInspection({ isConnected: false });
+  const { phone, listStoredInspections } = await fillInspectionForm({ isConnected: false });
   await pressControl('Library');
   await pressControl('Save inspection');
   await pressControl(/Start follow-up/);
@@ -84,7 +84,7 @@ test('an offline follow-up waits for the photo of the inspection that it follows
 });
 
 test('an edit of an inspection whose response was lost reaches the server', async () => {
-  const { server, phone, listStoredInspections } = await writeFailedInspection();
+  const { server, phone, listStoredInspections } = await fillInspectionForm();
   server.loseNextResponse('post', /inspections/);
   await pressControl('Save inspection');
   phone.setConnected(false);
@@ -98,7 +98,7 @@ test('an edit of an inspection whose response was lost reaches the server', asyn
 });
 
 test('a rejected inspection keeps its text', async () => {
-  const { server } = await writeFailedInspection();
+  const { server } = await fillInspectionForm();
   server.router.addRoute('post', '/inspections', () => throwProblem(422, 'validation_failed'));
 
   await pressControl('Save inspection');
@@ -108,7 +108,7 @@ test('a rejected inspection keeps its text', async () => {
 });
 
 test('the error of a Fail without violations clears when the result changes', async () => {
-  await writeFailedInspection();
+  await fillInspectionForm();
   await fillField('Violations', '');
   await pressControl('Save inspection');
   expect(screen.getByText('List at least one violation for a Fail.')).toBeVisible();
@@ -135,7 +135,7 @@ test("an edit keeps another member's change to a different field", async () => {
 });
 
 test('discarding an edit keeps the queued inspection recoverable after a rejection', async () => {
-  const { server, phone } = await writeFailedInspection({ isConnected: false });
+  const { server, phone } = await fillInspectionForm({ isConnected: false });
   await pressControl('Save inspection');
   await editViolations('Front exit blocked');
   await pressControl('Discard draft');
@@ -150,7 +150,7 @@ test('discarding an edit keeps the queued inspection recoverable after a rejecti
 });
 
 async function coverWithSecondForm() {
-  await writeFailedInspection();
+  await fillInspectionForm();
   act(() => router.push('/occupancies'));
   await pressControl(/Unfinished inspection: Alder Hardware/);
 }

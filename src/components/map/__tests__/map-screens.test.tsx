@@ -125,15 +125,24 @@ test('without a token the responder list is shown', async () => {
   expect(screen.getByText('1.0 mi away')).toBeVisible();
 });
 
-test('failed tiles show the responder list and keep the session', async () => {
+async function renderMapWithLoadError() {
   const { phone, mapUrl } = await createMapContext();
   await renderApp(phone, mapUrl);
-
   fireEvent(getMapView(), 'loadError');
   await advanceTime();
+  return phone;
+}
+
+test('failed tiles show the responder list', async () => {
+  await renderMapWithLoadError();
 
   expect(screen.getByText('Map unavailable')).toBeVisible();
   expect(screen.getByText('Jo Lindqvist')).toBeVisible();
+});
+
+test('failed tiles keep the session', async () => {
+  const phone = await renderMapWithLoadError();
+
   await expect(phone.getAccount()).resolves.toBeDefined();
 });
 

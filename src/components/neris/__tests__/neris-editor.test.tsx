@@ -1,4 +1,4 @@
-import { NERIS_CATALOG } from '@test/neris-catalog';
+import { addNerisRoutes, NERIS_SETTINGS } from '@test/neris-stubs';
 import { openIncident } from '@test/records';
 import {
   advanceTime,
@@ -14,16 +14,12 @@ import { fetchIncident } from '@/api/incidents';
 import { saveNerisSettings } from '@/api/neris';
 import { fetchReport, saveReport } from '@/api/reports';
 
-const SETTINGS = { nerisId: 'FD00000000', defaultCity: 'Larch Hollow', defaultState: 'WI' };
 const CHIMNEY_FIRE = 'FIRE||STRUCTURE_FIRE||CHIMNEY_FIRE';
 const SYNC_DURATION_MS = 5000;
 
-async function createIncidentFixture(settings = SETTINGS) {
+async function createIncidentFixture(settings = NERIS_SETTINGS) {
   const { server, admin, phone } = await createTestDepartment();
-  server.router.addRoute('put', '/neris/settings', ({ body }, { department }) =>
-    Object.assign(department, { neris: body }),
-  );
-  server.router.addRoute('get', '/neris/catalog', () => NERIS_CATALOG);
+  addNerisRoutes(server.router);
   if (settings) await saveNerisSettings(admin.client, settings);
   const incident = await openIncident(admin);
   await phone.signIn(admin);
@@ -36,7 +32,7 @@ async function createIncidentFixture(settings = SETTINGS) {
   return { admin, phone, incident, url: `/incidents/${incident.id}/report`, fetchSyncedReport };
 }
 
-async function renderEditor(settings = SETTINGS) {
+async function renderEditor(settings = NERIS_SETTINGS) {
   const fixture = await createIncidentFixture(settings);
   await renderApp(fixture.phone, fixture.url);
   return fixture;

@@ -2,6 +2,7 @@ import { createMember } from '@dev/api-users';
 import { addInspection, addOccupancy, addPrePlan, HAZARDS } from '@test/occupancy-records';
 import {
   advanceTime,
+  createAdminContext,
   createTestDepartment,
   fillField,
   pressControl,
@@ -16,9 +17,8 @@ const COORDINATES = { lat: 44.5236789, lng: -89.5746789 };
 const DEBOUNCE_MS = 300;
 
 async function createDepartmentWithOccupancy() {
-  const department = await createTestDepartment();
-  await department.phone.signIn(department.admin);
-  return { ...department, id: (await addOccupancy(department.admin, COORDINATES)).id };
+  const context = await createAdminContext();
+  return { ...context, id: (await addOccupancy(context.admin, COORDINATES)).id };
 }
 
 test('a second occupancy at an address warns, and can still be saved', async () => {
@@ -117,12 +117,12 @@ test('a double press on an inspection opens one detail screen', async () => {
 
 describe('address suggestions', () => {
   async function selectSuggestion() {
-    const department = await createDepartmentWithOccupancy();
-    await renderApp(department.phone, '/incidents/new');
+    const context = await createDepartmentWithOccupancy();
+    await renderApp(context.phone, '/incidents/new');
     await pressControl('Fire', 'radio');
     await fillField('Address', '418 al');
     await pressControl(/Alder Hardware/);
-    return department;
+    return context;
   }
 
   test('a suggestion gives the incident its address, link and coordinates', async () => {

@@ -10,6 +10,7 @@ import {
   renderApp,
   restartApp,
 } from '@test/render-app';
+import { NARRATIVE } from '@test/report-records';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -18,7 +19,6 @@ import { fetchIncident } from '@/api/incidents';
 import { createReport, fetchReport, saveReport, submitReport } from '@/api/reports';
 import { POLL_INTERVAL_MS } from '@/hooks/common/use-polling';
 
-const NARRATIVE = 'Mattress fire in the rear bedroom.';
 const SYNC_DURATION_MS = 5000;
 
 async function renderEditor(memberNames = []) {
@@ -328,18 +328,32 @@ test('a full server disk is shown, and the draft stays', async () => {
   expect(screen.getByLabelText('Narrative')).toHaveDisplayValue(NARRATIVE);
 });
 
-test("a queued photo's missing file shows an error, and a later status change syncs", async () => {
+/** Queues a photo offline, deletes its file, and restarts on the incident's screen. */
+async function restartWithMissingPhoto() {
   const { admin, phone, incidentId } = await renderEditor();
   phone.setConnected(false);
   await pressControl('Camera');
   phone.files.clearDirectory('documents');
   await restartApp(phone, `/incidents/${incidentId}`);
+  return { admin, phone, incidentId };
+}
+
+test("a queued photo's missing file does not block a later status change", async () => {
+  const { admin, phone, incidentId } = await restartWithMissingPhoto();
 
   await pressControl('On Scene');
   phone.setConnected(true);
   await advanceTime(POLL_INTERVAL_MS);
 
   expect((await fetchIncident(admin.client, incidentId)).ownState).toBe('on_scene');
+});
+
+test("a queued photo's missing file shows an error", async () => {
+  const { phone } = await restartWithMissingPhoto();
+  phone.setConnected(true);
+  await advanceTime(POLL_INTERVAL_MS);
+
   await pressControl(/a photo failed to upload/);
+
   expect(screen.getByText(/A photo is no longer on this phone/)).toBeVisible();
 });

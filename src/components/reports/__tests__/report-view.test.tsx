@@ -2,19 +2,14 @@ import { createMember } from '@dev/api-users';
 import { throwProblem } from '@test/fake-server/responses';
 import { openIncident } from '@test/records';
 import { createTestDepartment, fillField, pressControl, renderApp } from '@test/render-app';
+import { addSubmittedReport, NARRATIVE } from '@test/report-records';
 import { screen } from '@testing-library/react-native';
-
-import { createReport, saveReport, submitReport } from '@/api/reports';
-
-const NARRATIVE = 'Mattress fire in the rear bedroom.';
 
 async function renderSubmittedReport(reader: 'admin' | 'author') {
   const { server, admin, phone } = await createTestDepartment();
   const author = await createMember(admin, 'responder');
   const incidentId = (await openIncident(admin)).id;
-  const { id, version } = await createReport(author.client, { incidentId });
-  const saved = await saveReport(author.client, id, { version, narrative: NARRATIVE });
-  const report = await submitReport(author.client, id, saved.version);
+  const report = await addSubmittedReport(author, incidentId);
   await phone.signIn({ admin, author }[reader]);
   await renderApp(phone, `/incidents/${incidentId}/report`);
   await screen.findByText(NARRATIVE);

@@ -7,6 +7,7 @@ import {
   renderApp,
   restartApp,
 } from '@test/render-app';
+import { NARRATIVE } from '@test/report-records';
 import { editReport } from '@test/sync-actions';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
@@ -15,8 +16,6 @@ import { closeIncident } from '@/api/incidents';
 import { POLL_INTERVAL_MS } from '@/hooks/common/use-polling';
 import { submitDraft } from '@/services/reports/report-queue';
 import { deleteStoredQueries } from '@/stores/stored-queries';
-
-const NARRATIVE = 'Mattress fire in the rear bedroom.';
 
 const OTHER_DRAFT = {
   id: 'report-1',
@@ -80,7 +79,7 @@ async function renderUnreportedOffline() {
     unreportedIncidentCount: 1,
     otherDraftCount: 0,
   }));
-  const department = (await phone.signIn(admin)).getDepartment(admin.member.departmentId);
+  const department = await phone.signInToDepartment(admin);
   await renderApp(phone, '/reports');
   await screen.findByText(closed.address);
   phone.setConnected(false);

@@ -1,5 +1,6 @@
 import { openIncident } from '@test/records';
 import { advanceTime, createTestDepartment, pressControl, renderApp } from '@test/render-app';
+import { NARRATIVE } from '@test/report-records';
 import { editReport } from '@test/sync-actions';
 import { act, screen } from '@testing-library/react-native';
 
@@ -20,11 +21,10 @@ async function sendQueueWithoutTimers(phone) {
 test('a submitted report goes from Ready to send to Submitted in one frame', async () => {
   const { admin, phone } = await createTestDepartment();
   const incident = await openIncident(admin);
-  const department = (await phone.signIn(admin)).getDepartment(admin.member.departmentId);
+  const department = await phone.signInToDepartment(admin);
   await renderApp(phone, `/incidents/${incident.id}`);
   phone.setConnected(false);
-  const narrative = 'Mattress fire in the rear bedroom.';
-  act(() => editReport(department, incident, { narrative }, submitDraft));
+  act(() => editReport(department, incident, { narrative: NARRATIVE }, submitDraft));
   await advanceTime();
 
   await sendQueueWithoutTimers(phone);
@@ -43,5 +43,6 @@ test("an incident's cards stay Active in the frame after a status change is sent
 
   await sendQueueWithoutTimers(phone);
 
+  expect(screen.getAllByText('Active')).toHaveLength(3);
   expect(screen.queryAllByText('Open')).toHaveLength(0);
 });

@@ -195,10 +195,8 @@ test.each([
   // Each render of an element gives it a new props object.
   const getRowProps = () => screen.getAllByRole('button', { name: new RegExp(text) })[0].props;
   const initialProps = getRowProps();
-  server.interceptor = jest.fn(async (_request, forwardRequest) => {
-    await new Promise((resolve) => setTimeout(resolve, 1000));
-    return forwardRequest();
-  });
+  server.delayRequests(1000);
+  server.interceptor = jest.fn(server.interceptor);
 
   await runPolls(MINUTE_MS + POLL_INTERVAL_MS);
 

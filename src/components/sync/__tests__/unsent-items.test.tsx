@@ -26,7 +26,7 @@ async function respondWithProblem(status: number, code: string) {
   return { server, admin, phone, id };
 }
 
-test('a queue that retries a server error shows a banner while online', async () => {
+test('a queue that retries a rate-limited request shows a banner while online', async () => {
   await respondWithProblem(429, 'rate_limited');
 
   await pressControl(/1 waiting to send/);
@@ -83,7 +83,7 @@ test('a rejected status is kept when one on another incident is stored', async (
 test('a draft that a missing photo holds back is reported as not sent', async () => {
   const { admin, phone } = await createTestDepartment();
   const incident = await openIncident(admin);
-  const department = (await phone.signIn(admin)).getDepartment(admin.member.departmentId);
+  const department = await phone.signInToDepartment(admin);
   department.mediaUploads.store.setState({ uploads: [{ key: 'missing' }] });
   editReport(department, incident, { photoKeys: ['missing'] });
   await renderApp(phone);
@@ -98,7 +98,7 @@ test('a draft that a missing photo holds back is reported as not sent', async ()
 async function queueTwoDraftSaves() {
   const { server, admin, phone } = await createTestDepartment();
   const incident = await openIncident(admin);
-  const department = (await phone.signIn(admin)).getDepartment(admin.member.departmentId);
+  const department = await phone.signInToDepartment(admin);
   server.router.addRoute('post', '/reports', () => throwProblem(429, 'rate_limited'));
   editReport(department, incident, { narrative: 'First' });
   await advanceTime();

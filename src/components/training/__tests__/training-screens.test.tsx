@@ -2,6 +2,7 @@ import { createMember } from '@dev/api-users';
 import { throwFieldError, throwProblem } from '@test/fake-server/responses';
 import {
   advanceTime,
+  createAdminContext,
   createTestDepartment,
   fillField,
   pressControl,
@@ -13,12 +14,6 @@ import { screen } from '@testing-library/react-native';
 import { fetchTrainingSession, fetchTrainingSessions, updateTrainingSession } from '@/api/training';
 import { POLL_INTERVAL_MS } from '@/hooks/common/use-polling';
 import { ISO_TRAINING_TARGETS } from '@/lib/training-forms';
-
-async function createAdminContext() {
-  const context = await createTestDepartment();
-  await context.phone.signIn(context.admin);
-  return context;
-}
 
 test('the attendee picker lists a member who joined after the form opened', async () => {
   const { admin, phone } = await createAdminContext();

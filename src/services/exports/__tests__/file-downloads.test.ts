@@ -9,7 +9,7 @@ import { downloadToFile, type FileDownload } from '../file-downloads';
 
 test("a download that gets a 409 rejects with the server's error code", async () => {
   const { server, admin, phone } = await createTestDepartment();
-  const department = (await phone.signIn(admin)).getDepartment(admin.member.departmentId);
+  const department = await phone.signInToDepartment(admin);
   server.router.addRoute('get', '/reports/{id}/neris', () => throwProblem(409, 'neris_incomplete'));
   phone.files.fetchDownload.mockRejectedValue(new DownloadStatusError(409));
   const download: FileDownload = {

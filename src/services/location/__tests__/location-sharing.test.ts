@@ -17,7 +17,7 @@ async function createSharingContext() {
   const responder = await createMember(admin, 'responder');
   const incident = await openIncident(admin);
   const { member } = responder;
-  const department = (await phone.signIn(responder)).getDepartment(member.departmentId);
+  const department = await phone.signInToDepartment(responder);
   const pings = [];
   server.interceptor = (request, forwardRequest) => {
     if (request.url.endsWith('/pings'))

@@ -37,7 +37,7 @@ async function openStore(
       hasMore: cursor + 1 < feed.length,
     };
   });
-  const department = (await phone.signIn(admin)).getDepartment(admin.member.departmentId);
+  const department = await phone.signInToDepartment(admin);
   const store = limits
     ? createPrePlanStore(department, department.mediaDownloads, limits)
     : department.prePlanStore;

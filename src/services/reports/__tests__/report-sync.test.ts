@@ -1,22 +1,22 @@
 import { REPORTS } from '@test/fake-server/incident-records';
 import { openIncident } from '@test/records';
 import { advanceTime, createTestDepartment } from '@test/render-app';
+import { NARRATIVE } from '@test/report-records';
 import { editReport } from '@test/sync-actions';
 
 import { createReport, saveReport } from '@/api/reports';
-import { hideToast, toastStore } from '@/stores/toasts';
+import { toastStore } from '@/stores/toasts';
 
 import { reportKeys } from '../report-cache';
 import { saveDraft, submitDraft } from '../report-queue';
 import { discardDraft, loadReport } from '../report-reconciliation';
 
-const NARRATIVE = 'Mattress fire in the rear bedroom.';
 const SYNC_DURATION_MS = 5000;
 
 async function createUnreportedIncident() {
   const { server, admin, phone } = await createTestDepartment();
   const incident = await openIncident(admin);
-  const department = (await phone.signIn(admin)).getDepartment(admin.member.departmentId);
+  const department = await phone.signInToDepartment(admin);
   const listReports = () => server.router.database.departments[0].getTable(REPORTS).rows;
   return { server, admin, phone, incident, department, listReports };
 }
@@ -115,10 +115,7 @@ test('loading a newer version leaves a draft with pending edits in place', async
 
 /** Discards a new draft during its create request, which takes a second to reach the server. */
 async function discardDuringCreation({ server, department, incident }) {
-  server.interceptor = async (_request, forwardRequest) => {
-    await new Promise((resolve) => setTimeout(resolve, 1000));
-    return forwardRequest();
-  };
+  server.delayRequests(1000);
   editReport(department, incident, { narrative: NARRATIVE });
   await advanceTime(500);
   await discardDraft(department, incident.id, undefined);
@@ -136,7 +133,6 @@ test('a draft discarded during its create request leaves no report', async () =>
 test('a rejected create request of a discarded draft shows no error and deletes no report', async () => {
   const context = await createUnreportedIncident();
   const { id } = await createReport(context.admin.client, { incidentId: context.incident.id });
-  hideToast();
 
   await discardDuringCreation(context);
 

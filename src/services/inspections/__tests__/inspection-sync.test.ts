@@ -1,48 +1,13 @@
-import { QueryClient } from '@tanstack/react-query';
-import { buildPage } from '@test/fake-server/responses';
+import { migrateVersion1Draft } from '@test/inspection-drafts';
 import { addInspection, addOccupancy } from '@test/occupancy-records';
 import { advanceTime, createTestDepartment } from '@test/render-app';
 import { randomUUID } from 'expo-crypto';
 
 import { fetchInspection, updateInspection } from '@/api/inspections';
 import { buildNewInspectionValues, pickInspectionContent } from '@/lib/inspection-form';
-import { createInspectionDrafts, type InspectionDraft } from '@/stores/inspection-drafts';
-import { hideToast, toastStore } from '@/stores/toasts';
+import { toastStore } from '@/stores/toasts';
 
-import { cacheInspection, inspectionKeys } from '../inspection-cache';
-import { discardInspectionDraft, enqueueInspectionSave } from '../inspection-queue';
-
-test("a stored follow-up closes the row in a station's cached list, and adds none", () => {
-  const queryClient = new QueryClient();
-  const queryKey = inspectionKeys.followUps('station-1');
-  const previous = { id: 'first', followUpDate: '2027-01-04', followUpStatus: 'overdue' };
-  queryClient.setQueryData(queryKey, { pages: [buildPage([previous])], pageParams: [null] });
-
-  cacheInspection(queryClient, { id: 'second', previousInspectionId: previous.id });
-
-  expect(queryClient.getQueryData(queryKey).pages[0].items).toMatchObject([
-    { id: previous.id, followUpStatus: 'closed' },
-  ]);
-});
-
-test('discarding edits cancels only the uploads that no queued save refers to', async () => {
-  const { admin, phone } = await createTestDepartment();
-  const department = (await phone.signIn(admin)).getDepartment(admin.member.departmentId);
-  const { inspectionDrafts, mediaUploads } = department;
-  phone.setConnected(false);
-  mediaUploads.store.setState({ uploads: [{ key: 'queued' }, { key: 'unsaved' }] });
-  const values = {
-    ...buildNewInspectionValues('2027-01-04', admin.member.id),
-    photoKeys: ['queued'],
-  };
-  const draft = { record: { id: 'first' }, values, edit: null };
-  enqueueInspectionSave(department, draft, values);
-  inspectionDrafts.setDraft({ ...draft, values: { ...values, photoKeys: ['queued', 'unsaved'] } });
-
-  discardInspectionDraft(department, draft.record.id);
-
-  expect(mediaUploads.store.getState().uploads).toEqual([{ key: 'queued' }]);
-});
+import { enqueueInspectionSave } from '../inspection-queue';
 
 const RETRY_DELAY_MS = 5000;
 
@@ -52,7 +17,7 @@ async function createEditDraft(field: 'photoKeys' | 'violations', initialValue: 
   const { id } = await addInspection(admin, (await addOccupancy(admin)).id);
   const setStoredValue = (value: unknown) => updateInspection(admin.client, id, { [field]: value });
   const record = await setStoredValue(initialValue);
-  const department = (await phone.signIn(admin)).getDepartment(admin.member.departmentId);
+  const department = await phone.signInToDepartment(admin);
   const { inspectionDrafts } = department;
   const values = pickInspectionContent(record);
   inspectionDrafts.setDraft({ record, values, edit: { base: values, changes: {} } });
@@ -163,7 +128,6 @@ describe('violation edits', () => {
   test('a merge is announced', async () => {
     const { setStoredValue, enqueueValue } = await createViolationsDraft();
     await setStoredValue('Other');
-    hideToast();
 
     enqueueValue('Own');
     await advanceTime();
@@ -193,31 +157,12 @@ describe('violation edits', () => {
   });
 });
 
-/** Returns `draft` as the store reads it from the storage of version 1. */
-function migrateVersion1Draft(draft: InspectionDraft) {
-  const storedValue = JSON.stringify({ version: 1, state: { drafts: [draft] } });
-  const storage = { getItem: () => storedValue, setItem: jest.fn() };
-  return createInspectionDrafts(storage).getDraft(draft.record.id);
-}
-
-test('the version 1 draft of a stored inspection migrates unchanged', () => {
-  const base = buildNewInspectionValues('2026-03-02', 'inspector-1', 'Exit');
-  const draft = {
-    record: { id: 'first' },
-    values: { ...base, violations: 'Exit\nOwn' },
-    hasUnsavedEdits: true,
-    edit: { base, changes: { result: 'fail' } },
-  };
-
-  expect(migrateVersion1Draft(draft)).toEqual(draft);
-});
-
 describe('saves of a new inspection', () => {
   async function createNewDraft() {
     const { server, admin, phone } = await createTestDepartment();
     const id = randomUUID();
     const occupancyId = (await addOccupancy(admin)).id;
-    const department = (await phone.signIn(admin)).getDepartment(admin.member.departmentId);
+    const department = await phone.signInToDepartment(admin);
     const { inspectionDrafts } = department;
     const values = {
       ...buildNewInspectionValues('2026-03-02', admin.member.id, 'Exit'),

@@ -42,7 +42,8 @@ export function describeMember({ rank, role, stationName }: Member): string {
 
 /** Returns a `tel:` URL for the first number in `phone`, without an extension that follows it. */
 export function buildPhoneUrl(phone: string): string | undefined {
-  const number = /\+?\(?\d[\d\s().-]*/.exec(phone)?.[0];
+  // Parentheses that hold more than digits, as in `(24 hr)`, end the number.
+  const number = /\+?\d([\d\s).-]|\((?=[\d\s]+\)))*/.exec(phone)?.[0];
   return number && `tel:${number.replace(/[^\d+]/g, '')}`;
 }
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { t } from '@/translations';
 
 import { APPARATUS_STATUSES } from './apparatus';
-import { findTimeOrderErrors, TIME_FIELDS } from './response-times';
+import { createTimeOrderRefinement, TIME_FIELDS } from './response-times';
 import { longTextSchema, moneySchema, optionalTextSchema, shortTextSchema } from './validation';
 
 export const apparatusFormSchema = z.object({
@@ -31,11 +31,9 @@ export function createMaintenanceFormSchema(today: string) {
 }
 
 export function createApparatusTimesSchema(timeZone: string) {
-  return z.record(z.enum(TIME_FIELDS), z.string().nullable()).superRefine((times, context) => {
-    for (const { field, message } of findTimeOrderErrors(times, timeZone)) {
-      context.addIssue({ code: 'custom', path: [field], message });
-    }
-  });
+  return z
+    .record(z.enum(TIME_FIELDS), z.string().nullable())
+    .superRefine(createTimeOrderRefinement(timeZone));
 }
 
 export type ApparatusFields = z.output<typeof apparatusFormSchema>;

@@ -7,8 +7,8 @@ import { MAX_PHOTO_COUNT } from './media';
 import { formatMoneyInput } from './money';
 import type { ReportedIncident } from './reports';
 import {
+  createTimeOrderRefinement,
   deriveTimesFromTimeline,
-  findTimeOrderErrors,
   TIME_FIELDS,
   type TimeField,
 } from './response-times';
@@ -59,11 +59,7 @@ export function isTimeField(field: ReportField): field is TimeField {
 /** The rules for Submit. A draft saves without meeting them. */
 export function createSubmissionSchema(timeZone: string) {
   return reportFieldsSchema.superRefine(
-    (values, context) => {
-      for (const { field, message } of findTimeOrderErrors(values, timeZone)) {
-        context.addIssue({ code: 'custom', path: [field], message });
-      }
-    },
+    createTimeOrderRefinement(timeZone),
     // By default zod skips this check while another field is invalid.
     { when: () => true },
   );

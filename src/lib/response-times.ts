@@ -1,5 +1,7 @@
 /** The four times that a report, and each unit on an incident, records. */
 
+import type { z } from 'zod';
+
 import type { Incident, ResponderState, ResponderStatus } from '@/api/schema';
 import { t } from '@/translations';
 
@@ -33,6 +35,15 @@ export function findTimeOrderErrors(times: ResponseTimes, timeZone: string) {
     });
     return [{ field, message }];
   });
+}
+
+/** Returns the zod refinement that reports the errors of `findTimeOrderErrors`. */
+export function createTimeOrderRefinement(timeZone: string) {
+  return (times: ResponseTimes, context: z.RefinementCtx) => {
+    for (const { field, message } of findTimeOrderErrors(times, timeZone)) {
+      context.addIssue({ code: 'custom', path: [field], message });
+    }
+  };
 }
 
 /**

@@ -86,6 +86,6 @@ export function createListField<Entry>(
   };
 }
 
-export function includeIf(condition: boolean, ...fields: NerisField[]): NerisField[] {
+export function includeFieldsIf(condition: boolean, ...fields: NerisField[]): NerisField[] {
   return condition ? fields : [];
 }

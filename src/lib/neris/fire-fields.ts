@@ -4,7 +4,7 @@ import {
   createCodeField,
   createCodesField,
   createField,
-  includeIf,
+  includeFieldsIf,
   type NerisField,
 } from './fields';
 
@@ -42,25 +42,25 @@ export function listAlarmFields({ alarms }: NerisSection, lists: NerisCodeLists)
   const { presences, alarmOperations, fireSuppressionTypes, suppressionOperations } = lists;
   return [
     createCodeField('alarms.smokeAlarm.presence', 'smokeAlarm', presences),
-    ...includeIf(
+    ...includeFieldsIf(
       isPresent(alarms?.smokeAlarm),
       createCodesField('alarms.smokeAlarm.types', 'smokeAlarmTypes', lists.smokeAlarmTypes),
       createField('boolean', 'alarms.smokeAlarm.wasWorking', 'smokeAlarmWorking'),
       createCodeField('alarms.smokeAlarm.operation', 'smokeAlarmResult', alarmOperations),
     ),
     createCodeField('alarms.fireAlarm.presence', 'fireAlarm', presences),
-    ...includeIf(
+    ...includeFieldsIf(
       isPresent(alarms?.fireAlarm),
       createCodesField('alarms.fireAlarm.types', 'fireAlarmTypes', lists.fireAlarmTypes),
       createCodeField('alarms.fireAlarm.operation', 'fireAlarmResult', alarmOperations),
     ),
     createCodeField('alarms.otherAlarm.presence', 'otherAlarm', presences),
-    ...includeIf(
+    ...includeFieldsIf(
       isPresent(alarms?.otherAlarm),
       createCodesField('alarms.otherAlarm.types', 'otherAlarmTypes', lists.otherAlarmTypes),
     ),
     createCodeField('alarms.fireSuppression.presence', 'sprinklers', presences),
-    ...includeIf(
+    ...includeFieldsIf(
       isPresent(alarms?.fireSuppression),
       createCodesField('alarms.fireSuppression.types', 'sprinklerTypes', fireSuppressionTypes),
       createCodeField('alarms.fireSuppression.operation', 'sprinklerResult', suppressionOperations),
@@ -71,7 +71,7 @@ export function listAlarmFields({ alarms }: NerisSection, lists: NerisCodeLists)
 export function listCookingFields(section: NerisSection, lists: NerisCodeLists): NerisField[] {
   return [
     createCodeField('cookingSuppression.presence', 'cookingSuppression', lists.presences),
-    ...includeIf(
+    ...includeFieldsIf(
       isPresent(section.cookingSuppression),
       createCodesField('cookingSuppression.types', 'cookingTypes', lists.cookingSuppressionTypes),
       createCodeField('cookingSuppression.operation', 'cookingResult', lists.suppressionOperations),

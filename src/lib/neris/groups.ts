@@ -8,7 +8,7 @@ import {
   createCodesField,
   createField,
   createListField,
-  includeIf,
+  includeFieldsIf,
   type NerisField,
   type NerisGroup,
 } from './fields';
@@ -58,7 +58,7 @@ function listActionFields(section: NerisSection, catalog: NerisCatalog): NerisFi
   const { actions, noActionReasons } = catalog.lists;
   return [
     createCodesField('actions', 'actions', actions, listSuggestedActions(section, catalog)),
-    ...includeIf(
+    ...includeFieldsIf(
       !section.actions?.length || Boolean(section.noActionReason),
       createCodeField('noActionReason', 'noActionReason', noActionReasons),
     ),

@@ -6,7 +6,7 @@ import {
   createCodesField,
   createField,
   createListField,
-  includeIf,
+  includeFieldsIf,
   type NerisField,
 } from './fields';
 
@@ -18,13 +18,16 @@ export function listCasualtyFields(casualty: NerisCasualty, catalog: NerisCatalo
   return [
     createCodeField('personType', 'personType', lists.personTypes),
     createCodeField('injury', 'injury', lists.injuries),
-    ...includeIf(isInjured, createCodeField('injuryCause', 'injuryCause', lists.injuryCauses)),
+    ...includeFieldsIf(
+      isInjured,
+      createCodeField('injuryCause', 'injuryCause', lists.injuryCauses),
+    ),
     createCodeField('rescue', 'rescue', lists.rescues),
-    ...includeIf(
+    ...includeFieldsIf(
       rules.firefighterRescues.some((code) => code === casualty.rescue),
       createCodeField('rescueMethod', 'rescueMethod', lists.rescueMethods),
     ),
-    ...includeIf(casualty.personType === 'FF', ...listFirefighterFields(isInjured, lists)),
+    ...includeFieldsIf(casualty.personType === 'FF', ...listFirefighterFields(isInjured, lists)),
   ];
 }
 
@@ -33,7 +36,7 @@ function listFirefighterFields(isInjured: boolean, lists: NerisCodeLists): Neris
     createField('text', 'firefighter.rank', 'rank'),
     createField('decimal', 'firefighter.yearsOfService', 'yearsOfService'),
     createField('boolean', 'firefighter.declaredMayday', 'declaredMayday'),
-    ...includeIf(
+    ...includeFieldsIf(
       isInjured,
       createCodeField('firefighter.jobClassification', 'job', lists.jobClassifications),
       createCodeField('firefighter.duty', 'duty', lists.duties),

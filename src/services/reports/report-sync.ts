@@ -90,15 +90,15 @@ export const reportSaveHandler: MutationHandler<'reportSave'> = {
       const earlierValues = draft.unacknowledgedValues.filter(
         (other) => !hasSameContent(other, values),
       );
-      const saveOver = ({ id, version }: Report) =>
+      const saveVersion = ({ id, version }: Report) =>
         saveReport(client, id, { ...buildDraftContent(values), version });
 
       reportDrafts.updateDraft(base.id, () => ({
         unacknowledgedValues: [...earlierValues, values],
       }));
-      const report = await saveOver(base).catch((error: unknown) =>
+      const report = await saveVersion(base).catch((error: unknown) =>
         resolveFalseConflict(department, error, base.id, [baseValues, ...earlierValues]).then(
-          saveOver,
+          saveVersion,
         ),
       );
       // A discard during the request has deleted the report that this response describes.

@@ -80,7 +80,7 @@ test('a rejected status is kept when one on another incident is stored', async (
   expect(screen.getByText('1 item was not sent')).toBeVisible();
 });
 
-test('a draft that a missing photo holds back is reported as not sent', async () => {
+test('a draft that a missing photo blocks is reported as not sent', async () => {
   const { admin, phone } = await createTestDepartment();
   const incident = await openIncident(admin);
   const department = await phone.signInToDepartment(admin);

@@ -1,4 +1,5 @@
 use std::collections::HashMap;
+use std::ffi::{OsStr, OsString};
 use std::net::{IpAddr, Ipv4Addr, SocketAddr};
 use std::num::NonZero;
 use std::path::PathBuf;
@@ -40,10 +41,12 @@ pub struct Config {
 
 impl Config {
     /// Parses environment variables. An error names the variable and never repeats a secret.
-    pub fn from_variables(variables: &HashMap<String, String>) -> Result<Self> {
-        let reader = VariableReader(variables);
+    pub fn from_variables(
+        variables: impl IntoIterator<Item = (impl Into<OsString>, impl Into<OsString>)>,
+    ) -> Result<Self> {
+        let reader = VariableReader::new(variables);
         Ok(Self {
-            database: read_database_options(variables)?,
+            database: reader.read_database_options()?,
             jwt_secret: reader.read_required("JWT_SECRET", parse_jwt_secret)?,
             media_directory: reader.read_required("MEDIA_DIRECTORY", |text| Ok(text.into()))?,
             media_quota_bytes: reader
@@ -69,15 +72,27 @@ impl Config {
 
 type Parser<T> = fn(&str) -> Result<T>;
 
-struct VariableReader<'a>(&'a HashMap<String, String>);
+/// Only the variables that are read must be UTF-8.
+pub struct VariableReader(HashMap<OsString, OsString>);
 
-impl VariableReader<'_> {
-    fn get_text(&self, name: &str) -> &str {
-        self.0.get(name).map_or("", |text| text.trim())
+impl VariableReader {
+    pub fn new(
+        variables: impl IntoIterator<Item = (impl Into<OsString>, impl Into<OsString>)>,
+    ) -> Self {
+        Self(variables.into_iter().map(|(name, value)| (name.into(), value.into())).collect())
+    }
+
+    pub fn read_database_options(&self) -> Result<MySqlConnectOptions> {
+        self.read_required("DATABASE_URL", parse_database_url)
+    }
+
+    fn get_text(&self, name: &str) -> Result<&str> {
+        let Some(value) = self.0.get(OsStr::new(name)) else { return Ok("") };
+        value.to_str().map(str::trim).with_context(|| format!("{name} is not UTF-8 text"))
     }
 
     fn read_optional<T>(&self, name: &str, parser: Parser<T>) -> Result<Option<T>> {
-        match self.get_text(name) {
+        match self.get_text(name)? {
             "" => Ok(None),
             text => parser(text).map(Some).with_context(|| format!("{name} is invalid")),
         }
@@ -88,7 +103,7 @@ impl VariableReader<'_> {
     }
 
     fn read_list<T>(&self, name: &str, parser: Parser<T>) -> Result<Vec<T>> {
-        let items = self.get_text(name).split(',').map(str::trim).filter(|item| !item.is_empty());
+        let items = self.get_text(name)?.split(',').map(str::trim).filter(|item| !item.is_empty());
         items
             .map(|item| {
                 parser(item).with_context(|| format!("{name} has an invalid item ({item})"))
@@ -113,10 +128,6 @@ fn parse_http_url(text: &str) -> Result<Url> {
 
 fn parse_origin(text: &str) -> Result<String> {
     Ok(parse_http_url(text)?.origin().ascii_serialization())
-}
-
-pub fn read_database_options(variables: &HashMap<String, String>) -> Result<MySqlConnectOptions> {
-    VariableReader(variables).read_required("DATABASE_URL", parse_database_url)
 }
 
 fn parse_database_url(text: &str) -> Result<MySqlConnectOptions> {

@@ -7,7 +7,7 @@ use clap::{Parser, Subcommand};
 use mimalloc::MiMalloc;
 use watchdesk_server::application::Application;
 use watchdesk_server::clock::SystemClock;
-use watchdesk_server::config::{Config, read_database_options};
+use watchdesk_server::config::{Config, VariableReader};
 use watchdesk_server::database::DatabaseMonitor;
 use watchdesk_server::mail::Mailer;
 use watchdesk_server::state::AppState;
@@ -55,14 +55,14 @@ fn print_openapi_document() -> anyhow::Result<()> {
 }
 
 async fn run_reindex() -> anyhow::Result<()> {
-    let options = read_database_options(&std::env::vars().collect())?;
+    let options = VariableReader::new(std::env::vars_os()).read_database_options()?;
     database::apply_migrations(&options).await?;
     let pool = database::create_pool(options, &DatabaseMonitor::default());
     Ok(reindex_departments(&pool).await?)
 }
 
 async fn run_server() -> anyhow::Result<()> {
-    let config = Config::from_variables(&std::env::vars().collect())?;
+    let config = Config::from_variables(std::env::vars_os())?;
     logging::initialize_logging();
 
     database::apply_migrations(&config.database).await?;

@@ -88,6 +88,22 @@ async fn invalid_setting_stops_the_server_with_one_line_that_names_it() {
     }
 }
 
+#[cfg(unix)]
+#[tokio::test]
+async fn setting_that_is_not_utf_8_is_named_without_its_value() {
+    use std::os::unix::ffi::OsStrExt;
+
+    let database = TestDatabase::acquire().await;
+    let media_directory = TempDir::new().unwrap();
+    let mut command = build_command(&database, &media_directory);
+
+    let output =
+        command.env("JWT_SECRET", std::ffi::OsStr::from_bytes(b"secret\xff")).output().unwrap();
+
+    let stderr = String::from_utf8(output.stderr).unwrap();
+    assert_eq!(stderr, "watchdesk-server: JWT_SECRET is not UTF-8 text\n");
+}
+
 #[tokio::test]
 async fn server_migrates_an_empty_database() {
     let database = TestDatabase::acquire_unmigrated().await;

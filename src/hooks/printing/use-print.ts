@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
 
 import type { ApiClient } from '@/api/client';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
@@ -15,9 +16,13 @@ interface PrintJob {
 /** Makes a PDF of a server-rendered page and opens the share sheet. A failure shows as a toast. */
 export function usePrint() {
   const { client, device } = useDepartmentServices();
+  const navigation = useNavigation();
   const { mutate, isPending } = useMutation({
-    mutationFn: async ({ documentName, fetchHtml }: PrintJob) =>
-      device.adapters.printing.sharePdf(await fetchHtml(client), documentName),
+    async mutationFn({ documentName, fetchHtml }: PrintJob) {
+      const html = await fetchHtml(client);
+      // The share sheet must not cover an incident that the member has opened in the meantime.
+      if (navigation.isFocused()) await device.adapters.printing.sharePdf(html, documentName);
+    },
     onError: (error) =>
       showToast(
         error instanceof NetworkError ? t('media.printOffline') : describeError(error),

@@ -22,7 +22,10 @@ export function buildTabOptions(
 /** Sizes each tab by its label. The default bar's equal widths clip "Department" at 320 pt. */
 export function BottomTabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   return (
-    <View className="border-t border-border bg-surface" style={{ paddingBottom: insets.bottom }}>
+    <View
+      className="border-t border-border bg-surface"
+      style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
+    >
       <View role="tablist" className="w-full max-w-content flex-row self-center">
         {state.routes.map((route, index) => {
           const { title, tabBarIcon, tabBarBadge } = descriptors[route.key]?.options ?? {};

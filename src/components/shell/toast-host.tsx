@@ -2,7 +2,7 @@ import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -17,6 +17,8 @@ import { sidebarStore } from './sidebar-store';
 const DURATIONS_MS = { success: 2500, danger: 7000 };
 /** Clears a screen's footer, and the floating button above the tab bar. */
 const BOTTOM_OFFSET = 172;
+/** Keeps the toast inside a landscape window while the keyboard is open. */
+const MIN_TOP_CLEARANCE = 120;
 
 /** Shows the current toast near the thumb, above the keyboard. It never takes a touch. */
 export function ToastHost() {
@@ -24,6 +26,7 @@ export function ToastHost() {
   const { width: sidebarWidth } = useStore(sidebarStore);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
+  const maxBottom = useWindowDimensions().height - MIN_TOP_CLEARANCE;
 
   useEffect(() => {
     if (!toast) return;
@@ -37,8 +40,9 @@ export function ToastHost() {
     <View
       className="absolute inset-x-4 items-center"
       style={{
-        bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET,
-        paddingLeft: sidebarWidth,
+        bottom: Math.min(Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET, maxBottom),
+        paddingLeft: Math.max(insets.left, sidebarWidth),
+        paddingRight: insets.right,
         pointerEvents: 'none',
       }}
     >

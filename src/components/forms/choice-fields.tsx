@@ -82,6 +82,8 @@ function OptionTile({ option, isSelected, onPress }: OptionProps) {
       )}
       <Text
         variant="label"
+        numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={option.icon ? 1.4 : 2}
         className={cn(isSelected && 'text-primary')}
       >

@@ -87,14 +87,14 @@ function PreviewStepActions({ wizard, preview }: PreviewStepProps) {
   return (
     <>
       {isIncomplete && <Notice title={t('imports.columns.missing', { labels })} />}
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           variant="outline"
           label={t('imports.previous')}
           isDisabled={wizard.isBusy}
           onPress={wizard.openPreviousStep}
         />
-        <Button className="flex-1" isBusy={wizard.isBusy} {...mainAction} />
+        <Button className="shrink grow" isBusy={wizard.isBusy} {...mainAction} />
       </View>
     </>
   );

@@ -90,9 +90,14 @@ const LiveIncidentSummary = memo(function LiveIncidentSummary({
       onPress={() => router.navigate(`/incidents/${incident.id}`)}
       className="grow gap-1 px-4 py-3"
     >
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <Icon as={INCIDENT_TYPE_ICONS[incident.type]} color={palette.text} size={18} />
-        <Text variant="label" maxFontSizeMultiplier={1.4} className="flex-1" style={textStyle}>
+        <Text
+          variant="label"
+          maxFontSizeMultiplier={1.4}
+          className="min-w-16 flex-1"
+          style={textStyle}
+        >
           {joinDetails(t(`incidents.types.${incident.type}`), incident.number)}
         </Text>
         <Text variant="secondary" maxFontSizeMultiplier={1.4} style={textStyle}>

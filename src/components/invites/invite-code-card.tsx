@@ -68,10 +68,10 @@ export function InviteCodeCard({ invite }: { invite: Invite }) {
           time: formatDateTime(invite.expiresAt, department.timeZone),
         })}
       </Text>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           variant="outline"
-          className="flex-1"
+          className="grow"
           isDisabled={isExpired}
           icon={Copy}
           label={t('common.copy')}
@@ -79,7 +79,7 @@ export function InviteCodeCard({ invite }: { invite: Invite }) {
         />
         <Button
           variant="outline"
-          className="flex-1"
+          className="grow"
           isDisabled={isExpired}
           icon={Share}
           label={t('common.share')}

@@ -41,16 +41,16 @@ export function InviteScreen({ member }: { member?: Member }) {
         <Notice tone="success" icon={MailCheck} title={t('members.invite.mailed')} />
         <InviteCodeCard invite={invite} />
       </ScrollContent>
-      <ScreenFooter className="flex-row">
+      <ScreenFooter className="flex-row flex-wrap">
         {!member && (
           <Button
             variant="outline"
-            className="flex-1"
+            className="grow"
             label={t('members.invite.another')}
             onPress={reset}
           />
         )}
-        <Button className="flex-1" label={t('common.done')} onPress={navigateBack} />
+        <Button className="grow" label={t('common.done')} onPress={navigateBack} />
       </ScreenFooter>
     </Screen>
   );

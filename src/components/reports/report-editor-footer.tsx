@@ -77,11 +77,11 @@ export function ReportEditorFooter({
       <View className="flex-row gap-2">
         <Button
           variant="outline"
-          className="flex-1"
+          className="flex-1 px-2"
           label={t('reports.editor.saveDraft')}
           onPress={saveAndLeave}
         />
-        <Button className="flex-1" label={t('reports.editor.submit')} onPress={submitForm} />
+        <Button className="flex-1 px-2" label={t('reports.editor.submit')} onPress={submitForm} />
       </View>
     </>
   );

@@ -73,17 +73,17 @@ function ReviewFooter({ incident, report }: ReportProps) {
           onPress={() => router.navigate(`/incidents/${incident.id}`)}
         />
       )}
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           variant="outline"
           icon={Undo2}
-          className="flex-1"
+          className="grow"
           label={t('reports.return.action')}
           onPress={() => router.navigate(`/reports/${report.id}/return`)}
         />
         <Button
           icon={Check}
-          className="flex-1"
+          className="grow"
           label={t('reports.approve.action')}
           isDisabled={!isClosed}
           onPress={approveSheet.open}

@@ -20,7 +20,7 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="grow py-1"
+            className="shrink grow py-1"
           >
             <View
               className={cn(
@@ -30,6 +30,8 @@ export function SegmentedControl<Value extends string>({
             >
               <Text
                 variant="label"
+                numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.4}
                 className={cn(!isSelected && 'text-neutral')}
               >

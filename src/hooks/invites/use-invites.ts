@@ -32,8 +32,9 @@ function useUpdateInviteCache() {
 export function useCreateInvite() {
   const { client } = useDepartmentServices();
   const updateCache = useUpdateInviteCache();
+  const sendInvite = useIdempotentCreate((body: CreateInviteRequest) => createInvite(client, body));
   return useMutation({
-    mutationFn: useIdempotentCreate((body: CreateInviteRequest) => createInvite(client, body)),
+    mutationFn: sendInvite,
     onSuccess: (invite) =>
       updateCache((invites) => [invite, ...invites.filter(({ id }) => id !== invite.id)]),
   });

@@ -1,4 +1,4 @@
-import type { FieldValues } from 'react-hook-form';
+import { type FieldValues, get, useFormState } from 'react-hook-form';
 
 import type { BoundFieldProps } from '@/components/forms/field';
 import { SelectField } from '@/components/forms/select-field';
@@ -10,7 +10,9 @@ export function StationField<Values extends FieldValues>(
   props: Pick<BoundFieldProps<Values, string | null>, 'control' | 'name'>,
 ) {
   const options = useStationOptions();
-  if (options.length === 0) return null;
+  const { errors } = useFormState(props);
+  // The form can still hold the id of the last station after its removal, which the server rejects.
+  if (options.length === 0 && !get(errors, props.name)) return null;
   return (
     <SelectField
       label={t('stations.station')}

@@ -27,6 +27,16 @@ test('an empty form shows a message on each required field', async () => {
   expect(screen.getByText('Enter an address.')).toBeVisible();
 });
 
+test('a station error shows the station field in a department with no stations', async () => {
+  const { server, phone } = await createAdminContext();
+  server.router.addRoute('post', '/incidents', () => throwFieldError('stationId', 'invalid_value'));
+  await fillNewIncident(phone);
+
+  await pressControl('Open incident');
+
+  expect(screen.getByRole('button', { name: /^Station/ })).toBeVisible();
+});
+
 test('a field error from the server is shown, and the input is kept', async () => {
   const { server, phone } = await createAdminContext();
   server.router.addRoute('post', '/incidents', () => throwFieldError('openedAt', 'in_future'));

@@ -1,5 +1,5 @@
 import { type ComponentRef, type ReactNode, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,13 +9,16 @@ import { ScrollToViewContext } from './field';
 
 /** Leaves room for the message under the focused field. */
 const FIELD_MARGIN = 40;
+/** A shorter window, such as a phone's in landscape, cannot fit the footer above the keyboard. */
+const MIN_STICKY_WINDOW_HEIGHT = 480;
 
-/** Scrolling fields above a footer. The keyboard covers neither it nor the focused field. */
+/** Scrolling fields above a footer. Both it and the focused field stay above the keyboard. */
 export function FormLayout({ footer, children }: { footer: ReactNode; children: ReactNode }) {
   const scrollRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const contentRef = useRef<View>(null);
   const [footerHeight, setFooterHeight] = useState(0);
   const insets = useSafeAreaInsets();
+  const isFooterSticky = useWindowDimensions().height >= MIN_STICKY_WINDOW_HEIGHT;
 
   function scrollToView(view: View) {
     if (!contentRef.current) return;
@@ -28,7 +31,7 @@ export function FormLayout({ footer, children }: { footer: ReactNode; children: 
     <ScrollToViewContext value={scrollToView}>
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={footerHeight - insets.bottom + FIELD_MARGIN}
+        bottomOffset={(isFooterSticky ? footerHeight - insets.bottom : 0) + FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
       >
@@ -36,7 +39,7 @@ export function FormLayout({ footer, children }: { footer: ReactNode; children: 
           <ContentColumn className="gap-3 py-3">{children}</ContentColumn>
         </View>
       </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <KeyboardStickyView enabled={isFooterSticky} offset={{ opened: insets.bottom }}>
         <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
           {footer}
         </ScreenFooter>

@@ -1,6 +1,7 @@
 import { useFocusEffect } from 'expo-router';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { Drawer } from 'react-native-drawer-layout';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IncidentAlertHost } from '@/components/alerts/incident-alert-host';
 import { OpenDrawerContext } from '@/components/common/navigation';
@@ -18,6 +19,8 @@ const DRAWER_WIDTH = 288;
 export function DepartmentShell({ children }: { children: ReactNode }) {
   const { colors } = useTheme();
   const isWide = useIsWideLayout();
+  const insets = useSafeAreaInsets();
+  const insetsBesideSidebar = useMemo(() => ({ ...insets, left: 0 }), [insets]);
   const [isOpen, setIsOpen] = useState(false);
   const openDrawer = useCallback(() => setIsOpen(true), []);
   const closeDrawer = useCallback(() => setIsOpen(false), []);
@@ -46,7 +49,9 @@ export function DepartmentShell({ children }: { children: ReactNode }) {
         )}
       >
         <OpenDrawerContext value={isWide ? null : openDrawer}>
-          <IncidentAlertHost>{children}</IncidentAlertHost>
+          <SafeAreaInsetsContext value={isWide ? insetsBesideSidebar : insets}>
+            <IncidentAlertHost>{children}</IncidentAlertHost>
+          </SafeAreaInsetsContext>
         </OpenDrawerContext>
       </Drawer>
     </BackgroundQueries>

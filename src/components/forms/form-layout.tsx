@@ -12,7 +12,7 @@ const FIELD_MARGIN = 40;
 /** A shorter window, such as a phone's in landscape, cannot fit the footer above the keyboard. */
 const MIN_STICKY_WINDOW_HEIGHT = 480;
 
-/** Scrolling fields above a footer. Both it and the focused field stay above the keyboard. */
+/** Scrolling fields above a footer. The focused field stays above the keyboard. */
 export function FormLayout({ footer, children }: { footer: ReactNode; children: ReactNode }) {
   const scrollRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const contentRef = useRef<View>(null);

@@ -1,11 +1,6 @@
-import { UnavailableState } from '@/components/common/error-state';
-import { Screen } from '@/components/common/screen';
+import { UnavailableScreen } from '@/components/common/unavailable-screen';
 import { t } from '@/translations';
 
 export default function NotFoundRoute() {
-  return (
-    <Screen title={t('common.appName')}>
-      <UnavailableState reason="notFound" />
-    </Screen>
-  );
+  return <UnavailableScreen title={t('common.appName')} reason="notFound" />;
 }

@@ -1,3 +1,4 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 
@@ -77,11 +78,13 @@ function ApparatusOptions({
             renderItem={renderOption}
           />
         ) : (
-          <EmptyState
-            icon={Truck}
-            title={t('apparatus.picker.emptyTitle')}
-            message={t('apparatus.picker.emptyMessage')}
-          />
+          <BottomSheetScrollView contentContainerStyle={{ flexGrow: 1 }}>
+            <EmptyState
+              icon={Truck}
+              title={t('apparatus.picker.emptyTitle')}
+              message={t('apparatus.picker.emptyMessage')}
+            />
+          </BottomSheetScrollView>
         )
       }
     </QueryContent>

@@ -22,8 +22,8 @@ interface ApparatusTabHeadingProps {
 
 export function ApparatusTabHeading({ title, addAction }: ApparatusTabHeadingProps) {
   return (
-    <View className="flex-row items-center gap-3">
-      <Text variant="label" role="heading" className="flex-1">
+    <View className="flex-row flex-wrap items-center gap-3">
+      <Text variant="label" role="heading" className="shrink grow">
         {title}
       </Text>
       {addAction && <Button variant="link" icon={Plus} className="-my-3 -mr-2" {...addAction} />}

@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
-import { UnavailableState } from './error-state';
 import { QueryScreen, type QueryState } from './query-content';
-import { Screen } from './screen';
+import { UnavailableScreen } from './unavailable-screen';
 
 interface EditListedRecordScreenProps<Item> {
   title: string;
@@ -28,11 +27,7 @@ export function EditListedRecordScreen<Item extends { id: string }>({
 
   return (
     <QueryScreen {...props}>
-      {() => (
-        <Screen title={props.title}>
-          <UnavailableState reason="notFound" />
-        </Screen>
-      )}
+      {() => <UnavailableScreen title={props.title} reason="notFound" />}
     </QueryScreen>
   );
 }

@@ -17,6 +17,7 @@ interface NoticeProps {
   message?: string;
   tone?: Tone;
   icon?: LucideIcon;
+  maxFontSizeMultiplier?: number;
   onPress?: () => void;
   children?: ReactNode;
 }
@@ -27,6 +28,7 @@ export function Notice({
   message,
   tone = 'warning',
   icon = TriangleAlert,
+  maxFontSizeMultiplier = 2,
   onPress,
   children,
 }: NoticeProps) {
@@ -41,11 +43,19 @@ export function Notice({
     >
       <Icon as={icon} color={tone} size={22} />
       <View className="flex-1">
-        <Text variant="label" className={classes.text}>
+        <Text
+          variant="label"
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          className={classes.text}
+        >
           {title}
         </Text>
         {message ? (
-          <Text variant="secondary" className={classes.text}>
+          <Text
+            variant="secondary"
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
+            className={classes.text}
+          >
             {message}
           </Text>
         ) : null}

@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import type { Permission } from '@/api/schema';
 import { useMembership, usePermission } from '@/hooks/departments/use-department';
 
-import { UnavailableState } from './error-state';
-import { Screen } from './screen';
+import { UnavailableScreen } from './unavailable-screen';
 
 interface RequirePermissionProps {
   permission: Permission;
@@ -15,9 +14,5 @@ interface RequirePermissionProps {
 export function RequirePermission({ permission, children }: RequirePermissionProps) {
   const { department } = useMembership();
   if (usePermission(permission)) return children;
-  return (
-    <Screen title={department.name}>
-      <UnavailableState reason="noPermission" />
-    </Screen>
-  );
+  return <UnavailableScreen title={department.name} reason="noPermission" />;
 }

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
 import type { Inspection } from '@/api/schema';
-import { UnavailableState } from '@/components/common/error-state';
 import { QueryFormScreen } from '@/components/common/query-content';
-import { Screen } from '@/components/common/screen';
+import { UnavailableScreen } from '@/components/common/unavailable-screen';
 import { useDraftFormKey } from '@/hooks/common/use-draft-form-key';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { useNewInspectionDraft } from '@/hooks/inspections/use-inspection-drafts';
@@ -76,9 +75,7 @@ function SavedInspectionForm({ id }: { id: string }) {
         inspection.canEdit ? (
           <InspectionForm baseDraft={buildEditDraft(inspection)} />
         ) : (
-          <Screen title={t('inspections.edit')}>
-            <UnavailableState reason="noPermission" />
-          </Screen>
+          <UnavailableScreen title={t('inspections.edit')} reason="noPermission" />
         )
       }
     </QueryFormScreen>

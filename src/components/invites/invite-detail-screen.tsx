@@ -35,14 +35,16 @@ export function InviteDetailScreen({ id }: { id: string }) {
 
 function NotPending() {
   return (
-    <EmptyState
-      icon={TicketCheck}
-      tone="neutral"
-      title={t('members.invite.notPending.title')}
-      message={t('members.invite.notPending.message')}
-    >
-      <Button variant="outline" label={t('common.goBack')} onPress={navigateBack} />
-    </EmptyState>
+    <ScrollContent>
+      <EmptyState
+        icon={TicketCheck}
+        tone="neutral"
+        title={t('members.invite.notPending.title')}
+        message={t('members.invite.notPending.message')}
+      >
+        <Button variant="outline" label={t('common.goBack')} onPress={navigateBack} />
+      </EmptyState>
+    </ScrollContent>
   );
 }
 

@@ -1,3 +1,4 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,14 +28,16 @@ export function CoordinatesPicker({ value, onChange }: CoordinatesPickerProps) {
 
   if (!map.isAvailable) {
     return (
-      <EmptyState
-        icon={MapPinOff}
-        tone="neutral"
-        title={t('map.unavailable.title')}
-        message={t('map.picker.unavailable')}
-      >
-        <Button variant="outline" label={t('common.retry')} onPress={map.retryLoading} />
-      </EmptyState>
+      <BottomSheetScrollView contentContainerStyle={{ flexGrow: 1 }}>
+        <EmptyState
+          icon={MapPinOff}
+          tone="neutral"
+          title={t('map.unavailable.title')}
+          message={t('map.picker.unavailable')}
+        >
+          <Button variant="outline" label={t('common.retry')} onPress={map.retryLoading} />
+        </EmptyState>
+      </BottomSheetScrollView>
     );
   }
   return (

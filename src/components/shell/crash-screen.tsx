@@ -1,4 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { ScrollView } from 'react-native';
 
 import { EmptyState } from '@/components/common/empty-state';
 import { Button } from '@/components/ui/button';
@@ -11,13 +12,15 @@ interface CrashScreenProps {
 
 export function CrashScreen({ cause, onRetry }: CrashScreenProps) {
   return (
-    <EmptyState
-      icon={TriangleAlert}
-      tone="danger"
-      title={t('errors.title')}
-      message={t(`errors.crash.${cause}`)}
-    >
-      <Button label={t('common.retry')} onPress={onRetry} />
-    </EmptyState>
+    <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+      <EmptyState
+        icon={TriangleAlert}
+        tone="danger"
+        title={t('errors.title')}
+        message={t(`errors.crash.${cause}`)}
+      >
+        <Button label={t('common.retry')} onPress={onRetry} />
+      </EmptyState>
+    </ScrollView>
   );
 }

@@ -9,6 +9,8 @@ import type { Tone } from '@/lib/theme';
 
 const LABEL_WIDTH = 92;
 const DIGIT_WIDTH = 11;
+/** Larger text would leave no width for the bars on a phone. */
+const MAX_FONT_SCALE = 1.4;
 
 interface Bar {
   label: string;
@@ -25,7 +27,7 @@ interface BarChartProps {
 
 /** Horizontal bars, scaled to the largest value. */
 export function BarChart({ bars, describeValue = formatNumber }: BarChartProps) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const maxValue = Math.max(1, ...bars.map(({ value }) => value));
   const digitCount = Math.max(0, ...bars.map(({ value }) => formatNumber(value).length));
 
@@ -42,7 +44,11 @@ export function BarChart({ bars, describeValue = formatNumber }: BarChartProps) 
             onPress={onPress}
             className={cn('flex-row items-center gap-2', onPress ? 'min-h-12' : 'min-h-9')}
           >
-            <Text className="shrink" style={{ width: LABEL_WIDTH * fontScale }}>
+            <Text
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              className="shrink"
+              style={{ width: LABEL_WIDTH * fontScale }}
+            >
               {label}
             </Text>
             <ProgressBar
@@ -52,6 +58,7 @@ export function BarChart({ bars, describeValue = formatNumber }: BarChartProps) 
             />
             <Text
               variant="strong"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
               className="text-right"
               style={{ minWidth: digitCount * DIGIT_WIDTH * fontScale }}
             >

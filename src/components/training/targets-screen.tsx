@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { TrainingCategory, TrainingTargets } from '@/api/schema';
 import { useLeaveScreen } from '@/components/common/navigation';
@@ -26,6 +26,8 @@ import {
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
+/** Fits the longest category name at the default text size. */
+const FIELD_MIN_WIDTH = 74;
 const DESIGNATION_CATEGORIES: TrainingCategory[] = ['officer', 'driver'];
 const GENERAL_CATEGORIES = TRAINING_CATEGORIES.filter(
   (category) => !DESIGNATION_CATEGORIES.includes(category),
@@ -41,6 +43,7 @@ export function TargetsScreen() {
 
 function TargetsForm({ targets }: { targets: TrainingTargets }) {
   const leaveScreen = useLeaveScreen();
+  const { fontScale } = useWindowDimensions();
   const { updateTargets } = useTrainingActions();
   const form = useForm<TargetsFormInput, unknown, TrainingTargets>({
     resolver: zodResolver(targetsFormSchema),
@@ -65,7 +68,11 @@ function TargetsForm({ targets }: { targets: TrainingTargets }) {
   const renderFields = (categories: TrainingCategory[]) => (
     <View className="-mx-1.5 flex-row flex-wrap gap-y-3">
       {categories.map((category) => (
-        <View key={category} className="w-1/2 px-1.5">
+        <View
+          key={category}
+          className="w-1/2 px-1.5"
+          style={{ minWidth: FIELD_MIN_WIDTH * fontScale }}
+        >
           <TextField
             selectTextOnFocus
             control={form.control}

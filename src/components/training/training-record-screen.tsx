@@ -6,6 +6,7 @@ import { ErrorState } from '@/components/common/error-state';
 import { FilterBar } from '@/components/common/filter-bar';
 import { PagedList } from '@/components/common/paged-list';
 import { ContentColumn, Screen } from '@/components/common/screen';
+import { ScrollContent } from '@/components/common/scroll-content';
 import { GroupHeading } from '@/components/common/section';
 import { Card } from '@/components/ui/card';
 import {
@@ -36,7 +37,9 @@ export function TrainingRecordScreen({ memberId }: { memberId: string }) {
   if (isRejection(hoursQuery.error)) {
     return (
       <Screen title={t('training.record.title')}>
-        <ErrorState error={hoursQuery.error} onRetry={hoursQuery.refetch} />
+        <ScrollContent>
+          <ErrorState error={hoursQuery.error} onRetry={hoursQuery.refetch} />
+        </ScrollContent>
       </Screen>
     );
   }

@@ -12,6 +12,8 @@ import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './s
 import { Text } from './text';
 
 const SHEET_MAX_WIDTH = 560;
+/** With less room than this at the default text size, `headerAction` wraps under the title. */
+const TITLE_MIN_WIDTH = 112;
 const MAX_HEIGHT_PERCENT = 92;
 const TALL_SNAP_POINTS = [`${MAX_HEIGHT_PERCENT}%`];
 
@@ -36,7 +38,7 @@ export function Sheet(props: SheetProps) {
 function OpenSheet({ title, headerAction, isTall = false, onClose, children }: SheetProps) {
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const provideContexts = useContextBridge();
 
   useBackHandler(true, onClose);
@@ -61,8 +63,13 @@ function OpenSheet({ title, headerAction, isTall = false, onClose, children }: S
       className={isTall ? 'flex-1' : undefined}
       style={{ paddingBottom: isTall ? 0 : insets.bottom + 16 }}
     >
-      <View className="min-h-12 flex-row items-center gap-3 px-4 pb-1">
-        <Text variant="heading" role="heading" className="flex-1 py-2.5">
+      <View className="min-h-12 flex-row flex-wrap items-center gap-x-3 px-4 pb-1">
+        <Text
+          variant="heading"
+          role="heading"
+          className="shrink grow py-2.5"
+          style={{ flexBasis: TITLE_MIN_WIDTH * fontScale }}
+        >
           {title}
         </Text>
         {headerAction}

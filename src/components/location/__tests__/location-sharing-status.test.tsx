@@ -75,3 +75,16 @@ test('a disabled preference survives a restart and shows the banner', async () =
   expect(phone.location.requestAccess).not.toHaveBeenCalled();
   expect(phone.location.isSubscribed).toBe(false);
 });
+
+test("the banner's text scales no more than the status buttons", async () => {
+  const { phone, incidentUrl } = await createIncidentContext();
+  phone.location.access = 'denied';
+  await renderApp(phone, incidentUrl);
+
+  await pressControl('Responding');
+
+  expect(screen.getByText('Location not shared')).toHaveProp(
+    'maxFontSizeMultiplier',
+    screen.getByText('On Scene').props.maxFontSizeMultiplier,
+  );
+});

@@ -1,0 +1,31 @@
+import { render, screen, within } from '@testing-library/react-native';
+import { Dimensions, ScrollView } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+import { UnavailableScreen } from '@/components/common/unavailable-screen';
+import { CrashScreen } from '@/components/shell/crash-screen';
+import { BarChart } from '@/components/statistics/bar-chart';
+
+const INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+/** The content width of a card in a 320 pt window, less the gaps of a bar's row. */
+const BAR_ROW_WIDTH = 238;
+const MIN_BAR_WIDTH = 48;
+
+beforeEach(() => Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 2 } }));
+
+test.each([
+  ['crash', <CrashScreen key="crash" cause="storage" onRetry={jest.fn()} />],
+  ['unavailable', <UnavailableScreen key="unavailable" title="Invite" reason="notFound" />],
+])("the %s screen's button is in a scroll view", (_name, element) => {
+  render(<SafeAreaInsetsContext value={INSETS}>{element}</SafeAreaInsetsContext>);
+
+  expect(within(screen.UNSAFE_getByType(ScrollView)).getByRole('button')).toBeVisible();
+});
+
+test("a bar's label and value leave width for the bar", () => {
+  render(<BarChart bars={[{ label: 'Fire', value: 120 }]} />);
+
+  const { width } = screen.getByText('Fire').props.style;
+  const { minWidth } = screen.getByText('120').props.style;
+  expect(BAR_ROW_WIDTH - width - minWidth).toBeGreaterThan(MIN_BAR_WIDTH);
+});

@@ -8,6 +8,7 @@ import { Screen, ScreenFooter } from '@/components/common/screen';
 import { UnsavedChangesGuard } from '@/components/forms/unsaved-changes-guard';
 import { Button } from '@/components/ui/button';
 import { useBackHandler } from '@/hooks/common/use-back-handler';
+import { useIsSheetOpen } from '@/hooks/common/use-is-sheet-open';
 import { useImportWizard } from '@/hooks/imports/use-import-wizard';
 import { getFieldLabel } from '@/lib/import-preview';
 import { describeImportError, formatRecordCount, IMPORT_ENTITY_TYPES } from '@/lib/imports';
@@ -36,7 +37,12 @@ export function NewImportScreen() {
   );
   const { step, preview, isBusy, error } = wizard;
   const PreviewStep = step !== 'file' && PREVIEW_STEPS[step];
-  useBackHandler(useIsFocused() && step !== 'file' && !isBusy, wizard.openPreviousStep);
+  // The last listener added takes the event, so one added while a sheet is open would override it.
+  const isSheetOpen = useIsSheetOpen();
+  useBackHandler(
+    useIsFocused() && step !== 'file' && !isBusy && !isSheetOpen,
+    wizard.openPreviousStep,
+  );
 
   return (
     <Screen title={t('imports.new')} subtitle={wizard.file?.name}>

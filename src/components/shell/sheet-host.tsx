@@ -1,13 +1,12 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
-import { sheetStore } from '@/stores/sheets';
+import { useIsSheetOpen } from '@/hooks/common/use-is-sheet-open';
 
 /** Draws sheets over `children`, and hides those from TalkBack, which has no modal views. */
 export function SheetHost({ children }: { children: ReactNode }) {
-  const isCovered = useStore(sheetStore, ({ openCount }) => openCount > 0);
+  const isCovered = useIsSheetOpen();
   return (
     <BottomSheetModalProvider>
       <View

@@ -1,14 +1,19 @@
 import { throwFieldError } from '@test/fake-server/responses';
 import { buildImportPreview } from '@test/import-builders';
 import { createTestDepartment, pressControl, renderApp } from '@test/render-app';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import type { ImportPreview, ImportSettingsRequest } from '@/api/schema';
+
+afterEach(() => jest.restoreAllMocks());
 
 async function renderWithFile(overrides: Partial<ImportPreview> = {}) {
   const context = await createTestDepartment();
   const handleUpload = jest.fn(() => buildImportPreview(overrides));
-  const handlePreview = jest.fn((_settings: ImportSettingsRequest) => buildImportPreview());
+  const handlePreview = jest.fn<ImportPreview | Promise<ImportPreview>, [ImportSettingsRequest]>(
+    () => buildImportPreview(),
+  );
   context.server.router.addRoute('post', '/imports', handleUpload);
   context.server.router.addRoute('post', '/imports/{id}/preview', ({ body }) =>
     handlePreview(body),
@@ -108,6 +113,28 @@ test("confirming the exit after an edit deletes the phone's copy of the file", a
   await pressControl('Leave');
 
   expect(phone.files.listUris('cache')).toEqual([]);
+});
+
+test("Android's back button closes a sheet that opened during a request", async () => {
+  const { handlePreview } = await renderWithFile();
+  const backListeners = new Set<() => void>();
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, listener) => {
+    backListeners.add(listener as () => void);
+    return { remove: () => backListeners.delete(listener as () => void) };
+  });
+  let resolvePreview = (_preview: ImportPreview) => {};
+  handlePreview.mockReturnValue(new Promise((resolve) => (resolvePreview = resolve)));
+  await pressControl('Next');
+  await mapAddressColumn();
+  await pressControl('Next');
+  await pressControl('Back');
+  resolvePreview(buildImportPreview());
+  await screen.findByText('4 incidents to import', { includeHiddenElements: true });
+
+  act(() => [...backListeners].at(-1)?.());
+
+  expect(screen.queryByRole('button', { name: 'Leave' })).toBeNull();
 });
 
 test('an empty list starts an import of its own record type', async () => {

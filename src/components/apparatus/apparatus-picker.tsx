@@ -1,4 +1,3 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 
@@ -9,6 +8,7 @@ import { SearchableList } from '@/components/common/searchable-list';
 import { SelectableRow } from '@/components/common/selectable-row';
 import { Badge, BadgeRow } from '@/components/ui/badge';
 import { Sheet, type SheetControlProps } from '@/components/ui/sheet';
+import { SheetScrollContent } from '@/components/ui/sheet-scroll-content';
 import { useFleet } from '@/hooks/apparatus/use-apparatus';
 import { getApparatusSearchText } from '@/lib/apparatus';
 import { toggleId } from '@/lib/selection';
@@ -78,13 +78,13 @@ function ApparatusOptions({
             renderItem={renderOption}
           />
         ) : (
-          <BottomSheetScrollView contentContainerStyle={{ flexGrow: 1 }}>
+          <SheetScrollContent>
             <EmptyState
               icon={Truck}
               title={t('apparatus.picker.emptyTitle')}
               message={t('apparatus.picker.emptyMessage')}
             />
-          </BottomSheetScrollView>
+          </SheetScrollContent>
         )
       }
     </QueryContent>

@@ -1,10 +1,10 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/common/empty-state';
 import { Button } from '@/components/ui/button';
+import { SheetScrollContent } from '@/components/ui/sheet-scroll-content';
 import { Text } from '@/components/ui/text';
 import { useMapAvailability } from '@/hooks/map/use-map-availability';
 import { useRecentCoordinates } from '@/hooks/map/use-recent-coordinates';
@@ -28,7 +28,7 @@ export function CoordinatesPicker({ value, onChange }: CoordinatesPickerProps) {
 
   if (!map.isAvailable) {
     return (
-      <BottomSheetScrollView contentContainerStyle={{ flexGrow: 1 }}>
+      <SheetScrollContent>
         <EmptyState
           icon={MapPinOff}
           tone="neutral"
@@ -37,7 +37,7 @@ export function CoordinatesPicker({ value, onChange }: CoordinatesPickerProps) {
         >
           <Button variant="outline" label={t('common.retry')} onPress={map.retryLoading} />
         </EmptyState>
-      </BottomSheetScrollView>
+      </SheetScrollContent>
     );
   }
   return (

@@ -1,10 +1,11 @@
 import { render, screen, within } from '@testing-library/react-native';
 import { Dimensions, ScrollView } from 'react-native';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { SafeAreaInsetsContext, SafeAreaView } from 'react-native-safe-area-context';
 
 import { UnavailableScreen } from '@/components/common/unavailable-screen';
 import { CrashScreen } from '@/components/shell/crash-screen';
 import { BarChart } from '@/components/statistics/bar-chart';
+import { SheetScrollContent } from '@/components/ui/sheet-scroll-content';
 
 const INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 /** The content width of a card in a 320 pt window, less the gaps of a bar's row. */
@@ -20,6 +21,26 @@ test.each([
   render(<SafeAreaInsetsContext value={INSETS}>{element}</SafeAreaInsetsContext>);
 
   expect(within(screen.UNSAFE_getByType(ScrollView)).getByRole('button')).toBeVisible();
+});
+
+test("the crash screen's button is inside the safe area", () => {
+  render(
+    <SafeAreaInsetsContext value={INSETS}>
+      <CrashScreen cause="storage" onRetry={jest.fn()} />
+    </SafeAreaInsetsContext>,
+  );
+
+  expect(within(screen.UNSAFE_getByType(SafeAreaView)).getByRole('button')).toBeVisible();
+});
+
+test("a tall sheet's scrolling content ends above the bottom inset", () => {
+  render(
+    <SafeAreaInsetsContext value={{ ...INSETS, bottom: 48 }}>
+      <SheetScrollContent>{null}</SheetScrollContent>
+    </SafeAreaInsetsContext>,
+  );
+
+  expect(screen.UNSAFE_getByType(ScrollView).props.contentContainerStyle.paddingBottom).toBe(48);
 });
 
 test("a bar's label and value leave width for the bar", () => {

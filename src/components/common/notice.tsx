@@ -28,7 +28,7 @@ export function Notice({
   message,
   tone = 'warning',
   icon = TriangleAlert,
-  maxFontSizeMultiplier = 2,
+  maxFontSizeMultiplier,
   onPress,
   children,
 }: NoticeProps) {

@@ -30,11 +30,16 @@ const FITTED_SIZE_CLASSES = {
 
 type Props = TextProps & VariantProps<typeof getTextClasses>;
 
-export const Text = memo(function Text({ variant = 'body', className, ...props }: Props) {
+export const Text = memo(function Text({
+  variant = 'body',
+  maxFontSizeMultiplier = 2,
+  className,
+  ...props
+}: Props) {
   const sizeClass = props.adjustsFontSizeToFit && FITTED_SIZE_CLASSES[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       className={getTextClasses({ variant, class: cn(sizeClass, className) })}
       {...props}
     />

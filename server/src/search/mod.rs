@@ -10,6 +10,7 @@ mod direct_list;
 mod documents;
 pub mod indexing;
 pub mod jobs;
+pub mod letter_folding;
 mod matching;
 mod patterns;
 pub mod pending;

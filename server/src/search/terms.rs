@@ -9,6 +9,7 @@ use unicode_normalization::UnicodeNormalization;
 use unicode_normalization::char::is_combining_mark;
 use uuid::Uuid;
 
+use super::letter_folding::fold_letter;
 use crate::incidents::models::{IncidentStatus, IncidentType};
 use crate::incidents::numbering::IncidentNumber;
 
@@ -96,16 +97,10 @@ fn normalize_text(text: &str) -> String {
             '\'' | '’' | 'ʻ' => {}
             _ if is_combining_mark(character) => {}
             '-' | '‐' | '–' => output.push('-'),
-            // Unicode has no decomposition for these letters.
-            'ß' => output.push_str("ss"),
-            'æ' => output.push_str("ae"),
-            'œ' => output.push_str("oe"),
-            'đ' => output.push('d'),
-            'ı' => output.push('i'),
-            'ł' => output.push('l'),
-            'ø' => output.push('o'),
-            'ς' => output.push('σ'),
-            _ if character.is_alphanumeric() => output.push(character),
+            _ if character.is_alphanumeric() => match fold_letter(character) {
+                Some(letters) => output.push_str(letters),
+                None => output.push(character),
+            },
             _ => output.push(' '),
         }
     }

@@ -1,5 +1,7 @@
 use unicode_normalization::UnicodeNormalization;
 
+use crate::search::letter_folding::fold_letter;
+
 const PLACEHOLDERS: [&str; 11] =
     ["na", "n/a", "n.a.", "#n/a", "<na>", "null", "(null)", "nil", "none", "nan", "\\n"];
 const NAME_SUFFIXES: [&str; 5] = ["jr", "sr", "ii", "iii", "iv"];
@@ -28,9 +30,15 @@ pub fn fold_text(text: &str) -> String {
         return text.to_ascii_lowercase();
     }
     let is_accent = |character: &char| ('\u{300}'..='\u{36f}').contains(character);
-    // Upper case first, which turns "ß" into "SS".
     let characters = text.nfkd().filter(|character| !is_accent(character));
-    characters.collect::<String>().to_uppercase().to_lowercase()
+    let mut output = String::with_capacity(text.len());
+    for character in characters.flat_map(char::to_lowercase) {
+        match fold_letter(character) {
+            Some(letters) => output.push_str(letters),
+            None => output.push(character),
+        }
+    }
+    output
 }
 
 /// Returns the runs of letters and the runs of digits.

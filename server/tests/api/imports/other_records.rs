@@ -20,6 +20,19 @@ async fn units_are_stored_with_their_new_station() {
 }
 
 #[tokio::test]
+async fn spellings_that_the_collation_equates_name_one_station() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+
+    let file = "Unit,Station\nE1,Tromsø\nE2,Tromso\nE3,Łódź\nE4,Lodz";
+    admin.import_file("apparatus", file).await;
+
+    assert_eq!(
+        admin.list_fields("/apparatus", &["stationName"]).await,
+        json!([["Tromsø"], ["Tromsø"], ["Łódź"], ["Łódź"]])
+    );
+}
+
+#[tokio::test]
 async fn occupancies_with_decimal_commas_are_stored_and_searchable() {
     let (_app, admin) = TestApp::start_with_admin().await;
 

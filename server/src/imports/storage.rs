@@ -1,12 +1,10 @@
 //! The files of one import: `MEDIA_DIRECTORY/imports/<department id>/<import id>/`.
 
 use std::fs;
-use std::io::{self, ErrorKind};
+use std::io::ErrorKind;
 use std::path::{Path, PathBuf};
 
-use actix_web::web::{Bytes, BytesMut};
-use futures_util::{Stream, stream};
-use tokio::io::AsyncReadExt;
+use tokio_util::io::ReaderStream;
 use uuid::Uuid;
 
 use super::table::TableWriter;
@@ -38,16 +36,10 @@ impl ImportFiles {
         fs::File::create(self.table_path()).map(TableWriter::new).map_err(convert_storage_error)
     }
 
-    pub async fn stream_rejected_rows(
-        &self,
-    ) -> ApiResult<impl Stream<Item = io::Result<Bytes>> + use<>> {
+    pub async fn stream_rejected_rows(&self) -> ApiResult<ReaderStream<tokio::fs::File>> {
         let path = self.rejected_rows_path();
         let file = tokio::fs::File::open(path).await.map_err(convert_file_error)?;
-        Ok(stream::try_unfold(file, |mut file| async {
-            let mut chunk = BytesMut::with_capacity(CHUNK_BYTES);
-            let byte_count = file.read_buf(&mut chunk).await?;
-            Ok((byte_count > 0).then(|| (chunk.freeze(), file)))
-        }))
+        Ok(ReaderStream::with_capacity(file, CHUNK_BYTES))
     }
 
     pub async fn delete_files(&self) -> ApiResult<()> {

@@ -1,4 +1,5 @@
-//! The letters that MySQL's collation equates with others, and that Unicode does not decompose.
+//! Letters that MySQL's collation equates with others, and that Unicode does not decompose. The
+//! stored search terms depend on this table.
 
 /// Returns the base letters of the lower-case `letter`, or `None` if it needs no replacement.
 /// The dotless "ı" is included so that it matches the lower case of "I".
@@ -7,8 +8,7 @@ pub fn fold_letter(letter: char) -> Option<&'static str> {
         'ß' => "ss",
         'æ' => "ae",
         'œ' => "oe",
-        'đ' | 'ð' => "d",
-        'ħ' => "h",
+        'đ' => "d",
         'ı' => "i",
         'ł' => "l",
         'ø' => "o",

@@ -33,9 +33,12 @@ pub fn fold_text(text: &str) -> String {
     let characters = text.nfkd().filter(|character| !is_accent(character));
     let mut output = String::with_capacity(text.len());
     for character in characters.flat_map(char::to_lowercase) {
-        match fold_letter(character) {
-            Some(letters) => output.push_str(letters),
-            None => output.push(character),
+        match (character, fold_letter(character)) {
+            (_, Some(letters)) => output.push_str(letters),
+            // The collation equates these too, but the stored search terms keep them.
+            ('ð', None) => output.push('d'),
+            ('ħ', None) => output.push('h'),
+            (_, None) => output.push(character),
         }
     }
     output

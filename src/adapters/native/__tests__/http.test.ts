@@ -45,19 +45,19 @@ function stubXhrResponse(responseUrl: string) {
   });
 }
 
-function stubFetchResponse(body: object) {
+function stubFetchResponse(body: string) {
   const { NativeRequest, NativeResponse } = requireNativeModule('ExpoFetchModule');
   Object.assign(NativeResponse.prototype, {
     status: 200,
     _rawHeaders: Object.entries(JSON_HEADERS),
     addListener: jest.fn(),
-    text: async () => JSON.stringify(body),
+    text: async () => body,
   });
   return (NativeRequest.prototype.start = jest.fn());
 }
 
 test('a request with a JSON body tells the system to refuse redirects', async () => {
-  const startRequest = stubFetchResponse({ accessToken: 'new-token' });
+  const startRequest = stubFetchResponse('{"accessToken":"new-token"}');
 
   const session = await createAuthApi(clientOptions).refreshSession('old-token');
 
@@ -68,6 +68,17 @@ test('a request with a JSON body tells the system to refuse redirects', async ()
   expect(new TextDecoder().decode(body)).toBe('{"refreshToken":"old-token"}');
   expect(session).toEqual({ accessToken: 'new-token' });
 });
+
+test.each(['', '{"accessToken":"new-'])(
+  'a JSON response that is truncated to %j is a network error',
+  async (truncatedBody) => {
+    stubFetchResponse(truncatedBody);
+
+    const request = createAuthApi(clientOptions).refreshSession('old-token');
+
+    await expect(request).rejects.toBeInstanceOf(NetworkError);
+  },
+);
 
 test("a response from the server's own address is accepted", async () => {
   stubXhrResponse(`${serverUrl}/health`);

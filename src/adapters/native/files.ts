@@ -24,6 +24,12 @@ function parseDownloadError(error: unknown): unknown {
   return status ? new DownloadStatusError(Number(status)) : error;
 }
 
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new Error('the download was aborted')));
+  });
+}
+
 /** A path contains ids and media keys that a server chose. */
 function validatePath(path: string): string {
   if (/(^|\/)\.\.(\/|$)|[%\\]/.test(path)) throw new Error(`path ${path} is not within its root`);
@@ -75,7 +81,8 @@ function createFileStore(root: Directory): FileStore {
         onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
       });
       try {
-        await task.downloadAsync();
+        // On Android, a task that is aborted between two reads never settles.
+        await Promise.race([task.downloadAsync(), rejectOnAbort(signal)]);
         return describeFile(destination);
       } catch (error) {
         // Android writes to the destination as the bytes arrive.

@@ -67,6 +67,19 @@ test('an interrupted download leaves no partial file', async () => {
   expect(await cache.findFile('partial.zip')).toBeNull();
 });
 
+test('an aborted download leaves no partial file, also if its task never settles', async () => {
+  const controller = new AbortController();
+  await cache.writeFile('aborted.zip', new ArrayBuffer(12));
+  jest.spyOn(DownloadTask.prototype, 'downloadAsync').mockReturnValueOnce(new Promise(() => {}));
+
+  const request = { ...downloadRequest, signal: controller.signal };
+  const download = cache.downloadFile(request, 'aborted.zip');
+  controller.abort();
+
+  await expect(download).rejects.toThrow('aborted');
+  expect(await cache.findFile('aborted.zip')).toBeNull();
+});
+
 test.each([
   ['Android', 'Unable to download a file: HTTP 401'],
   ['iOS', 'Unable to download a file: server returned HTTP 401'],

@@ -40,11 +40,16 @@ export function describeMember({ rank, role, stationName }: Member): string {
   return joinDetails(rank, t(`members.roles.${role}`), preventWrapping(stationName ?? ''));
 }
 
-/** Returns a `tel:` URL for the first number in `phone`, without an extension that follows it. */
+const NORTH_AMERICAN_NUMBER = /^(\+?1\W*)?([2-9]\d\d\W*)?[2-9]\d\d\W*\d{4}\b/;
+
+/** Returns a `tel:` URL for the first number in `phone`, without an extension or a note after it. */
 export function buildPhoneUrl(phone: string): string | undefined {
   // Parentheses that hold more than digits, as in `(24 hr)`, end the number.
-  const number = /\+?\d([\d\s).-]|\((?=[\d\s]+\)))*/.exec(phone)?.[0];
-  return number && `tel:${number.replace(/[^\d+]/g, '')}`;
+  const digitGroups = /\+?\d([\d\s).-]|\((?=[\d\s]+\)))*/.exec(phone)?.[0];
+  if (!digitGroups) return undefined;
+  // Only a number of known length can be told from a note that starts with a digit, as `24/7` does.
+  const number = NORTH_AMERICAN_NUMBER.exec(digitGroups)?.[0] ?? digitGroups;
+  return `tel:${number.replace(/[^\d+]/g, '')}`;
 }
 
 export function buildEmailUrl(email: string): string {

@@ -8,7 +8,7 @@ import {
   fetchReportsAwaitingReview,
   fetchUnreportedIncidents,
 } from '@/api/reports';
-import type { Incident, ReportListItem } from '@/api/schema';
+import type { ErrorCode, Incident, ReportListItem } from '@/api/schema';
 import { usePagedQuery } from '@/hooks/common/use-paged-query';
 import { SLOW_POLL_INTERVAL_MS, useIsStartingUp, usePolling } from '@/hooks/common/use-polling';
 import { useIsOffline } from '@/hooks/common/use-services';
@@ -17,6 +17,7 @@ import { toEpochMs } from '@/lib/instants';
 import { type ReportRow, toReportRow } from '@/lib/reports';
 import { incidentKeys } from '@/services/incidents/incident-cache';
 import { isCountedAsUnreported, reportKeys } from '@/services/reports/report-cache';
+import type { ReportDraft } from '@/stores/report-drafts';
 
 import { useDraftIncidents } from './use-report-drafts';
 
@@ -26,6 +27,14 @@ const LIST_FETCHERS = {
   unreported: fetchUnreportedIncidents,
   otherDrafts: fetchOtherDraftReports,
 };
+
+/** The rejections of a report that was discarded, reassigned, submitted or voided. */
+const UNLISTED_REPORT_CODES: ErrorCode[] = [
+  'not_found',
+  'permission_denied',
+  'report_read_only',
+  'incident_voided',
+];
 
 export type ReportListName = keyof typeof LIST_FETCHERS;
 
@@ -71,6 +80,13 @@ export function useReportList(name: ReportListName) {
   return { ...query, data: localRows.length === 0 ? rows : [...localRows, ...(rows ?? [])] };
 }
 
+/** Returns whether `drafts` lists `draft` although the server's `draftCount` omits it. */
+function isLocalOnly({ base, isDirty, rejection }: ReportDraft, memberId: string): boolean {
+  if (!base) return true;
+  const hasLeftList = rejection !== undefined && UNLISTED_REPORT_CODES.includes(rejection.code);
+  return isDirty && (base.authorId !== memberId || hasLeftList);
+}
+
 export function useReportCounts(pollIntervalMs?: number): Record<ReportListName, number> {
   const { client, queryClient } = useDepartmentServices();
   const { data } = useQuery({
@@ -79,13 +95,14 @@ export function useReportCounts(pollIntervalMs?: number): Record<ReportListName,
     enabled: !useIsStartingUp(),
     ...usePolling(pollIntervalMs),
   });
-  const uncreatedCount = useDraftIncidents(({ base }) => !base).length;
+  const { member } = useMembership();
+  const localCount = useDraftIncidents((draft) => isLocalOnly(draft, member.id)).length;
   const startedCount = useDraftIncidents(
     (draft) => !draft.base && isCountedAsUnreported(queryClient, draft),
   ).length;
   return {
     review: data?.awaitingReviewCount ?? 0,
-    drafts: (data?.draftCount ?? 0) + uncreatedCount,
+    drafts: (data?.draftCount ?? 0) + localCount,
     unreported: Math.max(0, (data?.unreportedIncidentCount ?? 0) - startedCount),
     otherDrafts: data?.otherDraftCount ?? 0,
   };

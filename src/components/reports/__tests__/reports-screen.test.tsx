@@ -88,7 +88,7 @@ async function renderUnreportedOffline() {
     act(() => editReport(department, incident, { narrative: NARRATIVE }, submitDraft));
     await advanceTime();
   }
-  return { server, phone, department, inProgress, closed, queueSubmission };
+  return { server, admin, phone, department, inProgress, closed, queueSubmission };
 }
 
 test('a No report row opens the editor offline', async () => {
@@ -197,6 +197,25 @@ test('a draft that synced after the counts were loaded is counted offline', asyn
 
   expect(screen.getByRole('tab', { name: /^My drafts/ })).toHaveTextContent(/1$/);
   expect(screen.getByRole('tab', { name: /^No report/ })).not.toHaveTextContent(/\d/);
+});
+
+test.each([
+  ["another member's report", { authorId: 'other' }, undefined],
+  ['a report that was submitted elsewhere', {}, { code: 'report_read_only', fieldErrors: [] }],
+])('My drafts counts an unsent edit of %s', async (_name, baseFields, rejection) => {
+  const { admin, department, closed } = await renderUnreportedOffline();
+  const base = { authorId: admin.member.id, ...baseFields };
+
+  act(() =>
+    department.reportDrafts.setDraft(closed.id, {
+      incident: closed,
+      base,
+      isDirty: true,
+      rejection,
+    }),
+  );
+
+  expect(screen.getByRole('tab', { name: /^My drafts/ })).toHaveTextContent(/1$/);
 });
 
 test('a draft of store version 1 opens offline without a cached incident', async () => {

@@ -1,7 +1,6 @@
 /** The geometry of the photo viewer. Its functions are worklets, which run on the UI thread. */
 
-export type Size = { width: number; height: number };
-export type Point = { x: number; y: number };
+import type { Point, Size } from './geometry';
 
 /** `x` and `y` are the offset of the image's center from the viewport's. */
 export type ZoomTransform = Point & { scale: number };

@@ -1,14 +1,10 @@
 /** The Web Mercator projection, with the zoom levels of Mapbox. */
 
 import type { Coordinates } from './coordinates';
+import type { Size } from './geometry';
 
 export interface MapCamera extends Coordinates {
   zoom: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
 }
 
 /** A point on the world's square: both axes run from 0 to 1, from the north-west corner. */

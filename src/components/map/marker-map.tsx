@@ -7,7 +7,8 @@ import { IconButton } from '@/components/ui/icon-button';
 import { useServices } from '@/hooks/common/use-services';
 import { useTheme } from '@/hooks/common/use-theme';
 import type { Coordinates } from '@/lib/coordinates';
-import { fitCamera, type Size } from '@/lib/map-camera';
+import type { Size } from '@/lib/geometry';
+import { fitCamera } from '@/lib/map-camera';
 import { FLOATING_SHADOW } from '@/lib/theme';
 import { t } from '@/translations';
 

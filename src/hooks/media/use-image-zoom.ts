@@ -2,13 +2,8 @@ import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import {
-  clampTranslation,
-  IDENTITY_TRANSFORM,
-  type Point,
-  scaleAroundPoint,
-  type Size,
-} from '@/lib/image-zoom';
+import type { Point, Size } from '@/lib/geometry';
+import { clampTranslation, IDENTITY_TRANSFORM, scaleAroundPoint } from '@/lib/image-zoom';
 
 const DOUBLE_TAP_SCALE = 3;
 const MIN_SWIPE_DISTANCE = 60;

@@ -16,19 +16,3 @@ export function pickChangedFields<Fields extends Record<string, unknown>>(
 export function hasChanges(changes: object): boolean {
   return Object.keys(changes).length > 0;
 }
-
-/**
- * Patches `stored` where it differs from `edited`, and returns the resulting record. A create
- * that is repeated after a lost response needs it too, as it returns the first attempt's values.
- */
-export async function patchChangedFields<
-  Fields extends Record<string, unknown>,
-  Stored extends Fields,
->(
-  stored: Stored,
-  edited: Fields,
-  updateRecord: (changes: Partial<Fields>) => Promise<Stored>,
-): Promise<Stored> {
-  const changes = pickChangedFields<Fields>(stored, edited);
-  return hasChanges(changes) ? updateRecord(changes) : stored;
-}

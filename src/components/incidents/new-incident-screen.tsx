@@ -1,16 +1,10 @@
 import { router } from 'expo-router';
-import { useRef } from 'react';
 
 import { useLeaveScreen } from '@/components/common/navigation';
 import { useClientId } from '@/hooks/common/use-client-id';
+import { useRepeatableCreate } from '@/hooks/common/use-repeatable-create';
 import { useIncidentActions } from '@/hooks/incidents/use-incident-actions';
-import { hasChanges } from '@/lib/changed-fields';
-import {
-  buildIncidentChanges,
-  buildIncidentFields,
-  type IncidentFormOutput,
-  isBackdated,
-} from '@/lib/incident-form';
+import { buildIncidentFields, type IncidentFormOutput, isBackdated } from '@/lib/incident-form';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
@@ -19,19 +13,19 @@ import { IncidentForm } from './incident-form';
 export function NewIncidentScreen() {
   const leaveScreen = useLeaveScreen();
   const id = useClientId();
-  const attemptCountRef = useRef(0);
+  const runCreate = useRepeatableCreate();
   const { createIncident, updateIncident, closeIncident } = useIncidentActions();
 
   async function openIncident(values: IncidentFormOutput) {
-    attemptCountRef.current += 1;
-    const incident = await createIncident({ id, ...buildIncidentFields(values) });
-
-    // After a lost response, the server has the first attempt's values and the form may have others.
-    const changes = buildIncidentChanges(incident, {
-      ...values,
-      openedAt: values.openedAt ?? incident.openedAt,
+    const fields = buildIncidentFields(values);
+    const incident = await runCreate({
+      id,
+      fields,
+      createRecord: () => createIncident({ id, ...fields }),
+      // A null `openedAt` is valid only in a create.
+      updateRecord: (changes) =>
+        updateIncident(id, { ...changes, openedAt: changes.openedAt ?? undefined }),
     });
-    if (attemptCountRef.current > 1 && hasChanges(changes)) await updateIncident(id, changes);
 
     if (values.shouldClose && isBackdated(values.openedAt, Date.now())) await closeIncident(id);
     showToast(t('incidents.form.created', { number: incident.number }));

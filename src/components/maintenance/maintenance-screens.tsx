@@ -1,10 +1,7 @@
-import { useRef } from 'react';
-
 import { EditListedRecordScreen } from '@/components/common/edit-listed-record-screen';
 import { useClientId } from '@/hooks/common/use-client-id';
-import { useEquipmentActions, useOpenDefects } from '@/hooks/equipment/use-equipment';
+import { useOpenDefects } from '@/hooks/equipment/use-equipment';
 import { useMaintenanceActions, useMaintenanceEntries } from '@/hooks/maintenance/use-maintenance';
-import type { MaintenanceFields } from '@/lib/apparatus-forms';
 import { t } from '@/translations';
 
 import { MaintenanceForm } from './maintenance-form';
@@ -62,17 +59,8 @@ export function ResolveDefectScreen({
   defectId: string;
 }) {
   const entryId = useClientId();
-  const attemptCountRef = useRef(0);
-  const { resolveDefect } = useEquipmentActions(apparatusId);
-  const { saveEntry } = useMaintenanceActions(apparatusId);
+  const { resolveDefectWithEntry } = useMaintenanceActions(apparatusId);
   const title = t('apparatus.defects.title');
-
-  async function resolveWithEntry(fields: MaintenanceFields) {
-    attemptCountRef.current += 1;
-    await resolveDefect(defectId, { maintenance: { id: entryId, ...fields } });
-    // After a lost response, the stored entry has the first attempt's values.
-    if (attemptCountRef.current > 1) await saveEntry(entryId, fields);
-  }
 
   return (
     <EditListedRecordScreen title={title} query={useOpenDefects(apparatusId)} recordId={defectId}>
@@ -89,7 +77,7 @@ export function ResolveDefectScreen({
               note,
             }),
           }}
-          onSubmit={resolveWithEntry}
+          onSubmit={(fields) => resolveDefectWithEntry(defectId, entryId, fields)}
         />
       )}
     </EditListedRecordScreen>

@@ -20,6 +20,7 @@ export function useApparatusActions(id: string) {
   return {
     saveApparatus: (fields: ApparatusFields, original?: Apparatus) =>
       saveRecord({
+        id,
         fields,
         original,
         createRecord: () => createApparatus(client, { id, ...fields }),

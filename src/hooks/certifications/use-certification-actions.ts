@@ -6,41 +6,46 @@ import {
 } from '@/api/certifications';
 import type { Certification } from '@/api/schema';
 import { useRecordCache } from '@/hooks/common/use-record-cache';
+import { useRepeatableCreate } from '@/hooks/common/use-repeatable-create';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { buildCertificationChanges, type CertificationFormValues } from '@/lib/certification-form';
 import { hasChanges } from '@/lib/changed-fields';
 
 import { certificationKeys } from './use-certifications';
 
-/**
- * Each action rejects when offline. A create or a renewal that repeats an `id`, after a lost
- * response, returns the first attempt's record, so the action then saves what has changed since.
- */
+/** Each action rejects when offline. */
 export function useCertificationActions() {
   const { client } = useDepartmentServices();
   const { cacheSave, cacheDeletion } = useRecordCache(certificationKeys);
-
-  async function saveChanges(stored: Certification, values: CertificationFormValues) {
-    const changes = buildCertificationChanges(stored, values);
-    if (hasChanges(changes)) await cacheSave(updateCertification(client, stored.id, changes));
-  }
+  const runCreate = useRepeatableCreate();
 
   return {
-    saveChanges,
-
-    async addCertification(id: string, values: CertificationFormValues) {
-      const createRecord = () => cacheSave(createCertification(client, { id, ...values }));
-      const stored = await createRecord();
-      if (stored.memberId === values.memberId) return saveChanges(stored, values);
-      // PATCH cannot change `memberId`.
-      await deleteCertification(client, id);
-      await createRecord();
+    async saveChanges(original: Certification, values: CertificationFormValues) {
+      const changes = buildCertificationChanges(original, values);
+      if (hasChanges(changes)) await cacheSave(updateCertification(client, original.id, changes));
     },
 
-    async renewCertification(previousId: string, id: string, values: CertificationFormValues) {
-      const stored = await cacheSave(renewCertification(client, previousId, { id, ...values }));
-      await saveChanges(stored, values);
+    addCertification(id: string, fields: CertificationFormValues) {
+      const createRecord = () => cacheSave(createCertification(client, { id, ...fields }));
+      return runCreate({
+        id,
+        fields,
+        createRecord,
+        // PATCH cannot change `memberId`.
+        updateRecord: (changes) =>
+          changes.memberId
+            ? deleteCertification(client, id).then(createRecord)
+            : cacheSave(updateCertification(client, id, changes)),
+      });
     },
+
+    renewCertification: (previousId: string, id: string, fields: CertificationFormValues) =>
+      runCreate({
+        id,
+        fields,
+        createRecord: () => cacheSave(renewCertification(client, previousId, { id, ...fields })),
+        updateRecord: (changes) => cacheSave(updateCertification(client, id, changes)),
+      }),
 
     deleteCertification: (id: string) => cacheDeletion(id, deleteCertification(client, id)),
   };

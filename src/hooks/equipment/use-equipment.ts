@@ -10,7 +10,7 @@ import {
   resolveDefect,
   updateEquipmentItem,
 } from '@/api/equipment';
-import type { EquipmentItem, ResolveDefectRequest } from '@/api/schema';
+import type { EquipmentItem } from '@/api/schema';
 import { useFleet } from '@/hooks/apparatus/use-apparatus';
 import { useApparatusWrites } from '@/hooks/apparatus/use-apparatus-writes';
 import { usePolling } from '@/hooks/common/use-polling';
@@ -72,6 +72,7 @@ export function useEquipmentActions(apparatusId: string) {
   return {
     saveItem: (id: string, fields: EquipmentItemFields, original?: EquipmentItem) =>
       saveRecord({
+        id,
         fields,
         original,
         createRecord: () => createEquipmentItem(client, apparatusId, { id, ...fields }),
@@ -79,7 +80,6 @@ export function useEquipmentActions(apparatusId: string) {
       }),
     removeItem: (id: string) =>
       runWrite(ignoreNotFound(removeEquipmentItem(client, apparatusId, id))),
-    resolveDefect: (id: string, body?: ResolveDefectRequest) =>
-      runWrite(resolveDefect(client, apparatusId, id, body)),
+    resolveDefect: (id: string) => runWrite(resolveDefect(client, apparatusId, id)),
   };
 }

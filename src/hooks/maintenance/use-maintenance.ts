@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { resolveDefect } from '@/api/equipment';
 import {
   createMaintenanceEntry,
   deleteMaintenanceEntry,
@@ -39,9 +40,22 @@ export function useMaintenanceActions(apparatusId: string) {
   return {
     saveEntry: (id: string, fields: MaintenanceFields, original?: MaintenanceEntry) =>
       saveRecord({
+        id,
         fields,
         original,
         createRecord: () => createMaintenanceEntry(client, apparatusId, { id, ...fields }),
+        updateRecord: (changes) => updateMaintenanceEntry(client, apparatusId, id, changes),
+      }),
+    resolveDefectWithEntry: (defectId: string, id: string, fields: MaintenanceFields) =>
+      saveRecord({
+        id,
+        fields,
+        async createRecord(isRepeat) {
+          const maintenance = { id, ...fields };
+          await resolveDefect(client, apparatusId, defectId, { maintenance });
+          // The response lacks the entry, which a repeated create returns.
+          return isRepeat ? createMaintenanceEntry(client, apparatusId, maintenance) : fields;
+        },
         updateRecord: (changes) => updateMaintenanceEntry(client, apparatusId, id, changes),
       }),
     deleteEntry: (id: string) =>

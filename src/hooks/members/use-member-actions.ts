@@ -1,16 +1,17 @@
 import { updateOwnMembership } from '@/api/account';
 import { createMember, updateMember } from '@/api/members';
 import type { Member, UpdateMemberRequest } from '@/api/schema';
+import { useRepeatableCreate } from '@/hooks/common/use-repeatable-create';
 import { useDepartmentServices, useMembership } from '@/hooks/departments/use-department';
 import { useRefreshMemberships } from '@/hooks/departments/use-memberships';
 import { useAccountActions } from '@/hooks/session/use-account-actions';
-import { patchChangedFields } from '@/lib/changed-fields';
-import { type MemberFields } from '@/lib/member-form';
+import type { MemberFields } from '@/lib/member-form';
 
 import { memberKeys } from './use-roster';
 
 export function useMemberActions() {
   const { client, queryClient } = useDepartmentServices();
+  const runCreate = useRepeatableCreate();
   const ownId = useMembership().member.id;
   const refreshMemberships = useRefreshMemberships();
   const { updateUser } = useAccountActions();
@@ -26,10 +27,13 @@ export function useMemberActions() {
 
   return {
     async createMember(id: string, fields: MemberFields) {
-      const member = await createMember(client, { id, ...fields });
-      cacheMember(
-        await patchChangedFields(member, fields, (changes) => updateMember(client, id, changes)),
-      );
+      const member = await runCreate({
+        id,
+        fields,
+        createRecord: () => createMember(client, { id, ...fields }),
+        updateRecord: (changes) => updateMember(client, id, changes),
+      });
+      cacheMember(member);
     },
 
     async updateMember(id: string, changes: UpdateMemberRequest) {

@@ -1,11 +1,12 @@
 import { createStation, deleteStation, updateStation } from '@/api/stations';
+import { useRepeatableCreate } from '@/hooks/common/use-repeatable-create';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 import { useRefreshMemberships } from '@/hooks/departments/use-memberships';
-import { patchChangedFields } from '@/lib/changed-fields';
 import { ignoreNotFound } from '@/lib/errors';
 
 export function useStationActions() {
   const { client, queryClient } = useDepartmentServices();
+  const runCreate = useRepeatableCreate();
   const refreshMemberships = useRefreshMemberships();
 
   /** Members, incidents and apparatus all show their station's name. */
@@ -16,8 +17,12 @@ export function useStationActions() {
 
   return {
     async createStation(id: string, name: string) {
-      const station = await createStation(client, { id, name });
-      await patchChangedFields(station, { name }, () => updateStation(client, id, { name }));
+      await runCreate({
+        id,
+        fields: { name },
+        createRecord: () => createStation(client, { id, name }),
+        updateRecord: () => updateStation(client, id, { name }),
+      });
       refreshQueries();
     },
     renameStation: (id: string, name: string) =>

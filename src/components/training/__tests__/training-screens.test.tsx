@@ -83,6 +83,25 @@ test('saving again after a lost response gives one session with the latest input
   expect((await fetchTrainingSessions(admin.client, {})).items).toMatchObject([{ hours: 3.5 }]);
 });
 
+test("saving again after a lost response keeps another member's attendee", async () => {
+  const { server, admin, phone } = await createAdminContext();
+  const { member } = await createMember(admin, 'responder');
+  await renderApp(phone, '/training/new');
+  await fillField('Topic', 'Ice rescue');
+  server.loseNextResponse('post', /^\/training$/);
+  await pressControl('Save session');
+  const [{ id }] = (await fetchTrainingSessions(admin.client, {})).items;
+  await updateTrainingSession(admin.client, id, { attendeeIds: [member.id] });
+
+  await pressControl('Add');
+  await pressControl(new RegExp(admin.member.name), 'checkbox');
+  await pressControl(/^Done/);
+  await pressControl('Save session');
+
+  const { attendeeIds } = await fetchTrainingSession(admin.client, id);
+  expect(attendeeIds.sort()).toEqual([admin.member.id, member.id].sort());
+});
+
 test('deleting again after a lost response returns to the updated list', async () => {
   const { server, admin, phone } = await createAdminContext();
   await recordSession(admin);

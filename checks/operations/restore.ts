@@ -133,7 +133,7 @@ runScript(async () => {
   const { values } = parseArgs({ options: { binary: { type: 'string' } } });
   await withEnvironment(async (environment) => {
     const instance = await startDocumentedInstance(environment);
-    await seedDemoDepartment(instance.serverUrl);
+    await seedDemoDepartment(instance.serverUrl, instance.options.databaseUrl);
     const workload = await createWorkload(instance, { groupCount: 2 });
     const notes = `Quotes ' ", a backslash \\, a NUL \0 and 🚒`;
     await createIncident(workload.admin.client, { type: 'fire', address: 'Größe 1', notes });

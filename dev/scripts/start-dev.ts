@@ -93,6 +93,6 @@ runScript(async () => {
     ),
   );
 
-  await seedDemoDepartment(localServerUrl);
+  await seedDemoDepartment(localServerUrl, databaseUrl);
   printSummary(lanAddress);
 });

@@ -21,10 +21,6 @@ export interface DemoIncidents {
   inProgress: IncidentDetail[];
 }
 
-/**
- * The API backdates only `occurredAt`. `changedAt` is the server's time, so the timeline shows
- * each of these entries as received at the time of seeding.
- */
 function recordStatus(
   user: ApiMember,
   incident: IncidentDetail,

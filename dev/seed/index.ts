@@ -4,6 +4,7 @@ import { hasErrorCode } from '@/lib/errors';
 
 import { unpooledHttpAdapter } from '../http-adapter';
 import { seedAssignments, seedFleet } from './apparatus';
+import { backdateRecords } from './backdate';
 import { seedCertifications } from './certifications';
 import { seedDepartment } from './department';
 import { seedImports } from './imports';
@@ -21,6 +22,7 @@ import { seedTraining } from './training';
  */
 export async function seedDemoDepartment(
   serverUrl: string,
+  databaseUrl: URL,
   { hasHistory = true } = {},
 ): Promise<void> {
   const department = await seedDepartment({ serverUrl, httpAdapter: unpooledHttpAdapter }).catch(
@@ -42,4 +44,5 @@ export async function seedDemoDepartment(
   await seedPings(department, incidents);
   await seedMemberRecords(department);
   await seedImports(department);
+  await backdateRecords(department, databaseUrl);
 }

@@ -11,7 +11,9 @@ import { openScene } from './harness/open-scene';
 // `npm run screenshots` runs the same checks on every state, in both themes and at every width.
 test('every screen passes the accessibility check', async ({ scenePage: page }) => {
   test.setTimeout(15 * MINUTE_MS);
-  await seedDemoDepartment(process.env.E2E_SERVER_URL!, { hasHistory: false });
+  await seedDemoDepartment(process.env.E2E_SERVER_URL!, new URL(process.env.E2E_DATABASE_URL!), {
+    hasHistory: false,
+  });
   await page.setViewportSize({ width: 320, height: 1000 });
   const scenes = listScenes().filter(({ id }) => id.endsWith('/content'));
 

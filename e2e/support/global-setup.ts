@@ -7,6 +7,7 @@ export default async function startTestStack() {
   await createDatabase(databaseUrl);
   const stack = await startLocalStack({ databaseUrl });
 
+  process.env.E2E_DATABASE_URL = databaseUrl.href;
   process.env.E2E_SERVER_URL = stack.serverUrl;
   process.env.E2E_PREVIEW_URL = stack.previewUrl;
   process.env.E2E_MAIL_URL = stack.mailUrl;

@@ -7,12 +7,6 @@ import type { ScreenDeclaration } from '../harness/scene';
 
 const pressResponding = (page: Page) => getButton(page, 'Responding').click();
 
-/** The server received every status of the demo at the time of seeding, long after it occurred. */
-function removeReceiptDelay(_key: string, value: unknown) {
-  const isStatus = value instanceof Object && 'changedAt' in value && 'occurredAt' in value;
-  return isStatus ? { ...value, changedAt: value.occurredAt } : value;
-}
-
 /** Granting an empty list denies every permission. */
 async function denyLocation(page: Page) {
   await page.context().clearPermissions();
@@ -23,7 +17,6 @@ export const screens: ScreenDeclaration[] = [
   {
     route: '/incidents/[id]',
     getParams: findIncident({ status: 'active' }),
-    reviveResponse: removeReceiptDelay,
     states: ['long', 'loading', 'error', 'offline', 'not-found', 'menu'],
     scenes: {
       open: { user: 'responder', getParams: findIncident({ status: 'open' }) },
@@ -34,8 +27,7 @@ export const screens: ScreenDeclaration[] = [
       'failed-status': { user: 'responder', writes: 'rejected', act: pressResponding },
       voided: {
         getParams: findIncident({ status: 'closed', reportStatus: 'none' }),
-        reviveResponse: (key, value) =>
-          key === 'voidedAt' ? new Date().toISOString() : removeReceiptDelay(key, value),
+        reviveResponse: (key, value) => (key === 'voidedAt' ? new Date().toISOString() : value),
       },
       'location-not-shared': {
         user: 'responder',

@@ -31,8 +31,15 @@ pub fn fold_text(text: &str) -> String {
     }
     let is_accent = |character: &char| ('\u{300}'..='\u{36f}').contains(character);
     let characters = text.nfkd().filter(|character| !is_accent(character));
-    let mut output = String::with_capacity(text.len());
-    for character in characters.flat_map(char::to_lowercase) {
+    // Upper case first, which turns "ß" into "SS".
+    characters.collect::<String>().to_uppercase().to_lowercase()
+}
+
+/// Folds the letters of `normalized_text` that the unique keys on station names and unit numbers
+/// equate with others, such as "ø" with "o".
+pub fn fold_collated_letters(normalized_text: &str) -> String {
+    let mut output = String::with_capacity(normalized_text.len());
+    for character in normalized_text.chars() {
         match (character, fold_letter(character)) {
             (_, Some(letters)) => output.push_str(letters),
             // The collation equates these too, but the stored search terms keep them.
@@ -59,7 +66,8 @@ pub fn split_runs(text: &str) -> Vec<&str> {
     runs
 }
 
-/// Returns text that is equal for `E-01` and `e1`, and different for `E1-1` and `E11`.
+/// Returns text that is equal for `E-01` and `e1`, and different for `E1-1` and `E11`. The stored
+/// duplicate keys are hashes of this text, so its result for a given input must not change.
 pub fn normalize_text(text: &str) -> String {
     let folded_text = fold_text(text);
     let words = split_runs(&folded_text);

@@ -11,7 +11,7 @@ use crate::apparatus::models::ApparatusStatus;
 use crate::imports::fields::ImportField as Field;
 use crate::imports::models::{ImportErrorCode, ImportSampleRecord};
 use crate::imports::parsing::choices::parse_apparatus_status;
-use crate::imports::parsing::text::normalize_text;
+use crate::imports::parsing::text::{fold_collated_letters, normalize_text};
 use crate::imports::planning::duplicates::{DuplicateKey, DuplicateMatcher};
 use crate::imports::planning::row_reader::RowReader;
 use crate::imports::run::Run;
@@ -40,8 +40,9 @@ impl ApparatusRecord {
     }
 }
 
-fn build_apparatus_key(unit_number: &str) -> DuplicateKey {
-    DuplicateKey::from_parts([normalize_text(unit_number).as_str()])
+/// Equal for the unit numbers that the table's unique key equates.
+fn build_collated_key(unit_number: &str) -> DuplicateKey {
+    DuplicateKey::from_parts([fold_collated_letters(&normalize_text(unit_number)).as_str()])
 }
 
 impl Record for ApparatusRecord {
@@ -64,7 +65,15 @@ impl Record for ApparatusRecord {
     }
 
     fn build_key(&self) -> DuplicateKey {
-        build_apparatus_key(&self.unit_number)
+        DuplicateKey::from_parts([normalize_text(&self.unit_number).as_str()])
+    }
+
+    fn build_alternate_key(&self) -> Option<DuplicateKey> {
+        Some(build_collated_key(&self.unit_number))
+    }
+
+    fn build_row_key(&self) -> DuplicateKey {
+        build_collated_key(&self.unit_number)
     }
 
     fn list_references(&self) -> impl Iterator<Item = &Reference> {
@@ -100,7 +109,7 @@ impl Record for ApparatusRecord {
         for unit in units {
             // A renamed unit matches under both numbers, because its current one must stay unique.
             matcher.match_record(unit.imported_key).await;
-            matcher.match_record([build_apparatus_key(&unit.unit_number)]).await;
+            matcher.match_record([build_collated_key(&unit.unit_number)]).await;
         }
         Ok(())
     }

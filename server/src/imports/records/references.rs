@@ -9,7 +9,7 @@ use uuid::Uuid;
 use super::apparatus::{ApparatusRecord, insert_units};
 use super::roster::{Roster, list_stored_members};
 use crate::imports::fields::ImportEntityType;
-use crate::imports::parsing::text::normalize_text;
+use crate::imports::parsing::text::{fold_collated_letters, normalize_text};
 use crate::imports::provenance::{RecordTable, insert_provenance};
 use crate::imports::run::{BATCH_SIZE, Run};
 use crate::imports::settings::Source;
@@ -66,10 +66,10 @@ impl ReferenceIndex {
     }
 
     fn build_key(&self, name: &str) -> String {
-        match self.table {
+        fold_collated_letters(&match self.table {
             RecordTable::Stations => normalize_station_name(name),
             _ => normalize_text(name),
-        }
+        })
     }
 
     pub fn contains_name(&self, name: &str) -> bool {

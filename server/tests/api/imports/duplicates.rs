@@ -1,3 +1,5 @@
+use uuid::Uuid;
+
 use super::support::*;
 use crate::support::*;
 
@@ -110,6 +112,31 @@ async fn record_edited_since_its_import_is_skipped() {
     let import = admin.import_file("member", file).await;
 
     assert_eq!(get_counts(&import), [0, 1, 0]);
+}
+
+#[tokio::test]
+async fn stored_key_with_non_ascii_letters_matches_its_edited_record() {
+    let (app, admin) = TestApp::start_with_admin().await;
+    for (entity_type, file, key_text, list_path, changes) in [
+        ("member", "Name\nSøren Łoś", "søren łos\0\0\0\0", "/members", json!({"rank": "Chief"})),
+        ("apparatus", "Unit\nSø 1", "sø 1\0", "/apparatus", json!({"unitNumber": "E9"})),
+    ] {
+        admin.import_file(entity_type, file).await;
+        let id: Uuid = sqlx::query_scalar("SELECT MAX(record_id) FROM imported_records")
+            .fetch_one(&app.state.pool)
+            .await
+            .unwrap();
+        sqlx::query("UPDATE imported_records SET duplicate_key = UNHEX(LEFT(SHA2(?, 256), 32))")
+            .bind(key_text)
+            .execute(&app.state.pool)
+            .await
+            .unwrap();
+        admin.patch(&format!("{list_path}/{id}"), changes).await.expect_success();
+
+        let import = admin.import_file(entity_type, file).await;
+
+        assert_eq!(get_counts(&import), [0, 1, 0], "{entity_type}");
+    }
 }
 
 #[tokio::test]

@@ -33,6 +33,16 @@ async fn spellings_that_the_collation_equates_name_one_station() {
 }
 
 #[tokio::test]
+async fn spellings_that_the_collation_equates_name_one_unit() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+    admin.post("/apparatus", json!({"unitNumber": "So 1", "kind": "Boat"})).await.expect_success();
+
+    let import = admin.import_file("apparatus", "Unit\nSø 1\nŁódź 2\nLodz 2").await;
+
+    assert_eq!(get_counts(&import), [1, 2, 0]);
+}
+
+#[tokio::test]
 async fn occupancies_with_decimal_commas_are_stored_and_searchable() {
     let (_app, admin) = TestApp::start_with_admin().await;
 

@@ -82,8 +82,9 @@ impl IndexedChanges {
         }
     }
 
-    /// An incident stays pending if it has changed again or another transaction has locked it.
-    /// Never waiting for a lock keeps indexing out of every deadlock.
+    /// Sets `unindexed_change_count` to 0 where it still has the value that the segment read. An
+    /// incident that has changed again, or that another transaction has locked, keeps its whole
+    /// count and stays pending. Never waiting for a lock keeps indexing out of every deadlock.
     pub async fn clear_pending_marks(
         &self,
         connection: &mut MySqlConnection,

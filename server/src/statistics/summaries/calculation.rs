@@ -54,6 +54,11 @@ impl SummarySource {
 
     /// The units are those assigned, committed from dispatch until they cleared, and those that
     /// only the report lists.
+    ///
+    /// Each unit has one 20-byte record, in ascending order of id: the id's 16 bytes, then the
+    /// committed seconds as a big-endian `u32`. The seconds start at `opened_at` for a unit without
+    /// a dispatch time. They are 0 if the unit has not cleared, cleared before that start, or is
+    /// only listed.
     pub(super) fn encode_apparatus_records(&self) -> Vec<u8> {
         let listed_ids = self.report.iter().flat_map(|report| &report.apparatus_ids);
         let mut seconds_by_id: BTreeMap<Uuid, u32> = listed_ids.map(|&id| (id, 0)).collect();

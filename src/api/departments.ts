@@ -2,8 +2,15 @@ import type { ApiClient } from './client';
 import { fetchAllPages } from './pagination';
 import type { CreateDepartmentRequest, Membership, UpdateDepartmentRequest } from './schema';
 
-export function fetchMemberships(client: ApiClient): Promise<Membership[]> {
-  return fetchAllPages((query) => client.request('get', '/memberships', { query }));
+/** Returns the oldest department first. The server pages by department id. */
+export async function fetchMemberships(client: ApiClient): Promise<Membership[]> {
+  const memberships = await fetchAllPages((query) =>
+    client.request('get', '/memberships', { query }),
+  );
+  return memberships.sort(
+    (first, second) =>
+      Date.parse(first.department.createdAt) - Date.parse(second.department.createdAt),
+  );
 }
 
 export function createDepartment(client: ApiClient, body: CreateDepartmentRequest) {

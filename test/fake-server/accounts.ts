@@ -30,16 +30,27 @@ export function addAccountRoutes(router: FakeRouter) {
   router.addRoute('post', '/auth/logout', (_, { session }) => authApi.revokeSession(session));
   router.addRoute('get', '/account', (_, { session }) => session.user);
 
+  const departmentsByCreateKey = new Map<string, FakeDepartment>();
   router.addRoute('post', '/departments', ({ body }, { session }) => {
+    const createKey = `${session.user.id}/${body.id ?? randomUUID()}`;
+    const stored = departmentsByCreateKey.get(createKey);
+    if (stored) return stored.record;
+
     const department = new FakeDepartment({
       ...body,
       id: randomUUID(),
       neris: null,
       createdAt: getCurrentTime(),
     });
+    departmentsByCreateKey.set(createKey, department);
     database.departments.push(department);
     insertMember(department, session.user, 'admin');
     return department.record;
+  });
+
+  router.addRoute('patch', '/departments/{id}', ({ body }, caller) => {
+    caller.requirePermission('manage_department');
+    return Object.assign(caller.department, body);
   });
 
   router.addRoute('get', '/memberships', ({ query }, { session }) => {

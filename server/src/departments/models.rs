@@ -48,6 +48,9 @@ pub struct Membership {
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct CreateDepartmentRequest {
+    /// A client-generated id, which makes the request safe to repeat. The department's own id is
+    /// derived from it and from the user's.
+    pub id: Option<Uuid>,
     pub name: RequiredShortText,
     pub r#type: DepartmentType,
     pub time_zone: TimeZone,

@@ -1,7 +1,8 @@
 use actix_web::web::{Data, Path};
 use actix_web::{get, patch, post};
+use sha2::{Digest, Sha256};
 use utoipa_actix_web::service_config::ServiceConfig;
-use uuid::Uuid;
+use uuid::{Builder, Uuid};
 
 use super::models::{CreateDepartmentRequest, Department, Membership, UpdateDepartmentRequest};
 use super::queries;
@@ -9,6 +10,7 @@ use crate::activity::{ActivityAction, NewActivity, record_activity};
 use crate::auth::CurrentUser;
 use crate::auth::models::User;
 use crate::config::Config;
+use crate::database::is_duplicate_key;
 use crate::http::{
     ApiError, ApiResult, Created, ETagJson, ErrorCode, Json, Page, PageQuery, Query, apply_change,
 };
@@ -37,7 +39,7 @@ async fn create_department(
 ) -> ApiResult<Created<Department>> {
     let now = state.clock.now();
     let department = Department {
-        id: Uuid::now_v7(),
+        id: request.id.map_or_else(Uuid::now_v7, |id| derive_department_id(current.user.id, id)),
         name: request.name.into(),
         r#type: request.r#type,
         time_zone: request.time_zone.name().to_owned(),
@@ -48,7 +50,11 @@ async fn create_department(
     let mut transaction = state.pool.begin().await?;
     let user = current.lock_user(&mut transaction, now).await?;
     require_department_creator(&state.config, &user)?;
-    queries::insert_department(&mut transaction, &department).await?;
+    let result = queries::insert_department(&mut transaction, &department).await;
+    if is_duplicate_key(&result) {
+        return Ok(Created(queries::get_department(&mut transaction, department.id).await?));
+    }
+    result?;
     let admin = Member::new(department.id, Some(user.id), user.name, Role::Admin, now);
     insert_member(&mut transaction, &admin).await?;
     let activity =
@@ -105,6 +111,12 @@ async fn list_memberships(
 ) -> ApiResult<ETagJson<Page<Membership>>> {
     let mut connection = state.pool.acquire().await?;
     Ok(ETagJson(queries::list_memberships(&mut connection, current.user.id, &page).await?))
+}
+
+/// Department ids are global, so storing `client_id` itself would reveal which ones exist.
+fn derive_department_id(user_id: Uuid, client_id: Uuid) -> Uuid {
+    let digest = Sha256::new().chain_update(user_id).chain_update(client_id).finalize();
+    Builder::from_custom_bytes(std::array::from_fn(|index| digest[index])).into_uuid()
 }
 
 fn require_department_creator(config: &Config, user: &User) -> ApiResult<()> {

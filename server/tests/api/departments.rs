@@ -1,3 +1,5 @@
+use uuid::Uuid;
+
 use crate::account::verify_email;
 use crate::support::*;
 
@@ -44,6 +46,31 @@ async fn create_department_records_an_activity_entry() {
     let (app, admin) = TestApp::start_with_admin().await;
 
     assert_eq!(app.list_activity_actions(&admin.department_id).await, ["department_created"]);
+}
+
+#[tokio::test]
+async fn repeated_create_returns_the_stored_department() {
+    let app = TestApp::start().await;
+    let user = app.create_user("Test User").await;
+    let id = Uuid::now_v7();
+    let first = post_department(&user, json!({"id": id})).await.expect_success();
+
+    let second = post_department(&user, json!({"id": id, "name": "Other"})).await.expect_success();
+
+    assert_eq!(second, first);
+    assert_eq!(user.list_all_items("/memberships?limit=2").await.as_array().unwrap().len(), 1);
+}
+
+#[tokio::test]
+async fn create_with_the_client_id_of_another_user_creates_a_department() {
+    let (app, admin) = TestApp::start_with_admin().await;
+    let user = app.create_user("Test User").await;
+    let id = Uuid::now_v7();
+    post_department(&admin, json!({"id": id})).await.expect_success();
+
+    let created = post_department(&user, json!({"id": id, "name": "Own"})).await.expect_success();
+
+    assert_eq!(created["name"], "Own");
 }
 
 #[tokio::test]

@@ -1,5 +1,6 @@
 import { getCalendars } from 'expo-localization';
 
+import { useClientId } from '@/hooks/common/use-client-id';
 import { useDepartmentActions } from '@/hooks/departments/use-memberships';
 import { findListedTimeZone } from '@/lib/time-zones';
 import { t } from '@/translations';
@@ -7,6 +8,7 @@ import { t } from '@/translations';
 import { DepartmentForm } from './department-form';
 
 export function CreateDepartmentScreen() {
+  const id = useClientId();
   const { createDepartment } = useDepartmentActions();
   const timeZone = findListedTimeZone(getCalendars()[0].timeZone ?? '') ?? '';
 
@@ -16,7 +18,7 @@ export function CreateDepartmentScreen() {
       subtitle={t('departments.form.subtitle')}
       submitLabel={t('departments.create')}
       values={{ name: '', type: 'volunteer', timeZone }}
-      onSubmit={createDepartment}
+      onSubmit={(values) => createDepartment(id, values)}
     />
   );
 }

@@ -6,6 +6,7 @@ import { createDepartment, fetchMemberships, updateDepartment } from '@/api/depa
 import { redeemInvite } from '@/api/invites';
 import type { CreateDepartmentRequest, Membership, UpdateDepartmentRequest } from '@/api/schema';
 import { POLL_INTERVAL_MS } from '@/hooks/common/use-polling';
+import { useRepeatableCreate } from '@/hooks/common/use-repeatable-create';
 import { useIsOffline } from '@/hooks/common/use-services';
 import { useAccount } from '@/hooks/session/use-account';
 import { MINUTE_MS } from '@/lib/instants';
@@ -37,6 +38,7 @@ export function useSelectedMembership(): Membership | undefined {
 
 export function useDepartmentActions() {
   const { client, departmentSelection, getDepartment } = useAccount();
+  const runCreate = useRepeatableCreate();
   const refreshMemberships = useRefreshMemberships();
 
   function openDepartment(departmentId: string) {
@@ -48,8 +50,14 @@ export function useDepartmentActions() {
   return {
     openDepartment,
 
-    async createDepartment(request: CreateDepartmentRequest) {
-      const department = await createDepartment(client, request);
+    async createDepartment(id: string, fields: CreateDepartmentRequest) {
+      const department = await runCreate({
+        id,
+        fields,
+        createRecord: () => createDepartment(client, { id, ...fields }),
+        updateRecord: (changes, stored) =>
+          updateDepartment(getDepartment(stored.id).client, stored.id, changes),
+      });
       await refreshMemberships();
       openDepartment(department.id);
     },

@@ -104,6 +104,7 @@ impl IdField {
             ("stationId", _) | ("id", "create_station") => "station",
             ("id", "change_status") => "status_change",
             ("id", "create_certification" | "renew_certification") => "certification",
+            ("id", "create_department") => "department",
             ("id", "create_invite") => "invite",
             ("id", "create_note") => "note",
             ("id", "create_pre_plan") => "pre_plan",

@@ -17,13 +17,11 @@ async function coverSavingForm() {
   const { server, admin, phone } = await createTestDepartment();
   const session = await recordSession(admin);
   const incident = await openIncident(admin);
-  server.router.addRoute('patch', '/training/{id}', () =>
-    new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS)).then(() => session),
-  );
   await phone.signIn(admin);
   await renderApp(phone, `/training/${session.id}`);
   await pressControl('Take attendance');
   await fillField('Topic', 'Ice rescue');
+  server.delayRequests(RESPONSE_DELAY_MS);
   await pressControl('Save changes');
   act(() => router.push(`/incidents/${incident.id}`));
   await advanceTime(RESPONSE_DELAY_MS);
@@ -38,13 +36,11 @@ test('a save that ends under another screen leaves that screen open', async () =
 test('a department save that ends under another screen leaves that screen open', async () => {
   const { server, admin, phone } = await createTestDepartment();
   const incident = await openIncident(admin);
-  server.router.addRoute('patch', '/departments/{id}', () =>
-    new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS)).then(() => ({})),
-  );
   await phone.signIn(admin);
   await renderApp(phone, '/');
   act(() => router.push('/settings/department'));
   await fillField('Department name', 'Oak Hill Fire');
+  server.delayRequests(RESPONSE_DELAY_MS);
   await pressControl('Save changes');
 
   act(() => router.push(`/incidents/${incident.id}`));

@@ -7,9 +7,10 @@ use rust_decimal::Decimal;
 use serde::Deserialize;
 use utoipa::ToSchema;
 
+use crate::values::{MAX_DECIMAL_PLACES, validate_decimal_places};
+
 const HOURS_PER_DAY: u32 = 24;
 const HOURS_PER_YEAR: u32 = 365 * HOURS_PER_DAY;
-const MAX_DECIMAL_PLACES: u32 = 2;
 
 /// A session's duration, from 0.01 to 24 hours, with at most two decimal places.
 #[derive(Clone, Copy, Debug, Into, Deserialize, ToSchema)]
@@ -43,11 +44,7 @@ fn parse_hours(hours: Decimal, range: RangeInclusive<Decimal>) -> Result<Decimal
         let (min, max) = range.into_inner();
         return Err(format!("must be between {min} and {max}, received {hours}"));
     }
-    if hours.normalize().scale() > MAX_DECIMAL_PLACES {
-        return Err(format!(
-            "must have at most {MAX_DECIMAL_PLACES} decimal places, received {hours}"
-        ));
-    }
+    validate_decimal_places(hours)?;
     Ok(hours)
 }
 

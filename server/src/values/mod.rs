@@ -2,6 +2,7 @@
 
 mod bounded_integer;
 mod coordinates;
+mod decimal_places;
 mod email_address;
 mod event_age;
 mod money;
@@ -11,6 +12,7 @@ mod time_order;
 
 pub use bounded_integer::BoundedInteger;
 pub use coordinates::{Latitude, Longitude, validate_coordinate_pair};
+pub use decimal_places::{MAX_DECIMAL_PLACES, validate_decimal_places};
 pub use email_address::EmailAddress;
 pub use event_age::EventAge;
 pub use money::Money;

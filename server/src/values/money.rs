@@ -3,6 +3,8 @@ use rust_decimal::Decimal;
 use serde::Deserialize;
 use utoipa::ToSchema;
 
+use super::validate_decimal_places;
+
 /// With two decimal places this allows 14 digits, which a JSON number carries exactly.
 const MONEY_LIMIT: i64 = 1_000_000_000_000;
 
@@ -19,9 +21,7 @@ impl TryFrom<Decimal> for Money {
         if !(Decimal::ZERO..Decimal::from(MONEY_LIMIT)).contains(&amount) {
             return Err(format!("must be at least 0 and below {MONEY_LIMIT}, received {amount}"));
         }
-        if amount.normalize().scale() > 2 {
-            return Err(format!("must have at most 2 decimal places, received {amount}"));
-        }
+        validate_decimal_places(amount)?;
         Ok(Self(amount))
     }
 }

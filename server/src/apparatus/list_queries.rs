@@ -39,7 +39,8 @@ pub async fn list_apparatus(
                            AND stations.id = apparatus.station_id))
                   NOT LIKE words.pattern COLLATE utf8mb4_unicode_520_ci) = 0
            AND (? IS NULL OR status = ?)
-           AND (? IS NULL OR station_id = ?)
+           AND (? IS NULL OR station_id =
+             (SELECT id FROM stations WHERE department_id = ? AND id = ? AND removed_at IS NULL))
            AND (? IS NULL OR ? = (status <> 'retired' AND (last_checked_at >= ?) IS NOT TRUE))
            AND (sort_key > ? OR (sort_key = ? AND id > ?))
          ORDER BY sort_key, id LIMIT ?",
@@ -48,6 +49,7 @@ pub async fn list_apparatus(
         filter.status,
         filter.status,
         filter.station_id,
+        viewer.department_id,
         filter.station_id,
         filter.is_check_due,
         filter.is_check_due,

@@ -57,7 +57,9 @@ pub async fn load_follow_up_page(
          STRAIGHT_JOIN occupancies
            ON occupancies.department_id = inspections.department_id AND occupancies.id = occupancy_id
          WHERE inspections.department_id = ? AND open_follow_up_date IS NOT NULL
-           AND (NOT ? OR open_follow_up_date <= ?) AND (? IS NULL OR station_id = ?)
+           AND (NOT ? OR open_follow_up_date <= ?)
+           AND (? IS NULL OR station_id =
+             (SELECT id FROM stations WHERE department_id = ? AND id = ? AND removed_at IS NULL))
            AND (? IS NULL OR open_follow_up_date > ?
                 OR (open_follow_up_date = ? AND inspections.id > ?))
          ORDER BY open_follow_up_date, inspections.id LIMIT ?",
@@ -65,6 +67,7 @@ pub async fn load_follow_up_page(
         filter.due,
         member.time_zone.to_local_date(now),
         station.station_id,
+        member.department_id,
         station.station_id,
         after_id,
         after_date,

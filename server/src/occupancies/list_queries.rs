@@ -25,7 +25,9 @@ pub async fn list_occupancy_ids(
     });
     query.push(" WHERE department_id = ").push_bind(department_id);
     if let Some(station_id) = station_id {
-        query.push(" AND station_id = ").push_bind(station_id);
+        query.push(" AND station_id = (SELECT id FROM stations WHERE department_id = ");
+        query.push_bind(department_id).push(" AND id = ").push_bind(station_id);
+        query.push(" AND removed_at IS NULL)");
     }
     push_filter_conditions(&mut query, department_id, filter, today);
     if let Some((sort_key, id)) = page.decode_cursor::<(String, Uuid)>()? {
@@ -83,15 +85,22 @@ pub async fn count_occupancies(
                  STRAIGHT_JOIN occupancies AS due
                    ON due.department_id = inspections.department_id AND due.id = occupancy_id
                  WHERE inspections.department_id = ? AND open_follow_up_date <= ?
-                   AND (? IS NULL OR due.station_id = ?)) AS `follow_up_due_count!`
+                   AND (? IS NULL OR due.station_id =
+                     (SELECT id FROM stations
+                      WHERE department_id = ? AND id = ? AND removed_at IS NULL)))
+                  AS `follow_up_due_count!`
          FROM occupancies
-         WHERE department_id = ? AND removed_at IS NULL AND (? IS NULL OR station_id = ?)",
+         WHERE department_id = ? AND removed_at IS NULL
+           AND (? IS NULL OR station_id =
+             (SELECT id FROM stations WHERE department_id = ? AND id = ? AND removed_at IS NULL))",
         department_id,
         today,
         station_id,
+        department_id,
         station_id,
         department_id,
         station_id,
+        department_id,
         station_id,
     )
     .fetch_one(connection)

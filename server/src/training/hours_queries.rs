@@ -45,7 +45,9 @@ pub async fn list_trainees(
          LEFT JOIN training_designations AS designations FORCE INDEX (PRIMARY)
            ON designations.department_id = members.department_id AND member_id = id
          WHERE members.department_id = ? AND active AND name LIKE ?
-           AND (? IS NULL OR id = ?) AND (? IS NULL OR station_id = ?)
+           AND (? IS NULL OR id = ?)
+           AND (? IS NULL OR station_id =
+             (SELECT id FROM stations WHERE department_id = ? AND id = ? AND removed_at IS NULL))
            AND (name > ? OR (name = ? AND id > ?))
          ORDER BY name, id LIMIT ?",
         viewer.department_id,
@@ -53,6 +55,7 @@ pub async fn list_trainees(
         member_id,
         member_id,
         filter.station_id,
+        viewer.department_id,
         filter.station_id,
         after_name,
         after_name,

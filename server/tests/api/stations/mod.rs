@@ -1,4 +1,5 @@
 use crate::members::{add_member, deactivate_member, get_member, patch_member};
+use crate::occupancies::support::{create_inspection, create_occupancy};
 use crate::support::*;
 
 async fn rename_station(admin: &Client, station_id: &str, name: &str) -> TestResponse {
@@ -81,6 +82,27 @@ async fn members_of_a_removed_station_have_no_station() {
     delete_station(&admin, &station_id).await.expect_success();
 
     assert_eq!(get_member(&admin, &member_id).await["stationId"], Value::Null);
+}
+
+#[tokio::test]
+async fn filter_by_a_removed_station_matches_none_of_its_former_records() {
+    let (_app, admin, station_id) = start_with_station().await;
+    add_member(&admin, json!({"stationId": station_id})).await;
+    let apparatus = json!({"unitNumber": "E1", "kind": "Engine", "stationId": station_id});
+    admin.post("/apparatus", apparatus).await.expect_success();
+    let occupancy_id = create_occupancy(&admin, json!({"stationId": station_id})).await;
+    create_inspection(&admin, &occupancy_id, json!({"followUpDate": "2027-01-09"})).await;
+
+    delete_station(&admin, &station_id).await.expect_success();
+
+    for list in ["members", "training/hours", "apparatus", "occupancies", "inspections/follow-ups"]
+    {
+        let items = admin.list_all_items(&format!("/{list}?stationId={station_id}")).await;
+        assert_eq!(items, json!([]), "{list}");
+    }
+    let counts = admin.get(&format!("/occupancies/counts?stationId={station_id}")).await;
+    let expected = json!({"totalCount": 0, "followUpDueCount": 0, "noPrePlanCount": 0});
+    assert_eq!(counts.expect_success(), expected);
 }
 
 #[tokio::test]

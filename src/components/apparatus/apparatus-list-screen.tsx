@@ -18,6 +18,7 @@ import { useFleet } from '@/hooks/apparatus/use-apparatus';
 import { useNow } from '@/hooks/common/use-now';
 import { usePolling } from '@/hooks/common/use-polling';
 import { usePermission } from '@/hooks/departments/use-department';
+import { useStationFilterState } from '@/hooks/stations/use-station-filter';
 import {
   APPARATUS_FILTERS,
   type ApparatusFilter,
@@ -56,7 +57,7 @@ export function ApparatusListScreen() {
   const now = useNow();
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<ApparatusFilter>('all');
-  const [stationId, setStationId] = useState<string | null>(null);
+  const [stationId, setStationId] = useStationFilterState();
 
   const fleet = data ?? [];
   const hasApparatus = fleet.length > 0;

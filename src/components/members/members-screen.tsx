@@ -17,6 +17,7 @@ import { BadgeRow } from '@/components/ui/badge';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
 import { usePermission } from '@/hooks/departments/use-department';
 import { useLiveRoster } from '@/hooks/members/use-roster';
+import { useExistingStationId } from '@/hooks/stations/use-station-filter';
 import {
   canSignIn,
   describeMember,
@@ -44,15 +45,16 @@ export function MembersScreen() {
   const canManage = usePermission('manage_members');
   const addSheet = useDisclosure();
   const [filter, setFilter] = useState(INITIAL_FILTER);
+  const stationId = useExistingStationId(filter.stationId);
   const deferredFilter = useDeferredValue(filter);
-  const members = data && filterMembers(data, deferredFilter);
+  const members = data && filterMembers(data, { ...deferredFilter, stationId });
   const updateFilter = (changes: Partial<MemberFilter>) => setFilter({ ...filter, ...changes });
 
   return (
     <Screen
       title={t('members.title')}
       subtitle={members && t('members.listCount', { count: members.length })}
-      actions={<ExportButton list="members" filters={buildFilterQuery(filter)} />}
+      actions={<ExportButton list="members" filters={buildFilterQuery({ ...filter, stationId })} />}
     >
       <PagedList
         query={{ data: members, error, refetch }}
@@ -78,10 +80,7 @@ export function MembersScreen() {
                 value={filter.role}
                 onChange={(role) => updateFilter({ role })}
               />
-              <StationFilter
-                value={filter.stationId}
-                onChange={(stationId) => updateFilter({ stationId })}
-              />
+              <StationFilter value={stationId} onChange={(id) => updateFilter({ stationId: id })} />
             </FilterBar>
             {canManage && <PendingInvitesNotice />}
           </ContentColumn>

@@ -4,6 +4,7 @@ import { Screen } from '@/components/common/screen';
 import { FollowUpList } from '@/components/inspections/follow-up-list';
 import { TabBar } from '@/components/ui/tab-bar';
 import { useFollowUps } from '@/hooks/inspections/use-inspections';
+import { useStationFilterState } from '@/hooks/stations/use-station-filter';
 import { t } from '@/translations';
 
 import { OccupancyList } from './occupancy-list';
@@ -15,7 +16,7 @@ const TAB_OPTIONS = (['occupancies', 'followUps'] as const).map((value) => ({
 
 export function OccupanciesScreen() {
   const [tab, setTab] = useState<(typeof TAB_OPTIONS)[number]['value']>('occupancies');
-  const [stationId, setStationId] = useState<string | null>(null);
+  const [stationId, setStationId] = useStationFilterState();
   // Loads with either tab, so that a follow-up can start from its violations offline.
   const followUps = useFollowUps(stationId ?? undefined);
 

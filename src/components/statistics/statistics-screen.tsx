@@ -10,6 +10,7 @@ import { StationFilter } from '@/components/stations/station-filter';
 import { IconButton } from '@/components/ui/icon-button';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
 import { useToday } from '@/hooks/departments/use-department';
+import { useStationFilterState } from '@/hooks/stations/use-station-filter';
 import { useStatistics } from '@/hooks/statistics/use-statistics';
 import { formatDateRange } from '@/lib/dates';
 import { isRangeReversed } from '@/lib/incident-search';
@@ -25,7 +26,7 @@ export function StatisticsScreen() {
   const today = useToday();
   const shareSheet = useDisclosure();
   const [range, setRange] = useState(() => selectCalendarRange('year', today));
-  const [stationId, setStationId] = useState<string | null>(null);
+  const [stationId, setStationId] = useStationFilterState();
   const scope = { from: range.from, to: range.to, stationId: stationId ?? undefined };
   const query = useStatistics(scope);
   const isValid = !isRangeReversed(range);

@@ -18,6 +18,7 @@ import { Card } from '@/components/ui/card';
 import { Pressable } from '@/components/ui/pressable';
 import { usePermission } from '@/hooks/departments/use-department';
 import { useSearchText } from '@/hooks/search/use-search-text';
+import { useStationFilterState } from '@/hooks/stations/use-station-filter';
 import { useCurrentYear, useTrainingHours } from '@/hooks/training/use-training';
 import { joinDetails } from '@/lib/text';
 import { t } from '@/translations';
@@ -29,7 +30,7 @@ export function HoursTab() {
   const canManage = usePermission('manage_training');
   const [year, setYear] = useState(useCurrentYear());
   const { search, searchFieldProps, clearSearch } = useSearchText();
-  const [stationId, setStationId] = useState<string | null>(null);
+  const [stationId, setStationId] = useStationFilterState();
   const query = useTrainingHours({ year, search, stationId });
 
   function clearFilters() {

@@ -1,0 +1,23 @@
+import { buildPage } from '@test/fake-server/responses';
+import { advanceTime, createTestDepartment, pressControl, renderApp } from '@test/render-app';
+import { screen } from '@testing-library/react-native';
+
+import { MINUTE_MS } from '@/lib/instants';
+
+test('removing the selected station clears the filter of an open list', async () => {
+  const { phone, server, admin } = await createTestDepartment();
+  const { departmentId, name } = admin.member;
+  const stations = [{ id: 'north', name: 'North', departmentId, memberCount: 0 }];
+  server.router.addRoute('get', '/stations', () => buildPage(stations));
+  await phone.signIn(admin);
+  await renderApp(phone, '/members');
+  await pressControl('Station');
+  await pressControl('North', 'radio');
+  await screen.findByText('No results');
+  stations.pop();
+  await advanceTime(MINUTE_MS);
+
+  phone.setConnected(true);
+
+  expect(await screen.findByText(name)).toBeVisible();
+});

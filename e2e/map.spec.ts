@@ -18,7 +18,7 @@ test('a tap on the map places the pin of a new incident', async ({ openApp, admi
   await pressSheetButton(page, 'Place the pin', 'Done');
   await getButton(page, 'Open incident').click();
 
-  await expect(page.getByRole('img', { name: 'Incident at Mile 12, County Road 4' })).toBeVisible();
+  await expect(getButton(page, 'Incident at Mile 12, County Road 4')).toBeVisible();
   const [incident] = await fetchIncidentsInProgress(admin.client);
   expect(incident).toMatchObject({
     lat: expect.closeTo(44.5236, 3),

@@ -24,7 +24,8 @@ export function IncidentMapPreview({ incident }: { incident: Incident }) {
         <View className="h-28">
           <MarkerMap
             isInteractive={false}
-            markers={buildIncidentMarkers(incident)}
+            // Mapbox does not report a tap on a marker to the map.
+            markers={buildIncidentMarkers(incident, { onPress: openDispatchMap })}
             onPress={openDispatchMap}
             onLoadError={map.recordFailure}
           />

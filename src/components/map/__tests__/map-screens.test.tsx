@@ -186,6 +186,15 @@ test.each([
   expect(map.queryAllByText('418 Alder Street')).toHaveLength(expectedCount);
 });
 
+test("the pin in an incident's map preview opens the Dispatch Map", async () => {
+  const { phone, id, mapUrl } = await createMapContext();
+  await renderApp(phone, `/incidents/${id}`);
+
+  await pressControl(INCIDENT_PIN);
+
+  expect(screen).toHavePathname(mapUrl);
+});
+
 test("Directions passes the address to the phone's maps app", async () => {
   const { phone, id } = await createMapContext();
   await renderApp(phone, `/incidents/${id}`);

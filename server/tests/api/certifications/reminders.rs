@@ -1,4 +1,4 @@
-use chrono::{DateTime, TimeDelta, Utc};
+use chrono::TimeDelta;
 use futures_util::future::join_all;
 use tokio::io::AsyncWriteExt;
 use tokio::net::TcpListener;
@@ -58,7 +58,7 @@ async fn reminders_are_sent_once_at_60_days_and_once_on_the_expiry_date() {
     ];
 
     for (time, expected_count) in steps {
-        app.clock.advance_by(time.parse::<DateTime<Utc>>().unwrap() - app.state.clock.now());
+        app.clock.set_time(time);
         run_job(&app).await;
 
         assert_eq!(list_digests(&app, &holder).await.len(), expected_count, "{time}");

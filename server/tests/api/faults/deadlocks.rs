@@ -16,7 +16,8 @@ async fn run_with_deadlock<T>(app: &TestApp, table: &str, request: impl Future<O
         |clause| AssertSqlSafe(format!("SELECT 1 FROM {table} FORCE INDEX (PRIMARY) {clause}"));
     let count_rows = async |clause| pool.fetch_all(build_query(clause)).await.unwrap().len();
     let deadlock = async {
-        while count_rows("").await <= count_rows("FOR UPDATE SKIP LOCKED").await {}
+        wait_until(async || count_rows("").await > count_rows("FOR UPDATE SKIP LOCKED").await)
+            .await;
         transaction.execute(build_query("FOR UPDATE")).await.unwrap();
         transaction.rollback().await.unwrap();
     };

@@ -112,9 +112,9 @@ async fn exported_member_of_a_removed_station_is_a_duplicate() {
     let member = json!({"name": "Bo Lund", "stationId": station_id});
     admin.post("/members", member).await.expect_success();
     admin.delete(&format!("/stations/{station_id}")).await.expect_success();
-    let file = admin.get("/exports/members").await.expect_success();
+    let file = admin.get_text("/exports/members").await;
 
-    let import = admin.import_file("member", file.as_str().unwrap()).await;
+    let import = admin.import_file("member", file).await;
 
     assert_eq!(get_counts(&import), [0, 2, 0]);
 }

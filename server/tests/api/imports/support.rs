@@ -47,8 +47,7 @@ impl Client {
     }
 
     pub async fn get_rejected_rows(&self, import: &Value) -> String {
-        let response = self.get(&format!("/imports/{}/rejected-rows", get_id(import))).await;
-        response.expect_success().as_str().unwrap().to_owned()
+        self.get_text(&format!("/imports/{}/rejected-rows", get_id(import))).await
     }
 
     /// Returns `fields` of each record of the list at `path`.

@@ -22,7 +22,7 @@ async fn start_with_subscriber() -> (TestApp, Client, Client) {
 }
 
 /// Counts the incident mails so far. It first waits for the mail of one more incident, which is
-/// sent after them.
+/// queued after them.
 async fn count_mails(app: &TestApp, admin: &Client, subscriber: &Client) -> usize {
     admin.post_incident(json!({"address": "Sentinel"})).await.expect_success();
     app.smtp_server.wait_for_mails(&subscriber.email, "Sentinel", 1).await;

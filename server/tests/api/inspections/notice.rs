@@ -3,8 +3,7 @@ use crate::occupancies::support::*;
 use crate::support::*;
 
 async fn print_notice(client: &Client, inspection_id: &str) -> String {
-    let body = client.get(&format!("/inspections/{inspection_id}/print")).await.expect_success();
-    body.as_str().unwrap().to_owned()
+    client.get_text(&format!("/inspections/{inspection_id}/print")).await
 }
 
 #[tokio::test]

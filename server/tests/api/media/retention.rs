@@ -45,8 +45,7 @@ async fn file_of_an_uncommitted_upload_is_deleted() {
     upload_image(&admin).await;
     let key = Uuid::now_v7().to_string();
     // As after a crash, the upload is rolled back and its file exists.
-    let form = build_form(build_jpeg(32, 24)).text("key", key.clone());
-    assert_eq!(post_media(&admin, form).await.status, 413);
+    assert_eq!(post_with_key(&admin, &key).await.status, 413);
     let path = build_media_path(&app, &admin, &key);
     fs::create_dir_all(path.parent().unwrap()).unwrap();
     fs::write(&path, "partial").unwrap();
@@ -60,9 +59,7 @@ async fn file_of_an_uncommitted_upload_is_deleted() {
 async fn files_of_a_repeated_upload_are_kept() {
     let (app, admin) = TestApp::start_with_admin().await;
     let key = upload_image(&admin).await;
-    post_media(&admin, build_form(build_jpeg(32, 24)).text("key", key.clone()))
-        .await
-        .expect_success();
+    post_with_key(&admin, &key).await.expect_success();
 
     run_job_after_days(&app, 1).await;
 

@@ -30,6 +30,10 @@ pub async fn post_media(client: &Client, form: Form) -> TestResponse {
     TestResponse::receive(client.build_request(Method::POST, "/media").multipart(form)).await
 }
 
+pub async fn post_with_key(client: &Client, key: &str) -> TestResponse {
+    post_media(client, build_form(build_jpeg(32, 24)).text("key", key.to_owned())).await
+}
+
 /// Uploads `bytes` and returns the key.
 pub async fn upload_file(client: &Client, bytes: Vec<u8>) -> String {
     let media = post_media(client, build_form(bytes)).await.expect_success();

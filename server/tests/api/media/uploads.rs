@@ -5,10 +5,6 @@ use uuid::Uuid;
 use super::support::*;
 use crate::support::*;
 
-async fn post_with_key(client: &Client, key: &str) -> TestResponse {
-    post_media(client, build_form(build_jpeg(32, 24)).text("key", key.to_owned())).await
-}
-
 #[tokio::test]
 async fn concurrent_uploads_with_one_key_store_and_count_one_image() {
     let (app, admin) = start_with_small_quota().await;

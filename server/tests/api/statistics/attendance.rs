@@ -1,6 +1,7 @@
 use super::{JANUARY, get_statistics, select_fields, submit_report};
 use crate::members::{add_member, deactivate_member};
 use crate::support::*;
+use crate::training::support::create_attended_session;
 
 #[tokio::test]
 async fn other_members_appear_only_with_the_training_permission() {
@@ -53,14 +54,7 @@ async fn all_of_70_attendees_are_counted() {
 async fn training_session_counts_from_its_date() {
     let (_app, admin) = TestApp::start_with_admin().await;
     for (date, hours) in [("2027-01-09", 1.5), ("2027-01-10", 8.0)] {
-        let body = json!({
-            "topic": "Drill",
-            "instructor": "Lee",
-            "date": date,
-            "hours": hours,
-            "attendeeIds": [admin.member_id],
-        });
-        admin.post("/training", body).await.expect_success();
+        create_attended_session(&admin, &admin, json!({"date": date, "hours": hours})).await;
     }
 
     let statistics = get_statistics(&admin, JANUARY).await;

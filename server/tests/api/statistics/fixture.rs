@@ -13,14 +13,13 @@
 //! A and D belong to the station North. Outside the quarter are one incident a second before it,
 //! one at its end, and four in the same quarter of 2025. Each quarter also has a voided one.
 
-use chrono::{DateTime, Utc};
-
 use super::{apply_report_action, save_report, submit_report};
 use crate::apparatus::support::put_assignment;
 use crate::members::add_member;
 use crate::occupancies::support::{create_occupancy, post_inspection};
 use crate::reports::support::void_incident;
 use crate::support::*;
+use crate::training::support::create_session;
 
 pub const QUARTER: &str = "from=2026-10-01&to=2026-12-31";
 
@@ -56,24 +55,19 @@ impl Fixture {
         fixture.record_reported_incident().await;
         fixture.record_unattended_incidents().await;
         fixture.record_new_year_incident().await;
-        fixture.set_clock("2027-01-09T12:00:00-05:00");
+        fixture.app.clock.set_time("2027-01-09T12:00:00-05:00");
         fixture.record_training().await;
         fixture.record_inspections().await;
         fixture
     }
 
-    fn set_clock(&self, time: &str) {
-        let instant: DateTime<Utc> = time.parse().unwrap();
-        self.app.clock.advance_by(instant - self.app.state.clock.now());
-    }
-
     async fn open_incident(&self, time: &str, fields: Value) -> String {
-        self.set_clock(time);
+        self.app.clock.set_time(time);
         get_id(&self.admin.post_incident(fields).await.expect_success())
     }
 
     async fn set_status(&self, member: &Client, incident_id: &str, state: &str, time: &str) {
-        self.set_clock(time);
+        self.app.clock.set_time(time);
         member.set_status(incident_id, state).await;
     }
 
@@ -172,9 +166,9 @@ impl Fixture {
     async fn record_new_year_incident(&self) {
         let id = self.open_incident("2026-12-31T23:58:00-05:00", json!({"type": "rescue"})).await;
         self.set_status(&self.ana, &id, "responding", "2027-01-01T00:02:00-05:00").await;
-        self.set_clock("2027-01-01T00:20:00-05:00");
+        self.app.clock.set_time("2027-01-01T00:20:00-05:00");
         self.admin.force_close_incident(&id).await;
-        self.set_clock("2027-01-01T01:06:00-05:00");
+        self.app.clock.set_time("2027-01-01T01:06:00-05:00");
         let change = json!({"state": "on_scene", "ageMs": 3_600_000});
         self.ana.post_status(&id, change).await.expect_success();
         let content = json!({"personnelIds": [self.ana.member_id], "injuries": 1});
@@ -189,15 +183,10 @@ impl Fixture {
             ("2026-12-31", "hazmat", 0.75, vec![ana_id]),
             ("2027-01-01", "company", 8.0, vec![ana_id, cy_id]),
         ] {
-            let body = json!({
-                "topic": "Drill",
-                "instructor": "Lee",
-                "date": date,
-                "category": category,
-                "hours": hours,
-                "attendeeIds": attendee_ids,
+            let fields = json!({
+                "date": date, "category": category, "hours": hours, "attendeeIds": attendee_ids,
             });
-            self.admin.post("/training", body).await.expect_success();
+            create_session(&self.admin, fields).await;
         }
     }
 

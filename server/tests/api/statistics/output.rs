@@ -4,15 +4,11 @@ use crate::apparatus::support::post_apparatus;
 use crate::members::add_member;
 use crate::support::*;
 
-async fn get_text(client: &Client, path: &str) -> String {
-    client.get(path).await.expect_success().as_str().unwrap().to_owned()
-}
-
 #[tokio::test]
 async fn board_report_has_the_figures_and_charts() {
     let fixture = Fixture::create().await;
 
-    let html = get_text(&fixture.admin, &format!("/statistics/print?{QUARTER}")).await;
+    let html = fixture.admin.get_text(&format!("/statistics/print?{QUARTER}")).await;
 
     for expected in [
         "Oct 1 – Dec 31, 2026",
@@ -33,7 +29,7 @@ async fn board_report_has_the_figures_and_charts() {
 async fn board_report_of_an_empty_range_has_the_empty_message() {
     let (_app, admin) = TestApp::start_with_admin().await;
 
-    let html = get_text(&admin, &format!("/statistics/print?{JANUARY}")).await;
+    let html = admin.get_text(&format!("/statistics/print?{JANUARY}")).await;
 
     assert!(html.contains("No calls in this period."));
     assert!(!html.contains("NaN"));
@@ -48,8 +44,7 @@ async fn board_report_escapes_names() {
     post_apparatus(&admin, fields).await.expect_success();
     admin.post_incident(json!({"stationId": station_id})).await.expect_success();
 
-    let html =
-        get_text(&admin, &format!("/statistics/print?{JANUARY}&stationId={station_id}")).await;
+    let html = admin.get_text(&format!("/statistics/print?{JANUARY}&stationId={station_id}")).await;
 
     assert!(!html.contains("<b>"));
     assert_eq!(html.matches("&#60;b&#62;").count(), 3);
@@ -59,7 +54,7 @@ async fn board_report_escapes_names() {
 async fn csv_has_every_table() {
     let fixture = Fixture::create().await;
 
-    let csv = get_text(&fixture.admin, &format!("/statistics/csv?{QUARTER}")).await;
+    let csv = fixture.admin.get_text(&format!("/statistics/csv?{QUARTER}")).await;
 
     for expected in [
         "2026-10-01,2026-12-31,All stations,7",

@@ -67,6 +67,11 @@ impl Client {
         TestResponse::receive(self.build_request(Method::DELETE, path)).await
     }
 
+    /// Returns the body of a successful response that is not JSON.
+    pub async fn get_text(&self, path: &str) -> String {
+        self.get(path).await.expect_success().as_str().unwrap().to_owned()
+    }
+
     /// Follows `nextCursor` from `path`, which must have a query string, and returns every item.
     pub async fn list_all_items(&self, path: &str) -> Value {
         let mut page = self.get(path).await.expect_success();

@@ -17,6 +17,11 @@ impl FakeClock {
         *self.0.lock().unwrap() += duration;
     }
 
+    /// `time` is an RFC 3339 instant.
+    pub fn set_time(&self, time: &str) {
+        *self.0.lock().unwrap() = time.parse().unwrap();
+    }
+
     pub fn advance_minutes(&self, minutes: i64) {
         self.advance_by(TimeDelta::minutes(minutes));
     }

@@ -4,7 +4,7 @@ use crate::support::*;
 
 async fn get_transcript(client: &Client, query: &str) -> String {
     let path = format!("/members/{}/transcript?{query}", client.member_id);
-    client.get(&path).await.expect_success().as_str().unwrap().to_owned()
+    client.get_text(&path).await
 }
 
 /// Returns the text nodes of `html`, separated by single spaces.

@@ -2,7 +2,7 @@ import { createAdmin, createMember } from '@dev/api-users';
 import type { Page } from '@playwright/test';
 import { openIncident, setStatus } from '@test/records';
 
-import { closeIncident } from '@/api/incidents';
+import { closeIncident, fetchIncidentsInProgress } from '@/api/incidents';
 
 import {
   chooseMenuAction,
@@ -53,6 +53,10 @@ test('acceptance check 5: clear', async ({ openApp, admin }) => {
   await expect(getText(page, 'Waiting to send')).toHaveCount(0);
   await expect(getText(page, '0 now · 1 total responded')).toBeVisible();
   await expect(page.getByRole('tabpanel')).toHaveText(/Cleared.*On Scene.*Responding/);
+  // The screen shows a queued status change before the server has stored it.
+  await expect
+    .poll(() => fetchIncidentsInProgress(admin.client))
+    .toMatchObject([{ responderCount: 0, totalResponded: 1 }]);
 });
 
 test('a status change reaches another phone by polling', async ({ openApp, admin }) => {
@@ -67,6 +71,26 @@ test('a status change reaches another phone by polling', async ({ openApp, admin
   );
 
   await expect(page.getByRole('tabpanel')).toHaveText(/Maya Okafor.*Responding/);
+});
+
+test('a dispatcher enters the status of a member who reports by radio', async ({
+  openApp,
+  admin,
+}) => {
+  await createMember(admin, 'responder', { name: 'Jo Lindqvist' });
+  const { id } = await openIncident(admin);
+  const page = await openApp(await createMember(admin, 'dispatcher', { name: 'Sam Novak' }), {
+    path: `/incidents/${id}`,
+  });
+
+  await getButton(page, "Set a member's status").click();
+  await page.getByRole('radio', { name: /Jo Lindqvist/ }).click();
+  await pressSheetButton(page, 'Jo Lindqvist', 'On Scene');
+
+  await expect(getText(page, 'Entered by Sam Novak')).toBeVisible();
+  await expect
+    .poll(() => fetchIncidentsInProgress(admin.client))
+    .toMatchObject([{ onSceneCount: 1 }]);
 });
 
 test('closing with a responder on scene force-clears them after confirmation', async ({
@@ -84,7 +108,7 @@ test('closing with a responder on scene force-clears them after confirmation', a
   await expect(getText(page, 'Force-cleared by Test Admin')).toBeVisible();
 });
 
-test('a reopened incident takes responses again', async ({ openApp, admin }) => {
+test('a reopened incident accepts status changes again', async ({ openApp, admin }) => {
   const { id } = await closeIncident(admin.client, (await openIncident(admin)).id, false);
   const page = await openApp(admin, { path: `/incidents/${id}` });
 
@@ -94,7 +118,7 @@ test('a reopened incident takes responses again', async ({ openApp, admin }) => 
   await expect(getButton(page, 'Responding')).toBeEnabled();
 });
 
-test('a voided incident leaves Home', async ({ openApp, admin }) => {
+test('a voided incident is removed from Home', async ({ openApp, admin }) => {
   await openIncident(admin);
   const page = await openApp(admin);
   await getButton(page, /418 Alder Street/)

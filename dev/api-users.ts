@@ -9,6 +9,8 @@ import { createInvite, redeemInvite } from '@/api/invites';
 import type { CreateDepartmentRequest, Member, Role, Session, SignUpRequest } from '@/api/schema';
 
 export const TEST_PASSWORD = 'test-password';
+/** The default time zone of a department from `createAdmin`. */
+export const TEST_TIME_ZONE = 'America/Chicago';
 
 export type ApiServer = Pick<ApiClientOptions, 'serverUrl' | 'httpAdapter'>;
 
@@ -63,7 +65,7 @@ export async function createAdmin(
   await createDepartment(user.client, {
     name: 'Test Fire',
     type: 'volunteer',
-    timeZone: 'America/Chicago',
+    timeZone: TEST_TIME_ZONE,
     ...department,
   });
   const [membership] = await fetchMemberships(user.client);

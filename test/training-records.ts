@@ -1,6 +1,6 @@
 /** Creates training records through the API, on the fake server or the real one. */
 
-import type { ApiMember } from '@dev/api-users';
+import { type ApiMember, TEST_TIME_ZONE } from '@dev/api-users';
 
 import { createCertification } from '@/api/certifications';
 import type { CreateCertificationRequest, CreateTrainingSessionRequest } from '@/api/schema';
@@ -35,7 +35,6 @@ export function addCertification(
   });
 }
 
-/** The default `timeZone` is that of a department from `createAdmin`. */
-export function getDateFromToday(dayCount: number, timeZone = 'America/Chicago'): string {
+export function getDateFromToday(dayCount: number, timeZone = TEST_TIME_ZONE): string {
   return addDaysToDate(toZonedDate(Date.now(), timeZone), dayCount);
 }

@@ -2,8 +2,8 @@ import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 
+import { unpooledHttpAdapter } from '@dev/http-adapter';
 import { LOOPBACK_HOST } from '@dev/scripts/ports';
-import { getAdapter } from 'axios';
 
 import type { Instance } from '../support/deployment';
 
@@ -60,5 +60,5 @@ export async function startLoadBalancer(instances: [Instance, Instance]) {
   const listener = createServer({ noDelay: true }, forwardConnection).listen(0, LOOPBACK_HOST);
   await once(listener, 'listening');
   const serverUrl = `http://${LOOPBACK_HOST}:${(listener.address() as AddressInfo).port}`;
-  return { serverUrl, httpAdapter: getAdapter('http'), listener, resetCounts };
+  return { serverUrl, httpAdapter: unpooledHttpAdapter, listener, resetCounts };
 }

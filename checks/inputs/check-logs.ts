@@ -8,10 +8,11 @@ import { parseArgs } from 'node:util';
 import { type ApiMember, createAdmin, TEST_PASSWORD } from '@dev/api-users';
 import { runScript } from '@dev/scripts/run-script';
 import { waitUntil } from '@dev/scripts/wait-until';
-import { type Connection, createConnection } from 'mysql2/promise';
+import type { Connection } from 'mysql2/promise';
 
 import { hasErrorCode } from '@/lib/errors';
 
+import { withConnection } from '../support/sql';
 import { buildCredentialHeaders } from './credentials';
 import { findLogLeaks } from './log-leaks';
 import { HOSTILE_TEXT, POSITION } from './markers';
@@ -65,16 +66,13 @@ async function causeDatabaseFailures(server: CheckedServer, admin: ApiMember) {
     },
     { statement: 'INSERT INTO faults (number) VALUES (NEW.notes)', pattern: /Incorrect integer/ },
   ];
-  const database = await createConnection(server.databaseUrl.href);
-  try {
+  await withConnection(server.databaseUrl, async (database) => {
     await database.query('CREATE TABLE faults (day DATE, number INT)');
     for (const { statement, pattern } of failures) {
       await openIncidentWithTrigger(admin, database, statement);
       await waitForLogLine(server, pattern);
     }
-  } finally {
-    await database.end();
-  }
+  });
 }
 
 async function causeMailFailure(server: CheckedServer, { client, session }: ApiMember) {

@@ -1,22 +1,18 @@
 import type { ChildProcess } from 'node:child_process';
 import { existsSync, mkdirSync, openSync } from 'node:fs';
-import http from 'node:http';
 import path from 'node:path';
 
 import type { ApiServer } from '@dev/api-users';
+import { unpooledHttpAdapter } from '@dev/http-adapter';
 import { createDatabase } from '@dev/scripts/database';
 import { findFreePort, LOOPBACK_HOST } from '@dev/scripts/ports';
 import { waitUntilReady } from '@dev/scripts/process-readiness';
 import { type ServerOptions, spawnServerProcess } from '@dev/scripts/server-process';
-import { getAdapter } from 'axios';
 
 import type { Environment } from './environment';
 import { trackProcess } from './processes';
 
 export const WORKER_COUNT = 2;
-
-// A request on a reused connection can race the server's keep-alive timeout.
-http.globalAgent = new http.Agent({ keepAlive: false });
 
 /** The settings that the instances on one database and one media directory share. */
 export type Deployment = Omit<ServerOptions, 'publicUrl'>;
@@ -55,7 +51,7 @@ export async function spawnInstance(deployment: Deployment): Promise<Instance> {
   const serverUrl = `http://${LOOPBACK_HOST}:${await findFreePort()}`;
   const options = { ...deployment, publicUrl: new URL(serverUrl) };
   const process = trackProcess(spawnServerProcess(options));
-  return { serverUrl, httpAdapter: getAdapter('http'), options, process };
+  return { serverUrl, httpAdapter: unpooledHttpAdapter, options, process };
 }
 
 export async function startInstance(deployment: Deployment): Promise<Instance> {

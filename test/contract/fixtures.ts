@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { type ApiMember, type ApiServer, createAdmin } from '@dev/api-users';
+import { type ApiMember, type ApiServer, createAdmin, TEST_TIME_ZONE } from '@dev/api-users';
 import { unpooledHttpAdapter } from '@dev/http-adapter';
 import { test as baseTest } from '@playwright/test';
 
@@ -14,7 +14,7 @@ const MIDNIGHT_MARGIN_MS = 3 * MINUTE_MS;
 
 /** Sleeps past the department's midnight if it is near, so that the date is constant in a test. */
 async function waitUntilDateIsStable() {
-  const getDateAfter = (delayMs: number) => toZonedDate(Date.now() + delayMs, 'America/Chicago');
+  const getDateAfter = (delayMs: number) => toZonedDate(Date.now() + delayMs, TEST_TIME_ZONE);
   while (getDateAfter(0) !== getDateAfter(MIDNIGHT_MARGIN_MS)) await sleep(SECOND_MS);
 }
 

@@ -7,8 +7,9 @@ import type { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { unpooledHttpAdapter } from '@dev/http-adapter';
 import { waitUntil } from '@dev/scripts/wait-until';
-import { type AxiosAdapter, getAdapter } from 'axios';
+import type { AxiosAdapter } from 'axios';
 
 import type { ApiClient } from '@/api/client';
 import { downloadArchive, downloadList } from '@/api/exports';
@@ -107,7 +108,7 @@ async function injectKills(mysql: MySqlServer, instances: [Instance, Instance], 
 
 /** Reads the body of an error, which the client has to parse. */
 const streamingAdapter: AxiosAdapter = async (config) => {
-  const response = await getAdapter('http')(config);
+  const response = await unpooledHttpAdapter(config);
   return response.status === 200 ? response : { ...response, data: await text(response.data) };
 };
 

@@ -1,5 +1,4 @@
 import type { DownloadRequest, FilesAdapter, FileStore, StoredFile } from '@/adapters/files';
-import type { ImagesAdapter } from '@/adapters/images';
 
 /** A file system in memory. A URI is `documents/<path>` or `cache/<path>`. */
 export class FakeFiles implements FilesAdapter {
@@ -57,31 +56,5 @@ export class FakeFiles implements FilesAdapter {
       deleteFile: async (path) => void this.contentsByUri.delete(getUri(path)),
       deleteDirectory: async (path) => this.clearDirectory(getUri(path)),
     };
-  }
-}
-
-/** A picker that returns `pickedCount` images. Like the real ones, its results are cache files. */
-export class FakeImages implements ImagesAdapter {
-  pickedCount = 1;
-  private fileCount = 0;
-
-  constructor(private readonly files: FakeFiles) {}
-
-  readonly pickImages = jest.fn(() =>
-    Promise.all(Array.from({ length: this.pickedCount }, () => this.writeImage())),
-  );
-
-  readonly recoverImages = jest.fn(async () => [await this.writeImage()]);
-
-  readonly resizeImage = jest.fn(
-    async (uri: string) => (await this.files.cache.importFile(uri, this.createPath())).uri,
-  );
-
-  private async writeImage() {
-    return (await this.files.cache.writeFile(this.createPath(), new ArrayBuffer(64))).uri;
-  }
-
-  private createPath() {
-    return `picker/${++this.fileCount}.jpg`;
   }
 }

@@ -8,7 +8,8 @@ import { MEMBERSHIPS_QUERY_KEY } from '@/services/account';
 import { registerLocationTask } from '@/services/location/location-task';
 
 import { FakeDatePicker } from './fake-date-picker';
-import { FakeFiles, FakeImages } from './fake-files';
+import { FakeFiles } from './fake-files';
+import { FakeImages } from './fake-images';
 import { FakeLocation } from './fake-location';
 import { createFakeMap } from './fake-map';
 import type { FakeServer } from './fake-server';

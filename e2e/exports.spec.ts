@@ -22,7 +22,7 @@ async function seedLists(admin: ApiMember) {
   await seedRecords(admin, user);
   await createDraft(admin, admin, '1 Ash Court');
   await createDraft(admin, user, '2 Elm Court');
-  const unitPath = `/apparatus/${(await fetchFleet(admin.client))[0]!.id}`;
+  const apparatusPath = `/apparatus/${(await fetchFleet(admin.client))[0]!.id}`;
   const occupancyPath = `/occupancies/${(await fetchOccupancies(admin.client, {})).items[0]!.id}`;
 
   return [
@@ -39,11 +39,11 @@ async function seedLists(admin: ApiMember) {
     { path: '/training', tab: 'Sessions', expected: 'Ground ladders' },
     { path: '/training', tab: 'Certifications', expected: 'EMT Basic' },
     { path: '/training', tab: 'Hours', expected: 'Walt Hendricks' },
-    { path: unitPath, tab: 'Equipment', expected: 'Vent saw' },
-    { path: unitPath, tab: 'Maintenance', expected: 'Pump test' },
-    { path: unitPath, tab: 'Checks', expected: 'defectiveCount' },
-    { path: unitPath, tab: 'Calls', expected: '15 Mill Road' },
-    { path: unitPath, buttonIndex: 1, expected: 'reportedBy' },
+    { path: apparatusPath, tab: 'Equipment', expected: 'Vent saw' },
+    { path: apparatusPath, tab: 'Maintenance', expected: 'Pump test' },
+    { path: apparatusPath, tab: 'Checks', expected: 'defectiveCount' },
+    { path: apparatusPath, tab: 'Calls', expected: '15 Mill Road' },
+    { path: apparatusPath, buttonIndex: 1, expected: 'reportedBy' },
     { path: '/occupancies', expected: '418 Alder Street' },
     { path: '/occupancies', tab: 'Follow-ups', expected: 'Rear exit blocked' },
     { path: occupancyPath, tab: 'Inspections', expected: 'Rear exit blocked' },

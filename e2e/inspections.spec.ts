@@ -67,7 +67,10 @@ test('a Fail recorded offline is listed as overdue, printed and closed by its fo
   ]);
 });
 
-test('a removed occupancy leaves the list and can be restored', async ({ openApp, admin }) => {
+test('a removed occupancy is listed only under Removed, and can be restored', async ({
+  openApp,
+  admin,
+}) => {
   await addOccupancy(admin);
   const page = await openApp(admin, { path: '/occupancies' });
   await getButton(page, /^418 Alder Street/).click();

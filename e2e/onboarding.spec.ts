@@ -60,7 +60,7 @@ test('a fresh install signs in to the server that the member enters', async ({
   await expect(getText(page, 'No incidents yet')).toBeVisible();
 });
 
-test('signing out holds across a restart', async ({ openApp, admin }) => {
+test('a sign-out persists across a restart', async ({ openApp, admin }) => {
   let page = await openApp(admin);
 
   await page.getByRole('tab', { name: 'Settings' }).click();

@@ -59,7 +59,7 @@ test('an incident at a pre-planned address opens its floor plan for the first ti
   await expect(page.locator('img').last()).toHaveJSProperty('naturalWidth', FLOOR_PLAN_WIDTH);
 });
 
-test('another direction is another building until a dispatcher links it', async ({
+test('an address with another street direction shows no pre-plan until a dispatcher links it', async ({
   openApp,
   admin,
 }) => {

@@ -74,62 +74,62 @@ test('a report is written, submitted, returned, fixed, approved, amended and pri
   test.slow();
   const { id, number } = await openIncident(admin);
   await closeIncident(admin.client, id, false);
-  let author = await openApp(await createMember(admin, 'responder'), { path: '/reports' });
-  await openListedReport(author, 'No report');
-  await getField(author, 'Narrative').fill(NARRATIVE);
-  await choosePhotos(author);
-  await getButton(author, 'View photo 1').waitFor();
-  await getButton(author, 'Submit').click();
-  await getText(author, `Report ${number} submitted`).waitFor();
+  let authorPage = await openApp(await createMember(admin, 'responder'), { path: '/reports' });
+  await openListedReport(authorPage, 'No report');
+  await getField(authorPage, 'Narrative').fill(NARRATIVE);
+  await choosePhotos(authorPage);
+  await getButton(authorPage, 'View photo 1').waitFor();
+  await getButton(authorPage, 'Submit').click();
+  await getText(authorPage, `Report ${number} submitted`).waitFor();
   await waitForReportStatus(admin, id, 'submitted');
 
-  let reviewer = await openApp(admin, { path: '/reports' });
-  await expect(reviewer.getByRole('tab', { name: /Reports/ })).toContainText('1');
-  await openListedReport(reviewer, 'Review');
-  await expect(getButton(reviewer, 'View photo 1').locator('img')).toHaveJSProperty(
+  let reviewerPage = await openApp(admin, { path: '/reports' });
+  await expect(reviewerPage.getByRole('tab', { name: /Reports/ })).toContainText('1');
+  await openListedReport(reviewerPage, 'Review');
+  await expect(getButton(reviewerPage, 'View photo 1').locator('img')).toHaveJSProperty(
     'naturalWidth',
     400,
   );
-  await getButton(reviewer, 'Return').click();
-  await getField(reviewer, 'What needs to change?').fill('Add the actions taken.');
-  await getButton(reviewer, 'Return to author').click();
-  await getText(reviewer, 'Returned to Test responder').waitFor();
+  await getButton(reviewerPage, 'Return').click();
+  await getField(reviewerPage, 'What needs to change?').fill('Add the actions taken.');
+  await getButton(reviewerPage, 'Return to author').click();
+  await getText(reviewerPage, 'Returned to Test responder').waitFor();
 
-  author = await restartApp(author, '/reports');
-  await openListedReport(author, 'My drafts');
-  await expect(getText(author, 'Add the actions taken.')).toBeInViewport();
-  await getField(author, 'Actions taken').fill('Ventilated the second floor.');
-  await getButton(author, 'Submit').click();
-  await getText(author, `Report ${number} submitted`).waitFor();
+  authorPage = await restartApp(authorPage, '/reports');
+  await openListedReport(authorPage, 'My drafts');
+  await expect(getText(authorPage, 'Add the actions taken.')).toBeInViewport();
+  await getField(authorPage, 'Actions taken').fill('Ventilated the second floor.');
+  await getButton(authorPage, 'Submit').click();
+  await getText(authorPage, `Report ${number} submitted`).waitFor();
   await waitForReportStatus(admin, id, 'submitted');
 
-  reviewer = await restartApp(reviewer, '/reports');
-  await openListedReport(reviewer, 'Review');
-  await getText(reviewer, 'Ventilated the second floor.').waitFor();
-  await getButton(reviewer, 'Approve').click();
-  await pressSheetButton(reviewer, 'Approve this report?', 'Approve report');
+  reviewerPage = await restartApp(reviewerPage, '/reports');
+  await openListedReport(reviewerPage, 'Review');
+  await getText(reviewerPage, 'Ventilated the second floor.').waitFor();
+  await getButton(reviewerPage, 'Approve').click();
+  await pressSheetButton(reviewerPage, 'Approve this report?', 'Approve report');
 
-  await chooseMenuAction(reviewer, 'Amend report');
-  await getField(reviewer, 'Reason for the amendment').fill("Adjuster's figure");
-  await getButton(reviewer, 'Start amendment').click();
-  await getField(reviewer, 'Property loss').fill('3150');
-  await getButton(reviewer, 'Submit').click();
-  await getButton(reviewer, /418 Alder Street.*Amendment/).click();
-  await getButton(reviewer, 'Approve').click();
-  await pressSheetButton(reviewer, 'Approve this report?', 'Approve report');
+  await chooseMenuAction(reviewerPage, 'Amend report');
+  await getField(reviewerPage, 'Reason for the amendment').fill("Adjuster's figure");
+  await getButton(reviewerPage, 'Start amendment').click();
+  await getField(reviewerPage, 'Property loss').fill('3150');
+  await getButton(reviewerPage, 'Submit').click();
+  await getButton(reviewerPage, /418 Alder Street.*Amendment/).click();
+  await getButton(reviewerPage, 'Approve').click();
+  await pressSheetButton(reviewerPage, 'Approve this report?', 'Approve report');
 
-  await getButton(reviewer, 'Print or share').click();
-  const html = await readSharedFile(reviewer, () =>
-    pressSheetButton(reviewer, 'Print or share', 'Create PDF'),
+  await getButton(reviewerPage, 'Print or share').click();
+  const html = await readSharedFile(reviewerPage, () =>
+    pressSheetButton(reviewerPage, 'Print or share', 'Create PDF'),
   );
   expect(html).toContain(NARRATIVE);
   expect(html).toContain('$3,150.00');
 
-  await chooseMenuAction(reviewer, 'Revisions');
-  await getButton(reviewer, /Revision 1/).click();
-  await expect(getText(reviewer, 'Unknown')).toBeVisible();
-  reviewer = await restartApp(reviewer, `/incidents/${id}`);
-  await expect(getText(reviewer, 'Reported')).toBeVisible();
+  await chooseMenuAction(reviewerPage, 'Revisions');
+  await getButton(reviewerPage, /Revision 1/).click();
+  await expect(getText(reviewerPage, 'Unknown')).toBeVisible();
+  reviewerPage = await restartApp(reviewerPage, `/incidents/${id}`);
+  await expect(getText(reviewerPage, 'Reported')).toBeVisible();
 });
 
 test('a conflict between two phones loses neither text', async ({ openApp, admin }) => {
@@ -137,24 +137,24 @@ test('a conflict between two phones loses neither text', async ({ openApp, admin
   const { id, incidentId } = await addDraftReport(responder, (await openIncident(admin)).id);
   const fetchNarrative = async () => (await fetchReport(admin.client, id)).narrative;
   const path = `/incidents/${incidentId}/report`;
-  const first = await openApp(admin, { path });
-  const second = await openApp(responder, { path });
-  for (const page of [first, second]) {
+  const firstPage = await openApp(admin, { path });
+  const secondPage = await openApp(responder, { path });
+  for (const page of [firstPage, secondPage]) {
     await expect(getField(page, 'Narrative')).toHaveValue(NARRATIVE);
   }
 
-  await second.context().setOffline(true);
-  await getField(second, 'Narrative').fill('From the second phone.');
-  await getField(first, 'Narrative').fill('From the first phone.');
+  await secondPage.context().setOffline(true);
+  await getField(secondPage, 'Narrative').fill('From the second phone.');
+  await getField(firstPage, 'Narrative').fill('From the first phone.');
   await expect.poll(fetchNarrative).toBe('From the first phone.');
-  await second.context().setOffline(false);
+  await secondPage.context().setOffline(false);
 
-  await expect(getText(second, 'Updated elsewhere — reload')).toBeVisible();
-  await getButton(second, 'Reload').click();
-  await expect(getField(second, 'Narrative')).toHaveValue('From the first phone.');
-  await expect(getText(second, 'From the second phone.')).toBeInViewport();
+  await expect(getText(secondPage, 'Updated elsewhere — reload')).toBeVisible();
+  await getButton(secondPage, 'Reload').click();
+  await expect(getField(secondPage, 'Narrative')).toHaveValue('From the first phone.');
+  await expect(getText(secondPage, 'From the second phone.')).toBeInViewport();
 
-  await getButton(second, 'Add to report').click();
+  await getButton(secondPage, 'Add to report').click();
   await expect.poll(fetchNarrative).toBe('From the first phone.\n\nFrom the second phone.');
 });
 
@@ -180,19 +180,19 @@ test('an EMS report prints without its narrative unless it is switched on', asyn
 test('a draft is reassigned, and its new author discards it', async ({ openApp, admin }) => {
   const responder = await createMember(admin, 'responder');
   const { incidentId } = await addDraftReport(responder, (await openIncident(admin)).id);
-  const formerAuthor = await openApp(responder, { path: '/reports' });
-  await openListedReport(formerAuthor, 'My drafts');
+  const formerAuthorPage = await openApp(responder, { path: '/reports' });
+  await openListedReport(formerAuthorPage, 'My drafts');
 
-  await chooseMenuAction(formerAuthor, 'Reassign author');
-  await formerAuthor.getByRole('radio', { name: /Test Admin/ }).click();
-  await pressSheetButton(formerAuthor, 'Make Test Admin the author?', 'Reassign');
-  await expect(getText(formerAuthor, 'No drafts')).toBeVisible();
+  await chooseMenuAction(formerAuthorPage, 'Reassign author');
+  await formerAuthorPage.getByRole('radio', { name: /Test Admin/ }).click();
+  await pressSheetButton(formerAuthorPage, 'Make Test Admin the author?', 'Reassign');
+  await expect(getText(formerAuthorPage, 'No drafts')).toBeVisible();
 
-  const newAuthor = await openApp(admin, { path: '/reports' });
-  await openListedReport(newAuthor, 'My drafts');
-  await chooseMenuAction(newAuthor, 'Discard draft');
-  await pressSheetButton(newAuthor, 'Discard this draft?', 'Discard draft');
-  await expect(getText(newAuthor, 'No drafts')).toBeVisible();
+  const newAuthorPage = await openApp(admin, { path: '/reports' });
+  await openListedReport(newAuthorPage, 'My drafts');
+  await chooseMenuAction(newAuthorPage, 'Discard draft');
+  await pressSheetButton(newAuthorPage, 'Discard this draft?', 'Discard draft');
+  await expect(getText(newAuthorPage, 'No drafts')).toBeVisible();
   await waitForReportStatus(admin, incidentId, 'none');
 });
 

@@ -1,7 +1,7 @@
 import { getButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
-test('a sheet that is closed before it has started to open leaves the screen', async ({
+test('a sheet that is closed before it has started to open is unmounted', async ({
   openApp,
   admin,
 }) => {

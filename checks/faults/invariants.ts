@@ -58,7 +58,7 @@ async function verifyResponderCounts(databaseUrl: URL) {
 
 /** Statistics and search read tables of their own, which must agree with the records. */
 async function verifyDerivedCounts(databaseUrl: URL, client: ApiClient) {
-  const count = await queryNumber(
+  const expectedCount = await queryNumber(
     databaseUrl,
     'SELECT COUNT(*) FROM incidents WHERE NOT is_imported',
   );
@@ -75,7 +75,7 @@ async function verifyDerivedCounts(databaseUrl: URL, client: ApiClient) {
       responseTimes: statistics.responseTime.count,
       search: matches.length,
     },
-    { statistics: count, responseTimes: count, search: count },
+    { statistics: expectedCount, responseTimes: expectedCount, search: expectedCount },
   );
 }
 

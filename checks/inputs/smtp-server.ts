@@ -1,4 +1,4 @@
-/** An SMTP server that keeps the source of each message, and can refuse it as a spam filter does. */
+/** An SMTP server that keeps the source of each message, and can reject it as a spam filter does. */
 
 import { EventEmitter, once } from 'node:events';
 import { type AddressInfo, createServer, type Socket } from 'node:net';

@@ -56,7 +56,7 @@ for (const role of ROLES) {
   });
 }
 
-test('an invite code works once', async ({ server, admin }) => {
+test('a used invite code is rejected', async ({ server, admin }) => {
   const { code } = await createInvite(admin.client, {
     email: 'new@example.org',
     role: 'responder',

@@ -42,16 +42,16 @@ export function listFileSizeCases(
   maxBytes: number,
   buildFile: (byteCount: number) => Buffer,
 ): LimitCase[] {
-  const refusal = { status: 413, text: `${maxBytes} bytes` };
+  const rejection = { status: 413, text: `${maxBytes} bytes` };
   return FRAMINGS.flatMap((framing): LimitCase[] => [
     ...[maxBytes, maxBytes + 1].map((byteCount): LimitCase => ({
       name: `${route}: file of ${byteCount} bytes, ${framing}`,
-      expected: byteCount > maxBytes ? refusal : CREATED,
+      expected: byteCount > maxBytes ? rejection : CREATED,
       sendRequest: (admin) => sendRequest(admin, route, buildForm(buildFile(byteCount), framing)),
     })),
     ...['file', 'key', 'entityType'].map((fieldName): LimitCase => ({
       name: `${route}: endless field ${fieldName}, ${framing}`,
-      expected: refusal,
+      expected: rejection,
       sendRequest: (admin) =>
         sendRequest(
           admin,

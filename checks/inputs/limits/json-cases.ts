@@ -18,7 +18,7 @@ import {
 } from './requests';
 
 const NOTE = '{"note": "Bay door repaired"}';
-const BODY_REFUSAL = { status: 413, text: `${MIB} bytes` };
+const BODY_TOO_LARGE = { status: 413, text: `${MIB} bytes` };
 
 /** The most 4-byte characters that fit into a JSON body. */
 const FAR_OVER_LENGTH = 260_000;
@@ -26,7 +26,7 @@ const FAR_OVER_LENGTH = 260_000;
 const bodyCases = FRAMINGS.flatMap((framing): LimitCase[] => [
   ...[MIB, MIB + 1].map((byteCount): LimitCase => ({
     name: `JSON body of ${byteCount} bytes, ${framing}`,
-    expected: byteCount > MIB ? BODY_REFUSAL : CREATED,
+    expected: byteCount > MIB ? BODY_TOO_LARGE : CREATED,
     sendRequest: (admin) =>
       sendRequest(
         admin,
@@ -36,7 +36,7 @@ const bodyCases = FRAMINGS.flatMap((framing): LimitCase[] => [
   })),
   {
     name: `Endless JSON body, ${framing}`,
-    expected: BODY_REFUSAL,
+    expected: BODY_TOO_LARGE,
     sendRequest: (admin) =>
       sendRequest(
         admin,
@@ -85,10 +85,10 @@ function listTextCases(
   [minLength, maxLength]: [number, number],
   sendText: (admin: ApiMember, text: string) => Promise<TimedResponse>,
 ): LimitCase[] {
-  const refusal = { status: 422, text: `${minLength} to ${maxLength} characters` };
+  const rejection = { status: 422, text: `${minLength} to ${maxLength} characters` };
   return [minLength - 1, minLength, maxLength, maxLength + 1, FAR_OVER_LENGTH].map((length) => ({
     name: `${fieldName} of ${length} characters`,
-    expected: length < minLength || length > maxLength ? refusal : CREATED,
+    expected: length < minLength || length > maxLength ? rejection : CREATED,
     sendRequest: (admin) => sendText(admin, '🚒'.repeat(length)),
   }));
 }

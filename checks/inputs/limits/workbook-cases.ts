@@ -73,7 +73,7 @@ function buildArchiveDeclaring(entryCount: number): Buffer {
   return Buffer.concat([directory, zip64End, locator, end]);
 }
 
-const expectRefusal = (text: string): Expectation => ({ status: 413, text });
+const buildTooLargeExpectation = (text: string): Expectation => ({ status: 413, text });
 
 const LONG_STRING = `<si><t>${'a'.repeat(32_000)}</t></si>`;
 const STRING_CELL = '<c t="s"><v>0</v></c>';
@@ -86,17 +86,17 @@ const PART_CASES: [string, Expectation, () => Parts][] = [
   ],
   [
     '125 million empty shared strings',
-    expectRefusal('4000000 shared strings'),
+    buildTooLargeExpectation('4000000 shared strings'),
     () => ({ sharedStrings: [repeatXml('<si/>')] }),
   ],
   [
     '600 MiB of long shared strings',
-    expectRefusal(`${256 * MIB} bytes of shared strings`),
+    buildTooLargeExpectation(`${256 * MIB} bytes of shared strings`),
     () => ({ sharedStrings: [repeatXml(LONG_STRING)] }),
   ],
   [
     'one long shared string in a million rows',
-    expectRefusal(`${250 * MIB} bytes of cell text`),
+    buildTooLargeExpectation(`${250 * MIB} bytes of cell text`),
     () => ({
       sharedStrings: [LONG_STRING],
       sheet: wrapXml('sheetData', repeatXml(`<row>${STRING_CELL}</row>`, 1e6)),
@@ -104,17 +104,17 @@ const PART_CASES: [string, Expectation, () => Parts][] = [
   ],
   [
     'one long shared string in 1,000 columns',
-    expectRefusal(`${MIB} bytes in row 1`),
+    buildTooLargeExpectation(`${MIB} bytes in row 1`),
     () => ({ sharedStrings: [LONG_STRING], sheet: wrapRow(repeatXml(STRING_CELL, 1000)) }),
   ],
   [
     'one cell of 600 MiB',
-    expectRefusal(`${MIB} bytes in one cell`),
+    buildTooLargeExpectation(`${MIB} bytes in one cell`),
     () => ({ sheet: wrapRow('<c t="str"><v>', repeatXml('a'), '</v></c>') }),
   ],
   [
     'one cell of 600 MiB in short runs',
-    expectRefusal(`${MIB} bytes in one cell`),
+    buildTooLargeExpectation(`${MIB} bytes in one cell`),
     () => ({
       sheet: wrapRow('<c t="inlineStr"><is>', repeatXml('<r><t>run</t></r>'), '</is></c>'),
     }),
@@ -136,12 +136,12 @@ const PART_CASES: [string, Expectation, () => Parts][] = [
   ],
   [
     '125 million styles',
-    expectRefusal('200000 styles'),
+    buildTooLargeExpectation('200000 styles'),
     () => ({ styles: wrapXml('cellXfs', repeatXml('<xf/>')) }),
   ],
   [
     'a number format of 1 MiB in 60,000 styles',
-    expectRefusal('1024 bytes in one style'),
+    buildTooLargeExpectation('1024 bytes in one style'),
     () => ({
       styles: [
         ...wrapXml('numFmts', `<numFmt numFmtId="200" formatCode="${'0'.repeat(MIB)}"/>`),
@@ -151,17 +151,17 @@ const PART_CASES: [string, Expectation, () => Parts][] = [
   ],
   [
     '14 million sheets',
-    expectRefusal('1000 sheets'),
+    buildTooLargeExpectation('1000 sheets'),
     () => ({ workbook: [repeatXml(SHEET_REFERENCE)] }),
   ],
   [
     '200 million nested elements',
-    expectRefusal('bytes of nested element names'),
+    buildTooLargeExpectation('bytes of nested element names'),
     () => ({ sheet: [repeatXml('<a>')] }),
   ],
   [
     '1,200 MiB of XML',
-    expectRefusal(`${1024 * MIB} bytes uncompressed`),
+    buildTooLargeExpectation(`${1024 * MIB} bytes uncompressed`),
     () => ({ sheet: [repeatXml('<a/>')], styles: [repeatXml('<a/>')] }),
   ],
 ];
@@ -172,5 +172,9 @@ export const WORKBOOK_CASES = listUploadCases('/imports', [
     expected,
     () => buildWorkbook(buildParts()),
   ]),
-  ['XLSX with 5 million parts', expectRefusal('65535 parts'), () => buildArchiveDeclaring(5e6)],
+  [
+    'XLSX with 5 million parts',
+    buildTooLargeExpectation('65535 parts'),
+    () => buildArchiveDeclaring(5e6),
+  ],
 ]);

@@ -1,4 +1,4 @@
-/** Sends generated values as they are, where the typed client would refuse or convert them. */
+/** Sends generated values as they are, where the typed client would reject or convert them. */
 
 import type { ApiUser } from '@dev/api-users';
 

@@ -24,11 +24,11 @@ function formatExample(request: RequestParts): string {
 }
 
 export class Results {
-  requestCount = 0;
+  private requestCount = 0;
   private readonly statusCounts: Record<number, number> = {};
   private readonly successfulIds = new Set<OperationId>();
   private readonly idsWithHostileText = new Set<OperationId>();
-  private readonly firstRefusals = new Map<OperationId, string>();
+  private readonly firstErrorBodies = new Map<OperationId, string>();
   /** The first request that caused each fault. */
   private readonly faultExamples = new Map<string, string>();
 
@@ -45,8 +45,8 @@ export class Results {
     if (status < 300) {
       this.successfulIds.add(id);
       if (body.includes(TEXT_MARKER)) this.idsWithHostileText.add(id);
-    } else if (!this.firstRefusals.has(id)) {
-      this.firstRefusals.set(id, body.toString().slice(0, MAX_EXAMPLE_LENGTH));
+    } else if (!this.firstErrorBodies.has(id)) {
+      this.firstErrorBodies.set(id, body.toString().slice(0, MAX_EXAMPLE_LENGTH));
     }
     for (const fault of findResponseFaults(operation, response)) {
       this.addFault(operation, request, fault);
@@ -58,7 +58,7 @@ export class Results {
     return [
       ...[...this.faultExamples].map(([fault, example]) => `${fault}\n  ${example}`),
       ...OPERATIONS.filter(({ id }) => !this.successfulIds.has(id)).map(
-        ({ id }) => `${id}: no request succeeded\n  ${this.firstRefusals.get(id)}`,
+        ({ id }) => `${id}: no request succeeded\n  ${this.firstErrorBodies.get(id)}`,
       ),
       ...TEXT_OPERATIONS.filter(({ id }) => !this.idsWithHostileText.has(id)).map(
         ({ id }) => `${id}: no response held hostile text`,

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, type ButtonProps } from '@/components/ui/button';
+import { FIXED_BAR_MAX_FONT_SCALE, MaxFontScaleContext } from '@/components/ui/font-scale';
 import { FLOATING_SHADOW } from '@/lib/theme';
 
 /** The space that a list leaves after its last row, so that the button covers none of it. */
@@ -23,7 +24,9 @@ export function Fab({ icon = Plus, ...props }: Pick<ButtonProps, 'label' | 'onPr
         bottom: 16 + (isAboveTabBar ? 0 : insets.bottom),
       }}
     >
-      <Button icon={icon} className="min-h-14 rounded-full px-5" {...props} />
+      <MaxFontScaleContext value={FIXED_BAR_MAX_FONT_SCALE}>
+        <Button icon={icon} className="min-h-14 rounded-full px-5" {...props} />
+      </MaxFontScaleContext>
     </View>
   );
 }

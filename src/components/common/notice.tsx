@@ -17,7 +17,6 @@ interface NoticeProps {
   message?: string;
   tone?: Tone;
   icon?: LucideIcon;
-  maxFontSizeMultiplier?: number;
   onPress?: () => void;
   children?: ReactNode;
 }
@@ -28,7 +27,6 @@ export function Notice({
   message,
   tone = 'warning',
   icon = TriangleAlert,
-  maxFontSizeMultiplier,
   onPress,
   children,
 }: NoticeProps) {
@@ -43,19 +41,11 @@ export function Notice({
     >
       <Icon as={icon} color={tone} size={22} />
       <View className="flex-1">
-        <Text
-          variant="label"
-          maxFontSizeMultiplier={maxFontSizeMultiplier}
-          className={classes.text}
-        >
+        <Text variant="label" className={classes.text}>
           {title}
         </Text>
         {message ? (
-          <Text
-            variant="secondary"
-            maxFontSizeMultiplier={maxFontSizeMultiplier}
-            className={classes.text}
-          >
+          <Text variant="secondary" className={classes.text}>
             {message}
           </Text>
         ) : null}

@@ -6,6 +6,7 @@ import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SyncBanner } from '@/components/sync/sync-banner';
+import { FIXED_BAR_MAX_FONT_SCALE, MaxFontScaleContext } from '@/components/ui/font-scale';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { AccountContext } from '@/hooks/session/use-account';
@@ -32,30 +33,32 @@ export function Screen({ title, subtitle, navigation = 'back', actions, children
 
   return (
     <View className="flex-1 bg-background">
-      <View
-        className="border-b border-border bg-surface"
-        style={{ paddingTop: insets.top, ...sideInsets }}
-      >
-        <View className="min-h-14 flex-row items-center gap-1 p-1">
-          {navigation === 'back' && (
-            <IconButton icon={ArrowLeft} label={t('common.back')} onPress={navigateBack} />
-          )}
-          {hasMenuButton && (
-            <IconButton icon={Menu} label={t('common.menu')} onPress={openDrawer} />
-          )}
-          <View className={cn('flex-1 pr-2', navigation !== 'back' && !hasMenuButton && 'pl-3')}>
-            <Text variant="heading" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-                {subtitle}
+      <MaxFontScaleContext value={FIXED_BAR_MAX_FONT_SCALE}>
+        <View
+          className="border-b border-border bg-surface"
+          style={{ paddingTop: insets.top, ...sideInsets }}
+        >
+          <View className="min-h-14 flex-row items-center gap-1 p-1">
+            {navigation === 'back' && (
+              <IconButton icon={ArrowLeft} label={t('common.back')} onPress={navigateBack} />
+            )}
+            {hasMenuButton && (
+              <IconButton icon={Menu} label={t('common.menu')} onPress={openDrawer} />
+            )}
+            <View className={cn('flex-1 pr-2', navigation !== 'back' && !hasMenuButton && 'pl-3')}>
+              <Text variant="heading" role="heading" numberOfLines={1}>
+                {title}
               </Text>
-            ) : null}
+              {subtitle ? (
+                <Text variant="caption" numberOfLines={1}>
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+            {actions}
           </View>
-          {actions}
         </View>
-      </View>
+      </MaxFontScaleContext>
       <View className="flex-1" style={sideInsets}>
         {isSignedIn && <SyncBanner />}
         {children}
@@ -73,7 +76,9 @@ export function ScreenFooter({ className, onLayout, children }: ViewProps) {
       className="border-t border-border bg-surface"
       style={{ paddingBottom: insets.bottom }}
     >
-      <ContentColumn className={cn('gap-2 py-3', className)}>{children}</ContentColumn>
+      <MaxFontScaleContext value={FIXED_BAR_MAX_FONT_SCALE}>
+        <ContentColumn className={cn('gap-2 py-3', className)}>{children}</ContentColumn>
+      </MaxFontScaleContext>
     </View>
   );
 }

@@ -1,9 +1,16 @@
 import { useWindowDimensions } from 'react-native';
 
 const REGULAR_LAYOUT_MIN_WIDTH = 360;
+const LARGE_TEXT_LAYOUT_MAX_WIDTH = 240;
 
 /** True on a small phone, and on any phone with large text. */
 export function useIsNarrowLayout(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < REGULAR_LAYOUT_MIN_WIDTH;
+}
+
+/** True where a long word needs a row's whole width: above 133% text at 320 pt, 163% at 390 pt. */
+export function useIsLargeTextLayout(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < LARGE_TEXT_LAYOUT_MAX_WIDTH;
 }

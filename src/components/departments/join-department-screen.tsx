@@ -41,6 +41,8 @@ export function JoinDepartmentScreen() {
           autoCorrect={false}
           enterKeyHint="go"
           onSubmitEditing={submitForm}
+          // At a larger scale the code is wider than the field in a 320 pt window.
+          maxFontSizeMultiplier={1.2}
           className="text-center font-semibold text-[24px] tracking-[3px]"
         />
       </Section>

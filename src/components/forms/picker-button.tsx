@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
+import { useScaledLineCount } from '@/components/ui/font-scale';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { InputFrame } from '@/components/ui/input';
@@ -33,6 +34,7 @@ export function PickerButton({
   onPress,
   onClear,
 }: PickerButtonProps) {
+  const lineCount = useScaledLineCount(1);
   const isClearable = onClear !== undefined && text !== undefined;
   return (
     <InputFrame isInvalid={isInvalid}>
@@ -42,7 +44,10 @@ export function PickerButton({
         className={cn('min-h-12 flex-1 flex-row items-center gap-2 pl-3', !isClearable && 'pr-3')}
       >
         <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
-          <Text numberOfLines={1} className={cn('shrink', text === undefined && 'text-muted')}>
+          <Text
+            numberOfLines={lineCount}
+            className={cn('shrink', text === undefined && 'text-muted')}
+          >
             {text ?? placeholder}
           </Text>
           {detail ? <Text variant="caption">{detail}</Text> : null}

@@ -1,8 +1,10 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import { View } from 'react-native';
 
 import type { ImportField, ImportPreview } from '@/api/schema';
 import { ListRow } from '@/components/common/list-row';
 import { OptionSheet } from '@/components/common/option-sheet';
+import { useIsLargeTextLayout } from '@/components/common/use-narrow-layout';
 import { Badge } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
@@ -19,6 +21,7 @@ interface FieldMappingRowProps {
 /** A field and the column that it is read from. */
 export function FieldMappingRow({ field, preview, onChange }: FieldMappingRowProps) {
   const sheet = useDisclosure();
+  const isLargeText = useIsLargeTextLayout();
   const label = getFieldLabel(preview.entityType, field);
   const column = findMappedColumn(preview, field);
   const isMissing = !column && preview.missingFields.includes(field);
@@ -38,13 +41,22 @@ export function FieldMappingRow({ field, preview, onChange }: FieldMappingRowPro
         onPress={sheet.open}
       >
         {column && (
-          <View className="flex-row items-center gap-2 pt-1">
-            <View className="max-w-[70%] rounded-md bg-primary-tint px-2 py-0.5">
+          <View className="flex-row flex-wrap items-center gap-x-2 pt-1">
+            <View
+              className={cn(
+                'rounded-md bg-primary-tint px-2 py-0.5',
+                isLargeText ? 'max-w-full' : 'max-w-[70%]',
+              )}
+            >
               <Text variant="label" numberOfLines={2} className="text-primary">
                 {column.name}
               </Text>
             </View>
-            <Text variant="secondary" numberOfLines={1} className="flex-1">
+            <Text
+              variant="secondary"
+              numberOfLines={1}
+              className={isLargeText ? 'w-full' : 'flex-1'}
+            >
               {describeSampleValues(column.sampleValues)}
             </Text>
           </View>

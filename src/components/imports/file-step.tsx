@@ -56,7 +56,7 @@ export function FileStepActions({ wizard }: { wizard: ImportWizard }) {
             title={file.name}
             subtitle={formatFileSize(file.sizeBytes)}
             leading={<IconTile icon={FileSpreadsheet} tone="success" />}
-            trailing={
+            trailingText={
               <Text variant="label" className="text-primary">
                 {t('imports.file.change')}
               </Text>

@@ -1,3 +1,4 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
@@ -5,6 +6,7 @@ import { View } from 'react-native';
 
 import type { ImportPreview } from '@/api/schema';
 import { GroupHeading } from '@/components/common/section';
+import { useIsLargeTextLayout } from '@/components/common/use-narrow-layout';
 import { Card, Divider } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
@@ -67,12 +69,17 @@ export function SampleRecords({ preview }: { preview: ImportPreview }) {
 }
 
 function SampleValue({ label, value }: { label: string; value: string }) {
+  const isLargeText = useIsLargeTextLayout();
   return (
-    <View accessible className="flex-row gap-3">
-      <Text variant="secondary" className="w-2/5">
+    <View accessible className={cn(!isLargeText && 'flex-row gap-3')}>
+      <Text variant="secondary" className={cn(!isLargeText && 'w-2/5')}>
         {label}
       </Text>
-      <Text variant="secondary" numberOfLines={8} className="flex-1 text-foreground">
+      <Text
+        variant="secondary"
+        numberOfLines={8}
+        className={cn('text-foreground', !isLargeText && 'flex-1')}
+      >
         {value}
       </Text>
     </View>

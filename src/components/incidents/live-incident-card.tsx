@@ -6,6 +6,7 @@ import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import type { Incident, ResponderState } from '@/api/schema';
+import { useIsLargeTextLayout } from '@/components/common/use-narrow-layout';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
@@ -75,6 +76,7 @@ const LiveIncidentSummary = memo(function LiveIncidentSummary({
   isPending: boolean;
 }) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeTextLayout();
   const openedAt = formatTimeRelativeTo(incident.openedAt, useNow(), useTimeZone());
   const palette = getPalette(incident);
   const textStyle = { color: colors[palette.text] };
@@ -95,7 +97,7 @@ const LiveIncidentSummary = memo(function LiveIncidentSummary({
         <Text
           variant="label"
           maxFontSizeMultiplier={1.4}
-          className="min-w-16 flex-1"
+          className={cn('flex-1', isLargeText ? 'min-w-48' : 'min-w-16')}
           style={textStyle}
         >
           {joinDetails(t(`incidents.types.${incident.type}`), incident.number)}
@@ -114,7 +116,12 @@ const LiveIncidentSummary = memo(function LiveIncidentSummary({
         </View>
       </View>
       <View className="flex-row items-center gap-3">
-        <Text numberOfLines={4} className="flex-1 font-bold text-xl" style={textStyle}>
+        <Text
+          numberOfLines={4}
+          maxFontSizeMultiplier={1.6}
+          className="flex-1 font-bold text-xl"
+          style={textStyle}
+        >
           {incident.address}
         </Text>
         <ResponderCount incident={incident} color={palette.text} />

@@ -40,8 +40,6 @@ export function LocationSharingStatus({ incident }: { incident: Incident }) {
       icon={LocateOff}
       title={t('location.notShared')}
       message={t(`location.reasons.${status}`)}
-      // In a footer, larger text would push the status buttons off a small screen.
-      maxFontSizeMultiplier={1.4}
       onPress={actions[status]}
     />
   );

@@ -43,7 +43,7 @@ export function ResponderRow({ responder, onPress }: ResponderRowProps) {
           tone={location?.isStale ? 'neutral' : RESPONDER_STATE_TONES[state]}
         />
       }
-      trailing={
+      trailingText={
         location && (
           <Text variant="secondary" maxFontSizeMultiplier={1.4}>
             {t('common.timeAgo', { duration: formatDuration(location.ageMs) })}

@@ -5,7 +5,7 @@ import { Linking, View } from 'react-native';
 
 import type { Member } from '@/api/schema';
 import { ListRow, RowGroup } from '@/components/common/list-row';
-import { useIsNarrowLayout } from '@/components/common/use-narrow-layout';
+import { useIsLargeTextLayout, useIsNarrowLayout } from '@/components/common/use-narrow-layout';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -24,11 +24,14 @@ export function MemberSummaryCard({ member }: { member: Member }) {
   const joinedDate = formatDate(toZonedDate(member.joinedAt, useTimeZone()), 'shortMonthYear');
 
   const isNarrow = useIsNarrowLayout();
+  const isLargeText = useIsLargeTextLayout();
   return (
     <RowGroup>
       <View className="gap-3 p-4">
         <View className="flex-row items-center gap-3">
-          <Avatar isLarge name={name} tone={member.active ? 'primary' : 'neutral'} />
+          {!isLargeText && (
+            <Avatar isLarge name={name} tone={member.active ? 'primary' : 'neutral'} />
+          )}
           <View className="flex-1">
             <Text selectable variant={isNarrow ? 'heading' : 'title'}>
               {name}

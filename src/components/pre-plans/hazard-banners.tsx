@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import type { Incident, PrePlanSummary } from '@/api/schema';
 import { Notice } from '@/components/common/notice';
 import { Button } from '@/components/ui/button';
+import { useScaledLineCount } from '@/components/ui/font-scale';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
@@ -75,6 +76,8 @@ function HazardBanner({
   incidentAddress: string;
 }) {
   const { occupancyId, name, address, hazards, hydrantNote, nfpaRating } = summary;
+  const titleLineCount = useScaledLineCount(2);
+  const hazardLineCount = useScaledLineCount(MAX_HAZARD_LINES);
   return (
     <Pressable
       className="gap-1.5 rounded-xl bg-warning-tint px-4 py-3"
@@ -83,7 +86,7 @@ function HazardBanner({
       <View className="flex-row items-center gap-2">
         <Icon as={TriangleAlert} color="warning" />
         <View className="flex-1">
-          <Text variant="strong" numberOfLines={2} className="text-warning">
+          <Text variant="strong" numberOfLines={titleLineCount} className="text-warning">
             {t('prePlans.banner.title', { name })}
           </Text>
           {address !== incidentAddress && (
@@ -98,7 +101,7 @@ function HazardBanner({
         <View className="flex-1 gap-1.5">
           <Text
             variant="secondary"
-            numberOfLines={MAX_HAZARD_LINES}
+            numberOfLines={hazardLineCount}
             className="font-medium text-foreground"
           >
             {hazards || t('prePlans.noHazards')}

@@ -15,6 +15,7 @@ import type { PrePlan } from '@/api/schema';
 import { EmptyState } from '@/components/common/empty-state';
 import { RowGroup } from '@/components/common/list-row';
 import { Section } from '@/components/common/section';
+import { useIsLargeTextLayout } from '@/components/common/use-narrow-layout';
 import { PhotoGrid } from '@/components/media/photo-grid';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -135,9 +136,10 @@ interface NoteRowProps {
 
 /** Unlike `ListRow`, it never truncates `text`. */
 function NoteRow({ icon, tone, label, text, children }: NoteRowProps) {
+  const isLargeText = useIsLargeTextLayout();
   return (
     <View className="flex-row gap-3 px-4 py-3">
-      <IconTile icon={icon} tone={tone} />
+      {!isLargeText && <IconTile icon={icon} tone={tone} />}
       <View className="flex-1">
         <Text variant="secondary">{label}</Text>
         <Text selectable className={cn(text === '' && 'text-muted')}>

@@ -7,6 +7,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { FIXED_BAR_MAX_FONT_SCALE } from '@/components/ui/font-scale';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { FLOATING_SHADOW, TONE_CLASSES } from '@/lib/theme';
@@ -54,7 +55,11 @@ export function ToastHost() {
         <View className={cn('rounded-full p-1', TONE_CLASSES[toast.tone].fill)}>
           <Icon as={toast.tone === 'success' ? Check : TriangleAlert} color="on-fill" size={16} />
         </View>
-        <Text variant="label" className="shrink text-surface">
+        <Text
+          variant="label"
+          maxFontSizeMultiplier={FIXED_BAR_MAX_FONT_SCALE}
+          className="shrink text-surface"
+        >
           {toast.message}
         </Text>
       </View>

@@ -1,6 +1,8 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 
+import { useIsLargeTextLayout } from '@/components/common/use-narrow-layout';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
@@ -30,14 +32,17 @@ export function CountButton({ label, count, onPress }: CountProps) {
 }
 
 export function CountRow({ label, count, onPress }: CountProps) {
+  const isLargeText = useIsLargeTextLayout();
   return (
     <Pressable
       aria-label={`${label}: ${formatIncidentCount(count)}`}
       onPress={onPress}
       className="min-h-12 flex-row items-center gap-3 px-4"
     >
-      <Text className="flex-1">{label}</Text>
-      <Text variant="strong">{formatNumber(count)}</Text>
+      <View className={cn('flex-1', isLargeText ? 'py-2' : 'flex-row items-center gap-3')}>
+        <Text className={cn(!isLargeText && 'flex-1')}>{label}</Text>
+        <Text variant="strong">{formatNumber(count)}</Text>
+      </View>
       <Icon as={ChevronRight} color="muted" />
     </Pressable>
   );

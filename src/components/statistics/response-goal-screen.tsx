@@ -1,3 +1,4 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -7,6 +8,7 @@ import type { ResponseGoal } from '@/api/schema';
 import { useLeaveScreen } from '@/components/common/navigation';
 import { QueryScreen } from '@/components/common/query-content';
 import { Section } from '@/components/common/section';
+import { useIsLargeTextLayout } from '@/components/common/use-narrow-layout';
 import { FormScreen } from '@/components/forms/form-screen';
 import { REFETCH_RESET_OPTIONS } from '@/components/forms/reset-options';
 import { TextField } from '@/components/forms/text-field';
@@ -32,6 +34,7 @@ export function ResponseGoalScreen() {
 
 function ResponseGoalForm({ goal }: { goal: ResponseGoal }) {
   const leaveScreen = useLeaveScreen();
+  const isLargeText = useIsLargeTextLayout();
   const saveGoal = useSaveResponseGoal();
   const form = useForm<ResponseGoalFormInput, unknown, ResponseGoal>({
     resolver: zodResolver(responseGoalFormSchema),
@@ -72,9 +75,9 @@ function ResponseGoalForm({ goal }: { goal: ResponseGoal }) {
       onSubmit={submitForm}
     >
       <Section title={t('statistics.goal.timeTitle')}>
-        <View className="flex-row gap-3">
-          <View className="flex-1">{renderField('minutes')}</View>
-          <View className="flex-1">{renderField('seconds')}</View>
+        <View className={cn('gap-3', !isLargeText && 'flex-row')}>
+          <View className={cn(!isLargeText && 'flex-1')}>{renderField('minutes')}</View>
+          <View className={cn(!isLargeText && 'flex-1')}>{renderField('seconds')}</View>
         </View>
         <Text variant="secondary">{t('statistics.goal.timeHint')}</Text>
       </Section>

@@ -8,6 +8,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { createContext, use } from 'react';
 import { View } from 'react-native';
 
+import { FIXED_BAR_MAX_FONT_SCALE, MaxFontScaleContext } from '@/components/ui/font-scale';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
@@ -88,27 +89,29 @@ function Banner({ tone, icon, title, detail, isLink, linkLabel }: BannerProps) {
   const classes = TONE_CLASSES[tone];
   const unsentPath = use(DepartmentServicesContext) ? '/unsent' : '/departments/unsent';
   return (
-    <View role="status" aria-live="polite" className={classes.tint}>
-      <Container
-        onPress={isLink ? () => router.navigate(unsentPath) : undefined}
-        className={cn('flex-row items-center gap-2 py-2 pl-4 pr-3', isLink && 'min-h-12')}
-      >
-        <Icon as={icon} color={tone} size={16} />
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-          <Text variant="label" className={classes.text}>
-            {title}
-          </Text>
-          <Text variant="secondary" className={cn('grow', classes.text)}>
-            {detail}
-          </Text>
-          {isLink && linkLabel ? (
+    <MaxFontScaleContext value={FIXED_BAR_MAX_FONT_SCALE}>
+      <View role="status" aria-live="polite" className={classes.tint}>
+        <Container
+          onPress={isLink ? () => router.navigate(unsentPath) : undefined}
+          className={cn('flex-row items-center gap-2 py-2 pl-4 pr-3', isLink && 'min-h-12')}
+        >
+          <Icon as={icon} color={tone} size={16} />
+          <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
             <Text variant="label" className={classes.text}>
-              {linkLabel}
+              {title}
             </Text>
-          ) : null}
-        </View>
-        {isLink && <Icon as={ChevronRight} color={tone} size={16} />}
-      </Container>
-    </View>
+            <Text variant="secondary" className={cn('grow', classes.text)}>
+              {detail}
+            </Text>
+            {isLink && linkLabel ? (
+              <Text variant="label" className={classes.text}>
+                {linkLabel}
+              </Text>
+            ) : null}
+          </View>
+          {isLink && <Icon as={ChevronRight} color={tone} size={16} />}
+        </Container>
+      </View>
+    </MaxFontScaleContext>
   );
 }

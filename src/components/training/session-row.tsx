@@ -29,11 +29,11 @@ export function SessionRow({ session }: { session: TrainingSessionSummary }) {
         t(`training.categories.${session.category}`),
       )}
       leading={<IconTile icon={CATEGORY_ICONS[session.category]} tone="primary" />}
-      trailing={
-        <View className="items-end gap-0.5">
+      trailingText={
+        <>
           <Text variant="strong">{t('training.hoursShort', { hours: session.hours })}</Text>
           {!isPlanned && canViewAttendance && <AttendeeCount count={session.attendeeIds.length} />}
-        </View>
+        </>
       }
       onPress={() => router.navigate(`/training/${session.id}`)}
     >

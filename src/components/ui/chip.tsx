@@ -2,6 +2,7 @@ import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
+import { useScaledLineCount } from './font-scale';
 import { Icon } from './icon';
 import { Pressable } from './pressable';
 import { Text } from './text';
@@ -16,6 +17,7 @@ interface ChipProps {
 
 /** A selectable pill. Its touch target is taller than the pill. */
 export function Chip({ label, isSelected, onPress, role = 'radio', trailingIcon }: ChipProps) {
+  const lineCount = useScaledLineCount(2);
   return (
     <Pressable
       role={role}
@@ -31,7 +33,7 @@ export function Chip({ label, isSelected, onPress, role = 'radio', trailingIcon 
       >
         <Text
           variant="label"
-          numberOfLines={2}
+          numberOfLines={lineCount}
           className={cn('shrink', isSelected && 'text-surface')}
         >
           {label}

@@ -1,6 +1,8 @@
 import { cn, tva, type VariantProps } from '@gluestack-ui/utils/nativewind-utils';
-import { memo } from 'react';
+import { memo, use } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
+
+import { MaxFontScaleContext } from './font-scale';
 
 const getTextClasses = tva({
   base: 'font-normal text-foreground',
@@ -28,18 +30,25 @@ const FITTED_SIZE_CLASSES = {
   caption: 'text-[12px]',
 };
 
+/** At 200% a title would break a ten-letter word in a 320 pt window. */
+const TITLE_MAX_FONT_SCALE = 1.5;
+
 type Props = TextProps & VariantProps<typeof getTextClasses>;
 
 export const Text = memo(function Text({
   variant = 'body',
-  maxFontSizeMultiplier = 2,
+  maxFontSizeMultiplier,
   className,
   ...props
 }: Props) {
+  const maxFontScale = Math.min(
+    use(MaxFontScaleContext),
+    variant === 'title' ? TITLE_MAX_FONT_SCALE : Infinity,
+  );
   const sizeClass = props.adjustsFontSizeToFit && FITTED_SIZE_CLASSES[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      maxFontSizeMultiplier={maxFontSizeMultiplier ?? maxFontScale}
       className={getTextClasses({ variant, class: cn(sizeClass, className) })}
       {...props}
     />

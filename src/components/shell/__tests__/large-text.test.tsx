@@ -1,11 +1,16 @@
 import { render, screen, within } from '@testing-library/react-native';
+import Calendar from 'lucide-react-native/icons/calendar';
 import { Dimensions, ScrollView } from 'react-native';
 import { SafeAreaInsetsContext, SafeAreaView } from 'react-native-safe-area-context';
 
+import { ListRow } from '@/components/common/list-row';
+import { ScreenFooter } from '@/components/common/screen';
 import { UnavailableScreen } from '@/components/common/unavailable-screen';
+import { PickerButton } from '@/components/forms/picker-button';
 import { CrashScreen } from '@/components/shell/crash-screen';
 import { BarChart } from '@/components/statistics/bar-chart';
 import { SheetScrollContent } from '@/components/ui/sheet-scroll-content';
+import { Text } from '@/components/ui/text';
 
 const INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 /** The content width of a card in a 320 pt window, less the gaps of a bar's row. */
@@ -49,4 +54,34 @@ test("a bar's label and value leave width for the bar", () => {
   const { width } = screen.getByText('Fire').props.style;
   const { minWidth } = screen.getByText('120').props.style;
   expect(BAR_ROW_WIDTH - width - minWidth).toBeGreaterThan(MIN_BAR_WIDTH);
+});
+
+test('a footer limits the font scale of its text', () => {
+  render(
+    <SafeAreaInsetsContext value={INSETS}>
+      <ScreenFooter>
+        <Text>Not saved</Text>
+      </ScreenFooter>
+    </SafeAreaInsetsContext>,
+  );
+
+  expect(screen.getByText('Not saved')).toHaveProp('maxFontSizeMultiplier', 1.4);
+});
+
+test('a title scales to 150% at most', () => {
+  render(<Text variant="title">Something went wrong</Text>);
+
+  expect(screen.getByText('Something went wrong')).toHaveProp('maxFontSizeMultiplier', 1.5);
+});
+
+test('a row omits its leading element', () => {
+  render(<ListRow title="Certifications" leading={<Text>JL</Text>} />);
+
+  expect(screen.queryByText('JL')).toBeNull();
+});
+
+test("a picker's value can wrap to a second line", () => {
+  render(<PickerButton label="Issued" text="Nov 20, 2026" icon={Calendar} onPress={jest.fn()} />);
+
+  expect(screen.getByText('Nov 20, 2026')).toHaveProp('numberOfLines', 2);
 });

@@ -11,6 +11,8 @@ import { useOwnStatus } from '@/hooks/incidents/use-own-status';
 import { t } from '@/translations';
 
 const COLLAPSED_CARD_COUNT = 2;
+/** Two cards of `basis-80` and the gap between them. */
+const TWO_COLUMN_MIN_WIDTH = 652;
 
 /** A press relabels its button and can reorder the cards, so a double tap must not count twice. */
 const PRESS_COOLDOWN_MS = 1000;
@@ -19,6 +21,8 @@ export function LiveIncidents({ incidents }: { incidents: Incident[] }) {
   const ownStatus = useOwnStatus();
   const [isExpanded, setIsExpanded] = useState(false);
   const [isCoolingDown, setIsCoolingDown] = useState(false);
+  const [hasTwoColumns, setHasTwoColumns] = useState(false);
+  const visibleIncidents = isExpanded ? incidents : incidents.slice(0, COLLAPSED_CARD_COUNT);
 
   useEffect(() => {
     if (!isCoolingDown) return;
@@ -33,18 +37,28 @@ export function LiveIncidents({ incidents }: { incidents: Incident[] }) {
 
   return (
     <ContentColumn className="gap-3 py-3">
-      <View className="flex-row flex-wrap items-start gap-3">
-        {(isExpanded ? incidents : incidents.slice(0, COLLAPSED_CARD_COUNT)).map((incident) => (
+      <View
+        className="flex-row flex-wrap gap-3"
+        onLayout={({ nativeEvent }) =>
+          setHasTwoColumns(nativeEvent.layout.width >= TWO_COLUMN_MIN_WIDTH)
+        }
+      >
+        {visibleIncidents.map((incident) => (
           <View key={incident.id} className="shrink grow basis-80 gap-3">
             <LiveIncidentCard
               incident={incident}
               isButtonDisabled={isCoolingDown}
               onChangeStatus={(state) => changeStatus(incident, state)}
             />
-            <LocationSharingStatus incident={incident} />
+            {!hasTwoColumns && <LocationSharingStatus incident={incident} />}
           </View>
         ))}
       </View>
+      {/* Inside a column, the status would make its card shorter than the adjacent one. */}
+      {hasTwoColumns &&
+        visibleIncidents.map((incident) => (
+          <LocationSharingStatus key={incident.id} incident={incident} />
+        ))}
       {incidents.length > COLLAPSED_CARD_COUNT && (
         <Button
           variant="outline"

@@ -6,7 +6,9 @@ import {
   renderApp,
   restartApp,
 } from '@test/render-app';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+
+import { LiveIncidents } from '@/components/home/live-incidents';
 
 async function createIncidentContext() {
   const { server, admin, phone } = await createTestDepartment();
@@ -87,4 +89,19 @@ test("the banner's text scales no more than the status buttons", async () => {
     'maxFontSizeMultiplier',
     screen.getByText('On Scene').props.maxFontSizeMultiplier,
   );
+});
+
+test('with two columns on Home, the banner is outside the row of cards', async () => {
+  const { phone } = await createIncidentContext();
+  phone.location.access = 'denied';
+  await renderApp(phone);
+  await pressControl('Responding');
+  const cardRow = screen
+    .UNSAFE_getByType(LiveIncidents)
+    .findByProps({ className: 'flex-row flex-wrap gap-3' });
+
+  fireEvent(cardRow, 'layout', { nativeEvent: { layout: { width: 728 } } });
+
+  expect(screen.getByText('Location not shared')).toBeVisible();
+  expect(within(cardRow).queryByText('Location not shared')).toBeNull();
 });

@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const REGULAR_LAYOUT_MIN_WIDTH = 360;
 const LARGE_TEXT_LAYOUT_MAX_WIDTH = 240;
+const REGULAR_LAYOUT_MIN_HEIGHT = 480;
 
 /** True on a small phone, and on any phone with large text. */
 export function useIsNarrowLayout(): boolean {
@@ -13,4 +14,9 @@ export function useIsNarrowLayout(): boolean {
 export function useIsLargeTextLayout(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < LARGE_TEXT_LAYOUT_MAX_WIDTH;
+}
+
+/** True on a phone in landscape. */
+export function useIsShortLayout(): boolean {
+  return useWindowDimensions().height < REGULAR_LAYOUT_MIN_HEIGHT;
 }

@@ -1,16 +1,15 @@
 import { type ComponentRef, type ReactNode, useRef, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ContentColumn, ScreenFooter } from '@/components/common/screen';
+import { useIsShortLayout } from '@/components/common/use-narrow-layout';
 
 import { ScrollToViewContext } from './field';
 
 /** Leaves room for the message under the focused field. */
 const FIELD_MARGIN = 40;
-/** A shorter window, such as a phone's in landscape, cannot fit the footer above the keyboard. */
-const MIN_STICKY_WINDOW_HEIGHT = 480;
 
 /** Scrolling fields above a footer. The focused field stays above the keyboard. */
 export function FormLayout({ footer, children }: { footer: ReactNode; children: ReactNode }) {
@@ -18,7 +17,8 @@ export function FormLayout({ footer, children }: { footer: ReactNode; children: 
   const contentRef = useRef<View>(null);
   const [footerHeight, setFooterHeight] = useState(0);
   const insets = useSafeAreaInsets();
-  const isFooterSticky = useWindowDimensions().height >= MIN_STICKY_WINDOW_HEIGHT;
+  // A short window cannot fit the footer above the keyboard.
+  const isFooterSticky = !useIsShortLayout();
 
   function scrollToView(view: View) {
     if (!contentRef.current) return;

@@ -10,22 +10,14 @@ import { Notice } from '@/components/common/notice';
 import { PagedList } from '@/components/common/paged-list';
 import { getVisibleData, QueryFallback, type QueryState } from '@/components/common/query-content';
 import { ContentColumn, Screen, type ScreenProps } from '@/components/common/screen';
-import { useIsNarrowLayout } from '@/components/common/use-narrow-layout';
 import { Divider } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { useMapAvailability } from '@/hooks/map/use-map-availability';
 import { useRecentCoordinates } from '@/hooks/map/use-recent-coordinates';
 import { t } from '@/translations';
 
-import { MarkerMap } from './marker-map';
+import { MapPanelLayout } from './map-panel-layout';
 import { StateCounts } from './state-counts';
-
-const PANEL_RADIUS = 24;
-const PANEL_STYLE = {
-  marginTop: -PANEL_RADIUS,
-  borderTopLeftRadius: PANEL_RADIUS,
-  borderTopRightRadius: PANEL_RADIUS,
-};
 
 interface MapListScreenProps<Item> extends Omit<ScreenProps, 'children'> {
   /** The incidents whose responders the header counts. */
@@ -40,7 +32,7 @@ interface MapListScreenProps<Item> extends Omit<ScreenProps, 'children'> {
   bottomInset?: number;
 }
 
-/** A map above its list. Without a map, or by choice, the list takes the whole screen. */
+/** A map with its list. Without a map, or by choice, the list takes the whole screen. */
 export function MapListScreen<Item extends { id: string }>({
   incidents,
   markers,
@@ -55,7 +47,6 @@ export function MapListScreen<Item extends { id: string }>({
   const map = useMapAvailability();
   const recentCoordinates = useRecentCoordinates();
   const [isListPreferred, setIsListPreferred] = useState(false);
-  const listMaxHeight = useIsNarrowLayout() ? '34%' : '42%';
   const items = getVisibleData(query);
 
   const viewToggle = map.isAvailable && (
@@ -89,30 +80,23 @@ export function MapListScreen<Item extends { id: string }>({
     >
       {incidents.length > 0 && <StateCounts incidents={incidents} />}
       {map.isAvailable && !isListPreferred ? (
-        <View className="flex-1">
-          <MarkerMap
-            markers={markers}
-            cameraTargets={markers.length === 0 ? recentCoordinates : undefined}
-            bottomInset={PANEL_RADIUS}
-            onLoadError={map.recordFailure}
+        <MapPanelLayout
+          markers={markers}
+          cameraTargets={markers.length === 0 ? recentCoordinates : undefined}
+          onLoadError={map.recordFailure}
+          hasRows={Boolean(items?.length)}
+          safeBottomInset={bottomInset}
+        >
+          <FlatList
+            data={items}
+            keyExtractor={(item) => item.id}
+            renderItem={({ item }) => renderItem(item)}
+            ItemSeparatorComponent={Divider}
+            ListHeaderComponent={mapNotice ? <View className="px-4 pt-2">{mapNotice}</View> : null}
+            ListEmptyComponent={items ? emptyState : <QueryFallback isCompact query={query} />}
+            contentContainerStyle={{ paddingTop: 8, paddingBottom: bottomInset + 4 }}
           />
-          <View
-            className="overflow-hidden border border-b-0 border-border bg-surface"
-            style={[PANEL_STYLE, { maxHeight: items?.length ? listMaxHeight : '60%' }]}
-          >
-            <FlatList
-              data={items}
-              keyExtractor={(item) => item.id}
-              renderItem={({ item }) => renderItem(item)}
-              ItemSeparatorComponent={Divider}
-              ListHeaderComponent={
-                mapNotice ? <View className="px-4 pt-2">{mapNotice}</View> : null
-              }
-              ListEmptyComponent={items ? emptyState : <QueryFallback isCompact query={query} />}
-              contentContainerStyle={{ paddingTop: 8, paddingBottom: bottomInset + 4 }}
-            />
-          </View>
-        </View>
+        </MapPanelLayout>
       ) : (
         <PagedList
           query={query}

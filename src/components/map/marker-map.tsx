@@ -12,7 +12,7 @@ import { fitCamera } from '@/lib/map-camera';
 import { FLOATING_SHADOW } from '@/lib/theme';
 import { t } from '@/translations';
 
-interface MarkerMapProps extends Pick<MapViewProps, 'markers' | 'onPress' | 'onLoadError'> {
+export interface MarkerMapProps extends Pick<MapViewProps, 'markers' | 'onPress' | 'onLoadError'> {
   /** What the camera fits. The default is every marker. */
   cameraTargets?: Coordinates[];
   isInteractive?: boolean;

@@ -13,6 +13,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { useTimeZone } from '@/hooks/departments/use-department';
 import { useMember, useMemberResponses } from '@/hooks/members/use-member';
 import { formatDateTime } from '@/lib/instants';
+import { joinDetails } from '@/lib/text';
 import { t } from '@/translations';
 
 export function MemberResponsesScreen({ id }: { id: string }) {
@@ -39,7 +40,10 @@ export function ResponseRow({ response: { incident, respondedAt } }: { response:
   return (
     <ListRow
       title={incident.address}
-      subtitle={formatDateTime(respondedAt, useTimeZone())}
+      subtitle={joinDetails(
+        t(`incidents.types.${incident.type}`),
+        formatDateTime(respondedAt, useTimeZone()),
+      )}
       leading={<IconTile icon={INCIDENT_TYPE_ICONS[incident.type]} />}
       status={<IncidentStatusBadge incident={incident} />}
       onPress={() => router.navigate(`/incidents/${incident.id}`)}

@@ -27,6 +27,7 @@ export function ReportListRow({ row, now }: { row: ReportRow; now: number }) {
       hasChevron
       title={row.address}
       subtitle={joinDetails(
+        t(`incidents.types.${row.type}`),
         row.number,
         preventWrapping(formatTimeRelativeTo(row.openedAt, now, department.timeZone)),
       )}

@@ -3,6 +3,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { Dimensions, ScrollView } from 'react-native';
 import { SafeAreaInsetsContext, SafeAreaView } from 'react-native-safe-area-context';
 
+import { Fab } from '@/components/common/fab';
 import { ListRow } from '@/components/common/list-row';
 import { ScreenFooter } from '@/components/common/screen';
 import { UnavailableScreen } from '@/components/common/unavailable-screen';
@@ -78,6 +79,16 @@ test('a row omits its leading element', () => {
   render(<ListRow title="Certifications" leading={<Text>JL</Text>} />);
 
   expect(screen.queryByText('JL')).toBeNull();
+});
+
+test('the floating button has an accessible name and no visible label', () => {
+  render(
+    <SafeAreaInsetsContext value={INSETS}>
+      <Fab label="New incident" onPress={jest.fn()} />
+    </SafeAreaInsetsContext>,
+  );
+
+  expect(screen.getByRole('button', { name: 'New incident' })).toHaveTextContent('');
 });
 
 test("a picker's value can wrap to a second line", () => {

@@ -3,6 +3,7 @@ import { useDeferredValue } from 'react';
 import { QueryScreen } from '@/components/common/query-content';
 import { Screen, ScreenFooter } from '@/components/common/screen';
 import { LocationSharingStatus } from '@/components/location/location-sharing-status';
+import { useIsFocusSettled } from '@/hooks/common/use-is-focus-settled';
 import { useNow } from '@/hooks/common/use-now';
 import { usePermission, useTimeZone } from '@/hooks/departments/use-department';
 import { useIncident } from '@/hooks/incidents/use-incidents';
@@ -25,6 +26,7 @@ export function IncidentDetailScreen({ id }: { id: string }) {
   const ownStatus = useOwnStatus();
   const timeZone = useTimeZone();
   const now = useNow();
+  const isFocusSettled = useIsFocusSettled();
 
   return (
     <QueryScreen
@@ -59,6 +61,7 @@ export function IncidentDetailScreen({ id }: { id: string }) {
               <LocationSharingStatus incident={incident} />
               <StatusButtons
                 currentState={incident.ownState}
+                isDisabled={!isFocusSettled}
                 onChange={(state) => ownStatus.setOwnStatus(incident, state)}
               />
             </ScreenFooter>

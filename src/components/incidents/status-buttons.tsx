@@ -17,6 +17,8 @@ import { RESPONDER_STATE_ICONS } from './icons';
 
 interface StatusButtonsProps {
   currentState: ResponderState | null;
+  /** Ignores presses without dimming the buttons. */
+  isDisabled?: boolean;
   onChange: (state: ResponderState) => void;
 }
 
@@ -39,7 +41,7 @@ function getButtonColors(
 }
 
 /** Responding, On Scene and Cleared. Only the transitions that the rules allow are enabled. */
-export function StatusButtons({ currentState, onChange }: StatusButtonsProps) {
+export function StatusButtons({ currentState, isDisabled = false, onChange }: StatusButtonsProps) {
   const { colors } = useTheme();
   // Equal widths leave too little room for "Responding".
   const isNarrow = useIsNarrowLayout();
@@ -52,7 +54,7 @@ export function StatusButtons({ currentState, onChange }: StatusButtonsProps) {
         return (
           <Pressable
             key={state}
-            disabled={!isAllowed}
+            disabled={isDisabled || !isAllowed}
             accessibilityHint={isCurrent ? t(`incidents.ownStates.${state}`) : undefined}
             onPress={() => onChange(state)}
             className={cn(

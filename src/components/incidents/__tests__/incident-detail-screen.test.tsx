@@ -1,8 +1,16 @@
 import { openIncident } from '@test/records';
-import { advanceTime, createTestDepartment, pressControl, renderApp } from '@test/render-app';
+import {
+  advanceTime,
+  createTestDepartment,
+  fillField,
+  pressControl,
+  renderApp,
+} from '@test/render-app';
+import { NARRATIVE } from '@test/report-records';
 import { screen } from '@testing-library/react-native';
 
-import { changeStatus } from '@/api/incidents';
+import { changeStatus, fetchIncident } from '@/api/incidents';
+import { FOCUS_SETTLE_MS } from '@/hooks/common/use-is-focus-settled';
 import { MINUTE_MS } from '@/lib/instants';
 
 async function renderIncident() {
@@ -10,6 +18,7 @@ async function renderIncident() {
   const incident = await openIncident(admin, { openedAt: '2027-01-09T13:00:00-06:00' });
   await phone.signIn(admin);
   await renderApp(phone, `/incidents/${incident.id}`);
+  await advanceTime(FOCUS_SETTLE_MS);
   return { admin, phone, incident };
 }
 
@@ -41,4 +50,15 @@ test('a delayed entry shows when it happened and when it was received', async ()
 
   expect(screen.getByText('13:07')).toBeVisible();
   expect(screen.getByText('Received 14:32')).toBeVisible();
+});
+
+test("a double press on the report's Submit does not also record Cleared", async () => {
+  const { admin, incident } = await renderIncident();
+  await pressControl(/Write report/);
+  await fillField('Narrative', NARRATIVE);
+
+  await pressControl('Submit');
+  await pressControl('Cleared');
+
+  expect((await fetchIncident(admin.client, incident.id)).ownState).toBeNull();
 });

@@ -12,6 +12,7 @@ import { editReport } from '@test/sync-actions';
 import { screen } from '@testing-library/react-native';
 
 import { fetchIncident } from '@/api/incidents';
+import { FOCUS_SETTLE_MS } from '@/hooks/common/use-is-focus-settled';
 import { MINUTE_MS } from '@/lib/instants';
 import { t } from '@/translations';
 
@@ -21,6 +22,7 @@ async function respondWithProblem(status: number, code: string) {
   await phone.signIn(admin);
   server.router.addRoute('post', '/incidents/{id}/status', () => throwProblem(status, code));
   await renderApp(phone, `/incidents/${id}`);
+  await advanceTime(FOCUS_SETTLE_MS);
   await pressControl('On Scene');
   await advanceTime(MINUTE_MS);
   return { server, admin, phone, id };
@@ -73,6 +75,7 @@ test('a rejected status is kept when one on another incident is stored', async (
   addIncidentRoutes(server.router);
   const { id } = await openIncident(admin);
   await restartApp(phone, `/incidents/${id}`);
+  await advanceTime(FOCUS_SETTLE_MS);
 
   await pressControl('On Scene');
 

@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { Incident } from '@/api/schema';
 import { EmptyState } from '@/components/common/empty-state';
 import { ListRow } from '@/components/common/list-row';
-import { useIsNarrowLayout } from '@/components/common/use-narrow-layout';
+import { useIsNarrowLayout, useIsShortLayout } from '@/components/common/use-narrow-layout';
 import { IncidentStatusBadge } from '@/components/incidents/badges';
 import { INCIDENT_TYPE_ICONS } from '@/components/incidents/icons';
 import { Button } from '@/components/ui/button';
@@ -30,8 +30,10 @@ export function OverviewMapScreen() {
   const { data, error } = useIncidentsInProgress();
   const { locations, refetchWithIncidents: refetch } = useLiveLocations();
   const canDispatch = usePermission('dispatch_incidents');
+  const isNarrow = useIsNarrowLayout();
+  const isShort = useIsShortLayout();
   // On a small map, labels would cover other pins.
-  const hasLabel = !useIsNarrowLayout();
+  const hasLabel = !isNarrow && !isShort;
 
   const incidents = data ?? [];
   const incidentIds = new Set(incidents.map(({ id }) => id));

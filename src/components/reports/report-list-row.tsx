@@ -27,8 +27,8 @@ export function ReportListRow({ row, now }: { row: ReportRow; now: number }) {
       hasChevron
       title={row.address}
       subtitle={joinDetails(
-        t(`incidents.types.${row.type}`),
         row.number,
+        t(`incidents.types.${row.type}`),
         preventWrapping(formatTimeRelativeTo(row.openedAt, now, department.timeZone)),
       )}
       leading={<IconTile icon={INCIDENT_TYPE_ICONS[row.type]} />}

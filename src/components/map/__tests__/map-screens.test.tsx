@@ -171,20 +171,24 @@ test.each([
 });
 
 test.each([
-  [390, 1],
-  [320, 0],
-])('at %i pt the Map tab gives each pin %i label(s)', async (width, expectedCount) => {
-  const { phone, sendPing } = await createMapContext();
-  await sendPing();
-  Dimensions.set({ window: { ...DEFAULT_WINDOW, width, fontScale: 1 } });
+  [390, 844, 1],
+  [320, 568, 0],
+  [667, 375, 0],
+])(
+  'at %i by %i pt the Map tab gives each pin %i label(s)',
+  async (width, height, expectedCount) => {
+    const { phone, sendPing } = await createMapContext();
+    await sendPing();
+    Dimensions.set({ window: { ...DEFAULT_WINDOW, width, height, fontScale: 1 } });
 
-  await renderApp(phone, '/map');
+    await renderApp(phone, '/map');
 
-  const map = within(getMapView());
-  expect(map.getByText('JL')).toBeVisible();
-  expect(map.queryAllByText('J. Lindqvist')).toHaveLength(expectedCount);
-  expect(map.queryAllByText('418 Alder Street')).toHaveLength(expectedCount);
-});
+    const map = within(getMapView());
+    expect(map.getByText('JL')).toBeVisible();
+    expect(map.queryAllByText('J. Lindqvist')).toHaveLength(expectedCount);
+    expect(map.queryAllByText('418 Alder Street')).toHaveLength(expectedCount);
+  },
+);
 
 test("the pin in an incident's map preview opens the Dispatch Map", async () => {
   const { phone, id, mapUrl } = await createMapContext();

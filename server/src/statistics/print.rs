@@ -28,9 +28,9 @@ impl BoardReport {
     fn list_key_figures(&self) -> [(&'static str, TableValue); 4] {
         let Statistics { incident_count, response_time, response_goal, .. } = &self.statistics;
         let goal_label = match response_goal.is_met {
-            Some(true) => "Response goal met",
-            Some(false) => "Response goal not met",
-            None => "Response goal",
+            Some(true) => "In time (goal met)",
+            Some(false) => "In time (below goal)",
+            None => "In time",
         };
         [
             ("Calls", TableValue::from(*incident_count)),

@@ -14,7 +14,7 @@ async fn board_report_has_the_figures_and_charts() {
         "Oct 1 – Dec 31, 2026",
         "<dd>8:00</dd>",
         "<dd>12:00</dd>",
-        "goal met",
+        "In time (goal met)",
         "up 75.0% from 4",
         "$12,500.75",
         "66.7%",

@@ -85,7 +85,9 @@ test('demoting the last admin shows why it is refused', async () => {
   await pressControl('Responder', 'radio');
   await pressControl('Save changes');
 
-  expect(screen.getByText('The department needs at least one active admin.')).toBeVisible();
+  expect(
+    screen.getByText('The department needs at least one active admin who can sign in.'),
+  ).toBeVisible();
 });
 
 test('a name that is corrected after a lost response is saved on one member', async () => {

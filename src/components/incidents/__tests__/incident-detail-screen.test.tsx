@@ -62,3 +62,13 @@ test("a double press on the report's Submit does not also record Cleared", async
 
   expect((await fetchIncident(admin.client, incident.id)).ownState).toBeNull();
 });
+
+test("a double press on a sheet's Cancel does not also record On Scene", async () => {
+  const { admin, incident } = await renderIncident();
+  await pressControl('Close incident');
+
+  await pressControl('Cancel');
+  await pressControl('On Scene');
+
+  expect((await fetchIncident(admin.client, incident.id)).ownState).toBeNull();
+});

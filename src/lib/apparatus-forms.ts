@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { t } from '@/translations';
 
 import { APPARATUS_STATUSES } from './apparatus';
-import { createTimeOrderRefinement, TIME_FIELDS } from './response-times';
+import { createResponseTimesRefinement, TIME_FIELDS } from './response-times';
 import { longTextSchema, moneySchema, optionalTextSchema, shortTextSchema } from './validation';
 
 export const apparatusFormSchema = z.object({
@@ -33,7 +33,7 @@ export function createMaintenanceFormSchema(today: string) {
 export function createApparatusTimesSchema(timeZone: string) {
   return z
     .record(z.enum(TIME_FIELDS), z.string().nullable())
-    .superRefine(createTimeOrderRefinement(timeZone));
+    .superRefine(createResponseTimesRefinement(timeZone));
 }
 
 export type ApparatusFields = z.output<typeof apparatusFormSchema>;

@@ -7,7 +7,7 @@ import { MAX_PHOTO_COUNT } from './media';
 import { formatMoneyInput } from './money';
 import type { ReportedIncident } from './reports';
 import {
-  createTimeOrderRefinement,
+  createResponseTimesRefinement,
   deriveTimesFromTimeline,
   TIME_FIELDS,
   type TimeField,
@@ -59,7 +59,7 @@ export function isTimeField(field: ReportField): field is TimeField {
 /** The rules for Submit. A draft saves without meeting them. */
 export function createSubmissionSchema(timeZone: string) {
   return reportFieldsSchema.superRefine(
-    createTimeOrderRefinement(timeZone),
+    createResponseTimesRefinement(timeZone),
     // By default zod skips this check while another field is invalid.
     { when: () => true },
   );

@@ -5,9 +5,12 @@ import type { z } from 'zod';
 import type { Incident, ResponderState, ResponderStatus } from '@/api/schema';
 import { t } from '@/translations';
 
-import { formatTimeRelativeTo, toEpochMs, truncateToMinute } from './instants';
+import { formatTimeRelativeTo, HOUR_MS, toEpochMs, truncateToMinute } from './instants';
 
 export const TIME_FIELDS = ['dispatchedAt', 'enRouteAt', 'onSceneAt', 'clearedAt'] as const;
+
+/** Allows for an estimated time and an inexact clock, and catches a wrong day. */
+const MAX_FUTURE_OFFSET_MS = HOUR_MS;
 
 export type TimeField = (typeof TIME_FIELDS)[number];
 export type ResponseTimes = Record<TimeField, string | null>;
@@ -37,10 +40,19 @@ export function findTimeOrderErrors(times: ResponseTimes, timeZone: string) {
   });
 }
 
-/** Returns the zod refinement that reports the errors of `findTimeOrderErrors`. */
-export function createTimeOrderRefinement(timeZone: string) {
+function findFutureTimeErrors(times: ResponseTimes) {
+  return TIME_FIELDS.flatMap((field) => {
+    const time = times[field];
+    const isFuture = time && toEpochMs(time) > Date.now() + MAX_FUTURE_OFFSET_MS;
+    return isFuture ? [{ field, message: t('errors.fields.in_future') }] : [];
+  });
+}
+
+/** Returns the zod refinement that rejects times that are out of order or in the future. */
+export function createResponseTimesRefinement(timeZone: string) {
   return (times: ResponseTimes, context: z.RefinementCtx) => {
-    for (const { field, message } of findTimeOrderErrors(times, timeZone)) {
+    const errors = [...findTimeOrderErrors(times, timeZone), ...findFutureTimeErrors(times)];
+    for (const { field, message } of errors) {
       context.addIssue({ code: 'custom', path: [field], message });
     }
   };

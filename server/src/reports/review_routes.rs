@@ -37,9 +37,9 @@ pub async fn submit_report(
     require_version(request.version, report.version)?;
     report.require_editable()?;
     incident.require_not_voided()?;
-    validate_for_submission(&report.content)?;
-
     let now = state.clock.now();
+    validate_for_submission(&report.content, now)?;
+
     report.status = ReportStatus::Submitted;
     report.submitted_at = Some(now);
     let activity = NewActivity::new(ActivityAction::ReportSubmitted, *id, incident.number);

@@ -1,5 +1,6 @@
 import { buildIncident, buildResponderStatus } from '@test/builders';
 
+import { DAY_MS, HOUR_MS } from '../instants';
 import {
   buildDraftContent,
   buildPrefilledValues,
@@ -27,6 +28,15 @@ test('time order is checked while another field is invalid', () => {
     'injuries',
     'clearedAt',
   ]);
+});
+
+test.each([
+  [HOUR_MS / 2, []],
+  [DAY_MS, ['clearedAt']],
+])('a time %i ms in the future makes the fields %j invalid', (offsetMs, expectedFields) => {
+  const clearedAt = new Date(Date.now() + offsetMs).toISOString();
+
+  expect(listInvalidFields({ clearedAt })).toEqual(expectedFields);
 });
 
 test('personnel omit a member whose only entry is Cleared', () => {

@@ -46,6 +46,14 @@ async fn submit_rejects_on_scene_before_en_route() {
 }
 
 #[tokio::test]
+async fn submit_rejects_a_time_over_an_hour_in_the_future() {
+    let draft = Draft::start().await;
+    let times = json!({"onSceneAt": "2027-01-09T19:00:00Z", "clearedAt": "2027-01-09T19:01:00Z"});
+
+    draft.submit_content(times).await.assert_field_error("clearedAt", "in_future");
+}
+
+#[tokio::test]
 async fn submit_accepts_times_across_the_end_of_daylight_saving_time() {
     let draft = Draft::start().await;
     let times =

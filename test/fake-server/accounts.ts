@@ -77,7 +77,7 @@ export function addAccountRoutes(router: FakeRouter) {
   router.addRoute('post', '/invites', ({ body }, caller) => {
     caller.requirePermission('manage_members');
     return caller.getTable(INVITES).insertRow({
-      id: randomUUID(),
+      id: body.id ?? randomUUID(),
       departmentId: caller.department.id,
       email: body.email,
       role: body.role,
@@ -88,6 +88,12 @@ export function addAccountRoutes(router: FakeRouter) {
       expiresAt: new Date(Date.now() + 7 * DAY_MS).toISOString(),
       usedAt: null,
     });
+  });
+
+  router.addRoute('delete', '/invites/{id}', ({ path }, caller) => {
+    caller.requirePermission('manage_members');
+    const table = caller.getTable(INVITES);
+    table.deleteRow(table.getRow(path.id).id);
   });
 
   router.addRoute('post', '/invites/redeem', ({ body }, { session }) => {

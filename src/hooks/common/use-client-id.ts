@@ -10,10 +10,11 @@ export function useClientId(): string {
 /**
  * Returns a function that creates a record that cannot be updated. Equal content gets the same id
  * until a create succeeds. With one id for the form, an edit made after a lost response would be
- * ignored.
+ * ignored. `deleteRecord` gets the id of each earlier attempt with other content.
  */
 export function useIdempotentCreate<Content extends object, Created>(
   createRecord: (body: Content & { id: string }) => Promise<Created>,
+  deleteRecord?: (id: string) => Promise<void>,
 ) {
   const [idsByContent] = useState(() => new Map<string, string>());
 
@@ -21,6 +22,11 @@ export function useIdempotentCreate<Content extends object, Created>(
     const key = JSON.stringify(content);
     const id = idsByContent.get(key) ?? randomUUID();
     idsByContent.set(key, id);
+    for (const [otherKey, otherId] of idsByContent) {
+      if (!deleteRecord || otherId === id) continue;
+      await deleteRecord(otherId);
+      idsByContent.delete(otherKey);
+    }
     const created = await createRecord({ ...content, id });
     idsByContent.clear();
     return created;

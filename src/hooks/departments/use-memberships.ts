@@ -1,14 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import { useRef } from 'react';
 import { useStore } from 'zustand';
 
 import { createDepartment, fetchMemberships, updateDepartment } from '@/api/departments';
 import { redeemInvite } from '@/api/invites';
-import type { CreateDepartmentRequest, Membership, UpdateDepartmentRequest } from '@/api/schema';
+import type {
+  CreateDepartmentRequest,
+  Member,
+  Membership,
+  UpdateDepartmentRequest,
+} from '@/api/schema';
 import { POLL_INTERVAL_MS } from '@/hooks/common/use-polling';
 import { useRepeatableCreate } from '@/hooks/common/use-repeatable-create';
 import { useIsOffline } from '@/hooks/common/use-services';
 import { useAccount } from '@/hooks/session/use-account';
+import { hasErrorCode, isRejection } from '@/lib/errors';
 import { MINUTE_MS } from '@/lib/instants';
 import { MEMBERSHIPS_QUERY_KEY } from '@/services/account';
 
@@ -36,9 +43,36 @@ export function useSelectedMembership(): Membership | undefined {
   );
 }
 
+/**
+ * Returns a function that redeems an invite and returns the new member. After a lost response the
+ * code counts as used, and a membership that is new since then shows that this user redeemed it.
+ */
+function useRedeemInvite() {
+  const { client, queryClient } = useAccount();
+  const membershipsAtFailureRef = useRef<Membership[]>(undefined);
+
+  return async (inviteCode: string): Promise<Member> => {
+    const cached = queryClient.getQueryData<Membership[]>(MEMBERSHIPS_QUERY_KEY);
+    try {
+      return await redeemInvite(client, inviteCode);
+    } catch (error) {
+      if (!isRejection(error)) membershipsAtFailureRef.current ??= cached;
+      const earlier = membershipsAtFailureRef.current;
+      if (!earlier || !hasErrorCode(error, 'invite_already_used')) throw error;
+
+      const added = (await fetchMemberships(client)).find(
+        ({ member }) => !earlier.some((other) => other.member.id === member.id),
+      );
+      if (!added) throw error;
+      return added.member;
+    }
+  };
+}
+
 export function useDepartmentActions() {
   const { client, departmentSelection, getDepartment } = useAccount();
   const runCreate = useRepeatableCreate();
+  const runRedeem = useRedeemInvite();
   const refreshMemberships = useRefreshMemberships();
 
   function openDepartment(departmentId: string) {
@@ -71,7 +105,7 @@ export function useDepartmentActions() {
     },
 
     async joinDepartment(inviteCode: string) {
-      const member = await redeemInvite(client, inviteCode);
+      const member = await runRedeem(inviteCode);
       await refreshMemberships();
       openDepartment(member.departmentId);
     },

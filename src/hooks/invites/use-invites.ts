@@ -1,11 +1,12 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
+import type { ApiClient } from '@/api/client';
 import { createInvite, fetchInvites, resendInvite, revokeInvite } from '@/api/invites';
 import type { CreateInviteRequest, Invite } from '@/api/schema';
 import { useIdempotentCreate } from '@/hooks/common/use-client-id';
 import { usePolling } from '@/hooks/common/use-polling';
 import { useDepartmentServices, usePermission } from '@/hooks/departments/use-department';
-import { ignoreNotFound } from '@/lib/errors';
+import { hasErrorCode, ignoreNotFound } from '@/lib/errors';
 
 export const INVITES_QUERY_KEY = ['invites'];
 
@@ -29,10 +30,22 @@ function useUpdateInviteCache() {
   };
 }
 
+/** An attempt that failed may have created no invite, or one that has been used since. */
+async function revokeIfPending(client: ApiClient, id: string) {
+  try {
+    await ignoreNotFound(revokeInvite(client, id));
+  } catch (error) {
+    if (!hasErrorCode(error, 'invite_already_used')) throw error;
+  }
+}
+
 export function useCreateInvite() {
   const { client } = useDepartmentServices();
   const updateCache = useUpdateInviteCache();
-  const sendInvite = useIdempotentCreate((body: CreateInviteRequest) => createInvite(client, body));
+  const sendInvite = useIdempotentCreate(
+    (body: CreateInviteRequest) => createInvite(client, body),
+    (id) => revokeIfPending(client, id),
+  );
   return useMutation({
     mutationFn: sendInvite,
     onSuccess: (invite) =>

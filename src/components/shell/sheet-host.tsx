@@ -2,11 +2,14 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useDebouncedValue } from '@/hooks/common/use-debounced-value';
 import { useIsSheetOpen } from '@/hooks/common/use-is-sheet-open';
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/lib/gestures';
 
 /** Draws sheets over `children`, and hides those from TalkBack, which has no modal views. */
 export function SheetHost({ children }: { children: ReactNode }) {
   const isCovered = useIsSheetOpen();
+  const wasCovered = useDebouncedValue(isCovered, DOUBLE_TAP_TIMEOUT_MS);
   return (
     <BottomSheetModalProvider>
       <View
@@ -17,6 +20,8 @@ export function SheetHost({ children }: { children: ReactNode }) {
       >
         {children}
       </View>
+      {/* A sheet unmounts at once, so the second press of a double tap would reach the screen. */}
+      {wasCovered && !isCovered && <View collapsable={false} className="absolute inset-0" />}
     </BottomSheetModalProvider>
   );
 }

@@ -9,7 +9,7 @@ import {
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { LiveIncidents } from '@/components/home/live-incidents';
-import { FOCUS_SETTLE_MS } from '@/hooks/common/use-is-focus-settled';
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/lib/gestures';
 
 async function createIncidentContext() {
   const { server, admin, phone } = await createTestDepartment();
@@ -22,7 +22,7 @@ async function createIncidentContext() {
 test('the sharing line shows from Responding until On Scene', async () => {
   const { phone, incidentUrl } = await createIncidentContext();
   await renderApp(phone, incidentUrl);
-  await advanceTime(FOCUS_SETTLE_MS);
+  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
   await pressControl('Responding');
   await act(() => phone.location.emitPosition());
   expect(screen.getByText('Sharing your location with dispatch')).toBeVisible();
@@ -50,7 +50,7 @@ test('a failed start shows the banner', async () => {
   const { phone, incidentUrl } = await createIncidentContext();
   phone.location.startUpdates.mockRejectedValue(new Error('the foreground service cannot start'));
   await renderApp(phone, incidentUrl);
-  await advanceTime(FOCUS_SETTLE_MS);
+  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
 
   await pressControl('Responding');
 
@@ -60,7 +60,7 @@ test('a failed start shows the banner', async () => {
 test('disabling location services while sharing shows the banner', async () => {
   const { phone, incidentUrl } = await createIncidentContext();
   await renderApp(phone, incidentUrl);
-  await advanceTime(FOCUS_SETTLE_MS);
+  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
   await pressControl('Responding');
 
   phone.location.access = 'servicesDisabled';
@@ -74,7 +74,7 @@ test('a disabled preference survives a restart and shows the banner', async () =
   await renderApp(phone, '/settings');
   await pressControl(/Share my location/, 'switch');
   await restartApp(phone, incidentUrl);
-  await advanceTime(FOCUS_SETTLE_MS);
+  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
 
   await pressControl('Responding');
 
@@ -87,7 +87,7 @@ test("the banner's text scales no more than the status buttons", async () => {
   const { phone, incidentUrl } = await createIncidentContext();
   phone.location.access = 'denied';
   await renderApp(phone, incidentUrl);
-  await advanceTime(FOCUS_SETTLE_MS);
+  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
 
   await pressControl('Responding');
 

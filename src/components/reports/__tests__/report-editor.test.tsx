@@ -17,8 +17,8 @@ import { router } from 'expo-router';
 import { CameraPermissionError } from '@/adapters/images';
 import { fetchIncident } from '@/api/incidents';
 import { createReport, fetchReport, saveReport, submitReport } from '@/api/reports';
-import { FOCUS_SETTLE_MS } from '@/hooks/common/use-is-focus-settled';
 import { POLL_INTERVAL_MS } from '@/hooks/common/use-polling';
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/lib/gestures';
 
 const SYNC_DURATION_MS = 5000;
 
@@ -341,7 +341,7 @@ async function restartWithMissingPhoto() {
 
 test("a queued photo's missing file does not block a later status change", async () => {
   const { admin, phone, incidentId } = await restartWithMissingPhoto();
-  await advanceTime(FOCUS_SETTLE_MS);
+  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
 
   await pressControl('On Scene');
   phone.setConnected(true);

@@ -12,7 +12,7 @@ import { editReport } from '@test/sync-actions';
 import { screen } from '@testing-library/react-native';
 
 import { fetchIncident } from '@/api/incidents';
-import { FOCUS_SETTLE_MS } from '@/hooks/common/use-is-focus-settled';
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/lib/gestures';
 import { MINUTE_MS } from '@/lib/instants';
 import { t } from '@/translations';
 
@@ -22,7 +22,7 @@ async function respondWithProblem(status: number, code: string) {
   await phone.signIn(admin);
   server.router.addRoute('post', '/incidents/{id}/status', () => throwProblem(status, code));
   await renderApp(phone, `/incidents/${id}`);
-  await advanceTime(FOCUS_SETTLE_MS);
+  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
   await pressControl('On Scene');
   await advanceTime(MINUTE_MS);
   return { server, admin, phone, id };
@@ -75,7 +75,7 @@ test('a rejected status is kept when one on another incident is stored', async (
   addIncidentRoutes(server.router);
   const { id } = await openIncident(admin);
   await restartApp(phone, `/incidents/${id}`);
-  await advanceTime(FOCUS_SETTLE_MS);
+  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
 
   await pressControl('On Scene');
 

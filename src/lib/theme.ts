@@ -71,7 +71,6 @@ export const FONT_FAMILIES = {
 
 export const FLOATING_SHADOW = { boxShadow: '0 6px 16px rgba(2, 6, 23, 0.28)' };
 export const CONTENT_MAX_WIDTH = 760;
-export const WIDE_LAYOUT_MIN_WIDTH = 768;
 
 export type ColorScheme = keyof typeof THEME_COLORS;
 export type ColorName = keyof typeof LIGHT_COLORS;

@@ -4,12 +4,12 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 
 import type { ActivityEntry } from '@/api/schema';
-import { useIsNarrowLayout } from '@/components/common/use-narrow-layout';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Pressable } from '@/components/ui/pressable';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { useIsNarrowLayout } from '@/hooks/common/use-layout';
 import { useMembership, useTimeZone } from '@/hooks/departments/use-department';
 import { describeActivity, getActivityRoute } from '@/lib/activity';
 import { formatDateTime, formatTime } from '@/lib/instants';

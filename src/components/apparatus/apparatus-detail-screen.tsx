@@ -16,7 +16,7 @@ import { Card } from '@/components/ui/card';
 import { TabBar } from '@/components/ui/tab-bar';
 import { useApparatus } from '@/hooks/apparatus/use-apparatus';
 import { useApparatusWrites } from '@/hooks/apparatus/use-apparatus-writes';
-import { useIsWideLayout } from '@/hooks/common/use-theme';
+import { useIsWideLayout } from '@/hooks/common/use-layout';
 import { usePermission } from '@/hooks/departments/use-department';
 import { useEquipmentCheckDraft } from '@/hooks/equipment/use-equipment-checks';
 import { isActiveApparatus } from '@/lib/apparatus';

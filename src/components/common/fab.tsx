@@ -8,9 +8,8 @@ import { Button, type ButtonProps } from '@/components/ui/button';
 import { FIXED_BAR_MAX_FONT_SCALE, MaxFontScaleContext } from '@/components/ui/font-scale';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
+import { useIsLargeTextLayout } from '@/hooks/common/use-layout';
 import { FLOATING_SHADOW } from '@/lib/theme';
-
-import { useIsLargeTextLayout } from './use-narrow-layout';
 
 /** The space that a list leaves after its last row, so that the button covers none of it. */
 export const FAB_CLEARANCE = 88;

@@ -9,8 +9,7 @@ import { useScaledLineCount } from '@/components/ui/font-scale';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
-
-import { useIsLargeTextLayout, useIsNarrowLayout } from './use-narrow-layout';
+import { useIsLargeTextLayout, useIsNarrowLayout } from '@/hooks/common/use-layout';
 
 export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked'> {
   title: string;

@@ -4,7 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ContentColumn, ScreenFooter } from '@/components/common/screen';
-import { useIsShortLayout } from '@/components/common/use-narrow-layout';
+import { useIsShortLayout } from '@/hooks/common/use-layout';
 
 import { ScrollToViewContext } from './field';
 

@@ -10,7 +10,7 @@ import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
-import { useIsWideLayout } from '@/hooks/common/use-theme';
+import { useIsWideLayout } from '@/hooks/common/use-layout';
 import { type CalendarView, getAdjacentPeriodDate, getPeriod } from '@/lib/calendar';
 import { formatDate, getWeekRange, isDateInRange, listDates } from '@/lib/dates';
 import { t } from '@/translations';

@@ -6,10 +6,10 @@ import { View } from 'react-native';
 
 import type { ImportPreview } from '@/api/schema';
 import { GroupHeading } from '@/components/common/section';
-import { useIsLargeTextLayout } from '@/components/common/use-narrow-layout';
 import { Card, Divider } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { useIsLargeTextLayout } from '@/hooks/common/use-layout';
 import { useTimeZone } from '@/hooks/departments/use-department';
 import { describeUnitTimes, formatSampleValue, getFieldLabel } from '@/lib/import-preview';
 import { t } from '@/translations';

@@ -6,11 +6,11 @@ import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import type { Incident, ResponderState } from '@/api/schema';
-import { useIsLargeTextLayout } from '@/components/common/use-narrow-layout';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { useIsLargeTextLayout } from '@/hooks/common/use-layout';
 import { useNow } from '@/hooks/common/use-now';
 import { useTheme } from '@/hooks/common/use-theme';
 import { useTimeZone } from '@/hooks/departments/use-department';

@@ -3,10 +3,10 @@ import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 
 import type { ResponderState } from '@/api/schema';
-import { useIsNarrowLayout } from '@/components/common/use-narrow-layout';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { useIsNarrowLayout } from '@/hooks/common/use-layout';
 import { useTheme } from '@/hooks/common/use-theme';
 import { RESPONDER_STATE_TONES } from '@/lib/incidents';
 import { type ColorName, TONE_CLASSES } from '@/lib/theme';

@@ -6,9 +6,9 @@ import { View } from 'react-native';
 
 import type { Invite } from '@/api/schema';
 import { Section } from '@/components/common/section';
-import { useIsNarrowLayout } from '@/components/common/use-narrow-layout';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+import { useIsNarrowLayout } from '@/hooks/common/use-layout';
 import { useNow } from '@/hooks/common/use-now';
 import { useServices } from '@/hooks/common/use-services';
 import { useMembership } from '@/hooks/departments/use-department';

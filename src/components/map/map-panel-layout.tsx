@@ -2,7 +2,7 @@ import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useIsNarrowLayout, useIsShortLayout } from '@/components/common/use-narrow-layout';
+import { useIsNarrowLayout, useIsShortLayout } from '@/hooks/common/use-layout';
 
 import { MarkerMap, type MarkerMapProps } from './marker-map';
 

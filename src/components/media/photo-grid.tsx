@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
-import { useIsWideLayout } from '@/hooks/common/use-theme';
+import { useIsWideLayout } from '@/hooks/common/use-layout';
 import { t } from '@/translations';
 
 import { MediaImage } from './media-image';

@@ -5,11 +5,11 @@ import { Linking, View } from 'react-native';
 
 import type { Member } from '@/api/schema';
 import { ListRow, RowGroup } from '@/components/common/list-row';
-import { useIsLargeTextLayout, useIsNarrowLayout } from '@/components/common/use-narrow-layout';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
+import { useIsLargeTextLayout, useIsNarrowLayout } from '@/hooks/common/use-layout';
 import { useTimeZone } from '@/hooks/departments/use-department';
 import { formatDate } from '@/lib/dates';
 import { toZonedDate } from '@/lib/instants';

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import type { NfpaRating } from '@/api/schema';
-import { useIsNarrowLayout } from '@/components/common/use-narrow-layout';
 import { useFontScale } from '@/components/ui/font-scale';
 import { Text } from '@/components/ui/text';
+import { useIsNarrowLayout } from '@/hooks/common/use-layout';
 import { NFPA_CATEGORIES } from '@/lib/pre-plan-form';
 import { describeNfpaDegree } from '@/lib/pre-plans';
 import { t } from '@/translations';

@@ -7,7 +7,8 @@ import { IncidentAlertHost } from '@/components/alerts/incident-alert-host';
 import { OpenDrawerContext } from '@/components/common/navigation';
 import { BackgroundQueries } from '@/components/sync/background-queries';
 import { useBackHandler } from '@/hooks/common/use-back-handler';
-import { useIsWideLayout, useTheme } from '@/hooks/common/use-theme';
+import { useIsWideLayout } from '@/hooks/common/use-layout';
+import { useTheme } from '@/hooks/common/use-theme';
 import { t } from '@/translations';
 
 import { DrawerContent } from './drawer-content';

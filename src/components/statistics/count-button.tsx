@@ -2,10 +2,10 @@ import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 
-import { useIsLargeTextLayout } from '@/components/common/use-narrow-layout';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { useIsLargeTextLayout } from '@/hooks/common/use-layout';
 import { formatIncidentCount, formatNumber } from '@/lib/statistics';
 
 interface CountProps {

@@ -2,9 +2,9 @@ import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { useIsNarrowLayout } from '@/components/common/use-narrow-layout';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { useIsNarrowLayout } from '@/hooks/common/use-layout';
 import { describeSeconds, formatSeconds } from '@/lib/statistics';
 import { t } from '@/translations';
 

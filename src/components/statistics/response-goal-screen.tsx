@@ -8,12 +8,12 @@ import type { ResponseGoal } from '@/api/schema';
 import { useLeaveScreen } from '@/components/common/navigation';
 import { QueryScreen } from '@/components/common/query-content';
 import { Section } from '@/components/common/section';
-import { useIsLargeTextLayout } from '@/components/common/use-narrow-layout';
 import { FormScreen } from '@/components/forms/form-screen';
 import { REFETCH_RESET_OPTIONS } from '@/components/forms/reset-options';
 import { TextField } from '@/components/forms/text-field';
 import { Text } from '@/components/ui/text';
 import { useFormSubmit } from '@/hooks/common/use-form-submit';
+import { useIsLargeTextLayout } from '@/hooks/common/use-layout';
 import { useResponseGoal, useSaveResponseGoal } from '@/hooks/statistics/use-statistics';
 import { hasChanges, pickChangedFields } from '@/lib/changed-fields';
 import {

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import type { DurationStatistics, Statistics } from '@/api/schema';
 import { Section } from '@/components/common/section';
-import { useIsNarrowLayout } from '@/components/common/use-narrow-layout';
 import { Text } from '@/components/ui/text';
+import { useIsNarrowLayout } from '@/hooks/common/use-layout';
 import { describeSeconds, formatSeconds } from '@/lib/statistics';
 import { t } from '@/translations';
 

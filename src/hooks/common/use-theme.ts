@@ -1,7 +1,6 @@
 import { createContext, use } from 'react';
-import { useWindowDimensions } from 'react-native';
 
-import { type ColorScheme, THEME_COLORS, WIDE_LAYOUT_MIN_WIDTH } from '@/lib/theme';
+import { type ColorScheme, THEME_COLORS } from '@/lib/theme';
 
 export const ColorSchemeContext = createContext<ColorScheme>('light');
 
@@ -9,8 +8,4 @@ export const ColorSchemeContext = createContext<ColorScheme>('light');
 export function useTheme() {
   const colorScheme = use(ColorSchemeContext);
   return { colorScheme, colors: THEME_COLORS[colorScheme] };
-}
-
-export function useIsWideLayout(): boolean {
-  return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
 }

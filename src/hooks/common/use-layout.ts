@@ -1,8 +1,13 @@
 import { useWindowDimensions } from 'react-native';
 
+const WIDE_LAYOUT_MIN_WIDTH = 768;
 const REGULAR_LAYOUT_MIN_WIDTH = 360;
 const LARGE_TEXT_LAYOUT_MAX_WIDTH = 240;
 const REGULAR_LAYOUT_MIN_HEIGHT = 480;
+
+export function useIsWideLayout(): boolean {
+  return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+}
 
 /** True on a small phone, and on any phone with large text. */
 export function useIsNarrowLayout(): boolean {

@@ -2,7 +2,7 @@ import { createAdmin, createMember } from '@dev/api-users';
 import type { Page } from '@playwright/test';
 import { openIncident, setStatus } from '@test/records';
 
-import { closeIncident, fetchIncident, fetchIncidentsInProgress } from '@/api/incidents';
+import { closeIncident, fetchIncidentsInProgress } from '@/api/incidents';
 
 import {
   chooseMenuAction,
@@ -91,22 +91,6 @@ test('a dispatcher enters the status of a member who reports by radio', async ({
   await expect
     .poll(() => fetchIncidentsInProgress(admin.client))
     .toMatchObject([{ onSceneCount: 1 }]);
-});
-
-test("a double tap on a sheet's Cancel does not press the button under it", async ({
-  openApp,
-  admin,
-}) => {
-  const { id } = await openIncident(admin);
-  const page = await openApp(admin, { path: `/incidents/${id}` });
-  await chooseMenuAction(page, 'Close incident');
-
-  await getButton(page, 'Cancel').dblclick();
-  await getButton(page, 'Responding').click();
-
-  await expect
-    .poll(() => fetchIncident(admin.client, id))
-    .toMatchObject({ ownState: 'responding' });
 });
 
 test('closing with a responder on scene force-clears them after confirmation', async ({

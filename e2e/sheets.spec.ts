@@ -1,4 +1,8 @@
-import { getButton } from './support/actions';
+import { openIncident } from '@test/records';
+
+import { fetchIncident } from '@/api/incidents';
+
+import { chooseMenuAction, getButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('a sheet that is closed before it has started to open is unmounted', async ({
@@ -23,4 +27,20 @@ test('a sheet that is closed before it has started to open is unmounted', async 
   );
 
   await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test("a double tap on a sheet's Cancel does not press the button under it", async ({
+  openApp,
+  admin,
+}) => {
+  const { id } = await openIncident(admin);
+  const page = await openApp(admin, { path: `/incidents/${id}` });
+  await chooseMenuAction(page, 'Close incident');
+
+  await getButton(page, 'Cancel').dblclick();
+  await getButton(page, 'Responding').click();
+
+  await expect
+    .poll(() => fetchIncident(admin.client, id))
+    .toMatchObject({ ownState: 'responding' });
 });

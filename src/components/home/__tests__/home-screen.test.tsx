@@ -10,6 +10,7 @@ import {
 import { act, screen } from '@testing-library/react-native';
 
 import { closeIncident, fetchIncident } from '@/api/incidents';
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/lib/gestures';
 import { enqueueStatusChange } from '@/services/incidents/status-changes';
 
 async function createResponderContext() {
@@ -105,6 +106,7 @@ test('after an offline cold start, an incident that was never opened takes a sta
   await renderApp(phone);
   phone.setConnected(false);
   await restartApp(phone, `/incidents/${incident.id}`);
+  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
 
   await pressControl('On Scene');
 

@@ -17,6 +17,7 @@ export function useIdempotentCreate<Content extends object, Created>(
   deleteRecord?: (id: string) => Promise<void>,
 ) {
   const [idsByContent] = useState(() => new Map<string, string>());
+  const [supersededIds] = useState(() => new Set<string>());
 
   return async (content: Content): Promise<Created> => {
     const key = JSON.stringify(content);
@@ -24,8 +25,13 @@ export function useIdempotentCreate<Content extends object, Created>(
     idsByContent.set(key, id);
     for (const [otherKey, otherId] of idsByContent) {
       if (!deleteRecord || otherId === id) continue;
-      await deleteRecord(otherId);
+      // A deletion whose response is lost has still taken effect, so its id cannot be reused.
       idsByContent.delete(otherKey);
+      supersededIds.add(otherId);
+    }
+    for (const supersededId of supersededIds) {
+      await deleteRecord?.(supersededId);
+      supersededIds.delete(supersededId);
     }
     const created = await createRecord({ ...content, id });
     idsByContent.clear();

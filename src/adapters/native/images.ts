@@ -9,7 +9,13 @@ const JPEG_QUALITY = 0.8;
 async function launchCamera() {
   const { granted, status } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) throw new CameraPermissionError(`the camera permission is ${status}`);
-  return ImagePicker.launchCameraAsync({ mediaTypes: 'images' });
+  try {
+    return await ImagePicker.launchCameraAsync({ mediaTypes: 'images' });
+  } catch (error) {
+    // Up to Android 9, `launchCameraAsync` also requests `WRITE_EXTERNAL_STORAGE`.
+    if ((error as { code?: string }).code !== 'ERR_USER_REJECTED_PERMISSIONS') throw error;
+    throw new CameraPermissionError('the storage permission is denied');
+  }
 }
 
 /** The system's photo picker needs no permission. */

@@ -58,6 +58,13 @@ test('a denied camera permission rejects with CameraPermissionError', async () =
   await expect(nativeImages.pickImages('camera', 20)).rejects.toBeInstanceOf(CameraPermissionError);
 });
 
+test('a storage permission denied on Android 9 rejects with CameraPermissionError', async () => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  ImagePicker.launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+
+  await expect(nativeImages.pickImages('camera', 20)).rejects.toBeInstanceOf(CameraPermissionError);
+});
+
 test('a canceled picker returns no images', async () => {
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 

@@ -25,6 +25,7 @@ export function TabBar<Value extends string>({
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow"
       >
         {options.map((option) => {

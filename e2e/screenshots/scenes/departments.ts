@@ -4,6 +4,7 @@ import { getButton, getField } from '../../support/actions';
 import { ROUTE_HANDLERS } from '../harness/network';
 import { overrideValues } from '../harness/revivers';
 import type { ScreenDeclaration } from '../harness/scene';
+import { waitForStableDom } from '../harness/stable-dom';
 
 const openTimeZones = (page: Page) => getButton(page, /^Time zone/).click();
 
@@ -37,7 +38,11 @@ export const screens: ScreenDeclaration[] = [
       'time-zones-no-results': {
         async act(page) {
           await openTimeZones(page);
-          await getField(page, 'Search').fill('Atlantis');
+          const searchField = getField(page, 'Search');
+          await searchField.waitFor();
+          // Focus during the opening animation makes the browser scroll the sheet's container.
+          await waitForStableDom(page);
+          await searchField.fill('Atlantis');
         },
       },
     },

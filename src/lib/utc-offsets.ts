@@ -76,3 +76,17 @@ export function toPickerValue(instant: Date, timeZone: string): Date {
 export function fromPickerValue(value: Date, timeZone: string): Date {
   return convertRules(value, timeZone, getSystemOffsetMs, getUtcOffsetMs);
 }
+
+/**
+ * A wall-clock time occurs twice when daylight saving time ends. Returns the occurrence of `value`
+ * with the UTC offset of `reference` if it is nearer to `reference`, and otherwise `value`.
+ */
+export function resolveRepeatedTime(value: Date, reference: Date, timeZone: string): Date {
+  const valueMs = value.getTime();
+  const referenceMs = reference.getTime();
+  const offsetMs = getSystemOffsetMs(referenceMs, timeZone);
+  const candidateMs = valueMs + getSystemOffsetMs(valueMs, timeZone) - offsetMs;
+  const isOccurrence = getSystemOffsetMs(candidateMs, timeZone) === offsetMs;
+  const isNearer = Math.abs(candidateMs - referenceMs) < Math.abs(valueMs - referenceMs);
+  return isOccurrence && isNearer ? new Date(candidateMs) : value;
+}

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import type { DatePickerProps } from '@/adapters/date-picker';
 import { resolveSupportedTimeZone } from '@/lib/time-zones';
+import { resolveRepeatedTime } from '@/lib/utc-offsets';
 
 /** iOS has no 24-hour option; the picker follows its locale. */
 const LOCALE_WITH_24_HOUR_CLOCK = 'en-GB';
@@ -41,7 +42,10 @@ function AndroidDatePicker({ mode, initialValue, timeZone, onConfirm, onCancel }
   }
 
   const openFirstDialog = useEffectEvent(() => {
-    const openTimeDialog = (date: Date) => openDialog('time', date, onConfirm);
+    // The dialog builds its result from the wall-clock time, without the offset of `initialValue`.
+    const confirmTime = (time: Date) =>
+      onConfirm(resolveRepeatedTime(time, initialValue, timeZone));
+    const openTimeDialog = (date: Date) => openDialog('time', date, confirmTime);
     openDialog('date', initialValue, mode === 'datetime' ? openTimeDialog : onConfirm);
   });
   useEffect(() => openFirstDialog(), []);

@@ -13,7 +13,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 const PICKED_DATE = new Date('2027-01-08T20:32:00Z');
 const PICKED_DATE_TIME = new Date('2027-01-08T09:15:00Z');
 
-function renderPicker(timeZone = 'America/Chicago') {
+function renderPicker(timeZone = 'America/Chicago', initialValue = new Date()) {
   const props = {
     onConfirm: jest.fn(),
     onCancel: jest.fn(),
@@ -22,7 +22,7 @@ function renderPicker(timeZone = 'America/Chicago') {
   render(
     <NativeDatePicker
       mode="datetime"
-      initialValue={new Date()}
+      initialValue={initialValue}
       timeZone={timeZone}
       colorScheme="dark"
       {...props}
@@ -66,3 +66,18 @@ test('picking a date and then a time confirms once, with both', () => {
 
   expect(onConfirm.mock.calls).toEqual([[PICKED_DATE_TIME]]);
 });
+
+if (Platform.OS === 'android') {
+  test.each([
+    ['01:10 CDT', '01:12 CDT', '2026-11-01T06:10Z', '2026-11-01T07:12Z', '2026-11-01T06:12Z'],
+    ['01:55 CDT', '01:05 CST', '2026-11-01T06:55Z', '2026-11-01T07:05Z', '2026-11-01T07:05Z'],
+    ['01:10 CDT', '02:12 CST', '2026-11-01T06:10Z', '2026-11-01T08:12Z', '2026-11-01T08:12Z'],
+  ])('a time dialog that opens at %s confirms %s', (_from, _to, initial, picked, expected) => {
+    const { onConfirm } = renderPicker('America/Chicago', new Date(initial));
+
+    act(() => getSystemPickerProps().onValueChange({}, new Date(initial)));
+    act(() => getSystemPickerProps().onValueChange({}, new Date(picked)));
+
+    expect(onConfirm).toHaveBeenCalledWith(new Date(expected));
+  });
+}

@@ -42,7 +42,7 @@ export function ReportListRow({ row, now }: { row: ReportRow; now: number }) {
             <Text variant="caption">
               {joinDetails(
                 report.authorId !== member.id && report.authorName,
-                formatTimeAgo(report.submittedAt ?? report.updatedAt, now),
+                preventWrapping(formatTimeAgo(report.submittedAt ?? report.updatedAt, now)),
               )}
             </Text>
           )}

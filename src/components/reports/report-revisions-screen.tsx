@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import { useTimeZone } from '@/hooks/departments/use-department';
 import { useReport, useReportRevisions } from '@/hooks/reports/use-report';
 import { formatDateTime } from '@/lib/instants';
-import { joinDetails } from '@/lib/text';
+import { joinDetails, preventWrapping } from '@/lib/text';
 import { t } from '@/translations';
 
 export function ReportRevisionsScreen({ id }: { id: string }) {
@@ -34,7 +34,7 @@ export function ReportRevisionsScreen({ id }: { id: string }) {
             onPress={() => router.navigate(`/reports/${id}/revisions/${number}`)}
           >
             <Text variant="caption" className="pt-0.5">
-              {joinDetails(reviewer.name, formatDateTime(approvedAt, timeZone))}
+              {joinDetails(reviewer.name, preventWrapping(formatDateTime(approvedAt, timeZone)))}
             </Text>
           </ListRow>
         )}

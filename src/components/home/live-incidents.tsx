@@ -23,6 +23,7 @@ export function LiveIncidents({ incidents }: { incidents: Incident[] }) {
   const [isCoolingDown, setIsCoolingDown] = useState(false);
   const [hasTwoColumns, setHasTwoColumns] = useState(false);
   const visibleIncidents = isExpanded ? incidents : incidents.slice(0, COLLAPSED_CARD_COUNT);
+  const respondingIncidents = visibleIncidents.filter(({ ownState }) => ownState === 'responding');
 
   useEffect(() => {
     if (!isCoolingDown) return;
@@ -55,10 +56,15 @@ export function LiveIncidents({ incidents }: { incidents: Incident[] }) {
         ))}
       </View>
       {/* Inside a column, the status would make its card shorter than the adjacent one. */}
-      {hasTwoColumns &&
-        visibleIncidents.map((incident) => (
-          <LocationSharingStatus key={incident.id} incident={incident} />
-        ))}
+      {hasTwoColumns && respondingIncidents.length > 0 && (
+        <View className="flex-row flex-wrap gap-3">
+          {respondingIncidents.map((incident) => (
+            <View key={incident.id} className="shrink grow basis-80">
+              <LocationSharingStatus incident={incident} />
+            </View>
+          ))}
+        </View>
+      )}
       {incidents.length > COLLAPSED_CARD_COUNT && (
         <Button
           variant="outline"

@@ -15,7 +15,8 @@ export function InputFrame({ isFocused, isInvalid, children }: InputFrameProps) 
   return (
     <View
       className={cn(
-        'min-h-12 flex-row items-center rounded-lg border bg-surface',
+        // A 48 pt button fits inside the border, so one that appears does not change the height.
+        'min-h-[50px] flex-row items-center rounded-lg border bg-surface',
         isInvalid ? 'border-danger' : validBorderClass,
       )}
     >

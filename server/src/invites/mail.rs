@@ -23,11 +23,11 @@ pub fn build_invite_mail(
          1. Open the Watchdesk app. If it asks for a server, enter {server_url}\n\
          2. Sign up, or sign in if you have an account.\n\
          3. Choose \"Enter invite code\" and type the code.\n\n\
-         The code works once and expires on {expiry} ({zone_name} time).\n",
+         The code works once and expires on {expiry} {zone_abbreviation}.\n",
         code = invite.code,
         server_url = get_server_url(&state.config),
         expiry = time_zone.to_local_time(invite.expires_at).format("%B %-d, %Y at %H:%M"),
-        zone_name = time_zone.name(),
+        zone_abbreviation = time_zone.get_abbreviation(invite.expires_at),
     );
     Mail {
         recipient: invite.email.clone(),

@@ -20,7 +20,7 @@
   <main>{% block content %}{% endblock %}</main>
   <footer>
     Printed {{ context.format_date_time(context.printed_at) }} by {{ context.printed_by }}.
-    Times are 24-hour, {{ context.time_zone.name() }}.
+    Times are local, on the 24-hour clock.
   </footer>
 </body>
 </html>

@@ -23,7 +23,7 @@ async fn invite_mail_has_the_code_and_the_local_expiry() {
 
     let mails = app.smtp_server.wait_for_mails(INVITEE_EMAIL, "join Test Fire", 1).await;
 
-    for expected in [get_code(&invite), "January 16, 2027 at 12:00", "as a dispatcher"] {
+    for expected in [get_code(&invite), "January 16, 2027 at 12:00 CST", "as a dispatcher"] {
         assert!(mails[0].body.contains(expected), "{}", mails[0].body);
     }
 }

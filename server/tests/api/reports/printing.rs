@@ -60,6 +60,15 @@ async fn times_are_in_the_department_time_zone() {
 }
 
 #[tokio::test]
+async fn page_omits_the_iana_time_zone_name() {
+    let draft = Draft::start().await;
+
+    let html = print_report(&draft, "").await;
+
+    assert!(!html.contains("America/Chicago"));
+}
+
+#[tokio::test]
 async fn unit_time_has_a_date_only_after_the_opening_day() {
     let draft = Draft::start().await;
     let unit_id = create_apparatus(&draft.admin, "E1").await;

@@ -3,6 +3,7 @@
 use std::cmp::Reverse;
 use std::collections::HashSet;
 
+use super::added_columns::count_added_columns;
 use super::aliases::list_aliases;
 use super::fields::{ImportEntityType, ImportField};
 use super::parsing::choices::parse_role;
@@ -16,6 +17,11 @@ use super::table::Row;
 /// Returns the first row with the most column names. A single name counts only in the first row of
 /// full width, because a value such as "Truck" is also a name.
 pub fn find_header_row(entity_type: ImportEntityType, rows: &[Row]) -> Option<u32> {
+    // A file of rejected rows always has a header, even if the original file had none.
+    if let Some(header) = rows.first().filter(|row| count_added_columns(Some(row)) > 0) {
+        return Some(header.number);
+    }
+
     let fields = entity_type.list_fields().into_iter();
     let aliases: HashSet<String> =
         fields.flat_map(|field| list_aliases(entity_type, field)).collect();

@@ -7,6 +7,7 @@ use uuid::Uuid;
 use super::references::{Reference, normalize_station_name};
 use super::roster::list_stored_members;
 use super::{Record, build_sample_record};
+use crate::imports::added_columns::count_added_columns;
 use crate::imports::fields::ImportField as Field;
 use crate::imports::models::{ImportErrorCode, ImportSampleRecord};
 use crate::imports::parsing::choices::{parse_active, parse_role};
@@ -21,8 +22,8 @@ use crate::members::queries::insert_members;
 pub struct MemberRecord {
     member: Member,
     station: Option<Arc<Reference>>,
-    /// A hash of the whole row, because an unmapped badge number can be all that tells two members
-    /// with one name apart.
+    /// A hash of all the row's original cells, because two members with one name can differ only
+    /// in an unmapped column, such as a badge number.
     cell_key: DuplicateKey,
 }
 
@@ -67,7 +68,9 @@ impl Record for MemberRecord {
             active: active.unwrap_or(true),
             ..Member::new(department_id, None, name?, role, joined_at)
         };
-        Some(Self { member, station, cell_key: DuplicateKey::from_parts(reader.row.iter_cells()) })
+        let added_count = count_added_columns(reader.source.header.as_ref());
+        let cell_key = DuplicateKey::from_parts(reader.row.iter_cells().skip(added_count));
+        Some(Self { member, station, cell_key })
     }
 
     fn id(&self) -> Uuid {

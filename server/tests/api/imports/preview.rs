@@ -149,6 +149,27 @@ async fn row_with_extra_cells_is_rejected_again_in_the_file_of_rejected_rows() {
 }
 
 #[tokio::test]
+async fn header_of_the_rejected_rows_is_found_without_a_known_column_name() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+
+    let file = "Original row,What to fix,A,B\n3,B: not an email address.,Jo Kim,jo@example.org";
+    let preview = admin.preview_file("member", file).await;
+
+    assert_eq!(preview["headerRow"], 1);
+}
+
+#[tokio::test]
+async fn repeated_member_in_the_file_of_rejected_rows_is_created_once() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+    let import = admin.import_file("member", "Name,Active\nAl Roy,yse\nAl Roy,yse").await;
+    let file = admin.get_rejected_rows(&import).await;
+
+    let preview = admin.preview_file("member", file.replace("yse", "yes")).await;
+
+    assert_eq!(preview["plannedCount"], 1);
+}
+
+#[tokio::test]
 async fn number_sign_before_a_parenthesis_is_part_of_the_column_name() {
     let (_app, admin) = TestApp::start_with_admin().await;
 

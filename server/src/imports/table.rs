@@ -1,5 +1,5 @@
 //! The stored form of any upload: UTF-8 CSV whose first column is the row number. Cells are
-//! trimmed, and rows without a letter or a digit, such as a report's rules, are omitted.
+//! trimmed, and rows without a letter or a digit, such as separator lines, are omitted.
 
 use std::fs::File;
 use std::io;

@@ -44,7 +44,7 @@ fn copy_complete_rows(
         *row_number += count_empty_lines(text, start);
         let row_start = start + get_line_breaks(text, start).len();
         let row_limit = row_start + MAX_ROW_BYTES + 1;
-        // The reader meets the end of its input soon after a row exceeds the limit.
+        // The reader gets EOF as soon as a row exceeds `MAX_ROW_BYTES`.
         reader.get_mut().set_limit((row_limit - start) as u64);
         let needs_refill = !is_last && row_limit >= text.len();
         if needs_refill || !reader.read_byte_record(&mut record).map_err(build_format_error)? {

@@ -19,7 +19,8 @@ const MIB: usize = 1024 * KIB;
 
 const MAX_PART_COUNT: usize = u16::MAX as usize;
 const MAX_UNCOMPRESSED_BYTES: usize = 1024 * MIB;
-/// The limit on one tag or run of text. It also meets the start of each embedded image.
+/// The limit on one tag or run of text. It also applies to embedded images, because every part is
+/// parsed as XML up to its first error.
 const MAX_TOKEN_BYTES: usize = 16 * MIB;
 /// The limit on the names of the elements that are open at one time, and so on their depth.
 const MAX_OPEN_NAME_BYTES: usize = 256 * KIB;

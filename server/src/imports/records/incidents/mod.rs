@@ -27,7 +27,7 @@ use crate::incidents::models::IncidentType;
 use crate::values::LongText;
 
 const UNKNOWN_ADDRESS: &str = "Address not recorded";
-/// Holds the times of a row that names no unit.
+/// Holds the times of a row that names no unit, or several.
 const UNKNOWN_UNIT: &str = "Unit not recorded";
 
 pub struct IncidentRecord {

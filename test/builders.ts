@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { IncidentDetail, ResponderStatus } from '@/api/schema';
+import type { IncidentDetail, ResponderStatus, Station } from '@/api/schema';
 
 export function buildIncident(overrides: Partial<IncidentDetail> = {}): IncidentDetail {
   return {
@@ -35,6 +35,10 @@ export function buildIncident(overrides: Partial<IncidentDetail> = {}): Incident
     createdBy: 'dispatcher-1',
     ...overrides,
   };
+}
+
+export function buildStation(name: string): Station {
+  return { id: randomUUID(), departmentId: 'department-1', name, memberCount: 0 };
 }
 
 export function buildResponderStatus(overrides: Partial<ResponderStatus> = {}): ResponderStatus {

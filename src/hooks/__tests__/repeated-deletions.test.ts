@@ -1,8 +1,7 @@
 /** After a lost response, the server answers the repeated deletion with 404. */
 
-import { randomUUID } from 'node:crypto';
-
 import { createApparatusDepartment } from '@test/apparatus-stubs';
+import { buildStation } from '@test/builders';
 import { buildPage, throwProblem } from '@test/fake-server/responses';
 import { addInspection, addOccupancy, addPrePlan } from '@test/occupancy-records';
 import {
@@ -17,8 +16,7 @@ import { screen } from '@testing-library/react-native';
 
 test('removing a station that is already removed updates the list', async () => {
   const { server, admin, phone } = await createTestDepartment();
-  const { departmentId } = admin.member;
-  let stations = [{ id: randomUUID(), name: 'North', departmentId, memberCount: 0 }];
+  let stations = [buildStation('North')];
   server.router.addRoute('get', '/stations', () => buildPage(stations));
   server.router.addRoute('delete', '/stations/{id}', () => throwProblem(404, 'not_found'));
   await phone.signIn(admin);

@@ -8,14 +8,13 @@ import {
   renderApp,
   restartApp,
 } from '@test/render-app';
+import { fetchReportAfterSync, SYNC_DURATION_MS } from '@test/sync-actions';
 import { screen } from '@testing-library/react-native';
 
-import { fetchIncident } from '@/api/incidents';
 import { saveNerisSettings } from '@/api/neris';
-import { fetchReport, saveReport } from '@/api/reports';
+import { saveReport } from '@/api/reports';
 
 const CHIMNEY_FIRE = 'FIRE||STRUCTURE_FIRE||CHIMNEY_FIRE';
-const SYNC_DURATION_MS = 5000;
 
 async function createIncidentFixture(settings = NERIS_SETTINGS) {
   const { server, admin, phone } = await createTestDepartment();
@@ -24,11 +23,7 @@ async function createIncidentFixture(settings = NERIS_SETTINGS) {
   const incident = await openIncident(admin);
   await phone.signIn(admin);
 
-  async function fetchSyncedReport() {
-    await advanceTime(SYNC_DURATION_MS);
-    const { report } = await fetchIncident(admin.client, incident.id);
-    return fetchReport(admin.client, report.id);
-  }
+  const fetchSyncedReport = () => fetchReportAfterSync(admin, incident.id);
   return { admin, phone, incident, url: `/incidents/${incident.id}/report`, fetchSyncedReport };
 }
 

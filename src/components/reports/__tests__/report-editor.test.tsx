@@ -11,16 +11,15 @@ import {
   restartApp,
 } from '@test/render-app';
 import { NARRATIVE } from '@test/report-records';
+import { fetchReportAfterSync, SYNC_DURATION_MS } from '@test/sync-actions';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { CameraPermissionError } from '@/adapters/images';
 import { fetchIncident } from '@/api/incidents';
-import { createReport, fetchReport, saveReport, submitReport } from '@/api/reports';
+import { createReport, saveReport, submitReport } from '@/api/reports';
 import { POLL_INTERVAL_MS } from '@/hooks/common/use-polling';
 import { DOUBLE_TAP_TIMEOUT_MS } from '@/lib/gestures';
-
-const SYNC_DURATION_MS = 5000;
 
 async function renderEditor(memberNames = []) {
   const { server, admin, phone } = await createTestDepartment();
@@ -30,11 +29,7 @@ async function renderEditor(memberNames = []) {
   await phone.signIn(admin);
   await renderApp(phone, url);
 
-  async function fetchSyncedReport() {
-    await advanceTime(SYNC_DURATION_MS);
-    const { report } = await fetchIncident(admin.client, id);
-    return report && fetchReport(admin.client, report.id);
-  }
+  const fetchSyncedReport = () => fetchReportAfterSync(admin, id);
   return { server, admin, phone, url, incidentId: id, fetchSyncedReport };
 }
 
@@ -313,7 +308,7 @@ test('a denied camera permission says how to allow it', async () => {
 
   await pressControl('Camera');
 
-  expect(screen.getByText(/Turn it on in Settings/)).toBeVisible();
+  expect(screen.getByText(/Check its permissions in Settings/)).toBeVisible();
 });
 
 test('a full server disk is shown, and the draft stays', async () => {

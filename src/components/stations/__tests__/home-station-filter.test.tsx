@@ -1,3 +1,4 @@
+import { buildStation } from '@test/builders';
 import { buildPage } from '@test/fake-server/responses';
 import { openIncident, setStatus } from '@test/records';
 import {
@@ -13,17 +14,12 @@ import { MINUTE_MS } from '@/lib/instants';
 
 async function renderHomeFilteredToNorth() {
   const { phone, server, admin } = await createTestDepartment();
-  const { departmentId } = admin.member;
-  const stations = ['North', 'South'].map((name) => ({
-    id: name,
-    name,
-    departmentId,
-    memberCount: 0,
-  }));
+  const stations = ['North', 'South'].map(buildStation);
+  const stationId = stations[1].id;
   server.router.addRoute('get', '/stations', () => buildPage(stations));
-  await openIncident(admin, { address: '1 South Road', stationId: 'South' });
+  await openIncident(admin, { address: '1 South Road', stationId });
   await openIncident(admin, { address: '2 County Road' });
-  const ownIncident = await openIncident(admin, { address: '3 South Road', stationId: 'South' });
+  const ownIncident = await openIncident(admin, { address: '3 South Road', stationId });
   await setStatus(admin, ownIncident.id, 'on_scene');
   await phone.signIn(admin);
   await renderApp(phone);

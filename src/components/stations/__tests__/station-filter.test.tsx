@@ -1,3 +1,4 @@
+import { buildStation } from '@test/builders';
 import { buildPage } from '@test/fake-server/responses';
 import { advanceTime, createTestDepartment, pressControl, renderApp } from '@test/render-app';
 import { screen } from '@testing-library/react-native';
@@ -6,8 +7,7 @@ import { MINUTE_MS } from '@/lib/instants';
 
 test('removing the selected station clears the filter of an open list', async () => {
   const { phone, server, admin } = await createTestDepartment();
-  const { departmentId, name } = admin.member;
-  const stations = [{ id: 'north', name: 'North', departmentId, memberCount: 0 }];
+  const stations = [buildStation('North')];
   server.router.addRoute('get', '/stations', () => buildPage(stations));
   await phone.signIn(admin);
   await renderApp(phone, '/members');
@@ -19,5 +19,5 @@ test('removing the selected station clears the filter of an open list', async ()
 
   phone.setConnected(true);
 
-  expect(await screen.findByText(name)).toBeVisible();
+  expect(await screen.findByText(admin.member.name)).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { buildStation } from '@test/builders';
 import { buildPage } from '@test/fake-server/responses';
 import { advanceTime, createTestDepartment, renderApp } from '@test/render-app';
 import { screen } from '@testing-library/react-native';
@@ -6,14 +7,11 @@ import { POLL_INTERVAL_MS } from '@/hooks/common/use-polling';
 
 test('the open list shows a station that another admin adds', async () => {
   const { server, admin, phone } = await createTestDepartment();
-  const { departmentId } = admin.member;
   await phone.signIn(admin);
   await renderApp(phone, '/stations');
   await screen.findByText('No stations');
 
-  server.router.addRoute('get', '/stations', () =>
-    buildPage([{ id: 'north', name: 'North', departmentId, memberCount: 0 }]),
-  );
+  server.router.addRoute('get', '/stations', () => buildPage([buildStation('North')]));
   await advanceTime(POLL_INTERVAL_MS);
 
   expect(screen.getByText('North')).toBeVisible();

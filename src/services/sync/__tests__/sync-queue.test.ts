@@ -16,15 +16,14 @@ import { listMutationsToDiscard } from '../queue-order';
 async function createQueueContext() {
   const { server, admin, phone } = await createTestDepartment();
   const incident = await openIncident(admin);
-  const account = await phone.signIn(admin);
-  const department = account.getDepartment(admin.member.departmentId);
+  const department = await phone.signInToDepartment(admin);
   return {
     server,
     admin,
     phone,
     incident,
     department,
-    listMutations: () => account.syncQueue.store.getState().mutations,
+    listMutations: () => department.syncQueue.store.getState().mutations,
     changeStatus: (state, target = incident) =>
       enqueueStatusChange(department, { incident: target, state, member: admin.member }),
     fetchTimeline: async (target = incident) =>

@@ -7,7 +7,7 @@ export function createPing(client: ApiClient, incidentId: string, body: CreatePi
   return client.request('post', '/incidents/{id}/pings', { path: { id: incidentId }, body });
 }
 
-/** `clockOffsetMs` is the server's clock minus the phone's, so that a wrong phone shows true ages. */
+/** `clockOffsetMs` is the server's clock minus the phone's, which corrects each ping's age. */
 export async function fetchLatestPings(client: ApiClient) {
   let clockOffsetMs = 0;
   const readClockOffset: AxiosResponseTransformer = (body: unknown, headers) => {

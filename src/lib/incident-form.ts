@@ -75,7 +75,7 @@ export function buildIncidentChanges(
   return pickChangedFields(originalFields, buildIncidentFields(values));
 }
 
-/** Returns whether the incident was taken on paper and is probably over. */
+/** Returns whether `openedAt` is over an hour before `now`, as in a late entry. */
 export function isBackdated(openedAt: string | null, now: number): boolean {
   return openedAt !== null && now - toEpochMs(openedAt) > HOUR_MS;
 }

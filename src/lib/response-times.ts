@@ -1,4 +1,4 @@
-/** The four times that a report, and each unit on an incident, records. */
+/** The four times that a report, and each apparatus on an incident, records. */
 
 import type { z } from 'zod';
 

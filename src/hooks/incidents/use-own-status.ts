@@ -21,7 +21,7 @@ export function useOwnStatus() {
     /** The other incidents that the member was on when they joined one. */
     previousIncidents,
 
-    /** The change is queued first, so no question can lose it. */
+    /** Queues the change at once. It does not wait for the prompt about `previousIncidents`. */
     setOwnStatus(incident: Incident, state: ResponderState) {
       enqueueStatusChange(department, { incident, state, member });
       void impactAsync(ImpactFeedbackStyle.Heavy);

@@ -10,7 +10,7 @@ import type { InspectionDraft } from '@/stores/inspection-drafts';
 
 import { usePendingInspections } from './use-inspections';
 
-/** Returns the drafts whose input is not in the queue: half-written ones and rejected ones. */
+/** Returns the drafts that have unsaved edits or no pending save. */
 export function useUnfinishedInspections(): InspectionDraft[] {
   const { drafts } = useStore(useDepartmentServices().inspectionDrafts.store);
   const pending = usePendingInspections();

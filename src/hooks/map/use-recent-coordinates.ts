@@ -7,7 +7,7 @@ import { MINUTE_MS } from '@/lib/instants';
 
 const RECENT_INCIDENT_COUNT = 20;
 
-/** Returns where recent incidents were. A department has no coordinates of its own to start from. */
+/** Returns the coordinates of recent incidents. A department has none to center a map on. */
 export function useRecentCoordinates(): Coordinates[] {
   const { client } = useDepartmentServices();
   const { data = [] } = useQuery({

@@ -10,7 +10,7 @@ test('the image cannot be made smaller than the viewport', () => {
   expect(scaleAroundPoint(IDENTITY_TRANSFORM, 0.5, { x: 50, y: 50 })).toEqual(IDENTITY_TRANSFORM);
 });
 
-test('panning stops at the edge of the image, and not along an axis on which it fits', () => {
+test('a translation is clamped to the edge of the image, and to 0 on an axis that fits', () => {
   const image = { width: 1600, height: 800 };
   const viewport = { width: 400, height: 800 };
 

@@ -59,10 +59,10 @@ function buildMergeBases(edit: InspectionEdit, content: InspectionContent): Insp
 
 /** Returns the edit that the next save extends, unless no save can have reached the server. */
 function findPreviousEdit(department: DepartmentServices, draft: InspectionDraft) {
-  const isFirstSaveUnsent = listQueuedSaves(department, draft.record.id).some(
+  const isFirstSaveUnattempted = listQueuedSaves(department, draft.record.id).some(
     ({ payload, wasAttempted }) => payload.createChanges === null && !wasAttempted,
   );
-  return draft.edit ?? (isFirstSaveUnsent ? undefined : draft.createEdit);
+  return draft.edit ?? (isFirstSaveUnattempted ? undefined : draft.createEdit);
 }
 
 /** Queues `content`, the validated form of `draft.values`. Each save includes the earlier ones. */

@@ -202,7 +202,7 @@ test('a draft that synced after the counts were loaded is counted offline', asyn
 test.each([
   ["another member's report", { authorId: 'other' }, undefined],
   ['a report that was submitted elsewhere', {}, { code: 'report_read_only', fieldErrors: [] }],
-])('My drafts counts an unsent edit of %s', async (_name, baseFields, rejection) => {
+])('My drafts counts a pending edit of %s', async (_name, baseFields, rejection) => {
   const { admin, department, closed } = await renderUnreportedOffline();
   const base = { authorId: admin.member.id, ...baseFields };
 

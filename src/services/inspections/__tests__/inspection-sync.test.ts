@@ -191,7 +191,7 @@ describe('saves of a new inspection', () => {
 
   test.each([
     ['one save', [{}]],
-    ['a save that replaced an unsent one', [{ result: 'reinspect' }, {}]],
+    ['a save that replaced an unattempted one', [{ result: 'reinspect' }, {}]],
   ])("a retry keeps another member's edit after the lost response to %s", async (_name, saves) => {
     const { server, enqueueFields, updateStoredFields, fetchSyncedInspection } =
       await createNewDraft();

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { ActivityAction, ActivityEntry, EntityType, Permission } from '@/api/schema';
 import { t } from '@/translations';
 
+import { isRangeReversed } from './dates';
 import { ROLES } from './department-forms';
 import { toZonedDate } from './instants';
 import { longTextSchema } from './validation';
@@ -117,6 +118,5 @@ export function setDateBound(
   date: string | null,
 ): ActivityFilter {
   const updated = { ...filter, [bound]: date };
-  const isReversed = updated.from !== null && updated.to !== null && updated.from > updated.to;
-  return isReversed ? { ...updated, from: date, to: date } : updated;
+  return isRangeReversed(updated) ? { ...updated, from: date, to: date } : updated;
 }

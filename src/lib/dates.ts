@@ -94,3 +94,13 @@ export function listDates({ from, to }: DateRange): string[] {
   for (let date = from; date <= to; date = addDaysToDate(date, 1)) dates.push(date);
   return dates;
 }
+
+export function isRangeReversed({
+  from,
+  to,
+}: {
+  from?: string | null;
+  to?: string | null;
+}): boolean {
+  return Boolean(from && to && to < from);
+}

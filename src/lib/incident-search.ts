@@ -42,10 +42,6 @@ export function isFilterEmpty(filter: SearchFilter): boolean {
   return Object.values(filter).every((value) => value === undefined);
 }
 
-export function isRangeReversed({ from, to }: Partial<DateRange>): boolean {
-  return from !== undefined && to !== undefined && to < from;
-}
-
 export function describeDateBounds({ from, to }: Partial<DateRange>): string | undefined {
   if (from && to) return formatDateRange({ from, to });
   if (from) return t('search.dates.fromDate', { date: formatDate(from) });

@@ -12,8 +12,8 @@ import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { useToday } from '@/hooks/departments/use-department';
 import { useNerisArchiveExport, useNerisExportPreview } from '@/hooks/neris/use-neris-export';
+import { isRangeReversed } from '@/lib/dates';
 import { hasErrorCode } from '@/lib/errors';
-import { isRangeReversed } from '@/lib/incident-search';
 import { getPresetRange, RANGE_PRESETS } from '@/lib/neris/export-ranges';
 import { t } from '@/translations';
 

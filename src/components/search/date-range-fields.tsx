@@ -6,8 +6,7 @@ import { EmptyState } from '@/components/common/empty-state';
 import { Field } from '@/components/forms/field';
 import { PickerButton } from '@/components/forms/picker-button';
 import { useDisclosure } from '@/hooks/common/use-disclosure';
-import { type DateRange, formatDate } from '@/lib/dates';
-import { isRangeReversed } from '@/lib/incident-search';
+import { type DateRange, formatDate, isRangeReversed } from '@/lib/dates';
 import { t } from '@/translations';
 
 interface DateRangeFieldsProps {

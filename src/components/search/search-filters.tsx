@@ -5,7 +5,8 @@ import { useState } from 'react';
 import { FilterBar, FilterMenu } from '@/components/common/filter-bar';
 import { StationFilter } from '@/components/stations/station-filter';
 import { Chip } from '@/components/ui/chip';
-import { INCIDENT_STATUSES, isRangeReversed } from '@/lib/incident-search';
+import { isRangeReversed } from '@/lib/dates';
+import { INCIDENT_STATUSES } from '@/lib/incident-search';
 import { INCIDENT_TYPE_OPTIONS } from '@/lib/incidents';
 import { t } from '@/translations';
 

@@ -1,7 +1,8 @@
 import { fetchIncidents } from '@/api/incidents';
 import { usePagedQuery } from '@/hooks/common/use-paged-query';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
-import { isRangeReversed, type SearchFilter } from '@/lib/incident-search';
+import { isRangeReversed } from '@/lib/dates';
+import { type SearchFilter } from '@/lib/incident-search';
 import { incidentKeys } from '@/services/incidents/incident-cache';
 
 /** Sends no request while the dates of `filter` are reversed. */

@@ -10,7 +10,7 @@ import {
   type StatisticsScope,
 } from '@/api/statistics';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
-import { isRangeReversed } from '@/lib/incident-search';
+import { isRangeReversed } from '@/lib/dates';
 import { incidentKeys } from '@/services/incidents/incident-cache';
 
 const statisticsKeys = {

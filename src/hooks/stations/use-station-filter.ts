@@ -1,13 +1,21 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import { SLOW_POLL_INTERVAL_MS, usePolling } from '@/hooks/common/use-polling';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
 
 import { useStations } from './use-stations';
 
-/** Returns `stationId`, or null once that station is removed, which counts as no filter. */
-export function useExistingStationId(stationId: string | null): string | null {
-  const { data: stations = [] } = useStations();
+/**
+ * Returns `stationId`, or null once that station is removed, which counts as no filter. Polls the
+ * stations while `stationId` is set, because another phone can remove it.
+ */
+export function useExistingStationId(
+  stationId: string | null,
+  pollIntervalMs?: number,
+): string | null {
+  const pollingOptions = usePolling(pollIntervalMs);
+  const { data: stations = [] } = useStations(stationId === null ? {} : pollingOptions);
   return stations.some(({ id }) => id === stationId) ? stationId : null;
 }
 
@@ -24,7 +32,7 @@ export function useStationFilter() {
   const { data: stations = [] } = useStations();
   return {
     hasStations: stations.length > 0,
-    stationId: useExistingStationId(storedId),
+    stationId: useExistingStationId(storedId, SLOW_POLL_INTERVAL_MS),
     setStationId: (stationId: string | null) => stationFilter.setState({ stationId }),
   };
 }

@@ -3,7 +3,7 @@ import { buildPage } from '@test/fake-server/responses';
 import { advanceTime, createTestDepartment, pressControl, renderApp } from '@test/render-app';
 import { screen } from '@testing-library/react-native';
 
-import { MINUTE_MS } from '@/lib/instants';
+import { POLL_INTERVAL_MS } from '@/hooks/common/use-polling';
 
 test('removing the selected station clears the filter of an open list', async () => {
   const { phone, server, admin } = await createTestDepartment();
@@ -14,10 +14,9 @@ test('removing the selected station clears the filter of an open list', async ()
   await pressControl('Station');
   await pressControl('North', 'radio');
   await screen.findByText('No results');
-  stations.pop();
-  await advanceTime(MINUTE_MS);
 
-  phone.setConnected(true);
+  stations.pop();
+  await advanceTime(POLL_INTERVAL_MS);
 
   expect(await screen.findByText(admin.member.name)).toBeVisible();
 });

@@ -1,4 +1,8 @@
-import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetModal,
+  BottomSheetScrollView,
+  useBottomSheetTimingConfigs,
+} from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useLayoutEffect, useRef } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +18,8 @@ import { Text } from './text';
 const SHEET_MAX_WIDTH = 560;
 /** With less room than this at the default text size, `headerAction` wraps under the title. */
 const TITLE_MIN_WIDTH = 112;
+/** The backdrop takes touches until the animation ends, which iOS's default spring delays. */
+const ANIMATION_DURATION_MS = 250;
 const MAX_HEIGHT_PERCENT = 92;
 const TALL_SNAP_POINTS = [`${MAX_HEIGHT_PERCENT}%`];
 
@@ -40,6 +46,7 @@ function OpenSheet({ title, headerAction, isTall = false, onClose, children }: S
   const insets = useSafeAreaInsets();
   const { width, height, fontScale } = useWindowDimensions();
   const provideContexts = useContextBridge();
+  const animationConfigs = useBottomSheetTimingConfigs({ duration: ANIMATION_DURATION_MS });
 
   useBackHandler(true, onClose);
   useEffect(() => registerOpenSheet(), []);
@@ -84,6 +91,7 @@ function OpenSheet({ title, headerAction, isTall = false, onClose, children }: S
       // An unmounted sheet also reports its dismissal, by when the next sheet may be open.
       onDismiss={() => modalRef.current && onClose()}
       stackBehavior="push"
+      animationConfigs={animationConfigs}
       // The default makes the sheet one element, which hides its children from VoiceOver.
       accessible={false}
       accessibilityRole={null}

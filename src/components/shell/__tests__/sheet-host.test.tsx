@@ -6,7 +6,6 @@ import { registerOpenSheet } from '@/stores/sheets';
 import { SheetHost } from '../sheet-host';
 
 test('presses are intercepted for the double tap timeout after a sheet replaces another', async () => {
-  jest.useFakeTimers();
   const unregisterMenu = registerOpenSheet();
   await render(<SheetHost>{null}</SheetHost>);
 

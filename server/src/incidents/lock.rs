@@ -18,6 +18,7 @@ pub struct LockedIncident {
 
 /// Locks the incident. Every transaction that writes it or a row under it starts here: inserting
 /// a child row first takes a shared lock on the parent, and two such transactions deadlock.
+/// Pings are the exception: each is written or deleted by a single statement.
 pub async fn lock_incident(
     connection: &mut MySqlConnection,
     department_id: Uuid,

@@ -12,8 +12,8 @@ use futures_util::{StreamExt, TryStreamExt};
 use crate::database::DeadlockBackoff;
 use crate::http::ApiError;
 
-/// A handler that commits more than once must therefore be safe to repeat after each commit.
-/// An upload is too large to keep in memory, so its handler uses `retry_on_deadlock`.
+/// Repeats the whole handler, so one that commits more than once must be safe to repeat after each
+/// commit. An upload is too large to keep in memory, so its handler uses `retry_on_deadlock`.
 pub async fn replay_on_deadlock(
     mut request: ServiceRequest,
     next: Next<BoxBody>,

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { createNote, fetchActivity } from '@/api/activity';
-import { useIdempotentCreate } from '@/hooks/common/use-client-id';
+import { useIdempotentCreate } from '@/hooks/common/use-idempotent-create';
 import { usePagedQuery } from '@/hooks/common/use-paged-query';
 import { usePolling } from '@/hooks/common/use-polling';
 import { useDepartmentServices } from '@/hooks/departments/use-department';

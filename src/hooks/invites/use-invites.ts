@@ -3,7 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ApiClient } from '@/api/client';
 import { createInvite, fetchInvites, resendInvite, revokeInvite } from '@/api/invites';
 import type { CreateInviteRequest, Invite } from '@/api/schema';
-import { useIdempotentCreate } from '@/hooks/common/use-client-id';
+import { useIdempotentCreate } from '@/hooks/common/use-idempotent-create';
 import { usePolling } from '@/hooks/common/use-polling';
 import { useDepartmentServices, usePermission } from '@/hooks/departments/use-department';
 import { hasErrorCode, ignoreNotFound } from '@/lib/errors';

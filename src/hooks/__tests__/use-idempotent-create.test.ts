@@ -2,7 +2,7 @@ import { renderHook } from '@testing-library/react-native';
 
 import { NetworkError } from '@/lib/errors';
 
-import { useIdempotentCreate } from '../common/use-client-id';
+import { useIdempotentCreate } from '../common/use-idempotent-create';
 
 test('an id is not reused after an attempt to delete its record', async () => {
   const createRecord = jest.fn().mockRejectedValueOnce(new NetworkError());

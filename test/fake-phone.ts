@@ -84,7 +84,7 @@ export class FakePhone {
         if (!this.isConnected) throw new Error('the phone has no connection');
         return this.server.httpAdapter(request).finally(suspendIfKilled);
       },
-      // That of a release build.
+      // The policy of a release build.
       serverPolicy: { allowsPlainHttp: false },
       secureStorage: {
         getItem: async (key) => this.secureItems.get(key) ?? null,

@@ -1,4 +1,4 @@
-/** A demo department, created through the API. Every person and address in it is invented. */
+/** A demo department, created through the API and backdated in SQL. All of its data is invented. */
 
 import { hasErrorCode } from '@/lib/errors';
 

@@ -1,17 +1,14 @@
 /** The Web Mercator projection, with the zoom levels of Mapbox. */
 
 import type { Coordinates } from './coordinates';
-import type { Size } from './geometry';
+import type { Point, Size } from './geometry';
 
 export interface MapCamera extends Coordinates {
   zoom: number;
 }
 
 /** A point on the world's square: both axes run from 0 to 1, from the north-west corner. */
-interface WorldPoint {
-  x: number;
-  y: number;
-}
+type WorldPoint = Point;
 
 const TILE_SIZE = 512;
 const MAX_LATITUDE = 85;

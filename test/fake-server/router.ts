@@ -25,7 +25,7 @@ export class FakeRouter {
     readonly database: FakeDatabase,
   ) {}
 
-  /** Registers a handler. A later one replaces an earlier one, so a test can fix a response. */
+  /** Registers a handler. A later one replaces an earlier one, so a test can stub a response. */
   addRoute<Method extends HttpMethod, Route extends RouteOf<Method>>(
     method: Method,
     route: Route,

@@ -15,7 +15,7 @@ export function useEmailAlerts() {
     queryFn: () => fetchNotificationPreferences(client),
   });
   const mutation = useMutation({
-    // Mutations of one scope run in order, so the last press decides.
+    // Mutations of one scope run in order, so the last `emailOnNewIncident` is stored.
     scope: { id: 'notification-preferences' },
     mutationFn: (emailOnNewIncident: boolean) =>
       saveNotificationPreferences(client, { emailOnNewIncident }),

@@ -7,7 +7,7 @@ import { MINUTE_MS } from '@/lib/instants';
 
 const RECENT_INCIDENT_COUNT = 20;
 
-/** Returns the coordinates of recent incidents. A department has none to center a map on. */
+/** Returns the coordinates of recent incidents. They center a map, as a department has no location. */
 export function useRecentCoordinates(): Coordinates[] {
   const { client } = useDepartmentServices();
   const { data = [] } = useQuery({

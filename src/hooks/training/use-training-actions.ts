@@ -45,7 +45,7 @@ export function useTrainingActions() {
 export function useDesignationMutation(memberId: string, name: keyof TrainingDesignations) {
   const { client, queryClient } = useDepartmentServices();
   return useMutation({
-    // Mutations of one scope run in order, so the last press wins.
+    // Mutations of one scope run in order, so the last `value` is stored.
     scope: { id: `training-designations-${memberId}` },
     mutationFn: (value: boolean) => updateTrainingDesignations(client, memberId, { [name]: value }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: trainingKeys.all }),

@@ -164,7 +164,7 @@ pub enum ImportErrorCode {
 #[schema(rename_all = "camelCase")]
 pub struct ImportUpload {
     pub entity_type: ImportEntityType,
-    /// CSV, TSV or XLSX, of at most 250 MiB. Of a workbook, the first visible sheet is read.
+    /// CSV, TSV or XLSX, of at most 250 MiB. The first visible sheet that has values is read.
     #[schema(value_type = String, format = Binary)]
     pub file: UploadedFile,
 }

@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { useDebouncedValue } from '@/hooks/common/use-debounced-value';
@@ -16,7 +17,13 @@ function DoubleTapGuard() {
   const changeCount = useStore(sheetStore, (state) => state.changeCount);
   const settledChangeCount = useDebouncedValue(changeCount, DOUBLE_TAP_TIMEOUT_MS);
   if (changeCount === settledChangeCount) return null;
-  return <View testID="double-tap-guard" collapsable={false} className="absolute inset-0" />;
+  return (
+    // The backdrop's tap is a gesture, and Android's gesture hit test skips a transparent view
+    // that has no handler.
+    <GestureDetector gesture={Gesture.Tap().withTestId('double-tap-guard')}>
+      <View testID="double-tap-guard" collapsable={false} className="absolute inset-0" />
+    </GestureDetector>
+  );
 }
 
 /** Draws sheets over `children`, and hides those from TalkBack, which has no modal views. */

@@ -1,4 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { DOUBLE_TAP_TIMEOUT_MS } from '@/lib/gestures';
 import { registerOpenSheet } from '@/stores/sheets';
@@ -17,4 +18,12 @@ test('presses are intercepted for the double tap timeout after a sheet replaces 
 
   await act(() => jest.advanceTimersByTime(DOUBLE_TAP_TIMEOUT_MS));
   expect(screen.queryByTestId('double-tap-guard')).toBeNull();
+});
+
+test('the guard has a gesture handler, so that Android does not pass a tap to the backdrop', async () => {
+  await render(<SheetHost>{null}</SheetHost>);
+
+  await act(() => void registerOpenSheet());
+
+  expect(getByGestureTestId('double-tap-guard')).toBeDefined();
 });

@@ -6,3 +6,4 @@ mod csv_pages;
 mod lists;
 pub mod routes;
 mod streaming;
+pub mod zip_options;

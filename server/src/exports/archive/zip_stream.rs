@@ -2,11 +2,12 @@ use std::cell::RefCell;
 use std::io::{self, Write};
 use std::rc::Rc;
 
-use chrono::{Datelike, NaiveDateTime, Timelike};
+use chrono::NaiveDateTime;
 use zip::write::{SimpleFileOptions, StreamWriter};
 use zip::{CompressionMethod, ZipWriter};
 
 use crate::exports::streaming::ChunkSender;
+use crate::exports::zip_options::build_zip_options;
 use crate::http::{ApiError, ApiResult};
 
 /// Sends a ZIP file as it is written.
@@ -36,7 +37,7 @@ impl Write for SharedBuffer {
 impl ZipStream {
     pub fn new(sender: ChunkSender, modified_at: NaiveDateTime) -> Self {
         let buffer = SharedBuffer::default();
-        let options = SimpleFileOptions::default().last_modified_time(convert_time(modified_at));
+        let options = build_zip_options(modified_at);
         Self { writer: ZipWriter::new_stream(buffer.clone()), buffer, sender, options }
     }
 
@@ -56,12 +57,4 @@ impl ZipStream {
         self.writer.finish().map_err(ApiError::internal)?;
         self.sender.send_chunk(self.buffer.0.take()).await
     }
-}
-
-fn convert_time(time: NaiveDateTime) -> zip::DateTime {
-    let [month, day, hour, minute, second] =
-        [time.month(), time.day(), time.hour(), time.minute(), time.second()]
-            .map(|part| part as u8);
-    zip::DateTime::from_date_and_time(time.year() as u16, month, day, hour, minute, second)
-        .unwrap_or_default()
 }

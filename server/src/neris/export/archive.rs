@@ -3,12 +3,14 @@
 use std::fs::File;
 use std::io::{self, BufWriter, Seek, Write};
 
+use chrono::{DateTime, Utc};
 use tempfile::tempfile;
 use zip::ZipWriter;
 use zip::write::SimpleFileOptions;
 
 use super::reader::{ExportEntry, ExportReader};
 use crate::csv_output::{Cell, CsvWriter};
+use crate::exports::zip_options::build_zip_options;
 use crate::http::{ApiError, ApiResult};
 use crate::media::storage::convert_storage_error;
 use crate::neris::models::{NerisChecklistItem, NerisOmission, NerisOmissionReason};
@@ -18,6 +20,7 @@ const OMISSIONS_FILE_NAME: &str = "left-out.csv";
 
 struct ArchiveWriter {
     zip: ZipWriter<BufWriter<File>>,
+    options: SimpleFileOptions,
     omissions: CsvWriter<File>,
     time_zone: TimeZone,
 }
@@ -27,8 +30,9 @@ struct ArchiveWriter {
 pub async fn write_archive(
     mut reader: ExportReader<'_>,
     time_zone: TimeZone,
+    now: DateTime<Utc>,
 ) -> ApiResult<tokio::fs::File> {
-    let mut writer = run_blocking_io(move || ArchiveWriter::create(time_zone)).await?;
+    let mut writer = run_blocking_io(move || ArchiveWriter::create(time_zone, now)).await?;
     while let Some(entries) = reader.read_batch().await? {
         writer = run_blocking_io(|| writer.write_entries(entries)).await?;
     }
@@ -43,12 +47,13 @@ async fn run_blocking_io<T: Send + 'static>(
 }
 
 impl ArchiveWriter {
-    fn create(time_zone: TimeZone) -> io::Result<Self> {
+    fn create(time_zone: TimeZone, now: DateTime<Utc>) -> io::Result<Self> {
         let zip_file = tempfile()?;
         let mut omissions = CsvWriter::new(tempfile()?)?;
         omissions
             .write_row(["Incident", "Date", "Address", "Why it was left out"].map(Cell::text))?;
-        Ok(Self { zip: ZipWriter::new(BufWriter::new(zip_file)), omissions, time_zone })
+        let options = build_zip_options(time_zone.to_local_time(now).naive_local());
+        Ok(Self { zip: ZipWriter::new(BufWriter::new(zip_file)), options, omissions, time_zone })
     }
 
     fn write_entries(mut self, entries: Vec<ExportEntry>) -> io::Result<Self> {
@@ -56,7 +61,7 @@ impl ArchiveWriter {
             match entry {
                 ExportEntry::Payload { incident_number, payload } => {
                     let file_name = build_payload_file_name(&incident_number);
-                    self.zip.start_file(file_name, SimpleFileOptions::default())?;
+                    self.zip.start_file(file_name, self.options)?;
                     self.zip.write_all(&serde_json::to_vec_pretty(&payload)?)?;
                 }
                 ExportEntry::Omission(omission) => self.omissions.write_row([
@@ -73,7 +78,7 @@ impl ArchiveWriter {
     fn finish(mut self) -> io::Result<File> {
         let mut csv_file = self.omissions.finish()?;
         csv_file.rewind()?;
-        self.zip.start_file(OMISSIONS_FILE_NAME, SimpleFileOptions::default())?;
+        self.zip.start_file(OMISSIONS_FILE_NAME, self.options)?;
         io::copy(&mut csv_file, &mut self.zip)?;
         let mut zip_file = self.zip.finish()?.into_inner()?;
         zip_file.rewind()?;

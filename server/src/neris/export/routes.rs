@@ -68,7 +68,7 @@ pub async fn export_neris_archive(
     let context = ExportContext::authorize_member(state, member)?;
     let (from, to) = dates.resolve_limited_bounds(MAX_DAY_COUNT)?;
     let reader = ExportReader::open(&context.state.pool, &context.member, (from, to)).await?;
-    let file = write_archive(reader, context.member.time_zone.clone()).await?;
+    let file = write_archive(reader, context.member.time_zone.clone(), context.now).await?;
     let byte_count = file.metadata().await.map_err(convert_storage_error)?.len();
     context.record_export(&format!("NERIS, {from} to {to}")).await?;
 

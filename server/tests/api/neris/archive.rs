@@ -1,8 +1,11 @@
 use std::collections::BTreeMap;
+use std::io::Cursor;
+
+use zip::ZipArchive;
 
 use super::sections::{ROOM_FIRE, build_false_alarm, build_section};
 use super::support::{NerisDepartment, enable_neris};
-use crate::exports::support::Archive;
+use crate::exports::support::{Archive, start_download};
 use crate::reports::support::void_incident;
 use crate::support::*;
 
@@ -143,6 +146,17 @@ async fn range_must_have_1_to_366_days() {
             .await
             .assert_field_error("to", code);
     }
+}
+
+#[tokio::test]
+async fn archive_entries_have_the_local_export_time() {
+    let department = NerisDepartment::start().await;
+
+    let response = start_download(&department.admin, &format!("/neris/export?{JANUARY}")).await;
+
+    let mut zip = ZipArchive::new(Cursor::new(response.bytes().await.unwrap())).unwrap();
+    let modified_at = zip.by_index(0).unwrap().last_modified().unwrap();
+    assert_eq!(modified_at.to_string(), "2027-01-09 12:00:00");
 }
 
 #[tokio::test]

@@ -29,7 +29,7 @@ export function CertificationRow({ certification, isHolderHidden }: Certificatio
             <Text variant="caption" maxFontSizeMultiplier={1.4}>
               {certification.supersededById === null
                 ? formatDate(expiresOn)
-                : t('certifications.validUntil', { date: formatDate(expiresOn) })}
+                : t('certifications.supersededExpiry', { date: formatDate(expiresOn) })}
             </Text>
           )}
         </>

@@ -83,7 +83,7 @@ export function ReportSections({ openedAt, values, personnel, apparatus }: Repor
           <LabeledValue
             className="min-w-[50%] max-w-full pr-3"
             label={t('reports.fields.injuries')}
-            value={values.injuries}
+            value={String(Number(values.injuries))}
           />
         </View>
       </Section>

@@ -177,6 +177,18 @@ test('a queued submission can be canceled to keep editing', async () => {
   expect(await fetchSyncedReport()).toMatchObject({ status: 'draft', narrative: NARRATIVE });
 });
 
+test('a queued submission shows blank injuries as 0', async () => {
+  const { phone, url } = await renderEditor();
+  phone.setConnected(false);
+  await fillField('Narrative', NARRATIVE);
+  await fillField('Injuries', '');
+  await pressControl('Submit');
+
+  await restartApp(phone, url);
+
+  expect(screen.getByText('0')).toBeVisible();
+});
+
 test('a draft written offline is listed on the Reports tab', async () => {
   const { phone } = await renderEditor();
   phone.setConnected(false);

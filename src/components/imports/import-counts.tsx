@@ -11,6 +11,7 @@ import { useTimeZone } from '@/hooks/departments/use-department';
 import { formatDate } from '@/lib/dates';
 import { describeImportResult, formatRecordCount } from '@/lib/imports';
 import { toZonedDate } from '@/lib/instants';
+import { preventWrapping } from '@/lib/text';
 import { t } from '@/translations';
 
 /** What an import will do, or has done, with the rows of its file. */
@@ -57,7 +58,7 @@ function RejectedCountRow({ record }: { record: Import }) {
   return (
     <DownloadRow
       subtitle={t('imports.counts.rejectedDetail', {
-        date: formatDate(toZonedDate(fileExpiresAt, timeZone), 'monthDay'),
+        date: preventWrapping(formatDate(toZonedDate(fileExpiresAt, timeZone), 'monthDay')),
       })}
       download={{
         baseName: t('imports.counts.rejectedFileName', { name: fileName.replace(/\.\w+$/, '') }),

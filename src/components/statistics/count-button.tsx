@@ -39,7 +39,7 @@ export function CountRow({ label, count, onPress }: CountProps) {
       onPress={onPress}
       className="min-h-12 flex-row items-center gap-3 px-4"
     >
-      <View className={cn('flex-1', isLargeText ? 'py-2' : 'flex-row items-center gap-3')}>
+      <View className={cn('flex-1 py-2', !isLargeText && 'flex-row items-center gap-3')}>
         <Text className={cn(!isLargeText && 'flex-1')}>{label}</Text>
         <Text variant="strong">{formatNumber(count)}</Text>
       </View>

@@ -1,10 +1,12 @@
 import type { TrainingSessionDetail } from '@/api/schema';
 import { RecordMenu } from '@/components/common/record-menu';
+import { useToday } from '@/hooks/departments/use-department';
 import { useTrainingActions } from '@/hooks/training/use-training-actions';
 import { t } from '@/translations';
 
 export function SessionMenu({ session }: { session: TrainingSessionDetail }) {
   const { deleteSession } = useTrainingActions();
+  const isPlanned = session.date > useToday();
 
   return (
     <RecordMenu
@@ -15,7 +17,8 @@ export function SessionMenu({ session }: { session: TrainingSessionDetail }) {
         label: t('training.delete.action'),
         title: t('training.delete.title'),
         message: t('training.delete.message', {
-          count: session.attendeeIds.length,
+          // No attendee has been credited with the hours of a planned session.
+          count: isPlanned ? 0 : session.attendeeIds.length,
           duration: t('training.hourCount', { count: session.hours }),
           topic: session.topic,
         }),

@@ -8,7 +8,7 @@ import {
   pressControl,
   renderApp,
 } from '@test/render-app';
-import { recordSession } from '@test/training-records';
+import { getDateFromToday, recordSession } from '@test/training-records';
 import { screen } from '@testing-library/react-native';
 
 import { fetchTrainingSession, fetchTrainingSessions, updateTrainingSession } from '@/api/training';
@@ -115,6 +115,23 @@ test('deleting again after a lost response returns to the updated list', async (
   await pressControl('Delete session');
 
   expect(await screen.findByText('No sessions yet')).toBeVisible();
+});
+
+test.each([
+  [0, /^1 member loses 2 hours/],
+  [1, /^“Ground ladders” is deleted/],
+])('deleting a session %i days ahead warns only of credited hours', async (dayCount, expected) => {
+  const { admin, phone } = await createAdminContext();
+  const { id } = await recordSession(admin, {
+    date: getDateFromToday(dayCount),
+    attendeeIds: [admin.member.id],
+  });
+  await renderApp(phone, `/training/${id}`);
+
+  await pressControl('More actions');
+  await pressControl('Delete session');
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
 test('a search without a match shows No results', async () => {

@@ -45,10 +45,14 @@ export const screens: ScreenDeclaration[] = [
       deleting: {
         async act(page) {
           await chooseMenuAction(page, 'Delete session');
-          await getButton(
-            page.getByRole('dialog', { name: 'Delete this session?' }),
-            'Delete session',
-          ).click();
+          const sheet = page.getByRole('dialog', { name: 'Delete this session?' });
+          await getButton(sheet, 'Delete session').click();
+          // A retried click scrolls the sheet's `overflow: hidden` container, which a user cannot.
+          await sheet.evaluate((dialog) => {
+            for (let node = dialog.parentElement; node; node = node.parentElement) {
+              node.scrollTop = 0;
+            }
+          });
         },
       },
     },

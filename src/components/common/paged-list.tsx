@@ -1,6 +1,6 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import { FlashList, useFlashListContext } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -49,6 +49,21 @@ export function PagedList<Item extends { id: string }>({
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage?.();
   }
 
+  // FlashList calls `onEndReached` once per `data`, so a refetch that clears a next page's error
+  // without changing `items` must request that page again.
+  const itemsAtEndRef = useRef<Item[]>(undefined);
+  const resumePaging = useEffectEvent(() => {
+    if (items === itemsAtEndRef.current) loadNextPage();
+  });
+  useEffect(() => {
+    if (!query.error) resumePaging();
+  }, [query.error]);
+
+  function handleEndReached() {
+    itemsAtEndRef.current = items;
+    loadNextPage();
+  }
+
   function renderFooter() {
     if (!items || !query.hasNextPage) return null;
     if (!query.error || query.isFetchingNextPage) return <SkeletonRows rowCount={1} />;
@@ -79,7 +94,7 @@ export function PagedList<Item extends { id: string }>({
         </ContentColumn>
       }
       ListFooterComponent={<ContentColumn>{renderFooter()}</ContentColumn>}
-      onEndReached={loadNextPage}
+      onEndReached={handleEndReached}
       refreshControl={useRefreshControl(query.refetch)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -7,7 +7,7 @@ use super::profile::TableProfile;
 use super::row_reader::CellError;
 use crate::csv_output::{Cell, CsvWriter};
 use crate::http::ApiResult;
-use crate::imports::added_columns::ADDED_COLUMN_NAMES;
+use crate::imports::added_columns::{ADDED_COLUMN_NAMES, count_added_columns};
 use crate::imports::models::{ImportErrorCode, ImportRowError};
 use crate::imports::settings::Source;
 use crate::imports::storage::convert_file_error;
@@ -24,7 +24,10 @@ pub fn write_rejected_rows(
 ) -> ApiResult<Vec<ImportRowError>> {
     let file = NamedTempFile::new_in(&source.files.directory);
     let mut writer = file.and_then(CsvWriter::new).map_err(convert_file_error)?;
-    let column_names = (0..source.column_count).map(|index| source.get_column_name(index));
+    // The columns that an earlier import added describe that import's errors, so they are replaced.
+    let added_count = count_added_columns(source.header.as_ref());
+    let column_names =
+        (added_count..source.column_count).map(|index| source.get_column_name(index));
     write_record(&mut writer, ADDED_COLUMN_NAMES.map(String::from), column_names)?;
 
     let mut listed_errors = Vec::new();
@@ -39,8 +42,11 @@ pub fn write_rejected_rows(
             let errors: Vec<_> =
                 errors.iter().map(|error| describe_error(source, &row, error)).collect();
             let messages: Vec<String> = errors.iter().map(format_message).collect();
-            let cells =
-                row.iter_cells().enumerate().map(|(index, cell)| format_cell(profile, index, cell));
+            let cells = row
+                .iter_cells()
+                .enumerate()
+                .skip(added_count)
+                .map(|(index, cell)| format_cell(profile, index, cell));
             write_record(&mut writer, [row.number.to_string(), messages.join(" ")], cells)?;
             listed_errors.extend(errors.into_iter().take(MAX_LISTED_ERRORS - listed_errors.len()));
         }

@@ -170,6 +170,20 @@ async fn repeated_member_in_the_file_of_rejected_rows_is_created_once() {
 }
 
 #[tokio::test]
+async fn second_file_of_rejected_rows_lists_only_the_remaining_errors() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+    let file = "Original row,What to fix,Name,Email\n7,Name: fill this in.,Al Roy,al";
+    let preview = admin.preview_file("member", file).await;
+
+    let rejected_rows = admin.get_rejected_rows(&preview).await;
+
+    assert_eq!(
+        rejected_rows.trim_start_matches('\u{feff}').lines().collect::<Vec<_>>(),
+        ["Original row,What to fix,Name,Email", "2,Email: not an email address.,Al Roy,al"]
+    );
+}
+
+#[tokio::test]
 async fn number_sign_before_a_parenthesis_is_part_of_the_column_name() {
     let (_app, admin) = TestApp::start_with_admin().await;
 

@@ -1,9 +1,12 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { useDebouncedValue } from '@/hooks/common/use-debounced-value';
 import { useTimeZone } from '@/hooks/departments/use-department';
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/lib/gestures';
 import { formatTime } from '@/lib/instants';
 import { type ResponseTimes, TIME_FIELDS, type TimeField } from '@/lib/response-times';
 import { t } from '@/translations';
@@ -31,6 +34,18 @@ export function AssignmentTimes({
 }: AssignmentTimesProps) {
   const timeZone = useTimeZone();
   const Cell = onEdit ? Pressable : View;
+  const [recordCount, setRecordCount] = useState(0);
+  const settledRecordCount = useDebouncedValue(recordCount, DOUBLE_TAP_TIMEOUT_MS);
+
+  function recordTime(field: TimeField) {
+    setRecordCount(recordCount + 1);
+    onRecord(field);
+  }
+
+  // The first press of a double tap records the time, so the second would otherwise call `onEdit`.
+  function editTimes() {
+    if (settledRecordCount === recordCount) onEdit?.();
+  }
 
   function renderCell(field: TimeField) {
     const label = t(`incidents.times.${field}`);
@@ -47,7 +62,7 @@ export function AssignmentTimes({
           label,
           value: value ?? t('forms.notSet'),
         })}
-        onPress={isRecordable ? () => onRecord(field) : onEdit}
+        onPress={isRecordable ? () => recordTime(field) : onEdit && editTimes}
         className={cn(
           'min-h-14 flex-1 items-center justify-center rounded-lg border border-transparent bg-background py-1',
           isRecordable && 'border-input-border bg-surface',

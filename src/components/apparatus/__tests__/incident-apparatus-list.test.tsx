@@ -13,6 +13,7 @@ import {
 } from '@/api/apparatus';
 import { fetchIncident } from '@/api/incidents';
 import type { Role } from '@/api/schema';
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/lib/gestures';
 import { MINUTE_MS } from '@/lib/instants';
 
 async function createFixture(role: Role = 'dispatcher') {
@@ -147,6 +148,20 @@ describe('a time recorded offline', () => {
 
     expect(await fetchAssignments()).toEqual([]);
   });
+});
+
+test('a press on a recorded time opens the form only after the double-tap timeout', async () => {
+  const { admin, apparatus, incident, renderTab } = await createFixture();
+  await assignApparatus(admin.client, incident.id, apparatus.id);
+  await renderTab();
+
+  await pressControl('E1, En route, Now');
+  await pressControl('E1, En route, 14:32');
+  expect(screen.queryByText('Unit times')).toBeNull();
+
+  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
+  await pressControl('E1, En route, 14:32');
+  expect(screen.getByText('Unit times')).toBeVisible();
 });
 
 test('a corrected time out of order is a field error', async () => {

@@ -2,6 +2,7 @@ import { type ErrorBoundaryProps, Stack } from 'expo-router';
 
 import { AppStack } from '@/components/shell/app-stack';
 import { CrashScreen } from '@/components/shell/crash-screen';
+import { DoubleTapGuard } from '@/components/shell/double-tap-guard';
 import { SheetHost } from '@/components/shell/sheet-host';
 import { ToastHost } from '@/components/shell/toast-host';
 import { useSessionState } from '@/hooks/session/use-account';
@@ -26,6 +27,8 @@ export default function RootLayout() {
           </Stack.Protected>
         </AppStack>
       </SheetHost>
+      {/* It follows `SheetHost`, so that it also covers the sheets. */}
+      <DoubleTapGuard />
       <ToastHost />
     </>
   );

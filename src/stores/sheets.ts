@@ -1,13 +1,13 @@
 import { createStore } from 'zustand';
 
-/** `changeCount` increases whenever a sheet opens or closes, also when one replaces another. */
-export const sheetStore = createStore(() => ({ openCount: 0, changeCount: 0 }));
+import { startDoubleTapGuard } from './double-tap-guard';
+
+export const sheetStore = createStore(() => ({ openCount: 0 }));
 
 function adjustOpenCount(delta: number) {
-  sheetStore.setState(({ openCount, changeCount }) => ({
-    openCount: openCount + delta,
-    changeCount: changeCount + 1,
-  }));
+  sheetStore.setState(({ openCount }) => ({ openCount: openCount + delta }));
+  // A sheet's buttons take presses while it slides.
+  startDoubleTapGuard();
 }
 
 /** Counts a sheet as open until the returned function is called. */

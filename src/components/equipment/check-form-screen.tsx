@@ -23,6 +23,7 @@ import { useEquipmentCheckForm } from '@/hooks/equipment/use-equipment-check-for
 import { useEquipmentChecks } from '@/hooks/equipment/use-equipment-checks';
 import { findLatestOdometer } from '@/lib/equipment-checks';
 import { formatTimeRelativeTo } from '@/lib/instants';
+import { startDoubleTapGuard } from '@/stores/double-tap-guard';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
@@ -55,6 +56,8 @@ function CheckForm({ apparatus, items }: { apparatus: Apparatus; items: Equipmen
   function finishCheck() {
     check.submitCheck();
     showToast(t('apparatus.check.saved'));
+    // The previous screen's button, at the same position, would open a blank form.
+    startDoubleTapGuard();
     navigateBack();
   }
 

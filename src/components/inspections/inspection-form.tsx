@@ -14,6 +14,7 @@ import { useInspectionEditor } from '@/hooks/inspections/use-inspection-editor';
 import { formatDate } from '@/lib/dates';
 import { INSPECTION_RESULTS } from '@/lib/inspections';
 import { joinDetails } from '@/lib/text';
+import { startDoubleTapGuard } from '@/stores/double-tap-guard';
 import type { InspectionDraft } from '@/stores/inspection-drafts';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
@@ -37,6 +38,8 @@ export function InspectionForm({ baseDraft }: { baseDraft: InspectionDraft }) {
   const submitForm = useFormSubmit(form, (content) => {
     editor.saveInspection(content);
     showToast(t('inspections.saved'));
+    // The previous screen's button, at the same position, would open a blank form.
+    startDoubleTapGuard();
     navigateBack();
   });
 

@@ -51,6 +51,15 @@ test('an unfinished check survives the app being killed', async () => {
   expect(screen.getByLabelText('Note on Item 2')).toHaveDisplayValue('Cracked lens');
 });
 
+test('finishing a check guards the previous screen against a double tap', async () => {
+  await renderCheckForm();
+  await pressControl('Mark the rest OK');
+
+  await pressControl('Finish check');
+
+  expect(screen.getByTestId('double-tap-guard')).toBeOnTheScreen();
+});
+
 test('marking the rest OK keeps the results already given', async () => {
   const { requests } = await renderCheckForm();
   await pressControl('Item 2: Missing', 'radio');

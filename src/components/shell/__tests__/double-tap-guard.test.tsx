@@ -4,11 +4,11 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { DOUBLE_TAP_TIMEOUT_MS } from '@/lib/gestures';
 import { registerOpenSheet } from '@/stores/sheets';
 
-import { SheetHost } from '../sheet-host';
+import { DoubleTapGuard } from '../double-tap-guard';
 
 test('presses are intercepted for the double tap timeout after a sheet replaces another', async () => {
   const unregisterMenu = registerOpenSheet();
-  await render(<SheetHost>{null}</SheetHost>);
+  await render(<DoubleTapGuard />);
 
   await act(() => {
     unregisterMenu();
@@ -21,7 +21,7 @@ test('presses are intercepted for the double tap timeout after a sheet replaces 
 });
 
 test('the guard has a gesture handler, so that Android does not pass a tap to the backdrop', async () => {
-  await render(<SheetHost>{null}</SheetHost>);
+  await render(<DoubleTapGuard />);
 
   await act(() => void registerOpenSheet());
 

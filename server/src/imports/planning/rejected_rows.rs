@@ -42,11 +42,11 @@ pub fn write_rejected_rows(
             let errors: Vec<_> =
                 errors.iter().map(|error| describe_error(source, &row, error)).collect();
             let messages: Vec<String> = errors.iter().map(format_message).collect();
-            let cells = row
-                .iter_cells()
-                .enumerate()
-                .skip(added_count)
-                .map(|(index, cell)| format_cell(profile, index, cell));
+            // In a row with extra cells, a time column can hold another column's value.
+            let is_shifted = errors.iter().any(|error| error.code == ImportErrorCode::ExtraCells);
+            let cells = row.iter_cells().enumerate().skip(added_count).map(|(index, cell)| {
+                if is_shifted { cell.to_owned() } else { format_cell(profile, index, cell) }
+            });
             write_record(&mut writer, [row.number.to_string(), messages.join(" ")], cells)?;
             listed_errors.extend(errors.into_iter().take(MAX_LISTED_ERRORS - listed_errors.len()));
         }

@@ -142,6 +142,17 @@ async fn corrected_rejected_row_keeps_its_restored_time() {
 }
 
 #[tokio::test]
+async fn value_shifted_into_a_time_column_is_unchanged_in_the_rejected_rows() {
+    let (_app, admin) = TestApp::start_with_admin().await;
+    let shifted_row = "2026-03-01,5 Oak Rd,Apt 4,321,0315";
+    let file = format!("Date,Address,Type,Alarm Time\n{shifted_row}\n2026-03-02,7 Elm St,111,0420");
+
+    let rejected_rows = admin.get_rejected_rows(&admin.preview_file("incident", file).await).await;
+
+    assert!(rejected_rows.trim_end().ends_with(shifted_row), "{rejected_rows}");
+}
+
+#[tokio::test]
 async fn uncorrected_ambiguous_time_is_rejected_again() {
     let (_app, admin) = TestApp::start_with_admin().await;
     let file = "Date,Alarm Time\n2026-03-01,1500\n2026-03-02,101500";

@@ -22,7 +22,8 @@ pub fn parse_address(address: &str, settings: &NerisSettings) -> NerisLocation {
     take_suffix(&mut segments, |text| COUNTRY_NAMES.contains(&text).then_some(()));
     let postal_code =
         take_suffix(&mut segments, |text| is_postal_code(text).then(|| text.to_owned()));
-    let is_state_position = can_end_with_state(&segments, postal_code.is_some());
+    let is_state_position = can_end_with_state(&segments, postal_code.is_some())
+        && !ends_with_default_city(&segments, settings);
     let state =
         take_suffix(&mut segments, |text| find_state_code(text).filter(|_| is_state_position));
     let unit = segments.iter_mut().find_map(take_unit);
@@ -74,6 +75,14 @@ fn can_end_with_state(segments: &[Vec<&str>], has_postal_code: bool) -> bool {
     let has_code = CATALOG.lists.states.iter().any(|state| words.ends_with(&[&state.code]));
     ((has_code || has_postal_code) && !text.contains(char::is_numeric))
         || (segments.len() > 2 && find_state_code(&normalize_text(&text)).is_some())
+}
+
+/// A city's name can end with a state's, as "Port Washington" does. "New York" is read as the state
+/// if that is the default one.
+fn ends_with_default_city(segments: &[Vec<&str>], settings: &NerisSettings) -> bool {
+    let text = segments.last().map(|words| words.join(" ")).unwrap_or_default();
+    text.eq_ignore_ascii_case(&settings.default_city)
+        && find_state_code(&text).is_none_or(|code| code != settings.default_state)
 }
 
 fn find_state_code(text: &str) -> Option<String> {
@@ -179,6 +188,26 @@ mod tests {
 
             let parts = [city, state, postal_code].map(Option::unwrap_or_default);
             assert_eq!(parts, expected, "{address}");
+        }
+    }
+
+    #[test]
+    fn default_city_is_not_read_as_another_state() {
+        for (address, default_city, default_state) in [
+            ("5 Oak Rd, Port Washington 53074", "Port Washington", "WI"),
+            ("5 Oak Rd, Apt 4, Delaware", "Delaware", "OH"),
+            ("5 Oak Rd, New York, New York 10001", "New York", "NY"),
+        ] {
+            let settings = NerisSettings {
+                neris_id: "FD00000001".into(),
+                default_city: default_city.into(),
+                default_state: default_state.into(),
+            };
+
+            let NerisLocation { street, city, state, .. } = parse_address(address, &settings);
+
+            let parts = [street, city, state].map(Option::unwrap_or_default);
+            assert_eq!(parts, ["Oak Rd", default_city, default_state]);
         }
     }
 

@@ -21,7 +21,7 @@ pub async fn build_incident_mails(
 
     let Incident { number, address, .. } = incident;
     let type_label = incident.r#type.label();
-    let time = time_zone.to_local_time(incident.opened_at).format("%H:%M, %a %-d %b %Y");
+    let time = time_zone.to_local_time(incident.opened_at).format("%H:%M, %a %b %-d, %Y");
     sqlx::query!(
         "SELECT users.email, departments.name AS department_name
          FROM notification_preferences AS preferences

@@ -46,7 +46,7 @@ async fn mail_has_the_number_type_local_time_and_address_but_no_notes() {
 
     let mail = &app.smtp_server.wait_for_mails(&subscriber.email, "New call", 1).await[0];
     assert_eq!(mail.subject, "New call 2027-0001: EMS at 418 Alder Street");
-    assert!(mail.body.contains("23:30, Sat 9 Jan 2027"), "{}", mail.body);
+    assert!(mail.body.contains("23:30, Sat Jan 9, 2027"), "{}", mail.body);
     assert!(!mail.body.contains("Chest pain"), "{}", mail.body);
 }
 

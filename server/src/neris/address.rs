@@ -23,7 +23,8 @@ pub fn parse_address(address: &str, settings: &NerisSettings) -> NerisLocation {
     let postal_code =
         take_suffix(&mut segments, |text| is_postal_code(text).then(|| text.to_owned()));
     let is_state_position = can_end_with_state(&segments, postal_code.is_some())
-        && !ends_with_default_city(&segments, settings);
+        && !ends_with_default_city(&segments, settings)
+        && !has_other_state_name_suffix(&segments, settings);
     let state =
         take_suffix(&mut segments, |text| find_state_code(text).filter(|_| is_state_position));
     let unit = segments.iter_mut().find_map(take_unit);
@@ -77,12 +78,25 @@ fn can_end_with_state(segments: &[Vec<&str>], has_postal_code: bool) -> bool {
         || (segments.len() > 2 && find_state_code(&normalize_text(&text)).is_some())
 }
 
-/// A city's name can end with a state's, as "Port Washington" does. "New York" is read as the state
-/// if that is the default one.
+/// A city can have a state's name, as "Delaware" in Ohio does. "New York" is read as the state if
+/// that is the default one.
 fn ends_with_default_city(segments: &[Vec<&str>], settings: &NerisSettings) -> bool {
     let text = segments.last().map(|words| words.join(" ")).unwrap_or_default();
     text.eq_ignore_ascii_case(&settings.default_city)
         && find_state_code(&text).is_none_or(|code| code != settings.default_state)
+}
+
+/// Holds for "Port Washington" outside Washington. With no comma before it, the name of a state
+/// other than the default one can be the end of a city's name.
+fn has_other_state_name_suffix(segments: &[Vec<&str>], settings: &NerisSettings) -> bool {
+    let Some(words) = segments.last() else { return false };
+    let longest_match = (0..words.len()).find_map(|index| {
+        let text = normalize_text(&words[index..].join(" "));
+        Some((index, find_state_code(&text)?, text))
+    });
+    longest_match.is_some_and(|(index, code, text)| {
+        index > 0 && code != settings.default_state && !code.eq_ignore_ascii_case(&text)
+    })
 }
 
 fn find_state_code(text: &str) -> Option<String> {
@@ -180,6 +194,9 @@ mod tests {
             ("5 Oak Rd, Elkins, West Virginia 26241, United States", ["Elkins", "WV", "26241"]),
             ("5 Oak Rd, Newark", ["", "IL", ""]),
             ("5 Oak Rd, Port Washington", ["", "IL", ""]),
+            ("5 Oak Rd, Port Washington 53074", ["", "IL", "53074"]),
+            ("5 Oak Rd, Newark Illinois 60541", ["Newark", "IL", "60541"]),
+            ("5 Oak Rd, Gary in 46402", ["Gary", "IN", "46402"]),
             ("Grange Hall, 5 Oak Ct", ["", "IL", ""]),
             ("Grange Hall, 5 Oak Ct 60536", ["", "IL", "60536"]),
             ("5 Oak Rd, WI", ["", "WI", ""]),

@@ -30,6 +30,18 @@ test('a duplicate unit number is a field error', async () => {
   expect(screen.getByText('Another unit already has this number.')).toBeVisible();
 });
 
+test('saving an apparatus guards the detail screen against a double tap', async () => {
+  const { admin, phone } = await createApparatusDepartment();
+  await phone.signIn(admin);
+  await renderApp(phone, '/apparatus/new');
+  await fillField('Unit number', 'L1');
+  await fillField('Kind', 'Ladder');
+
+  await pressControl('Add unit');
+
+  expect(screen.getByTestId('double-tap-guard')).toBeOnTheScreen();
+});
+
 test('an edit after a lost create response is saved to the same apparatus', async () => {
   const { admin, phone, server } = await createApparatusDepartment();
   await phone.signIn(admin);

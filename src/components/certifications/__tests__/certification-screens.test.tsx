@@ -158,6 +158,18 @@ test('a holder without the permission cannot renew, edit or delete', async () =>
   expect(screen.queryByRole('button', { name: /Renew|More actions/ })).toBeNull();
 });
 
+test('saving a renewal guards the detail screen against a double tap', async () => {
+  const { server, admin, phone } = await createCertificationContext();
+  const stored = await addCertification(admin);
+  server.router.addRoute('get', '/certifications/{id}', () => stored);
+  server.router.addRoute('post', '/certifications/{id}/renew', () => stored);
+  await renderApp(phone, `/certifications/${stored.id}/renew`);
+
+  await pressControl('Save renewal');
+
+  expect(screen.getByTestId('double-tap-guard')).toBeOnTheScreen();
+});
+
 test('a poll that started before a save does not undo it on screen', async () => {
   const { server, admin, phone } = await createCertificationContext();
   const stored = await addCertification(admin);

@@ -18,6 +18,7 @@ import { type ConflictCode, findConflictCode } from '@/lib/report-conflicts';
 import { getFieldLabel, REPORT_FIELDS } from '@/lib/report-form';
 import { isReportMutation } from '@/services/reports/report-queue';
 import { reloadReport } from '@/services/reports/report-reconciliation';
+import { startDoubleTapGuard } from '@/stores/double-tap-guard';
 import type { ReportDraft } from '@/stores/report-drafts';
 import { hideToast, showToast } from '@/stores/toasts';
 import { t } from '@/translations';
@@ -48,7 +49,7 @@ export function ReportEditorFooter({
   function saveAndLeave() {
     editor.saveDraft();
     showToast(t(isOffline ? 'reports.editor.draftSavedOffline' : 'reports.editor.draftSaved'));
-    navigateBack();
+    leaveEditor();
   }
 
   const submitForm = useFormSubmit(editor.form, ({ photoKeys }) => {
@@ -60,7 +61,7 @@ export function ReportEditorFooter({
     // The mutation's handler confirms the submission, once the server has acknowledged it.
     if (isOffline) showToast(t('reports.queued.offlineToast'));
     else if (!mediaUploads.areUploaded(photoKeys)) showToast(t('reports.queued.uploadingToast'));
-    navigateBack();
+    leaveEditor();
   });
 
   const conflictCode = findConflictCode(rejection?.code);
@@ -85,6 +86,12 @@ export function ReportEditorFooter({
       </View>
     </>
   );
+}
+
+function leaveEditor() {
+  // The tab bar, at the same position as the footer, would switch to another tab.
+  startDoubleTapGuard();
+  navigateBack();
 }
 
 function RejectionNotice({ title, message }: { title: string; message: string }) {

@@ -48,6 +48,18 @@ test('typed text reaches the server without Save', async () => {
   expect(await fetchSyncedReport()).toMatchObject({ status: 'draft', narrative: 'Smoke' });
 });
 
+test.each(['Save draft', 'Submit'])(
+  '%s guards the previous screen against a double tap',
+  async (buttonName) => {
+    await renderEditor();
+    await fillField('Narrative', NARRATIVE);
+
+    await pressControl(buttonName);
+
+    expect(screen.getByTestId('double-tap-guard')).toBeOnTheScreen();
+  },
+);
+
 test('2,000 typed characters survive the app being killed before Save', async () => {
   const { phone, url } = await renderEditor();
   await fillField('Narrative', 'a'.repeat(2000));

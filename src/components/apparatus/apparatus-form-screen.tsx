@@ -18,7 +18,6 @@ import { useClientId } from '@/hooks/common/use-client-id';
 import { useFormSubmit } from '@/hooks/common/use-form-submit';
 import { APPARATUS_STATUSES } from '@/lib/apparatus';
 import { type ApparatusFields, apparatusFormSchema } from '@/lib/apparatus-forms';
-import { startDoubleTapGuard } from '@/stores/double-tap-guard';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
@@ -61,8 +60,6 @@ function ApparatusForm({ id, original }: { id: string; original?: Apparatus }) {
     showToast(
       original ? t('common.saved') : t('apparatus.form.created', { unitNumber: fields.unitNumber }),
     );
-    // The detail screen's button, at the same position, would start a truck check.
-    startDoubleTapGuard();
     if (original) leaveScreen();
     else leaveScreen(() => router.replace(`/apparatus/${id}`));
   }

@@ -10,7 +10,6 @@ import { useCertification } from '@/hooks/certifications/use-certifications';
 import { useClientId } from '@/hooks/common/use-client-id';
 import { useToday } from '@/hooks/departments/use-department';
 import { buildRenewalValues, type CertificationFormValues } from '@/lib/certification-form';
-import { startDoubleTapGuard } from '@/stores/double-tap-guard';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
@@ -26,8 +25,6 @@ export function RenewCertificationScreen({ id }: { id: string }) {
   async function saveRenewal(values: CertificationFormValues) {
     await renewCertification(id, renewalId, values);
     showToast(t('certifications.renew.done'));
-    // The detail screen's Renew button, at the same position, would open a second renewal.
-    startDoubleTapGuard();
     // Returns to the detail screen, which then shows the renewal in place of the superseded record.
     leaveScreen(() => router.dismissTo(`/certifications/${renewalId}`));
   }

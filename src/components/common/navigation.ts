@@ -1,6 +1,8 @@
 import { router, useNavigation } from 'expo-router';
 import { createContext } from 'react';
 
+import { startDoubleTapGuard } from '@/stores/double-tap-guard';
+
 /** Opens the drawer. It is null where the drawer is a fixed sidebar, and outside a department. */
 export const OpenDrawerContext = createContext<(() => void) | null>(null);
 
@@ -10,6 +12,12 @@ export function navigateBack(): void {
   else router.replace('/');
 }
 
+/** The second press of a double tap on Save would hit the next screen's button or the tab bar. */
+export function navigateAfterSave(navigate: () => void = navigateBack): void {
+  startDoubleTapGuard();
+  navigate();
+}
+
 /**
  * Returns a function that leaves this screen after a request. The router acts on the top screen,
  * which may by then be another, such as a new incident, so `navigate` waits for this one's focus.
@@ -17,11 +25,11 @@ export function navigateBack(): void {
 export function useLeaveScreen() {
   const navigation = useNavigation();
 
-  return (navigate: () => void = navigateBack): void => {
-    if (navigation.isFocused()) return navigate();
+  return (navigate?: () => void): void => {
+    if (navigation.isFocused()) return navigateAfterSave(navigate);
     const unsubscribe = navigation.addListener('focus', () => {
       unsubscribe();
-      navigate();
+      navigateAfterSave(navigate);
     });
   };
 }

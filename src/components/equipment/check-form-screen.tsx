@@ -5,7 +5,7 @@ import type { Apparatus, EquipmentItem } from '@/api/schema';
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import { DeleteRecordButton } from '@/components/common/delete-record-button';
 import { EmptyState } from '@/components/common/empty-state';
-import { navigateBack } from '@/components/common/navigation';
+import { navigateAfterSave } from '@/components/common/navigation';
 import { QueryScreen } from '@/components/common/query-content';
 import { Screen } from '@/components/common/screen';
 import { Section } from '@/components/common/section';
@@ -23,7 +23,6 @@ import { useEquipmentCheckForm } from '@/hooks/equipment/use-equipment-check-for
 import { useEquipmentChecks } from '@/hooks/equipment/use-equipment-checks';
 import { findLatestOdometer } from '@/lib/equipment-checks';
 import { formatTimeRelativeTo } from '@/lib/instants';
-import { startDoubleTapGuard } from '@/stores/double-tap-guard';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
 
@@ -56,9 +55,7 @@ function CheckForm({ apparatus, items }: { apparatus: Apparatus; items: Equipmen
   function finishCheck() {
     check.submitCheck();
     showToast(t('apparatus.check.saved'));
-    // The previous screen's button, at the same position, would open a blank form.
-    startDoubleTapGuard();
-    navigateBack();
+    navigateAfterSave();
   }
 
   const submitForm = useFormSubmit(form, unmarkedCount > 0 ? incompleteSheet.open : finishCheck);

@@ -1,5 +1,5 @@
 import { DeleteRecordButton } from '@/components/common/delete-record-button';
-import { navigateBack } from '@/components/common/navigation';
+import { navigateAfterSave } from '@/components/common/navigation';
 import { Screen } from '@/components/common/screen';
 import { Section } from '@/components/common/section';
 import { TileChoiceField } from '@/components/forms/choice-fields';
@@ -14,7 +14,6 @@ import { useInspectionEditor } from '@/hooks/inspections/use-inspection-editor';
 import { formatDate } from '@/lib/dates';
 import { INSPECTION_RESULTS } from '@/lib/inspections';
 import { joinDetails } from '@/lib/text';
-import { startDoubleTapGuard } from '@/stores/double-tap-guard';
 import type { InspectionDraft } from '@/stores/inspection-drafts';
 import { showToast } from '@/stores/toasts';
 import { t } from '@/translations';
@@ -38,9 +37,7 @@ export function InspectionForm({ baseDraft }: { baseDraft: InspectionDraft }) {
   const submitForm = useFormSubmit(form, (content) => {
     editor.saveInspection(content);
     showToast(t('inspections.saved'));
-    // The previous screen's button, at the same position, would open a blank form.
-    startDoubleTapGuard();
-    navigateBack();
+    navigateAfterSave();
   });
 
   return (

@@ -4,7 +4,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useCallback } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { navigateBack } from '@/components/common/navigation';
+import { navigateAfterSave } from '@/components/common/navigation';
 import { Notice } from '@/components/common/notice';
 import { useAnnouncement } from '@/components/common/use-announcement';
 import { Button } from '@/components/ui/button';
@@ -18,7 +18,6 @@ import { type ConflictCode, findConflictCode } from '@/lib/report-conflicts';
 import { getFieldLabel, REPORT_FIELDS } from '@/lib/report-form';
 import { isReportMutation } from '@/services/reports/report-queue';
 import { reloadReport } from '@/services/reports/report-reconciliation';
-import { startDoubleTapGuard } from '@/stores/double-tap-guard';
 import type { ReportDraft } from '@/stores/report-drafts';
 import { hideToast, showToast } from '@/stores/toasts';
 import { t } from '@/translations';
@@ -49,7 +48,7 @@ export function ReportEditorFooter({
   function saveAndLeave() {
     editor.saveDraft();
     showToast(t(isOffline ? 'reports.editor.draftSavedOffline' : 'reports.editor.draftSaved'));
-    leaveEditor();
+    navigateAfterSave();
   }
 
   const submitForm = useFormSubmit(editor.form, ({ photoKeys }) => {
@@ -61,7 +60,7 @@ export function ReportEditorFooter({
     // The mutation's handler confirms the submission, once the server has acknowledged it.
     if (isOffline) showToast(t('reports.queued.offlineToast'));
     else if (!mediaUploads.areUploaded(photoKeys)) showToast(t('reports.queued.uploadingToast'));
-    leaveEditor();
+    navigateAfterSave();
   });
 
   const conflictCode = findConflictCode(rejection?.code);
@@ -86,12 +85,6 @@ export function ReportEditorFooter({
       </View>
     </>
   );
-}
-
-function leaveEditor() {
-  // The tab bar, at the same position as the footer, would switch to another tab.
-  startDoubleTapGuard();
-  navigateBack();
 }
 
 function RejectionNotice({ title, message }: { title: string; message: string }) {

@@ -18,6 +18,7 @@ import { useAccount } from '@/hooks/session/use-account';
 import { hasErrorCode, isRejection } from '@/lib/errors';
 import { MINUTE_MS } from '@/lib/instants';
 import { MEMBERSHIPS_QUERY_KEY } from '@/services/account';
+import { startDoubleTapGuard } from '@/stores/double-tap-guard';
 
 /** Polls on every screen, so it is also the request that notices when the server is back. */
 export function useMemberships() {
@@ -76,6 +77,7 @@ export function useDepartmentActions() {
   const refreshMemberships = useRefreshMemberships();
 
   function openDepartment(departmentId: string) {
+    startDoubleTapGuard();
     departmentSelection.setState({ departmentId });
     if (router.canDismiss()) router.dismissAll();
     router.replace('/');

@@ -7,6 +7,7 @@ import { NerisSummary } from '@/components/neris/neris-summary';
 import { PendingMarker } from '@/components/sync/pending-marker';
 import { Button } from '@/components/ui/button';
 import { useDepartmentServices } from '@/hooks/departments/use-department';
+import { useNerisPrefill } from '@/hooks/neris/use-neris-prefill';
 import { useReportReferences } from '@/hooks/reports/use-report-references';
 import { cancelSubmission, isReportMutation } from '@/services/reports/report-queue';
 import type { ReportDraft } from '@/stores/report-drafts';
@@ -19,6 +20,7 @@ export function QueuedReportView({ draft }: { draft: ReportDraft }) {
   const { incident, values, base } = draft;
   const department = useDepartmentServices();
   const references = useReportReferences(values);
+  const nerisPrefill = useNerisPrefill(incident, base);
 
   return (
     <Screen
@@ -42,7 +44,7 @@ export function QueuedReportView({ draft }: { draft: ReportDraft }) {
         <NerisSummary
           answers={values.neris}
           checklist={null}
-          location={base?.nerisPrefill?.location}
+          location={nerisPrefill.location}
           callCreatedAt={incident.openedAt}
         />
       </ScrollContent>

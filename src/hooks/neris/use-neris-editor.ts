@@ -1,7 +1,7 @@
 import { createContext, useState } from 'react';
 import { useController } from 'react-hook-form';
 
-import type { NerisCatalog, NerisPrefill, Report } from '@/api/schema';
+import type { NerisCatalog, Report } from '@/api/schema';
 import { useRequiredContext } from '@/hooks/common/use-required-context';
 import type { ReportEditorState } from '@/hooks/reports/use-report-editor';
 import { applyDefaults, hasSameAnswer, serializeAnswer, setAnswer } from '@/lib/neris/answers';
@@ -9,7 +9,7 @@ import { buildChecklistRows } from '@/lib/neris/checklist';
 import { buildGroups, isAddressField } from '@/lib/neris/groups';
 import type { ReportedIncident } from '@/lib/reports';
 
-import { useNerisSettings } from './use-neris';
+import { useNerisPrefill } from './use-neris-prefill';
 
 export interface NerisEditorOptions {
   form: ReportEditorState['form'];
@@ -31,19 +31,10 @@ export function useNerisEditorState(
   { form, incident, report }: NerisEditorOptions,
   catalog: NerisCatalog,
 ) {
-  const settings = useNerisSettings();
   const { value, onChange } = useController({ control: form.control, name: 'neris' }).field;
   const [fieldHandles] = useState(() => new Map<string, { focus: () => void } | null>());
 
-  // Only the server splits an address into its parts.
-  const prefill: NerisPrefill = report?.nerisPrefill ?? {
-    location: {
-      street: incident.address,
-      city: settings?.defaultCity,
-      state: settings?.defaultState,
-    },
-    proposedCallTime: incident.openedAt,
-  };
+  const prefill = useNerisPrefill(incident, report);
   const defaults = { location: prefill.location, callCreatedAt: incident.openedAt };
   const section = applyDefaults(value, defaults);
   const checkedSection = applyDefaults(report?.neris ?? null, defaults);

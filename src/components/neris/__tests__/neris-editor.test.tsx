@@ -58,6 +58,20 @@ test('a first report is answered offline, survives a restart and syncs', async (
   });
 });
 
+test('a first report that is submitted offline shows the default address', async () => {
+  const { phone, url } = await createIncidentFixture();
+  await renderApp(phone);
+  phone.setConnected(false);
+  await restartApp(phone, url);
+  await fillField('Narrative', 'Crew found a pan fire in the kitchen.');
+  await pressControl('Submit');
+
+  await restartApp(phone, url);
+
+  expect(screen.queryByLabelText('Narrative')).toBeNull();
+  expect(screen.getByText(new RegExp(NERIS_SETTINGS.defaultCity))).toBeVisible();
+});
+
 test('confirming the proposed time stores both call times', async () => {
   const { incident, fetchSyncedReport } = await renderEditor();
 

@@ -11,8 +11,8 @@ use crate::values::RequiredShortText;
 
 const COUNTRY_NAMES: [&str; 3] = ["us", "usa", "united states"];
 
-/// The default city and state are used only if no text after a comma can name another locality.
-/// Text that is not recognized stays in `street`.
+/// The default city is used only if no text after a comma can name another locality, and the
+/// default state if no state is recognized. Text that is not recognized stays in `street`.
 pub fn parse_address(address: &str, settings: &NerisSettings) -> NerisLocation {
     let mut segments: Vec<Vec<&str>> = address
         .split(',')
@@ -185,7 +185,7 @@ mod tests {
     }
 
     #[test]
-    fn defaults_apply_only_if_the_address_can_name_no_other_locality() {
+    fn default_city_applies_only_if_the_address_can_name_no_other_locality() {
         for (address, expected) in [
             ("5 Oak Ct", ["Millbrook", "IL", ""]),
             ("5 Oak Rd NE, Apt 4", ["Millbrook", "IL", ""]),

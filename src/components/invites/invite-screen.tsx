@@ -3,7 +3,7 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useForm } from 'react-hook-form';
 
 import type { CreateInviteRequest, Member } from '@/api/schema';
-import { navigateBack } from '@/components/common/navigation';
+import { navigateAfterSave } from '@/components/common/navigation';
 import { Notice } from '@/components/common/notice';
 import { QueryScreen } from '@/components/common/query-content';
 import { Screen, ScreenFooter } from '@/components/common/screen';
@@ -18,6 +18,7 @@ import { useCreateInvite } from '@/hooks/invites/use-invites';
 import { useMember } from '@/hooks/members/use-member';
 import { inviteSchema } from '@/lib/department-forms';
 import { ROLE_OPTIONS } from '@/lib/members';
+import { startDoubleTapGuard } from '@/stores/double-tap-guard';
 import { t } from '@/translations';
 
 import { InviteCodeCard } from './invite-code-card';
@@ -35,6 +36,11 @@ export function InviteScreen({ member }: { member?: Member }) {
   const { data: invite, mutateAsync: createInvite, reset } = useCreateInvite();
   if (!invite) return <InviteForm member={member} onSubmit={createInvite} />;
 
+  function showBlankForm() {
+    startDoubleTapGuard();
+    reset();
+  }
+
   return (
     <Screen title={t('members.invite.created')}>
       <ScrollContent>
@@ -47,10 +53,10 @@ export function InviteScreen({ member }: { member?: Member }) {
             variant="outline"
             className="grow"
             label={t('members.invite.another')}
-            onPress={reset}
+            onPress={showBlankForm}
           />
         )}
-        <Button className="grow" label={t('common.done')} onPress={navigateBack} />
+        <Button className="grow" label={t('common.done')} onPress={navigateAfterSave} />
       </ScreenFooter>
     </Screen>
   );

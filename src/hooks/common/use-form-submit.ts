@@ -3,6 +3,7 @@ import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 
 import type { ErrorCode, FieldError } from '@/api/schema';
 import { ApiError, describeError, describeFieldErrorCode } from '@/lib/errors';
+import { startDoubleTapGuard } from '@/stores/double-tap-guard';
 
 interface SubmitOptions<Input extends FieldValues> {
   /** The field under which an error that names no field is shown. */
@@ -45,7 +46,11 @@ export function useFormSubmit<Input extends FieldValues, Output>(
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
     await form
-      .handleSubmit((values) => submit(values))()
+      .handleSubmit(async (values) => {
+        await submit(values);
+        // A form can be replaced in place, by its result or by a blank one.
+        startDoubleTapGuard();
+      })()
       .catch(showError);
     isSubmittingRef.current = false;
   };

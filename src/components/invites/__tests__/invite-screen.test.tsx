@@ -23,6 +23,17 @@ test('a second invite with the same address and role is sent with a new id', asy
   expect(sentIds.size).toBe(2);
 });
 
+test('creating an invite guards its code against a double tap', async () => {
+  const { admin, phone } = await createTestDepartment();
+  await phone.signIn(admin);
+  await renderApp(phone, '/invites/new');
+  await fillField('Email', 'noor@example.org');
+
+  await pressControl('Create invite');
+
+  expect(screen.getByTestId('double-tap-guard')).toBeOnTheScreen();
+});
+
 test('an invite that is edited after a lost response replaces the first', async () => {
   const { server, admin, phone } = await createTestDepartment();
   await phone.signIn(admin);
